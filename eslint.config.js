@@ -1,0 +1,125 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
+const globals = require('globals');
+
+/** Each feature may import those before it, which rules out cycles. */
+const FEATURES = [
+  'timetable',
+  'preferences',
+  'location',
+  'ads',
+  'account',
+  'follow',
+  'board',
+  'train',
+  'map',
+  'search',
+  'connections',
+  'home',
+  'settings',
+];
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'toSpliced'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property })
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes lacks this built-in.' }));
+
+const ban = (regex, message) => ({ regex, message });
+
+const restrict = (files, patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+function featureRules(feature, index) {
+  const allowed = FEATURES.slice(0, index).join('|');
+  const base = [
+    ban(
+      `^@/features/(?!(${allowed})(/domain)?$)`,
+      'Reach an earlier feature through its entry; use relative paths within one.'
+    ),
+    ban(`(\\.\\./)+(${FEATURES.join('|')}|core)/`, 'Use the @/ entry.'),
+    ban('^@/(wiring|app)|^node:', 'A feature knows no wiring and no Node.'),
+  ];
+  const root = `src/features/${feature}`;
+  return [
+    restrict(`${root}/**`, base),
+    restrict(`${root}/data/**`, [
+      ...base,
+      ban('/presentation/', 'Imports run presentation → domain ← data.'),
+    ]),
+    restrict(`${root}/presentation/**`, [
+      ...base,
+      ban('/data/', 'Imports run presentation → domain ← data.'),
+    ]),
+    restrict(`${root}/domain/**`, [
+      ...base,
+      ban(
+        '/(data|presentation)/|^(react|expo|axios|@react|@/core/(components|theme))|^@/features/[^/]+$',
+        'A domain is plain TypeScript without React, Expo or I/O.'
+      ),
+    ]),
+  ];
+}
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '.expo/', 'public/', 'test-results/'] },
+  expo,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      // tsc checks these, and they parse every dependency to do it again.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-globals': ['error', 'WebAssembly', 'Worker', 'Iterator'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
+          message: 'Hermes lacks iterator helpers.',
+        },
+      ],
+    },
+  },
+  restrict('src/core/**', [
+    ban('^@/(features|wiring|app)', 'The core knows nothing of features.'),
+  ]),
+  ...FEATURES.flatMap(featureRules),
+  {
+    files: ['**/*.{js,mjs}', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

@@ -1,0 +1,46 @@
+const moduleNameMapper = {
+  '^@/assets/(.*)$': '<rootDir>/assets/$1',
+  '^@/(.*)$': '<rootDir>/src/$1',
+};
+
+/** Packages that ship only as ES modules or untranspiled React Native code. */
+const transformed = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@maplibre',
+  '@gorhom',
+  'standard-navigation',
+  'three',
+  'pbf',
+  'flatbush',
+  'flatqueue',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${transformed.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+];
+
+// `*.test.ts` is plain TypeScript in Node; `*.test.tsx` runs as the phone app.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,cli,tools,test}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': '<rootDir>/test/esbuild-transform.js' },
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      setupFiles: ['<rootDir>/test/phone-setup.js'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+  ],
+};

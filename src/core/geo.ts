@@ -1,0 +1,22 @@
+export interface LatLon {
+  readonly lat: number;
+  readonly lon: number;
+}
+
+/** West, south, east and north, in degrees. */
+export type Bounds = readonly [number, number, number, number];
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The length of a degree of latitude on the mean sphere. */
+export const METRES_PER_DEGREE = 6_371_008.8 * RADIANS_PER_DEGREE;
+
+/** Great-circle distance; within 0.6% of the ellipsoid's. */
+export function metresBetween(a: LatLon, b: LatLon): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
+  const east = Math.sin(((b.lon - a.lon) * RADIANS_PER_DEGREE) / 2);
+  const narrowing =
+    Math.cos(a.lat * RADIANS_PER_DEGREE) * Math.cos(b.lat * RADIANS_PER_DEGREE);
+  const half = Math.asin(Math.sqrt(north * north + narrowing * east * east));
+  return ((2 * half) / RADIANS_PER_DEGREE) * METRES_PER_DEGREE;
+}
