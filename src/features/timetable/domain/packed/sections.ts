@@ -45,7 +45,7 @@ export function writeSections<L extends Layout>(
   { magic, version, layout }: Format<L>,
   values: Readonly<Record<keyof L, ArrayLike<number>>>
 ): Uint8Array<ArrayBuffer> {
-  const columns = Object.keys(layout).map((name) => values[name]);
+  const columns = Object.keys(layout).map((name) => values[name]!);
   const lengths = columns.map((column) => column.length);
   const offsets = offsetsOf(layout, lengths);
   const buffer = new ArrayBuffer(offsets[columns.length]!);
