@@ -1,0 +1,8 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro's asset ids */
+import { Asset } from 'expo-asset';
+
+export const tilesAsset = (): Asset =>
+  Asset.fromModule(require('@/assets/map/basemap.pmtiles'));
+
+export const glyphsAsset = (): Asset =>
+  Asset.fromModule(require('@/assets/map/glyphs.zip'));
