@@ -1,0 +1,129 @@
+import { type Language, MESSAGES } from '@/locales';
+
+import { DAY, HOUR, MINUTE } from '../clock';
+import type { Translate } from './translator';
+
+/**
+ * `wall` is a wall-clock reading in seconds: an epoch plus its zone's offset,
+ * read as UTC. So no formatter needs to know about zones.
+ */
+export interface Formats {
+  readonly hour12: boolean;
+  /** "9:05 PM" or "21:05". */
+  readonly time: (wall: number) => string;
+  /** `time` in two parts, "9:05" and "PM"; the second is empty in 24 hours. */
+  readonly timeParts: (wall: number) => readonly [string, string];
+  /** "Wednesday". */
+  readonly weekday: (wall: number) => string;
+  /** "Wed". */
+  readonly weekdayShort: (wall: number) => string;
+  /** "Wed, Jan 6". */
+  readonly date: (wall: number) => string;
+  /** "Jan 6, 2027". */
+  readonly dateWithYear: (wall: number) => string;
+  /** "Today", "Tomorrow" or "Yesterday", else as `date`. */
+  readonly day: (wall: number, wallNow: number) => string;
+  /** "Today · Wed, Jan 6", or further off "Friday, Jan 8". */
+  readonly dayHeading: (wall: number, wallNow: number) => string;
+  /** "1 h 5 min", to the nearest minute. */
+  readonly duration: (seconds: number) => string;
+  /** "1 hour 5 minutes", for screen readers. */
+  readonly spokenDuration: (seconds: number) => string;
+  /** "A, B and C". */
+  readonly list: (items: readonly string[]) => string;
+  /** "1,234.5". */
+  readonly number: (value: number, decimals?: number) => string;
+}
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+export const twoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`;
+
+const dayOf = (wall: number): number => Math.floor(wall / DAY);
+
+function hoursAndMinutes(seconds: number): readonly [number, number] {
+  const minutes = Math.round(seconds / MINUTE);
+  return [Math.floor(minutes / 60), minutes % 60];
+}
+
+export function createFormats(
+  language: Language,
+  t: Translate,
+  hour12: boolean
+): Formats {
+  const { date: names, number: marks } = MESSAGES[language]().common;
+
+  function timeParts(wall: number): readonly [string, string] {
+    const seconds = wall - dayOf(wall) * DAY;
+    const hour = Math.floor(seconds / HOUR);
+    const minute = twoDigits(Math.floor(seconds / MINUTE) % 60);
+    return hour12
+      ? [`${hour % 12 || 12}:${minute}`, hour < 12 ? names.am : names.pm]
+      : [`${twoDigits(hour)}:${minute}`, ''];
+  }
+
+  // 1970-01-01 was a Thursday, and the lists start on Monday.
+  const weekdayIn = (list: readonly string[], wall: number): string =>
+    list[(((dayOf(wall) + 3) % 7) + 7) % 7]!;
+
+  function dateIn(form: 'short' | 'long' | 'withYear', wall: number): string {
+    const date = new Date(wall * 1000);
+    const values = {
+      weekday: weekdayIn(
+        form === 'long' ? names.weekdays : names.weekdaysShort,
+        wall
+      ),
+      day: date.getUTCDate(),
+      month: names.monthsShort[date.getUTCMonth()]!,
+      year: date.getUTCFullYear(),
+    };
+    return t(`common.date.${form}`, values);
+  }
+
+  function nearDay(wall: number, wallNow: number): string | undefined {
+    const key = NEAR_DAYS[dayOf(wall) - dayOf(wallNow) + 1];
+    return key && names[key];
+  }
+
+  return {
+    hour12,
+    timeParts,
+    time(wall) {
+      const [digits, half] = timeParts(wall);
+      return half ? `${digits} ${half}` : digits;
+    },
+    weekday: (wall) => weekdayIn(names.weekdays, wall),
+    weekdayShort: (wall) => weekdayIn(names.weekdaysShort, wall),
+    date: (wall) => dateIn('short', wall),
+    dateWithYear: (wall) => dateIn('withYear', wall),
+    day: (wall, wallNow) => nearDay(wall, wallNow) ?? dateIn('short', wall),
+    dayHeading(wall, wallNow) {
+      const near = nearDay(wall, wallNow);
+      return near ? `${near} · ${dateIn('short', wall)}` : dateIn('long', wall);
+    },
+    duration(seconds) {
+      const [hours, minutes] = hoursAndMinutes(seconds);
+      if (hours === 0) return t('common.duration.minutes', { minutes });
+      if (minutes === 0) return t('common.duration.hours', { hours });
+      return t('common.duration.hoursMinutes', { hours, minutes });
+    },
+    spokenDuration(seconds) {
+      const [hours, minutes] = hoursAndMinutes(seconds);
+      const rest = t('common.duration.spokenMinutes', { count: minutes });
+      if (hours === 0) return rest;
+      const whole = t('common.duration.spokenHours', { count: hours });
+      return minutes === 0 ? whole : `${whole} ${rest}`;
+    },
+    list(items) {
+      if (items.length < 2) return items[0] ?? '';
+      const others = items.slice(0, -1).join(', ');
+      return t('common.list.last', { others, last: items[items.length - 1]! });
+    },
+    number(value, decimals = 0) {
+      const [whole = '', fraction] = value.toFixed(decimals).split('.');
+      const grouped = whole.replace(/\B(?=(\d{3})+$)/g, marks.groupMark);
+      return fraction ? grouped + marks.decimalMark + fraction : grouped;
+    },
+  };
+}

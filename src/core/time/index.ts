@@ -1,0 +1,2 @@
+export { useIsActive, useIsForeground } from './use-is-active';
+export { ClockProvider, useClock, useNow } from './use-now';
