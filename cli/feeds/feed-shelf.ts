@@ -1,0 +1,180 @@
+import { existsSync } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { ResultAsync } from 'neverthrow';
+import { z } from 'zod';
+
+import type { Clock } from '@/core/clock';
+import { HOUR, systemClock } from '@/core/clock';
+import { createHttpGet } from '@/core/http/axios-get';
+import type { HttpGet } from '@/core/http/http';
+import type { FeedFailure } from '@/features/timetable/domain/feed-failure';
+import { FeedRefusal } from '@/features/timetable/domain/feed-failure';
+import type {
+  FeedSource,
+  LiveSource,
+  Market,
+} from '@/features/timetable/domain/markets/market';
+import type { FeedDownload } from '@/features/timetable/domain/supply/download-feed';
+import { downloadFeed } from '@/features/timetable/domain/supply/download-feed';
+import { downloadLive } from '@/features/timetable/domain/supply/download-live';
+import { toFailure } from '@/features/timetable/domain/supply/to-failure';
+
+import { replaceFile } from './replace-file';
+
+/** Under a day, so that the app's daily refresh always finds news. */
+const FRESH_SEC = 12 * HOUR;
+
+const NOTE_VERSION = 1;
+
+/** Kept beside each downloaded zip. */
+const noteSchema = z.object({
+  version: z.literal(NOTE_VERSION),
+  checkedAt: z.number(),
+  edition: z.object({
+    url: z.string(),
+    etag: z.string().nullable(),
+    modified: z.string().nullable(),
+  }),
+});
+type Note = z.infer<typeof noteSchema>;
+
+export interface ShelvedZip {
+  /** The id of its `FeedSource`, or the market's code for a single zip. */
+  readonly id: string;
+  readonly path: string;
+}
+
+type FetchOptions = Pick<FeedDownload, 'signal' | 'onProgress' | 'consent'>;
+
+/** The markets' files on this computer's disk. */
+export interface FeedShelf {
+  /** Where files made from the zips may be kept. */
+  readonly cacheDir: string;
+  /** The market's zips in the order of its feeds, brought up to date. */
+  readonly fetchZips: (
+    market: Market,
+    options?: FetchOptions
+  ) => ResultAsync<ShelvedZip[], FeedFailure>;
+  /** The zips as last fetched, or null if one is missing. */
+  readonly keptZips: (market: Market) => ShelvedZip[] | null;
+  /** The path of the market's live data, no older than its quota demands. */
+  readonly fetchLive: (market: Market) => ResultAsync<string, FeedFailure>;
+}
+
+/** FEEDS_DIR if it is set, and then nobody is contacted; else the publishers. */
+export function openFeedShelf(env = process.env): FeedShelf {
+  const cacheDir = join(
+    env.XDG_CACHE_HOME || join(homedir(), '.cache'),
+    'train-timetable-map'
+  );
+  return env.FEEDS_DIR
+    ? folderShelf(resolve(env.FEEDS_DIR), cacheDir)
+    : publisherShelf(createHttpGet(), systemClock, cacheDir);
+}
+
+export function folderShelf(folder: string, cacheDir: string): FeedShelf {
+  const find = (name: string): ResultAsync<string, FeedFailure> =>
+    ResultAsync.fromPromise(stat(join(folder, name)), () => ({
+      code: 'refused' as const,
+      detail: `${folder} has no ${name}`,
+    })).map(() => join(folder, name));
+  return {
+    cacheDir,
+    fetchZips: ({ code }) =>
+      find(`${code}.zip`).map((path) => [{ id: code, path }]),
+    keptZips: ({ code }) =>
+      ifPresent([{ id: code, path: join(folder, `${code}.zip`) }]),
+    fetchLive: ({ code }) => find(`${code}.pb`),
+  };
+}
+
+export function publisherShelf(
+  get: HttpGet,
+  clock: Clock,
+  cacheDir: string
+): FeedShelf {
+  const zipOf = ({ code }: Market, { id }: FeedSource): ShelvedZip => ({
+    id,
+    path: join(cacheDir, `${code}.${id}.zip`),
+  });
+  const isWithin = (seconds: number, since: number): boolean =>
+    Math.abs(clock() - since) < seconds;
+
+  async function refreshZip(
+    path: string,
+    source: FeedSource,
+    options: FetchOptions
+  ): Promise<void> {
+    const note = existsSync(path) ? await readNote(path) : null;
+    if (note && isWithin(FRESH_SEC, note.checkedAt)) return;
+    const known = note?.edition ?? null;
+    const edition = await replaceFile(path, (file) =>
+      downloadFeed({
+        ...options,
+        get,
+        source,
+        known,
+        sink: {
+          begin: () => file.truncate(0),
+          write: (piece) => file.appendFile(piece),
+        },
+      })
+    );
+    const next: Note = {
+      version: NOTE_VERSION,
+      checkedAt: clock(),
+      edition: edition ?? known!,
+    };
+    await replaceFile(`${path}.json`, (file) =>
+      file.appendFile(JSON.stringify(next))
+    );
+  }
+
+  async function refreshLive(path: string, source: LiveSource): Promise<void> {
+    // The time of the last call is on disk, so a restart spends no quota.
+    const calledAt = await readFile(`${path}.called`, 'utf8').catch(() => '');
+    if (isWithin(source.intervalSec, Number(calledAt))) {
+      const kept = await stat(path).catch(() => null);
+      if (kept && Math.round(kept.mtimeMs / 1000) >= Number(calledAt)) return;
+      throw new FeedRefusal('refused', 'The last call for live data failed');
+    }
+    const now = Math.floor(clock());
+    await replaceFile(`${path}.called`, (file) => file.appendFile(`${now}`));
+    const bytes = await downloadLive(get, source);
+    await replaceFile(path, async (file) => {
+      await file.appendFile(bytes);
+      await file.utimes(now, now);
+    });
+  }
+
+  return {
+    cacheDir,
+    fetchZips: ResultAsync.fromThrowable(async (market, options = {}) => {
+      for (const source of market.feeds) {
+        await refreshZip(zipOf(market, source).path, source, options);
+      }
+      return market.feeds.map((source) => zipOf(market, source));
+    }, toFailure),
+    keptZips: (market) =>
+      ifPresent(market.feeds.map((source) => zipOf(market, source))),
+    fetchLive: ResultAsync.fromThrowable(async ({ code, realtime }) => {
+      if (!realtime) throw new FeedRefusal('refused', `${code} has no realtime`);
+      const path = join(cacheDir, `${code}.pb`);
+      await refreshLive(path, realtime);
+      return path;
+    }, toFailure),
+  };
+}
+
+const ifPresent = (zips: ShelvedZip[]): ShelvedZip[] | null =>
+  zips.every(({ path }) => existsSync(path)) ? zips : null;
+
+/** A note that cannot be read only costs a download. */
+function readNote(zipPath: string): Promise<Note | null> {
+  return readFile(`${zipPath}.json`, 'utf8')
+    .then((text) => noteSchema.parse(JSON.parse(text)))
+    .catch(() => null);
+}

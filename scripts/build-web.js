@@ -1,0 +1,51 @@
+// Builds the web app into dist/web, unless that is up to date.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { fingerprint, ROOT, run } = require('./checkout');
+
+const INPUTS = [
+  'src',
+  'assets',
+  'public',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  '.env',
+  '.env.local',
+];
+const WORKER = 'maplibre-gl-worker.mjs';
+
+const output = path.join(ROOT, 'dist', 'web');
+const stamp = path.join(ROOT, 'dist', 'web.stamp');
+const read = (file) => (fs.existsSync(file) ? fs.readFileSync(file, 'utf8') : '');
+
+// Metro cannot bundle MapLibre's worker, so it is served as a plain file.
+const worker = path.join(ROOT, 'public', WORKER);
+const original = read(path.join(ROOT, 'node_modules/maplibre-gl/dist', WORKER));
+if (read(worker) !== original) {
+  fs.mkdirSync(path.dirname(worker), { recursive: true });
+  fs.writeFileSync(worker, original);
+}
+
+const settings = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort()
+);
+const wanted = fingerprint(INPUTS, settings);
+
+if (read(stamp) !== wanted || !fs.existsSync(output)) {
+  // Built aside, so that a failed build leaves the last good one in place.
+  const draft = `${output}.${process.pid}`;
+  console.error('Building the web app. The first time takes a minute or two.');
+  run(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', draft],
+    { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }
+  );
+  fs.rmSync(output, { recursive: true, force: true });
+  fs.renameSync(draft, output);
+  fs.writeFileSync(stamp, wanted);
+}

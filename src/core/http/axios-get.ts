@@ -1,0 +1,97 @@
+import axios from 'axios';
+
+import type { HttpFault, HttpGet } from './http';
+import { HttpError } from './http';
+
+const DEFAULT_PATIENCE_MS = 30_000;
+
+/** A request times out when this many bytes take longer than its patience. */
+const SIGN_OF_LIFE_BYTES = 16_384;
+
+const REASONS: Readonly<Record<HttpFault, string>> = {
+  unreachable: 'could not be reached',
+  timedOut: 'answered too slowly',
+  cutOff: 'broke off its answer',
+  cancelled: 'was no longer wanted',
+};
+
+/**
+ * Expo's fetch streams, but axios judges by React Native's `Response`, which
+ * does not, and then looks for a method named after the response type.
+ */
+const streamingFetch: typeof fetch = async (input, init) => {
+  const response = await fetch(input, init);
+  return Object.assign(response, { stream: () => response.body });
+};
+
+/** Streams bodies, so that no download has to fit in memory. */
+export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
+  const client = axios.create({
+    adapter: 'fetch',
+    env: { fetch: streamingFetch },
+    responseType: 'stream',
+    validateStatus: null,
+    headers: { Accept: '*/*' },
+  });
+
+  return async ({ url, headers, signal }, read) => {
+    const connection = new AbortController();
+    let body: ReadableStreamDefaultReader<Uint8Array> | undefined;
+    let fault: HttpFault | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let bytesAwaited = 0;
+
+    const close = (): void => {
+      clearTimeout(timer);
+      body?.cancel().catch(() => undefined);
+      connection.abort();
+    };
+    const interrupt = (cause: HttpFault): void => {
+      fault ??= cause;
+      close();
+    };
+    const cancel = (): void => interrupt('cancelled');
+    const renewPatience = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => interrupt('timedOut'), patienceMs);
+      bytesAwaited = SIGN_OF_LIFE_BYTES;
+    };
+    const fail = (otherwise: HttpFault): never => {
+      const code = fault ?? otherwise;
+      throw new HttpError(code, `${hostOf(url)} ${REASONS[code]}`);
+    };
+    const next = async (): Promise<Uint8Array | null> => {
+      const piece = await body?.read().catch(() => fail('cutOff'));
+      if (fault) fail(fault);
+      if (!piece || piece.done) return null;
+      bytesAwaited -= piece.value.length;
+      if (bytesAwaited <= 0) renewPatience();
+      return piece.value;
+    };
+
+    if (signal?.aborted) fail('cancelled');
+    signal?.addEventListener('abort', cancel);
+    renewPatience();
+    try {
+      const response = await client
+        .get<ReadableStream<Uint8Array> | null>(url, {
+          headers,
+          signal: connection.signal,
+        })
+        .catch(() => fail('unreachable'));
+      body = response.data?.getReader();
+      return await read({
+        status: response.status,
+        header: (name) => response.headers[name]?.toString() ?? null,
+        next,
+      });
+    } finally {
+      signal?.removeEventListener('abort', cancel);
+      close();
+    }
+  };
+}
+
+/** Messages name the host alone, since the rest of a URL may hold a key. */
+const hostOf = (url: string): string =>
+  /^\w+:\/\/(?:[^/@]*@)?([^/?#]+)/.exec(url)?.[1] ?? 'The server';

@@ -1,0 +1,40 @@
+import type { HttpGet, HttpReply } from '@/core/http/http';
+
+import { FeedRefusal } from '../feed-failure';
+import type { LiveSource } from '../markets/market';
+import { joinBytes, MEGABYTE } from './bytes';
+import { refusalOf } from './download-feed';
+
+const MAX_LIVE_BYTES = 64 * MEGABYTE;
+
+/** The source's messages end to end, which protobuf reads as one message. */
+export async function downloadLive(
+  get: HttpGet,
+  { urls, headers }: LiveSource
+): Promise<Uint8Array> {
+  const results = await Promise.allSettled(
+    urls.map((url) => get({ url, headers }, readMessage))
+  );
+  // One operator's outage leaves its trains without updates, not everyone's.
+  const messages = results.flatMap((result) =>
+    result.status === 'fulfilled' ? [result.value] : []
+  );
+  const [first] = results;
+  if (messages.length === 0 && first?.status === 'rejected') throw first.reason;
+  return joinBytes(messages);
+}
+
+async function readMessage(reply: HttpReply): Promise<Uint8Array> {
+  if (reply.status !== 200) throw refusalOf(reply);
+  const pieces: Uint8Array[] = [];
+  let size = 0;
+  for (let piece; (piece = await reply.next()); ) {
+    size += piece.length;
+    if (size > MAX_LIVE_BYTES) {
+      const limit = MAX_LIVE_BYTES / MEGABYTE;
+      throw new FeedRefusal('tooLarge', `The live data is over ${limit} MB`);
+    }
+    pieces.push(piece);
+  }
+  return joinBytes(pieces);
+}
