@@ -19,7 +19,8 @@ const WORKER = 'maplibre-gl-worker.mjs';
 
 const output = path.join(ROOT, 'dist', 'web');
 const stamp = path.join(ROOT, 'dist', 'web.stamp');
-const read = (file) => (fs.existsSync(file) ? fs.readFileSync(file, 'utf8') : '');
+const read = (file) =>
+  fs.existsSync(file) ? fs.readFileSync(file, 'utf8') : '';
 
 // Metro cannot bundle MapLibre's worker, so it is served as a plain file.
 const worker = path.join(ROOT, 'public', WORKER);
@@ -42,7 +43,14 @@ if (read(stamp) !== wanted || !fs.existsSync(output)) {
   console.error('Building the web app. The first time takes a minute or two.');
   run(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', draft],
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      '-p',
+      'web',
+      '--output-dir',
+      draft,
+    ],
     { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }
   );
   fs.rmSync(output, { recursive: true, force: true });

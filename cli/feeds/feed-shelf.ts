@@ -161,7 +161,8 @@ export function publisherShelf(
     keptZips: (market) =>
       ifPresent(market.feeds.map((source) => zipOf(market, source))),
     fetchLive: ResultAsync.fromThrowable(async ({ code, realtime }) => {
-      if (!realtime) throw new FeedRefusal('refused', `${code} has no realtime`);
+      if (!realtime)
+        throw new FeedRefusal('refused', `${code} has no realtime`);
       const path = join(cacheDir, `${code}.pb`);
       await refreshLive(path, realtime);
       return path;

@@ -137,7 +137,7 @@ async function transfer(
       await sink.begin();
     }
     const start = received;
-    for (let piece; (piece = await reply.next()); ) {
+    for (let piece; (piece = await reply.next());) {
       const objection = checkSize(received + piece.length);
       if (objection) return objection;
       ends.see(piece);
@@ -152,7 +152,7 @@ async function transfer(
     return { kind: 'complete', edition };
   };
 
-  for (let breaks = 0; ; ) {
+  for (let breaks = 0; ;) {
     const headers = {
       ...source.headers,
       ...(inRanges && rangeFrom(received)),
@@ -201,7 +201,8 @@ function totalOf(reply: HttpReply, start: number): number | null {
   const range = /^bytes (\d+)-\d+\/(\d+)$/.exec(
     reply.header('content-range') ?? ''
   );
-  const isPlain = (reply.header('content-encoding') ?? 'identity') === 'identity';
+  const isPlain =
+    (reply.header('content-encoding') ?? 'identity') === 'identity';
   return range && isPlain && Number(range[1]) === start
     ? Number(range[2])
     : null;

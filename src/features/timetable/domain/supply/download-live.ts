@@ -28,7 +28,7 @@ async function readMessage(reply: HttpReply): Promise<Uint8Array> {
   if (reply.status !== 200) throw refusalOf(reply);
   const pieces: Uint8Array[] = [];
   let size = 0;
-  for (let piece; (piece = await reply.next()); ) {
+  for (let piece; (piece = await reply.next());) {
     size += piece.length;
     if (size > MAX_LIVE_BYTES) {
       const limit = MAX_LIVE_BYTES / MEGABYTE;

@@ -19,7 +19,10 @@ export function watchZipEnds(): ZipEnds {
   let tailSize = 0;
   let isZip = false;
   const refuse = (): never => {
-    throw new FeedRefusal('notZip', 'The server sent something else than a zip');
+    throw new FeedRefusal(
+      'notZip',
+      'The server sent something else than a zip'
+    );
   };
   return {
     see(piece) {
