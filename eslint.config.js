@@ -70,7 +70,15 @@ function featureRules(feature, index) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '.expo/', 'public/', 'test-results/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '.expo/',
+      'public/',
+      'test-results/',
+      'tools/.cache/',
+    ],
+  },
   expo,
   {
     plugins: { 'simple-import-sort': importSort },

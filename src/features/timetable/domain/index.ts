@@ -1,0 +1,67 @@
+export { type Day, formatDay, parseDay, weekdayOf } from './days';
+export type { FeedFailure } from './feed-failure';
+export { type Market, MARKET_CODES, type MarketCode } from './markets/market';
+export { MARKETS } from './markets/markets';
+export {
+  type Coverage,
+  coverageAt,
+  openTimetable,
+  type Station,
+  type Timetable,
+} from './packed/timetable';
+export {
+  delayAt,
+  LIVE_EXPIRY_SEC,
+  type LiveData,
+  runKey,
+  type RunUpdate,
+  type Snapshot,
+  updateOf,
+} from './realtime/live-data';
+export { readLiveData } from './realtime/read-live-data';
+export { compareNumbers, type RunCall } from './runs/coupling';
+export { legsOf, linkedRuns } from './runs/links';
+export { gatherDots, type Position, positionsAt } from './runs/positions';
+export { type Progress, progressOf } from './runs/progress';
+export {
+  callCountOf,
+  endOf,
+  firstCallOf,
+  isSameRun,
+  plannedAt,
+  type Run,
+  stationAt,
+} from './runs/run';
+export { rulerOf, type Shape, shapesOf } from './runs/shape';
+export {
+  type BoardKind,
+  callsAt,
+  gatherRows,
+  type StationCall,
+} from './runs/station-calls';
+export {
+  stopsOf,
+  type StopTime,
+  type TrainRun,
+  trainRunOf,
+} from './runs/train-run';
+export {
+  currentOrNextRun,
+  findRun,
+  nameOfRun,
+  type RunName,
+  runsOnDay,
+  type Train,
+  trainOf,
+  tripsOfTrains,
+} from './runs/trains';
+export {
+  type Correction,
+  type FeedReport,
+  NO_DROP_OFF,
+  NO_PICKUP,
+  PASSING_POINT,
+} from './schedule';
+export { instantOf, localDay, offsetAt, wallClock } from './zone';
+export { zoneLabel } from './zone-label';
+export { runPath, stationPath } from './paths';

@@ -1,0 +1,31 @@
+import type { MarketCode } from './markets/market';
+import type { RunName } from './runs/trains';
+
+/**
+ * The app's links. Ids come from feeds and may hold any character, so they go
+ * in the query, where a router gives none of them a meaning.
+ */
+
+const withQuery = <Path extends string>(
+  path: Path,
+  values: Record<string, string>
+): `${Path}?${string}` =>
+  `${path}?${Object.entries(values)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&')}`;
+
+/** "/train?market=US&id=48&date=2026-02-11". */
+export function runPath(
+  market: MarketCode,
+  { trainId, serviceDate }: RunName
+): `/train?${string}` {
+  return withQuery('/train', { market, id: trainId, date: serviceDate });
+}
+
+/** "/station?market=US&id=NYP". */
+export function stationPath(
+  market: MarketCode,
+  stationId: string
+): `/station?${string}` {
+  return withQuery('/station', { market, id: stationId });
+}

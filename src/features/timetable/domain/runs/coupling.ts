@@ -1,0 +1,97 @@
+import type { Timetable } from '../packed/timetable';
+import { callCountOf, firstCallOf, plannedAt, type Run } from './run';
+
+/** Unrelated trains can share a call or a hop by chance, but not two hops. */
+const SHARED_HOPS = 2;
+
+/** A run, and one of its calls. */
+export interface RunCall {
+  readonly run: Run;
+  readonly call: number;
+}
+
+function sharesHop(
+  timetable: Timetable,
+  a: RunCall,
+  b: RunCall,
+  offset: number
+): boolean {
+  const { callStation, labelPlatform, tripLabels } = timetable.columns;
+  const describe = ({ run, call }: RunCall): number[] | null => {
+    const hop = call + offset;
+    if (hop < 0 || hop + 1 >= callCountOf(timetable, run.trip)) return null;
+    const first = firstCallOf(timetable, run.trip);
+    return [
+      labelPlatform[tripLabels[run.trip]! + hop]!,
+      callStation[first + hop]!,
+      callStation[first + hop + 1]!,
+      plannedAt(timetable, run, hop * 2 + 1),
+      plannedAt(timetable, run, hop * 2 + 2),
+    ];
+  };
+  const [mine, theirs] = [describe(a), describe(b)];
+  if (!mine || !theirs) return false;
+  // An unknown platform is no sign against; two different ones are.
+  return mine.every(
+    (value, i) => value === theirs[i] || (i === 0 && !(value && theirs[0]))
+  );
+}
+
+/**
+ * Whether two runs are sections of one train on a hop: the one that leaves the
+ * given calls (offset 0), or the one that arrives there (offset -1).
+ */
+export function areCoupled(
+  timetable: Timetable,
+  a: RunCall,
+  b: RunCall,
+  offset: 0 | -1
+): boolean {
+  if (!sharesHop(timetable, a, b, offset)) return false;
+  let shared = 1;
+  for (const step of [-1, 1]) {
+    for (let at = offset + step; shared < SHARED_HOPS; at += step) {
+      if (!sharesHop(timetable, a, b, at)) break;
+      shared++;
+    }
+  }
+  return shared >= SHARED_HOPS;
+}
+
+/**
+ * Gathers items into groups, keeping their order. Only items with the same key
+ * are compared.
+ */
+export function gather<T>(
+  items: readonly T[],
+  keyOf: (item: T) => number,
+  belongTogether: (a: T, b: T) => boolean
+): T[][] {
+  const groups: T[][] = [];
+  const byKey = new Map<number, T[][]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const rivals = byKey.get(key);
+    const home = rivals?.find((group) =>
+      group.some((member) => belongTogether(member, item))
+    );
+    if (home) {
+      home.push(item);
+      continue;
+    }
+    const group = [item];
+    groups.push(group);
+    if (rivals) rivals.push(group);
+    else byKey.set(key, [group]);
+  }
+  return groups;
+}
+
+/** Train numbers in counting order: 7, 27, 421. */
+export function compareNumbers(timetable: Timetable, a: Run, b: Run): number {
+  const { tripNumber } = timetable.columns;
+  const first = timetable.text(tripNumber[a.trip]!);
+  const second = timetable.text(tripNumber[b.trip]!);
+  if (first === second) return a.day - b.day || a.trip - b.trip;
+  return first.length - second.length || (first < second ? -1 : 1);
+}
