@@ -5,6 +5,11 @@ import type { HopCounts, HopRef, Track } from './track';
 /** The bundled rail lines come as one file per region. */
 export type RailRegion = 'north-america' | 'europe' | 'australia';
 
+export function railRegionAt(lon: number): RailRegion {
+  if (lon < -30) return 'north-america';
+  return lon < 75 ? 'europe' : 'australia';
+}
+
 /** Gives a region's packed rail lines. Called only if some hop needs them. */
 export type RailLoader = (region: RailRegion) => Promise<Uint8Array>;
 

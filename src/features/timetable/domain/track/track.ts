@@ -9,10 +9,16 @@ export const TRACK_LAYOUT = {
   hopPoints: Uint32Array,
   /** Per hop: an index into `HOP_SOURCES`. */
   hopSource: Uint8Array,
+  /** Per hop: 1 if the map draws it, 0 if other hops cover it. */
+  hopDrawn: Uint8Array,
+  /** Per hop: west, south, east and north, in millionths of a degree. */
+  hopBoxes: Int32Array,
   /** Per point: latitude, then longitude, in millionths of a degree. */
   pointCoords: Int32Array,
   /** Per point: metres from its hop's start. */
   pointMetres: Float32Array,
+  /** Per point: the tolerance in metres from which it can be left out. */
+  pointSignificance: Uint16Array,
 } as const;
 
 export type Track = Sections<typeof TRACK_LAYOUT>;
@@ -26,6 +32,14 @@ export const HOP_SOURCES = ['shape', 'routed', 'approximate'] as const;
 export type HopCounts = Readonly<Record<(typeof HOP_SOURCES)[number], number>>;
 
 export const MICRODEGREES = 1e6;
+
+/** The significance of a hop's ends, which are never left out. */
+export const END_SIGNIFICANCE = 0xffff;
+
+/** The significance up to which points are left out at a tolerance. */
+export function significanceFor(toleranceMetres: number): number {
+  return Math.min(toleranceMetres, END_SIGNIFICANCE - 1);
+}
 
 export interface TrackPoint extends LatLon {
   /** Degrees clockwise from north, in [0, 360). */
@@ -69,17 +83,23 @@ export function pointOnHop(
   return { lat, lon, heading: (bearing + (reversed ? 540 : 360)) % 360 };
 }
 
-/** Calls `visit` for each point of the hop, in the order it is travelled. */
+/**
+ * Calls `visit` for each point of the hop, in the order it is travelled. With
+ * a tolerance, only for its ends and the points needed to stay that near it.
+ */
 export function walkHop(
   track: Track,
   ref: HopRef,
-  visit: (lat: number, lon: number, metres: number) => void
+  visit: (lat: number, lon: number, metres: number) => void,
+  toleranceMetres = 0
 ): void {
+  const threshold = significanceFor(toleranceMetres);
   const first = track.hopPoints[ref >> 1]!;
   const last = track.hopPoints[(ref >> 1) + 1]! - 1;
   const reversed = (ref & 1) === 1;
   for (let step = 0; step <= last - first; step++) {
     const point = reversed ? last - step : first + step;
+    if (track.pointSignificance[point]! <= threshold) continue;
     const metres = track.pointMetres[point]!;
     visit(
       track.pointCoords[point * 2]! / MICRODEGREES,

@@ -1,0 +1,194 @@
+import type { Course, Leg, Place } from './leg';
+import {
+  longestPath,
+  OFFSET_WEIGHT,
+  OTHER_SHAPE,
+  pairKey,
+  remembered,
+  shortestPath,
+} from './leg';
+import type { Coords } from './polyline';
+import {
+  concat,
+  lastSpot,
+  lengthOf,
+  metresApart,
+  reversed,
+  spotAt,
+} from './polyline';
+import { follow } from './proximity';
+import type { Pass, Shape } from './shape';
+
+/** A path changes shapes only at a place that both pass this near. */
+const JUNCTION_REACH = 250;
+/** The metres of track that one more piece weighs. */
+const PIECE_COST = 2000;
+/** Bounds the search for a pieced path. */
+const MAX_JUNCTIONS = 48;
+/** Shapes this near each other run on the same line. */
+const SAME_LINE = 30;
+
+interface Piece {
+  readonly shape: Shape;
+  readonly start: Pass;
+  readonly end: Pass;
+  readonly cost: number;
+}
+
+/** Joins two pieces, leaving out any run to their junction and back. */
+function splice(before: Coords, after: Coords): Coords {
+  const back = reversed(before);
+  const shared = follow(after, back, SAME_LINE).points;
+  const sharedBack = follow(back, after, SAME_LINE).points;
+  if (shared * 2 === after.length || sharedBack * 2 === back.length) {
+    return concat([before, after]);
+  }
+  return concat([
+    before.subarray(0, before.length - Math.max(0, sharedBack - 1) * 2),
+    after.subarray(Math.max(0, shared - 1) * 2),
+  ]);
+}
+
+/** Finds track in the feed's shapes for hops that their own shape lacks. */
+export class ShapeLender {
+  private readonly fitted = new Map<number, Set<Leg>>();
+  private readonly lent = new Map<number, Leg | null>();
+  private readonly passing = new Map<Place, Map<Shape, readonly Pass[]>>();
+  private readonly junctions: readonly Place[];
+
+  constructor(
+    private readonly shapes: readonly Shape[],
+    places: readonly Place[],
+    courses: readonly Course[]
+  ) {
+    for (const { places: calls, legs } of courses) {
+      legs.forEach((leg, hop) => {
+        const key = pairKey(calls[hop]!, calls[hop + 1]!);
+        if (leg) remembered(this.fitted, key, () => new Set()).add(leg);
+      });
+    }
+    const ends = new Map<string, Place>();
+    for (const { coords } of shapes) {
+      for (const spot of [spotAt(coords, 0), lastSpot(coords)]) {
+        ends.set(spot.join(), { id: -1, spot });
+      }
+    }
+    this.junctions = [...places, ...ends.values()];
+  }
+
+  lend(from: Place, to: Place): Leg | undefined {
+    const leg = remembered(this.lent, pairKey(from, to), () => {
+      const coords = this.sameHop(from, to) ?? this.search(from, to);
+      return coords ? { origin: OTHER_SHAPE, coords } : null;
+    });
+    return leg ?? undefined;
+  }
+
+  /** The shortest track that another trip takes between the same stations. */
+  private sameHop(from: Place, to: Place): Coords | undefined {
+    const there = [...(this.fitted.get(pairKey(from, to)) ?? [])];
+    const back = [...(this.fitted.get(pairKey(to, from)) ?? [])];
+    const legs = [...there, ...back];
+    const lengths = legs.map(({ coords }) => lengthOf(coords));
+    const best = lengths.indexOf(Math.min(...lengths));
+    if (best < 0) return undefined;
+    const { coords } = legs[best]!;
+    return best < there.length ? coords : reversed(coords);
+  }
+
+  private search(from: Place, to: Place): Coords | undefined {
+    if (this.passes(from).size === 0 || this.passes(to).size === 0) return;
+    const straight = metresApart(from.spot, to.spot);
+    const believable = (pieces: readonly Piece[]): Coords | undefined => {
+      if (pieces.length === 0) return undefined;
+      const coords = pieces
+        .map(
+          ({ shape, start, end }) =>
+            shape.legBetween(start, end, OTHER_SHAPE).coords
+        )
+        .reduce(splice);
+      const metres = lengthOf(coords);
+      return metres >= shortestPath(straight) && metres <= longestPath(straight)
+        ? coords
+        : undefined;
+    };
+    return (
+      believable(this.cheapestPath([from, to])) ??
+      believable(this.cheapestPath([from, ...this.between(from, to), to]))
+    );
+  }
+
+  /** The junctions that lie least out of the way. */
+  private between(from: Place, to: Place): Place[] {
+    const longest = longestPath(metresApart(from.spot, to.spot));
+    return this.junctions
+      .map((place) => ({
+        place,
+        metres:
+          metresApart(from.spot, place.spot) + metresApart(place.spot, to.spot),
+      }))
+      .filter(({ metres }) => metres <= longest)
+      .sort((a, b) => a.metres - b.metres)
+      .slice(0, MAX_JUNCTIONS)
+      .map(({ place }) => place);
+  }
+
+  /** Dijkstra from the first place to the last, by way of any of the others. */
+  private cheapestPath(places: readonly Place[]): readonly Piece[] {
+    const last = places.length - 1;
+    const costs = places.map((_, i) => (i === 0 ? 0 : Infinity));
+    const paths = places.map((): readonly Piece[] => []);
+    const open = new Set(places.keys());
+    const reach = (i: number): number =>
+      i === 0 || i === last ? Infinity : JUNCTION_REACH;
+    for (let at = 0; at !== last;) {
+      open.delete(at);
+      let next = last;
+      for (const i of open) {
+        const piece = this.piece(places[at]!, reach(at), places[i]!, reach(i));
+        if (piece && costs[at]! + piece.cost < costs[i]!) {
+          costs[i] = costs[at]! + piece.cost;
+          paths[i] = [...paths[at]!, piece];
+        }
+      }
+      for (const i of open) if (costs[i]! < costs[next]!) next = i;
+      at = next;
+    }
+    return paths[last]!;
+  }
+
+  /** The best stretch of any one shape from one place to another. */
+  private piece(
+    from: Place,
+    fromReach: number,
+    to: Place,
+    toReach: number
+  ): Piece | undefined {
+    const arriving = this.passes(to);
+    let best: Piece | undefined;
+    this.passes(from).forEach((starts, shape) => {
+      for (const end of arriving.get(shape) ?? []) {
+        for (const start of starts) {
+          if (start.offset > fromReach || end.offset > toReach) continue;
+          const cost =
+            PIECE_COST +
+            Math.abs(end.metres - start.metres) +
+            (start.offset + end.offset) * OFFSET_WEIGHT;
+          if (!best || cost < best.cost) best = { shape, start, end, cost };
+        }
+      }
+    });
+    return best;
+  }
+
+  private passes(place: Place): Map<Shape, readonly Pass[]> {
+    return remembered(this.passing, place, () => {
+      const found = new Map<Shape, readonly Pass[]>();
+      for (const shape of this.shapes) {
+        const passes = shape.passesOf(place);
+        if (passes.length > 0) found.set(shape, passes);
+      }
+      return found;
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import type { Pacer } from '@/core/pacer';
+
+import type { StoredHop } from './hop-store';
+import type { Place } from './leg';
+import { remembered } from './leg';
+import type { Coords } from './polyline';
+import { lastSpot, metresApart, reversed } from './polyline';
+import { follow } from './proximity';
+import { HOP_SOURCES } from './track';
+
+/** Lines this near each other look like one on the map. */
+const SAME_LINE = 40;
+/** A chain that covers a hop is as long as it, give or take this share. */
+const LENGTH_MARGIN = 0.01;
+
+/** A drawn hop as it leaves a station. */
+interface Exit {
+  readonly to: Place;
+  readonly coords: Coords;
+  readonly metres: number;
+  readonly isExact: boolean;
+}
+
+const lengthOfHop = ({ metres }: StoredHop): number =>
+  metres[metres.length - 1]!;
+
+const isExact = (hop: StoredHop): boolean =>
+  HOP_SOURCES[hop.source] !== 'approximate';
+
+/** Whether a chain of drawn hops runs along the whole of this one. */
+function isCovered(hop: StoredHop, exits: Map<Place, Exit[]>): boolean {
+  const length = lengthOfHop(hop);
+  const margin = SAME_LINE * 2 + length * LENGTH_MARGIN;
+  const goal = lastSpot(hop.coords);
+  const seen = new Set([hop.from]);
+  const pending = [{ place: hop.from, segment: 0, metres: 0 }];
+  for (let at = pending.pop(); at; at = pending.pop()) {
+    for (const exit of exits.get(at.place) ?? []) {
+      if (seen.has(exit.to) || (isExact(hop) && !exit.isExact)) continue;
+      const metres = at.metres + exit.metres;
+      if (metres + metresApart(lastSpot(exit.coords), goal) > length + margin) {
+        continue;
+      }
+      const along = follow(exit.coords, hop.coords, SAME_LINE, at.segment);
+      if (along.points * 2 < exit.coords.length) continue;
+      if (exit.to === hop.to) {
+        if (metres >= length - margin) return true;
+        continue;
+      }
+      seen.add(exit.to);
+      pending.push({ place: exit.to, segment: along.segment, metres });
+    }
+  }
+  return false;
+}
+
+/** Per hop: 1 unless shorter hops cover it, as a stopping train's do an express's. */
+export async function drawnHops(
+  hops: readonly StoredHop[],
+  pacer: Pacer
+): Promise<Uint8Array> {
+  const drawn = new Uint8Array(hops.length);
+  const exits = new Map<Place, Exit[]>();
+  const shortestFirst = [...hops].sort(
+    (a, b) => lengthOfHop(a) - lengthOfHop(b) || a.index - b.index
+  );
+  for (const hop of shortestFirst) {
+    if (pacer.isDue()) await pacer.rest();
+    if (isCovered(hop, exits)) continue;
+    drawn[hop.index] = 1;
+    const add = (from: Place, to: Place, coords: Coords): number =>
+      remembered(exits, from, () => []).push({
+        to,
+        coords,
+        metres: lengthOfHop(hop),
+        isExact: isExact(hop),
+      });
+    add(hop.from, hop.to, hop.coords);
+    add(hop.to, hop.from, reversed(hop.coords));
+  }
+  return drawn;
+}

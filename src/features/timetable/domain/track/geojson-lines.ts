@@ -1,0 +1,71 @@
+import type { Coords } from './polyline';
+import { MICRODEGREES } from './track';
+
+const refuse = (cause: string): never => {
+  throw new Error(`The rail file is not line GeoJSON: ${cause}.`);
+};
+
+const listOf = (value: unknown, name: string): readonly unknown[] =>
+  Array.isArray(value) ? value : refuse(`"${name}" is not a list`);
+
+const isDegrees = (value: unknown, limit: number): value is number =>
+  typeof value === 'number' && Math.abs(value) <= limit;
+
+function coordsOf(line: unknown): Coords {
+  const positions = listOf(line, 'coordinates');
+  const coords = new Int32Array(positions.length * 2);
+  for (let i = 0; i < positions.length; i++) {
+    const position = listOf(positions[i], 'coordinates');
+    const lon = position[0];
+    const lat = position[1];
+    if (!isDegrees(lon, 180) || !isDegrees(lat, 90)) {
+      return refuse('a position is not a longitude and latitude in degrees');
+    }
+    coords[i * 2] = Math.round(lat * MICRODEGREES);
+    coords[i * 2 + 1] = Math.round(lon * MICRODEGREES);
+  }
+  return coords;
+}
+
+/**
+ * The lines of parsed GeoJSON. Points and polygons beside them are passed
+ * over. Throws, with the cause, if it is not GeoJSON or holds only those.
+ */
+export function linesOf(geojson: unknown): Coords[] {
+  const lines: Coords[] = [];
+  let others = 0;
+  const pending = [geojson];
+  for (const item of pending) {
+    const object = (item ?? {}) as Readonly<Record<string, unknown>>;
+    switch (object.type) {
+      case 'FeatureCollection':
+        for (const f of listOf(object.features, 'features')) pending.push(f);
+        break;
+      case 'GeometryCollection':
+        for (const g of listOf(object.geometries, 'geometries'))
+          pending.push(g);
+        break;
+      case 'Feature':
+        if (object.geometry) pending.push(object.geometry);
+        break;
+      case 'MultiLineString':
+        for (const line of listOf(object.coordinates, 'coordinates')) {
+          lines.push(coordsOf(line));
+        }
+        break;
+      case 'LineString':
+        lines.push(coordsOf(object.coordinates));
+        break;
+      case 'Point':
+      case 'MultiPoint':
+      case 'Polygon':
+      case 'MultiPolygon':
+        others++;
+        break;
+      default:
+        refuse('an object has no GeoJSON type');
+    }
+  }
+  if (lines.length === 0 && others > 0) refuse('it has no LineString');
+  return lines.filter((line) => line.length >= 4);
+}

@@ -1,0 +1,128 @@
+import type { Leg, Place } from './leg';
+import { OTHER_SHAPE, pairKey, RAIL_LINES, remembered } from './leg';
+import type { Box, Coords } from './polyline';
+import {
+  boxOf,
+  concat,
+  lastSpot,
+  measure,
+  metresApart,
+  reversed,
+  spotAt,
+  startsOf,
+} from './polyline';
+import { follow } from './proximity';
+import type { Simplified } from './simplify';
+import { simplify } from './simplify';
+import type { HopCounts, HopRef, Track } from './track';
+import { HOP_SOURCES } from './track';
+
+const TOLERANCE = 4;
+/** A leg that stays this near a stored hop is that hop. */
+const SAME_HOP = 5.5;
+
+export interface StoredHop extends Simplified {
+  readonly index: number;
+  /** It runs from the place with the lower id. */
+  readonly from: Place;
+  readonly to: Place;
+  /** An index into `HOP_SOURCES`. */
+  readonly source: number;
+  readonly metres: Float64Array;
+  readonly box: Box;
+}
+
+const sourceOf = ({ origin }: Leg): number =>
+  HOP_SOURCES.indexOf(
+    origin <= OTHER_SHAPE
+      ? 'shape'
+      : origin === RAIL_LINES
+        ? 'routed'
+        : 'approximate'
+  );
+
+function isSame(coords: Coords, hop: StoredHop): boolean {
+  const stored = hop.coords;
+  if (
+    metresApart(spotAt(coords, 0), spotAt(stored, 0)) > SAME_HOP ||
+    metresApart(lastSpot(coords), lastSpot(stored)) > SAME_HOP
+  ) {
+    return false;
+  }
+  return (
+    follow(coords, stored, SAME_HOP).points * 2 === coords.length &&
+    follow(stored, coords, SAME_HOP).points * 2 === stored.length
+  );
+}
+
+/** Keeps each distinct track between two stations once. */
+export class HopStore {
+  readonly hops: StoredHop[] = [];
+  private readonly pairs = new Map<number, StoredHop[]>();
+  private readonly known = new Map<Leg, { key: number; ref: HopRef }>();
+
+  add(from: Place, to: Place, leg: Leg): HopRef {
+    const key = pairKey(from, to);
+    const known = this.known.get(leg);
+    if (known?.key === key) return known.ref;
+    const ref =
+      from.id > to.id
+        ? this.intern(to, from, reversed(leg.coords), sourceOf(leg)) + 1
+        : this.intern(from, to, leg.coords, sourceOf(leg));
+    this.known.set(leg, { key, ref });
+    return ref;
+  }
+
+  /** A pair of stations counts under the least exact of its hops. */
+  counts(): HopCounts {
+    const counts = { shape: 0, routed: 0, approximate: 0 };
+    for (const hops of this.pairs.values()) {
+      if (hops[0]!.from === hops[0]!.to) continue;
+      counts[HOP_SOURCES[Math.max(...hops.map((hop) => hop.source))]!]++;
+    }
+    return counts;
+  }
+
+  toTrack(hopDrawn: Uint8Array): Track {
+    const { hops } = this;
+    const starts = startsOf(hops.map((hop) => hop.metres.length));
+    const pointMetres = new Float32Array(starts[hops.length]!);
+    const pointSignificance = new Uint16Array(pointMetres.length);
+    for (const { index, metres, significance } of hops) {
+      pointMetres.set(metres, starts[index]);
+      pointSignificance.set(significance, starts[index]);
+    }
+    return {
+      hopPoints: Uint32Array.from(starts),
+      hopSource: Uint8Array.from(hops, (hop) => hop.source),
+      hopDrawn,
+      hopBoxes: concat(hops.map((hop) => hop.box)),
+      pointCoords: concat(hops.map((hop) => hop.coords)),
+      pointMetres,
+      pointSignificance,
+    };
+  }
+
+  private intern(from: Place, to: Place, line: Coords, source: number): HopRef {
+    const variants = remembered(this.pairs, pairKey(from, to), () => []);
+    // A stub at a station is too short to compare, but its heading matters.
+    const same =
+      from !== to &&
+      variants.find((hop) => hop.source === source && isSame(line, hop));
+    if (same) return same.index * 2;
+    const { coords, significance } = simplify(line, TOLERANCE);
+    const hop: StoredHop = {
+      index: this.hops.length,
+      from,
+      to,
+      source,
+      coords,
+      significance,
+      metres: measure(coords),
+      box: boxOf(coords),
+    };
+    variants.push(hop);
+    this.hops.push(hop);
+    return hop.index * 2;
+  }
+}

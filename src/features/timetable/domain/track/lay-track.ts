@@ -1,0 +1,162 @@
+import type { LatLon } from '@/core/geo';
+import type { Pacer } from '@/core/pacer';
+
+import { ShapeLender } from './borrow-shapes';
+import { drawnHops } from './drawn-hops';
+import { fitShape } from './fit-shape';
+import { HopStore } from './hop-store';
+import { LegJoiner } from './join-legs';
+import type { Course, Place } from './leg';
+import type { Coords, Spot } from './polyline';
+import { RailRouter } from './rail-router';
+import { Shape } from './shape';
+import type { HopRef } from './track';
+import { MICRODEGREES } from './track';
+import type {
+  LaidTrack,
+  RailLoader,
+  RailRegion,
+  TrackRequest,
+} from './track-request';
+import { railRegionAt } from './track-request';
+
+interface PlannedCourse extends Course {
+  readonly itinerary: number;
+  /** Index into the distinct shapes, or -1. */
+  readonly shape: number;
+  readonly placeIds: readonly number[];
+}
+
+function compareLists(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  if (a.length !== b.length) return a.length - b.length;
+  for (let i = 0; i < a.length; i++) if (a[i] !== b[i]) return a[i]! - b[i]!;
+  return 0;
+}
+
+/** The place of each station, in the stations' order. */
+function placesOf(stations: readonly LatLon[]): Place[] {
+  const spots = stations.map(({ lat, lon }): Spot => [
+    Math.round(lat * MICRODEGREES),
+    Math.round(lon * MICRODEGREES),
+  ]);
+  const places = new Array<Place>(spots.length);
+  [...spots.keys()]
+    .sort((a, b) => compareLists(spots[a]!, spots[b]!) || a - b)
+    .forEach(
+      (station, id) => (places[station] = { id, spot: spots[station]! })
+    );
+  return places;
+}
+
+/** The distinct shapes, and which of them each given line is (or -1). */
+async function shapesOf(
+  lines: readonly Coords[],
+  pacer: Pacer
+): Promise<{ shapes: Shape[]; indexes: number[] }> {
+  const shapes: Shape[] = [];
+  const indexes = lines.map(() => -1);
+  const order = [...lines.keys()]
+    .filter((line) => lines[line]!.length >= 4)
+    .sort((a, b) => compareLists(lines[a]!, lines[b]!));
+  for (const line of order) {
+    if (pacer.isDue()) await pacer.rest();
+    const last = shapes[shapes.length - 1];
+    if (!last || compareLists(last.coords, lines[line]!) !== 0) {
+      shapes.push(new Shape(lines[line]!));
+    }
+    indexes[line] = shapes.length - 1;
+  }
+  return { shapes, indexes };
+}
+
+/** Whether the hop has no track yet and leads somewhere. */
+const isOpen = ({ places, legs }: Course, hop: number): boolean =>
+  !legs[hop] && places[hop] !== places[hop + 1];
+
+async function borrowShapes(
+  courses: readonly Course[],
+  lender: ShapeLender,
+  pacer: Pacer
+): Promise<void> {
+  for (const course of courses) {
+    const { places, legs } = course;
+    for (let hop = 0; hop < legs.length; hop++) {
+      if (!isOpen(course, hop)) continue;
+      if (pacer.isDue()) await pacer.rest();
+      legs[hop] = lender.lend(places[hop]!, places[hop + 1]!);
+    }
+  }
+}
+
+async function routeOverRail(
+  courses: readonly Course[],
+  loadRail: RailLoader,
+  pacer: Pacer
+): Promise<void> {
+  const routers = new Map<RailRegion, RailRouter>();
+  for (const course of courses) {
+    const open = course.legs.findIndex((_, hop) => isOpen(course, hop));
+    if (open < 0) continue;
+    if (pacer.isDue()) await pacer.rest();
+    const region = railRegionAt(course.places[open]!.spot[1] / MICRODEGREES);
+    if (!routers.has(region)) {
+      routers.set(region, new RailRouter(await loadRail(region)));
+    }
+    await routers.get(region)!.route(course, pacer);
+  }
+}
+
+/**
+ * Finds the track of every hop: from the trip's shape, else the feed's other
+ * shapes, else the rail lines, else a straight line. Stations, shapes and
+ * itineraries are sorted by content first, so their order changes nothing.
+ * Rejects if rail lines are needed and cannot be loaded or read.
+ */
+export async function layTrack(
+  request: TrackRequest,
+  pacer: Pacer
+): Promise<LaidTrack> {
+  const places = placesOf(request.stations);
+  const { shapes, indexes } = await shapesOf(request.shapes, pacer);
+  const courses: PlannedCourse[] = [];
+  for (const { stations, shape } of request.itineraries) {
+    if (pacer.isDue()) await pacer.rest();
+    const calls = Array.from(stations, (station) => places[station]!);
+    courses.push({
+      itinerary: courses.length,
+      shape: indexes[shape] ?? -1,
+      places: calls,
+      placeIds: calls.map((place) => place.id),
+      legs: new Array<undefined>(calls.length - 1).fill(undefined),
+    });
+  }
+  courses.sort(
+    (a, b) => b.shape - a.shape || compareLists(a.placeIds, b.placeIds)
+  );
+
+  for (const course of courses) {
+    if (pacer.isDue()) await pacer.rest();
+    if (course.shape >= 0) fitShape(course, shapes[course.shape]!);
+  }
+  if (shapes.length > 0) {
+    const sorted = [...places].sort((a, b) => a.id - b.id);
+    const lender = new ShapeLender(shapes, sorted, courses);
+    await borrowShapes(courses, lender, pacer);
+  }
+  await routeOverRail(courses, request.loadRail, pacer);
+
+  const joiner = new LegJoiner();
+  const store = new HopStore();
+  const hops = courses.map((): HopRef[] => []);
+  for (const course of courses) {
+    const legs = joiner.join(course);
+    for (let hop = 0; hop < legs.length; hop++) {
+      if (pacer.isDue()) await pacer.rest();
+      hops[course.itinerary]!.push(
+        store.add(course.places[hop]!, course.places[hop + 1]!, legs[hop]!)
+      );
+    }
+  }
+  const track = store.toTrack(await drawnHops(store.hops, pacer));
+  return { track, hops, counts: store.counts() };
+}
