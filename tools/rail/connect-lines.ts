@@ -1,0 +1,111 @@
+import Flatbush from 'flatbush';
+
+import type { Coords, Spot } from '@/features/timetable/domain/track/polyline';
+import {
+  boxAround,
+  boxOf,
+  cut,
+  lastSpot,
+  metresApart,
+  spotAt,
+} from '@/features/timetable/domain/track/polyline';
+import { approaches } from '@/features/timetable/domain/track/proximity';
+
+/** A loose end is joined to the nearest other line within this many metres. */
+const SNAP = 1500;
+/** Two loose ends are joined across a gap of up to this many metres. */
+const GAP = 4000;
+
+interface Segment {
+  readonly line: number;
+  readonly coords: Coords;
+  /** Where other lines meet it. */
+  readonly joints: Spot[];
+}
+
+/** Where two segments cross or touch, if they do. */
+function crossing(a: Coords, b: Coords): Spot | undefined {
+  const [ay, ax] = [a[2]! - a[0]!, a[3]! - a[1]!];
+  const [by, bx] = [b[2]! - b[0]!, b[3]! - b[1]!];
+  const [y, x] = [b[0]! - a[0]!, b[1]! - a[1]!];
+  const turn = ax * by - ay * bx;
+  const alongA = (x * by - y * bx) / turn;
+  const alongB = (x * ay - y * ax) / turn;
+  return alongA >= 0 && alongA <= 1 && alongB >= 0 && alongB <= 1
+    ? spotAt(cut(a, alongA, 1), 0)
+    : undefined;
+}
+
+/** The ends that no other line shares, with the index of their own. */
+function looseEnds(lines: readonly Coords[]): [Spot, number][] {
+  const uses = new Map<string, number>();
+  for (const line of lines) {
+    for (let point = 0; point < line.length / 2; point++) {
+      const key = spotAt(line, point).join();
+      uses.set(key, (uses.get(key) ?? 0) + 1);
+    }
+  }
+  return lines.flatMap((line, index) =>
+    [spotAt(line, 0), lastSpot(line)]
+      .filter((end) => uses.get(end.join()) === 1)
+      .map((end): [Spot, number] => [end, index])
+  );
+}
+
+/**
+ * Makes lines that were drawn for display fit for routing: they get a shared
+ * point wherever they cross, and loose ends are joined to what lies near.
+ */
+export function connectLines(lines: readonly Coords[]): Coords[] {
+  const segments = lines.flatMap((coords, line) =>
+    Array.from({ length: coords.length / 2 - 1 }, (_, i): Segment => ({
+      line,
+      coords: coords.subarray(i * 2, i * 2 + 4),
+      joints: [],
+    }))
+  );
+  const index = new Flatbush(segments.length);
+  for (const { coords } of segments) index.add(...boxOf(coords));
+  index.finish();
+
+  segments.forEach((segment, i) => {
+    for (const j of index.search(...boxOf(segment.coords))) {
+      const joint = j > i && crossing(segment.coords, segments[j]!.coords);
+      if (!joint) continue;
+      segment.joints.push(joint);
+      segments[j]!.joints.push(joint);
+    }
+  });
+
+  const bridges: Coords[] = [];
+  const ends = looseEnds(lines);
+  for (const [end, line] of ends) {
+    const [nearest] = index
+      .search(...boxAround(end, SNAP), (i) => segments[i]!.line !== line)
+      .flatMap((i) =>
+        approaches(segments[i]!.coords, end, SNAP).map((approach) => ({
+          ...approach,
+          segment: segments[i]!,
+        }))
+      )
+      .sort((a, b) => a.offset - b.offset);
+    if (nearest) {
+      const joint = spotAt(cut(nearest.segment.coords, nearest.at, 1), 0);
+      nearest.segment.joints.push(joint);
+      bridges.push(Int32Array.of(...end, ...joint));
+      continue;
+    }
+    for (const [other, otherLine] of ends) {
+      if (otherLine !== line && metresApart(end, other) <= GAP) {
+        bridges.push(Int32Array.of(...end, ...other));
+      }
+    }
+  }
+
+  const pieces = segments.map(({ coords, joints }) => {
+    const start = spotAt(coords, 0);
+    joints.sort((a, b) => metresApart(start, a) - metresApart(start, b));
+    return Int32Array.from([start, ...joints, lastSpot(coords)].flat());
+  });
+  return [...pieces, ...bridges];
+}
