@@ -21,6 +21,8 @@ export interface Formats {
   readonly date: (wall: number) => string;
   /** "Jan 6, 2027". */
   readonly dateWithYear: (wall: number) => string;
+  /** "January 2027". */
+  readonly month: (wall: number) => string;
   /** "Today", "Tomorrow" or "Yesterday", else as `date`. */
   readonly day: (wall: number, wallNow: number) => string;
   /** "Today · Wed, Jan 6", or further off "Friday, Jan 8". */
@@ -97,6 +99,10 @@ export function createFormats(
     weekdayShort: (wall) => weekdayIn(names.weekdaysShort, wall),
     date: (wall) => dateIn('short', wall),
     dateWithYear: (wall) => dateIn('withYear', wall),
+    month(wall) {
+      const date = new Date(wall * 1000);
+      return `${names.months[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
+    },
     day: (wall, wallNow) => nearDay(wall, wallNow) ?? dateIn('short', wall),
     dayHeading(wall, wallNow) {
       const near = nearDay(wall, wallNow);

@@ -1,4 +1,4 @@
-export { deviceLocale } from './device-locale';
+export { deviceLocale, firstWeekday, useDeviceLocale } from './device-locale';
 export type { Formats } from './formats';
 export type { Locale } from './locale';
 export type { MessageKey, Phrase, PlainKey, Translate } from './translator';

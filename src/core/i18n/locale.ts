@@ -15,9 +15,11 @@ export function createLocale(language: Language, hour12: boolean): Locale {
   return { language, t, format: createFormats(language, t, hour12) };
 }
 
-/** The first of the device's language codes that the app speaks. */
-export function matchLanguage(codes: readonly (string | null)[]): Language {
-  for (const code of codes) {
+/** The first of the device's languages that the app speaks. */
+export function matchLanguage(
+  preferred: readonly { readonly languageCode: string | null }[]
+): Language {
+  for (const { languageCode: code } of preferred) {
     const wanted = code === 'no' || code === 'nn' ? 'nb' : code;
     const match = LANGUAGES.find((language) => language === wanted);
     if (match) return match;

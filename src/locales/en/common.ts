@@ -13,6 +13,8 @@ export const common = {
   sheet: { expand: 'Expand the panel', collapse: 'Collapse the panel' },
   picker: {
     title: 'Date and time',
+    open: 'Date and time: {value}',
+    chosen: '{day}, selected',
     hour: 'Hour',
     minute: 'Minute',
     halfOfDay: 'Morning or afternoon',

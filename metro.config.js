@@ -1,0 +1,25 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('pmtiles', 'pbf', 'bin');
+
+// three's CommonJS build calls process.emitWarning, which Hermes lacks.
+const THREE = path.join(
+  path.dirname(require.resolve('three')),
+  'three.module.js'
+);
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === 'three'
+    ? { type: 'sourceFile', filePath: THREE }
+    : context.resolveRequest(context, name, platform);
+
+// A module is evaluated when first used, which keeps the calendar, the 3D view
+// and the other languages out of start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { AppShell } from '@/core/shell/app-shell';
+import { Wiring } from '@/wiring';
+
+export { CrashScreen as ErrorBoundary } from '@/core/shell/crash-screen';
+
+/** A screen opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <Wiring>
+      <AppShell />
+    </Wiring>
+  );
+}

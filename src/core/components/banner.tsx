@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, size, space, type Tone, useColors } from '../theme';
+import { Button } from './button';
+import { Frost } from './frost';
+import { Icon } from './icon';
+import type { IconName } from './icon-paths';
+import { Text } from './text';
+
+export interface Action {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+interface Props {
+  readonly text: string;
+  readonly icon?: IconName;
+  readonly tone?: Tone;
+  /** Frosted and only as wide as its text, for use over the map. */
+  readonly floating?: boolean;
+  readonly action?: Action;
+}
+
+/** A standing notice. What passes by itself is a toast. */
+export function Banner({
+  text,
+  icon = 'info',
+  tone = 'muted',
+  floating,
+  action,
+}: Props): ReactNode {
+  const wash = { backgroundColor: useColors().wash[tone] };
+  const Ground = floating ? Frost : View;
+  return (
+    <Ground
+      role="status"
+      style={[styles.banner, floating ? styles.floating : wash]}
+    >
+      <Icon name={icon} size={size.iconSmall} tone={tone} />
+      <Text
+        variant="note"
+        tone={tone === 'muted' ? 'text' : tone}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+      {action && <Button kind="link" {...action} />}
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  floating: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    borderRadius: radius.panel,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { radius, space, themedStyles } from '../theme';
+
+/** A solid panel that groups rows on a page. */
+export function Card({ style, ...rest }: ViewProps): ReactNode {
+  return <View {...rest} style={[useStyles().card, style]} />;
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.panel,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  divider: {
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.hairline,
+  },
+}));

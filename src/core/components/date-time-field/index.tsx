@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, type ViewStyle } from 'react-native';
+
+import { useFormat, useT } from '../../i18n';
+import { Button } from '../button';
+import { PickerDialog } from './_picker-dialog';
+
+/** All times are wall-clock seconds, in the zone that the caller means. */
+interface Props {
+  /** Null for "Now". */
+  readonly value: number | null;
+  readonly now: number;
+  readonly onChange: (value: number | null) => void;
+  /** Says in the dialog whose time is meant. */
+  readonly hint?: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A button that shows the chosen time, and opens the picker. */
+export function DateTimeField({
+  value,
+  now,
+  onChange,
+  hint,
+  style,
+}: Props): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  const label =
+    value === null
+      ? t('common.now')
+      : `${format.day(value, now)}, ${format.time(value)}`;
+  return (
+    <>
+      <Button
+        icon="clock"
+        label={label}
+        aria-label={t('common.picker.open', { value: label })}
+        onPress={() => setOpen(true)}
+        style={style}
+      />
+      {isOpen && (
+        <PickerDialog
+          initial={value ?? now}
+          now={now}
+          hint={hint}
+          onClose={() => setOpen(false)}
+          onPick={(picked) => {
+            setOpen(false);
+            onChange(picked);
+          }}
+        />
+      )}
+    </>
+  );
+}

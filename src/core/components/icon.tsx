@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { size as sizes, type Tone, useColors } from '../theme';
+import { ICON_PATHS, type IconName } from './icon-paths';
+
+interface Props {
+  readonly name: IconName;
+  readonly size?: number;
+  readonly tone?: Tone;
+  /** In place of the tone, on a fill. */
+  readonly color?: string;
+  readonly filled?: boolean;
+}
+
+/** Decoration: whatever holds it carries the label. */
+export function Icon({
+  name,
+  size = sizes.icon,
+  tone = 'text',
+  color,
+  filled,
+}: Props): ReactNode {
+  const colors = useColors();
+  const ink = color ?? colors.ink[tone];
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={RIGID}
+      aria-hidden
+    >
+      <Path
+        d={ICON_PATHS[name]}
+        stroke={ink}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        fill={filled ? ink : 'none'}
+      />
+    </Svg>
+  );
+}
+
+const RIGID = { flexShrink: 0 };

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { opacity, size } from '../theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A button of at least a thumb's size that fades while held. */
+export function Press({ style, ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.target, minHeight: size.target },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});

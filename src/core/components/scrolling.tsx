@@ -1,0 +1,60 @@
+import {
+  BottomSheetFlatList,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, type Ref, useContext } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '../theme';
+
+/** Inside the bottom sheet, scrolling has to share the drag with it. */
+export const InSheetContext = createContext(false);
+
+/** Scrolls edge to edge across the gutters, and ends clear of the home bar. */
+function useScrollProps(given: ScrollViewProps): ScrollViewProps {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    automaticallyAdjustKeyboardInsets: true,
+    style: StyleSheet.flatten([styles.bleed, given.style]),
+    contentContainerStyle: StyleSheet.flatten([
+      styles.content,
+      { paddingBottom },
+      given.contentContainerStyle,
+    ]),
+  };
+}
+
+/** A virtualised list for a page or the sheet. */
+export function List<T>(
+  props: FlatListProps<T> & { readonly ref?: Ref<FlatList<T>> }
+): ReactNode {
+  const Rows = useContext(InSheetContext)
+    ? (BottomSheetFlatList as unknown as typeof FlatList)
+    : FlatList;
+  return <Rows windowSize={7} {...props} {...useScrollProps(props)} />;
+}
+
+/** Short content for a page or the sheet, with gaps between its children. */
+export function Scroll(props: ScrollViewProps): ReactNode {
+  const Area = useContext(InSheetContext)
+    ? (BottomSheetScrollView as unknown as typeof ScrollView)
+    : ScrollView;
+  const contentContainerStyle = [styles.gaps, props.contentContainerStyle];
+  return (
+    <Area {...props} {...useScrollProps({ ...props, contentContainerStyle })} />
+  );
+}
+
+const styles = StyleSheet.create({
+  bleed: { flex: 1, marginHorizontal: -space.lg },
+  content: { paddingHorizontal: space.lg },
+  gaps: { gap: space.md },
+});

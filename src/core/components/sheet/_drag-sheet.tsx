@@ -1,0 +1,114 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '../../i18n';
+import { radius, size, space, themedStyles } from '../../theme';
+import { Frost } from '../frost';
+import { Press } from '../press';
+import { InSheetContext } from '../scrolling';
+import { SHEET_LEVELS, type SheetProps } from './sheet-props';
+
+/** Room for the grip and a title block. */
+const LOW_HEIGHT = 108;
+const MIDDLE_SHARE = 0.48;
+
+export function DragSheet({
+  level,
+  onLevelChange,
+  onCoverChange,
+  children,
+}: SheetProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [room, setRoom] = useState(0);
+  const heights = useMemo(
+    () => [
+      LOW_HEIGHT,
+      Math.max(LOW_HEIGHT + 1, Math.round(room * MIDDLE_SHARE)),
+      Math.max(LOW_HEIGHT + 2, room - top - space.md),
+    ],
+    [room, top]
+  );
+  const index = SHEET_LEVELS.indexOf(level);
+  const bottom = heights[index]!;
+  useEffect(() => {
+    if (room > 0) onCoverChange({ bottom, left: 0 });
+  }, [onCoverChange, room, bottom]);
+
+  function settle(at: number): void {
+    const next = SHEET_LEVELS[at];
+    if (!next || next === level) return;
+    if (Platform.OS !== 'web') selectionAsync().catch(() => {});
+    onLevelChange(next);
+  }
+
+  return (
+    <View
+      style={styles.stage}
+      // A hidden tab measures zero, and the sheet should stay where it is.
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || room)}
+    >
+      <BottomSheet
+        index={index}
+        snapPoints={heights}
+        onChange={settle}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        backgroundComponent={Background}
+        handleComponent={null}
+        // By default a screen reader would meet the whole sheet as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <Press
+          aria-label={t(
+            level === 'high' ? 'common.sheet.collapse' : 'common.sheet.expand'
+          )}
+          onPress={() => settle((index + 1) % SHEET_LEVELS.length)}
+          style={styles.handle}
+        >
+          <View style={styles.grip} />
+        </Press>
+        <View style={styles.content}>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <Frost style={[style, useStyles().background]} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    borderRadius: radius.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  // A full-size target, whose lower half lies over the title block's padding.
+  handle: {
+    zIndex: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: size.target * 2,
+    paddingTop: space.sm,
+    marginBottom: -size.target / 2,
+  },
+  grip: {
+    width: size.glyph,
+    height: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  content: { flex: 1, gap: space.md, paddingHorizontal: space.lg },
+}));

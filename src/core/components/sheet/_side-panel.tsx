@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, size, space } from '../../theme';
+import { Frost } from '../frost';
+import type { SheetProps } from './sheet-props';
+
+export function SidePanel({ onCoverChange, children }: SheetProps): ReactNode {
+  const { top, left, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    onCoverChange({ bottom: 0, left: left + space.lg + size.card });
+  }, [onCoverChange, left]);
+  return (
+    <Frost style={[styles.panel, { top, left, bottom }]}>{children}</Frost>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    width: size.card,
+    margin: space.lg,
+    gap: space.md,
+    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.sheet,
+  },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+export const SHEET_LEVELS = ['low', 'middle', 'high'] as const;
+export type SheetLevel = (typeof SHEET_LEVELS)[number];
+
+/** How far the sheet reaches into its parent from each edge, in points. */
+export interface SheetCover {
+  readonly bottom: number;
+  readonly left: number;
+}
+
+export interface SheetProps {
+  readonly level: SheetLevel;
+  readonly onLevelChange: (level: SheetLevel) => void;
+  /** Called as a move begins. Keep it stable, as a state setter is. */
+  readonly onCoverChange: (cover: SheetCover) => void;
+  readonly children: ReactNode;
+}

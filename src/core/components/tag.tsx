@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space, type Tone, useColors } from '../theme';
+import { Text } from './text';
+
+interface Props {
+  readonly label: string;
+  readonly tone?: Tone;
+}
+
+/** A short fact on a pale ground, such as "ET" or "+1". */
+export function Tag({ label, tone = 'muted' }: Props): ReactNode {
+  return (
+    <View style={[styles.tag, { backgroundColor: useColors().wash[tone] }]}>
+      <Text variant="caption" tone={tone} strong>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+    borderRadius: radius.tag,
+  },
+});

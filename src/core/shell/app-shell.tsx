@@ -1,0 +1,56 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { font } from '../theme';
+import { COLORS } from '../theme/colors';
+import { SchemeContext } from '../theme/use-theme';
+import { useDocumentLanguage } from './document';
+import { ToastView } from './toast-view';
+
+const FONTS = {
+  [font.regular]: Inter_400Regular,
+  [font.strong]: Inter_600SemiBold,
+};
+
+/** The stack of screens, with what all of them share. */
+export function AppShell({
+  children,
+}: {
+  readonly children?: ReactNode;
+}): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const backgroundColor = COLORS[scheme].ground;
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const [hasFonts, fontFailure] = useFonts(FONTS);
+  useDocumentLanguage();
+  useEffect(() => {
+    void setBackgroundColorAsync(backgroundColor);
+  }, [backgroundColor]);
+
+  // The router keeps the splash screen up until the stack is there.
+  if (!hasFonts && !fontFailure) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView>
+        <StatusBar style="auto" />
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation,
+            contentStyle: { backgroundColor },
+          }}
+        />
+        {children}
+        <ToastView />
+      </GestureHandlerRootView>
+    </SchemeContext>
+  );
+}

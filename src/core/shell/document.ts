@@ -1,0 +1,4 @@
+/** A phone has no document; the web twin keeps the browser's up to date. */
+export function usePageTitle(_title: string): void {}
+
+export function useDocumentLanguage(): void {}

@@ -1,0 +1,105 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { Icon, Press, Text } from '../components';
+import { useT } from '../i18n';
+import { radius, size, space, themedStyles } from '../theme';
+
+/** By route name. Each tab shares its name with its icon and its label. */
+const TABS = {
+  index: 'home',
+  map: 'map',
+  search: 'search',
+  settings: 'settings',
+} as const;
+
+export function TabLayout(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The bar keeps clear of the home indicator, so its screens need not.
+  const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <SafeAreaInsetsContext value={aboveBar}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+        tabBar={(props) => <TabBar {...props} insets={insets} />}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </SafeAreaInsetsContext>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const tab = TABS[route.name as keyof typeof TABS];
+          const isCurrent = index === state.index;
+          const tone = isCurrent ? 'primary' : 'muted';
+          return (
+            <Press
+              key={route.key}
+              role="tab"
+              aria-selected={isCurrent}
+              onPress={() => navigation.navigate(route.name, route.params)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isCurrent && styles.current]}>
+                <Icon name={tab} tone={tone} />
+              </View>
+              <Text
+                variant="caption"
+                tone={tone}
+                strong={isCurrent}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`common.tabs.${tab}`)}
+              </Text>
+            </Press>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scene: { backgroundColor: colors.ground },
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.page },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.hair,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderRadius: radius.control,
+  },
+  pill: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  current: { backgroundColor: colors.wash.primary },
+}));

@@ -1,0 +1,80 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Button, Frost, Icon, RoundButton, Text } from '../components';
+import { useT } from '../i18n';
+import { duration, size, space } from '../theme';
+import { useToasts } from '../toast';
+
+export function ToastView(): ReactNode {
+  const t = useT();
+  const toasts = useToasts();
+  const toast = useStore(toasts, (state) => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text(t));
+    const timer = setTimeout(
+      () => toasts.dismiss(toast),
+      toast.action ? duration.toastWithAction : duration.toast
+    );
+    return () => clearTimeout(timer);
+  }, [toasts, toast, t]);
+
+  if (!toast) return null;
+  const { action, tone } = toast;
+  return (
+    <View style={[styles.stage, { top }]}>
+      <Frost role="alert" style={styles.toast}>
+        {tone === 'success' ? (
+          <Icon name="check" tone="primary" />
+        ) : (
+          <Icon name="warning" tone="danger" />
+        )}
+        <Text variant="detail" style={styles.text}>
+          {toast.text(t)}
+        </Text>
+        {action && (
+          <Button
+            kind="link"
+            label={t(action.label)}
+            onPress={() => {
+              toasts.dismiss(toast);
+              action.run();
+            }}
+          />
+        )}
+        <RoundButton
+          icon="close"
+          kind="bare"
+          tone="muted"
+          label={t('common.close')}
+          onPress={() => toasts.dismiss(toast)}
+        />
+      </Frost>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    padding: space.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: size.card,
+    padding: space.xs,
+    paddingLeft: space.lg,
+  },
+  text: { flex: 1, paddingLeft: space.md, paddingVertical: space.sm },
+});

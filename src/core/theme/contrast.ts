@@ -1,0 +1,21 @@
+/** WCAG's relative luminance of "#RRGGBB". */
+function luminance(hex: string): number {
+  const channel = (at: number): number => {
+    const value = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  };
+  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+}
+
+export function contrast(first: string, second: string): number {
+  const ratio = (luminance(first) + 0.05) / (luminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+
+/** White where it reads at 4.5:1 on the "#RRGGBB" fill, else black. */
+export function inkOn(fill: string): string {
+  return contrast(fill, WHITE) >= 4.5 ? WHITE : BLACK;
+}

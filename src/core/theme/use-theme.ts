@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { COLORS, type Colors, type Scheme } from './colors';
+import { size } from './tokens';
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useScheme = (): Scheme => useContext(SchemeContext);
+
+export const useColors = (): Colors => COLORS[useScheme()];
+
+export const useHasSidePanel = (): boolean =>
+  useWindowDimensions().width >= size.wide;
+
+/** A hook for styles that need colours; each scheme's are made once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
+  define: (colors: Colors) => T
+): () => T {
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetFor = (scheme: Scheme): T =>
+    (sheets[scheme] ??= StyleSheet.create(define(COLORS[scheme])));
+  return function useStyles() {
+    return sheetFor(useScheme());
+  };
+}

@@ -1,0 +1,6 @@
+export { createPreferences, type PreferencesStore, type Prefs } from './domain';
+export {
+  PreferencesProvider,
+  usePreferences,
+  useSetPreferences,
+} from './presentation/preferences-provider';
