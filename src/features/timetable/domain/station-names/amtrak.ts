@@ -16,8 +16,6 @@ export interface StationLabel {
 
 /** How far a station may lie from the centre of the town it is named after. */
 const TOWN_METRES = 15_000;
-/** How far to look for a town from a coast that the outlines cut off. */
-const COAST_METRES = 80_000;
 
 const OPERATOR = /\s*\bAmtrak\b( Sta(tion)?\b\.?)?/gi;
 /** "Station" stays where it is part of a name, as in "Union Station". */
@@ -58,9 +56,7 @@ export function labelAmtrakStation(stop: AmtrakStop): StationLabel {
 
   const towns = townsAround(stop, TOWN_METRES);
   const state =
-    towns.find((town) => isNamedAfter(tidied, town))?.state ??
-    stateAt(stop) ??
-    townsAround(stop, COAST_METRES)[0]?.state;
+    towns.find((town) => isNamedAfter(tidied, town))?.state ?? stateAt(stop);
   const town = NAMES_NO_PLACE.test(tidied)
     ? towns.find((nearby) => nearby.state === state)?.name
     : undefined;

@@ -11,6 +11,8 @@ export interface Town {
 
 const { outlines, towns }: Gazetteer = table;
 const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+/** How far the coarse coasts of the outlines may cut off land. */
+const COAST_UNITS = 0.3 * UNITS_PER_DEGREE;
 
 function firstTownNorthOf(lat: number): number {
   let low = 0;
@@ -58,13 +60,34 @@ function encloses(ring: readonly number[], x: number, y: number): boolean {
   return inside;
 }
 
-/** Right to about 2 km at a border; may be undefined within 10 km of a coast. */
+function squaredGap(ring: readonly number[], x: number, y: number): number {
+  let least = Infinity;
+  for (let i = 2; i < ring.length; i += 2) {
+    const east = x - ring[i - 2]!;
+    const north = y - ring[i - 1]!;
+    const dx = ring[i]! - ring[i - 2]!;
+    const dy = ring[i + 1]! - ring[i - 1]!;
+    const along = (east * dx + north * dy) / (dx * dx + dy * dy || 1);
+    const t = Math.max(0, Math.min(1, along));
+    least = Math.min(least, (east - t * dx) ** 2 + (north - t * dy) ** 2);
+  }
+  return least;
+}
+
+/** Right to about 2 km at a border. Just off a coast, the nearest state. */
 export function stateAt({ lat, lon }: LatLon): string | undefined {
   const x = lon * UNITS_PER_DEGREE;
   const y = lat * UNITS_PER_DEGREE;
-  for (const { state, box, ring } of outlines) {
-    if (x < box[0]! || x > box[2]! || y < box[1]! || y > box[3]!) continue;
-    if (encloses(ring, x, y)) return state;
+  const near: Gazetteer['outlines'][number][] = [];
+  for (const outline of outlines) {
+    const { box } = outline;
+    if (x < box[0]! - COAST_UNITS || x > box[2]! + COAST_UNITS) continue;
+    if (y < box[1]! - COAST_UNITS || y > box[3]! + COAST_UNITS) continue;
+    if (encloses(outline.ring, x, y)) return outline.state;
+    near.push(outline);
   }
-  return undefined;
+  return near
+    .map(({ state, ring }) => ({ state, gap: squaredGap(ring, x, y) }))
+    .filter(({ gap }) => gap <= COAST_UNITS ** 2)
+    .sort((a, b) => a.gap - b.gap)[0]?.state;
 }
