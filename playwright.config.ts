@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './e2e/support/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 8090);
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: Number(process.env.E2E_WORKERS ?? 1),
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `npm run -s build:web && npm run -s cli -- serve --port ${port}`,
+    url: baseURL,
+    timeout: 600_000,
+    // Given any folder, even one without feeds, the server contacts no publisher.
+    env: { FEEDS_DIR: process.env.FEEDS_DIR ?? 'e2e/support' },
+  },
+});
