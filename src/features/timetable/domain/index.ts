@@ -64,4 +64,4 @@ export {
 } from './schedule';
 export { instantOf, localDay, offsetAt, wallClock } from './zone';
 export { zoneLabel } from './zone-label';
-export { runPath, stationPath } from './paths';
+export { mapPath, runPath, stationPath } from './paths';

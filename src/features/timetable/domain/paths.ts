@@ -29,3 +29,16 @@ export function stationPath(
 ): `/station?${string}` {
   return withQuery('/station', { market, id: stationId });
 }
+
+/** "/map?market=US&station=NYP", or "…&train=48&date=2026-02-11". */
+export function mapPath(
+  market: MarketCode,
+  on: { readonly train: RunName } | { readonly station: string }
+): `/map?${string}` {
+  return withQuery(
+    '/map',
+    'train' in on
+      ? { market, train: on.train.trainId, date: on.train.serviceDate }
+      : { market, station: on.station }
+  );
+}

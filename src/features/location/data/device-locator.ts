@@ -1,0 +1,49 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  type LocationPermissionResponse,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { ResultAsync } from 'neverthrow';
+import { Linking, Platform } from 'react-native';
+
+import type { LocationAccess, Locator } from '../domain/locator';
+
+const PATIENCE_MS = 20_000;
+
+/** Without `maximumAge`, a browser may answer with a fix of any age. */
+const FIX_OPTIONS = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
+
+const isBrowser = Platform.OS === 'web';
+
+function toAccess(answer: LocationPermissionResponse): LocationAccess {
+  if (answer.status === 'granted') return 'granted';
+  // A browser claims that it can ask again, and never does.
+  return answer.status === 'denied' && (isBrowser || !answer.canAskAgain)
+    ? 'blocked'
+    : 'askable';
+}
+
+const unavailable = (): LocationAccess => 'blocked';
+
+/** The system can wait for a fix without end, as in a tunnel. */
+function inTime<T>(work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No fix.')), PATIENCE_MS);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export const deviceLocator: Locator = {
+  checkAccess: () =>
+    getForegroundPermissionsAsync().then(toAccess, unavailable),
+  askAccess: () =>
+    requestForegroundPermissionsAsync().then(toAccess, unavailable),
+  findPlace: () =>
+    ResultAsync.fromPromise(
+      inTime(getCurrentPositionAsync(FIX_OPTIONS)),
+      (cause) => cause
+    ).map(({ coords }) => ({ lat: coords.latitude, lon: coords.longitude })),
+  openSettings: isBrowser ? null : () => void Linking.openSettings(),
+};

@@ -1,0 +1,15 @@
+import type { ResultAsync } from 'neverthrow';
+
+import type { LatLon } from '@/core/geo';
+
+/** `blocked` can be lifted only in the system's or the browser's settings. */
+export type LocationAccess = 'askable' | 'granted' | 'blocked';
+
+export interface Locator {
+  /** Never shows a prompt. */
+  readonly checkAccess: () => Promise<LocationAccess>;
+  readonly askAccess: () => Promise<LocationAccess>;
+  readonly findPlace: () => ResultAsync<LatLon, unknown>;
+  /** Null where an app cannot open those settings. */
+  readonly openSettings: (() => void) | null;
+}
