@@ -168,8 +168,12 @@ async function transfer(
   }
 }
 
+/** A gateway, such as the stand-in, answers 504 if it reaches no publisher. */
 export const refusalOf = ({ status }: HttpReply): FeedRefusal =>
-  new FeedRefusal('refused', `The server answered with status ${status}`);
+  new FeedRefusal(
+    status === 504 ? 'unreachable' : 'refused',
+    `The server answered with status ${status}`
+  );
 
 const rangeFrom = (start: number): HttpHeaders => ({
   Range: `bytes=${start}-${start + RANGE_BYTES - 1}`,

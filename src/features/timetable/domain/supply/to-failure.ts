@@ -14,3 +14,6 @@ export function toFailure(
     detail: error instanceof Error ? error.message : String(error),
   };
 }
+
+export const isOffline = ({ code }: FeedFailure): boolean =>
+  code === 'unreachable' || code === 'timedOut';

@@ -1,0 +1,32 @@
+import type { NetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+import type { Presence } from '../domain/supply/presence';
+
+export function createDevicePresence(): Presence {
+  let isOnline = true;
+  return {
+    isForeground: () => AppState.currentState !== 'background',
+    isOnline: () => isOnline,
+    subscribe(onChange) {
+      const learn = ({ isConnected }: NetworkState): void => {
+        isOnline = isConnected !== false;
+        onChange();
+      };
+      const ask = (): void => {
+        getNetworkStateAsync().then(learn, () => learn({}));
+      };
+      const subscriptions = [
+        addNetworkStateListener(learn),
+        // A suspended app hears of no change in the network.
+        AppState.addEventListener('change', () => {
+          onChange();
+          ask();
+        }),
+      ];
+      ask();
+      return () => subscriptions.forEach((each) => each.remove());
+    },
+  };
+}

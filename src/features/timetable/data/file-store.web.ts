@@ -1,0 +1,18 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import type { FileStore } from '../domain/supply/file-store';
+import { createLocalLock } from '../domain/supply/file-store';
+
+export function createFileStore(): FileStore {
+  const store = createStore('timetables', 'files');
+  return {
+    // Browsers offer locks between tabs only on https and on localhost.
+    withLock: navigator.locks
+      ? async (name, work) => await navigator.locks.request(name, work)
+      : createLocalLock(),
+    list: () => keys<string>(store),
+    read: async (name) => (await get<Uint8Array>(name, store)) ?? null,
+    write: (name, bytes) => set(name, bytes, store),
+    remove: (name) => del(name, store),
+  };
+}

@@ -1,0 +1,13 @@
+import type { Asset } from 'expo-asset';
+
+import { HttpError } from '@/core/http/http';
+
+export async function readAsset({ uri, name }: Asset): Promise<Uint8Array> {
+  try {
+    const response = await fetch(uri);
+    if (response.ok) return new Uint8Array(await response.arrayBuffer());
+  } catch {
+    // Reported below, like a refusal.
+  }
+  throw new HttpError('unreachable', `The file ${name} could not be loaded`);
+}

@@ -1,0 +1,60 @@
+import { FeedRefusal } from '../feed-failure';
+import type { Market } from '../markets/market';
+import { MEGABYTE } from './bytes';
+import type { SizeConsent } from './download-feed';
+import { downloadFeed } from './download-feed';
+import { zipSourcesOf } from './feed-addresses';
+import type { KeptZip } from './kept-zip';
+import { createPartSink } from './kept-zip';
+import type { MarketCache } from './market-cache';
+import type { Job, SupplyDeps } from './supply-deps';
+
+const ASK_ABOVE_BYTES = 50 * MEGABYTE;
+
+/**
+ * Brings `zips`, the market's zips by id, up to date one by one, so that what
+ * arrived before a failure need not be fetched again. Resolves to them in order.
+ */
+export async function downloadMarket(
+  { files, get, feedBase }: SupplyDeps,
+  market: Market,
+  cache: MarketCache,
+  zips: Map<string, KeptZip>,
+  job: Job
+): Promise<KeptZip[]> {
+  const sources = zipSourcesOf(market, feedBase);
+  let spent = 0;
+  let agreed = false;
+  const consent: SizeConsent = {
+    covers: (bytes) => agreed || spent + bytes <= ASK_ABOVE_BYTES,
+    async ask(bytes) {
+      agreed = await job.confirm(spent + bytes);
+      if (!agreed) throw new FeedRefusal('cancelled', 'It was declined');
+    },
+  };
+
+  for (const [done, source] of sources.entries()) {
+    const { id } = source;
+    const stem = await cache.newName('zip');
+    const sink = createPartSink(files, stem);
+    const edition = await downloadFeed({
+      get,
+      source,
+      known: zips.get(id)?.edition ?? null,
+      sink,
+      consent,
+      signal: job.signal,
+      onProgress: (received, total) =>
+        job.onProgress(
+          'downloading',
+          total && (done + Math.min(received / total, 1)) / sources.length
+        ),
+    });
+    if (edition) {
+      const size = await sink.end();
+      zips.set(id, { id, edition, stem, size });
+      spent += size;
+    }
+  }
+  return sources.map(({ id }) => zips.get(id)!);
+}

@@ -1,0 +1,64 @@
+import type { FileStore } from './file-store';
+
+/** After the content, padded to whole words: its length and two sums. */
+const SEAL_WORDS = 3;
+
+/**
+ * Fletcher's sums over 32-bit words. Without a JIT this takes a fraction of
+ * the time of a CRC, and the whole timetable passes through it at each launch.
+ */
+function sumsOf(words: Uint32Array): readonly [number, number] {
+  let low = 1;
+  let high = 0;
+  for (let i = 0, end = words.length - 2; i < end; i++) {
+    low = (low + words[i]!) | 0;
+    high = (high + low) | 0;
+  }
+  return [low >>> 0, high >>> 0];
+}
+
+export function writeSealed(
+  files: FileStore,
+  name: string,
+  content: Uint8Array
+): Promise<void> {
+  const words = new Uint32Array(Math.ceil(content.length / 4) + SEAL_WORDS);
+  const bytes = new Uint8Array(words.buffer);
+  bytes.set(content);
+  words[words.length - SEAL_WORDS] = content.length;
+  words.set(sumsOf(words), words.length - 2);
+  return files.write(name, bytes);
+}
+
+/** The content; null if the file is missing, cut short or damaged. */
+export async function readSealed(
+  files: FileStore,
+  name: string
+): Promise<Uint8Array | null> {
+  const stored = await files.read(name);
+  if (!stored || stored.length % 4 !== 0) return null;
+  const bytes = stored.byteOffset % 4 === 0 ? stored : new Uint8Array(stored);
+  const count = bytes.length / 4;
+  if (count < SEAL_WORDS) return null;
+  const words = new Uint32Array(bytes.buffer, bytes.byteOffset, count);
+  const [low, high] = sumsOf(words);
+  return words[count - 2] === low && words[count - 1] === high
+    ? bytes.subarray(0, words[count - SEAL_WORDS])
+    : null;
+}
+
+export const writeSealedJson = (
+  files: FileStore,
+  name: string,
+  value: unknown
+): Promise<void> =>
+  writeSealed(files, name, new TextEncoder().encode(JSON.stringify(value)));
+
+/** The seal and the version in the file's name vouch for the type. */
+export async function readSealedJson<T>(
+  files: FileStore,
+  name: string
+): Promise<T | null> {
+  const bytes = await readSealed(files, name);
+  return bytes && (JSON.parse(new TextDecoder().decode(bytes)) as T);
+}

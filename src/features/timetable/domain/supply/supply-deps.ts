@@ -1,0 +1,32 @@
+import type { Clock } from '@/core/clock';
+import type { HttpGet } from '@/core/http/http';
+
+import type { Market, MarketCode } from '../markets/market';
+import type { RailLoader } from '../track/track-request';
+import type { FileStore } from './file-store';
+
+export interface SupplyDeps {
+  readonly markets: Readonly<Record<MarketCode, Market>>;
+  readonly files: FileStore;
+  readonly get: HttpGet;
+  readonly clock: Clock;
+  /** Where `<CODE>.zip` and `<CODE>.pb` are; null for the publishers. */
+  readonly feedBase: string | null;
+  readonly loadRail: RailLoader;
+  /** Lets the interface run, and resolves as soon after as it can. */
+  readonly yieldThread: () => Promise<void>;
+  /** A timetable packed under another revision is rebuilt from its download. */
+  readonly revision: string;
+}
+
+export type SupplyStage =
+  'opening' | 'downloading' | 'reading' | 'track' | 'packing';
+
+/** How the caller follows and steers a long piece of work. */
+export interface Job {
+  readonly signal: AbortSignal;
+  /** `share` runs from 0 to 1 within a stage, or is null if unknown. */
+  readonly onProgress: (stage: SupplyStage, share: number | null) => void;
+  /** Asks whether to go on with a large download of at least `bytes`. */
+  readonly confirm: (bytes: number) => Promise<boolean>;
+}

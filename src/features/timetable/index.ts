@@ -1,0 +1,19 @@
+export { createDeviceLibrary } from './data/device-library';
+export { createDevicePresence } from './data/device-presence';
+export type { CacheSummary, TimetableLibrary } from './domain/supply/library';
+export { TimetableGate } from './presentation/timetable-gate';
+export { TimetableNotices } from './presentation/timetable-notices';
+export type { TimetableState } from './presentation/timetable-state';
+export {
+  createTimetableStore,
+  type TimetableStore,
+} from './presentation/timetable-store';
+export {
+  TimetableProvider,
+  useMarket,
+  useSnapshot,
+  useSnapshotIfReady,
+  useTimetableLibrary,
+  useTimetableState,
+  useTimetableStore,
+} from './presentation/use-timetable';

@@ -1,0 +1,54 @@
+import type { Clock } from '@/core/clock';
+
+import type { Snapshot, Timetable } from '../domain';
+import type { MarketSupply } from '../domain/supply/library';
+import { liveExpiresAt } from '../domain/supply/library';
+
+/** Pairs one timetable with its newest live data. */
+export interface LivePoller {
+  /** The same object until the live data changes or expires. */
+  readonly snapshot: () => Snapshot;
+  readonly awaitsLive: () => boolean;
+  /** Polls if that is due, and returns when to call again. */
+  readonly tend: () => number;
+}
+
+export function createLivePoller(
+  supply: MarketSupply,
+  timetable: Timetable,
+  clock: Clock,
+  onChange: () => void
+): LivePoller {
+  const { realtime } = supply.market;
+  let snapshot: Snapshot = { timetable, live: null };
+  let awaitsLive = realtime !== null;
+  let pollAt = 0;
+
+  async function poll(): Promise<void> {
+    pollAt = Infinity;
+    const { live, nextCallAt } = await supply.pollLive(timetable);
+    // A damaged message takes nothing away before its time.
+    if (live) snapshot = { timetable, live };
+    awaitsLive = false;
+    pollAt = nextCallAt;
+    onChange();
+  }
+
+  return {
+    awaitsLive: () => awaitsLive,
+    snapshot() {
+      if (snapshot.live && clock() > liveExpiresAt(snapshot.live)) {
+        snapshot = { timetable, live: null };
+      }
+      return snapshot;
+    },
+    tend() {
+      if (!realtime) return Infinity;
+      const left = pollAt - clock();
+      const wasSetBack = left < Infinity && left > 2 * realtime.intervalSec;
+      if (left <= 0 || wasSetBack) poll();
+      const { live } = snapshot;
+      return Math.min(pollAt, live ? liveExpiresAt(live) + 1 : Infinity);
+    },
+  };
+}

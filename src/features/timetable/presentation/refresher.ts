@@ -1,0 +1,175 @@
+import type { Clock } from '@/core/clock';
+import { DAY, MINUTE } from '@/core/clock';
+
+import type { FeedFailure } from '../domain/feed-failure';
+import type { MarketSupply } from '../domain/supply/library';
+import { EMPTY_STOCK } from '../domain/supply/library';
+import type { Stock } from '../domain/supply/stock';
+import type { Job } from '../domain/supply/supply-deps';
+import { isOffline } from '../domain/supply/to-failure';
+import type { Transfer } from './timetable-state';
+
+const BACK_OFF_SEC = [30, 60, 120];
+
+/** While the sample is on show, a real feed is looked for this often. */
+const SAMPLE_CHECK_SEC = 2 * MINUTE;
+
+/** Progress is passed on in steps of this size, to spare renders. */
+const PROGRESS_STEP = 0.02;
+
+export interface RefreshState {
+  readonly stock: Stock;
+  readonly transfer: Transfer | null;
+  /** Why the last refresh failed; it stands while the next is under way. */
+  readonly failure: FeedFailure | null;
+}
+
+/** Opens one market's cache, and keeps it fresh. */
+export interface Refresher {
+  readonly getState: () => RefreshState;
+  /** When `run` is next due; Infinity while it runs or waits for the user. */
+  readonly dueAt: () => number;
+  readonly run: () => void;
+  /** Runs as if nothing had failed before. */
+  readonly retry: () => void;
+  readonly onReconnect: () => void;
+  readonly accept: () => void;
+  readonly cancel: () => void;
+}
+
+interface RefresherDeps {
+  readonly supply: MarketSupply;
+  readonly clock: Clock;
+  readonly onChange: () => void;
+  /** Called for the first of a series of failures. */
+  readonly onFailure: (failure: FeedFailure) => void;
+}
+
+export function createRefresher(deps: RefresherDeps): Refresher {
+  const { supply, clock } = deps;
+  let state: RefreshState = {
+    stock: EMPTY_STOCK,
+    transfer: { status: 'loading', stage: 'opening', share: null },
+    failure: null,
+  };
+  let opened = false;
+  let running: AbortController | null = null;
+  let answer: ((agreed: boolean) => void) | undefined;
+  let failures = 0;
+  /** The next refresh is due `seconds` after `since`. */
+  let wait = { since: 0, seconds: 0 };
+
+  function change(next: Partial<RefreshState>): void {
+    state = { ...state, ...next };
+    deps.onChange();
+  }
+
+  const jobOf = ({ signal }: AbortController): Job => ({
+    signal,
+    onProgress(stage, exact) {
+      const share = exact && Math.floor(exact / PROGRESS_STEP) * PROGRESS_STEP;
+      const old = state.transfer;
+      const isNews =
+        old?.status !== 'loading' || old.stage !== stage || old.share !== share;
+      if (isNews && !signal.aborted) {
+        const agreed = old?.status === 'loading' && old.agreed;
+        change({ transfer: { status: 'loading', stage, share, agreed } });
+      }
+    },
+    confirm: (bytes) =>
+      new Promise((resolve) => {
+        if (signal.aborted) return resolve(false);
+        answer = resolve;
+        change({ transfer: { status: 'asking', bytes } });
+      }),
+  });
+
+  const periodOf = ({ held }: Stock): number =>
+    held.at(-1)?.entry.report.isSample ? SAMPLE_CHECK_SEC : DAY;
+
+  function dueAt(): number {
+    if (running) return Infinity;
+    // A wait that begins well in the future means the clock has been set back.
+    return clock() < wait.since - MINUTE ? 0 : wait.since + wait.seconds;
+  }
+
+  function settle(stock: Stock): void {
+    running = null;
+    failures = 0;
+    wait = { since: stock.checkedAt, seconds: periodOf(stock) };
+    change({ stock, transfer: null, failure: null });
+  }
+
+  function fail(failure: FeedFailure): void {
+    const step = Math.min(failures++, BACK_OFF_SEC.length - 1);
+    running = null;
+    wait = { since: clock(), seconds: BACK_OFF_SEC[step]! };
+    change({ transfer: { status: 'failed', failure }, failure });
+    if (step === 0) deps.onFailure(failure);
+  }
+
+  /** Resolves to the cache if it can stand without asking the server. */
+  async function openCache(job: Job): Promise<Stock | null> {
+    let stock = await supply.open();
+    if (!job.signal.aborted) change({ stock });
+    if (stock.needsRebuild && !job.signal.aborted) {
+      stock = await supply.rebuild(job).unwrapOr(stock);
+      if (!job.signal.aborted) change({ stock });
+    }
+    opened ||= !job.signal.aborted;
+    const isEnough =
+      stock.held.length > 0 && !stock.needsRebuild && periodOf(stock) === DAY;
+    return isEnough ? stock : null;
+  }
+
+  async function run(): Promise<void> {
+    if (running) return;
+    running = new AbortController();
+    const job = jobOf(running);
+    const cached = opened ? null : await openCache(job);
+    if (job.signal.aborted) return;
+    if (cached) return settle(cached);
+    job.onProgress('downloading', null);
+    const updated = await supply.update(job);
+    if (!job.signal.aborted) updated.match(settle, fail);
+  }
+
+  return {
+    getState: () => state,
+    dueAt,
+    run,
+    retry() {
+      failures = 0;
+      run();
+    },
+    onReconnect() {
+      if (state.failure && isOffline(state.failure))
+        wait = { since: 0, seconds: 0 };
+    },
+    accept() {
+      if (state.transfer?.status !== 'asking') return;
+      answer?.(true);
+      change({
+        transfer: {
+          status: 'loading',
+          stage: 'downloading',
+          share: 0,
+          agreed: true,
+        },
+      });
+    },
+    cancel() {
+      if (!running) return;
+      running.abort();
+      running = null;
+      answer?.(false);
+      const hasTimetable = state.stock.held.length > 0;
+      wait = { since: clock(), seconds: hasTimetable ? DAY : Infinity };
+      const failure = { code: 'cancelled', detail: '' } as const;
+      change({
+        transfer: hasTimetable ? null : { status: 'failed', failure },
+        failure: null,
+      });
+    },
+  };
+}

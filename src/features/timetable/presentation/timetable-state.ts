@@ -1,0 +1,31 @@
+import type { Snapshot } from '../domain';
+import type { FeedFailure } from '../domain/feed-failure';
+import type { Market } from '../domain/markets/market';
+import type { SupplyStage } from '../domain/supply/supply-deps';
+
+/** Where the work of getting a timetable stands. */
+export type Transfer =
+  | {
+      readonly status: 'loading';
+      readonly stage: SupplyStage;
+      /** From 0 to 1 within the stage, or null if unknown. */
+      readonly share: number | null;
+      /** Whether the user has been asked about this download, and agreed. */
+      readonly agreed?: boolean;
+    }
+  | { readonly status: 'asking'; readonly bytes: number }
+  | { readonly status: 'failed'; readonly failure: FeedFailure };
+
+export interface Ready {
+  readonly status: 'ready';
+  readonly snapshot: Snapshot;
+  readonly downloadedAt: number;
+  /** The refresh behind the timetable on show; null if all is well. */
+  readonly refresh: Transfer | null;
+  /** Whether the device or the last refresh found no connection. */
+  readonly isOffline: boolean;
+  /** True until the first look for live data has ended. */
+  readonly awaitsLive: boolean;
+}
+
+export type TimetableState = { readonly market: Market } & (Transfer | Ready);

@@ -1,0 +1,172 @@
+import { shallow } from 'zustand/shallow';
+import type { StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '@/core/clock';
+import type { Toasts } from '@/core/toast/toasts';
+
+import type { MarketCode } from '../domain/markets/market';
+import type { TimetableLibrary } from '../domain/supply/library';
+import type { Presence } from '../domain/supply/presence';
+import type { Held } from '../domain/supply/stock';
+import { inForce } from '../domain/supply/succession';
+import { isOffline } from '../domain/supply/to-failure';
+import { createAlarm } from './alarm';
+import type { LivePoller } from './live-poller';
+import { createLivePoller } from './live-poller';
+import type { Refresher } from './refresher';
+import { createRefresher } from './refresher';
+import type { TimetableState } from './timetable-state';
+
+export interface TimetableStoreDeps {
+  readonly library: TimetableLibrary;
+  readonly presence: Presence;
+  readonly clock: Clock;
+  readonly toasts: Pick<Toasts, 'show'>;
+}
+
+export interface TimetableStore extends Omit<
+  StoreApi<TimetableState>,
+  'setState'
+> {
+  readonly library: TimetableLibrary;
+  /** Drops the market in memory and loads this one. Nothing loads before it. */
+  readonly select: (code: MarketCode) => void;
+  /** Asks the server for a newer timetable now. */
+  readonly retry: () => void;
+  /** Agrees to the large download that is being asked about. */
+  readonly accept: () => void;
+  /** Declines or stops the download. */
+  readonly cancel: () => void;
+  /** Ends all work and timers, until the next `select`. */
+  readonly stop: () => void;
+}
+
+/** The selected market's work, which ends with the selection. */
+interface Session {
+  readonly code: MarketCode;
+  readonly refresher: Refresher;
+  readonly end: () => void;
+}
+
+export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
+  const { setState, ...store } = createStore<TimetableState>(() => ({
+    market: deps.library.supplyOf('US').market,
+    status: 'loading',
+    stage: 'opening',
+    share: null,
+  }));
+  let session: Session | undefined;
+
+  function show(state: TimetableState): void {
+    if (!shallow(state, store.getState())) setState(state, true);
+  }
+  function stop(): void {
+    session?.end();
+    session = undefined;
+  }
+
+  return {
+    ...store,
+    library: deps.library,
+    select(code) {
+      if (session?.code === code) return;
+      stop();
+      session = startSession(deps, code, show);
+    },
+    retry: () => session?.refresher.retry(),
+    accept: () => session?.refresher.accept(),
+    cancel: () => session?.refresher.cancel(),
+    stop,
+  };
+}
+
+/** Reading the cache again gives new objects for the same timetable. */
+const isSame = ({ entry: a }: Held, { entry: b }: Held): boolean =>
+  a.packed === b.packed && a.downloadedAt === b.downloadedAt;
+
+function startSession(
+  { library, presence, clock, toasts }: TimetableStoreDeps,
+  code: MarketCode,
+  show: (state: TimetableState) => void
+): Session {
+  const supply = library.supplyOf(code);
+  const { market } = supply;
+  const alarm = createAlarm(clock, review);
+  const refresher = createRefresher({
+    supply,
+    clock,
+    onChange: review,
+    onFailure(failure) {
+      // Without a timetable, the screens themselves show the cause and Retry.
+      if (!shown) return;
+      toasts.show({
+        text: (t) => t(`timetable.failures.${failure.code}`),
+        action: {
+          label: 'common.retry',
+          run: () => ended || refresher.retry(),
+        },
+      });
+    },
+  });
+  let shown: { readonly held: Held; readonly poller: LivePoller } | undefined;
+  let ended = false;
+
+  function describe(): TimetableState {
+    const { transfer, failure } = refresher.getState();
+    if (!shown) return { market, ...transfer! };
+    return {
+      market,
+      status: 'ready',
+      snapshot: shown.poller.snapshot(),
+      downloadedAt: shown.held.entry.downloadedAt,
+      refresh: transfer,
+      isOffline:
+        !presence.isOnline() || (failure !== null && isOffline(failure)),
+      awaitsLive: shown.poller.awaitsLive(),
+    };
+  }
+
+  /** Shows how things stand, starts what is due, and sleeps until more is. */
+  function review(): void {
+    if (ended) return;
+    const now = clock();
+    const { stock } = refresher.getState();
+    const held = inForce(stock.held, now);
+    if (held && !(shown && isSame(held, shown.held))) {
+      const poller = createLivePoller(supply, held.timetable, clock, review);
+      shown = { held, poller };
+    }
+    show(describe());
+    if (ended || !presence.isForeground()) return alarm.clear();
+    if (now >= refresher.dueAt()) refresher.run();
+    alarm.set(
+      Math.min(
+        refresher.dueAt(),
+        shown?.poller.tend() ?? Infinity,
+        ...stock.held
+          .map(({ timetable }) => timetable.startsAt)
+          .filter((start) => start > now)
+      )
+    );
+  }
+
+  let wasOnline = presence.isOnline();
+  const unsubscribe = presence.subscribe(() => {
+    if (presence.isOnline() && !wasOnline) refresher.onReconnect();
+    wasOnline = presence.isOnline();
+    review();
+  });
+  review();
+
+  return {
+    code,
+    refresher,
+    end() {
+      ended = true;
+      unsubscribe();
+      alarm.clear();
+      refresher.cancel();
+    },
+  };
+}

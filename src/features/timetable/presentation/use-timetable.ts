@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+
+import { createService } from '@/core/service';
+
+import type { Snapshot } from '../domain';
+import type { Market } from '../domain/markets/market';
+import type { TimetableLibrary } from '../domain/supply/library';
+import type { TimetableState } from './timetable-state';
+import type { TimetableStore } from './timetable-store';
+
+export const [TimetableProvider, useTimetableStore] =
+  createService<TimetableStore>('timetable');
+
+export const [SnapshotProvider, useSnapshot] = createService<Snapshot>(
+  'snapshot of a TimetableGate'
+);
+
+/** Renders at each step of a download; the hooks below do not. */
+export const useTimetableState = (): TimetableState =>
+  useStore(useTimetableStore());
+
+export const useMarket = (): Market =>
+  useStore(useTimetableStore(), (state) => state.market);
+
+/** For what also shows something without a timetable, outside a gate. */
+export const useSnapshotIfReady = (): Snapshot | null =>
+  useStore(useTimetableStore(), (state) =>
+    state.status === 'ready' ? state.snapshot : null
+  );
+
+export const useTimetableLibrary = (): TimetableLibrary =>
+  useTimetableStore().library;

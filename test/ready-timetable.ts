@@ -1,0 +1,33 @@
+import { createStore } from 'zustand/vanilla';
+
+import { MARKETS } from '@/features/timetable/domain';
+
+/**
+ * A value for `TimetableProvider` that holds `snapshot` and loads nothing.
+ * Change what it shows with `setState`.
+ */
+export function readyTimetableStore(snapshot, code = 'US') {
+  const store = createStore(() => ({
+    market: MARKETS[code],
+    status: 'ready',
+    snapshot,
+    downloadedAt: 0,
+    refresh: null,
+    isOffline: false,
+    awaitsLive: false,
+  }));
+  const inMarket = (asked, value) => (asked === code ? value : null);
+  return {
+    ...store,
+    library: {
+      readCached: async (asked) => inMarket(asked, snapshot.timetable),
+      readLive: async (asked) => inMarket(asked, snapshot.live),
+      summaries: async () => ({}),
+    },
+    select: jest.fn(),
+    retry: jest.fn(),
+    accept: jest.fn(),
+    cancel: jest.fn(),
+    stop: jest.fn(),
+  };
+}
