@@ -14,6 +14,10 @@ import {
 
 import { memorySaving } from './memory-storage';
 
+// The router's test library swaps in Reanimated's mock, which lacks this hook.
+jest.requireActual('react-native-reanimated/mock').useReducedMotion = () =>
+  true;
+
 interface Options {
   /** An ISO instant. From there time moves only with Jest's fake timers. */
   readonly at?: string;

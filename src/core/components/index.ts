@@ -12,6 +12,7 @@ export type { IconName } from './icon-paths';
 export { LoadingBar } from './loading-bar';
 export { Page } from './page';
 export { Press } from './press';
+export { RenderGuard } from './render-guard';
 export { RoundButton } from './round-button';
 export { Row } from './row';
 export { List, Scroll } from './scrolling';

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Train Timetable Map',
+  advertisement: 'Advertisement',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

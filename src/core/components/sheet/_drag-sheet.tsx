@@ -4,6 +4,10 @@ import BottomSheet, {
 import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '../../i18n';
@@ -21,6 +25,7 @@ export function DragSheet({
   level,
   onLevelChange,
   onCoverChange,
+  floating,
   children,
 }: SheetProps): ReactNode {
   const t = useT();
@@ -41,6 +46,13 @@ export function DragSheet({
     if (room > 0) onCoverChange({ bottom, left: 0 });
   }, [onCoverChange, room, bottom]);
 
+  // Past the middle height the buttons stay behind, and the sheet covers them.
+  const edge = useSharedValue(0);
+  const highest = room - heights[1]!;
+  const riding = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(edge.get(), highest) }],
+  }));
+
   function settle(at: number): void {
     const next = SHEET_LEVELS[at];
     if (!next || next === level) return;
@@ -54,7 +66,13 @@ export function DragSheet({
       // A hidden tab measures zero, and the sheet should stay where it is.
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || room)}
     >
+      {level !== 'high' && (
+        <Animated.View style={[styles.floating, riding]}>
+          {floating}
+        </Animated.View>
+      )}
       <BottomSheet
+        animatedPosition={edge}
         index={index}
         snapPoints={heights}
         onChange={settle}
@@ -90,6 +108,14 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   stage: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  floating: {
+    position: 'absolute',
+    top: -size.target - space.md,
+    right: space.md,
+    flexDirection: 'row',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   background: {
     borderRadius: radius.sheet,
     borderBottomLeftRadius: 0,

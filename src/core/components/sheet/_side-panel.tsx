@@ -1,18 +1,25 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '../../theme';
 import { Frost } from '../frost';
 import type { SheetProps } from './sheet-props';
 
-export function SidePanel({ onCoverChange, children }: SheetProps): ReactNode {
-  const { top, left, bottom } = useSafeAreaInsets();
+export function SidePanel({
+  onCoverChange,
+  floating,
+  children,
+}: SheetProps): ReactNode {
+  const { top, left, right, bottom } = useSafeAreaInsets();
   useEffect(() => {
     onCoverChange({ bottom: 0, left: left + space.lg + size.card });
   }, [onCoverChange, left]);
   return (
-    <Frost style={[styles.panel, { top, left, bottom }]}>{children}</Frost>
+    <>
+      <Frost style={[styles.panel, { top, left, bottom }]}>{children}</Frost>
+      <View style={[styles.floating, { right, bottom }]}>{floating}</View>
+    </>
   );
 }
 
@@ -25,5 +32,12 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingHorizontal: space.lg,
     borderRadius: radius.sheet,
+  },
+  floating: {
+    position: 'absolute',
+    flexDirection: 'row',
+    gap: space.sm,
+    margin: space.lg,
+    pointerEvents: 'box-none',
   },
 });

@@ -14,5 +14,7 @@ export interface SheetProps {
   readonly onLevelChange: (level: SheetLevel) => void;
   /** Called as a move begins. Keep it stable, as a state setter is. */
   readonly onCoverChange: (cover: SheetCover) => void;
+  /** A row of buttons that rides on the top edge, or in the far corner. */
+  readonly floating?: ReactNode;
   readonly children: ReactNode;
 }

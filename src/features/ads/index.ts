@@ -1,0 +1,2 @@
+export { AdSlot, AdsProvider } from './ad-slot';
+export { placeholderAds } from './placeholder-ads';
