@@ -1,0 +1,14 @@
+export { distinct, sectionsName, sectionsNumber, shortName } from './names';
+export { routeColor } from './route-color';
+export { focusOf, servedStops, wordProgress } from './word-progress';
+export { departureDay } from './word-stops';
+export {
+  type Call,
+  callOf,
+  differsFromDevice,
+  expectedAt,
+  sentence,
+  type TimeWords,
+  wordCountdown,
+  wordTime,
+} from './word-time';

@@ -1,0 +1,8 @@
+export {
+  CallTime,
+  ClockFace,
+  StatusTag,
+  useClockWidth,
+} from './presentation/call-time';
+export { StopTimeline } from './presentation/stop-timeline';
+export { TrainGlyph } from './presentation/train-glyph';

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Tag, Text } from '@/core/components';
+import { useFormat, useLocale } from '@/core/i18n';
+import type { Tone } from '@/core/theme';
+import type { Day } from '@/features/timetable/domain';
+
+import {
+  type Call,
+  type Status,
+  type TimeWords,
+  wordTime,
+} from '../domain/word-time';
+
+const TONES: Readonly<Record<Status['kind'], Tone>> = {
+  onTime: 'primary',
+  early: 'accent',
+  late: 'warning',
+  withdrawn: 'danger',
+};
+
+/** The widths of "~00:00", and of what may follow it, at normal text size. */
+const WIDTH = { digits: 56, half: 18, dayMark: 14 } as const;
+
+/** The width that keeps a column of `ClockFace`s in line. */
+export function useClockWidth(hasDayMarks: boolean): number {
+  const { hour12 } = useFormat();
+  const scale = Math.min(useWindowDimensions().fontScale, 2);
+  return (
+    (WIDTH.digits +
+      (hour12 ? WIDTH.half : 0) +
+      (hasDayMarks ? WIDTH.dayMark : 0)) *
+    scale
+  );
+}
+
+interface FaceProps {
+  readonly words: TimeWords;
+  /** Grey, for a time that is past or of second rank. */
+  readonly quiet?: boolean;
+}
+
+/** The expected time with its day mark, over the planned one if that differs. */
+export function ClockFace({ words, quiet }: FaceProps): ReactNode {
+  const { parts, dayMark, planned, status } = words;
+  const isWithdrawn = status?.kind === 'withdrawn';
+  const tone =
+    quiet || isWithdrawn
+      ? 'muted'
+      : status && planned
+        ? TONES[status.kind]
+        : 'text';
+  return (
+    <>
+      <Text
+        variant={quiet ? 'body' : 'headline'}
+        tone={tone}
+        tabular
+        struck={isWithdrawn}
+      >
+        {parts[0]}
+        {parts[1] ? (
+          <Text variant="caption" tone={tone}>{` ${parts[1]}`}</Text>
+        ) : null}
+        {dayMark ? (
+          <Text variant="caption" tone="accent" strong>{` ${dayMark}`}</Text>
+        ) : null}
+      </Text>
+      {planned ? (
+        <Text variant="note" tone="muted" tabular struck>
+          {planned}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** "+5 min", "On time" or "Cancelled"; nothing without live data. */
+export function StatusTag({
+  words: { status },
+}: Pick<FaceProps, 'words'>): ReactNode {
+  return status && <Tag label={status.text} tone={TONES[status.kind]} />;
+}
+
+interface Props {
+  readonly call: Call;
+  readonly baseDay?: Day;
+}
+
+/** A station-local time with its day mark and delay. */
+export function CallTime({ call, baseDay }: Props): ReactNode {
+  const words = wordTime(useLocale(), call, baseDay);
+  return (
+    <View style={LEFT}>
+      <ClockFace words={words} />
+      <StatusTag words={words} />
+    </View>
+  );
+}
+
+const LEFT = { alignItems: 'flex-start' } as const;

@@ -1,0 +1,127 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Glyph, Tag, Text, TimelineDot, TimelineStop } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { radius, space, themedStyles, useColors } from '@/core/theme';
+
+import type { StopWords } from '../domain/word-stops';
+import { sentence } from '../domain/word-time';
+import { ClockFace, StatusTag } from './call-time';
+
+/** Where a stop lies, seen from the train. */
+export type Place = 'passed' | 'current' | 'next' | 'ahead';
+
+interface Props {
+  readonly words: StopWords;
+  readonly place: Place;
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly showsRide: boolean;
+  readonly color: string;
+  readonly clockWidth: number;
+  readonly onOpen?: (stationId: string) => void;
+}
+
+export const StopRow = memo(function StopRow({
+  words: { station, arrival, time, notes, ride, changes, spoken },
+  place,
+  isFirst,
+  isLast,
+  showsRide,
+  color,
+  clockWidth,
+  onOpen,
+}: Props): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { outline } = useColors();
+  const isPassed = place === 'passed';
+  const isSkipped = time.status?.kind === 'withdrawn';
+  const marker =
+    place === 'current' || place === 'next' ? t(`train.stops.${place}`) : null;
+  const ink = isPassed ? outline : color;
+  return (
+    <TimelineStop
+      testID="stop"
+      aria-label={sentence(marker, spoken)}
+      onPress={onOpen && (() => onOpen(station.id))}
+      isLast={isLast}
+      lineColor={ink}
+      style={marker ? styles.marked : undefined}
+      leading={
+        <View style={{ width: clockWidth }}>
+          {arrival && <ClockFace words={arrival} quiet />}
+          <ClockFace words={time} quiet={isPassed} />
+        </View>
+      }
+      mark={
+        marker ? (
+          <Glyph icon="train" color={color} small />
+        ) : isFirst || isLast ? (
+          <Glyph icon="pin" color={ink} small />
+        ) : (
+          <TimelineDot color={isSkipped ? outline : ink} filled={isPassed} />
+        )
+      }
+      onward={
+        showsRide &&
+        (ride || changes.length > 0) && (
+          <View style={styles.facts}>
+            {ride ? (
+              <Text variant="note" tone="muted" tabular>
+                {ride}
+              </Text>
+            ) : null}
+            {changes.map((change) => (
+              <Tag key={change} label={change} tone="accent" />
+            ))}
+          </View>
+        )
+      }
+    >
+      <Text
+        variant={isPassed || isSkipped ? 'body' : 'headline'}
+        tone={isPassed || isSkipped ? 'muted' : 'text'}
+        struck={isSkipped}
+      >
+        {station.name}
+      </Text>
+      {(marker || time.status || notes.length > 0) && (
+        <View style={[styles.facts, styles.notes]}>
+          {marker ? (
+            <Text variant="note" strong>
+              {marker}
+            </Text>
+          ) : null}
+          <StatusTag words={time} />
+          {notes.length > 0 && (
+            <Text variant="note" tone="muted" style={styles.shrinks}>
+              {notes.join(' · ')}
+            </Text>
+          )}
+        </View>
+      )}
+    </TimelineStop>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  marked: {
+    marginHorizontal: -space.sm,
+    marginBottom: space.xs,
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.block,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  notes: { paddingTop: space.hair },
+  shrinks: { flexShrink: 1 },
+}));
