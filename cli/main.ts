@@ -1,0 +1,55 @@
+import { Command } from 'commander';
+
+import { toHours, toInstant, toMarket, toPort } from './options';
+import { oneLine, remark } from './terminal';
+
+// Each command is loaded when it is run, so none pays for another's libraries.
+
+const program = new Command('train-timetable-map')
+  .description('Serves the train map, and answers questions about a GTFS feed.')
+  .configureOutput({
+    outputError: (text, write) => write(`${oneLine(text)}\n`),
+  });
+
+function query(name: string, description: string): Command {
+  return program
+    .command(name)
+    .description(description)
+    .requiredOption('--feed <zip>', 'a GTFS zip')
+    .option('--market <code>', "read it by that market's rules", toMarket)
+    .option('--realtime <file>', 'GTFS-Realtime TripUpdates (.pb)')
+    .option('--rail <file>', 'rail lines to route on (.geojson or .geojson.gz)')
+    .option('--at <instant>', 'an ISO 8601 instant (default: now)', toInstant)
+    .option('--json', 'print JSON');
+}
+
+program
+  .command('serve')
+  .description('serve the web app and its feeds on loopback')
+  .option('--port <number>', 'the port (default: 8080)', toPort)
+  .option('--sample', 'serve the sample timetable for the US')
+  .action(async (options) => (await import('./commands/serve')).serve(options));
+
+query('check', 'import a feed and report what it holds').action(
+  async (options) => (await import('./commands/check')).check(options)
+);
+
+query('positions', 'list the runs under way').action(async (options) =>
+  (await import('./commands/positions')).positions(options)
+);
+
+query('board', "list a station's departures or arrivals")
+  .requiredOption('--station <id>', "the station's stop_id")
+  .option('--arrivals', 'list arrivals')
+  .option('--hours <number>', 'how far to look ahead', toHours, 24)
+  .action(async (options) => (await import('./commands/board')).board(options));
+
+// A reader that stops early, such as `head`, is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+program.parseAsync().catch((error: Error) => {
+  remark(`error: ${error.message}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,45 @@
+import { open, readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+
+import type { ByteSource } from '@/features/timetable/domain/import/import-request';
+import { packRailLines } from '@/features/timetable/domain/track/rail-lines';
+import type { RailLoader } from '@/features/timetable/domain/track/track-request';
+
+import { inPackage } from '../package-root';
+
+/** The files that an import reads, on Node's file system. */
+
+export async function openByteSource(
+  path: string
+): Promise<ByteSource & { readonly close: () => Promise<void> }> {
+  const file = await open(path);
+  const stats = await file.stat();
+  if (!stats.isFile()) {
+    await file.close();
+    throw new Error(`${path} is not a file. Give the feed as a zip.`);
+  }
+  return {
+    size: stats.size,
+    read: async (offset, length) => {
+      const bytes = new Uint8Array(length);
+      const { bytesRead } = await file.read(bytes, 0, length, offset);
+      return bytes.subarray(0, bytesRead);
+    },
+    close: () => file.close(),
+  };
+}
+
+export const loadBundledRail: RailLoader = (region) =>
+  readFile(inPackage('assets', 'rail', `${region}.bin`));
+
+/** The lines of a .geojson or .geojson.gz file, in place of the bundled ones. */
+export async function readRailFile(path: string): Promise<RailLoader> {
+  const bytes = await readFile(path);
+  try {
+    const plain = path.endsWith('.gz') ? gunzipSync(bytes) : bytes;
+    const lines = packRailLines(JSON.parse(new TextDecoder().decode(plain)));
+    return () => Promise.resolve(lines);
+  } catch (error) {
+    throw new Error(`${path} holds no rail lines: ${(error as Error).message}`);
+  }
+}

@@ -1,0 +1,100 @@
+import { readFile } from 'node:fs/promises';
+
+import { MINUTE, systemClock } from '@/core/clock';
+import { unpaced } from '@/core/pacer';
+import {
+  coverageAt,
+  formatDay,
+  LIVE_EXPIRY_SEC,
+  type LiveData,
+  type MarketCode,
+  openTimetable,
+  readLiveData,
+  type Snapshot,
+  type Station,
+  type Timetable,
+} from '@/features/timetable/domain';
+import { importTimetable } from '@/features/timetable/domain/import';
+
+import { remark } from '../terminal';
+import { loadBundledRail, openByteSource, readRailFile } from './import-files';
+
+/** The options that every query command takes. */
+export interface QueryOptions {
+  readonly feed: string;
+  readonly market?: MarketCode;
+  readonly realtime?: string;
+  readonly rail?: string;
+  readonly at?: number;
+  readonly json?: boolean;
+}
+
+export interface Query {
+  readonly snapshot: Snapshot;
+  readonly now: number;
+}
+
+async function importFeed(options: QueryOptions): Promise<Timetable> {
+  const { feed, market = null, rail } = options;
+  const loadRail = rail ? await readRailFile(rail) : loadBundledRail;
+  const bytes = await openByteSource(feed);
+  const packed = await importTimetable({
+    files: [{ id: market ?? 'feed', bytes }],
+    market,
+    loadRail,
+    pacer: unpaced,
+  });
+  await bytes.close();
+  if (packed.isErr()) throw new Error(`${feed}: ${packed.error.detail}`);
+  return openTimetable(packed.value)!;
+}
+
+async function readLive(
+  timetable: Timetable,
+  { realtime, market }: QueryOptions,
+  now: number
+): Promise<LiveData | null> {
+  if (!realtime) return null;
+  if (market === 'US') {
+    remark('US times come from the timetable alone; --realtime is not used.');
+    return null;
+  }
+  const live = readLiveData(timetable, await readFile(realtime), now);
+  if (live.isErr()) {
+    if (live.error === 'damaged') {
+      throw new Error(`${realtime} is not a whole GTFS-Realtime message.`);
+    }
+    remark('Live data is unavailable: hardly any update matches this feed.');
+    return null;
+  }
+  const age = now - live.value.timestamp;
+  if (age <= LIVE_EXPIRY_SEC) return live.value;
+  remark(`Live data is ${Math.round(age / MINUTE)} minutes old, and not used.`);
+  return null;
+}
+
+/** Imports the feed as the app would. Throws an error that names the cause. */
+export async function openQuery(options: QueryOptions): Promise<Query> {
+  const now = options.at ?? Math.floor(systemClock());
+  const timetable = await importFeed(options);
+  const live = await readLive(timetable, options, now);
+  return { snapshot: { timetable, live }, now };
+}
+
+export function requireStation(timetable: Timetable, id: string): Station {
+  const station = timetable.findStation(id);
+  if (station) return station;
+  throw new Error(
+    `No train calls at a station with the id "${id}". Find ids with "search --by station".`
+  );
+}
+
+/** Why a query found nothing: the timetable's span if that is it, or `usual`. */
+export function whyEmpty({ snapshot, now }: Query, usual: string): string {
+  const { timetable } = snapshot;
+  return {
+    notStarted: `The timetable starts on ${formatDay(timetable.firstDay)}.`,
+    current: usual,
+    ended: `The timetable ended on ${formatDay(timetable.lastDay)}.`,
+  }[coverageAt(timetable, now)];
+}
