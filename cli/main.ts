@@ -44,6 +44,16 @@ query('board', "list a station's departures or arrivals")
   .option('--hours <number>', 'how far to look ahead', toHours, 24)
   .action(async (options) => (await import('./commands/board')).board(options));
 
+program
+  .command('devices')
+  .description('run the device registry')
+  .requiredOption('--port <number>', 'the port', toPort)
+  .requiredOption('--db <file>', 'its SQLite file, created if missing')
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .action(async (options) =>
+    (await import('./commands/devices')).devices(options)
+  );
+
 // A reader that stops early, such as `head`, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;

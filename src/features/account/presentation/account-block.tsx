@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Button, Glyph, Row } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { useToasts } from '@/core/toast';
+
+import { useAccount, useAccountId } from './use-account';
+
+export function AccountBlock(): ReactNode {
+  const t = useT();
+  const toasts = useToasts();
+  const account = useAccount();
+  const isSignedIn = useAccountId() !== null;
+  const isLoading = useStore(account, ({ status }) => status === 'loading');
+  const [isBusy, setBusy] = useState(false);
+
+  async function signIn(): Promise<void> {
+    setBusy(true);
+    const result = await account.signIn();
+    setBusy(false);
+    if (result.isErr()) toasts.show({ text: (t) => t('account.signInFailed') });
+  }
+
+  return (
+    <Row
+      leading={<Glyph icon="person" tone={isSignedIn ? 'primary' : 'muted'} />}
+      title={t(isSignedIn ? 'account.local' : 'account.signedOut')}
+      subtitle={t(isSignedIn ? 'account.signOutHint' : 'account.optional')}
+    >
+      <Button
+        kind="link"
+        label={t(isSignedIn ? 'account.signOut' : 'account.signIn')}
+        disabled={isBusy || isLoading}
+        onPress={isSignedIn ? account.signOut : signIn}
+        style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+      />
+    </Row>
+  );
+}
