@@ -7,6 +7,7 @@ const globals = require('globals');
 const FEATURES = [
   'timetable',
   'preferences',
+  'train-look',
   'location',
   'ads',
   'account',

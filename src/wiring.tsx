@@ -1,26 +1,122 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { type Clock, systemClock } from '@/core/clock';
+import { deviceLocale, type Locale } from '@/core/i18n';
 import { ClockProvider } from '@/core/time';
 import { createToasts, type Toasts, ToastsProvider } from '@/core/toast';
+import {
+  type Account,
+  AccountProvider,
+  createAccount,
+  createHttpRegistry,
+  createLocalAuth,
+  getPushToken,
+} from '@/features/account';
+import { AdsProvider, placeholderAds } from '@/features/ads';
+import {
+  createFollows,
+  createNotifier,
+  defineBackgroundCheck,
+  type Follows,
+  FollowsProvider,
+} from '@/features/follow';
+import {
+  createLocationStore,
+  deviceLocator,
+  LocationProvider,
+  type LocationStore,
+} from '@/features/location';
 import {
   createPreferences,
   PreferencesProvider,
   type PreferencesStore,
 } from '@/features/preferences';
+import {
+  createDeviceLibrary,
+  createDevicePresence,
+  createTimetableStore,
+  TimetableProvider,
+  type TimetableStore,
+} from '@/features/timetable';
 
 interface Services {
   readonly clock: Clock;
   readonly toasts: Toasts;
   readonly preferences: PreferencesStore;
+  readonly timetable: TimetableStore;
+  readonly location: LocationStore;
+  readonly account: Account;
+  readonly follows: Follows;
 }
 
 /** The one place that knows which implementation stands behind each service. */
 function buildServices(): Services {
+  const clock = systemClock;
   const toasts = createToasts();
   const saving = { storage: AsyncStorage, toasts };
-  return { clock: systemClock, toasts, preferences: createPreferences(saving) };
+  const preferences = createPreferences(saving);
+  const locale = (): Locale =>
+    deviceLocale(preferences.getState().data.language);
+
+  const library = createDeviceLibrary(clock);
+  const presence = createDevicePresence();
+  const timetable = createTimetableStore({ library, presence, clock, toasts });
+
+  const registryUrl = process.env.EXPO_PUBLIC_REGISTRY_URL;
+  const account = createAccount({
+    ...saving,
+    auth: createLocalAuth(),
+    registry: registryUrl ? createHttpRegistry(registryUrl) : null,
+    getPushToken,
+  });
+
+  const follows = createFollows({
+    ...saving,
+    clock,
+    notifier: createNotifier(() => locale().t('follow.heading')),
+    ready: Promise.all([preferences.loaded, account.loaded]),
+    audience: () => ({
+      accountId: account.getState().data.accountId,
+      notificationsOn: preferences.getState().data.notificationsOn,
+      locale: locale(),
+    }),
+    shownSnapshot(code) {
+      const state = timetable.getState();
+      const isShown = state.status === 'ready' && state.market.code === code;
+      return isShown && presence.isForeground() ? state.snapshot : null;
+    },
+    async fetchSnapshot(code) {
+      const cached = await library.readCached(code);
+      if (!cached) return null;
+      return { timetable: cached, live: await library.readLive(code, cached) };
+    },
+  });
+
+  const location = createLocationStore(deviceLocator);
+  return { clock, toasts, preferences, timetable, location, account, follows };
+}
+
+/** The screens and the background check share one graph, and so one cache lock. */
+let graph: Services | undefined;
+const services = (): Services => (graph ??= buildServices());
+
+defineBackgroundCheck(() => services().follows.refresh());
+
+/** Starts the work that goes on while there are screens. Returns how to stop. */
+function start({ preferences, timetable, account }: Services): () => void {
+  const showMarket = (): void => {
+    const { status, data } = preferences.getState();
+    if (status === 'ready') timetable.select(data.marketCode);
+  };
+  const unsubscribe = preferences.subscribe(showMarket);
+  showMarket();
+  void account.flush();
+  return () => {
+    unsubscribe();
+    timetable.stop();
+    account.stop();
+  };
 }
 
 export function Wiring({
@@ -28,12 +124,21 @@ export function Wiring({
 }: {
   readonly children: ReactNode;
 }): ReactNode {
-  const [services] = useState(buildServices);
+  const [app] = useState(services);
+  useEffect(() => start(app), [app]);
   return (
-    <ClockProvider value={services.clock}>
-      <ToastsProvider value={services.toasts}>
-        <PreferencesProvider value={services.preferences}>
-          {children}
+    <ClockProvider value={app.clock}>
+      <ToastsProvider value={app.toasts}>
+        <PreferencesProvider value={app.preferences}>
+          <TimetableProvider value={app.timetable}>
+            <LocationProvider value={app.location}>
+              <AccountProvider value={app.account}>
+                <FollowsProvider value={app.follows}>
+                  <AdsProvider value={placeholderAds}>{children}</AdsProvider>
+                </FollowsProvider>
+              </AccountProvider>
+            </LocationProvider>
+          </TimetableProvider>
         </PreferencesProvider>
       </ToastsProvider>
     </ClockProvider>

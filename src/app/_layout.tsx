@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/core/shell/app-shell';
+import { FollowKeeper } from '@/features/follow';
 import { Wiring } from '@/wiring';
 
 export { CrashScreen as ErrorBoundary } from '@/core/shell/crash-screen';
@@ -11,7 +12,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   return (
     <Wiring>
-      <AppShell />
+      <AppShell>
+        <FollowKeeper />
+      </AppShell>
     </Wiring>
   );
 }

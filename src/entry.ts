@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+// The system may start the app for its background check alone, and then the
+// router loads no route. The wiring defines that check.
+import './wiring';

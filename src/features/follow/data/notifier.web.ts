@@ -1,0 +1,53 @@
+import type { Notice, Notifier, Permission, Tap } from '../domain/notifier';
+
+/** Timers drift while a computer sleeps, so a long wait is taken in steps. */
+const LONGEST_WAIT_MS = 60_000;
+
+const isSupported = (): boolean => typeof Notification === 'function';
+
+const toPermission = (state: NotificationPermission): Permission =>
+  state === 'default' ? 'undetermined' : state;
+
+/** The browser's notifications, which come only while the page is open. */
+export function createNotifier(): Notifier {
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const listeners = new Set<(tap: Tap) => void>();
+
+  function cancel(id: string): void {
+    clearTimeout(timers.get(id));
+    timers.delete(id);
+  }
+  function post(notice: Notice, instant: number | null): void {
+    const { id, title, body, payload } = notice;
+    cancel(id);
+    const wait = (instant ?? 0) * 1000 - Date.now();
+    if (wait > 0) {
+      const step = Math.min(wait, LONGEST_WAIT_MS);
+      timers.set(id, setTimeout(post, step, notice, instant));
+      return;
+    }
+    const shown = new Notification(title, { body, tag: id, data: payload });
+    const tap = { key: `${id}@${Date.now()}`, payload };
+    shown.onclick = () => {
+      window.focus();
+      shown.close();
+      listeners.forEach((listener) => listener(tap));
+    };
+  }
+
+  return {
+    permission: async () =>
+      isSupported() ? toPermission(Notification.permission) : 'denied',
+    askPermission: async () =>
+      toPermission(await Notification.requestPermission()),
+    openSettings: null,
+    scheduledIds: async () => Array.from(timers.keys()),
+    post: async (notice, instant) => post(notice, instant),
+    cancel: async (id) => cancel(id),
+    onTap(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setBackgroundChecks: async () => undefined,
+  };
+}

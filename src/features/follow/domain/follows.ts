@@ -1,0 +1,119 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
+import type { MarketCode, TrainRun } from '@/features/timetable/domain';
+
+import { type FollowData, FOLLOWS_FORMAT, outlineOf } from './followed-train';
+import { pathOfPayload, type Permission } from './notifier';
+import { createReview, editFollow, type ReviewDeps } from './review';
+
+export interface FollowsDeps extends Saving, ReviewDeps {
+  /** Settles once `audience` tells the stored truth. */
+  readonly ready: Promise<unknown>;
+}
+
+export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
+  readonly permission: Omit<StoreApi<Permission>, 'setState'>;
+  readonly openSettings: (() => void) | null;
+  readonly follow: (market: MarketCode, run: TrainRun) => Promise<void>;
+  readonly unfollow: (id: string) => Promise<void>;
+  readonly setBell: (id: string, isOn: boolean) => Promise<void>;
+  /** Call when the audience changes. Waits for no network. */
+  readonly reschedule: () => Promise<void>;
+  /** Call when a timetable or its live data changes, or time has passed. */
+  readonly refresh: () => Promise<void>;
+  /** Reports each tapped notification's link once. Returns how to stop. */
+  readonly onOpen: (open: (path: `/train?${string}`) => void) => () => void;
+}
+
+export function createFollows(deps: FollowsDeps): Follows {
+  const { notifier, toasts } = deps;
+  const saved = createSavedStore(FOLLOWS_FORMAT, deps);
+  const { update, ...store } = saved;
+  const permission = createStore<Permission>(() => 'undetermined');
+  const review = createReview(saved, deps);
+
+  /** Runs the task's calls one after another, once all stored data is in. */
+  function inTurn(task: () => Promise<void>): () => Promise<void> {
+    let last: Promise<unknown> = Promise.all([store.loaded, deps.ready]);
+    return () =>
+      (last = last
+        .then(task)
+        .catch(() => toasts.show({ text: (t) => t('follow.failed') })));
+  }
+  const reschedule = inTurn(async () => {
+    permission.setState(await notifier.permission());
+    await review.schedule();
+  });
+  const refresh = inTurn(async () => {
+    await reschedule();
+    await review.inspect();
+    await reschedule();
+  });
+
+  async function askIfWanted(): Promise<void> {
+    const { notificationsOn } = deps.audience();
+    if (notificationsOn && permission.getState() === 'undetermined') {
+      permission.setState(await notifier.askPermission());
+    }
+  }
+  async function change(edit: (data: FollowData) => FollowData): Promise<void> {
+    await update(edit);
+    await reschedule();
+  }
+  /** Browsers ask for permission only straight after a press. */
+  async function ringFor(
+    edit: (data: FollowData) => FollowData
+  ): Promise<void> {
+    await Promise.all([askIfWanted(), update(edit)]);
+    await refresh();
+  }
+
+  return {
+    ...store,
+    permission,
+    openSettings: notifier.openSettings,
+    reschedule,
+    refresh,
+    async follow(marketCode, run) {
+      const outline = outlineOf(run);
+      if (!outline) return;
+      const { trainId, serviceDate } = run;
+      const id = `${marketCode}/${trainId}/${serviceDate}`;
+      const { accountId } = deps.audience();
+      const added = {
+        id,
+        marketCode,
+        trainId,
+        serviceDate,
+        accountId,
+        outline,
+      };
+      await ringFor((data) => ({
+        ...data,
+        follows: [
+          ...data.follows.filter((follow) => follow.id !== id),
+          { ...added, notify: true, alerted: [] },
+        ],
+      }));
+    },
+    unfollow: (id) =>
+      change((data) => ({
+        ...data,
+        follows: data.follows.filter((follow) => follow.id !== id),
+      })),
+    setBell(id, notify) {
+      const { accountId } = deps.audience();
+      const edit = editFollow(id, (f) => ({ ...f, notify, accountId }));
+      return notify ? ringFor(edit) : change(edit);
+    },
+    onOpen: (open) =>
+      notifier.onTap(async ({ key, payload }) => {
+        await store.loaded;
+        const path = pathOfPayload(payload);
+        if (!path || store.getState().data.lastTap === key) return;
+        void update((data) => ({ ...data, lastTap: key }));
+        open(path);
+      }),
+  };
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { MARKET_CODES, runPath } from '@/features/timetable/domain';
+
+const payloadSchema = z.object({
+  marketCode: z.enum(MARKET_CODES),
+  trainId: z.string(),
+  serviceDate: z.string(),
+});
+
+export type Payload = z.infer<typeof payloadSchema>;
+
+/** The link that a tap opens; null if the payload is not one of ours. */
+export function pathOfPayload(payload: unknown): `/train?${string}` | null {
+  const { data } = payloadSchema.safeParse(payload);
+  return data ? runPath(data.marketCode, data) : null;
+}
+
+export interface Notice {
+  /** A notice takes the place of any with the same id. */
+  readonly id: string;
+  readonly title: string;
+  readonly body: string;
+  readonly payload: Payload;
+}
+
+export interface Tap {
+  /** The same for the same tap, however often the system reports it. */
+  readonly key: string;
+  readonly payload: unknown;
+}
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+/** The platform's local notifications. */
+export interface Notifier {
+  readonly permission: () => Promise<Permission>;
+  readonly askPermission: () => Promise<Permission>;
+  /** Null where the app cannot open them. */
+  readonly openSettings: (() => void) | null;
+  readonly scheduledIds: () => Promise<string[]>;
+  /** At `instant`, or with null at once. */
+  readonly post: (notice: Notice, instant: number | null) => Promise<void>;
+  readonly cancel: (id: string) => Promise<void>;
+  /** Also reports the tap that started the app. Returns how to stop. */
+  readonly onTap: (listener: (tap: Tap) => void) => () => void;
+  /** Whether the system should wake the closed app to look for delays. */
+  readonly setBackgroundChecks: (areWanted: boolean) => Promise<void>;
+}

@@ -1,0 +1,8 @@
+export { defineBackgroundCheck } from './data/background-check';
+export { createNotifier } from './data/notifier';
+export { createFollows, type Follows } from './domain/follows';
+export { FollowControls } from './presentation/follow-controls';
+export { FollowKeeper } from './presentation/follow-keeper';
+export { FollowedTrains } from './presentation/followed-trains';
+export { NotificationsHint } from './presentation/notifications-hint';
+export { FollowsProvider } from './presentation/use-follows';

@@ -1,0 +1,101 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MINUTE } from '@/core/clock';
+import { Button, RoundButton, Text } from '@/core/components';
+import { type Locale, useLocale } from '@/core/i18n';
+import { space } from '@/core/theme';
+import { useNow } from '@/core/time';
+import { useAccountId } from '@/features/account';
+import { usePreferences } from '@/features/preferences';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import { progressOf, type TrainRun } from '@/features/timetable/domain';
+
+import { followOf, isBellOn, type Outline } from '../domain/followed-train';
+import { reminderTime } from '../domain/notices';
+import { NotificationsHint } from './notifications-hint';
+import { useFollowedTrains, useFollows, useIsDenied } from './use-follows';
+
+function wordReminder(
+  { t, format }: Locale,
+  outline: Outline,
+  now: number
+): string {
+  if (reminderTime(outline) <= now) return t('follow.tooLate');
+  const wall = reminderTime({ departs: outline.departsWall });
+  return t('follow.reminderAt', {
+    time: format.time(wall),
+    date: format.date(wall),
+    origin: outline.origin,
+  });
+}
+
+interface Props {
+  readonly run: TrainRun;
+  /** More buttons for the same row. */
+  readonly children?: ReactNode;
+}
+
+/** Follow and its bell, with a line on what will happen. */
+export function FollowControls({ run, children }: Props): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const follows = useFollows();
+  const market = useMarket().code;
+  const snapshot = useSnapshot();
+  const now = useNow(MINUTE);
+  const { notificationsOn } = usePreferences();
+  const accountId = useAccountId();
+  const isDenied = useIsDenied();
+  const follow = followOf(useFollowedTrains(), { market, snapshot }, run);
+  const isRinging = !!follow && !isDenied && isBellOn(follow, accountId);
+  const isOver = progressOf(snapshot, run, now).state === 'finished';
+
+  function toggle(): void {
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    void (follow ? follows.unfollow(follow.id) : follows.follow(market, run));
+  }
+
+  return (
+    <View style={styles.block}>
+      <View style={styles.buttons}>
+        {(follow || !isOver) && (
+          <Button
+            kind={follow ? 'quiet' : 'primary'}
+            icon={follow ? 'check' : 'plus'}
+            label={t(follow ? 'follow.unfollow' : 'follow.follow')}
+            onPress={toggle}
+            style={styles.main}
+          />
+        )}
+        {follow && (
+          <RoundButton
+            role="switch"
+            aria-checked={isRinging}
+            icon={isRinging ? 'bell' : 'bellOff'}
+            tone={isRinging ? 'primary' : 'muted'}
+            label={t('follow.bell')}
+            disabled={isDenied}
+            onPress={() => follows.setBell(follow.id, !isRinging)}
+          />
+        )}
+        {children}
+      </View>
+      {follow && <NotificationsHint />}
+      {isRinging && follow.outline.isRunning && !isOver && (
+        <Text variant="note" tone="muted" aria-live="polite">
+          {notificationsOn
+            ? wordReminder(locale, follow.outline, now)
+            : t('follow.switchedOff')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { flexGrow: 1 },
+});

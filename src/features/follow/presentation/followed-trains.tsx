@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MINUTE } from '@/core/clock';
+import {
+  Card,
+  Divider,
+  Glyph,
+  Heading,
+  RoundButton,
+  Row,
+  Text,
+} from '@/core/components';
+import { useLocale, useT } from '@/core/i18n';
+import { useNow } from '@/core/time';
+import { useMarket, useSnapshotIfReady } from '@/features/timetable';
+import { runPath } from '@/features/timetable/domain';
+import { TrainGlyph } from '@/features/train-look';
+import { sentence, wordProgress } from '@/features/train-look/domain';
+
+import { followedRun,type FollowedTrain } from '../domain/followed-train';
+import { useFollowedTrains, useFollows } from './use-follows';
+
+function FollowedRow({
+  follow,
+}: {
+  readonly follow: FollowedTrain;
+}): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const follows = useFollows();
+  const now = useNow(MINUTE);
+  const shown = useSnapshotIfReady();
+  const snapshot = useMarket().code === follow.marketCode ? shown : null;
+  const run = snapshot && followedRun(snapshot, follow);
+  const { fullName, origin, destination, departs, departsWall } =
+    follow.outline;
+
+  const journey = t('follow.journey', { origin, destination });
+  const departure = t('follow.departure', {
+    date: format.date(departsWall),
+    time: format.time(departsWall),
+  });
+  let status = departure;
+  if (snapshot && !run) status = t('follow.notRunning');
+  if (run && (now >= departs || run.cancelled)) {
+    status = wordProgress(locale, snapshot, run, now);
+  }
+
+  return (
+    <View style={styles.line}>
+      <Row
+        style={styles.row}
+        leading={
+          run ? (
+            <TrainGlyph train={run.train} />
+          ) : (
+            <Glyph icon="train" tone="muted" />
+          )
+        }
+        title={fullName}
+        subtitle={journey}
+        chevron={false}
+        aria-label={sentence(fullName, journey, status)}
+        onPress={() => router.push(runPath(follow.marketCode, follow))}
+      >
+        <Text variant="detail" tabular>
+          {status}
+        </Text>
+      </Row>
+      <RoundButton
+        kind="bare"
+        icon="close"
+        tone="muted"
+        label={t('follow.unfollowTrain', { train: fullName })}
+        onPress={() => follows.unfollow(follow.id)}
+      />
+    </View>
+  );
+}
+
+/** Every market's followed trains, soonest first; nothing if there are none. */
+export function FollowedTrains(): ReactNode {
+  const t = useT();
+  const follows = [...useFollowedTrains()].sort(
+    (a, b) => a.outline.departs - b.outline.departs
+  );
+  if (follows.length === 0) return null;
+  return (
+    <>
+      <Heading>{t('follow.heading')}</Heading>
+      <Card>
+        {follows.map((follow, index) => (
+          <Fragment key={follow.id}>
+            {index > 0 && <Divider />}
+            <FollowedRow follow={follow} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1 },
+});
