@@ -6,3 +6,5 @@ export {
 } from './presentation/call-time';
 export { StopTimeline } from './presentation/stop-timeline';
 export { TrainGlyph } from './presentation/train-glyph';
+export { MarketGate } from './presentation/market-gate';
+export { NotFound } from './presentation/not-found';

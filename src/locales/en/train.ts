@@ -1,5 +1,6 @@
 export const train = {
   title: 'Train details',
+  journey: '{from} to {to}',
   showOnMap: 'Show on map',
   view3d: '3D view',
   platform: 'Platform {platform}',
@@ -72,11 +73,8 @@ export const train = {
   },
   related: {
     coupled: 'Runs together with {train}',
-    stretch: 'From {from} to {to}',
     onward: 'Continues as {train}',
-    to: 'To {station}',
     inward: 'Arrives as {train}',
-    from: 'From {station}',
   },
   corrected: {
     arizonaZone:

@@ -1,0 +1,1 @@
+export { type BoardQuery, buildBoard } from './board';

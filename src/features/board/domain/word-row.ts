@@ -1,0 +1,66 @@
+import type { Locale } from '@/core/i18n/locale';
+import type { BoardKind } from '@/features/timetable/domain';
+import {
+  distinct,
+  sectionsName,
+  sentence,
+  shortName,
+  type TimeWords,
+  wordCountdown,
+  wordTime,
+} from '@/features/train-look/domain';
+
+import type { BoardRow } from './board-row';
+
+export interface RowWords {
+  readonly time: TimeWords;
+  /** "in 12 min", when the train is near. */
+  readonly countdown: string | null;
+  /** The destinations, or "From" the origins. */
+  readonly place: string;
+  readonly name: string;
+  readonly via: string | null;
+  /** One for each section where there are several: "27 to Portland". */
+  readonly sections: readonly { text: string; spoken: string }[];
+  /** The whole row as one sentence. */
+  readonly spoken: string;
+}
+
+export function wordRow(
+  locale: Locale,
+  row: BoardRow,
+  kind: BoardKind,
+  now: number
+): RowWords {
+  const { t, format } = locale;
+  const { sections, platform } = row;
+  const time = wordTime(locale, row);
+  const countdown = wordCountdown(locale, row, now);
+  const place = format.list(distinct(sections.map(({ end }) => end.name)));
+  const name = sectionsName(sections.map(({ train }) => train));
+  const via =
+    row.via.length > 0
+      ? t('board.via', { stops: row.via.map(shortName).join(', ') })
+      : null;
+  return {
+    time,
+    countdown: countdown?.text ?? null,
+    place: kind === 'departures' ? place : t('board.from', { place }),
+    name,
+    via,
+    sections: (sections.length > 1 ? sections : []).map(({ train, end }) => {
+      const named = (label: string): string =>
+        t(`board.section.${kind}`, { train: label, place: shortName(end) });
+      return {
+        text: named(train.number || train.fullName),
+        spoken: named(train.fullName),
+      };
+    }),
+    spoken: sentence(
+      t(`board.spoken.${kind}`, { time: time.spoken, train: name, place }),
+      countdown?.spoken,
+      platform && t('train.platform', { platform }),
+      via
+    ),
+  };
+}

@@ -1,0 +1,2 @@
+export { BoardPanel } from './presentation/board-panel';
+export { StationScreen } from './presentation/station-screen';

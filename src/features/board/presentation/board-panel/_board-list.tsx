@@ -1,0 +1,133 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DAY } from '@/core/clock';
+import { Button, Heading, List, Text } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { space } from '@/core/theme';
+import { TimetableNotices, useSnapshot } from '@/features/timetable';
+import {
+  type BoardKind,
+  type RunName,
+  type Station,
+  wallClock,
+} from '@/features/timetable/domain';
+
+import { buildBoard } from '../../domain/board';
+import { type BoardLine, boardLines } from '../../domain/board-lines';
+import { GapNotice } from './_gap-notice';
+import { TrainRow } from './_train-row';
+
+interface Props {
+  readonly station: Station;
+  readonly kind: BoardKind;
+  readonly at: number;
+  readonly now: number;
+  readonly showsNotices: boolean;
+  readonly onOpenRun: (run: RunName) => void;
+  /** Given while another time than now is shown. */
+  readonly onNow?: () => void;
+}
+
+const LATER_ROWS = 25;
+/** Few, so that the row that was first stays on the screen. */
+const EARLIER_ROWS = 4;
+const FIRST_PAINT_LINES = 6;
+
+export function BoardList({
+  station,
+  kind,
+  at,
+  now,
+  showsNotices,
+  onOpenRun,
+  onNow,
+}: Props): ReactNode {
+  const { t, format } = useLocale();
+  const snapshot = useSnapshot();
+  const { timetable } = snapshot;
+  const [before, setBefore] = useState(0);
+  const [after, setAfter] = useState(LATER_ROWS);
+  const { board, lines } = useMemo(() => {
+    const query = { station, kind, at, before, after };
+    const built = buildBoard(snapshot, query);
+    return {
+      board: built,
+      lines: boardLines(snapshot.timetable, built, query, now),
+    };
+  }, [snapshot, station, kind, at, before, after, now]);
+
+  const earlier = board.hasEarlier && (
+    <Button
+      kind="link"
+      icon="chevronUp"
+      label={t('board.earlier')}
+      onPress={() => setBefore(before + EARLIER_ROWS)}
+    />
+  );
+
+  function renderLine(line: BoardLine, index: number): ReactNode {
+    switch (line.type) {
+      case 'day':
+        return (
+          <View style={styles.day}>
+            <Heading>
+              {format.dayHeading(line.day * DAY, wallClock(station, now))}
+            </Heading>
+            {index === 0 && earlier}
+          </View>
+        );
+      case 'row':
+        return (
+          <TrainRow row={line.row} kind={kind} now={now} onOpen={onOpenRun} />
+        );
+      case 'quiet':
+        return (
+          <Text variant="detail" tone="muted" style={styles.quiet}>
+            {t(`board.quietDay.${kind}`)}
+          </Text>
+        );
+      case 'gap':
+        return (
+          <GapNotice gap={line.gap} kind={kind} onNow={onNow}>
+            {index === 0 && earlier}
+          </GapNotice>
+        );
+    }
+  }
+
+  return (
+    <List
+      data={lines}
+      renderItem={({ item, index }) => <>{renderLine(item, index)}</>}
+      initialNumToRender={FIRST_PAINT_LINES}
+      ListHeaderComponent={showsNotices ? <TimetableNotices /> : null}
+      ListFooterComponent={
+        board.hasLater ? (
+          <Button
+            icon="chevronDown"
+            label={t('board.later')}
+            onPress={() => setAfter(after + LATER_ROWS)}
+            style={styles.footer}
+          />
+        ) : board.upcoming.length > 0 ? (
+          <Text variant="note" tone="muted" centered style={styles.footer}>
+            {t('board.lastTrain', {
+              date: format.dateWithYear(timetable.lastDay * DAY),
+            })}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  quiet: { paddingVertical: space.sm },
+  footer: { marginTop: space.md },
+});

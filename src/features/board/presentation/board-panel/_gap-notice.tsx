@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { DAY } from '@/core/clock';
+import { EmptyState } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { useSnapshot } from '@/features/timetable';
+import type { BoardKind } from '@/features/timetable/domain';
+
+import type { Gap } from '../../domain/board-lines';
+
+interface Props {
+  readonly gap: Gap;
+  readonly kind: BoardKind;
+  readonly onNow?: () => void;
+  readonly children?: ReactNode;
+}
+
+export function GapNotice({ gap, kind, onNow, children }: Props): ReactNode {
+  const { t, format } = useLocale();
+  const { firstDay, lastDay } = useSnapshot().timetable;
+  const date = format.dateWithYear(
+    (gap === 'before' ? firstDay : lastDay) * DAY
+  );
+  return (
+    <EmptyState
+      icon={gap === 'noTrains' ? 'train' : 'calendar'}
+      tone={gap === 'ended' ? 'warning' : 'muted'}
+      title={t(`board.${gap}.title`)}
+      message={
+        gap === 'noTrains'
+          ? t(`board.noTrains.${kind}`, { date })
+          : t(`board.${gap}.message`, { date })
+      }
+      action={onNow && { label: t('board.backToNow'), onPress: onNow }}
+    >
+      {children}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MINUTE } from '@/core/clock';
+import {
+  DateTimeField,
+  Segments,
+  Tag,
+  Text,
+  TitleBlock,
+} from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { space } from '@/core/theme';
+import { useNow } from '@/core/time';
+import {
+  type BoardKind,
+  instantOf,
+  type Station,
+  wallClock,
+  zoneLabel,
+} from '@/features/timetable/domain';
+import { differsFromDevice, shortName } from '@/features/train-look/domain';
+
+import { BoardList } from './_board-list';
+import type { BoardPanelProps } from './index';
+
+interface Props extends Omit<BoardPanelProps, 'stationId'> {
+  readonly station: Station;
+}
+
+const KINDS = ['departures', 'arrivals'] as const;
+
+export function StationBoard({
+  station,
+  onOpenRun,
+  onBack,
+  trailing,
+  besideMap,
+}: Props): ReactNode {
+  const { t, format } = useLocale();
+  // A train stays listed throughout the minute in which it leaves.
+  const now = Math.floor(useNow(MINUTE) / MINUTE) * MINUTE;
+  const [kind, setKind] = useState<BoardKind>('departures');
+  const [picked, setPicked] = useState<number | null>(null);
+  const at = picked === null ? now : instantOf(station, picked);
+  const zone = zoneLabel(station, at);
+  const isAbroad = differsFromDevice(station, at);
+
+  return (
+    <>
+      <TitleBlock title={station.name} onBack={onBack} trailing={trailing}>
+        {(station.code !== '' || isAbroad) && (
+          <View style={styles.facts}>
+            {station.code ? (
+              <Text variant="detail" tone="muted" strong>
+                {station.code}
+              </Text>
+            ) : null}
+            {isAbroad && (
+              <>
+                <Text variant="detail" tone="muted" tabular>
+                  {t('board.localTime', {
+                    time: format.time(wallClock(station, now)),
+                  })}
+                </Text>
+                <Tag label={zone} tone="accent" />
+              </>
+            )}
+          </View>
+        )}
+      </TitleBlock>
+      <View style={styles.controls}>
+        <View style={styles.kinds}>
+          <Segments
+            label={t('board.kind')}
+            options={KINDS.map((value) => ({
+              value,
+              label: t(`board.${value}`),
+            }))}
+            value={kind}
+            onChange={setKind}
+          />
+        </View>
+        <DateTimeField
+          value={picked}
+          now={wallClock(station, now)}
+          onChange={setPicked}
+          hint={t('board.pickerHint', { station: shortName(station), zone })}
+          style={styles.picker}
+        />
+      </View>
+      <BoardList
+        key={`${kind}:${picked}`}
+        station={station}
+        kind={kind}
+        at={at}
+        now={now}
+        showsNotices={!besideMap}
+        onOpenRun={onOpenRun}
+        onNow={picked === null ? undefined : () => setPicked(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingTop: space.hair,
+  },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // The picker gets the spare room only once it has a line of its own.
+  kinds: { flexGrow: 1000, flexShrink: 1 },
+  picker: { flexGrow: 1, flexShrink: 1 },
+});

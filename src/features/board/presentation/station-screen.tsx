@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Page, RoundButton } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/shell';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import { mapPath, runPath } from '@/features/timetable/domain';
+import { MarketGate } from '@/features/train-look';
+
+import { BoardPanel } from './board-panel';
+
+export function StationScreen(): ReactNode {
+  const t = useT();
+  const { market, id = '' } = useLocalSearchParams<Record<string, string>>();
+  return (
+    <MarketGate market={market} title={t('board.title')}>
+      <StationPage key={id} id={id} />
+    </MarketGate>
+  );
+}
+
+function StationPage({ id }: { readonly id: string }): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const station = useSnapshot().timetable.findStation(id);
+  return (
+    <Page title={station?.name ?? t('board.unknown.title')}>
+      <BoardPanel
+        stationId={id}
+        onBack={goBack}
+        onOpenRun={(run) => router.push(runPath(code, run))}
+        trailing={
+          <RoundButton
+            icon="map"
+            label={t('train.showOnMap')}
+            onPress={() => router.dismissTo(mapPath(code, { station: id }))}
+          />
+        }
+      />
+    </Page>
+  );
+}

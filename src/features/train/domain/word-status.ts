@@ -1,0 +1,107 @@
+import { DAY } from '@/core/clock';
+import type { Locale } from '@/core/i18n/locale';
+import {
+  localDay,
+  type Market,
+  progressOf,
+  type Snapshot,
+  type TrainRun,
+  wallClock,
+} from '@/features/timetable/domain';
+import {
+  expectedAt,
+  focusOf,
+  sentence,
+  shortName,
+  type TimeWords,
+  wordCountdown,
+  wordProgress,
+  wordTime,
+} from '@/features/train-look/domain';
+
+export interface StatusWords {
+  /** "Scheduled between Havre and Shelby". */
+  readonly headline: string;
+  /** What comes next, and when. Null for a cancelled train. */
+  readonly next: { readonly text: string; readonly time: TimeWords } | null;
+  /** Where the market has realtime, but none for this train. */
+  readonly lacksLive: boolean;
+  /** How much of the track lies behind a running train, from 0 to 1. */
+  readonly share: number | null;
+  /** Travelled and left, where the market tracks distance. */
+  readonly distances: readonly string[];
+  readonly spoken: string;
+}
+
+export function wordStatus(
+  locale: Locale,
+  snapshot: Snapshot,
+  market: Market,
+  trainRun: TrainRun,
+  now: number
+): StatusWords {
+  const { t, format } = locale;
+  const progress = progressOf(snapshot, trainRun, now);
+  const headline = wordProgress(locale, snapshot, trainRun, now);
+  const focus = focusOf(trainRun, progress);
+  const { station } = focus;
+  const words = wordTime(locale, focus);
+  const countdown = wordCountdown(locale, focus, now, DAY);
+  const running = progress.state === 'running' ? progress : null;
+
+  function wordNext(clock: string): string {
+    const expected = expectedAt(focus);
+    const day = format.day(
+      wallClock(station, expected),
+      wallClock(station, now)
+    );
+    const isToday = localDay(station, expected) === localDay(station, now);
+    const time =
+      running && isToday
+        ? clock
+        : t('train.progress.dayAndTime', { day, time: clock });
+    if (!running) return time;
+    return running.isAtStop
+      ? t('train.progress.leaves', { time })
+      : t('train.progress.arrives', { station: shortName(station), time });
+  }
+
+  const travelled = running?.position.shapeDist ?? 0;
+  const kilometres = Math.round(travelled / 1000);
+  const distances =
+    running && market.distanceTracking
+      ? [
+          t('train.progress.travelled', {
+            distance: format.number(kilometres),
+          }),
+          t('train.progress.left', {
+            distance: format.number(
+              Math.round(trainRun.length / 1000) - kilometres
+            ),
+          }),
+        ]
+      : [];
+  const hasNext = progress.state !== 'cancelled';
+  const lacksLive =
+    running !== null && snapshot.live !== null && words.status === null;
+  const nextText = wordNext(words.clock);
+  return {
+    headline,
+    next: hasNext
+      ? {
+          text: countdown ? `${nextText} · ${countdown.text}` : nextText,
+          time: words,
+        }
+      : null,
+    lacksLive,
+    share: running && Math.min(1, travelled / Math.max(trainRun.length, 1)),
+    distances,
+    spoken: sentence(
+      headline,
+      hasNext && wordNext(words.spoken),
+      countdown?.spoken,
+      lacksLive && t('train.progress.noLiveData'),
+      ...distances
+    ),
+  };
+}

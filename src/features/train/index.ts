@@ -1,0 +1,2 @@
+export { TrainPanel } from './presentation/train-panel';
+export { TrainScreen } from './presentation/train-screen';

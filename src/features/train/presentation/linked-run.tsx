@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Page } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/shell';
+import type { RunName, TrainRun } from '@/features/timetable/domain';
+import { MarketGate } from '@/features/train-look';
+
+import { MissingRun, useTrainRun } from './named-run';
+
+interface Props {
+  readonly children: (trainRun: TrainRun) => ReactNode;
+}
+
+/** Makes the open link name another run, with no new step to go back through. */
+export function switchLinkedRun({ trainId, serviceDate }: RunName): void {
+  router.setParams({ id: trainId, date: serviceDate });
+}
+
+/** Gives the run that the link names, in its market; else a page that helps. */
+export function LinkedRun({ children }: Props): ReactNode {
+  const t = useT();
+  const {
+    market,
+    id = '',
+    date = '',
+  } = useLocalSearchParams<Record<string, string>>();
+  return (
+    <MarketGate market={market} title={t('train.title')}>
+      <FoundRun name={{ trainId: id, serviceDate: date }}>{children}</FoundRun>
+    </MarketGate>
+  );
+}
+
+function FoundRun({
+  name,
+  children,
+}: Props & { readonly name: RunName }): ReactNode {
+  const t = useT();
+  const trainRun = useTrainRun(name);
+  if (trainRun) return children(trainRun);
+  return (
+    <Page title={t('train.unknown.title')}>
+      <MissingRun name={name} onBack={goBack} onSwitchRun={switchLinkedRun} />
+    </Page>
+  );
+}

@@ -1,0 +1,189 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { Text } from '@/core/components';
+import { useT } from '@/core/i18n';
+import {
+  inkOn,
+  radius,
+  space,
+  themedStyles,
+  typeScale,
+  useColors,
+} from '@/core/theme';
+import { useSnapshot } from '@/features/timetable';
+import {
+  type Position,
+  shapesOf,
+  type TrainRun,
+} from '@/features/timetable/domain';
+import { routeColor, shortName } from '@/features/train-look/domain';
+
+import { type Box, drawMiniMap, travelledPath } from '../domain/mini-map';
+
+interface Props {
+  readonly trainRun: TrainRun;
+  /** As `progressOf` gives it, while the train runs. */
+  readonly position?: Position;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+const HEIGHT = 168;
+const STROKE = { network: 1, route: 3.5, ring: 2.5 } as const;
+const RADIUS = { end: 4.5, train: 9, halo: 15 } as const;
+const DASHES = [1, 7];
+/** Points north from the dot's middle. */
+const ARROW = 'M0 -5.5L4.2 4.2L0 2L-4.2 4.2Z';
+
+/** The train's track among the other lines, with its stops and its place. */
+export function MiniMap({ trainRun, position, style }: Props): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const [box, setBox] = useState<Box | null>(null);
+  const { stops } = trainRun;
+  return (
+    <View
+      role="img"
+      aria-label={t('train.miniMap.label', {
+        from: stops[0]!.station.name,
+        to: stops.at(-1)!.station.name,
+      })}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0) setBox(layout);
+      }}
+      style={[styles.map, style]}
+    >
+      {box && <Drawing trainRun={trainRun} position={position} box={box} />}
+    </View>
+  );
+}
+
+function Drawing({
+  trainRun,
+  position,
+  box,
+}: Props & { readonly box: Box }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const colors = useColors();
+  const { timetable } = useSnapshot();
+  const shapes = useMemo(
+    () => shapesOf(timetable, trainRun),
+    [timetable, trainRun]
+  );
+  const { frame, network, exact, approximate, stops, ends } = useMemo(
+    () => drawMiniMap(timetable, trainRun, shapes, box),
+    [timetable, trainRun, shapes, box]
+  );
+  const color = routeColor(trainRun.train);
+  const dot = position && frame.project(position.lon, position.lat);
+  return (
+    <>
+      <Svg width={box.width} height={box.height} style={styles.drawing}>
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Path
+            d={network}
+            stroke={colors.outline}
+            strokeOpacity={0.35}
+            strokeWidth={STROKE.network}
+          />
+          <G stroke={color} strokeWidth={STROKE.route}>
+            <Path testID="mini-map-track" d={exact} />
+            <Path d={approximate} strokeDasharray={DASHES} />
+          </G>
+          {position && (
+            <Path
+              d={travelledPath(frame, shapes, position)}
+              stroke={colors.card}
+              strokeOpacity={0.6}
+              strokeWidth={STROKE.route + 1}
+            />
+          )}
+          <Path d={stops} stroke={colors.card} strokeWidth={2} />
+        </G>
+        {ends.map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={RADIUS.end}
+            fill={colors.card}
+            stroke={color}
+            strokeWidth={STROKE.ring}
+          />
+        ))}
+        {dot && (
+          <G
+            transform={`translate(${dot.x} ${dot.y}) rotate(${position.heading})`}
+          >
+            <Circle r={RADIUS.halo} fill={color} fillOpacity={0.2} />
+            <Circle
+              testID="mini-map-train"
+              r={RADIUS.train}
+              fill={color}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
+            <Path d={ARROW} fill={inkOn(color)} />
+          </G>
+        )}
+      </Svg>
+      {ends.map(({ station, x, y, isAbove }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.labelLine,
+            { top: isAbove ? y - LABEL_GAP - LABEL_HEIGHT : y + LABEL_GAP },
+          ]}
+        >
+          {/* The spacers put the name over its stop, yet inside the map. */}
+          <View style={{ flexGrow: x }} />
+          <Text
+            variant="caption"
+            strong
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.label}
+          >
+            {shortName(station)}
+          </Text>
+          <View style={{ flexGrow: box.width - x }} />
+        </View>
+      ))}
+      {approximate ? (
+        <Text
+          variant="caption"
+          tone="muted"
+          allowFontScaling={false}
+          style={styles.legend}
+        >
+          {t('train.miniMap.approximate')}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const LABEL_GAP = space.sm;
+const LABEL_HEIGHT = typeScale.caption.lineHeight;
+
+const useStyles = themedStyles((colors) => ({
+  map: {
+    minHeight: HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radius.panel,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  drawing: { position: 'absolute' },
+  labelLine: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+  },
+  label: { flexShrink: 1 },
+  legend: { position: 'absolute', left: space.md, bottom: space.hair },
+}));

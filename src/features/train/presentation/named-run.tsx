@@ -1,0 +1,75 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { DAY } from '@/core/clock';
+import { TitleBlock } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { useClock } from '@/core/time';
+import { useSnapshot } from '@/features/timetable';
+import {
+  findRun,
+  nameOfRun,
+  parseDay,
+  type RunName,
+  trainOf,
+  type TrainRun,
+  trainRunOf,
+} from '@/features/timetable/domain';
+import { NotFound } from '@/features/train-look';
+
+import { leavingDay, substituteRun } from '../domain/other-days';
+
+/** Undefined if the timetable has no such run. */
+export function useTrainRun({
+  trainId,
+  serviceDate,
+}: RunName): TrainRun | undefined {
+  const snapshot = useSnapshot();
+  return useMemo(() => {
+    const run = findRun(snapshot.timetable, { trainId, serviceDate });
+    return run && trainRunOf(snapshot, run);
+  }, [snapshot, trainId, serviceDate]);
+}
+
+interface Props {
+  readonly name: RunName;
+  readonly onBack: () => void;
+  readonly onSwitchRun: (run: RunName) => void;
+}
+
+/** Says whether the train is unknown or only its date, and offers a run. */
+export function MissingRun({ name, onBack, onSwitchRun }: Props): ReactNode {
+  const { t, format } = useLocale();
+  const { timetable } = useSnapshot();
+  const other = substituteRun(timetable, name, useClock()());
+  const train = other && trainOf(timetable, other.trip).fullName;
+  const day = parseDay(name.serviceDate);
+  return (
+    <>
+      <TitleBlock title={train ?? t('train.title')} onBack={onBack} />
+      {other && train ? (
+        <NotFound
+          title={t('train.otherDay.title')}
+          message={
+            day === null
+              ? t('train.otherDay.badDate', { train })
+              : t('train.otherDay.message', {
+                  train,
+                  date: format.dateWithYear(day * DAY),
+                })
+          }
+          action={{
+            label: t('train.otherDay.open', {
+              date: format.date(leavingDay(timetable, other) * DAY),
+            }),
+            onPress: () => onSwitchRun(nameOfRun(timetable, other)),
+          }}
+        />
+      ) : (
+        <NotFound
+          title={t('train.unknown.title')}
+          message={t('train.unknown.message', { id: name.trainId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tag, Text } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { radius, space, themedStyles } from '@/core/theme';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import type { TrainRun } from '@/features/timetable/domain';
+import { StatusTag, TrainGlyph } from '@/features/train-look';
+import { routeColor } from '@/features/train-look/domain';
+
+import { wordStatus } from '../../domain/word-status';
+
+interface Props {
+  readonly trainRun: TrainRun;
+  readonly now: number;
+}
+
+/** Where the train is in its journey, and what comes next. */
+export function StatusCard({ trainRun, now }: Props): ReactNode {
+  const locale = useLocale();
+  const styles = useStyles();
+  const { headline, next, lacksLive, share, distances, spoken } = wordStatus(
+    locale,
+    useSnapshot(),
+    useMarket(),
+    trainRun,
+    now
+  );
+  const { train, cancelled } = trainRun;
+  return (
+    <View
+      testID="train-status"
+      accessible
+      role="group"
+      aria-label={spoken}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <TrainGlyph train={train} />
+        <View style={styles.lines}>
+          <Text variant="headline" tone={cancelled ? 'danger' : 'text'}>
+            {headline}
+          </Text>
+          {next && (
+            <View style={styles.wraps}>
+              <Text variant="detail" tone="muted" style={styles.shrinks}>
+                {next.text}
+              </Text>
+              <StatusTag words={next.time} />
+              {lacksLive && (
+                <Tag label={locale.t('train.progress.noLiveData')} />
+              )}
+            </View>
+          )}
+        </View>
+      </View>
+      {share !== null && (
+        <View style={styles.track}>
+          <View
+            style={{
+              width: `${share * 100}%`,
+              backgroundColor: routeColor(train),
+            }}
+          />
+        </View>
+      )}
+      {distances.length > 0 && (
+        <View style={[styles.wraps, styles.ends]}>
+          {distances.map((distance) => (
+            <Text key={distance} variant="note" tone="muted" tabular>
+              {distance}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  lines: { flex: 1, gap: space.hair },
+  wraps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.hair,
+  },
+  shrinks: { flexShrink: 1 },
+  ends: { justifyContent: 'space-between' },
+  track: {
+    flexDirection: 'row',
+    height: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.block,
+  },
+}));

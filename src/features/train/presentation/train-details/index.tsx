@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Banner, Button, Scroll, TitleBlock } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { useNow } from '@/core/time';
+import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
+import {
+  progressOf,
+  type RunName,
+  type TrainRun,
+} from '@/features/timetable/domain';
+import { servedStops, shortName } from '@/features/train-look/domain';
+
+import { view3dPath } from '../../domain/paths';
+import { MiniMap } from '../mini-map';
+import { DayStepper } from './_day-stepper';
+import { RelatedTrains } from './_related-trains';
+import { StatusCard } from './_status-card';
+import { Stops } from './_stops';
+
+export interface TrainDetailsProps {
+  readonly trainRun: TrainRun;
+  readonly onBack: () => void;
+  readonly onOpenStation: (id: string) => void;
+  readonly onOpenRun: (run: RunName) => void;
+  readonly onSwitchRun: (run: RunName) => void;
+  /** A button at the end of the title block. */
+  readonly trailing?: ReactNode;
+  /** The map shows the track and the timetable's notices itself. */
+  readonly besideMap?: boolean;
+}
+
+const REFRESH_SEC = 5;
+
+export function TrainDetails({
+  trainRun,
+  onBack,
+  onOpenStation,
+  onOpenRun,
+  onSwitchRun,
+  trailing,
+  besideMap,
+}: TrainDetailsProps): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const now = useNow(REFRESH_SEC);
+  const progress = progressOf(useSnapshot(), trainRun, now);
+  const running = progress.state === 'running' ? progress : undefined;
+  const served = servedStops(trainRun);
+  return (
+    <>
+      <TitleBlock
+        title={trainRun.train.fullName}
+        subtitle={t('train.journey', {
+          from: shortName(served[0]!.station),
+          to: shortName(served.at(-1)!.station),
+        })}
+        onBack={onBack}
+        trailing={trailing}
+      />
+      <Scroll>
+        {!besideMap && <TimetableNotices />}
+        <StatusCard trainRun={trainRun} now={now} />
+        {!besideMap && (
+          <MiniMap trainRun={trainRun} position={running?.position} />
+        )}
+        <Button
+          icon="cube"
+          label={t('train.view3d')}
+          onPress={() => router.push(view3dPath(code, trainRun))}
+        />
+        <DayStepper trainRun={trainRun} now={now} onSwitchRun={onSwitchRun} />
+        <RelatedTrains trainRun={trainRun} onOpenRun={onOpenRun} />
+        <Stops
+          key={`${trainRun.trainId}:${trainRun.serviceDate}`}
+          trainRun={trainRun}
+          current={running}
+          onOpenStation={onOpenStation}
+        />
+        {trainRun.corrections.map((correction) => (
+          <Banner key={correction} text={t(`train.corrected.${correction}`)} />
+        ))}
+      </Scroll>
+    </>
+  );
+}
