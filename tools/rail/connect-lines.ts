@@ -13,8 +13,6 @@ import { approaches } from '@/features/timetable/domain/track/proximity';
 
 /** A loose end is joined to the nearest other line within this many metres. */
 const SNAP = 1500;
-/** Two loose ends are joined across a gap of up to this many metres. */
-const GAP = 4000;
 
 interface Segment {
   readonly line: number;
@@ -64,6 +62,7 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
       joints: [],
     }))
   );
+  if (segments.length === 0) return [];
   const index = new Flatbush(segments.length);
   for (const { coords } of segments) index.add(...boxOf(coords));
   index.finish();
@@ -78,8 +77,7 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
   });
 
   const bridges: Coords[] = [];
-  const ends = looseEnds(lines);
-  for (const [end, line] of ends) {
+  for (const [end, line] of looseEnds(lines)) {
     const [nearest] = index
       .search(...boxAround(end, SNAP), (i) => segments[i]!.line !== line)
       .flatMap((i) =>
@@ -93,12 +91,6 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
       const joint = spotAt(cut(nearest.segment.coords, nearest.at, 1), 0);
       nearest.segment.joints.push(joint);
       bridges.push(Int32Array.of(...end, ...joint));
-      continue;
-    }
-    for (const [other, otherLine] of ends) {
-      if (otherLine !== line && metresApart(end, other) <= GAP) {
-        bridges.push(Int32Array.of(...end, ...other));
-      }
     }
   }
 

@@ -14,9 +14,12 @@ import { connectLines } from './connect-lines';
 /** Each reaches as far as its markets' international trains run. */
 const REGIONS: Readonly<Record<RailRegion, Bounds>> = {
   'north-america': [-170, 24, -52, 72],
-  europe: [-11, 35, 41, 72],
+  europe: [-11, 35, 33, 72],
   australia: [112, -44, 155, -10],
 };
+
+/** Natural Earth's lines lie hundreds of metres off: more detail is noise. */
+const ROUGH_TOLERANCE = 25;
 
 export interface RailSources {
   /** Natural Earth's railways, as GeoJSON. */
@@ -50,8 +53,10 @@ export async function buildRailLines({
   await mkdir(outDir, { recursive: true });
   for (const [region, bounds] of Object.entries(REGIONS)) {
     const given = within(exact, bounds);
-    const lines =
-      given.length > 0 ? given : connectLines(within(rough, bounds));
-    await writeFile(join(outDir, `${region}.bin`), packLines(lines));
+    const bytes =
+      given.length > 0
+        ? packLines(given)
+        : packLines(connectLines(within(rough, bounds)), ROUGH_TOLERANCE);
+    await writeFile(join(outDir, `${region}.bin`), bytes);
   }
 }

@@ -85,7 +85,10 @@ function indexOf(edges: readonly Coords[]): Uint8Array {
 }
 
 /** Packs lines for routing. They connect wherever they share a position. */
-export function packLines(lines: readonly Coords[]): Uint8Array {
+export function packLines(
+  lines: readonly Coords[],
+  tolerance = TOLERANCE
+): Uint8Array {
   const mesh = meshOf(lines);
   const nodes = new Map<number, number>();
   const nodeCoords: number[] = [];
@@ -105,7 +108,7 @@ export function packLines(lines: readonly Coords[]): Uint8Array {
       coords[i * 2] = mesh.coords[chain[i]! * 2]!;
       coords[i * 2 + 1] = mesh.coords[chain[i]! * 2 + 1]!;
     }
-    return simplify(coords, TOLERANCE).coords;
+    return simplify(coords, tolerance).coords;
   });
   return writeSections(RAIL_FORMAT, {
     edgePoints: startsOf(edges.map((edge) => edge.length / 2)),

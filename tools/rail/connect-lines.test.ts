@@ -1,0 +1,21 @@
+import { unpaced } from '@/core/pacer';
+import { layTrack } from '@/features/timetable/domain/track/lay-track';
+import { packLines } from '@/features/timetable/domain/track/rail-lines';
+
+import { coordsOf, path, places, requestOf } from '../../test/track-sketch';
+import { connectLines } from './connect-lines';
+
+test.each([
+  ['cross', '10,-5 10,10', 1],
+  ['stop 1 km short', '10,1 10,10', 1],
+  ['stop 2 km short', '10,2 10,10', 0],
+])('lines that %s', async (_, branch, routed) => {
+  const lines = ['0,0 20,0', branch].map((line) => coordsOf(path(line)));
+  const request = requestOf({
+    stations: places('A 0,0 B 10,10'),
+    trips: ['AB'],
+  });
+  const loadRail = async () => packLines(connectLines(lines));
+  const { counts } = await layTrack({ ...request, loadRail }, unpaced);
+  expect(counts.routed).toBe(routed);
+});
