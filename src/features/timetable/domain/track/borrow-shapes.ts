@@ -18,6 +18,7 @@ import {
 } from './polyline';
 import { follow } from './proximity';
 import type { Pass, Shape } from './shape';
+import { reachOf } from './shape';
 
 /** A path changes shapes only at a place that both pass this near. */
 const JUNCTION_REACH = 250;
@@ -58,15 +59,8 @@ export class ShapeLender {
 
   constructor(
     private readonly shapes: readonly Shape[],
-    places: readonly Place[],
-    courses: readonly Course[]
+    places: readonly Place[]
   ) {
-    for (const { places: calls, legs } of courses) {
-      legs.forEach((leg, hop) => {
-        const key = pairKey(calls[hop]!, calls[hop + 1]!);
-        if (leg) remembered(this.fitted, key, () => new Set()).add(leg);
-      });
-    }
     const ends = new Map<string, Place>();
     for (const { coords } of shapes) {
       for (const spot of [spotAt(coords, 0), lastSpot(coords)]) {
@@ -74,6 +68,15 @@ export class ShapeLender {
       }
     }
     this.junctions = [...places, ...ends.values()];
+  }
+
+  /** Notes the legs that a course took from its own shape. */
+  learn({ places, legs }: Course): void {
+    legs.forEach((leg, hop) => {
+      if (!leg) return;
+      const key = pairKey(places[hop]!, places[hop + 1]!);
+      remembered(this.fitted, key, () => new Set()).add(leg);
+    });
   }
 
   lend(from: Place, to: Place): Leg | undefined {
@@ -89,7 +92,10 @@ export class ShapeLender {
     const there = [...(this.fitted.get(pairKey(from, to)) ?? [])];
     const back = [...(this.fitted.get(pairKey(to, from)) ?? [])];
     const legs = [...there, ...back];
-    const lengths = legs.map(({ coords }) => lengthOf(coords));
+    const allLeap = legs.every((leg) => leg.isLeap);
+    const lengths = legs.map(({ coords, isLeap }) =>
+      isLeap && !allLeap ? Infinity : lengthOf(coords)
+    );
     const best = lengths.indexOf(Math.min(...lengths));
     if (best < 0) return undefined;
     const { coords } = legs[best]!;
@@ -102,10 +108,7 @@ export class ShapeLender {
     const believable = (pieces: readonly Piece[]): Coords | undefined => {
       if (pieces.length === 0) return undefined;
       const coords = pieces
-        .map(
-          ({ shape, start, end }) =>
-            shape.legBetween(start, end, OTHER_SHAPE).coords
-        )
+        .map(({ shape, start, end }) => shape.legBetween(start, end).coords)
         .reduce(splice);
       const metres = lengthOf(coords);
       return metres >= shortestPath(straight) && metres <= longestPath(straight)
@@ -184,8 +187,9 @@ export class ShapeLender {
   private passes(place: Place): Map<Shape, readonly Pass[]> {
     return remembered(this.passing, place, () => {
       const found = new Map<Shape, readonly Pass[]>();
+      const around = reachOf(place);
       for (const shape of this.shapes) {
-        const passes = shape.passesOf(place);
+        const passes = shape.passesOf(place, around);
         if (passes.length > 0) found.set(shape, passes);
       }
       return found;

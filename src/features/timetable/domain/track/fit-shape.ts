@@ -1,7 +1,7 @@
 import type { HopCosts } from './cheapest-chain';
 import { cheapestChain } from './cheapest-chain';
 import type { Course } from './leg';
-import { OWN_SHAPE, shortestPath } from './leg';
+import { shortestPath } from './leg';
 import { metresApart } from './polyline';
 import type { Pass, Shape } from './shape';
 
@@ -60,6 +60,6 @@ export function fitShape({ places, legs }: Course, shape: Shape): void {
     const ends = passes[hop + 1]!;
     const start = passes[hop]![Math.floor(choice / ends.length)]!;
     const end = ends[choice % ends.length]!;
-    if (start !== end) legs[hop] = shape.legBetween(start, end, OWN_SHAPE);
+    if (start.metres !== end.metres) legs[hop] = shape.legBetween(start, end);
   });
 }

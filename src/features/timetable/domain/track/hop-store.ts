@@ -3,8 +3,10 @@ import { OTHER_SHAPE, pairKey, RAIL_LINES, remembered } from './leg';
 import type { Box, Coords } from './polyline';
 import {
   boxOf,
+  compareLists,
   concat,
   lastSpot,
+  lengthOf,
   measure,
   metresApart,
   reversed,
@@ -30,6 +32,8 @@ export interface StoredHop extends Simplified {
   readonly source: number;
   readonly metres: Float64Array;
   readonly box: Box;
+  /** The lines it stands for, as most come again point for point. */
+  readonly originals: Coords[];
 }
 
 const sourceOf = ({ origin }: Leg): number =>
@@ -41,18 +45,25 @@ const sourceOf = ({ origin }: Leg): number =>
         : 'approximate'
   );
 
-function isSame(coords: Coords, hop: StoredHop): boolean {
+/** Whether the line is this hop. If so, the hop remembers it. */
+function absorbs(coords: Coords, hop: StoredHop): boolean {
+  if (hop.originals.some((line) => compareLists(line, coords) === 0)) {
+    return true;
+  }
   const stored = hop.coords;
   if (
+    // A stub at a station is too short to compare, but its heading matters.
+    hop.metres[hop.metres.length - 1]! < SAME_HOP ||
     metresApart(spotAt(coords, 0), spotAt(stored, 0)) > SAME_HOP ||
     metresApart(lastSpot(coords), lastSpot(stored)) > SAME_HOP
   ) {
     return false;
   }
-  return (
+  const same =
     follow(coords, stored, SAME_HOP).points * 2 === coords.length &&
-    follow(stored, coords, SAME_HOP).points * 2 === stored.length
-  );
+    follow(stored, coords, SAME_HOP).points * 2 === stored.length;
+  if (same) hop.originals.push(coords);
+  return same;
 }
 
 /** Keeps each distinct track between two stations once. */
@@ -105,12 +116,15 @@ export class HopStore {
 
   private intern(from: Place, to: Place, line: Coords, source: number): HopRef {
     const variants = remembered(this.pairs, pairKey(from, to), () => []);
-    // A stub at a station is too short to compare, but its heading matters.
-    const same =
-      from !== to &&
-      variants.find((hop) => hop.source === source && isSame(line, hop));
+    const same = variants.find(
+      (hop) => hop.source === source && absorbs(line, hop)
+    );
     if (same) return same.index * 2;
-    const { coords, significance } = simplify(line, TOLERANCE);
+    const simplified = simplify(line, TOLERANCE);
+    // A tiny loop would be left without a length or a heading.
+    const isPoint =
+      simplified.coords.length === 4 && lengthOf(simplified.coords) === 0;
+    const { coords, significance } = isPoint ? simplify(line, 0) : simplified;
     const hop: StoredHop = {
       index: this.hops.length,
       from,
@@ -120,6 +134,7 @@ export class HopStore {
       significance,
       metres: measure(coords),
       box: boxOf(coords),
+      originals: [line],
     };
     variants.push(hop);
     this.hops.push(hop);

@@ -8,6 +8,7 @@ import { HopStore } from './hop-store';
 import { LegJoiner } from './join-legs';
 import type { Course, Place } from './leg';
 import type { Coords, Spot } from './polyline';
+import { compareLists } from './polyline';
 import { RailRouter } from './rail-router';
 import { Shape } from './shape';
 import type { HopRef } from './track';
@@ -25,12 +26,6 @@ interface PlannedCourse extends Course {
   /** Index into the distinct shapes, or -1. */
   readonly shape: number;
   readonly placeIds: readonly number[];
-}
-
-function compareLists(a: ArrayLike<number>, b: ArrayLike<number>): number {
-  if (a.length !== b.length) return a.length - b.length;
-  for (let i = 0; i < a.length; i++) if (a[i] !== b[i]) return a[i]! - b[i]!;
-  return 0;
 }
 
 /** The place of each station, in the stations' order. */
@@ -73,15 +68,26 @@ async function shapesOf(
 const isOpen = ({ places, legs }: Course, hop: number): boolean =>
   !legs[hop] && places[hop] !== places[hop + 1];
 
-async function borrowShapes(
-  courses: readonly Course[],
-  lender: ShapeLender,
+async function layOnShapes(
+  courses: readonly PlannedCourse[],
+  shapes: readonly Shape[],
+  stations: readonly Place[],
   pacer: Pacer
 ): Promise<void> {
+  const lender = new ShapeLender(
+    shapes,
+    [...stations].sort((a, b) => a.id - b.id)
+  );
+  for (const course of courses) {
+    if (course.shape < 0) continue;
+    if (pacer.isDue()) await pacer.rest();
+    fitShape(course, shapes[course.shape]!);
+    lender.learn(course);
+  }
   for (const course of courses) {
     const { places, legs } = course;
     for (let hop = 0; hop < legs.length; hop++) {
-      if (!isOpen(course, hop)) continue;
+      if (!isOpen(course, hop) && !legs[hop]?.isLeap) continue;
       if (pacer.isDue()) await pacer.rest();
       legs[hop] = lender.lend(places[hop]!, places[hop + 1]!);
     }
@@ -134,15 +140,7 @@ export async function layTrack(
     (a, b) => b.shape - a.shape || compareLists(a.placeIds, b.placeIds)
   );
 
-  for (const course of courses) {
-    if (pacer.isDue()) await pacer.rest();
-    if (course.shape >= 0) fitShape(course, shapes[course.shape]!);
-  }
-  if (shapes.length > 0) {
-    const sorted = [...places].sort((a, b) => a.id - b.id);
-    const lender = new ShapeLender(shapes, sorted, courses);
-    await borrowShapes(courses, lender, pacer);
-  }
+  if (shapes.length > 0) await layOnShapes(courses, shapes, places, pacer);
   await routeOverRail(courses, request.loadRail, pacer);
 
   const joiner = new LegJoiner();

@@ -11,6 +11,8 @@ export interface Leg {
   readonly origin: number;
   /** Two points or more, in the order they are travelled. */
   readonly coords: Coords;
+  /** Its shape is detailed elsewhere, but leaps from one stop to the next. */
+  readonly isLeap?: boolean;
 }
 
 /** A station. Places are numbered by position, not by the feed's order. */

@@ -155,3 +155,14 @@ export function startsOf(counts: readonly number[]): number[] {
   let total = 0;
   return [0, ...counts.map((count) => (total += count))];
 }
+
+/** Orders lists by length, then by content. */
+export function compareLists(
+  a: ArrayLike<number>,
+  b: ArrayLike<number>
+): number {
+  if (a.length !== b.length) return a.length - b.length;
+  for (let i = 0, end = a.length; i < end; i++)
+    if (a[i] !== b[i]) return a[i]! - b[i]!;
+  return 0;
+}

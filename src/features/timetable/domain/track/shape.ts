@@ -1,5 +1,5 @@
 import type { Leg, Place } from './leg';
-import { remembered } from './leg';
+import { OWN_SHAPE, remembered } from './leg';
 import type { Box, Coords } from './polyline';
 import { boxAround, boxOf, cut, measure, valueAt } from './polyline';
 import type { Approach } from './proximity';
@@ -12,6 +12,9 @@ const BLOCK = 64;
 /** Bounds the work on a shape that scribbles around a station. */
 const MAX_PASSES = 32;
 
+/** A leg leaps if its segments are this many times the shape's usual length. */
+const LEAP = 20;
+
 /** A place on a shape at which a train could call at a station. */
 export interface Pass extends Approach {
   readonly metres: number;
@@ -20,13 +23,15 @@ export interface Pass extends Approach {
 const overlaps = (a: Box, b: Box): boolean =>
   a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 
+export const reachOf = (place: Place): Box => boxAround(place.spot, REACH);
+
 /** A feed's shape, measured and indexed. */
 export class Shape {
   private readonly metres: Float64Array;
   private readonly blocks: Box[] = [];
   private readonly box: Box;
   private readonly passes = new Map<Place, readonly Pass[]>();
-  private readonly legs = new Map<string, Leg>();
+  private readonly legs = new Map<Pass, Map<Pass, Leg>>();
 
   constructor(readonly coords: Coords) {
     this.metres = measure(coords);
@@ -37,18 +42,21 @@ export class Shape {
     this.box = boxOf(Int32Array.from(corners));
   }
 
-  /** In the shape's order. */
-  passesOf(place: Place): readonly Pass[] {
-    const around = boxAround(place.spot, REACH);
+  /** In the shape's order. `around` saves work when asking many shapes. */
+  passesOf(place: Place, around = reachOf(place)): readonly Pass[] {
     if (!overlaps(this.box, around)) return [];
     return remembered(this.passes, place, () => this.find(place, around));
   }
 
-  legBetween(from: Pass, to: Pass, origin: number): Leg {
-    return remembered(this.legs, `${from.at} ${to.at} ${origin}`, () => ({
-      origin,
-      coords: cut(this.coords, from.at, to.at),
-    }));
+  legBetween(from: Pass, to: Pass): Leg {
+    const legs = remembered(this.legs, from, () => new Map());
+    return remembered(legs, to, () => {
+      const segments = this.metres.length - 1;
+      const usual = this.metres[segments]! / segments;
+      const own = (to.metres - from.metres) / (to.at - from.at);
+      const coords = cut(this.coords, from.at, to.at);
+      return { origin: OWN_SHAPE, coords, isLeap: own > usual * LEAP };
+    });
   }
 
   private find(place: Place, around: Box): Pass[] {

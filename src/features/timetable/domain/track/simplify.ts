@@ -25,20 +25,22 @@ export function simplify(coords: Coords, tolerance: number): Simplified {
     const narrowing = narrowingAt(lat);
     const dy = coords[last * 2]! - lat;
     const dx = (coords[last * 2 + 1]! - lon) * narrowing;
-    const span = dx * dx + dy * dy || 1;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const north = length > 0 ? dy / length : 1;
+    const east = length > 0 ? dx / length : 0;
     let worst = limit;
     let split = -1;
-    for (let point = first + 1; point < last; point++) {
-      const y = coords[point * 2]! - lat;
-      const x = (coords[point * 2 + 1]! - lon) * narrowing;
-      let share = (x * dx + y * dy) / span;
-      share = share < 0 ? 0 : share > 1 ? 1 : share;
-      const north = y - dy * share;
-      const east = x - dx * share;
-      const squared = north * north + east * east;
+    for (let i = first * 2 + 2, end = last * 2; i < end; i += 2) {
+      const y = coords[i]! - lat;
+      const x = (coords[i + 1]! - lon) * narrowing;
+      const along = x * east + y * north;
+      const across = x * north - y * east;
+      let squared = across * across;
+      if (along < 0) squared += along * along;
+      else if (along > length) squared += (along - length) ** 2;
       if (squared > worst) {
         worst = squared;
-        split = point;
+        split = i / 2;
       }
     }
     if (split < 0) continue;
