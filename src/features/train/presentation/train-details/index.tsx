@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner, Button, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
+import { FollowControls } from '@/features/follow';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import {
   progressOf,
@@ -32,6 +33,7 @@ export interface TrainDetailsProps {
 }
 
 const REFRESH_SEC = 5;
+const GROWS = { flexGrow: 1 };
 
 export function TrainDetails({
   trainRun,
@@ -65,11 +67,14 @@ export function TrainDetails({
         {!besideMap && (
           <MiniMap trainRun={trainRun} position={running?.position} />
         )}
-        <Button
-          icon="cube"
-          label={t('train.view3d')}
-          onPress={() => router.push(view3dPath(code, trainRun))}
-        />
+        <FollowControls run={trainRun}>
+          <Button
+            icon="cube"
+            label={t('train.view3d')}
+            onPress={() => router.push(view3dPath(code, trainRun))}
+            style={GROWS}
+          />
+        </FollowControls>
         <DayStepper trainRun={trainRun} now={now} onSwitchRun={onSwitchRun} />
         <RelatedTrains trainRun={trainRun} onOpenRun={onOpenRun} />
         <Stops
