@@ -25,8 +25,7 @@ import type {
 } from '@/features/timetable/domain/import/import-request';
 import type { MarketCode } from '@/features/timetable/domain/markets/market';
 import { openTimetable } from '@/features/timetable/domain/packed/timetable';
-
-import { loadNoRail } from './no-rail';
+import { packLines } from '@/features/timetable/domain/track/rail-lines';
 
 export type Row = Record<string, string | number | undefined>;
 
@@ -252,7 +251,7 @@ export function fixtureRequest(
   return {
     files: [{ id: options.market ?? 'feed', bytes: bytesSource(zip) }],
     market: null,
-    loadRail: loadNoRail,
+    loadRail: async () => packLines([]),
     pacer: unpaced,
     ...options,
   };

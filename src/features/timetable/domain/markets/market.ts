@@ -34,7 +34,8 @@ export interface FeedSource {
   readonly headers?: Headers;
   /** The credit line that the publisher asks for. */
   readonly credit: string;
-  readonly licence: string;
+  /** Null where the publisher grants none. */
+  readonly licence: string | null;
   readonly homepage: string;
 }
 

@@ -6,7 +6,6 @@ const IRISH_KEY = process.env.EXPO_PUBLIC_NTA_KEY;
 
 const CLIENT = 'train-timetable-map';
 const CC_BY = 'CC BY 4.0';
-const UNSTATED = 'No licence stated';
 
 const BELGIAN_HOST = `https://api-management-${BELGIAN_KEY ? 'opendata' : 'discovery'}-production.azure-api.net`;
 const BELGIAN_HEADERS = BELGIAN_KEY
@@ -65,7 +64,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         id: 'amtrak',
         urls: ['https://content.amtrak.com/content/gtfs/GTFS.zip'],
         credit: 'Amtrak',
-        licence: UNSTATED,
+        licence: null,
         homepage: 'https://www.amtrak.com',
       },
     ],
@@ -325,7 +324,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
           `${PFAEDLED}/trenitalia_gtfs.zip`,
         ],
         credit: 'Trenitalia, converted by deryclem',
-        licence: UNSTATED,
+        licence: null,
         homepage: 'https://github.com/deryclem/trenitalia-gtfs',
       },
       {
@@ -360,7 +359,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         id: 'hzpp',
         urls: ['https://www.hzpp.hr/GTFS_files.zip'],
         credit: 'HŽ Putnički prijevoz',
-        licence: UNSTATED,
+        licence: null,
         homepage: 'https://www.hzpp.hr',
       },
     ],
@@ -403,7 +402,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         id: 'cp',
         urls: ['https://publico.cp.pt/gtfs/gtfs.zip'],
         credit: 'CP - Comboios de Portugal',
-        licence: 'No licence granted',
+        licence: null,
         homepage: 'https://www.cp.pt',
       },
       {

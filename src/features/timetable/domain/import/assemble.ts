@@ -1,0 +1,175 @@
+import type { Pacer } from '@/core/pacer';
+
+import type { Day } from '../days';
+import type {
+  Schedule,
+  SchedulePattern,
+  ScheduleStation,
+  ScheduleTrip,
+  TripLink,
+} from '../schedule';
+import type { HopCounts, Track } from '../track/track';
+import { hopLength } from '../track/track';
+import type { LaidTrack, TrackRequest } from '../track/track-request';
+import { ListPool, remember } from './collections';
+import { firstDayIn, lastDayIn, slide } from './day-sets';
+import type { DaySet, DraftShape, DraftStation, DraftTrip } from './draft';
+import { compareText, eachPaced, sortPaced } from './paced';
+
+export type TrackLayer = (
+  request: Omit<TrackRequest, 'loadRail'>
+) => Promise<LaidTrack>;
+
+export type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
+
+interface Places {
+  readonly stations: readonly DraftStation[];
+  readonly shapes: readonly DraftShape[];
+}
+
+async function placesOf(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Places> {
+  const stations = new Set<DraftStation>();
+  const shapes = new Set<DraftShape>();
+  await eachPaced(trips, pacer, ({ course, source }) => {
+    for (const station of course.stations) stations.add(station);
+    if (source.shape) shapes.add(source.shape);
+  });
+  return {
+    stations: await sortPaced([...stations], pacer, (a, b) =>
+      compareText(a.id, b.id)
+    ),
+    shapes: await sortPaced([...shapes], pacer, (a, b) =>
+      compareText(a.key, b.key)
+    ),
+  };
+}
+
+const indexesOf = <T>(items: readonly T[]): Map<T | undefined, number> => {
+  const indexes = new Map<T | undefined, number>();
+  for (let i = 0; i < items.length; i++) indexes.set(items[i], i);
+  return indexes;
+};
+
+/** Spreads the time between two timed calls over the distance between them. */
+function fillBlankTimes(
+  blanked: readonly number[],
+  hops: ArrayLike<number>,
+  track: Track
+): readonly number[] {
+  if (!blanked.some((time) => time < 0)) return blanked;
+  const times = blanked.slice();
+  const metres = [0];
+  let from = 0;
+  for (let to = 1; to <= hops.length; to++) {
+    metres.push(metres[to - 1]! + hopLength(track, hops[to - 1]!));
+    if (times[to * 2]! < 0) continue;
+    const start = times[from * 2 + 1]!;
+    const length = metres[to]! - metres[from]!;
+    for (let call = from + 1; call < to; call++) {
+      const share = length > 0 ? (metres[call]! - metres[from]!) / length : 0;
+      const time = start + Math.round(share * (times[to * 2]! - start));
+      times[call * 2] = times[call * 2 + 1] = time;
+    }
+    from = to;
+  }
+  return times;
+}
+
+function finishLinks(
+  { links }: DraftTrip,
+  tripIndexes: ReadonlyMap<DraftTrip | undefined, number>
+): TripLink[] {
+  if (links.length === 0) return [];
+  const distinct = new Map<string, TripLink>();
+  for (const { trip: next, dayShift } of links) {
+    const trip = tripIndexes.get(next)!;
+    distinct.set(`${trip} ${dayShift}`, { trip, dayShift });
+  }
+  return [...distinct.values()].sort(
+    (a, b) => a.trip - b.trip || a.dayShift - b.dayShift
+  );
+}
+
+const finishStation = (station: DraftStation): ScheduleStation => ({
+  ...station,
+  aliases: [...new Set(station.aliases)]
+    .filter((alias) => alias !== '' && alias !== station.name)
+    .sort(),
+});
+
+/** Numbers everything, lays the track, and trims the calendar to the trips. */
+export async function assemble(
+  drafts: readonly DraftTrip[],
+  calendarStart: Day,
+  layTrack: TrackLayer,
+  pacer: Pacer
+): Promise<Assembled> {
+  const { stations, shapes } = await placesOf(drafts, pacer);
+  const stationIndexes = indexesOf(stations);
+  const shapeIndexes = indexesOf(shapes);
+  // Each is the shape, then the stations.
+  const itineraryKeys = new ListPool();
+  const itineraryOf: number[] = [];
+  let first = Infinity;
+  let last = 0;
+  await eachPaced(drafts, pacer, ({ course, source, days }) => {
+    const key = [shapeIndexes.get(source.shape) ?? -1];
+    for (const station of course.stations) {
+      key.push(stationIndexes.get(station)!);
+    }
+    itineraryOf.push(itineraryKeys.add(key));
+    first = Math.min(first, firstDayIn(days));
+    last = Math.max(last, lastDayIn(days));
+  });
+  const itineraries = itineraryKeys.lists.map((key) => ({
+    shape: key[0]!,
+    stations: key.slice(1),
+  }));
+  const laid = await layTrack({
+    stations,
+    itineraries,
+    shapes: shapes.map((shape) => shape.coords),
+  });
+
+  const tripIndexes = indexesOf(drafts);
+  const trimmed = new Map<DaySet, DaySet>();
+  const trim = (days: DaySet): DaySet =>
+    slide(days, first, ((last - first) >> 3) + 1);
+  const patternKeys = new ListPool();
+  const patterns: SchedulePattern[] = [];
+  const trips: ScheduleTrip[] = [];
+  await eachPaced(drafts, pacer, (draft) => {
+    const { course, source } = draft;
+    const itinerary = itineraryOf[trips.length]!;
+    const calls = itineraries[itinerary]!.stations;
+    const hops = laid.hops[itinerary]!;
+    const pattern = patternKeys.add(calls.concat(course.flags, hops));
+    patterns[pattern] ??= { stations: calls, flags: course.flags, hops };
+    trips.push({
+      pattern,
+      labels: course.labels,
+      zone: source.zone,
+      days: remember(trimmed, draft.days, trim),
+      times: fillBlankTimes(course.times, hops, laid.track),
+      sourceIds: draft.ids,
+      number: source.name.number,
+      routeName: source.name.routeName,
+      fullName: source.name.fullName,
+      colour: source.colour,
+      corrections: course.corrections,
+      links: finishLinks(draft, tripIndexes),
+    });
+  });
+  return {
+    firstDay: calendarStart + first,
+    dayCount: last - first + 1,
+    stations: stations.map(finishStation),
+    patterns,
+    trips,
+    track: laid.track,
+    hops: laid.counts,
+  };
+}

@@ -1,0 +1,208 @@
+import { DAY, HOUR } from '@/core/clock';
+
+import type { CallLabels } from '../schedule';
+import { ESTIMATED_TIME } from '../schedule';
+import { ListPool, sameItems } from './collections';
+import type { Course } from './draft';
+import type { StopTimes } from './tables/stop-times';
+import {
+  ARRIVAL,
+  CALL_WIDTH,
+  DEPARTURE,
+  FLAGS,
+  PLATFORM,
+  SEQUENCE,
+  STOP,
+} from './tables/stop-times';
+import type { Stop } from './tables/stops';
+import { BLANK } from './tables/values';
+
+/** Each is the offset of a call in its list. */
+type Rows = number[];
+
+/** The longest gap that is read as a clock starting again at midnight. */
+const LONGEST_WRAP = 4 * HOUR;
+
+const NO_CORRECTIONS = [] as const;
+
+/** In sequence. Of rows with one sequence, one is kept if they all agree. */
+function inSequence(calls: readonly number[], faults: string[]): Rows {
+  const rows: Rows = [];
+  let isSorted = true;
+  for (let row = 0; row < calls.length; row += CALL_WIDTH) {
+    if (row > 0 && calls[row]! <= calls[row - CALL_WIDTH]!) isSorted = false;
+    rows.push(row);
+  }
+  if (isSorted) return rows;
+  rows.sort((a, b) => calls[a + SEQUENCE]! - calls[b + SEQUENCE]!);
+  const valuesAt = (row: number): number[] =>
+    calls.slice(row, row + CALL_WIDTH);
+  const kept: Rows = [];
+  for (let first = 0, next = 1; first < rows.length; first = next++) {
+    const row = rows[first]!;
+    let agree = true;
+    for (; next < rows.length && calls[rows[next]!] === calls[row]; next++) {
+      agree &&= sameItems(valuesAt(row), valuesAt(rows[next]!));
+      faults.push('stop_times.txt: repeated stop_sequence');
+    }
+    if (agree) kept.push(row);
+    else faults.push('stop_times.txt: repeated stop_sequence');
+  }
+  return kept;
+}
+
+/** Reads 23:50 then 00:10 as 23:50 then 24:10. */
+function unwrapMidnight(calls: number[], rows: Rows): void {
+  let latest = 0;
+  for (const row of rows) {
+    for (let at = row + ARRIVAL; at <= row + DEPARTURE; at++) {
+      if (calls[at] === BLANK) continue;
+      const gap = calls[at]! + DAY - latest;
+      if (gap >= 0 && gap <= LONGEST_WRAP) calls[at]! += DAY;
+      latest = calls[at]!;
+    }
+  }
+}
+
+/**
+ * The timed rows whose times rise. Of two that contradict each other, the one
+ * that also fails to fit its other neighbours goes, or both if either could be
+ * the wrong one. Where dropping neither helps, no time can be trusted.
+ */
+function risingRows(calls: readonly number[], timed: Rows): Rows {
+  const fits = (a: number | undefined, b: number | undefined): boolean =>
+    a === undefined ||
+    b === undefined ||
+    calls[a + DEPARTURE]! <= calls[b + ARRIVAL]!;
+  const rows = timed.filter(
+    (row) => calls[row + ARRIVAL]! <= calls[row + DEPARTURE]!
+  );
+  const kept: Rows = [];
+  for (let i = 0; i < rows.length; i++) {
+    const last = kept[kept.length - 1];
+    if (fits(last, rows[i])) {
+      kept.push(rows[i]!);
+      continue;
+    }
+    const lastMayBeWrong = fits(kept[kept.length - 2], rows[i]);
+    const thisMayBeWrong = fits(last, rows[i + 1]);
+    if (!lastMayBeWrong && !thisMayBeWrong) return [];
+    if (lastMayBeWrong) kept.pop();
+    if (!thisMayBeWrong) kept.push(rows[i]!);
+  }
+  return kept;
+}
+
+function isRising(calls: readonly number[], rows: Rows): boolean {
+  let latest = 0;
+  for (let i = 0; i < rows.length; i++) {
+    const arrival = calls[rows[i]! + ARRIVAL]!;
+    if (arrival === BLANK && i > 0 && i < rows.length - 1) continue;
+    if (arrival < latest) return false;
+    latest = calls[rows[i]! + DEPARTURE]!;
+    if (latest < arrival) return false;
+  }
+  return true;
+}
+
+/** The rows with a sound time, and the blank ones between those. */
+function mendTimes(calls: number[], rows: Rows, faults: string[]): Rows {
+  unwrapMidnight(calls, rows);
+  const isBlank = (row: number): boolean => calls[row + ARRIVAL] === BLANK;
+  const sound = risingRows(
+    calls,
+    rows.filter((row) => !isBlank(row))
+  );
+  const isSound = new Set(sound);
+  const first = rows.indexOf(sound[0]!);
+  const last = rows.indexOf(sound[sound.length - 1]!);
+  return rows.filter((row, i) => {
+    const keep = isBlank(row) ? i > first && i < last : isSound.has(row);
+    if (!keep) {
+      faults.push(
+        isBlank(row)
+          ? 'stop_times.txt: no time at the end of a trip'
+          : 'stop_times.txt: time goes backwards'
+      );
+    }
+    return keep;
+  });
+}
+
+export interface CheckedCalls {
+  /** Null if fewer than two calls are sound. */
+  readonly course: Course | null;
+  /** The reason for each row that was left out. */
+  readonly faults: readonly string[];
+}
+
+/** Gives the function that checks a feed's call lists, each of them once. */
+export function callChecker(
+  { stopIds, platforms }: StopTimes,
+  stops: readonly (Stop | undefined)[]
+): (calls: readonly number[]) => CheckedCalls {
+  const checked = new Map<readonly number[], CheckedCalls>();
+  const labelKeys = new ListPool();
+  const labels: CallLabels[] = [];
+
+  const labelsOf = (calls: readonly number[], rows: Rows): CallLabels => {
+    const key: number[] = [];
+    for (const row of rows) {
+      key.push(
+        calls[row + SEQUENCE]!,
+        calls[row + STOP]!,
+        calls[row + PLATFORM]!
+      );
+    }
+    return (labels[labelKeys.add(key)] ??= {
+      stopIds: rows.map((row) => stopIds[calls[row + STOP]!]!),
+      sequences: rows.map((row) => calls[row + SEQUENCE]!),
+      platforms: rows.map(
+        (row) =>
+          platforms[calls[row + PLATFORM]!] ||
+          stops[calls[row + STOP]!]!.platform
+      ),
+    });
+  };
+
+  const courseOf = (calls: readonly number[], rows: Rows): Course => {
+    const stations = [];
+    const flags = [];
+    const times = [];
+    for (const row of rows) {
+      const arrival = calls[row + ARRIVAL]!;
+      stations.push(stops[calls[row + STOP]!]!.station);
+      flags.push(calls[row + FLAGS]! | (arrival < 0 ? ESTIMATED_TIME : 0));
+      times.push(arrival, calls[row + DEPARTURE]!);
+    }
+    return {
+      stations,
+      flags,
+      times,
+      labels: labelsOf(calls, rows),
+      corrections: NO_CORRECTIONS,
+    };
+  };
+
+  const check = (published: readonly number[]): CheckedCalls => {
+    const faults: string[] = [];
+    let calls = published;
+    let rows = inSequence(calls, faults).filter((row) => {
+      const isKnown = stops[published[row + STOP]!] !== undefined;
+      if (!isKnown) faults.push('stop_times.txt: unknown stop_id');
+      return isKnown;
+    });
+    if (!isRising(calls, rows)) {
+      const mended = published.slice();
+      rows = mendTimes(mended, rows, faults);
+      calls = mended;
+    }
+    return { course: rows.length < 2 ? null : courseOf(calls, rows), faults };
+  };
+
+  return (calls) => {
+    let result = checked.get(calls);
+    if (!result) checked.set(calls, (result = check(calls)));
+    return result;
+  };
+}

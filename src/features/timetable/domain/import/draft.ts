@@ -1,0 +1,70 @@
+/** The feeds' trains between reading and the finished `Schedule`. */
+import type { TrainName } from '../markets/profile';
+import type { CallLabels, Correction, ScheduleStation } from '../schedule';
+import type { Service } from './tables/services';
+
+export type DraftStation = {
+  -readonly [Key in keyof ScheduleStation]: ScheduleStation[Key];
+};
+
+/** A trip's checked calls. Trips with equal calls share one. */
+export interface Course {
+  readonly stations: DraftStation[];
+  readonly flags: readonly number[];
+  /** Arrival and departure of each call; `BLANK` where they are estimated. */
+  readonly times: readonly number[];
+  readonly labels: CallLabels;
+  readonly corrections: readonly Correction[];
+}
+
+export interface DraftShape {
+  /** Orders shapes the same way whatever the order of the rows. */
+  readonly key: string;
+  readonly coords: Int32Array;
+}
+
+/** One trip as published, or one run of a trip that repeats. */
+export interface FeedTrip {
+  readonly ids: readonly string[];
+  readonly name: TrainName;
+  readonly colour: string;
+  readonly zone: string;
+  readonly course: Course;
+  readonly shape: DraftShape | undefined;
+  readonly service: Service;
+  /** Unique across feeds, or empty. */
+  readonly block: string;
+  /** True for the trips to stay aboard into, false where that is forbidden. */
+  transfers: Map<FeedTrip, boolean> | undefined;
+}
+
+/** Bit `n & 7` of byte `n >> 3` stands for day `n` of the calendar. */
+export type DaySet = Uint8Array;
+
+export interface DraftLink {
+  readonly trip: DraftTrip;
+  readonly dayShift: number;
+}
+
+export interface DraftTrip {
+  readonly source: FeedTrip;
+  ids: readonly string[];
+  course: Course;
+  /** Shared between trips: replace it, never write to it. */
+  days: DaySet;
+  links: readonly DraftLink[];
+}
+
+export const departureOf = ({ times }: Course): number => times[1]!;
+export const arrivalOf = ({ times }: Course): number =>
+  times[times.length - 2]!;
+export const lastStationOf = ({ stations }: Course): DraftStation =>
+  stations[stations.length - 1]!;
+
+/** The same calls, `seconds` later. */
+export const shifted = (course: Course, seconds: number): Course => ({
+  ...course,
+  times: course.times.map((time) =>
+    time < 0 ? time : Math.max(0, time + seconds)
+  ),
+});

@@ -1,0 +1,138 @@
+import { z } from 'zod';
+
+import { FeedRefusal } from '../../feed-failure';
+import { detach } from '../collections';
+import type { Reading } from '../reading';
+import type { Cells } from './csv';
+import { cell, RowSplitter } from './csv';
+import type { ZipMember } from './zip-directory';
+import { streamMember } from './zip-member';
+
+/** The position of the first of these columns that the table has, or -1. */
+export type ColumnOf = (...names: string[]) => number;
+
+/** A row's value in a column, or empty. */
+export type Field = (column: string) => string;
+
+const isBlank = (cells: Cells): boolean => {
+  for (let i = 0; i < cells.length; i++) if (cells[i]!.trim()) return false;
+  return true;
+};
+
+function readHeader(
+  table: string,
+  cells: Cells,
+  required: readonly string[]
+): ColumnOf {
+  const names = cells.map((name) => name.trim().toLowerCase());
+  const positions = new Map(names.map((name, i) => [name, i]));
+  const header = z
+    .object(Object.fromEntries(required.map((name) => [name, z.number()])))
+    .safeParse(Object.fromEntries(positions));
+  if (!header.success) {
+    const missing = header.error.issues.map((issue) => issue.path[0]);
+    const hint = names.length === 1 ? ' (columns are split at commas)' : '';
+    throw new FeedRefusal(
+      'badTable',
+      `${table} has no column ${missing.join(', ')}${hint}`
+    );
+  }
+  return (...wanted) => {
+    for (const name of wanted) {
+      const position = positions.get(name);
+      if (position !== undefined) return position;
+    }
+    return -1;
+  };
+}
+
+/** The tables of one GTFS feed. A table that is absent has no rows. */
+export class FeedTables {
+  constructor(
+    private readonly members: ReadonlyMap<string, ZipMember>,
+    readonly reading: Reading
+  ) {}
+
+  has(table: string): boolean {
+    return this.members.has(table);
+  }
+
+  sizeOf(table: string): number {
+    return this.members.get(table)?.unpackedSize ?? 0;
+  }
+
+  /** For large tables: `start` gets the header and returns the row reader. */
+  async scan(
+    table: string,
+    required: readonly string[],
+    start: (columnOf: ColumnOf) => (cells: Cells) => void
+  ): Promise<void> {
+    const member = this.members.get(table);
+    if (!member) return;
+    const decoder = new TextDecoder();
+    const splitter = new RowSplitter(table);
+    let readRow = (cells: Cells): void => {
+      readRow = start(readHeader(table, cells, required));
+    };
+    const readRows = (rows: readonly Cells[]): void => {
+      for (let i = 0; i < rows.length; i++) {
+        if (!isBlank(rows[i]!)) readRow(rows[i]!);
+      }
+    };
+    await streamMember(member, this.reading, (piece) =>
+      readRows(splitter.push(decoder.decode(piece, { stream: true }), false))
+    );
+    readRows(splitter.push(decoder.decode(), true));
+  }
+
+  /** Visits each row, with its values by column name. */
+  each(
+    table: string,
+    required: readonly string[],
+    visit: (field: Field) => void
+  ): Promise<void> {
+    return this.scan(table, required, (columnOf) => {
+      let current: Cells = [];
+      const field: Field = (column) => cell(current, columnOf(column));
+      return (cells) => {
+        current = cells;
+        visit(field);
+      };
+    });
+  }
+
+  /**
+   * For small tables: the wanted rows that fit the schema, by id. Of rows with
+   * one id the same is kept, whatever their order.
+   */
+  async records<Schema extends z.ZodObject>(
+    table: string,
+    { id, required, schema, isWanted }: RecordsQuery<Schema>
+  ): Promise<Map<string, z.output<Schema>>> {
+    const records = new Map<string, z.output<Schema>>();
+    const columns = Object.keys(schema.shape);
+    await this.each(table, required, (field) => {
+      if (isWanted && !isWanted(field)) return;
+      const row: Record<string, string> = {};
+      for (const column of columns) row[column] = detach(field(column));
+      const { data, error } = schema.safeParse(row);
+      if (error) {
+        const column = String(error.issues[0]?.path[0]);
+        return this.reading.skip(`${table}: bad ${column}`);
+      }
+      const twin = records.get(field(id));
+      if (twin) this.reading.skip(`${table}: repeated ${id}`);
+      if (!twin || JSON.stringify(data) < JSON.stringify(twin)) {
+        records.set(detach(field(id)), data);
+      }
+    });
+    return records;
+  }
+}
+
+interface RecordsQuery<Schema> {
+  readonly id: string;
+  readonly required: readonly string[];
+  readonly schema: Schema;
+  readonly isWanted?: (field: Field) => boolean;
+}

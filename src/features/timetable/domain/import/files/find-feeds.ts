@@ -1,0 +1,80 @@
+import { FeedRefusal } from '../../feed-failure';
+import type { ByteSource } from '../import-request';
+import { compareText } from '../paced';
+import type { Reading } from '../reading';
+import { FeedTables } from './feed-tables';
+import type { ZipMember } from './zip-directory';
+import { listZip } from './zip-directory';
+import { openMember } from './zip-member';
+
+const REQUIRED_TABLES = [
+  'agency.txt',
+  'stops.txt',
+  'routes.txt',
+  'trips.txt',
+  'stop_times.txt',
+];
+
+/** A market's bundle may hold a publisher's zip, which may hold zips itself. */
+const DEEPEST_ZIP = 2;
+
+const fileOf = ({ path }: ZipMember): string =>
+  path.slice(path.lastIndexOf('/') + 1).toLowerCase();
+const folderOf = ({ path }: ZipMember): string =>
+  path.slice(0, path.lastIndexOf('/') + 1);
+
+const missing = (table: string): FeedRefusal =>
+  new FeedRefusal('missingTable', `the feed has no ${table}`);
+
+/** The tables in the outermost folder that holds any required one. */
+function tablesIn(members: ZipMember[], reading: Reading): FeedTables | null {
+  const [folder] = members
+    .filter((member) => REQUIRED_TABLES.includes(fileOf(member)))
+    .map(folderOf)
+    .sort((a, b) => a.length - b.length || compareText(a, b));
+  if (folder === undefined) return null;
+  const byFile = new Map(
+    members
+      .filter((member) => folderOf(member) === folder)
+      .map((member) => [fileOf(member), member])
+  );
+  const absent = REQUIRED_TABLES.find((table) => !byFile.has(table));
+  if (absent) throw missing(absent);
+  if (!byFile.has('calendar.txt') && !byFile.has('calendar_dates.txt')) {
+    throw missing('calendar.txt or calendar_dates.txt');
+  }
+  return new FeedTables(byFile, reading);
+}
+
+export interface FeedSearch {
+  readonly reading: Reading;
+  /** Inner zips that hold no trains, and are not opened. */
+  readonly ignoredZips?: RegExp;
+  /** `trail` names the inner zips that lead to the feed, outermost first. */
+  readonly visit: (tables: FeedTables, trail: string[]) => Promise<void>;
+}
+
+/** Visits each GTFS feed in a zip, one at a time so that one is in memory. */
+export async function visitFeeds(
+  zip: ByteSource,
+  search: FeedSearch,
+  trail: string[] = []
+): Promise<void> {
+  const members = (await listZip(zip)).filter(
+    ({ path }) => !/(^|\/)(__MACOSX\/|\._)/.test(path)
+  );
+  const tables = tablesIn(members, search.reading);
+  if (tables) return search.visit(tables, trail);
+  const inner = members
+    .filter((member) => fileOf(member).endsWith('.zip'))
+    .filter(({ path }) => !search.ignoredZips?.test(path))
+    .sort((a, b) => compareText(a.path, b.path));
+  if (inner.length === 0 || trail.length === DEEPEST_ZIP) {
+    throw missing(REQUIRED_TABLES.join(', '));
+  }
+  for (const member of inner) {
+    const name = member.path.slice(0, -'.zip'.length);
+    const source = await openMember(member, search.reading);
+    await visitFeeds(source, search, [...trail, name]);
+  }
+}

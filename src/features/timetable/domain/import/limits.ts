@@ -1,0 +1,27 @@
+import { HOUR } from '@/core/clock';
+
+import { FeedRefusal } from '../feed-failure';
+
+const MB = 1024 * 1024;
+
+/** Each lies above every real feed; docs/markets.md states them. */
+export const LIMITS = {
+  zipMembers: 2000,
+  tableBytes: 4096 * MB,
+  /** A zip compressed inside another is unpacked in memory. */
+  innerZipBytes: 256 * MB,
+  rowLength: 100_000,
+  trainTrips: 2_000_000,
+  trainCalls: 30_000_000,
+  repeatedRuns: 200_000,
+  callsPerTrip: 2000,
+  latestTime: 240 * HOUR,
+  /** Past this, shapes.txt is left out and the track is routed instead. */
+  shapesBytes: 500 * MB,
+} as const;
+
+export function refuseOver(limit: number, count: number, what: string): void {
+  if (count > limit) {
+    throw new FeedRefusal('tooLarge', `more than ${limit} ${what}`);
+  }
+}

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+import { FeedRefusal } from '../../feed-failure';
+import type { Profile, Route } from '../../markets/profile';
+import type { FeedTables } from '../files/feed-tables';
+import { displayText, knownZone, parseCount } from './values';
+
+const agencySchema = z.object({
+  agency_name: displayText,
+  agency_timezone: z.string(),
+});
+
+const routeSchema = z.object({
+  route_id: z.string().min(1),
+  agency_id: z.string(),
+  route_short_name: displayText,
+  route_long_name: displayText,
+  route_type: z.string().refine((type) => parseCount(type) >= 0),
+  route_color: z
+    .string()
+    .transform((colour) => colour.replace('#', '').toUpperCase())
+    // White is what the format assumes where a feed gives no colour.
+    .pipe(z.string().regex(/^(?!FFFFFF)[0-9A-F]{6}$/))
+    .catch(''),
+});
+
+export interface TrainRoute extends Route {
+  readonly zone: string;
+  readonly colour: string;
+}
+
+const isRail = (type: number): boolean =>
+  type === 2 || (type >= 100 && type <= 117);
+
+/** Every route by id: null if it is not a train's. */
+export async function readRoutes(
+  tables: FeedTables,
+  profile: Profile
+): Promise<Map<string, TrainRoute | null>> {
+  const agencies = await tables.records('agency.txt', {
+    id: 'agency_id',
+    required: ['agency_timezone'],
+    schema: agencySchema,
+  });
+  // A feed's agencies share one zone, so any of them can lend it.
+  const [feedZone] = [...agencies.values()]
+    .flatMap((agency) => knownZone(agency.agency_timezone) ?? [])
+    .sort();
+  if (!feedZone) {
+    throw new FeedRefusal(
+      'badTable',
+      'agency.txt names no known time zone in agency_timezone'
+    );
+  }
+  const [soleAgency] = agencies.size === 1 ? agencies.values() : [];
+
+  const rows = await tables.records('routes.txt', {
+    id: 'route_id',
+    required: ['route_id', 'route_type'],
+    schema: routeSchema,
+  });
+  const routes = new Map<string, TrainRoute | null>();
+  const trainRoutes: TrainRoute[] = [];
+  for (const [id, row] of rows) {
+    routes.set(id, null);
+    if (!isRail(Number(row.route_type))) continue;
+    const agency = agencies.get(row.agency_id) ?? soleAgency;
+    const route: TrainRoute = {
+      id,
+      agencyId: row.agency_id,
+      agency: agency?.agency_name ?? '',
+      shortName: row.route_short_name,
+      longName: row.route_long_name,
+      zone: knownZone(agency?.agency_timezone ?? '') ?? feedZone,
+      colour: row.route_color,
+    };
+    if (profile.isTrainRoute?.(route) ?? true) trainRoutes.push(route);
+  }
+  const coloursDiffer = new Set(trainRoutes.map((r) => r.colour)).size > 1;
+  for (const route of trainRoutes) {
+    routes.set(route.id, coloursDiffer ? route : { ...route, colour: '' });
+  }
+  return routes;
+}

@@ -1,0 +1,99 @@
+import type { Day } from '../../days';
+import { parseDay } from '../../days';
+import { detach } from '../collections';
+import { cell } from '../files/csv';
+import type { FeedTables } from '../files/feed-tables';
+import { parseCount } from './values';
+
+export interface Period {
+  readonly first: Day;
+  readonly last: Day;
+  /** Bit 0 for Monday to bit 6 for Sunday. */
+  readonly weekdays: number;
+}
+
+/** A service's days as the feed spells them. A removal beats the rest. */
+export interface Service {
+  readonly periods: Period[];
+  readonly added: Day[];
+  readonly removed: Day[];
+}
+
+export const WEEKDAY_COLUMNS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+];
+
+/** Those of the wanted services that either calendar names. */
+export async function readServices(
+  tables: FeedTables,
+  wanted: ReadonlySet<string>
+): Promise<Map<string, Service>> {
+  const { skip } = tables.reading;
+  const services = new Map<string, Service>();
+  const serviceOf = (id: string): Service | undefined => {
+    let service = services.get(id);
+    if (!service && wanted.has(id)) {
+      service = { periods: [], added: [], removed: [] };
+      services.set(detach(id), service);
+    }
+    return service;
+  };
+  const days = new Map<string, Day | null>();
+  const dayOf = (text: string): Day | null => {
+    let day = days.get(text);
+    if (day === undefined) days.set(detach(text), (day = parseDay(text)));
+    return day;
+  };
+
+  const periodColumns = ['service_id', 'start_date', 'end_date'];
+  await tables.scan(
+    'calendar.txt',
+    [...periodColumns, ...WEEKDAY_COLUMNS],
+    (columnOf) => {
+      const [id, start, end] = periodColumns.map((name) => columnOf(name));
+      const flags = WEEKDAY_COLUMNS.map((name) => columnOf(name));
+      return (cells) => {
+        const service = serviceOf(cell(cells, id!));
+        if (!service) return;
+        const first = dayOf(cell(cells, start!));
+        const last = dayOf(cell(cells, end!));
+        if (first === null || last === null || last < first) {
+          return skip('calendar.txt: bad date');
+        }
+        let weekdays = 0;
+        for (let day = 0; day < 7; day++) {
+          const text = cell(cells, flags[day]!);
+          const flag = text === '' ? 0 : +text;
+          if (flag === 1) weekdays |= 1 << day;
+          else if (flag !== 0) return skip('calendar.txt: bad weekday');
+        }
+        if (weekdays !== 0) service.periods.push({ first, last, weekdays });
+      };
+    }
+  );
+
+  const dateColumns = ['service_id', 'date', 'exception_type'];
+  await tables.scan('calendar_dates.txt', dateColumns, (columnOf) => {
+    const [id, date, exception] = dateColumns.map((name) => columnOf(name));
+    let lastId: string | undefined;
+    let service: Service | undefined;
+    return (cells) => {
+      if (cells[id!] !== lastId) service = serviceOf(cell(cells, id!));
+      lastId = cells[id!];
+      if (!service) return;
+      const day = dayOf(cell(cells, date!));
+      const type = parseCount(cell(cells, exception!));
+      if (day === null) skip('calendar_dates.txt: bad date');
+      else if (type === 1) service.added.push(day);
+      else if (type === 2) service.removed.push(day);
+      else skip('calendar_dates.txt: bad exception_type');
+    };
+  });
+  return services;
+}

@@ -1,0 +1,112 @@
+import { NO_DROP_OFF, NO_PICKUP } from '../../schedule';
+import { ListPool, TextPool } from '../collections';
+import { cell } from '../files/csv';
+import type { FeedTables } from '../files/feed-tables';
+import { LIMITS, refuseOver } from '../limits';
+import { eachPaced } from '../paced';
+import type { TripRow } from './trips';
+import { MALFORMED, parseCount, parseTime } from './values';
+
+/** A call list holds `CALL_WIDTH` numbers for each row, at these offsets. */
+export const SEQUENCE = 0;
+export const STOP = 1;
+export const ARRIVAL = 2;
+export const DEPARTURE = 3;
+export const FLAGS = 4;
+export const PLATFORM = 5;
+export const CALL_WIDTH = 6;
+
+export interface StopTimes {
+  /** Each trip's rows in the file's order. Equal lists are one object. */
+  readonly calls: ReadonlyMap<TripRow, readonly number[]>;
+  /** What a call's `STOP` and `PLATFORM` index. */
+  readonly stopIds: readonly string[];
+  readonly platforms: readonly string[];
+}
+
+const REQUIRED = [
+  'trip_id',
+  'arrival_time',
+  'departure_time',
+  'stop_id',
+  'stop_sequence',
+];
+
+const NOT_AVAILABLE = 1;
+
+/**
+ * A trip's rows nearly always come together, and many trips have the same
+ * rows, so each run of rows is pooled as it ends and few are kept.
+ */
+export async function readStopTimes(
+  tables: FeedTables,
+  trips: ReadonlyMap<string, TripRow>
+): Promise<StopTimes> {
+  const { skip, pacer } = tables.reading;
+  const stopIds = new TextPool();
+  const platforms = new TextPool();
+  const noPlatform = platforms.add('');
+  const pool = new ListPool();
+  const calls = new Map<TripRow, readonly number[]>();
+  const scattered = new Map<TripRow, number[]>();
+  const longest = LIMITS.callsPerTrip * CALL_WIDTH;
+  let trip: TripRow | undefined;
+  let rows: number[] = [];
+  let rowCount = 0;
+
+  const keep = (owner: TripRow, list: number[]): void => {
+    calls.set(owner, pool.lists[pool.add(list)]!);
+  };
+  const turnTo = (next: TripRow | undefined): void => {
+    if (trip && !scattered.has(trip)) keep(trip, rows);
+    trip = next;
+    if (!next) return;
+    refuseOver(LIMITS.trainCalls, rowCount, 'stop times of trains');
+    const earlier = calls.get(next);
+    rows = earlier ? (scattered.get(next) ?? earlier.slice()) : [];
+    if (earlier) scattered.set(next, rows);
+  };
+
+  await tables.scan('stop_times.txt', REQUIRED, (columnOf) => {
+    const tripColumn = columnOf('trip_id');
+    const arrivalColumn = columnOf('arrival_time');
+    const departureColumn = columnOf('departure_time');
+    const stopColumn = columnOf('stop_id');
+    const sequenceColumn = columnOf('stop_sequence');
+    const pickupColumn = columnOf('pickup_type');
+    const dropOffColumn = columnOf('drop_off_type');
+    const platformColumn = columnOf('platform_code', 'platform', 'track');
+    let lastId: string | undefined;
+    return (cells) => {
+      if (cells[tripColumn] !== lastId) {
+        lastId = cells[tripColumn];
+        turnTo(trips.get(cell(cells, tripColumn)));
+      }
+      if (!trip) return;
+      const sequence = parseCount(cell(cells, sequenceColumn));
+      if (sequence < 0) return skip('stop_times.txt: bad stop_sequence');
+      const arrival = parseTime(cell(cells, arrivalColumn));
+      const departure = parseTime(cell(cells, departureColumn));
+      if (arrival === MALFORMED || departure === MALFORMED) {
+        return skip('stop_times.txt: bad time');
+      }
+      const platform = cell(cells, platformColumn);
+      rows.push(
+        sequence,
+        stopIds.add(cell(cells, stopColumn)),
+        arrival < 0 ? departure : arrival,
+        departure < 0 ? arrival : departure,
+        (+cell(cells, pickupColumn) === NOT_AVAILABLE ? NO_PICKUP : 0) |
+          (+cell(cells, dropOffColumn) === NOT_AVAILABLE ? NO_DROP_OFF : 0),
+        platform === '' ? noPlatform : platforms.add(platform)
+      );
+      rowCount++;
+      if (rows.length > longest) {
+        refuseOver(LIMITS.callsPerTrip, Infinity, `calls in trip ${trip.id}`);
+      }
+    };
+  });
+  turnTo(undefined);
+  await eachPaced(scattered, pacer, ([owner, list]) => keep(owner, list));
+  return { calls, stopIds: stopIds.texts, platforms: platforms.texts };
+}

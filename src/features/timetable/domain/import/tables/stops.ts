@@ -1,0 +1,155 @@
+import { z } from 'zod';
+
+import type { Profile } from '../../markets/profile';
+import { addTo, detach, remember } from '../collections';
+import type { DraftStation } from '../draft';
+import type { FeedTables } from '../files/feed-tables';
+import { eachPaced } from '../paced';
+import { displayText, knownZone, oneLine } from './values';
+
+const degrees = (most: number): z.ZodType<number, string> =>
+  z
+    .string()
+    .min(1)
+    .transform(Number)
+    .pipe(z.number().min(-most).max(most))
+    .catch(NaN);
+
+const stopSchema = z.object({
+  stop_id: z.string().min(1),
+  stop_code: z.string(),
+  stop_name: displayText,
+  stop_lat: degrees(90),
+  stop_lon: degrees(180),
+  stop_timezone: z.string(),
+  parent_station: z.string(),
+  platform_code: displayText,
+});
+
+type StopRow = z.output<typeof stopSchema>;
+type StopRows = ReadonlyMap<string, StopRow>;
+
+export interface Stop {
+  readonly station: DraftStation;
+  readonly platform: string;
+}
+
+/** A boarding area lies in a platform, and that in a station. */
+const LEVELS = 3;
+
+/** The stops called at and their parents, in a pass for each level. */
+async function readRows(
+  tables: FeedTables,
+  stopIds: readonly string[]
+): Promise<StopRows> {
+  const rows = new Map<string, StopRow>();
+  let wanted = new Set(stopIds);
+  for (let level = 0; level < LEVELS && wanted.size > 0; level++) {
+    const found = await tables.records('stops.txt', {
+      id: 'stop_id',
+      required: ['stop_id', 'stop_lat', 'stop_lon'],
+      schema: stopSchema,
+      isWanted: (field) => wanted.has(field('stop_id')),
+    });
+    for (const [id, row] of found) rows.set(id, row);
+    wanted = new Set();
+    for (const { parent_station: parent } of found.values()) {
+      if (parent && !rows.has(parent)) wanted.add(parent);
+    }
+  }
+  return rows;
+}
+
+function outermost(row: StopRow, rows: StopRows): StopRow {
+  let top = row;
+  for (let level = 1; level < LEVELS; level++) {
+    top = rows.get(top.parent_station) ?? top;
+  }
+  return top;
+}
+
+/** Feeds write 0, 0 for an unknown place; only a feed near there means it. */
+function placeTest(rows: StopRows): (row: StopRow) => boolean {
+  const offOrigin = (row: StopRow): number =>
+    Math.abs(row.stop_lat) + Math.abs(row.stop_lon);
+  const isNearOrigin = [...rows.values()].some(
+    (row) => offOrigin(row) > 0 && offOrigin(row) < 30
+  );
+  return (row) => offOrigin(row) > 0 || (offOrigin(row) === 0 && isNearOrigin);
+}
+
+interface Translations {
+  readonly byId: Map<string, string[]>;
+  readonly byName: Map<string, string[]>;
+}
+
+/** Station names in other languages, from either form of the table. */
+async function readTranslations(
+  tables: FeedTables,
+  rows: StopRows
+): Promise<Translations> {
+  const names = new Set([...rows.values()].map((row) => row.stop_name));
+  const found: Translations = { byId: new Map(), byName: new Map() };
+  await tables.each('translations.txt', [], (field) => {
+    const oldKey = field('trans_id');
+    if (!oldKey && field('field_name') !== 'stop_name') return;
+    const text = detach(oneLine(field('translation')));
+    const name = oneLine(oldKey || field('field_value'));
+    const id = field('record_id');
+    if (rows.has(id)) addTo(found.byId, detach(id), text);
+    else if (names.has(name)) addTo(found.byName, detach(name), text);
+  });
+  return found;
+}
+
+/** For each stop id its stop; undefined if it is unknown or has no place. */
+export async function readStops(
+  tables: FeedTables,
+  stopIds: readonly string[],
+  profile: Profile
+): Promise<(Stop | undefined)[]> {
+  const { skip, pacer } = tables.reading;
+  const rows = await readRows(tables, stopIds);
+  const { byId, byName } = await readTranslations(tables, rows);
+  const hasPlace = placeTest(rows);
+
+  const children = new Map<StopRow, StopRow[]>();
+  for (const id of stopIds.slice().sort()) {
+    const row = rows.get(id);
+    if (row) addTo(children, outermost(row, rows), row);
+  }
+  const stations = new Map<StopRow, DraftStation>();
+  const zones = new Map<string, string | null>();
+  await eachPaced(children, pacer, ([top, below]) => {
+    const family = [top, ...below];
+    const place = family.find(hasPlace);
+    if (!place) return skip('stops.txt: bad position');
+    const tz = remember(zones, top.stop_timezone, knownZone);
+    if (top.stop_timezone && !tz) skip('stops.txt: bad stop_timezone');
+    const published = {
+      id: top.stop_id,
+      name: family.find((row) => row.stop_name)?.stop_name ?? top.stop_id,
+      code: family.find((row) => row.stop_code)?.stop_code ?? '',
+      lat: place.stop_lat,
+      lon: place.stop_lon,
+    };
+    const { name, code, aliases } = profile.labelStation(published);
+    stations.set(top, {
+      ...published,
+      name,
+      code,
+      tz: tz ?? '',
+      aliases: [
+        ...aliases,
+        ...(byName.get(published.name) ?? []),
+        ...family.flatMap((row) => byId.get(row.stop_id) ?? []),
+      ],
+    });
+  });
+
+  return stopIds.map((id) => {
+    const row = rows.get(id);
+    const station = row && stations.get(outermost(row, rows));
+    return station && { station, platform: row.platform_code };
+  });
+}

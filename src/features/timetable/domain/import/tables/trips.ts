@@ -1,0 +1,75 @@
+import type { Profile, TrainName } from '../../markets/profile';
+import { detach, TextPool } from '../collections';
+import type { FeedTables } from '../files/feed-tables';
+import { LIMITS, refuseOver } from '../limits';
+import type { TrainRoute } from './routes';
+import { oneLine } from './values';
+
+export interface TripRow {
+  readonly id: string;
+  readonly route: TrainRoute;
+  readonly name: TrainName;
+  readonly serviceId: string;
+  readonly shapeId: string;
+  readonly blockId: string;
+}
+
+const sameTrip = (a: TripRow, b: TripRow): boolean =>
+  a.route === b.route &&
+  a.name === b.name &&
+  a.serviceId === b.serviceId &&
+  a.shapeId === b.shapeId &&
+  a.blockId === b.blockId;
+
+/** The trains' trips by id. Equal names are one object. */
+export async function readTrips(
+  tables: FeedTables,
+  routes: ReadonlyMap<string, TrainRoute | null>,
+  profile: Profile
+): Promise<Map<string, TripRow>> {
+  const { skip } = tables.reading;
+  const trips = new Map<string, TripRow>();
+  const contradicted = new Set<string>();
+  const names = new Map<string, TrainName>();
+  const ids = new TextPool();
+  const shared = (id: string): string => id && ids.texts[ids.add(id)]!;
+
+  await tables.each(
+    'trips.txt',
+    ['route_id', 'service_id', 'trip_id'],
+    (field) => {
+      const route = routes.get(field('route_id'));
+      if (route === undefined) return skip('trips.txt: unknown route_id');
+      const found = route && profile.nameTrain(field, route);
+      if (!found) return;
+      const id = detach(field('trip_id'));
+      if (id === '') return skip('trips.txt: bad trip_id');
+
+      const key = `${found.number}\0${found.routeName}\0${found.fullName}`;
+      let name = names.get(key);
+      if (!name) {
+        name = {
+          number: detach(oneLine(found.number)),
+          routeName: detach(oneLine(found.routeName)),
+          fullName: detach(oneLine(found.fullName)) || route.agency || route.id,
+        };
+        names.set(key, name);
+      }
+      const trip: TripRow = {
+        id,
+        route,
+        name,
+        serviceId: shared(field('service_id')),
+        shapeId: shared(field('shape_id')),
+        blockId: shared(field('block_id')),
+      };
+      const twin = trips.get(id);
+      if (twin) skip('trips.txt: repeated trip_id');
+      if (twin && !sameTrip(twin, trip)) contradicted.add(id);
+      trips.set(id, trip);
+      refuseOver(LIMITS.trainTrips, trips.size, 'train trips');
+    }
+  );
+  for (const id of contradicted) trips.delete(id);
+  return trips;
+}

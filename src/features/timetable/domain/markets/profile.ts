@@ -1,0 +1,48 @@
+import type { LatLon } from '@/core/geo';
+
+export interface Route {
+  readonly id: string;
+  readonly agencyId: string;
+  readonly agency: string;
+  readonly shortName: string;
+  readonly longName: string;
+}
+
+/** See the same fields of `ScheduleTrip`. */
+export interface TrainName {
+  readonly number: string;
+  readonly routeName: string;
+  readonly fullName: string;
+}
+
+export interface PublishedStation extends LatLon {
+  readonly id: string;
+  readonly name: string;
+  /** Its stop_code. */
+  readonly code: string;
+}
+
+export interface StationNames {
+  readonly name: string;
+  readonly code: string;
+  readonly aliases: readonly string[];
+}
+
+/** How a market's publishers spell their feeds. */
+export interface Profile {
+  /** Narrows the routes of a rail type. */
+  readonly isTrainRoute?: (route: Route) => boolean;
+  /** `trip` gives a column of trips.txt. Null if the trip is no train. */
+  readonly nameTrain: (
+    trip: (column: string) => string,
+    route: Route
+  ) => TrainName | null;
+  /** For what only the first call's stop_id tells. Null if it is no train. */
+  readonly rename?: (name: TrainName, stopId: string) => TrainName | null;
+  readonly labelStation: (station: PublishedStation) => StationNames;
+  /** One train may be several trips with the same number. */
+  readonly cutsTrains?: boolean;
+  readonly hasAmtrakFaults?: boolean;
+  /** Zips within the publisher's zip that hold no trains. */
+  readonly ignoredZips?: RegExp;
+}

@@ -1,0 +1,239 @@
+import { labelAmtrakStation } from '../station-names/amtrak';
+import type { MarketCode } from './market';
+import type { Profile, Route, TrainName } from './profile';
+
+const words = (...parts: string[]): string => parts.filter(Boolean).join(' ');
+
+const capture = (text: string, pattern: RegExp): string =>
+  pattern.exec(text)?.[1] ?? '';
+
+/** "165" from "00165", "IC 165" or "165 Narew". */
+const digitsOf = (text: string): string => capture(text, /0*(\d+)/);
+
+const unpadded = (text: string): string => text.replace(/^0+(?=\d)/, '');
+
+/** "IC 165", without saying either part twice. */
+function train(routeName: string, number: string): TrainName {
+  const fullName =
+    number.startsWith(routeName) && /^\D/.test(routeName)
+      ? number
+      : words(routeName, number === routeName ? '' : number);
+  return { number, routeName, fullName };
+}
+
+/** A bare figure would read as part of the train's number. */
+const lineOf = ({ shortName, longName, agency }: Route): string =>
+  /^\d*$/.test(shortName) ? longName || shortName || agency : shortName;
+
+const isBus = (text: string): boolean => /^(bus|zka)(?![a-z])/i.test(text);
+
+export const PLAIN_PROFILE: Profile = {
+  nameTrain: (trip, route) => train(lineOf(route), trip('trip_short_name')),
+  labelStation: ({ name, code }) => ({ name, code, aliases: [] }),
+};
+
+/** What most markets need: a category, a number, and no code worth showing. */
+const COMMON: Profile = {
+  isTrainRoute: ({ shortName }) => !isBus(shortName),
+  nameTrain: (trip, route) =>
+    train(lineOf(route), unpadded(trip('trip_short_name'))),
+  labelStation: ({ name }) => ({ name, code: '', aliases: [] }),
+};
+
+/** SNCF's stop ids name the brand: "StopPoint:OCETGV INOUI-87686006". */
+function brandSncfTrain(name: TrainName, stopId: string): TrainName | null {
+  const brand = capture(stopId, /^StopPoint:OCE(.+)-\d+$/);
+  if (/^(Car|Bus)\b/i.test(brand)) return null;
+  if (!brand) return name;
+  return {
+    ...name,
+    fullName: words(brand.replace(/^Train /, ''), name.number),
+  };
+}
+
+/** "VYG:ServiceJourney:139_…", "FLT:ServiceJourney:1-2-3707-…", "NSB:…:1-1316-2266". */
+function norwegianNumber(tripId: string): string | null {
+  const journey = capture(tripId, /ServiceJourney:(.*)/);
+  if (/^B(US|\d+)-/.test(journey)) return null;
+  const [first = '', , third = ''] = journey.split(/[-_]/);
+  return capture(/^(FLT|NSB):/.test(tripId) ? third : first, /^(\d{1,5})$/);
+}
+
+export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
+  US: {
+    isTrainRoute: ({ agency, longName }) =>
+      /^amtrak$/i.test(agency) && !/thruway/i.test(longName),
+    nameTrain: (trip, route) =>
+      train(route.longName || lineOf(route), unpadded(trip('trip_short_name'))),
+    labelStation: (station) => ({
+      ...labelAmtrakStation(station),
+      code: station.id,
+    }),
+    hasAmtrakFaults: true,
+  },
+  PL: {
+    ...COMMON,
+    // trip_short_name is "1628 Mickiewicz"; newer editions also split it.
+    nameTrain: (trip, route) => {
+      const label = trip('trip_short_name');
+      if (isBus(label) || /^BUS/.test(trip('plk_category_code'))) return null;
+      const routeName = lineOf(route);
+      const number = digitsOf(trip('plk_train_number') || label);
+      const title = label || words(number, trip('plk_train_name'));
+      return { ...train(routeName, title), number };
+    },
+    cutsTrains: true,
+  },
+  BE: {
+    ...COMMON,
+    // TRN is the category of trains that have none.
+    nameTrain: (trip, route) =>
+      train(
+        route.shortName === 'TRN' ? route.agency : lineOf(route),
+        unpadded(trip('trip_short_name'))
+      ),
+  },
+  DE: COMMON,
+  NL: {
+    ...COMMON,
+    isTrainRoute: ({ agencyId, shortName }) =>
+      agencyId.startsWith('IFF:') && !/ipv trein/i.test(shortName),
+  },
+  FR: {
+    ...COMMON,
+    nameTrain: (trip, route) => {
+      const [, inId = '', mode] =
+        /^OCE[A-Z]{2}(\d+)([FR])/.exec(trip('trip_id')) ?? [];
+      if (mode === 'R') return null;
+      const number = unpadded(
+        capture(trip('trip_headsign'), /^(\d+)$/) ||
+          inId ||
+          trip('trip_short_name')
+      );
+      return {
+        ...train('SNCF', number),
+        routeName: route.longName || lineOf(route),
+      };
+    },
+    rename: brandSncfTrain,
+    labelStation: ({ name }) => ({
+      name: name.replace(/^Gare de /, ''),
+      code: '',
+      aliases: [],
+    }),
+  },
+  ES: {
+    ...COMMON,
+    // Cercanías has the number only inside its ids: "1089D27203C4a".
+    nameTrain: (trip, route) =>
+      train(
+        lineOf(route),
+        unpadded(
+          trip('trip_short_name') ||
+            capture(trip('trip_id'), /^\d{4}[A-Z](\d{5})/)
+        )
+      ),
+  },
+  FI: {
+    ...COMMON,
+    // "IC 22", or a commuter line with its number: "K (HL 9391)".
+    nameTrain: (trip, route) => {
+      const label = trip('trip_short_name');
+      const line = capture(label, /^([A-Za-z]+)/) || lineOf(route);
+      return train(line, capture(label, /(\d+)\)?$/));
+    },
+  },
+  CA: {
+    ...COMMON,
+    nameTrain: (trip, route) => ({
+      ...train(route.shortName || route.agency, trip('trip_short_name')),
+      routeName: route.longName || lineOf(route),
+    }),
+    labelStation: PLAIN_PROFILE.labelStation,
+  },
+  GB: {
+    // Trains go by operator and destination; the number is a service's code.
+    nameTrain: (trip, { agency }) => ({
+      number:
+        trip('trip_short_name') || trip('realtime_trip_id').split(':')[0]!,
+      routeName: agency,
+      fullName: [agency, trip('trip_headsign')].filter(Boolean).join(' – '),
+    }),
+    labelStation: ({ id, name, code }) => ({
+      name,
+      code: [id, code].find((text) => /^[A-Z]{3}$/.test(text)) ?? '',
+      aliases: [],
+    }),
+  },
+  CH: COMMON,
+  NO: {
+    ...COMMON,
+    nameTrain: (trip, route) => {
+      const number = norwegianNumber(trip('trip_id'));
+      if (number === null) return null;
+      const line =
+        /^\d+$/.test(route.shortName) && !route.longName
+          ? route.agency
+          : lineOf(route);
+      return train(line, trip('trip_short_name') || number);
+    },
+  },
+  AT: {
+    ...COMMON,
+    // "RJX 765", on a route that may be a line of its own such as "REX 1".
+    nameTrain: (trip, route) => {
+      const label = trip('trip_short_name');
+      const routeName = lineOf(route);
+      const fullName = /^\D/.test(label) ? label : words(routeName, label);
+      return { number: capture(label, /(\d+)$/), routeName, fullName };
+    },
+    cutsTrains: true,
+  },
+  IT: {
+    ...COMMON,
+    isTrainRoute: ({ shortName }) => !isBus(shortName) && shortName !== 'FL',
+    // Trenord starts its ids with the number.
+    nameTrain: (trip, route) =>
+      train(
+        lineOf(route),
+        capture(trip('trip_short_name'), /0*(\d+)$/) ||
+          capture(trip('trip_id'), /^0*(\d{1,5})(?!\d)/)
+      ),
+  },
+  HR: {
+    ...COMMON,
+    // A route's name is often not where its trains go.
+    nameTrain: (trip) => train('HŽPP', unpadded(trip('trip_short_name'))),
+  },
+  IE: {
+    ...COMMON,
+    nameTrain: (trip, { shortName, longName, agency }) => {
+      const code = trip('trip_short_name');
+      if (isBus(code)) return null;
+      const brand = /^(rail)?$/i.test(shortName) ? agency : shortName;
+      return { ...train(brand, code), routeName: longName || brand };
+    },
+  },
+  PT: COMMON,
+  SE: {
+    ...COMMON,
+    // Each train is a route, named by its number.
+    nameTrain: (trip, { shortName, longName, agency }) =>
+      train(agency, digitsOf(trip('trip_short_name') || shortName || longName)),
+  },
+  AU: {
+    ...COMMON,
+    isTrainRoute: ({ id }) => !id.endsWith('-R:'),
+    // The run ends the id: "…-1234" in Victoria, "…-DB27" in Queensland.
+    nameTrain: (trip, route) =>
+      train(
+        route.shortName.length > 4
+          ? route.shortName
+          : route.longName || lineOf(route),
+        trip('trip_short_name') ||
+          capture(trip('trip_id'), /[-_.]([A-Z\d]{4})$/)
+      ),
+    // Victoria's 1 is V/Line, 2 Metro Trains and 10 The Overland.
+    ignoredZips: /(^|\/)(?!(1|2|10)\/)\d+\/google_transit\.zip$/,
+  },
+};
