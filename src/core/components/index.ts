@@ -20,6 +20,7 @@ export { SearchCard, SearchCardButton } from './search-card';
 export { Segments } from './segments';
 export { Sheet } from './sheet';
 export type { SheetCover, SheetLevel } from './sheet/sheet-props';
+export { SwitchRow } from './switch-row';
 export { Tag } from './tag';
 export { Text } from './text';
 export { TextField } from './text-field';

@@ -25,9 +25,15 @@ export interface Colors {
   readonly primary: string;
   readonly onPrimary: string;
   readonly accent: string;
+  readonly knob: string;
 }
 
-const BRAND = { primary: '#53C46C', onPrimary: '#06240F', accent: '#0772FF' };
+const BRAND = {
+  primary: '#53C46C',
+  onPrimary: '#06240F',
+  accent: '#0772FF',
+  knob: '#FFFFFF',
+};
 
 export const COLORS: Readonly<Record<Scheme, Colors>> = {
   light: {

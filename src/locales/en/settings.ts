@@ -1,1 +1,52 @@
-export const settings = {} as const;
+export const settings = {
+  market: 'Market',
+  language: 'Language',
+  deviceLanguage: 'Device default',
+  notifications: 'Notifications',
+  notificationsDetail: 'For the trains you follow',
+  account: 'Account',
+  about: 'About',
+  disclaimer:
+    'Train Timetable Map is not affiliated with any train operator. Times come from published timetables, so check with the operator before you travel.',
+  version: 'Version {version}',
+  sources: {
+    title: 'Data sources',
+    all: 'Sources of all markets',
+    licence: 'Licence: {licence}',
+    noLicence: 'No open licence stated',
+    downloaded: 'Downloaded {date}',
+    notDownloaded: 'Not downloaded',
+    sample: 'A fictional sample stands in for this timetable.',
+    attributions: 'With data from {names}',
+    corrected: 'The app corrects these faults in the published file:',
+    corrections: {
+      arizonaZone:
+        'Stations in Arizona are shown in Arizona time, which has no daylight saving.',
+      arizonaHour:
+        'Winter times in Arizona that are listed an hour late are moved back an hour.',
+      serviceDay:
+        'Evening trains from the west that are listed a day early are moved to the day they leave.',
+    },
+  },
+  markets: {
+    US: 'United States',
+    PL: 'Poland',
+    BE: 'Belgium',
+    DE: 'Germany',
+    NL: 'Netherlands',
+    FR: 'France',
+    ES: 'Spain',
+    FI: 'Finland',
+    CA: 'Canada',
+    GB: 'Great Britain',
+    CH: 'Switzerland',
+    NO: 'Norway',
+    AT: 'Austria',
+    IT: 'Italy',
+    HR: 'Croatia',
+    IE: 'Ireland',
+    PT: 'Portugal',
+    SE: 'Sweden',
+    AU: 'Australia',
+  },
+} as const;

@@ -1,0 +1,2 @@
+export { SettingsScreen } from './presentation/settings-screen';
+export { SourcesScreen } from './presentation/sources-screen';

@@ -1,0 +1,113 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import {
+  Card,
+  Divider,
+  Glyph,
+  Heading,
+  Page,
+  Row,
+  Scroll,
+  SwitchRow,
+  Text,
+  TitleBlock,
+} from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { AccountBlock } from '@/features/account';
+import { NotificationsHint } from '@/features/follow';
+import { UseLocationRow } from '@/features/location';
+import { usePreferences, useSetPreferences } from '@/features/preferences';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/locales';
+
+import { namedMarkets } from '../market-names';
+import { MarketSources } from '../market-sources';
+import { useDownloads } from '../use-downloads';
+import { ChoiceRow } from './_choice-row';
+
+const FROM_DEVICE = 'device' as const;
+
+export function SettingsScreen(): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const { marketCode, language, notificationsOn } = usePreferences();
+  const set = useSetPreferences();
+  const downloads = useDownloads();
+  const markets = useMemo(() => namedMarkets(locale), [locale]);
+  const version = Constants.expoConfig?.version;
+
+  return (
+    <Page title={t('common.tabs.settings')}>
+      <Scroll>
+        <TitleBlock title={t('common.tabs.settings')} />
+        <Card>
+          <ChoiceRow
+            icon="globe"
+            tone="primary"
+            title={t('settings.market')}
+            choices={markets}
+            value={marketCode}
+            onChange={(code) => set({ marketCode: code })}
+          />
+          <Divider />
+          <ChoiceRow
+            icon="language"
+            tone="accent"
+            title={t('settings.language')}
+            choices={[
+              { value: FROM_DEVICE, label: t('settings.deviceLanguage') },
+              ...LANGUAGES.map((value) => ({
+                value,
+                label: LANGUAGE_NAMES[value],
+              })),
+            ]}
+            value={language ?? FROM_DEVICE}
+            onChange={(chosen) =>
+              set({ language: chosen === FROM_DEVICE ? null : chosen })
+            }
+          />
+        </Card>
+        <Card>
+          <SwitchRow
+            leading={<Glyph icon="bell" tone="warning" />}
+            title={t('settings.notifications')}
+            subtitle={t('settings.notificationsDetail')}
+            isOn={notificationsOn}
+            onChange={(isOn) => set({ notificationsOn: isOn })}
+          />
+          <Divider />
+          <UseLocationRow />
+        </Card>
+        <NotificationsHint />
+        <View>
+          <Heading>{t('settings.account')}</Heading>
+          <Card>
+            <AccountBlock />
+          </Card>
+        </View>
+        <View>
+          <Heading>{t('settings.sources.title')}</Heading>
+          <Card>
+            <MarketSources code={marketCode} downloads={downloads} />
+            <Divider />
+            <Row
+              title={t('settings.sources.all')}
+              onPress={() => router.push('/sources')}
+            />
+          </Card>
+        </View>
+        <View>
+          <Heading>{t('settings.about')}</Heading>
+          <Text variant="detail">{t('settings.disclaimer')}</Text>
+        </View>
+        {version && (
+          <Text variant="note" tone="muted">
+            {t('settings.version', { version })}
+          </Text>
+        )}
+      </Scroll>
+    </Page>
+  );
+}

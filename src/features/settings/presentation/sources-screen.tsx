@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Heading, Page, Scroll, TitleBlock } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { goBack } from '@/core/shell';
+
+import { namedMarkets } from './market-names';
+import { MarketSources } from './market-sources';
+import { useDownloads } from './use-downloads';
+
+export function SourcesScreen(): ReactNode {
+  const locale = useLocale();
+  const downloads = useDownloads();
+  const title = locale.t('settings.sources.title');
+  return (
+    <Page title={title}>
+      <TitleBlock title={title} onBack={goBack} />
+      <Scroll>
+        {namedMarkets(locale).map(({ value, label }) => (
+          <View key={value}>
+            <Heading>{label}</Heading>
+            <Card>
+              <MarketSources code={value} downloads={downloads} />
+            </Card>
+          </View>
+        ))}
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { type CacheSummary, useTimetableStore } from '@/features/timetable';
+import type { MarketCode } from '@/features/timetable/domain';
+
+export type Downloads = Partial<Record<MarketCode, CacheSummary>>;
+
+/** What is on the device for each market; null until that has been read. */
+export function useDownloads(): Downloads | null {
+  const store = useTimetableStore();
+  const latest = useStore(store, (state) =>
+    state.status === 'ready' ? state.downloadedAt : null
+  );
+  const [downloads, setDownloads] = useState<Downloads | null>(null);
+  useEffect(() => {
+    let isWanted = true;
+    void store.library.summaries().then((found) => {
+      if (isWanted) setDownloads(found);
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [store, latest]);
+  return downloads;
+}
