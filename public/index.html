@@ -8,7 +8,6 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PlainKey } from '../i18n/translator';
 import type { Toasts } from '../toast/toasts';
 import type { KeyValueStorage } from './key-value';
 import { decode, encode, type StoredFormat } from './stored-format';
@@ -68,39 +69,43 @@ export function createSavedStore<T>(
   }
 
   async function write(): Promise<void> {
+    if (unsaved.length === 0) return;
+    await read();
     const count = unsaved.length;
-    if (count === 0) return;
     const text = encode(format, store.getState().data);
     await storage.setItem(format.key, text);
     known = text;
     unsaved.splice(0, count);
   }
 
-  function reconcile(failure: 'readFailed' | 'saveFailed'): Promise<boolean> {
-    const done = queue
-      .then(read)
-      .then(write)
-      .then(
-        () => true,
-        () => {
-          toasts.show({
-            text: (t) => t(`common.storage.${failure}`),
-            action: { label: 'common.retry', run: () => reconcile(failure) },
-          });
-          return false;
-        }
-      );
+  /** Runs after all earlier work. A failure is shown, with Retry. */
+  function enqueue(
+    work: () => Promise<void>,
+    failure: PlainKey
+  ): Promise<boolean> {
+    const done = queue.then(work).then(
+      () => true,
+      () => {
+        toasts.show({
+          text: (t) => t(failure),
+          action: { label: 'common.retry', run: () => enqueue(work, failure) },
+        });
+        return false;
+      }
+    );
     queue = done;
     return done;
   }
 
   return {
     ...store,
-    loaded: reconcile('readFailed').then(() => setState({ status: 'ready' })),
+    loaded: enqueue(read, 'common.storage.readFailed').then(() =>
+      setState({ status: 'ready' })
+    ),
     update(change) {
       setState({ data: change(store.getState().data) });
       unsaved.push(change);
-      return reconcile('saveFailed');
+      return enqueue(write, 'common.storage.saveFailed');
     },
   };
 }
