@@ -24,19 +24,55 @@ export const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
 
 /** Amtrak gives all routes one colour. Those that share track differ here. */
 const AMTRAK: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
-  blue: ['Northeast Regional', 'Pacific Surfliner', 'Empire Builder'],
-  orange: ['Southwest Chief'],
-  teal: ['Acela'],
-  magenta: [],
-  green: ['Amtrak Cascades'],
-  violet: [],
-  gold: [],
-  sky: [],
-  red: [],
-  olive: [],
-  slate: [],
-  rose: [],
-  brown: [],
+  blue: [
+    'Amtrak Mardi Gras Service',
+    'Empire Builder',
+    'Northeast Regional',
+    'Wolverine',
+  ],
+  orange: [
+    'Amtrak Hartford Line',
+    'Ethan Allen Express',
+    'Piedmont',
+    'Southwest Chief',
+  ],
+  teal: ['Carl Sandburg', 'Downeaster', 'Vermonter'],
+  magenta: [
+    'Adirondack',
+    'Carolinian',
+    'Hiawatha Service',
+    'Illinois Zephyr',
+    'Valley Flyer',
+  ],
+  green: [
+    'Amtrak Cascades',
+    'Crescent',
+    'Illini',
+    'Lincoln Service Missouri River Runner',
+  ],
+  violet: [
+    'California Zephyr',
+    'Empire Service',
+    'Silver Meteor',
+    'Texas Eagle',
+  ],
+  gold: ['Borealis', 'Palmetto', 'Saluki', 'Sunset Limited'],
+  sky: [
+    'Floridian',
+    'Keystone Service',
+    'Missouri River Runner',
+    'Pacific Surfliner',
+  ],
+  red: ['Acela', 'City of New Orleans', 'Winter Park Express'],
+  olive: [
+    'Auto Train',
+    'Capitol Corridor',
+    'Heartland Flyer',
+    'Lake Shore Limited',
+  ],
+  slate: ['Maple Leaf', 'Pere Marquette'],
+  rose: ['Blue Water', 'Coast Starlight', 'Lincoln Service', 'Pennsylvanian'],
+  brown: ['Cardinal'],
 };
 
 const BY_ROUTE = new Map(
