@@ -12,13 +12,12 @@ const INPUTS = [
   'babel.config.js',
   'metro.config.js',
   'package-lock.json',
-  '.env',
-  '.env.local',
+  'package.json',
 ];
 const WORKER = 'maplibre-gl-worker.mjs';
 
 const output = path.join(ROOT, 'dist', 'web');
-const stamp = path.join(ROOT, 'dist', 'web.stamp');
+const stamp = path.join(ROOT, 'dist', 'web.built');
 const read = (file) =>
   fs.existsSync(file) ? fs.readFileSync(file, 'utf8') : '';
 
@@ -30,29 +29,29 @@ if (read(worker) !== original) {
   fs.writeFileSync(worker, original);
 }
 
-const settings = JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-    .sort()
+const settings = fingerprint(
+  ['.env', '.env.local'],
+  JSON.stringify(
+    Object.entries(process.env)
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+      .sort()
+  )
 );
-const wanted = fingerprint(INPUTS, settings);
+const wanted = `${settings} ${fingerprint(INPUTS)}`;
+const built = read(stamp);
 
-if (read(stamp) !== wanted || !fs.existsSync(output)) {
+if (built !== wanted || !fs.existsSync(output)) {
   // Built aside, so that a failed build leaves the last good one in place.
   const draft = `${output}.${process.pid}`;
+  const args = ['export', '--platform', 'web', '--output-dir', draft];
+  // Metro's cache would keep the old settings inlined.
+  if (built && !built.startsWith(settings)) args.push('--clear');
   console.error('Building the web app. The first time takes a minute or two.');
-  run(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '-p',
-      'web',
-      '--output-dir',
-      draft,
-    ],
-    { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' }
-  );
+  run(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NODE_ENV: 'production',
+  });
   fs.rmSync(output, { recursive: true, force: true });
   fs.renameSync(draft, output);
   fs.writeFileSync(stamp, wanted);

@@ -21,15 +21,22 @@ function fingerprint(inputs, extra = '') {
   return hash.digest('hex').slice(0, 16);
 }
 
-/** Runs a program in the checkout, and exits if it fails. */
+/**
+ * Runs a program in the checkout, and exits if it fails. All that it prints goes
+ * to standard error, since `npm pack --json` shares our standard output.
+ */
 function run(program, args, env = {}) {
   const { status, error } = spawnSync(program, args, {
     cwd: ROOT,
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio: ['inherit', process.stderr, process.stderr],
   });
   if (error) console.error(error.message);
   if (status !== 0) process.exit(status ?? 1);
 }
 
-module.exports = { fingerprint, ROOT, run };
+/** Runs the npm that started this script. */
+const npm = (...args) =>
+  run(process.execPath, [process.env.npm_execpath, ...args]);
+
+module.exports = { fingerprint, npm, ROOT, run };

@@ -27,6 +27,9 @@ import { replaceFile } from './replace-file';
 /** Under a day, so that the app's daily refresh always finds news. */
 const FRESH_SEC = 12 * HOUR;
 
+/** An app that polls on the dot must not find the last message still fresh. */
+const POLL_SLACK_SEC = 1;
+
 const NOTE_VERSION = 1;
 
 /** Kept beside each downloaded zip. */
@@ -47,7 +50,10 @@ export interface ShelvedZip {
   readonly path: string;
 }
 
-type FetchOptions = Pick<FeedDownload, 'signal' | 'onProgress' | 'consent'>;
+export type FetchOptions = Pick<
+  FeedDownload,
+  'signal' | 'onProgress' | 'consent'
+>;
 
 /** The markets' files on this computer's disk. */
 export interface FeedShelf {
@@ -136,7 +142,7 @@ export function publisherShelf(
   async function refreshLive(path: string, source: LiveSource): Promise<void> {
     // The time of the last call is on disk, so a restart spends no quota.
     const calledAt = await readFile(`${path}.called`, 'utf8').catch(() => '');
-    if (isWithin(source.intervalSec, Number(calledAt))) {
+    if (isWithin(source.intervalSec - POLL_SLACK_SEC, Number(calledAt))) {
       const kept = await stat(path).catch(() => null);
       if (kept && Math.round(kept.mtimeMs / 1000) >= Number(calledAt)) return;
       throw new FeedRefusal('refused', 'The last call for live data failed');

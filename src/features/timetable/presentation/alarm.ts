@@ -1,7 +1,7 @@
 import type { Clock } from '@/core/clock';
 
 /** Timers stand still while a device sleeps, so none is trusted for longer. */
-const LONGEST_SLEEP_SEC = 60;
+const LONGEST_SLEEP_SEC = 15;
 
 export interface Alarm {
   /** Rings at `instant` or somewhat before, in place of any earlier setting. */

@@ -1,3 +1,4 @@
+import { backOffSec } from '@/core/back-off';
 import type { Clock } from '@/core/clock';
 import { DAY, MINUTE } from '@/core/clock';
 
@@ -8,8 +9,6 @@ import type { Stock } from '../domain/supply/stock';
 import type { Job } from '../domain/supply/supply-deps';
 import { isOffline } from '../domain/supply/to-failure';
 import type { Transfer } from './timetable-state';
-
-const BACK_OFF_SEC = [30, 60, 120];
 
 /** While the sample is on show, a real feed is looked for this often. */
 const SAMPLE_CHECK_SEC = 2 * MINUTE;
@@ -101,11 +100,11 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   }
 
   function fail(failure: FeedFailure): void {
-    const step = Math.min(failures++, BACK_OFF_SEC.length - 1);
+    const earlier = failures++;
     running = null;
-    wait = { since: clock(), seconds: BACK_OFF_SEC[step]! };
+    wait = { since: clock(), seconds: backOffSec(earlier) };
     change({ transfer: { status: 'failed', failure }, failure });
-    if (step === 0) deps.onFailure(failure);
+    if (earlier === 0) deps.onFailure(failure);
   }
 
   /** Resolves to the cache if it can stand without asking the server. */

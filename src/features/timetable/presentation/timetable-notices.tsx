@@ -6,7 +6,7 @@ import { Banner, LoadingBar } from '@/core/components';
 import type { Locale } from '@/core/i18n';
 import { useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { useNow } from '@/core/time';
+import { deviceWallClock, useNow } from '@/core/time';
 
 import type { Market } from '../domain';
 import { coverageAt } from '../domain';
@@ -101,8 +101,7 @@ function refreshNotice(
     };
   }
   if (!isOffline && refresh?.status !== 'failed') return undefined;
-  const behindUtc = new Date(downloadedAt * 1000).getTimezoneOffset() * MINUTE;
-  const date = format.dateWithYear(downloadedAt - behindUtc);
+  const date = format.dateWithYear(deviceWallClock(downloadedAt));
   return isOffline
     ? { text: t('timetable.notices.offline', { date }), icon: 'offline' }
     : { text: t('timetable.notices.notUpdated', { date }), icon: 'warning' };

@@ -4,10 +4,12 @@ import { HttpError } from '@/core/http/http';
 import { FeedRefusal } from '../feed-failure';
 import type { FeedSource } from '../markets/market';
 import { MEGABYTE } from './bytes';
+import { AGREED_HEADER, pendingOf } from './pending-reply';
 import { toFailure } from './to-failure';
 import { watchZipEnds } from './zip-ends';
 
 export const RANGE_BYTES = 4 * MEGABYTE;
+export const ASK_ABOVE_BYTES = 50 * MEGABYTE;
 export const MAX_DOWNLOAD_BYTES = 1500 * MEGABYTE;
 
 /** How often one download may pick up after a break. */
@@ -99,6 +101,7 @@ async function transfer(
   let total: number | null = null;
   let received = 0;
   let resumable = false;
+  let agreedBytes = 0;
 
   const checkSize = (bytes: number): Outcome | null => {
     if (bytes > MAX_DOWNLOAD_BYTES) {
@@ -110,10 +113,16 @@ async function transfer(
       : { kind: 'needsConsent', bytes };
   };
 
-  /** Resolves to null if another range is to follow. */
+  /** Resolves to null if another request is to follow. */
   const read = async (reply: HttpReply): Promise<Outcome | null> => {
     const { status } = reply;
     if (status === 304 && held) return { kind: 'unchanged' };
+    const pending = pendingOf(reply);
+    if (pending) {
+      onProgress?.(pending.received, pending.total);
+      agreedBytes = Math.max(pending.received, pending.total ?? 0);
+      return checkSize(agreedBytes);
+    }
     if (inRanges && RANGE_REFUSALS.includes(status)) {
       return { kind: 'rangesUnusable' };
     }
@@ -157,6 +166,7 @@ async function transfer(
       ...source.headers,
       ...(inRanges && rangeFrom(received)),
       ...(held && !edition && unlessStill(held)),
+      ...(agreedBytes > ASK_ABOVE_BYTES && { [AGREED_HEADER]: 'yes' }),
     };
     try {
       const outcome = await get({ url, headers, signal }, read);

@@ -1,15 +1,12 @@
 import { FeedRefusal } from '../feed-failure';
 import type { Market } from '../markets/market';
-import { MEGABYTE } from './bytes';
 import type { SizeConsent } from './download-feed';
-import { downloadFeed } from './download-feed';
+import { ASK_ABOVE_BYTES, downloadFeed } from './download-feed';
 import { zipSourcesOf } from './feed-addresses';
 import type { KeptZip } from './kept-zip';
 import { createPartSink } from './kept-zip';
 import type { MarketCache } from './market-cache';
 import type { Job, SupplyDeps } from './supply-deps';
-
-const ASK_ABOVE_BYTES = 50 * MEGABYTE;
 
 /**
  * Brings `zips`, the market's zips by id, up to date one by one, so that what

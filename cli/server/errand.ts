@@ -1,0 +1,65 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Result } from 'neverthrow';
+
+import type { FeedFailure } from '@/features/timetable/domain/feed-failure';
+import { ASK_ABOVE_BYTES } from '@/features/timetable/domain/supply/download-feed';
+import type { Progress } from '@/features/timetable/domain/supply/pending-reply';
+
+import type { FetchOptions } from '../feeds/feed-shelf';
+
+/** A file's path on disk, or why there is none. */
+export type Located = Result<string, FeedFailure>;
+
+/** Well inside the app's own timeout. */
+const LONGEST_WAIT_MS = 5000;
+
+/** An app that has not asked again by then has cancelled. */
+const ABANDONED_MS = 10_000;
+
+/** One download from a publisher, which lasts as long as apps ask for it. */
+export interface Errand {
+  readonly done: Promise<Located>;
+  /** The outcome, or the progress if it takes long or waits for agreement. */
+  readonly wait: (agreed: boolean) => Promise<Located | Progress>;
+}
+
+export function startErrand(
+  fetch: (options: FetchOptions) => PromiseLike<Located>
+): Errand {
+  const interest = new AbortController();
+  const watchdog = setTimeout(() => interest.abort(), ABANDONED_MS).unref();
+  let progress: Progress = { received: 0, total: null };
+  let hasConsent = false;
+  let resume = (): void => undefined;
+  let announce = (): void => undefined;
+  const asked = new Promise<void>((resolve) => (announce = resolve));
+  interest.signal.addEventListener('abort', () => resume());
+
+  const done = Promise.resolve(
+    fetch({
+      signal: interest.signal,
+      onProgress: (received, total) => (progress = { received, total }),
+      consent: {
+        covers: (bytes) => hasConsent || bytes <= ASK_ABOVE_BYTES,
+        ask(total) {
+          progress = { received: 0, total };
+          announce();
+          return new Promise((resolve) => (resume = resolve));
+        },
+      },
+    })
+  );
+
+  return {
+    done,
+    async wait(agreed) {
+      watchdog.refresh();
+      hasConsent ||= agreed;
+      if (hasConsent) resume();
+      const limit = sleep(LONGEST_WAIT_MS, undefined, { ref: false });
+      const events = [done, limit, ...(hasConsent ? [] : [asked])];
+      return (await Promise.race(events)) ?? progress;
+    },
+  };
+}
