@@ -1,10 +1,10 @@
+import { remember } from '../import/collections';
 import type { Course, Leg, Place } from './leg';
 import {
   longestPath,
   OFFSET_WEIGHT,
   OTHER_SHAPE,
   pairKey,
-  remembered,
   shortestPath,
 } from './leg';
 import type { Coords } from './polyline';
@@ -75,12 +75,12 @@ export class ShapeLender {
     legs.forEach((leg, hop) => {
       if (!leg) return;
       const key = pairKey(places[hop]!, places[hop + 1]!);
-      remembered(this.fitted, key, () => new Set()).add(leg);
+      remember(this.fitted, key, () => new Set()).add(leg);
     });
   }
 
   lend(from: Place, to: Place): Leg | undefined {
-    const leg = remembered(this.lent, pairKey(from, to), () => {
+    const leg = remember(this.lent, pairKey(from, to), () => {
       const coords = this.sameHop(from, to) ?? this.search(from, to);
       return coords ? { origin: OTHER_SHAPE, coords } : null;
     });
@@ -185,7 +185,7 @@ export class ShapeLender {
   }
 
   private passes(place: Place): Map<Shape, readonly Pass[]> {
-    return remembered(this.passing, place, () => {
+    return remember(this.passing, place, () => {
       const found = new Map<Shape, readonly Pass[]>();
       const around = reachOf(place);
       for (const shape of this.shapes) {

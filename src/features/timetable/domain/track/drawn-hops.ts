@@ -1,8 +1,8 @@
 import type { Pacer } from '@/core/pacer';
 
+import { remember } from '../import/collections';
 import type { StoredHop } from './hop-store';
 import type { Place } from './leg';
-import { remembered } from './leg';
 import type { Coords } from './polyline';
 import { lastSpot, metresApart, reversed } from './polyline';
 import { follow } from './proximity';
@@ -69,7 +69,7 @@ export async function drawnHops(
     if (isCovered(hop, exits)) continue;
     drawn[hop.index] = 1;
     const add = (from: Place, to: Place, coords: Coords): number =>
-      remembered(exits, from, () => []).push({
+      remember(exits, from, () => []).push({
         to,
         coords,
         metres: lengthOfHop(hop),

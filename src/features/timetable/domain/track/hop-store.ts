@@ -1,5 +1,6 @@
+import { remember } from '../import/collections';
 import type { Leg, Place } from './leg';
-import { OTHER_SHAPE, pairKey, RAIL_LINES, remembered } from './leg';
+import { OTHER_SHAPE, pairKey, RAIL_LINES } from './leg';
 import type { Box, Coords } from './polyline';
 import {
   boxOf,
@@ -115,7 +116,7 @@ export class HopStore {
   }
 
   private intern(from: Place, to: Place, line: Coords, source: number): HopRef {
-    const variants = remembered(this.pairs, pairKey(from, to), () => []);
+    const variants = remember(this.pairs, pairKey(from, to), () => []);
     const same = variants.find(
       (hop) => hop.source === source && absorbs(line, hop)
     );

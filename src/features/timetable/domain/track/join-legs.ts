@@ -1,5 +1,6 @@
+import { remember } from '../import/collections';
 import type { Course, Leg } from './leg';
-import { remembered, STRAIGHT } from './leg';
+import { STRAIGHT } from './leg';
 import type { Coords, Spot } from './polyline';
 import {
   concat,
@@ -95,8 +96,8 @@ export class LegJoiner {
       !meets(leg.coords, after.coords) &&
       spotAt(after.coords, 0);
     if (!start && !end) return leg;
-    const variants = remembered(this.bridged, leg, () => new Map());
-    return remembered(variants, `${start} ${end}`, () => {
+    const variants = remember(this.bridged, leg, () => new Map());
+    return remember(variants, `${start} ${end}`, () => {
       let { coords } = leg;
       if (start) coords = bridge(start, coords);
       if (end) coords = reversed(bridge(end, reversed(coords)));
@@ -119,7 +120,7 @@ export class LegJoiner {
       : (from === to && onward) || from.spot;
     const end = onward ?? to.spot;
     if (from !== to && metresApart(start, end) >= 2) {
-      return remembered(this.straights, `${start} ${end}`, () => ({
+      return remember(this.straights, `${start} ${end}`, () => ({
         origin: STRAIGHT,
         coords: Int32Array.of(...start, ...end),
       }));

@@ -44,10 +44,3 @@ export const shortestPath = (straight: number): number =>
 
 /** The metres of track that a metre between station and track weighs. */
 export const OFFSET_WEIGHT = 3;
-
-/** The value under `key`, made on first use. */
-export function remembered<K, V>(cache: Map<K, V>, key: K, make: () => V): V {
-  let value = cache.get(key);
-  if (value === undefined) cache.set(key, (value = make()));
-  return value;
-}

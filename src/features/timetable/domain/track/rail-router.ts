@@ -2,17 +2,12 @@ import Flatbush from 'flatbush';
 
 import type { Pacer } from '@/core/pacer';
 
+import { remember } from '../import/collections';
 import { readSections } from '../packed/sections';
 import type { HopCosts } from './cheapest-chain';
 import { cheapestChain } from './cheapest-chain';
 import type { Course, Leg, Place } from './leg';
-import {
-  longestPath,
-  pairKey,
-  RAIL_LINES,
-  remembered,
-  shortestPath,
-} from './leg';
+import { longestPath, pairKey, RAIL_LINES, shortestPath } from './leg';
 import { boxAround, measure, metresApart, reversed, valueAt } from './polyline';
 import { approaches } from './proximity';
 import type { RailGraph } from './rail-format';
@@ -161,7 +156,7 @@ export class RailRouter {
 
   /** Where each line within reach comes nearest, the nearest first. */
   private berthsOf(place: Place): readonly Berth[] {
-    return remembered(this.berths, place, () => {
+    return remember(this.berths, place, () => {
       const { graph } = this;
       const edges = this.index?.search(...boxAround(place.spot, REACH)) ?? [];
       const berths: Berth[] = [];

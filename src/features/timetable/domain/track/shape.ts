@@ -1,5 +1,6 @@
+import { remember } from '../import/collections';
 import type { Leg, Place } from './leg';
-import { OWN_SHAPE, remembered } from './leg';
+import { OWN_SHAPE } from './leg';
 import type { Box, Coords } from './polyline';
 import { boxAround, boxOf, cut, measure, valueAt } from './polyline';
 import type { Approach } from './proximity';
@@ -45,12 +46,12 @@ export class Shape {
   /** In the shape's order. `around` saves work when asking many shapes. */
   passesOf(place: Place, around = reachOf(place)): readonly Pass[] {
     if (!overlaps(this.box, around)) return [];
-    return remembered(this.passes, place, () => this.find(place, around));
+    return remember(this.passes, place, () => this.find(place, around));
   }
 
   legBetween(from: Pass, to: Pass): Leg {
-    const legs = remembered(this.legs, from, () => new Map());
-    return remembered(legs, to, () => {
+    const legs = remember(this.legs, from, () => new Map());
+    return remember(legs, to, () => {
       const segments = this.metres.length - 1;
       const usual = this.metres[segments]! / segments;
       const own = (to.metres - from.metres) / (to.at - from.at);
