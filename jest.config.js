@@ -15,6 +15,7 @@ const transformed = [
   'pbf',
   'flatbush',
   'flatqueue',
+  'cookie',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!(${transformed.join('|')}))`,

@@ -65,3 +65,5 @@ export {
 export { instantOf, localDay, offsetAt, wallClock } from './zone';
 export { zoneLabel } from './zone-label';
 export { mapPath, runPath, stationPath } from './paths';
+export { networkLines, type NetworkLines } from './track/network';
+export { HEADER } from './packed/format';
