@@ -1,0 +1,61 @@
+import { gunzipSync } from 'node:zlib';
+
+import { metresBetween } from '@/core/geo';
+
+import { loadBundledRail } from '../../../../../cli/query/import-files';
+import { scheduleFixture } from '../../../../../test/feed-builder';
+import { describeRealFeeds, readReal } from '../../../../../test/real-feeds';
+import type { MarketCode } from '../markets/market';
+import type { Schedule } from '../schedule';
+import { packRailLines } from './rail-lines';
+import { hopLength, pointOnHop } from './track';
+
+const read = (market: MarketCode, loadRail = loadBundledRail) =>
+  scheduleFixture(readReal(`${market}.zip`), { market, loadRail });
+
+function straightPercent({ report }: Schedule) {
+  const { shape, routed, approximate } = report.hops;
+  return (100 * approximate) / (shape + routed + approximate);
+}
+
+/** The worst distances from a call to its track, and between two hops. */
+function worstGaps({ patterns, stations, track }: Schedule) {
+  let offset = 0;
+  let jump = 0;
+  for (const { hops, stations: calls } of patterns) {
+    for (let hop = 0; hop < hops.length; hop++) {
+      const end = pointOnHop(track, hops[hop], hopLength(track, hops[hop]));
+      offset = Math.max(offset, metresBetween(end, stations[calls[hop + 1]]));
+      if (hop + 1 === hops.length) continue;
+      const next = pointOnHop(track, hops[hop + 1], 0);
+      jump = Math.max(jump, metresBetween(end, next));
+    }
+  }
+  return { offset, jump };
+}
+
+describeRealFeeds('track of real feeds', () => {
+  test.each([
+    ['US', 1, 2000],
+    ['BE', 15, 3000],
+    ['FR', 25, 3000],
+    ['PT', 3, 3000],
+  ] as const)('%s: at most %d%% straight', async (market, percent, reach) => {
+    const schedule = await read(market);
+    const { offset, jump } = worstGaps(schedule);
+    const bytes = Object.values(schedule.track).map((part) => part.byteLength);
+    expect(straightPercent(schedule)).toBeLessThanOrEqual(percent);
+    expect(offset).toBeLessThan(reach + 10);
+    expect(jump).toBeLessThan(25);
+    expect(bytes.reduce((a, b) => a + b)).toBeLessThan(2_500_000);
+  });
+
+  test('BE, FR and PT: at most 3% straight over detailed lines', async () => {
+    const text = gunzipSync(readReal('../rail/europe.geojson.gz')).toString();
+    const rail = packRailLines(JSON.parse(text));
+    for (const market of ['BE', 'FR', 'PT'] as const) {
+      const schedule = await read(market, async () => rail);
+      expect(straightPercent(schedule)).toBeLessThanOrEqual(3);
+    }
+  });
+});
