@@ -4,7 +4,7 @@ import { AppShell } from '@/core/shell/app-shell';
 import { FollowKeeper } from '@/features/follow';
 import { Wiring } from '@/wiring';
 
-export { CrashScreen as ErrorBoundary } from '@/core/shell/crash-screen';
+export { AppCrash as ErrorBoundary } from '@/core/shell/crash-screen';
 
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -4,15 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageTitle } from '../shell/document';
 import { size, space, themedStyles } from '../theme';
+import { Scroll } from './scrolling';
 
 interface Props {
   /** For the browser's tab. */
   readonly title: string;
+  /** Scrolls as a whole. Otherwise a `List` or `Scroll` fills what is left. */
+  readonly scrolls?: boolean;
   readonly children: ReactNode;
 }
 
-/** A screen's column, with gutters. A `List` or `Scroll` fills the rest of it. */
-export function Page({ title, children }: Props): ReactNode {
+/** A screen's column, with gutters and with gaps between its children. */
+export function Page({ title, scrolls, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   usePageTitle(title);
@@ -24,15 +27,22 @@ export function Page({ title, children }: Props): ReactNode {
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={styles.column}>{children}</View>
+      {scrolls ? (
+        <Scroll style={styles.whole} contentContainerStyle={styles.column}>
+          {children}
+        </Scroll>
+      ) : (
+        <View style={[styles.column, styles.whole]}>{children}</View>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  page: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  page: { flex: 1, backgroundColor: colors.ground },
+  whole: { flex: 1, marginHorizontal: 0 },
   column: {
-    flex: 1,
+    alignSelf: 'center',
     width: '100%',
     maxWidth: size.page,
     gap: space.md,

@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { font } from '../theme';
 import { COLORS } from '../theme/colors';
 import { SchemeContext } from '../theme/use-theme';
+import { ScreenCrash } from './crash-screen';
 import { useDocumentLanguage } from './document';
 import { ToastView } from './toast-view';
 
@@ -42,6 +43,7 @@ export function AppShell({
       <GestureHandlerRootView>
         <StatusBar style="auto" />
         <Stack
+          unstable_screenErrorBoundary={ScreenCrash}
           screenOptions={{
             headerShown: false,
             animation,

@@ -10,7 +10,6 @@ import {
   Heading,
   Page,
   Row,
-  Scroll,
   SwitchRow,
   Text,
   TitleBlock,
@@ -39,75 +38,73 @@ export function SettingsScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
 
   return (
-    <Page title={t('common.tabs.settings')}>
-      <Scroll>
-        <TitleBlock title={t('common.tabs.settings')} />
+    <Page title={t('common.tabs.settings')} scrolls>
+      <TitleBlock title={t('common.tabs.settings')} />
+      <Card>
+        <ChoiceRow
+          icon="globe"
+          tone="primary"
+          title={t('settings.market')}
+          choices={markets}
+          value={marketCode}
+          onChange={(code) => set({ marketCode: code })}
+        />
+        <Divider />
+        <ChoiceRow
+          icon="language"
+          tone="accent"
+          title={t('settings.language')}
+          choices={[
+            { value: FROM_DEVICE, label: t('settings.deviceLanguage') },
+            ...LANGUAGES.map((value) => ({
+              value,
+              label: LANGUAGE_NAMES[value],
+            })),
+          ]}
+          value={language ?? FROM_DEVICE}
+          onChange={(chosen) =>
+            set({ language: chosen === FROM_DEVICE ? null : chosen })
+          }
+        />
+      </Card>
+      <Card>
+        <SwitchRow
+          leading={<Glyph icon="bell" tone="warning" />}
+          title={t('settings.notifications')}
+          subtitle={t('settings.notificationsDetail')}
+          isOn={notificationsOn}
+          onChange={(isOn) => set({ notificationsOn: isOn })}
+        />
+        <Divider />
+        <UseLocationRow />
+      </Card>
+      <NotificationsHint />
+      <View>
+        <Heading>{t('settings.account')}</Heading>
         <Card>
-          <ChoiceRow
-            icon="globe"
-            tone="primary"
-            title={t('settings.market')}
-            choices={markets}
-            value={marketCode}
-            onChange={(code) => set({ marketCode: code })}
-          />
+          <AccountBlock />
+        </Card>
+      </View>
+      <View>
+        <Heading>{t('settings.sources.title')}</Heading>
+        <Card>
+          <MarketSources code={marketCode} downloads={downloads} />
           <Divider />
-          <ChoiceRow
-            icon="language"
-            tone="accent"
-            title={t('settings.language')}
-            choices={[
-              { value: FROM_DEVICE, label: t('settings.deviceLanguage') },
-              ...LANGUAGES.map((value) => ({
-                value,
-                label: LANGUAGE_NAMES[value],
-              })),
-            ]}
-            value={language ?? FROM_DEVICE}
-            onChange={(chosen) =>
-              set({ language: chosen === FROM_DEVICE ? null : chosen })
-            }
+          <Row
+            title={t('settings.sources.all')}
+            onPress={() => router.push('/sources')}
           />
         </Card>
-        <Card>
-          <SwitchRow
-            leading={<Glyph icon="bell" tone="warning" />}
-            title={t('settings.notifications')}
-            subtitle={t('settings.notificationsDetail')}
-            isOn={notificationsOn}
-            onChange={(isOn) => set({ notificationsOn: isOn })}
-          />
-          <Divider />
-          <UseLocationRow />
-        </Card>
-        <NotificationsHint />
-        <View>
-          <Heading>{t('settings.account')}</Heading>
-          <Card>
-            <AccountBlock />
-          </Card>
-        </View>
-        <View>
-          <Heading>{t('settings.sources.title')}</Heading>
-          <Card>
-            <MarketSources code={marketCode} downloads={downloads} />
-            <Divider />
-            <Row
-              title={t('settings.sources.all')}
-              onPress={() => router.push('/sources')}
-            />
-          </Card>
-        </View>
-        <View>
-          <Heading>{t('settings.about')}</Heading>
-          <Text variant="detail">{t('settings.disclaimer')}</Text>
-        </View>
-        {version && (
-          <Text variant="note" tone="muted">
-            {t('settings.version', { version })}
-          </Text>
-        )}
-      </Scroll>
+      </View>
+      <View>
+        <Heading>{t('settings.about')}</Heading>
+        <Text variant="detail">{t('settings.disclaimer')}</Text>
+      </View>
+      {version && (
+        <Text variant="note" tone="muted">
+          {t('settings.version', { version })}
+        </Text>
+      )}
     </Page>
   );
 }
