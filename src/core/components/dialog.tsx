@@ -39,6 +39,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}

@@ -1,0 +1,54 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
+
+import { renderScreen } from '../../../../test/render';
+import { List, Sheet, Text } from '..';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+async function showSheet(width) {
+  const size = { width, height: 800, scale: 1, fontScale: 1 };
+  act(() => Dimensions.set({ window: size }));
+  const onCoverChange = jest.fn();
+  function Screen() {
+    const [level, setLevel] = useState('middle');
+    return (
+      <Sheet
+        level={level}
+        onLevelChange={setLevel}
+        onCoverChange={onCoverChange}
+      >
+        <List data={['Alder']} renderItem={({ item }) => <Text>{item}</Text>} />
+      </Sheet>
+    );
+  }
+  await renderScreen(<Screen />);
+  expect(screen.getByText('Alder')).toBeOnTheScreen();
+  return onCoverChange;
+}
+
+test('ticks at each height, and reports how much it covers', async () => {
+  const onCoverChange = await showSheet(390);
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+  fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 700 } } });
+  const [low, middle, high] = sheet.props.snapPoints;
+  expect(low < middle && middle < high && high < 700).toBe(true);
+
+  fireEvent.press(screen.getByLabelText('Expand the panel'));
+  fireEvent.press(screen.getByLabelText('Collapse the panel'));
+  expect(onCoverChange.mock.calls.map(([cover]) => cover.bottom)).toEqual([
+    middle,
+    high,
+    low,
+  ]);
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+test('is a side panel from 900 wide', async () => {
+  const onCoverChange = await showSheet(900);
+  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 0, left: 416 });
+  expect(screen.queryByLabelText('Expand the panel')).toBeNull();
+});
