@@ -1,0 +1,1 @@
+export { MapStep as default } from '@/features/map';

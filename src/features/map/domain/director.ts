@@ -1,0 +1,200 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Bounds, LatLon } from '@/core/geo';
+
+import {
+  type Camera,
+  cameraOn,
+  cameraOver,
+  focusOf,
+  type Frame,
+  isInView,
+  offsetOf,
+} from './camera';
+import { type Patch, patchFor } from './network';
+import { tickPeriod, ZOOM } from './zooms';
+
+export interface Move {
+  readonly to: Camera;
+  readonly durationMs: number;
+}
+
+/** What the camera keeps clear of the panels, until the user moves the map. */
+export type Aim =
+  | { readonly kind: 'area'; readonly bounds: Bounds; readonly margin?: number }
+  | {
+      readonly kind: 'place' | 'train';
+      readonly place: LatLon;
+      readonly zoom: number;
+    };
+
+/** Changes far less often than the camera, so that a pan renders nothing. */
+export interface DirectorState {
+  readonly move: Move;
+  /** The user has panned away from a train that is still chosen. */
+  readonly canResume: boolean;
+  readonly tickPeriod: number;
+  readonly showsNumbers: boolean;
+  readonly patch: Patch | null;
+}
+
+export interface Director extends StoreApi<DirectorState> {
+  readonly camera: () => Camera;
+  readonly frame: () => Frame;
+  /** Aims at something, and forgets the way back. */
+  readonly showOverview: (aim: Aim) => void;
+  /** Aims at what was opened, or stays put if that has no place. */
+  readonly visit: (aim: Aim | null) => void;
+  /** Goes back to what was shown before the first visit. */
+  readonly leave: () => void;
+  /** The chosen train's place at this tick. */
+  readonly track: (place: LatLon) => void;
+  readonly resume: () => void;
+  readonly zoomBy: (levels: number) => void;
+  readonly setFrame: (frame: Frame) => void;
+  readonly onGesture: () => void;
+  readonly onCameraChange: (camera: Camera) => void;
+  readonly onRest: (camera: Camera) => void;
+}
+
+const FLIGHT_MS = 900;
+const NUDGE_MS = 300;
+
+/** A shift of fewer points than this is not worth animating. */
+const SLIGHT = 2;
+
+/** A gesture that changes the zoom by less than this is a pan. */
+const LEAST_ZOOM_CHANGE = 0.05;
+
+function cameraFor(aim: Aim, frame: Frame): Camera {
+  return aim.kind === 'area'
+    ? cameraOver(aim.bounds, frame, ZOOM.town, aim.margin)
+    : cameraOn(aim.place, aim.zoom, frame);
+}
+
+/** Decides where the camera goes, and what each zoom level needs drawn. */
+export function createDirector(
+  firstAim: Aim,
+  firstFrame: Frame,
+  isMotionReduced: boolean
+): Director {
+  let aim = firstAim;
+  let frame = firstFrame;
+  let camera = cameraFor(aim, frame);
+  let overview: Aim | null = null;
+  let isAimed = true;
+  let isMoving = false;
+  let gesture: { readonly zoom: number; readonly wasAimed: boolean } | null =
+    null;
+
+  const needsOf = (view: Camera, patch: Patch | null) =>
+    ({
+      tickPeriod: tickPeriod(view.zoom),
+      showsNumbers: view.zoom >= ZOOM.numbers - 0.5,
+      patch: patchFor(view, frame, patch),
+      canResume: !isAimed && aim.kind === 'train',
+    }) as const;
+
+  const store = createStore<DirectorState>(() => ({
+    move: { to: camera, durationMs: 0 },
+    ...needsOf(camera, null),
+  }));
+
+  const prepareFor = (view: Camera): void =>
+    store.setState(({ patch }) => needsOf(view, patch));
+
+  function moveTo(to: Camera, durationMs: number): void {
+    const isSlight =
+      Math.abs(to.zoom - camera.zoom) < LEAST_ZOOM_CHANGE &&
+      Math.hypot(...offsetOf(to, camera)) < SLIGHT;
+    const isJump = isMotionReduced || isSlight;
+    // A tick must not cut in before the map has reported the flight.
+    if (!isJump) isMoving = true;
+    store.setState(({ patch }) => ({
+      move: { to, durationMs: isJump ? 0 : durationMs },
+      ...needsOf(to, patch),
+    }));
+  }
+
+  function aimAt(next: Aim, durationMs: number): void {
+    aim = next;
+    isAimed = true;
+    gesture = null;
+    moveTo(cameraFor(aim, frame), durationMs);
+  }
+
+  const here = (zoom: number): Aim => ({
+    kind: 'place',
+    place: focusOf(camera, frame),
+    zoom,
+  });
+
+  return {
+    ...store,
+    camera: () => camera,
+    frame: () => frame,
+    showOverview(next) {
+      overview = null;
+      aimAt(next, FLIGHT_MS);
+    },
+    visit(next) {
+      overview ??= isAimed ? aim : here(camera.zoom);
+      aimAt(next ?? here(camera.zoom), FLIGHT_MS);
+    },
+    leave() {
+      if (overview) aimAt(overview, FLIGHT_MS);
+      overview = null;
+    },
+    track(place) {
+      if (aim.kind !== 'train') return;
+      aim = { ...aim, place };
+      if (isAimed && !isMoving) aimAt(aim, NUDGE_MS);
+    },
+    resume() {
+      if (aim.kind !== 'train') return;
+      aimAt({ ...aim, zoom: camera.zoom }, FLIGHT_MS);
+    },
+    zoomBy(levels) {
+      // From where it is heading, so that quick presses add up.
+      const from = isMoving && !gesture ? store.getState().move.to : camera;
+      const { zoom } = cameraOn(from, from.zoom + levels, frame);
+      if (aim.kind !== 'train') aimAt(here(zoom), NUDGE_MS);
+      else if (isAimed) aimAt({ ...aim, zoom }, NUDGE_MS);
+      else moveTo(cameraOn(focusOf(camera, frame), zoom, frame), NUDGE_MS);
+    },
+    setFrame(next) {
+      if (next === frame) return;
+      frame = next;
+      if (isAimed) aimAt(aim, isMoving ? FLIGHT_MS : NUDGE_MS);
+      else prepareFor(camera);
+    },
+    onGesture() {
+      gesture ??= { zoom: camera.zoom, wasAimed: isAimed };
+      isAimed = false;
+    },
+    onCameraChange(next) {
+      camera = next;
+      isMoving = true;
+      if (gesture) prepareFor(camera);
+    },
+    onRest(next) {
+      camera = next;
+      isMoving = false;
+      const ended = gesture;
+      gesture = null;
+      if (!ended) return;
+      // Zooming in on a train is no wish to leave it.
+      const isZoom = Math.abs(camera.zoom - ended.zoom) >= LEAST_ZOOM_CHANGE;
+      if (
+        ended.wasAimed &&
+        isZoom &&
+        aim.kind === 'train' &&
+        isInView(aim.place, camera, frame)
+      ) {
+        aimAt({ ...aim, zoom: camera.zoom }, NUDGE_MS);
+      } else {
+        prepareFor(camera);
+      }
+    },
+  };
+}

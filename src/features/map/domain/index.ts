@@ -1,0 +1,1 @@
+export { createDotPainter, dotsAt } from './dots';

@@ -1,0 +1,92 @@
+import { type Bounds, type LatLon, metresBetween } from '@/core/geo';
+import { routeColor } from '@/features/train-look/domain';
+import type {
+  Progress,
+  Station,
+  Timetable,
+  TrainRun,
+} from '@/features/timetable/domain';
+
+import { collection, pointFeature } from './geojson-text';
+
+/** `order` decides which of two colliding names is shown: the lower. */
+const stationFeature = (station: Station, more?: object): string =>
+  pointFeature(
+    station.lon,
+    station.lat,
+    JSON.stringify({
+      station: station.id,
+      name: station.name,
+      order: -Math.round(station.traffic * 10),
+      ...more,
+    })
+  );
+
+export const stationsIn = (
+  timetable: Timetable,
+  [west, south, east, north]: Bounds
+): Station[] =>
+  timetable
+    .servedStations()
+    .filter(
+      ({ lat, lon }) =>
+        lon >= west && lon <= east && lat >= south && lat <= north
+    );
+
+/** Stations that are drawn like a route's stops, so also from far out. */
+export const pinsText = (
+  stations: readonly Station[],
+  colour: string
+): string =>
+  collection(
+    stations.map((station) => stationFeature(station, { colour, end: true }))
+  );
+
+export const stationsText = (stations: readonly Station[]): string =>
+  collection(stations.map((station) => stationFeature(station)));
+
+/** How many of its stops a train has left behind. */
+export function stopsPassed({ stops }: TrainRun, progress: Progress): number {
+  if (progress.state === 'running') return progress.stop;
+  return progress.state === 'scheduled' ? 0 : stops.length;
+}
+
+export function stopsText({ stops, train }: TrainRun, passed: number): string {
+  const colour = routeColor(train);
+  return collection(
+    stops.flatMap(({ station, skipped }, index) =>
+      skipped
+        ? []
+        : stationFeature(station, {
+            colour,
+            behind: index < passed,
+            end: index === 0 || index === stops.length - 1,
+          })
+    )
+  );
+}
+
+/** The chosen station, and the user's own place. */
+export const marksText = (station?: Station, user?: LatLon): string =>
+  collection([
+    ...(station ? [stationFeature(station)] : []),
+    ...(user ? [pointFeature(user.lon, user.lat, '{"user":true}')] : []),
+  ]);
+
+export interface NearStation {
+  readonly station: Station;
+  /** As the crow flies. */
+  readonly metres: number;
+}
+
+const NEAREST_COUNT = 6;
+
+export const nearestStations = (
+  timetable: Timetable,
+  place: LatLon
+): NearStation[] =>
+  timetable
+    .servedStations()
+    .map((station) => ({ station, metres: metresBetween(place, station) }))
+    .sort((a, b) => a.metres - b.metres)
+    .slice(0, NEAREST_COUNT);

@@ -1,0 +1,36 @@
+import {
+  nameOfRun,
+  type Station,
+  type Timetable,
+} from '@/features/timetable/domain';
+
+import { type Camera, offsetOf } from './camera';
+import type { Dot } from './dots';
+import { LONGEST_CHOICE, type Selection, selectionOf } from './selection';
+
+/** How far a tap may miss, in points: half of a thumb-sized target, and more. */
+const REACH = 26;
+
+/** Things less than this much further off than the nearest are as likely meant. */
+const DOUBT = 7;
+
+/** What a tap means, given the dots and the stations that are drawn. */
+export function selectionAt(
+  timetable: Timetable,
+  tap: Camera,
+  dots: readonly Dot[],
+  stations: readonly Station[]
+): Selection {
+  const hits = [...dots.map((dot) => dot[0]!), ...stations]
+    .map((thing) => ({ thing, miss: Math.hypot(...offsetOf(thing, tap)) }))
+    .filter(({ miss }) => miss <= REACH)
+    .sort((a, b) => a.miss - b.miss);
+  const meant = hits
+    .filter(({ miss }) => miss <= hits[0]!.miss + DOUBT)
+    .slice(0, LONGEST_CHOICE)
+    .map(({ thing }) => thing);
+  return selectionOf(
+    meant.flatMap((it) => ('run' in it ? nameOfRun(timetable, it.run) : [])),
+    meant.flatMap((it) => ('run' in it ? [] : it.id))
+  );
+}

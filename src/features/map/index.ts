@@ -1,0 +1,1 @@
+export { MapScreen, MapStep } from './presentation/map-screen';

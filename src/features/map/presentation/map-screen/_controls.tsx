@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { RoundButton } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { useHasSidePanel } from '@/core/theme';
+import { useLocationAccess, useLocationStore } from '@/features/location';
+import { useMarket } from '@/features/timetable';
+
+import type { Director } from '../../domain/director';
+import { Credits } from './_credits';
+import type { Trail } from './_use-trail';
+
+interface Props {
+  readonly director: Director;
+  readonly trail: Trail;
+}
+
+/** The buttons that float over the map. */
+export function Controls({ director, trail }: Props): ReactNode {
+  const t = useT();
+  const { bounds } = useMarket();
+  const { locate } = useLocationStore();
+  const access = useLocationAccess();
+  const isWide = useHasSidePanel();
+  const canResume = useStore(director, (state) => state.canResume);
+  const [showsCredits, setShowsCredits] = useState(false);
+  return (
+    <>
+      {canResume && (
+        <RoundButton
+          kind="frost"
+          icon="train"
+          tone="accent"
+          label={t('map.controls.resume')}
+          onPress={director.resume}
+        />
+      )}
+      {isWide && (
+        <>
+          <RoundButton
+            kind="frost"
+            icon="minus"
+            label={t('map.controls.zoomOut')}
+            onPress={() => director.zoomBy(-1)}
+          />
+          <RoundButton
+            kind="frost"
+            icon="plus"
+            label={t('map.controls.zoomIn')}
+            onPress={() => director.zoomBy(1)}
+          />
+        </>
+      )}
+      <RoundButton
+        kind="frost"
+        icon="globe"
+        label={t('map.controls.whole')}
+        onPress={() => {
+          trail.close();
+          director.showOverview({ kind: 'area', bounds });
+        }}
+      />
+      {access === 'granted' && (
+        <RoundButton
+          kind="frost"
+          icon="locate"
+          label={t('map.controls.myLocation')}
+          onPress={() => {
+            void locate();
+            trail.open({ kind: 'nearby' });
+          }}
+        />
+      )}
+      <RoundButton
+        kind="frost"
+        icon="info"
+        label={t('map.credits.title')}
+        onPress={() => setShowsCredits(true)}
+      />
+      {showsCredits && <Credits onClose={() => setShowsCredits(false)} />}
+    </>
+  );
+}

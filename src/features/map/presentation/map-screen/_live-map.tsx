@@ -1,0 +1,103 @@
+import {
+  lazy,
+  memo,
+  type ReactNode,
+  Suspense,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { EmptyState, RenderGuard } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { useScheme } from '@/core/theme';
+import { useSnapshotIfReady } from '@/features/timetable';
+
+import { BASEMAP_PALETTES } from '../../basemap/palette';
+import type { Camera, Frame } from '../../domain/camera';
+import type { Director } from '../../domain/director';
+import type { Selection } from '../../domain/selection';
+import { selectionAt } from '../../domain/tap';
+import { useAim } from './_use-aim';
+import { useScene } from './_use-scene';
+
+/** MapLibre is the web app's largest part, and only this screen needs it. */
+const MapView = lazy(() => import('../map-view/map-view'));
+
+interface Props {
+  readonly director: Director;
+  readonly frame: Frame;
+  readonly selection: Selection;
+  readonly onSelect: (selection: Selection) => void;
+}
+
+/** All that renders at a tick. */
+export const LiveMap = memo(function LiveMap({
+  director,
+  frame,
+  selection: opened,
+  onSelect,
+}: Props): ReactNode {
+  const t = useT();
+  const scheme = useScheme();
+  const snapshot = useSnapshotIfReady();
+  const move = useStore(director, (state) => state.move);
+  const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>(
+    'loading'
+  );
+  // The sheet answers a tap first, and the map follows.
+  const selection = useDeferredValue(opened);
+  const scene = useScene(director, selection, status === 'drawn');
+  useEffect(() => director.setFrame(frame), [director, frame]);
+  useAim(director, selection, scene.chosenPlace);
+
+  function tap(at: Camera, namedStation?: string): void {
+    if (!snapshot) return;
+    const stations = scene.stationsAt(at.zoom);
+    const meant = selectionAt(snapshot.timetable, at, scene.dots, stations);
+    if (meant.kind !== 'none') onSelect(meant);
+    else if (namedStation) onSelect({ kind: 'station', id: namedStation });
+  }
+
+  const { top, bottom, left } = frame;
+  const failure = (
+    <View style={[styles.failure, { top, bottom, left }]}>
+      <EmptyState
+        icon="map"
+        title={t('map.failed.title')}
+        message={t('map.failed.message')}
+      />
+    </View>
+  );
+  const backgroundColor = BASEMAP_PALETTES[scheme].land;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+      {status === 'failed' ? (
+        failure
+      ) : (
+        <RenderGuard fallback={failure}>
+          <Suspense>
+            <MapView
+              scheme={scheme}
+              label={t('map.label')}
+              sources={scene.sources}
+              move={move}
+              onGesture={director.onGesture}
+              onCameraChange={director.onCameraChange}
+              onRest={director.onRest}
+              onTap={tap}
+              onDrawn={() => setStatus('drawn')}
+              onFailure={() => setStatus('failed')}
+            />
+          </Suspense>
+        </RenderGuard>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  failure: { position: 'absolute', right: 0, justifyContent: 'center' },
+});

@@ -1,0 +1,74 @@
+import { memo, type ReactNode } from 'react';
+
+import { EmptyState, List, TitleBlock } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { UseLocationRow, useLocationAccess } from '@/features/location';
+import { useSnapshot } from '@/features/timetable';
+import { coverageAt, type RunName } from '@/features/timetable/domain';
+
+import type { Dot } from '../../../domain/dots';
+import { DotRow } from './_dot-row';
+import { useDots } from './_use-dots';
+
+interface Props {
+  readonly onOpenRun: (run: RunName) => void;
+  readonly onLocated: () => void;
+}
+
+const FIRST_ROWS = 8;
+
+const keyOf = (dot: Dot): string => `${dot[0]!.run.trip}@${dot[0]!.run.day}`;
+
+export const RunningTrains = memo(function RunningTrains({
+  onOpenRun,
+  onLocated,
+}: Props): ReactNode {
+  const t = useT();
+  const { timetable, live } = useSnapshot();
+  const { dots, namesakes, now } = useDots();
+  const access = useLocationAccess();
+  const count = dots.reduce((sum, dot) => sum + dot.length, 0);
+  const coverage = coverageAt(timetable, now);
+  const isKnown = count > 0 || coverage === 'current';
+  return (
+    <>
+      <TitleBlock
+        title={
+          isKnown ? t('map.trains.count', { count }) : t('map.trains.title')
+        }
+        subtitle={
+          isKnown
+            ? t(live ? 'map.trains.running' : 'map.trains.scheduled')
+            : undefined
+        }
+      />
+      <List
+        data={dots}
+        extraData={now}
+        keyExtractor={keyOf}
+        initialNumToRender={FIRST_ROWS}
+        maxToRenderPerBatch={FIRST_ROWS}
+        renderItem={({ item }) => (
+          <DotRow
+            dot={item}
+            hasNamesake={namesakes.has(item)}
+            now={now}
+            onOpen={onOpenRun}
+          />
+        )}
+        ListHeaderComponent={
+          access && access !== 'granted' ? (
+            <UseLocationRow onGranted={onLocated} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={isKnown ? 'train' : 'calendar'}
+            title={t(`map.empty.${coverage}.title`)}
+            message={t(`map.empty.${coverage}.message`)}
+          />
+        }
+      />
+    </>
+  );
+});

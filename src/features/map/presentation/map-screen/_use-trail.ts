@@ -1,0 +1,84 @@
+import { Navigator, router } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+
+import { useSetPreferences } from '@/features/preferences';
+import { useMarket } from '@/features/timetable';
+import { MARKET_CODES } from '@/features/timetable/domain';
+
+import {
+  fromQuery,
+  isSameSelection,
+  type Query,
+  type Selection,
+  toQuery,
+} from '../../domain/selection';
+
+const NOTHING: Selection = { kind: 'none' };
+
+export interface Trail {
+  readonly selection: Selection;
+  readonly open: (selection: Selection) => void;
+  /** Opens something in the place of what is open, with no step for Back. */
+  readonly swap: (selection: Selection) => void;
+  readonly back: () => void;
+  /** Straight to the list of trains, past all that was opened. */
+  readonly close: () => void;
+}
+
+/**
+ * What was opened is the Map tab's own stack of routes. So each step has a
+ * link, and Android's Back and the browser's need no code here.
+ */
+export function useTrail(): Trail {
+  const { state, navigation } = Navigator.useContext();
+  const { code } = useMarket();
+  const setPreferences = useSetPreferences();
+  const { name, params } = state.routes[state.index]!;
+  const query = params as Query | undefined;
+  const linked = MARKET_CODES.find((known) => known === query?.market);
+  const isOurs = !query?.market || linked === code;
+  const selection = useMemo(
+    () => (query && isOurs ? fromQuery(query) : NOTHING),
+    [query, isOurs]
+  );
+
+  const latest = useRef({ selection, state, navigation, name, setPreferences });
+  useEffect(() => {
+    latest.current = { selection, state, navigation, name, setPreferences };
+  });
+
+  const close = useCallback(() => {
+    const { navigation, name } = latest.current;
+    navigation.reset({ index: 0, routes: [{ name }] });
+  }, []);
+
+  // A new link brings its market; a new market leaves the old one's links.
+  const last = useRef<Query>(undefined);
+  useEffect(() => {
+    const isNewLink = last.current !== query;
+    last.current = query;
+    if (!linked || linked === code) return;
+    if (isNewLink) latest.current.setPreferences({ marketCode: linked });
+    else close();
+  }, [query, linked, code, close]);
+
+  const [open, swap] = useMemo(() => {
+    const by = (step: 'push' | 'replace') => (next: Selection) => {
+      if (isSameSelection(next, latest.current.selection)) return;
+      const params = { market: code, ...toQuery(next) };
+      router[step]({ pathname: '/map', params });
+    };
+    return [by('push'), by('replace')] as const;
+  }, [code]);
+
+  const back = useCallback(() => {
+    const { state, navigation } = latest.current;
+    if (state.index > 0) navigation.goBack();
+    else close();
+  }, [close]);
+
+  return useMemo(
+    () => ({ selection, open, swap, back, close }),
+    [selection, open, swap, back, close]
+  );
+}

@@ -1,0 +1,45 @@
+import type { MapScheme } from '../../basemap/palette';
+import type { Camera } from '../../domain/camera';
+import type { Move } from '../../domain/director';
+
+/** These run under the basemap's place names. */
+export const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
+
+/**
+ * From the bottom up. `numbers` repeats `dots`, since a glyph that fails to
+ * load can hide its whole source.
+ */
+export const SOURCE_IDS = [
+  ...LINE_SOURCES,
+  'stations',
+  'stops',
+  'marks',
+  'dots',
+  'numbers',
+] as const;
+export type SourceId = (typeof SOURCE_IDS)[number];
+
+export const isLineSource = (id: SourceId): boolean =>
+  LINE_SOURCES.some((line) => line === id);
+
+export const TRAIN_ICON = 'train';
+
+/** The contract of the phone's map and the browser's. */
+export interface MapViewProps {
+  readonly scheme: MapScheme;
+  /** Spoken for the map as a whole. */
+  readonly label: string;
+  /** GeoJSON text. Only a source whose text has changed is sent again. */
+  readonly sources: Readonly<Record<SourceId, string>>;
+  /** Where the map starts; each new object is then carried out once. */
+  readonly move: Move;
+  readonly onCameraChange: (camera: Camera) => void;
+  /** The user has begun to move the map; `onRest` follows. */
+  readonly onGesture: () => void;
+  readonly onRest: (camera: Camera) => void;
+  /** The place tapped, with the zoom; and the station whose name was hit. */
+  readonly onTap: (tap: Camera, namedStation?: string) => void;
+  /** The dots are on screen, so heavier sources may follow. */
+  readonly onDrawn: () => void;
+  readonly onFailure: () => void;
+}

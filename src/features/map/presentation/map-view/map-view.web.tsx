@@ -1,0 +1,154 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { Asset } from 'expo-asset';
+import {
+  type GeoJSONSource,
+  type LayerSpecification,
+  MapLibreMap,
+  setWorkerUrl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+
+import { FIRST_LABEL_LAYER, type MapScheme } from '../../basemap';
+import type { Camera } from '../../domain/camera';
+import { ZOOM } from '../../domain/zooms';
+import { layersFor, NAME_LAYERS } from './layers';
+import {
+  isLineSource,
+  type MapViewProps,
+  SOURCE_IDS,
+  type SourceId,
+  TRAIN_ICON,
+} from './map-view-props';
+import { TRAIN_MARKER } from './train-marker';
+import { useBasemap } from './use-basemap';
+
+const FILL = { position: 'absolute', inset: 0 } as const;
+const PRESSABLE_LAYERS = ['dots', 'stations', 'stops', ...NAME_LAYERS];
+
+const toWeb = ({ lat, lon, zoom }: Camera) =>
+  ({ center: { lat, lon }, zoom }) as const;
+
+function withLayers(
+  basemap: StyleSpecification,
+  scheme: MapScheme
+): StyleSpecification {
+  const own = layersFor(scheme);
+  const layers = [...basemap.layers];
+  const sources = { ...basemap.sources };
+  for (const id of SOURCE_IDS) {
+    const at = isLineSource(id)
+      ? layers.findIndex((layer) => layer.id === FIRST_LABEL_LAYER)
+      : layers.length;
+    const added = own[id].map((layer) => ({ ...layer, source: id }));
+    layers.splice(at, 0, ...(added as LayerSpecification[]));
+    sources[id] = {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+    };
+  }
+  return { ...basemap, sources, layers };
+}
+
+function createMap(
+  container: HTMLElement,
+  props: () => MapViewProps
+): MapLibreMap {
+  setWorkerUrl('/maplibre-gl-worker.mjs');
+  const map = new MapLibreMap({
+    container,
+    ...toWeb(props().move.to),
+    minZoom: ZOOM.least,
+    maxZoom: ZOOM.most,
+    maxPitch: 0,
+    dragRotate: false,
+    renderWorldCopies: false,
+    attributionControl: false,
+    // A fade would keep the map drawing between the ticks.
+    fadeDuration: 0,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+
+  const marker = new Image();
+  marker.src = Asset.fromModule(TRAIN_MARKER).uri;
+  map.setMissingStyleImageResolver(async () => {
+    await marker.decode();
+    if (!map.hasImage(TRAIN_ICON)) {
+      map.addImage(TRAIN_ICON, marker, { sdf: true });
+    }
+  });
+
+  const at = ({ lat, lng } = map.getCenter()): Camera => ({
+    lat,
+    lon: lng,
+    zoom: map.getZoom(),
+  });
+  map.on('movestart', (event) => event.originalEvent && props().onGesture());
+  map.on('move', () => props().onCameraChange(at()));
+  map.on('moveend', () => props().onRest(at()));
+  map.on('click', ({ lngLat, point }) => {
+    const [named] = map.queryRenderedFeatures(point, { layers: NAME_LAYERS });
+    props().onTap(at(lngLat), named?.properties.station);
+  });
+  const { style } = map.getCanvas();
+  map.on('mouseenter', PRESSABLE_LAYERS, () => (style.cursor = 'pointer'));
+  map.on('mouseleave', PRESSABLE_LAYERS, () => (style.cursor = ''));
+  return map;
+}
+
+export default function MapView(props: MapViewProps): ReactNode {
+  const { scheme, label, sources, move } = props;
+  const basemap = useBasemap(scheme, props.onFailure);
+  const container = useRef<HTMLDivElement>(null);
+  const latest = useRef(props);
+  const map = useRef<MapLibreMap | null>(null);
+  /** The text that each source of the present style holds. */
+  const [sent, setSent] = useState<Map<SourceId, string> | null>(null);
+
+  useEffect(() => {
+    latest.current = props;
+  });
+
+  useEffect(() => {
+    try {
+      const created = createMap(container.current!, () => latest.current);
+      created.on('style.load', () => setSent(new Map()));
+      // Lets the browser's console, and its tests, ask what is drawn.
+      Object.assign(container.current!, { map: created });
+      map.current = created;
+      return () => created.remove();
+    } catch {
+      // There is no WebGL.
+      return latest.current.onFailure();
+    }
+  }, []);
+
+  useEffect(() => {
+    if (!basemap) return;
+    map.current?.setStyle(withLayers(basemap, scheme), { diff: false });
+  }, [basemap, scheme]);
+
+  useEffect(() => {
+    for (const id of SOURCE_IDS) {
+      const source = map.current?.getSource<GeoJSONSource>(id);
+      if (!source || !sent || sent.get(id) === sources[id]) continue;
+      sent.set(id, sources[id]);
+      const loaded = source.setData(JSON.parse(sources[id]));
+      if (id === 'dots') void loaded.then(latest.current.onDrawn);
+    }
+  }, [sent, sources]);
+
+  useEffect(() => {
+    const options = { ...toWeb(move.to), duration: move.durationMs };
+    if (move.durationMs > 0) map.current?.flyTo(options);
+    else map.current?.jumpTo(options);
+  }, [move]);
+
+  useEffect(() => {
+    map.current?.getCanvas().setAttribute('aria-label', label);
+  }, [label]);
+
+  return <div ref={container} data-testid="map" style={FILL} />;
+}

@@ -1,0 +1,22 @@
+import type { StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import {
+  type BasemapFiles,
+  basemapStyle,
+  type MapScheme,
+  openBasemap,
+} from '../../basemap';
+
+/** The basemap's style, or null until its files can be read. */
+export function useBasemap(
+  scheme: MapScheme,
+  onFailure: () => void
+): StyleSpecification | null {
+  const [files, setFiles] = useState<BasemapFiles | null>(null);
+  const fail = useEffectEvent(onFailure);
+  useEffect(() => {
+    void openBasemap().match(setFiles, () => fail());
+  }, []);
+  return useMemo(() => files && basemapStyle(scheme, files), [scheme, files]);
+}
