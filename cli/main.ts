@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 
 import { toHours, toInstant, toMarket, toPort } from './options';
 import { oneLine, remark } from './terminal';
@@ -43,6 +43,25 @@ query('board', "list a station's departures or arrivals")
   .option('--arrivals', 'list arrivals')
   .option('--hours <number>', 'how far to look ahead', toHours, 24)
   .action(async (options) => (await import('./commands/board')).board(options));
+
+query('connections', 'find up to 8 connections with at most one change')
+  .requiredOption('--from <id>', "the first station's stop_id")
+  .requiredOption('--to <id>', "the last station's stop_id")
+  .option('--arrive-by', 'read --at as the latest arrival')
+  .action(async (options) =>
+    (await import('./commands/connections')).connections(options)
+  );
+
+query('search', 'find stations or trains')
+  .argument('<text>', 'at least two characters')
+  .addOption(
+    new Option('--by <kind>', 'what the text names')
+      .choices(['station', 'number', 'route'])
+      .makeOptionMandatory()
+  )
+  .action(async (text, options) =>
+    (await import('./commands/search')).search(text, options)
+  );
 
 program
   .command('devices')

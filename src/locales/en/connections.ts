@@ -1,1 +1,51 @@
-export const connections = {} as const;
+export const connections = {
+  title: 'Connection search',
+  from: 'From',
+  to: 'To',
+  swap: 'Swap From and To',
+  timeMeans: 'The time is for',
+  departAfter: 'Depart after',
+  arriveBy: 'Arrive by',
+  timeAt: 'Local time at {station} ({zone})',
+  sameStation: 'Choose two different stations',
+  unknownStation: 'This station is not in the timetable. Choose another.',
+  chooseFromList: 'Choose a station from the list.',
+  start: 'Choose where you leave from and where you are going',
+  localTimes: 'Times are local: {from} in {fromZone}, {to} in {toZone}',
+  oneZone: 'Times are in {zone}',
+  none: {
+    title: 'No connection found',
+    after:
+      'Only direct trains and journeys with one change were tried, over the {days} days after this time. Try searching in two parts, through a larger station.',
+    before:
+      'Only direct trains and journeys with one change were tried, over the {days} days before this time. Try searching in two parts, through a larger station.',
+    outside: 'No timetable for this date',
+    span: 'The timetable runs from {first} to {last}.',
+  },
+  direct: 'Direct',
+  changes: { one: '{count} change', other: '{count} changes' },
+  changeAt: '{duration} to change at {station}',
+  departed: 'Departure has passed',
+  details: {
+    title: 'Connection details',
+    towards: 'Towards {station}',
+    change: 'Change at {station}',
+    wait: 'Transfer time: {duration}',
+    stayAboard: 'Stay aboard',
+    continuesAs: 'The train continues as {train}',
+    withdrawn: 'A train is cancelled or skips a stop of this connection.',
+    missed: 'Delays leave less than {duration} for the change.',
+    gone: {
+      title: 'Connection not found',
+      message: 'The timetable no longer has this connection.',
+    },
+    searchAgain: 'Search again',
+  },
+  route: {
+    save: 'Save this route',
+    remove: 'Remove this route from Home',
+    saved: 'Route saved on Home',
+    removed: 'Route deleted',
+    undo: 'Undo',
+  },
+} as const;

@@ -64,6 +64,6 @@ export {
 } from './schedule';
 export { instantOf, localDay, offsetAt, wallClock } from './zone';
 export { zoneLabel } from './zone-label';
-export { mapPath, runPath, stationPath } from './paths';
+export { mapPath, runPath, stationPath, withQuery } from './paths';
 export { networkLines, type NetworkLines } from './track/network';
 export { HEADER } from './packed/format';

@@ -6,7 +6,7 @@ import type { RunName } from './runs/trains';
  * in the query, where a router gives none of them a meaning.
  */
 
-const withQuery = <Path extends string>(
+export const withQuery = <Path extends string>(
   path: Path,
   values: Record<string, string>
 ): `${Path}?${string}` =>

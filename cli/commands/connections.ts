@@ -1,0 +1,86 @@
+import { MINUTE } from '@/core/clock';
+import { createLocale } from '@/core/i18n/locale';
+import {
+  changeOf,
+  type Connection,
+  findConnections,
+  SEARCH_DAYS,
+} from '@/features/connections/domain';
+import { type Station, zoneLabel } from '@/features/timetable/domain';
+
+import {
+  openQuery,
+  type QueryOptions,
+  requireStation,
+  whyEmpty,
+} from '../query/open-query';
+import {
+  localDate,
+  localTime,
+  oneLine,
+  printJson,
+  printTable,
+} from '../terminal';
+
+export interface ConnectionsOptions extends QueryOptions {
+  readonly from: string;
+  readonly to: string;
+  readonly arriveBy?: boolean;
+}
+
+const toJson = ({ id, legs, durationMin, changes }: Connection): object => ({
+  id,
+  legs: legs.map((leg) => ({
+    trainId: leg.trainId,
+    number: leg.train.number,
+    fullName: leg.train.fullName,
+    serviceDate: leg.serviceDate,
+    fromStationId: leg.from.id,
+    toStationId: leg.to.id,
+    dep: leg.dep,
+    arr: leg.arr,
+    plannedDep: leg.plannedDep,
+    plannedArr: leg.plannedArr,
+    staysAboard: leg.staysAboard,
+  })),
+  durationMin,
+  changes,
+});
+
+const stamp = (station: Station, time: number): string =>
+  `${localDate(station, time)} ${localTime(station, time)} ${zoneLabel(station, time)}`;
+
+export async function connections(options: ConnectionsOptions): Promise<void> {
+  const query = await openQuery(options);
+  const { snapshot, now: at } = query;
+  const { t, format } = createLocale('en', false);
+  const from = requireStation(snapshot.timetable, options.from);
+  const to = requireStation(snapshot.timetable, options.to);
+  const { arriveBy } = options;
+  const found = findConnections(snapshot, { from, to, at, arriveBy });
+  if (found.isErr()) throw new Error(t(`connections.${found.error}`));
+  if (options.json) return printJson(found.value.map(toJson));
+
+  console.log(oneLine(`${from.name} to ${to.name}`));
+  if (found.value.length === 0) {
+    const usual = `No connection within ${SEARCH_DAYS} days. Only direct trains and one change were tried.`;
+    return console.log(whyEmpty(query, usual));
+  }
+  printTable(
+    ['Departs', 'Arrives', 'Duration', 'Trains', 'Change'],
+    found.value.map((connection) => {
+      const change = changeOf(connection);
+      return [
+        stamp(from, connection.dep),
+        stamp(to, connection.arr),
+        format.duration(connection.durationMin * MINUTE),
+        [...new Set(connection.legs.map((leg) => leg.train.fullName))].join(
+          ', '
+        ),
+        change
+          ? `${format.duration(change.waitSec)} at ${change.station.name}`
+          : 'direct',
+      ];
+    })
+  );
+}

@@ -1,0 +1,33 @@
+import { derived } from '@/core/derived';
+import { type Station, type Timetable } from '@/features/timetable/domain';
+
+import { isSearchable, keyOf, match } from './match';
+import { findableText } from './words';
+
+/** The words of a station's name and its other names. */
+export const textOfStation = (timetable: Timetable, station: Station): string =>
+  findableText(
+    [station.name, station.code, ...timetable.aliasesOf(station)].join(' ')
+  );
+
+const indexOf = derived((timetable: Timetable) => {
+  const stations = timetable
+    .servedStations()
+    .sort((a, b) => b.traffic - a.traffic || (a.name < b.name ? -1 : 1));
+  return {
+    stations,
+    texts: stations.map((station) => textOfStation(timetable, station)),
+    keys: stations.map(({ code }) => code && keyOf(code)),
+  };
+});
+
+/** An exact code first, then the busier stations. */
+export function searchStations(
+  timetable: Timetable,
+  text: string,
+  limit = Infinity
+): Station[] {
+  if (!isSearchable(text)) return [];
+  const index = indexOf(timetable);
+  return match(index, { text, limit }).map((entry) => index.stations[entry]!);
+}
