@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { type Clock, systemClock } from '@/core/clock';
@@ -14,6 +15,11 @@ import {
   getPushToken,
 } from '@/features/account';
 import { AdsProvider, placeholderAds } from '@/features/ads';
+import {
+  createSavedRoutes,
+  SavedRoutesProvider,
+  type SavedRoutesStore,
+} from '@/features/connections';
 import {
   createFollows,
   createNotifier,
@@ -48,6 +54,7 @@ interface Services {
   readonly location: LocationStore;
   readonly account: Account;
   readonly follows: Follows;
+  readonly savedRoutes: SavedRoutesStore;
 }
 
 /** The one place that knows which implementation stands behind each service. */
@@ -94,7 +101,21 @@ function buildServices(): Services {
   });
 
   const location = createLocationStore(deviceLocator);
-  return { clock, toasts, preferences, timetable, location, account, follows };
+  const savedRoutes = createSavedRoutes({
+    ...saving,
+    clock,
+    newId: randomUUID,
+  });
+  return {
+    clock,
+    toasts,
+    preferences,
+    timetable,
+    location,
+    account,
+    follows,
+    savedRoutes,
+  };
 }
 
 /** The screens and the background check share one graph, and so one cache lock. */
@@ -134,7 +155,9 @@ export function Wiring({
             <LocationProvider value={app.location}>
               <AccountProvider value={app.account}>
                 <FollowsProvider value={app.follows}>
-                  <AdsProvider value={placeholderAds}>{children}</AdsProvider>
+                  <SavedRoutesProvider value={app.savedRoutes}>
+                    <AdsProvider value={placeholderAds}>{children}</AdsProvider>
+                  </SavedRoutesProvider>
                 </FollowsProvider>
               </AccountProvider>
             </LocationProvider>

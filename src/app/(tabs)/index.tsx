@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { HomeScreen as default } from '@/features/home';

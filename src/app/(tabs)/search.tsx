@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { SearchScreen as default } from '@/features/search';

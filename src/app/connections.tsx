@@ -1,0 +1,1 @@
+export { ConnectionSearchScreen as default } from '@/features/connections';

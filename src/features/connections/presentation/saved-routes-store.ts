@@ -1,0 +1,74 @@
+import { useStore } from 'zustand';
+
+import type { Clock } from '@/core/clock';
+import { createService } from '@/core/service';
+import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
+import type { Saved } from '@/core/storage/saved-store';
+import type { MarketCode, Station } from '@/features/timetable/domain';
+
+import {
+  SAVED_ROUTES_FORMAT,
+  type SavedRoute,
+  type SavedRoutes,
+  withLabel,
+  withoutRoute,
+  withRoute,
+} from '../domain/saved-routes';
+
+export interface SavedRoutesStore extends Omit<
+  SavedStore<SavedRoutes>,
+  'update'
+> {
+  /** Does nothing if that direction is saved already. */
+  readonly add: (code: MarketCode, from: Station, to: Station) => Promise<void>;
+  readonly rename: (id: string, label: string) => Promise<boolean>;
+  /** Offers to undo it. */
+  readonly remove: (route: SavedRoute) => Promise<void>;
+}
+
+interface Deps extends Saving {
+  readonly clock: Clock;
+  readonly newId: () => string;
+}
+
+export function createSavedRoutes(deps: Deps): SavedRoutesStore {
+  const { clock, newId, toasts } = deps;
+  const { update, ...store } = createSavedStore(SAVED_ROUTES_FORMAT, deps);
+  const put = (route: SavedRoute): Promise<boolean> =>
+    update((routes) => withRoute(routes, route));
+  return {
+    ...store,
+    async add(marketCode, from, to) {
+      const isSaved = await put({
+        id: newId(),
+        marketCode,
+        fromStationId: from.id,
+        toStationId: to.id,
+        fromName: from.name,
+        toName: to.name,
+        label: '',
+        createdAt: clock(),
+      });
+      if (!isSaved) return;
+      toasts.show({
+        tone: 'success',
+        text: (t) => t('connections.route.saved'),
+      });
+    },
+    rename: (id, label) => update((routes) => withLabel(routes, id, label)),
+    async remove(route) {
+      if (!(await update((routes) => withoutRoute(routes, route.id)))) return;
+      toasts.show({
+        tone: 'success',
+        text: (t) => t('connections.route.removed'),
+        action: { label: 'connections.route.undo', run: () => put(route) },
+      });
+    },
+  };
+}
+
+export const [SavedRoutesProvider, useSavedRoutesStore] =
+  createService<SavedRoutesStore>('saved routes');
+
+export const useSavedRoutes = (): Saved<SavedRoutes> =>
+  useStore(useSavedRoutesStore());

@@ -1,0 +1,162 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DAY } from '@/core/clock';
+import {
+  Card,
+  Divider,
+  EmptyState,
+  Heading,
+  Icon,
+  Press,
+  Text,
+} from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { radius, size, space } from '@/core/theme';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import { coverageAt, localDay, wallClock } from '@/features/timetable/domain';
+import { TrainGlyph } from '@/features/train-look';
+import { sentence } from '@/features/train-look/domain';
+
+import type { Connection } from '../../domain/connection';
+import {
+  type ConnectionQuery,
+  findConnections,
+  SEARCH_DAYS,
+} from '../../domain/find-connections';
+import { detailsPath } from '../../domain/paths';
+import { wordConnection } from '../../domain/word-connection';
+import { TimeSpan } from '../time-span';
+import { ZoneNote } from '../zone-note';
+
+interface RowProps {
+  readonly connection: Connection;
+  readonly now: number;
+}
+
+function OptionRow({ connection, now }: RowProps): ReactNode {
+  const locale = useLocale();
+  const { code } = useMarket();
+  const words = wordConnection(locale, useSnapshot(), connection);
+  const departed = connection.dep < now && locale.t('connections.departed');
+  const notes = [
+    words.change,
+    words.departure.pass,
+    words.arrival.pass,
+    departed,
+  ];
+  return (
+    <Press
+      testID="option"
+      aria-label={sentence(words.spoken, departed)}
+      onPress={() => router.push(detailsPath(code, connection))}
+      style={styles.row}
+    >
+      <View style={styles.lines}>
+        <View style={styles.head}>
+          <TimeSpan words={words} />
+          <Text variant="detail" tone="muted" tabular>
+            {words.summary}
+          </Text>
+        </View>
+        {words.trains.map((train, index) => (
+          <View key={index} style={styles.train}>
+            <TrainGlyph train={train} small />
+            <Text variant="detail" style={styles.lines}>
+              {train.fullName}
+            </Text>
+          </View>
+        ))}
+        {notes.some(Boolean) && (
+          <Text variant="note" tone="muted">
+            {notes.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevronRight" size={size.iconSmall} tone="muted" />
+    </Press>
+  );
+}
+
+function NoOptions({ at, arriveBy }: ConnectionQuery): ReactNode {
+  const { t, format } = useLocale();
+  const { timetable } = useSnapshot();
+  return coverageAt(timetable, at) === 'current' ? (
+    <EmptyState
+      icon="route"
+      title={t('connections.none.title')}
+      message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
+        days: SEARCH_DAYS,
+      })}
+    />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title={t('connections.none.outside')}
+      message={t('connections.none.span', {
+        first: format.dateWithYear(timetable.firstDay * DAY),
+        last: format.dateWithYear(timetable.lastDay * DAY),
+      })}
+    />
+  );
+}
+
+export function Options({
+  now,
+  ...query
+}: ConnectionQuery & { readonly now: number }): ReactNode {
+  const { format } = useLocale();
+  const snapshot = useSnapshot();
+  const { from, to, at, arriveBy } = query;
+  const options = useMemo(
+    () => findConnections(snapshot, { from, to, at, arriveBy }).unwrapOr([]),
+    [snapshot, from, to, at, arriveBy]
+  );
+  if (!options[0]) return <NoOptions {...query} />;
+
+  const days: Connection[][] = [];
+  for (const option of options) {
+    const last = days.at(-1);
+    const isSameDay =
+      last && localDay(from, last[0]!.dep) === localDay(from, option.dep);
+    if (isSameDay) last.push(option);
+    else days.push([option]);
+  }
+  return (
+    <View>
+      <ZoneNote connection={options[0]} />
+      {days.map((day) => (
+        <Fragment key={day[0]!.id}>
+          <Heading>
+            {format.dayHeading(
+              wallClock(from, day[0]!.dep),
+              wallClock(from, now)
+            )}
+          </Heading>
+          <Card>
+            {day.map((option, index) => (
+              <Fragment key={option.id}>
+                {index > 0 && <Divider />}
+                <OptionRow connection={option} now={now} />
+              </Fragment>
+            ))}
+          </Card>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+  },
+  lines: { flex: 1, gap: space.xs },
+  head: { gap: space.hair },
+  train: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

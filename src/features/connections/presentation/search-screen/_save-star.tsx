@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { RoundButton } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { useMarket } from '@/features/timetable';
+import type { Station } from '@/features/timetable/domain';
+
+import { findRoute } from '../../domain/saved-routes';
+import { useSavedRoutes, useSavedRoutesStore } from '../saved-routes-store';
+
+interface Props {
+  readonly from: Station;
+  readonly to: Station;
+}
+
+export function SaveStar({ from, to }: Props): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const store = useSavedRoutesStore();
+  const saved = findRoute(useSavedRoutes().data, {
+    marketCode: code,
+    fromStationId: from.id,
+    toStationId: to.id,
+  });
+  return (
+    <RoundButton
+      icon="star"
+      filled={Boolean(saved)}
+      tone={saved && 'accent'}
+      label={t(saved ? 'connections.route.remove' : 'connections.route.save')}
+      onPress={() => (saved ? store.remove(saved) : store.add(code, from, to))}
+    />
+  );
+}

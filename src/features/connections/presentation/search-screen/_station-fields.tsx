@@ -1,0 +1,127 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { Card, RoundButton, Text, TextField } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { space } from '@/core/theme';
+import { StationRow } from '@/features/search';
+import { isSearchable, searchStations } from '@/features/search/domain';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import type { Station } from '@/features/timetable/domain';
+
+type Side = 'from' | 'to';
+
+/** The chosen stations' ids. */
+export type Ends = Readonly<Record<Side, string | undefined>>;
+
+const SIDES = ['from', 'to'] as const;
+const SUGGESTIONS = 6;
+
+interface Props {
+  readonly ends: Ends;
+  readonly onChange: (ends: Ends) => void;
+}
+
+/** Suggestions stand under their field: above the keyboard, and next in tab order. */
+export function StationFields({ ends, onChange }: Props): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const { timetable } = useSnapshot();
+  /** What is typed in a field, until a station is picked for it. */
+  const [drafts, setDrafts] = useState<Partial<Ends>>({});
+  const [active, setActive] = useState<Side | null>(null);
+  const inputs = useRef<Partial<Record<Side, TextInput | null>>>({});
+
+  const stationOf = (side: Side): Station | undefined =>
+    ends[side] === undefined ? undefined : timetable.findStation(ends[side]);
+  const typed = (active && drafts[active]) ?? '';
+  const suggestions = searchStations(timetable, typed, SUGGESTIONS);
+
+  function type(side: Side, text: string): void {
+    setDrafts({ ...drafts, [side]: text });
+    setActive(side);
+    if (ends[side] !== undefined) onChange({ ...ends, [side]: undefined });
+  }
+
+  function pick(side: Side, station: Station): void {
+    setDrafts({ ...drafts, [side]: undefined });
+    onChange({ ...ends, [side]: station.id });
+    const other = side === 'from' ? 'to' : 'from';
+    if (stationOf(other)) inputs.current[side]?.blur();
+    else inputs.current[other]?.focus();
+  }
+
+  function swap(): void {
+    setDrafts({ from: drafts.to, to: drafts.from });
+    setActive(null);
+    onChange({ from: ends.to, to: ends.from });
+  }
+
+  function errorOf(side: Side): string | undefined {
+    const station = stationOf(side);
+    if (station) {
+      const isSame = side === 'to' && station === stationOf('from');
+      return isSame ? t('connections.sameStation') : undefined;
+    }
+    if (ends[side] !== undefined) return t('connections.unknownStation');
+    return drafts[side] && side !== active
+      ? t('connections.chooseFromList')
+      : undefined;
+  }
+
+  const list = (side: Side): ReactNode =>
+    suggestions.length > 0 ? (
+      <Card>
+        {suggestions.map((station) => (
+          <StationRow
+            key={station.id}
+            station={station}
+            small
+            onPress={() => pick(side, station)}
+          />
+        ))}
+      </Card>
+    ) : (
+      <Text role="status" variant="note" tone="muted">
+        {isSearchable(typed)
+          ? t('search.noMatches', { market: t(`settings.markets.${code}`) })
+          : t('search.keepTyping')}
+      </Text>
+    );
+
+  return (
+    <View style={styles.fields}>
+      {SIDES.map((side) => (
+        <View key={side} style={styles.fields}>
+          <TextField
+            ref={(input) => void (inputs.current[side] = input)}
+            label={t(`connections.${side}`)}
+            placeholder={t('search.placeholder.station')}
+            value={drafts[side] ?? stationOf(side)?.name ?? ''}
+            error={errorOf(side)}
+            selectTextOnFocus
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onFocus={() => setActive(side)}
+            onChangeText={(text) => type(side, text)}
+            onSubmitEditing={() => suggestions[0] && pick(side, suggestions[0])}
+            trailing={
+              side === 'from' && (
+                <RoundButton
+                  icon="swap"
+                  kind="bare"
+                  tone="accent"
+                  label={t('connections.swap')}
+                  onPress={swap}
+                />
+              )
+            }
+          />
+          {side === active && typed !== '' && list(side)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.sm } });

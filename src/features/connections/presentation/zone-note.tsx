@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { zoneLabel } from '@/features/timetable/domain';
+import { differsFromDevice, shortName } from '@/features/train-look/domain';
+
+import type { Connection } from '../domain/connection';
+
+/** Names the zones, unless both ends show what the device's clock does. */
+export function ZoneNote({
+  connection: { legs, dep, arr },
+}: {
+  readonly connection: Connection;
+}): ReactNode {
+  const t = useT();
+  const [from, to] = [legs[0]!.from, legs.at(-1)!.to];
+  if (!differsFromDevice(from, dep) && !differsFromDevice(to, arr)) return null;
+  const [fromZone, toZone] = [zoneLabel(from, dep), zoneLabel(to, arr)];
+  return (
+    <Text variant="note" tone="muted">
+      {fromZone === toZone
+        ? t('connections.oneZone', { zone: fromZone })
+        : t('connections.localTimes', {
+            from: shortName(from),
+            fromZone,
+            to: shortName(to),
+            toZone,
+          })}
+    </Text>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Press, RoundButton, Text } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { radius, size, space } from '@/core/theme';
+import { TimeSpan, ZoneNote } from '@/features/connections';
+import { type SavedRoute, searchPath } from '@/features/connections/domain';
+import { sentence } from '@/features/train-look/domain';
+
+import { RouteDialog } from './_route-dialog';
+import { useOutlook } from './_use-outlook';
+
+export function RouteCard({
+  route,
+}: {
+  readonly route: SavedRoute;
+}): ReactNode {
+  const t = useT();
+  const [isEditing, setEditing] = useState(false);
+  const { from, to, departures = [], note } = useOutlook(route);
+  const ends = {
+    from: from?.name ?? route.fromName,
+    to: to?.name ?? route.toName,
+  };
+  const direction = `${ends.from} → ${ends.to}`;
+  const spoken = t('train.journey', ends);
+  return (
+    <Card testID="saved-route">
+      <Press
+        aria-label={sentence(
+          route.label,
+          spoken,
+          note,
+          ...departures.map(({ day, words }) => sentence(day, words.spoken))
+        )}
+        onPress={() => router.push(searchPath(route))}
+        onLongPress={() => setEditing(true)}
+        style={styles.route}
+      >
+        <View style={styles.names}>
+          <Text variant="headline">{route.label || direction}</Text>
+          {route.label ? (
+            <Text variant="detail" tone="muted">
+              {direction}
+            </Text>
+          ) : null}
+        </View>
+        {departures.map(({ connection, day, words }) => (
+          <View key={connection.id} testID="departure" style={styles.departure}>
+            <TimeSpan words={words} />
+            <Text variant="detail" tone="muted">
+              {day}
+            </Text>
+          </View>
+        ))}
+        {departures[0] && <ZoneNote connection={departures[0].connection} />}
+        {note ? (
+          <Text variant="detail" tone="muted">
+            {note}
+          </Text>
+        ) : null}
+      </Press>
+      <RoundButton
+        icon="more"
+        kind="bare"
+        tone="muted"
+        label={t('home.routes.edit', { route: route.label || spoken })}
+        onPress={() => setEditing(true)}
+        style={styles.more}
+      />
+      {isEditing && (
+        <RouteDialog
+          route={route}
+          direction={direction}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  route: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+  },
+  names: { gap: space.hair, paddingRight: size.target - space.sm },
+  departure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  more: { position: 'absolute', top: space.xs, right: space.xs },
+});

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  Card,
+  Divider,
+  Page,
+  Scroll,
+  SearchCardButton,
+  TitleBlock,
+} from '@/core/components';
+import { useT } from '@/core/i18n';
+import { AdSlot } from '@/features/ads';
+import { FollowedTrains } from '@/features/follow';
+import { FindConnectionRow } from '@/features/search';
+import {
+  TimetableGate,
+  TimetableNotices,
+  useMarket,
+} from '@/features/timetable';
+
+import { RunningRow } from './_running-row';
+import { SavedRoutes } from './_saved-routes';
+
+export function HomeScreen(): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  return (
+    <Page title={t('common.tabs.home')}>
+      <Scroll>
+        <TitleBlock
+          title={t(`settings.markets.${code}`)}
+          subtitle={t('common.appName')}
+        />
+        <SearchCardButton
+          label={t('search.prompt')}
+          onPress={() => router.navigate('/search?focus=1')}
+        />
+        <TimetableNotices />
+        <TimetableGate>
+          <Card>
+            <RunningRow />
+            <Divider />
+            <FindConnectionRow />
+          </Card>
+        </TimetableGate>
+        <SavedRoutes />
+        <FollowedTrains />
+        <AdSlot placement="home" />
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export { FindConnectionRow } from './presentation/find-connection-row';
+export { SearchScreen } from './presentation/search-screen';
+export { StationRow } from './presentation/station-row';

@@ -1,0 +1,101 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import {
+  Card,
+  EmptyState,
+  Page,
+  Scroll,
+  SearchCard,
+  Segments,
+  TitleBlock,
+} from '@/core/components';
+import { useT } from '@/core/i18n';
+import { AdSlot } from '@/features/ads';
+import {
+  TimetableGate,
+  TimetableNotices,
+  useSnapshotIfReady,
+} from '@/features/timetable';
+
+import { isSearchable } from '../../domain/match';
+import { SEARCH_KINDS, type SearchKind } from '../../domain/search';
+import { FindConnectionRow } from '../find-connection-row';
+import { Hits } from './_hits';
+import { useDebounced } from './_use-debounced';
+
+const DEBOUNCE_MS = 300;
+
+export function SearchScreen(): ReactNode {
+  const t = useT();
+  const snapshot = useSnapshotIfReady();
+  const [by, setBy] = useState<SearchKind>('station');
+  const [text, setText] = useState('');
+  const settled = useDebounced(text, DEBOUNCE_MS);
+  const hasQuery = isSearchable(text) && isSearchable(settled);
+
+  // Home's search card asks for the keyboard; the tab bar does not.
+  const input = useRef<TextInput>(null);
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  useEffect(() => {
+    if (!focus) return;
+    input.current?.focus();
+    router.setParams({ focus: undefined });
+  }, [focus]);
+
+  return (
+    <Page title={t('search.title')}>
+      <TitleBlock title={t('search.title')} />
+      <SearchCard
+        ref={input}
+        label={t('search.prompt')}
+        placeholder={t(`search.placeholder.${by}`)}
+        value={text}
+        onChangeText={setText}
+        selectTextOnFocus
+      />
+      <Segments
+        label={t('search.by.label')}
+        options={SEARCH_KINDS.map((value) => ({
+          value,
+          label: t(`search.by.${value}`),
+        }))}
+        value={by}
+        onChange={setBy}
+      />
+      {snapshot && hasQuery ? (
+        <Hits
+          key={`${by} ${settled}`}
+          snapshot={snapshot}
+          by={by}
+          text={settled}
+          onChangeKind={setBy}
+        />
+      ) : (
+        <Scroll>
+          <TimetableNotices />
+          <TimetableGate>
+            {text === '' && (
+              <Card>
+                <FindConnectionRow />
+              </Card>
+            )}
+            {text !== '' && !isSearchable(text) && (
+              <EmptyState
+                icon="search"
+                title={t('search.keepTyping')}
+                message={
+                  by === 'number' && /^[1-9]$/.test(text)
+                    ? t('search.oneDigit', { digit: text })
+                    : undefined
+                }
+              />
+            )}
+          </TimetableGate>
+        </Scroll>
+      )}
+      <AdSlot placement="search" />
+    </Page>
+  );
+}
