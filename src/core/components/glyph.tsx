@@ -12,6 +12,8 @@ interface Props {
   /** A solid "#RRGGBB" disc, such as a route's, in place of the tone. */
   readonly color?: string;
   readonly small?: boolean;
+  /** Fits in a line of text. */
+  readonly tiny?: boolean;
 }
 
 /** The coloured disc that leads a row. */
@@ -20,20 +22,18 @@ export function Glyph({
   tone = 'primary',
   color,
   small,
+  tiny,
 }: Props): ReactNode {
   const colors = useColors();
+  const step = tiny ? 'Tiny' : small ? 'Small' : '';
+  const width = size[`glyph${step}`];
+  const backgroundColor = color ?? colors.wash[tone];
   return (
-    <View
-      style={[
-        styles.disc,
-        small && styles.small,
-        { backgroundColor: color ?? colors.wash[tone] },
-      ]}
-    >
+    <View style={[styles.disc, { width, height: width, backgroundColor }]}>
       <Icon
         name={icon}
-        size={small ? size.iconSmall : size.icon}
-        color={color ? inkOn(color) : colors.ink[tone]}
+        size={size[`icon${step}`]}
+        color={color ? inkOn(color, 'icon') : colors.ink[tone]}
       />
     </View>
   );
@@ -41,11 +41,8 @@ export function Glyph({
 
 const styles = StyleSheet.create({
   disc: {
-    width: size.glyph,
-    height: size.glyph,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  small: { width: size.glyphSmall, height: size.glyphSmall },
 });

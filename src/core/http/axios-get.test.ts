@@ -5,7 +5,7 @@ const publisher = usePublisher();
 
 async function sizeOf(reply) {
   let size = 0;
-  for (let piece; (piece = await reply.next()); ) size += piece.length;
+  for (let piece; (piece = await reply.next());) size += piece.length;
   return size;
 }
 

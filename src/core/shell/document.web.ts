@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import type { View } from 'react-native';
 
 import { useLocale, useT } from '../i18n';
 
@@ -16,4 +17,10 @@ export function useDocumentLanguage(): void {
   useEffect(() => {
     document.documentElement.lang = language;
   }, [language]);
+}
+
+/** For a library's modal that takes no label, which screen readers need. */
+export function nameDialogAround(view: View | null, name: string): void {
+  const element = view as unknown as HTMLElement | null;
+  element?.closest('[aria-modal]')?.setAttribute('aria-label', name);
 }

@@ -1,3 +1,3 @@
-export { usePageTitle } from './document';
+export { nameDialogAround, usePageTitle } from './document';
 export { goBack } from './navigation';
 export { useOpenLink } from './use-open-link';

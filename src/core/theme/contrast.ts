@@ -12,10 +12,13 @@ export function contrast(first: string, second: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** The contrast that WCAG AA asks for. */
+const LEAST = { text: 4.5, icon: 3 };
+
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
-/** White where it reads at 4.5:1 on the "#RRGGBB" fill, else black. */
-export function inkOn(fill: string): string {
-  return contrast(fill, WHITE) >= 4.5 ? WHITE : BLACK;
+/** White where it reads on the "#RRGGBB" fill, else black. */
+export function inkOn(fill: string, use: keyof typeof LEAST = 'text'): string {
+  return contrast(fill, WHITE) >= LEAST[use] ? WHITE : BLACK;
 }

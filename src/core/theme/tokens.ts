@@ -21,10 +21,11 @@ export const size = {
   target: 44,
   glyph: 40,
   glyphSmall: 28,
+  glyphTiny: 20,
   icon: 22,
   iconMedium: 18,
   iconSmall: 16,
-  iconLarge: 30,
+  iconTiny: 13,
   /** The widest that the search card and the side panel get. */
   card: 400,
   dialog: 358,

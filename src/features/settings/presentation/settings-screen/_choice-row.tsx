@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { Glyph, Icon, type IconName, Row, Text } from '@/core/components';
+import { nameDialogAround } from '@/core/shell';
 import {
   radius,
   size,
@@ -72,6 +73,7 @@ export function ChoiceRow<T extends string>({
         containerStyle={styles.list}
         renderItem={(choice: Choice<T>, isChosen = false) => (
           <View
+            ref={(view) => nameDialogAround(view, title)}
             accessible
             role="radio"
             aria-checked={isChosen}
