@@ -36,7 +36,7 @@ export const train = {
       after: 'Arrived at {station}',
     },
     cancelled: 'This train is cancelled',
-    arrives: 'Next stop {station}, {time}',
+    arrives: 'Arrival {time}',
     leaves: 'Departure {time}',
     dayAndTime: '{day}, {time}',
     travelled: '{distance} km travelled',
@@ -50,6 +50,7 @@ export const train = {
       one: 'Show {count} earlier stop',
       other: 'Show {count} earlier stops',
     },
+    first: 'First stop',
     next: 'Next stop',
     current: 'Current stop',
     arrives: 'arrives {time}',
@@ -71,10 +72,14 @@ export const train = {
     range: '{first}–{last}',
     irregular: 'Runs on certain dates only',
   },
+  /** A title and a second line for each. */
   related: {
-    coupled: 'Runs together with {train}',
+    coupled: '{train} to {station}',
+    coupledNote: 'Runs together from {from} to {to}',
     onward: 'Continues as {train}',
-    inward: 'Arrives as {train}',
+    onwardNote: 'Stay aboard at {from} for {to}',
+    inward: 'Comes in as {train}',
+    inwardNote: 'From {from} to {to}',
   },
   corrected: {
     arizonaZone:

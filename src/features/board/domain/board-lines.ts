@@ -4,6 +4,7 @@ import {
   localDay,
   type Timetable,
 } from '@/features/timetable/domain';
+import { expectedAt } from '@/features/train-look/domain';
 
 import type { Board, BoardQuery } from './board';
 import type { BoardRow } from './board-row';
@@ -41,13 +42,13 @@ export function boardLines(
 ): BoardLine[] {
   const lines: BoardLine[] = [];
   let headed: Day | undefined;
-  const head = (day: Day, key: string): void => {
-    // A late train can bring a day back, so the day alone is no key.
-    if (day !== headed) lines.push({ type: 'day', key: `day:${key}`, day });
+  const head = (day: Day): void => {
+    if (day !== headed) lines.push({ type: 'day', key: `day:${day}`, day });
     headed = day;
   };
+  const dayOf = (row: BoardRow): Day => localDay(station, expectedAt(row));
   const add = (row: BoardRow): void => {
-    head(localDay(station, row.time), row.key);
+    head(dayOf(row));
     lines.push({ type: 'row', key: row.key, row });
   };
 
@@ -56,8 +57,8 @@ export function boardLines(
   const asked = localDay(station, at);
   if (gap) {
     lines.push({ type: 'gap', key: 'gap', gap });
-  } else if (localDay(station, board.upcoming[0]!.time) > asked) {
-    head(asked, 'asked');
+  } else if (dayOf(board.upcoming[0]!) > asked) {
+    head(asked);
     lines.push({ type: 'quiet', key: 'quiet' });
   }
   board.upcoming.forEach(add);

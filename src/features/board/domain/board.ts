@@ -29,6 +29,12 @@ export interface Board {
 /** No run lasts longer, so no call lies further outside the calendar. */
 const OVERHANG = 7 * DAY;
 
+const expectedOf = ([call]: readonly StationCall[]): number =>
+  call!.time + (call!.delaySec ?? 0);
+
+const byExpectedTime = (a: StationCall[], b: StationCall[]): number =>
+  expectedOf(a) - expectedOf(b) || a[0]!.time - b[0]!.time;
+
 /** The rows nearest to `at` on one side, however many days off they are. */
 function nearestRows(
   snapshot: Snapshot,
@@ -44,14 +50,14 @@ function nearestRows(
   for (; ; span *= 4) {
     const [from, until] = direction > 0 ? [at, at + span] : [at - span, at];
     const calls = callsAt(snapshot, { station, kind, from, until });
-    const rows = gatherRows(snapshot, calls, kind);
+    const rows = gatherRows(snapshot, calls, kind).sort(byExpectedTime);
     if (rows.length >= count || span >= room) {
       return direction > 0 ? rows.slice(0, count) : rows.slice(-count);
     }
   }
 }
 
-/** A station's rows around an instant, by planned time. */
+/** A station's rows around an instant, in the order in which they are expected. */
 export function buildBoard(snapshot: Snapshot, query: BoardQuery): Board {
   const { station, kind, at, before, after } = query;
   const toRow = (calls: StationCall[]): BoardRow =>

@@ -28,7 +28,8 @@ export function sectionsName(trains: readonly Train[]): string {
     : distinct(trains.map(({ fullName }) => fullName)).join(' / ');
 }
 
-const STATE = /, [A-Z]{2}$/;
+const US_ENDING = /( (Union|Penn) Station)?, [A-Z]{2}$/;
 
-/** "Havre" for "Havre, MT": for use in a sentence or a list. */
-export const shortName = ({ name }: Station): string => name.replace(STATE, '');
+/** For a sentence or a list: "Chicago" for "Chicago Union Station, IL". */
+export const shortName = ({ name }: Station): string =>
+  name.replace(US_ENDING, '');

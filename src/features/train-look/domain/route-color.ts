@@ -20,13 +20,14 @@ const PALETTE = {
   brown: '#986A48',
 } as const;
 
-export const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
+const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
 
-/** Amtrak gives all routes one colour. Those that share track differ here. */
-const AMTRAK: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
+/** Amtrak's routes, so that no two that share track are alike; and InterCity. */
+const CHOSEN: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
   blue: [
     'Amtrak Mardi Gras Service',
     'Empire Builder',
+    'IC',
     'Northeast Regional',
     'Wolverine',
   ],
@@ -76,25 +77,31 @@ const AMTRAK: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
 };
 
 const BY_ROUTE = new Map(
-  Object.entries(AMTRAK).flatMap(([name, routes]) =>
+  Object.entries(CHOSEN).flatMap(([name, routes]) =>
     routes.map((route) => [route, PALETTE[name as keyof typeof PALETTE]])
   )
 );
 
-/** The band of brightness, out of 255, that shows on both maps. */
-const DARKEST = 85;
-const LIGHTEST = 150;
+/** The band of luminance that stands out on both maps. */
+const DARKEST = 0.16;
+const LIGHTEST = 0.26;
+/** Close enough to sRGB's curve for that. */
+const GAMMA = 2.2;
 
 /** The feed's "RRGGBB", lightened or darkened into the band. */
 function toned(hex: string): string {
-  const value = parseInt(hex, 16);
-  const channels = [value >> 16, (value >> 8) & 0xff, value & 0xff] as const;
-  const luma = 0.299 * channels[0] + 0.587 * channels[1] + 0.114 * channels[2];
-  const shade = Math.min(1, LIGHTEST / luma);
-  const tint = luma < DARKEST ? (DARKEST - luma) / (255 - luma) : 0;
+  const light = [0, 2, 4].map(
+    (at) => (parseInt(hex.slice(at, at + 2), 16) / 255) ** GAMMA
+  );
+  const luminance =
+    0.2126 * light[0]! + 0.7152 * light[1]! + 0.0722 * light[2]!;
+  const shade = Math.min(1, LIGHTEST / luminance);
+  const tint =
+    luminance < DARKEST ? (DARKEST - luminance) / (1 - luminance) : 0;
   let rgb = 1;
-  for (const channel of channels) {
-    rgb = rgb * 256 + Math.round(channel * shade + (255 - channel) * tint);
+  for (const channel of light) {
+    const mixed = channel * shade + (1 - channel) * tint;
+    rgb = rgb * 256 + Math.round(255 * mixed ** (1 / GAMMA));
   }
   return `#${rgb.toString(16).slice(1).toUpperCase()}`;
 }

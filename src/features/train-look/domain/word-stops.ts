@@ -1,4 +1,4 @@
-import { MINUTE } from '@/core/clock';
+import { DAY, MINUTE } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
 import {
   type Day,
@@ -6,7 +6,6 @@ import {
   offsetAt,
   type Station,
   type StopTime,
-  wallClock,
   zoneLabel,
 } from '@/features/timetable/domain';
 
@@ -30,10 +29,12 @@ export interface StopWords {
   readonly time: TimeWords;
   /** Platform, length of the stop, boarding rules. */
   readonly notes: readonly string[];
+  /** The date, at the first stop of a new day. */
+  readonly newDay: string | null;
   /** The ride to the next stop; null at the last. */
   readonly ride: string | null;
-  /** A new day or another zone, met on that ride. */
-  readonly changes: readonly string[];
+  /** Says so where the clocks change on that ride. */
+  readonly clockShift: string | null;
   readonly spoken: string;
 }
 
@@ -62,23 +63,22 @@ function callsShown(stop: StopTime, isFirst: boolean, isLast: boolean): Shown {
   return { arrival: null, main: leaves ? departure : arrival, leaves };
 }
 
-function changesBetween({ t, format }: Locale, from: Call, to: Call): string[] {
-  const [left, reached] = [expectedAt(from), expectedAt(to)];
-  const changes: string[] = [];
-  if (localDay(to.station, reached) !== localDay(from.station, left)) {
-    changes.push(format.date(wallClock(to.station, reached)));
-  }
-  const shift = offsetAt(to.station, reached) - offsetAt(from.station, left);
-  if (shift !== 0) {
-    changes.push(
-      t(shift > 0 ? 'train.stops.zoneForward' : 'train.stops.zoneBack', {
-        duration: format.duration(Math.abs(shift)),
-        zone: zoneLabel(to.station, reached),
-      })
-    );
-  }
-  return changes;
+function wordClockShift(
+  { t, format }: Locale,
+  from: Call,
+  to: Call
+): string | null {
+  const reached = expectedAt(to);
+  const shift =
+    offsetAt(to.station, reached) - offsetAt(from.station, expectedAt(from));
+  if (shift === 0) return null;
+  return t(shift > 0 ? 'train.stops.zoneForward' : 'train.stops.zoneBack', {
+    duration: format.duration(Math.abs(shift)),
+    zone: zoneLabel(to.station, reached),
+  });
 }
+
+const dayOf = (call: Call): Day => localDay(call.station, expectedAt(call));
 
 /** A timeline's stops. The first shows its departure, the last its arrival. */
 export function wordStops(
@@ -100,9 +100,12 @@ export function wordStops(
 
   return stops.map((stop, index) => {
     const { main, leaves, ...calls } = shown[index]!;
-    const next = shown[index + 1];
+    // A ride leads past the stops that the train leaves out.
+    const next = stop.skipped
+      ? undefined
+      : shown.find((_, i) => i > index && !stops[i]!.skipped);
     const reached = next && (next.arrival ?? next.main);
-    const isBetween = index > 0 && next !== undefined;
+    const isBetween = index > 0 && index < stops.length - 1;
     const arrival = calls.arrival && word(calls.arrival);
     const time = word(main);
     const wait = calls.arrival
@@ -118,7 +121,8 @@ export function wordStops(
       isBetween &&
       ((!stop.canBoard && t('train.stops.setDownOnly')) ||
         (!stop.canAlight && t('train.stops.pickUpOnly')));
-    const changes = reached ? changesBetween(locale, main, reached) : [];
+    const clockShift = reached ? wordClockShift(locale, main, reached) : null;
+    const isNewDay = index > 0 && dayOf(main) !== dayOf(shown[index - 1]!.main);
     return {
       station: stop.station,
       arrival,
@@ -131,8 +135,9 @@ export function wordStops(
         stop.estimated && t('train.stops.estimated'),
         time.pass ?? arrival?.pass,
       ].filter((note): note is string => Boolean(note)),
-      ride: ride > 0 && !isCancelled ? format.duration(ride * MINUTE) : null,
-      changes,
+      ride: ride > 0 ? format.duration(ride * MINUTE) : null,
+      clockShift,
+      newDay: isNewDay ? format.date(dayOf(main) * DAY) : null,
       spoken: sentence(
         stop.station.name,
         arrival && t('train.stops.arrives', { time: arrival.spoken }),
@@ -141,7 +146,7 @@ export function wordStops(
         }),
         platform,
         rule,
-        ...changes
+        clockShift
       ),
     };
   });

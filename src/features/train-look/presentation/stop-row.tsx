@@ -10,7 +10,7 @@ import { sentence } from '../domain/word-time';
 import { ClockFace, StatusTag } from './call-time';
 
 /** Where a stop lies, seen from the train. */
-export type Place = 'passed' | 'current' | 'next' | 'ahead';
+export type Place = 'passed' | 'first' | 'current' | 'next' | 'ahead';
 
 interface Props {
   readonly words: StopWords;
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export const StopRow = memo(function StopRow({
-  words: { station, arrival, time, notes, ride, changes, spoken },
+  words: { station, arrival, time, notes, newDay, ride, clockShift, spoken },
   place,
   isFirst,
   isLast,
@@ -39,7 +39,7 @@ export const StopRow = memo(function StopRow({
   const isPassed = place === 'passed';
   const isSkipped = time.status?.kind === 'withdrawn';
   const marker =
-    place === 'current' || place === 'next' ? t(`train.stops.${place}`) : null;
+    isPassed || place === 'ahead' ? null : t(`train.stops.${place}`);
   const ink = isPassed ? outline : color;
   return (
     <TimelineStop
@@ -66,35 +66,41 @@ export const StopRow = memo(function StopRow({
       }
       onward={
         showsRide &&
-        (ride || changes.length > 0) && (
+        (ride || clockShift) && (
           <View style={styles.facts}>
             {ride ? (
               <Text variant="note" tone="muted" tabular>
                 {ride}
               </Text>
             ) : null}
-            {changes.map((change) => (
-              <Tag key={change} label={change} tone="accent" />
-            ))}
+            {clockShift ? <Tag label={clockShift} tone="accent" /> : null}
           </View>
         )
       }
     >
-      <Text
-        variant={isPassed || isSkipped ? 'body' : 'headline'}
-        tone={isPassed || isSkipped ? 'muted' : 'text'}
-        struck={isSkipped}
-      >
-        {station.name}
-      </Text>
-      {(marker || time.status || notes.length > 0) && (
+      <View style={[styles.facts, styles.ends]}>
+        <Text
+          variant={isPassed || isSkipped ? 'body' : 'headline'}
+          tone={isPassed || isSkipped ? 'muted' : 'text'}
+          struck={isSkipped}
+          style={styles.shrinks}
+        >
+          {station.name}
+        </Text>
+        <StatusTag words={time} />
+      </View>
+      {(marker || newDay || notes.length > 0) && (
         <View style={[styles.facts, styles.notes]}>
           {marker ? (
             <Text variant="note" strong>
               {marker}
             </Text>
           ) : null}
-          <StatusTag words={time} />
+          {newDay ? (
+            <Text variant="note" tone="accent" strong>
+              {newDay}
+            </Text>
+          ) : null}
           {notes.length > 0 && (
             <Text variant="note" tone="muted" style={styles.shrinks}>
               {notes.join(' · ')}
@@ -122,6 +128,7 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.sm,
     rowGap: space.xs,
   },
+  ends: { justifyContent: 'space-between' },
   notes: { paddingTop: space.hair },
   shrinks: { flexShrink: 1 },
 }));

@@ -45,7 +45,8 @@ export function StopTimeline({
   function placeOf(index: number): Place {
     if (!current || index > current.stop) return 'ahead';
     if (index < current.stop) return 'passed';
-    return current.isAtStop ? 'current' : 'next';
+    if (current.isAtStop) return 'current';
+    return index === 0 ? 'first' : 'next';
   }
 
   return (

@@ -12,7 +12,6 @@ import {
   expectedAt,
   focusOf,
   sentence,
-  shortName,
   type TimeWords,
   wordCountdown,
   wordProgress,
@@ -24,6 +23,7 @@ export interface StatusWords {
   readonly headline: string;
   /** What comes next, and when. Null for a cancelled train. */
   readonly next: { readonly text: string; readonly time: TimeWords } | null;
+  readonly countdown: string | null;
   /** Where the market has realtime, but none for this train. */
   readonly lacksLive: boolean;
   /** How much of the track lies behind a running train, from 0 to 1. */
@@ -61,9 +61,8 @@ export function wordStatus(
         ? clock
         : t('train.progress.dayAndTime', { day, time: clock });
     if (!running) return time;
-    return running.isAtStop
-      ? t('train.progress.leaves', { time })
-      : t('train.progress.arrives', { station: shortName(station), time });
+    const event = running.isAtStop ? 'leaves' : 'arrives';
+    return t(`train.progress.${event}`, { time });
   }
 
   const travelled = running?.position.shapeDist ?? 0;
@@ -84,15 +83,10 @@ export function wordStatus(
   const hasNext = progress.state !== 'cancelled';
   const lacksLive =
     running !== null && snapshot.live !== null && words.status === null;
-  const nextText = wordNext(words.clock);
   return {
     headline,
-    next: hasNext
-      ? {
-          text: countdown ? `${nextText} · ${countdown.text}` : nextText,
-          time: words,
-        }
-      : null,
+    next: hasNext ? { text: wordNext(words.clock), time: words } : null,
+    countdown: countdown?.text ?? null,
     lacksLive,
     share: running && Math.min(1, travelled / Math.max(trainRun.length, 1)),
     distances,

@@ -5,7 +5,6 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import {
-  inkOn,
   radius,
   space,
   themedStyles,
@@ -30,7 +29,7 @@ interface Props {
 }
 
 const HEIGHT = 168;
-const STROKE = { network: 1, route: 3.5, ring: 2.5 } as const;
+const STROKE = { network: 1, route: 3, stop: 6, ring: 2.5 } as const;
 const RADIUS = { end: 4.5, train: 9, halo: 15 } as const;
 const DASHES = [1, 7];
 /** Points north from the dot's middle. */
@@ -92,15 +91,16 @@ function Drawing({
             <Path testID="mini-map-track" d={exact} />
             <Path d={approximate} strokeDasharray={DASHES} />
           </G>
+          <Path d={stops} stroke={color} strokeWidth={STROKE.stop} />
           {position && (
             <Path
               d={travelledPath(frame, shapes, position)}
               stroke={colors.card}
               strokeOpacity={0.6}
-              strokeWidth={STROKE.route + 1}
+              strokeWidth={STROKE.stop}
             />
           )}
-          <Path d={stops} stroke={colors.card} strokeWidth={2} />
+          <Path d={stops} stroke={colors.card} strokeWidth={STROKE.route} />
         </G>
         {ends.map(({ x, y }, index) => (
           <Circle
@@ -125,7 +125,7 @@ function Drawing({
               stroke={colors.card}
               strokeWidth={2}
             />
-            <Path d={ARROW} fill={inkOn(color)} />
+            <Path d={ARROW} fill={colors.card} />
           </G>
         )}
       </Svg>
@@ -184,6 +184,11 @@ const useStyles = themedStyles((colors) => ({
     right: space.sm,
     flexDirection: 'row',
   },
-  label: { flexShrink: 1 },
+  label: {
+    flexShrink: 1,
+    paddingHorizontal: space.hair,
+    borderRadius: radius.tag,
+    backgroundColor: colors.card,
+  },
   legend: { position: 'absolute', left: space.md, bottom: space.hair },
 }));

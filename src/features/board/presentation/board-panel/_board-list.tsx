@@ -2,9 +2,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY } from '@/core/clock';
-import { Button, Heading, List, Text } from '@/core/components';
+import { Button, List, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
-import { space } from '@/core/theme';
+import { size, space } from '@/core/theme';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
 import {
   type BoardKind,
@@ -71,9 +71,15 @@ export function BoardList({
       case 'day':
         return (
           <View style={styles.day}>
-            <Heading>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="detail"
+              tone="muted"
+              strong
+            >
               {format.dayHeading(line.day * DAY, wallClock(station, now))}
-            </Heading>
+            </Text>
             {index === 0 && earlier}
           </View>
         );
@@ -126,7 +132,10 @@ const styles = StyleSheet.create({
   day: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
+    minHeight: size.target,
   },
   quiet: { paddingVertical: space.sm },
   footer: { marginTop: space.md },

@@ -137,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
   },
   main: { flex: 1, flexDirection: 'row', gap: space.sm },
   stacked: { flexDirection: 'column' },
-  lines: { gap: space.xs },
+  lines: { gap: space.hair },
   fills: { flex: 1 },
   shrinks: { flexShrink: 1 },
   wraps: {

@@ -1,8 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/core/components';
+import { Icon, Press, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
+import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
 import type { RunName, TrainRun } from '@/features/timetable/domain';
 import { TrainGlyph } from '@/features/train-look';
@@ -28,22 +29,44 @@ export function RelatedTrains({ trainRun, onOpenRun }: Props): ReactNode {
     <View>
       {related.map(({ relation, trainRun: other, from, to }, index) => {
         const { train, trainId, serviceDate } = other;
-        const title = t(`train.related.${relation}`, { train: train.fullName });
-        const stretch = t('train.journey', {
+        const title = t(`train.related.${relation}`, {
+          train: train.fullName,
+          station: shortName(other.stops.at(-1)!.station),
+        });
+        const note = t(`train.related.${relation}Note`, {
           from: shortName(from),
           to: shortName(to),
         });
         return (
-          <Row
+          <Press
             key={index}
-            leading={<TrainGlyph train={train} small />}
-            title={title}
-            subtitle={stretch}
-            aria-label={sentence(title, stretch)}
+            aria-label={sentence(title, note)}
             onPress={() => onOpenRun({ trainId, serviceDate })}
-          />
+            style={styles.row}
+          >
+            <TrainGlyph train={train} small />
+            <View style={styles.lines}>
+              <Text variant="detail" strong>
+                {title}
+              </Text>
+              <Text variant="note" tone="muted">
+                {note}
+              </Text>
+            </View>
+            <Icon name="chevronRight" size={size.iconSmall} tone="muted" />
+          </Press>
         );
       })}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  lines: { flex: 1 },
+});

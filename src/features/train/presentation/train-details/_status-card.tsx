@@ -20,13 +20,8 @@ interface Props {
 export function StatusCard({ trainRun, now }: Props): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
-  const { headline, next, lacksLive, share, distances, spoken } = wordStatus(
-    locale,
-    useSnapshot(),
-    useMarket(),
-    trainRun,
-    now
-  );
+  const { headline, next, countdown, lacksLive, share, distances, spoken } =
+    wordStatus(locale, useSnapshot(), useMarket(), trainRun, now);
   const { train, cancelled } = trainRun;
   return (
     <View
@@ -47,6 +42,11 @@ export function StatusCard({ trainRun, now }: Props): ReactNode {
               <Text variant="detail" tone="muted" style={styles.shrinks}>
                 {next.text}
               </Text>
+              {countdown ? (
+                <Text variant="detail" tone="primary" strong>
+                  {countdown}
+                </Text>
+              ) : null}
               <StatusTag words={next.time} />
               {lacksLive && (
                 <Tag label={locale.t('train.progress.noLiveData')} />

@@ -80,7 +80,11 @@ export function TrainDetails({
         <Stops
           key={`${trainRun.trainId}:${trainRun.serviceDate}`}
           trainRun={trainRun}
-          current={running}
+          current={
+            progress.state === 'scheduled'
+              ? { stop: trainRun.stops.indexOf(served[0]!), isAtStop: false }
+              : running
+          }
           onOpenStation={onOpenStation}
         />
         {trainRun.corrections.map((correction) => (

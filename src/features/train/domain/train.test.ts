@@ -1,0 +1,153 @@
+import { formatDay, MARKETS, shapesOf } from '@/features/timetable/domain';
+
+import { atKm } from '../../../../test/feed-builder';
+import {
+  english,
+  june1,
+  runOf,
+  snapshotOf,
+  stayingAboard,
+  updateFor,
+} from '../../../../test/worded-runs';
+import { drawMiniMap } from './mini-map';
+import { adjacentRun, substituteRun, wordRunningDays } from './other-days';
+import { relatedRuns } from './related-runs';
+import { wordStatus } from './word-status';
+
+const YEAR = { from: '2026-01-01', to: '2026-12-31' };
+
+describe('running days', () => {
+  async function daysOf(service, calls = 'A 10:00, B 11:00', stops = {}) {
+    const snapshot = await snapshotOf({
+      trips: [{ calls, service: 'own' }, { calls: 'X 10:00, Y 11:00' }],
+      services: { own: service },
+      stops,
+    });
+    const { run } = runOf(snapshot, '101').legs[0];
+    return wordRunningDays(english, snapshot.timetable, run);
+  }
+
+  test.each([
+    [YEAR, 'Runs daily'],
+    [{ ...YEAR, remove: ['2026-06-10'] }, 'Runs most days'],
+    [{ ...YEAR, weekdays: '1111100' }, 'Runs Mon–Fri'],
+    [{ ...YEAR, weekdays: '1010100' }, 'Runs Mon, Wed and Fri'],
+    [
+      { ...YEAR, weekdays: '1111100', remove: ['2026-06-19'] },
+      'Usually runs Mon–Fri',
+    ],
+    [{ add: ['2026-06-01', '2026-06-12'] }, 'Runs on certain dates only'],
+  ])('%j: %s', async (service, expected) => {
+    expect(await daysOf(service)).toBe(expected);
+  });
+
+  test('go by the day of departure at the first station', async () => {
+    const mondays = { ...YEAR, weekdays: '1000000' };
+    const calls = 'A 25:00, B 26:00';
+    expect(await daysOf(mondays, calls)).toBe('Runs Tue');
+    const west = { A: { tz: 'America/Los_Angeles' } };
+    expect(await daysOf(mondays, calls, west)).toBe('Runs Mon');
+  });
+});
+
+test('the runs before and after are found, also for a date without one', async () => {
+  const snapshot = await snapshotOf({
+    trips: [{ calls: 'A 10:00, B 11:00', service: 'own' }],
+    services: { own: { add: ['2026-06-01', '2026-06-04', '2026-07-01'] } },
+  });
+  const { timetable } = snapshot;
+  const dateOf = (run) => run && formatDay(run.day);
+  const { run } = runOf(snapshot, '101').legs[0];
+  expect(dateOf(adjacentRun(timetable, run, 1))).toBe('2026-06-04');
+  expect(adjacentRun(timetable, run, -1)).toBeUndefined();
+
+  const offered = (trainId, serviceDate) =>
+    dateOf(substituteRun(timetable, { trainId, serviceDate }, june1('09:00')));
+  expect(offered('101', '2026-06-05')).toBe('2026-07-01');
+  expect(offered('101', '2030-01-01')).toBe('2026-07-01');
+  expect(offered('101', 'soon')).toBe('2026-06-01');
+  expect(offered('999', '2026-06-01')).toBeUndefined();
+});
+
+test('coupled sections and trains to stay aboard for are related', async () => {
+  const snapshot = await snapshotOf({
+    trips: [
+      { number: '7', calls: 'A 10:00, B 11:00, C 12:00-12:20, D 13:00' },
+      { number: '27', calls: 'A 10:00, B 11:00, C 12:00-12:40, P 14:00' },
+      { number: '8', calls: 'D 13:05, E 14:00' },
+    ],
+    tables: stayingAboard(['t1', 't3']),
+  });
+  const related = (id) =>
+    relatedRuns(snapshot, runOf(snapshot, id)).map(
+      ({ relation, trainRun, from, to }) =>
+        `${relation} ${trainRun.trainId} ${from.id}-${to.id}`
+    );
+  expect(related('7')).toEqual(['coupled 27 A-C', 'onward 8 D-E']);
+  expect(related('8')).toEqual(['inward 7 A-D']);
+});
+
+describe('the status', () => {
+  const feed = {
+    trips: [{ calls: 'A 10:00, B 11:00' }, { calls: 'A 12:00, B 13:00' }],
+    stops: { B: { km: 60 } },
+  };
+  const statusAt = (snapshot, market, time) =>
+    wordStatus(
+      english,
+      snapshot,
+      MARKETS[market],
+      runOf(snapshot, '101'),
+      june1(time)
+    );
+
+  test('has no distance and no delay in the US', async () => {
+    expect(statusAt(await snapshotOf(feed), 'US', '10:15')).toMatchObject({
+      distances: [],
+      lacksLive: false,
+      spoken: 'Scheduled between A and B, Arrival 11:00, in 45 minutes',
+    });
+  });
+
+  test('has both elsewhere', async () => {
+    const snapshot = await snapshotOf(feed, [updateFor('t1', { A: 300 })]);
+    expect(statusAt(snapshot, 'BE', '10:20').spoken).toBe(
+      'Between A and B, Arrival 11:05 instead of 11:00, 5 minutes late, in 45 minutes, 15 km travelled, 45 km left'
+    );
+  });
+
+  test('says when only other trains have live data', async () => {
+    const snapshot = await snapshotOf(feed, [updateFor('t2', { A: 0 })]);
+    expect(statusAt(snapshot, 'BE', '10:20')).toMatchObject({
+      headline: 'Scheduled between A and B',
+      next: { time: { status: null } },
+      lacksLive: true,
+    });
+  });
+
+  test('names the day before the train has left', async () => {
+    expect(statusAt(await snapshotOf(feed), 'US', '08:00')).toMatchObject({
+      next: { text: 'Today, 10:00' },
+      countdown: 'in 2 h',
+      share: null,
+    });
+  });
+});
+
+test('the mini-map follows the track, and dashes a guessed hop', async () => {
+  const [lat, lon] = atKm(20, 10);
+  const snapshot = await snapshotOf({
+    trips: [{ calls: 'A 10:00, B 11:00, C 12:00', shape: 'bend' }],
+    stops: { B: { lat, lon }, C: { lat, lon: lon * 2 } },
+    shapes: { bend: [atKm(0), atKm(20), atKm(20, 10)] },
+  });
+  const { timetable } = snapshot;
+  const trainRun = runOf(snapshot, '101');
+  const box = { width: 464, height: 200 };
+  expect(
+    drawMiniMap(timetable, trainRun, shapesOf(timetable, trainRun), box)
+  ).toMatchObject({
+    exact: 'M32 150L232 150L232 50',
+    approximate: 'M232 50L432 50',
+  });
+});
