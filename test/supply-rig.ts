@@ -5,6 +5,7 @@ import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
 import { createHttpGet } from '@/core/http/axios-get';
 import { MARKETS } from '@/features/timetable/domain';
+import { SAMPLE_FEED_ID } from '@/features/timetable/domain/import/import-request';
 import { createLocalLock } from '@/features/timetable/domain/supply/file-store';
 import { createTimetableLibrary } from '@/features/timetable/domain/supply/library';
 import { packLines } from '@/features/timetable/domain/track/rail-lines';
@@ -15,7 +16,11 @@ export const epoch = (iso: string) => Date.parse(iso) / 1000;
 export const NOW = epoch('2026-06-10T12:00:00Z');
 
 /** A feed that tests tell from others by the name of its station A. */
-export const feedNamed = (name: string, from = '2026-01-01', to = '2026-12-31') =>
+export const feedNamed = (
+  name: string,
+  from = '2026-01-01',
+  to = '2026-12-31'
+) =>
   buildFeed({
     zone: 'Etc/UTC',
     agency: 'Amtrak',
@@ -23,6 +28,12 @@ export const feedNamed = (name: string, from = '2026-01-01', to = '2026-12-31') 
     services: { s: { from, to } },
     trips: [{ calls: 'A 11:00, B 13:00', service: 's' }],
   });
+
+export const SAMPLE = buildFeed({
+  stops: { A: { name: 'Sample' } },
+  trips: [{ calls: 'A 11:00, B 13:00' }],
+  tables: { 'feed_info.txt': [{ feed_id: SAMPLE_FEED_ID }] },
+});
 
 export const nameOf = (timetable) => timetable?.findStation('A')?.name ?? null;
 

@@ -7,7 +7,6 @@ const MT = 'America/Denver';
 const PT = 'America/Los_Angeles';
 
 export const CITIES = {
-  albany: ['Albany, NY', 42.641, -73.741, ET],
   albuquerque: ['Albuquerque, NM', 35.082, -106.648, MT],
   atlanta: ['Atlanta, GA', 33.799, -84.393, ET],
   austin: ['Austin, TX', 30.27, -97.757, CT],
@@ -16,7 +15,6 @@ export const CITIES = {
   barstow: ['Barstow, CA', 34.905, -117.025, PT],
   birmingham: ['Birmingham, AL', 33.512, -86.807, CT],
   boston: ['Boston, MA', 42.352, -71.055, ET],
-  buffalo: ['Buffalo, NY', 42.878, -78.874, ET],
   charleston: ['Charleston, SC', 32.875, -79.998, ET],
   charlotte: ['Charlotte, NC', 35.241, -80.823, ET],
   chicago: ['Chicago, IL', 41.879, -87.639, CT],
@@ -29,12 +27,13 @@ export const CITIES = {
   flagstaff: ['Flagstaff, AZ', 35.197, -111.649, 'America/Phoenix'],
   fresno: ['Fresno, CA', 36.738, -119.783, PT],
   grandjunction: ['Grand Junction, CO', 39.065, -108.57, MT],
+  harrisburg: ['Harrisburg, PA', 40.262, -76.878, ET],
   havre: ['Havre, MT', 48.555, -109.678, MT],
   jacksonville: ['Jacksonville, FL', 30.366, -81.724, ET],
   kansascity: ['Kansas City, MO', 39.085, -94.585, CT],
   littlerock: ['Little Rock, AR', 34.75, -92.287, CT],
   losangeles: ['Los Angeles, CA', 34.056, -118.237, PT],
-  miami: ['Miami, FL', 25.85, -80.258, ET],
+  miami: ['Miami, FL', 25.84, -80.203, ET],
   milwaukee: ['Milwaukee, WI', 43.034, -87.917, CT],
   minot: ['Minot, ND', 48.236, -101.299, CT],
   newhaven: ['New Haven, CT', 41.298, -72.927, ET],
@@ -43,9 +42,9 @@ export const CITIES = {
   omaha: ['Omaha, NE', 41.25, -95.927, CT],
   orlando: ['Orlando, FL', 28.526, -81.382, ET],
   philadelphia: ['Philadelphia, PA', 39.956, -75.182, ET],
-  portland: ['Portland, OR', 45.529, -122.677, PT],
+  pittsburgh: ['Pittsburgh, PA', 40.445, -79.992, ET],
+  portland: ['Portland, OR', 45.551, -122.651, PT],
   providence: ['Providence, RI', 41.829, -71.413, ET],
-  raleigh: ['Raleigh, NC', 35.777, -78.647, ET],
   redding: ['Redding, CA', 40.584, -122.393, PT],
   reno: ['Reno, NV', 39.529, -119.812, PT],
   richmond: ['Richmond, VA', 37.534, -77.429, ET],
@@ -58,7 +57,6 @@ export const CITIES = {
   seattle: ['Seattle, WA', 47.598, -122.33, PT],
   spokane: ['Spokane, WA', 47.656, -117.415, PT],
   springfield: ['Springfield, IL', 39.802, -89.651, CT],
-  syracuse: ['Syracuse, NY', 43.077, -76.169, ET],
   toledo: ['Toledo, OH', 41.638, -83.542, ET],
   washington: ['Washington, DC', 38.897, -77.006, ET],
 } as const satisfies Record<string, City>;
@@ -73,9 +71,9 @@ export interface SampleRoute {
 // prettier-ignore
 export const ROUTES: readonly SampleRoute[] = [
   { name: 'Sandpiper', everyHours: 1, cities: ['boston', 'providence', 'newhaven', 'newyork', 'philadelphia', 'baltimore', 'washington'] },
-  { name: 'Kingfisher', everyHours: 4, cities: ['newyork', 'albany', 'syracuse', 'buffalo', 'cleveland', 'toledo', 'chicago'] },
+  { name: 'Kingfisher', everyHours: 4, cities: ['newyork', 'philadelphia', 'harrisburg', 'pittsburgh', 'cleveland', 'toledo', 'chicago'] },
   { name: 'Spoonbill', everyHours: 6, cities: ['washington', 'richmond', 'charleston', 'savannah', 'jacksonville', 'orlando', 'miami'] },
-  { name: 'Mockingbird', everyHours: 6, cities: ['washington', 'richmond', 'raleigh', 'charlotte', 'atlanta', 'birmingham', 'neworleans'] },
+  { name: 'Mockingbird', everyHours: 6, cities: ['washington', 'richmond', 'charlotte', 'atlanta', 'birmingham', 'neworleans'] },
   { name: 'Scissortail', everyHours: 6, cities: ['chicago', 'springfield', 'saintlouis', 'littlerock', 'dallas', 'austin', 'sanantonio'] },
   { name: 'Meadowlark', everyHours: 8, cities: ['chicago', 'omaha', 'denver', 'grandjunction', 'saltlakecity', 'reno', 'sacramento'] },
   { name: 'Cactus Wren', everyHours: 8, cities: ['saintlouis', 'kansascity', 'dodgecity', 'albuquerque', 'flagstaff', 'barstow', 'losangeles'] },

@@ -2,7 +2,12 @@ import { gzipSync } from 'node:zlib';
 
 import { createHttpGet } from '@/core/http/axios-get';
 
-import { file, hangUp, status, usePublisher } from '../../../../../test/publisher';
+import {
+  file,
+  hangUp,
+  status,
+  usePublisher,
+} from '../../../../../test/publisher';
 import { feedNamed, padded } from '../../../../../test/supply-rig';
 import { downloadFeed, MAX_DOWNLOAD_BYTES, RANGE_BYTES } from './download-feed';
 import { toFailure } from './to-failure';
@@ -98,7 +103,9 @@ describe.each([
 
 test('refuses a file past the limit on its headers alone', async () => {
   const huge = (_, reply) =>
-    reply.writeHead(200, { 'Content-Length': MAX_DOWNLOAD_BYTES + 1 }).write('PK');
+    reply
+      .writeHead(200, { 'Content-Length': MAX_DOWNLOAD_BYTES + 1 })
+      .write('PK');
   expect(await failureOf(huge)).toMatchObject({ code: 'tooLarge' });
 });
 

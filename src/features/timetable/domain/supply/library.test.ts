@@ -1,21 +1,29 @@
 import { DAY } from '@/core/clock';
 
 import { buildFeed } from '../../../../../test/feed-builder';
-import { file, hangUp, status, usePublisher } from '../../../../../test/publisher';
 import {
-  epoch, feedNamed, lateBy, launchLibrary, memoryFiles, nameOf, NOW, padded, quietJob,
+  file,
+  hangUp,
+  status,
+  usePublisher,
+} from '../../../../../test/publisher';
+import {
+  epoch,
+  feedNamed,
+  lateBy,
+  launchLibrary,
+  memoryFiles,
+  nameOf,
+  NOW,
+  padded,
+  quietJob,
+  SAMPLE,
 } from '../../../../../test/supply-rig';
-import { SAMPLE_FEED_ID } from '../import/import-request';
 import { MARKETS } from '../markets/markets';
 
 const publisher = usePublisher();
 const OLD = feedNamed('Old');
 const NEW = feedNamed('New');
-const SAMPLE = buildFeed({
-  stops: { A: { name: 'Sample' } },
-  trips: [{ calls: 'A 11:00, B 13:00' }],
-  tables: { 'feed_info.txt': [{ feed_id: SAMPLE_FEED_ID }] },
-});
 const NO_STOPS = buildFeed({
   trips: [{ calls: 'A 11:00, B 13:00' }],
   tables: { 'stops.txt': null },
@@ -38,7 +46,8 @@ const launch = (deps = {}) =>
 
 /** Resolves to the failure's code, or to null. */
 async function update(answer, library = launch(), job = quietJob()) {
-  publisher.routes['/FI.zip'] = answer instanceof Function ? answer : file(answer);
+  publisher.routes['/FI.zip'] =
+    answer instanceof Function ? answer : file(answer);
   const result = await library.supplyOf('FI').update(job);
   return result.isErr() ? result.error.code : null;
 }
@@ -62,7 +71,9 @@ describe('the cache', () => {
     expect(await shown()).toBe('New');
     expect(publisher.requests).toEqual([]);
     expect(kinds()).toEqual(ONE_ENTRY);
-    expect(await launch().summaries()).toMatchObject({ FI: { downloadedAt: now } });
+    expect(await launch().summaries()).toMatchObject({
+      FI: { downloadedAt: now },
+    });
   });
 
   test('notes a check that finds nothing new, and imports nothing', async () => {
@@ -71,7 +82,10 @@ describe('the cache', () => {
     const onProgress = jest.fn();
     await update(OLD, launch(), quietJob({ onProgress }));
     const stock = await launch().supplyOf('FI').open();
-    expect([stock.checkedAt, stock.held[0].entry.downloadedAt]).toEqual([now, NOW]);
+    expect([stock.checkedAt, stock.held[0].entry.downloadedAt]).toEqual([
+      now,
+      NOW,
+    ]);
     expect(onProgress).not.toHaveBeenCalled();
   });
 
@@ -92,7 +106,9 @@ describe('the cache', () => {
     const library = launch();
     const onProgress = jest.fn();
     await update(NO_STOPS, library);
-    expect(await update(NO_STOPS, library, quietJob({ onProgress }))).toBe('missingTable');
+    expect(await update(NO_STOPS, library, quietJob({ onProgress }))).toBe(
+      'missingTable'
+    );
     expect(onProgress).not.toHaveBeenCalled();
     expect(await update(NEW, library)).toBeNull();
     expect(kinds()).toEqual(ONE_ENTRY);
@@ -114,22 +130,25 @@ describe('the cache', () => {
     expect(disk.has('v2.FI.1.index.0')).toBe(true);
   });
 
-  test.each(['kill', 'full'])('loses nothing to a %s at any step', async (fault) => {
-    await update(OLD);
-    const before = disk;
-    const threeParts = padded(NEW, 2_200_000);
-    const outcomes = [];
-    for (let failAt = 0; ; failAt++) {
-      disk = new Map(before);
-      const files = memoryFiles(disk, { failAt, fault });
-      const failure = await update(threeParts, launch({ files }));
-      if (!files.hasFailed()) break;
-      outcomes.push(`${failure} ${await shown()}`);
-      expect(await update(NEW)).toBeNull();
-      expect([await shown(), kinds()]).toEqual(['New', ONE_ENTRY]);
+  test.each(['kill', 'full'])(
+    'loses nothing to a %s at any step',
+    async (fault) => {
+      await update(OLD);
+      const before = disk;
+      const threeParts = padded(NEW, 2_200_000);
+      const outcomes = [];
+      for (let failAt = 0; ; failAt++) {
+        disk = new Map(before);
+        const files = memoryFiles(disk, { failAt, fault });
+        const failure = await update(threeParts, launch({ files }));
+        if (!files.hasFailed()) break;
+        outcomes.push(`${failure} ${await shown()}`);
+        expect(await update(NEW)).toBeNull();
+        expect([await shown(), kinds()]).toEqual(['New', ONE_ENTRY]);
+      }
+      expect(new Set(outcomes)).toEqual(new Set(['storage Old', 'null New']));
     }
-    expect(new Set(outcomes)).toEqual(new Set(['storage Old', 'null New']));
-  });
+  );
 
   test('loses nothing to a kill at any step of a rebuild', async () => {
     await update(OLD);
@@ -167,7 +186,10 @@ describe('the cache', () => {
     publisher.routes = {};
     now += DAY;
     const supply = launch({ revision: '2' }).supplyOf('FI');
-    expect(await supply.open()).toMatchObject({ needsRebuild: true, held: [{}] });
+    expect(await supply.open()).toMatchObject({
+      needsRebuild: true,
+      held: [{}],
+    });
     await supply.rebuild(quietJob());
     expect(await supply.open()).toMatchObject({
       needsRebuild: false,
@@ -185,7 +207,12 @@ describe('a feed that starts later', () => {
     await update(feedNamed('Next', '2026-06-13'));
     await update(feedNamed('Last', '2026-06-15'));
     const days = ['2026-06-12', '2026-06-13', '2026-06-14', '2026-06-15'];
-    expect(await Promise.all(days.map(shownOn))).toEqual(['Old', 'Next', 'Next', 'Last']);
+    expect(await Promise.all(days.map(shownOn))).toEqual([
+      'Old',
+      'Next',
+      'Next',
+      'Last',
+    ]);
     expect(kinds().filter((kind) => kind === 'packed')).toHaveLength(3);
   });
 
@@ -198,8 +225,14 @@ describe('a feed that starts later', () => {
 
 describe('a market with several feeds', () => {
   const twoFeeds = () => {
-    const feeds = ['a', 'b'].map((id) => ({ id, urls: [`${publisher.url}/${id}`] }));
-    return launch({ feedBase: null, markets: { FI: { ...MARKETS.FI, feeds } } });
+    const feeds = ['a', 'b'].map((id) => ({
+      id,
+      urls: [`${publisher.url}/${id}`],
+    }));
+    return launch({
+      feedBase: null,
+      markets: { FI: { ...MARKETS.FI, feeds } },
+    });
   };
   const names = async (library) => {
     const timetable = await library.readCached('FI');
@@ -228,7 +261,9 @@ describe('a market with several feeds', () => {
     damage('zip');
     publisher.routes['/a'] = file(NEW);
     expect(await update(hangUp, twoFeeds())).toBeNull();
-    expect(await names(twoFeeds())).toEqual(expect.arrayContaining(['New', 'X']));
+    expect(await names(twoFeeds())).toEqual(
+      expect.arrayContaining(['New', 'X'])
+    );
   });
 });
 
@@ -246,7 +281,9 @@ describe('live data', () => {
 
   test('respects the quota across restarts and at once', async () => {
     const library = launch();
-    expect(await Promise.all([delay(library), delay(library)])).toEqual([300, 300]);
+    expect(await Promise.all([delay(library), delay(library)])).toEqual([
+      300, 300,
+    ]);
     now += intervalSec - 1;
     expect([await delay(), publisher.count('/BE.pb')]).toEqual([300, 1]);
     now += 1;
@@ -266,7 +303,9 @@ describe('live data', () => {
   });
 
   test('works, within the quota, on a full disk', async () => {
-    const library = launch({ files: memoryFiles(disk, { failAt: 0, fault: 'full' }) });
+    const library = launch({
+      files: memoryFiles(disk, { failAt: 0, fault: 'full' }),
+    });
     expect([await delay(library), await delay(library)]).toEqual([300, 300]);
     expect(publisher.count('/BE.pb')).toBe(1);
   });

@@ -1,11 +1,11 @@
 import { ResultAsync } from 'neverthrow';
 
 import type { FeedFailure } from '../feed-failure';
+import type { Market, MarketCode } from '../markets/market';
+import type { Timetable } from '../packed/timetable';
 import type { LiveData } from '../realtime/live-data';
 import { LIVE_EXPIRY_SEC } from '../realtime/live-data';
 import { readLiveData } from '../realtime/read-live-data';
-import type { Market, MarketCode } from '../markets/market';
-import type { Timetable } from '../packed/timetable';
 import type { FeedReport } from '../schedule';
 import { liveSourceOf } from './feed-addresses';
 import { createLiveKeeper } from './live-keeper';

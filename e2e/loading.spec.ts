@@ -1,0 +1,126 @@
+import { buildSampleFeed } from '../cli/sample/sample-feed';
+import { buildFeed } from '../test/feed-builder';
+import { expect, expectAccessible, test } from './support';
+
+const AT = '2026-06-10T14:30:00Z';
+const NEXT_DAY = '2026-06-11T14:31:00Z';
+const BOARD = '/station?market=US&id=A';
+
+const feedOf = (route: string) =>
+  buildFeed({
+    agency: 'Amtrak',
+    trips: [
+      { route, number: '48', calls: 'A 10:00, B 11:00' },
+      { route, number: '50', calls: 'A 12:00, B 13:00' },
+    ],
+  });
+
+const shows = (page, text) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+async function sync(page, app) {
+  await app.serveFeed('US', feedOf('Morning'));
+  await app.open(BOARD, { at: AT });
+  await shows(page, 'Morning 50');
+}
+
+test('with no cache and no connection it says so, and Retry mends it', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', 'offline');
+  await app.open(BOARD, { at: AT });
+  await shows(page, 'Connect to load timetables');
+  await shows(page, 'could not be reached');
+  await expectAccessible(page);
+  await app.serveFeed('US', feedOf('Morning'));
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await shows(page, 'Morning 50');
+});
+
+test('a wrong download keeps the cache and says why', async ({ page, app }) => {
+  await sync(page, app);
+  await app.serveFeed('US', Buffer.from('<html>Hotel sign-in</html>'));
+  await app.open(BOARD, { at: NEXT_DAY });
+  await shows(page, 'The server sent something that is not a timetable.');
+  await shows(page, 'Could not update – timetable from Jun 10, 2026');
+  await shows(page, 'Morning 50');
+
+  const retry = page.getByRole('button', { name: 'Retry' });
+  await app.serveFeed('US', feedOf('Evening').subarray(0, -40));
+  await retry.click();
+  await shows(page, 'The timetable’s download was cut off.');
+  await app.serveFeed('US', feedOf('Evening'));
+  await retry.click();
+  await shows(page, 'Evening 50');
+  await expect(page.getByText('timetable from')).toHaveCount(0);
+});
+
+test('losing the connection shows the banner, until it returns', async ({
+  page,
+  context,
+  app,
+}) => {
+  await sync(page, app);
+  await context.setOffline(true);
+  await shows(page, 'Offline – timetable from Jun 10, 2026');
+  await context.setOffline(false);
+  await expect(page.getByText('Offline')).toHaveCount(0);
+});
+
+test('a damaged cache is rebuilt without the server', async ({ page, app }) => {
+  await sync(page, app);
+  const damaged = await page.evaluate(async () => {
+    const done = (request) =>
+      new Promise<any>(
+        (resolve) => (request.onsuccess = () => resolve(request.result))
+      );
+    const database = await done(indexedDB.open('timetables'));
+    const files = database
+      .transaction('files', 'readwrite')
+      .objectStore('files');
+    const names = await done(files.getAllKeys());
+    return done(
+      files.put(
+        new Uint8Array(64),
+        names.find((name) => name.endsWith('packed'))
+      )
+    );
+  });
+  expect(damaged).toContain('US');
+  await app.serveFeed('US', 'offline');
+  await page.reload();
+  await shows(page, 'Morning 50');
+});
+
+test('a large download is asked about first, and can be cancelled', async ({
+  page,
+  app,
+}) => {
+  let requests = 0;
+  await page.route('**/feeds/US.zip', async (route) => {
+    if (++requests > 1) return;
+    const headers = { etag: '"1"', 'content-range': 'bytes 0-1/280000000' };
+    await route.fulfill({ status: 206, headers, body: 'PK' });
+  });
+  await app.open(BOARD, { at: AT });
+  await shows(page, 'at least 280 MB');
+  await expectAccessible(page);
+  expect(requests).toBe(1);
+  await page.getByRole('button', { name: 'Download' }).click();
+  await shows(page, 'Downloading the timetable');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await shows(page, 'The download was cancelled.');
+});
+
+test('the sample is labelled, and a real feed replaces it', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', buildSampleFeed(2026));
+  await app.open('/station?market=US&id=boston', { at: AT });
+  await shows(page, 'Sample timetable');
+  await shows(page, /Sandpiper \d+/);
+  await sync(page, app);
+  await expect(page.getByText('Sample timetable')).toHaveCount(0);
+});

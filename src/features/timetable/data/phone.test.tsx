@@ -1,0 +1,68 @@
+import type { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { readSealedJson, writeSealedJson } from '../domain/supply/sealed-file';
+import { createDevicePresence } from './device-presence';
+import { createFileStore } from './file-store';
+import { readAsset } from './read-asset';
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: false }),
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the file store', () => {
+  test('writes, lists, reads and removes, across launches', async () => {
+    expect(await createFileStore().list()).toEqual([]);
+    expect(await createFileStore().read('v1.US.1.index.0')).toBeNull();
+    await writeSealedJson(
+      createFileStore(),
+      'v1.US.1.index.0',
+      'a longer text'
+    );
+    await writeSealedJson(createFileStore(), 'v1.US.1.index.0', 'Łódź');
+
+    const files = createFileStore();
+    expect(await files.list()).toEqual(['v1.US.1.index.0']);
+    expect(await readSealedJson(files, 'v1.US.1.index.0')).toBe('Łódź');
+    await files.remove('v1.US.1.index.0');
+    await files.remove('v1.US.1.index.0');
+    expect(await files.list()).toEqual([]);
+  });
+
+  test('reports a write that did not all fit', async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+      write.call(this, bytes.subarray(1));
+    });
+    await expect(
+      createFileStore().write('a', new Uint8Array(8))
+    ).rejects.toThrow('full');
+  });
+});
+
+test('an asset is read from its local copy', async () => {
+  const copy = new File(Paths.cache, 'europe.bin');
+  copy.write(Uint8Array.of(1, 2, 3));
+  const asset = {
+    downloadAsync: async () => ({ localUri: copy.uri }),
+  } as Asset;
+  expect([...(await readAsset(asset))]).toEqual([1, 2, 3]);
+});
+
+test('presence follows the network and the app’s state', async () => {
+  const presence = createDevicePresence();
+  const stop = await new Promise<() => void>((resolve) => {
+    const end = presence.subscribe(() => resolve(end));
+  });
+  expect(presence.isOnline()).toBe(false);
+  jest.mocked(addNetworkStateListener).mock.calls[0][0]({ isConnected: true });
+  expect(presence.isOnline()).toBe(true);
+  AppState.currentState = 'background';
+  expect(presence.isForeground()).toBe(false);
+  stop();
+});
