@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { LatLon } from '@/core/geo';
 import { useClock } from '@/core/time';
-import { useMarket, useSnapshotIfReady } from '@/features/timetable';
+import { useMarket, useSnapshotIfReady, useTimetableStore } from '@/features/timetable';
 
 import { aimFor } from '../../domain/aim';
 import type { Director } from '../../domain/director';
@@ -17,26 +17,31 @@ export function useAim(
 ): void {
   const clock = useClock();
   const { bounds } = useMarket();
-  const snapshot = useSnapshotIfReady();
+  const timetables = useTimetableStore();
+  const isReady = useSnapshotIfReady() !== null;
   const user = useUserPlace();
 
   useEffect(() => {
     director.showOverview({ kind: 'area', bounds });
   }, [director, bounds]);
 
-  const turn = useEffectEvent(() => {
-    if (selection.kind === 'none') return director.leave();
-    if (!snapshot) return;
-    const camera = director.camera();
-    const frame = director.frame();
-    director.visit(
-      aimFor(selection, { snapshot, user, now: clock(), camera, frame })
-    );
-  });
-  const isReady = snapshot !== null;
   const isRunning = trainPlace !== null;
   const nearTo = selection.kind === 'nearby' ? user : undefined;
-  useEffect(() => turn(), [selection, isReady, isRunning, nearTo]);
+  // New live data is no reason to turn, so the snapshot is read and not watched.
+  useEffect(() => {
+    if (selection.kind === 'none') return director.leave();
+    const state = timetables.getState();
+    if (state.status !== 'ready') return;
+    director.visit(
+      aimFor(selection, {
+        snapshot: state.snapshot,
+        user: nearTo,
+        now: clock(),
+        camera: director.camera(),
+        frame: director.frame(),
+      })
+    );
+  }, [director, timetables, clock, selection, isReady, isRunning, nearTo]);
 
   useEffect(() => {
     if (trainPlace) director.track(trainPlace);

@@ -116,7 +116,7 @@ function useDirector(frame: Frame | null): Director | null {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  stage: { flex: 1 },
   notices: {
     position: 'absolute',
     right: 0,
