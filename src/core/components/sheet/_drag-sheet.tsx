@@ -15,6 +15,7 @@ import { radius, size, space, themedStyles } from '../../theme';
 import { Frost } from '../frost';
 import { Press } from '../press';
 import { InSheetContext } from '../scrolling';
+import { Content } from './_content';
 import { SHEET_LEVELS, type SheetProps } from './sheet-props';
 
 /** Room for the grip and a title block. */
@@ -94,9 +95,9 @@ export function DragSheet({
         >
           <View style={styles.grip} />
         </Press>
-        <View style={styles.content}>
+        <Content style={styles.content} onReach={() => onLevelChange('high')}>
           <InSheetContext value>{children}</InSheetContext>
-        </View>
+        </Content>
       </BottomSheet>
     </View>
   );
