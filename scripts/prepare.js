@@ -6,7 +6,8 @@ const path = require('node:path');
 
 const { ROOT, run } = require('./checkout');
 
-const { npm_command: command, npm_config_local_prefix: project } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix;
 const isOwnInstall =
   !['pack', 'publish', 'run', 'run-script'].includes(command) &&
   path.resolve(project ?? ROOT) === ROOT;

@@ -47,7 +47,7 @@ export const hangUp: Handler = (request) => request.socket.destroy();
 export const silence: Handler = () => undefined;
 
 /** A real server on loopback, fresh for each test. Set `routes` by path. */
-export function usePublisher() {
+export function setUpPublisher() {
   const publisher = {
     url: '',
     routes: {} as Record<string, Handler>,

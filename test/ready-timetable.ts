@@ -13,6 +13,7 @@ export function readyTimetableStore(snapshot, code = 'US') {
     snapshot,
     downloadedAt: 0,
     refresh: null,
+    isBehind: false,
     isOffline: false,
     awaitsLive: false,
   }));

@@ -17,6 +17,12 @@ const LONGEST_WAIT_MS = 5000;
 /** An app that has not asked again by then has cancelled. */
 const ABANDONED_MS = 10_000;
 
+export const NO_PROGRESS: Progress = { received: 0, total: null };
+
+/** Resolves when a request has waited as long as it should. */
+export const longestWait = (): Promise<undefined> =>
+  sleep(LONGEST_WAIT_MS, undefined, { ref: false });
+
 /** One download from a publisher, which lasts as long as apps ask for it. */
 export interface Errand {
   readonly done: Promise<Located>;
@@ -29,7 +35,7 @@ export function startErrand(
 ): Errand {
   const interest = new AbortController();
   const watchdog = setTimeout(() => interest.abort(), ABANDONED_MS).unref();
-  let progress: Progress = { received: 0, total: null };
+  let progress = NO_PROGRESS;
   let hasConsent = false;
   let resume = (): void => undefined;
   let announce = (): void => undefined;
@@ -57,8 +63,7 @@ export function startErrand(
       watchdog.refresh();
       hasConsent ||= agreed;
       if (hasConsent) resume();
-      const limit = sleep(LONGEST_WAIT_MS, undefined, { ref: false });
-      const events = [done, limit, ...(hasConsent ? [] : [asked])];
+      const events = [done, longestWait(), ...(hasConsent ? [] : [asked])];
       return (await Promise.race(events)) ?? progress;
     },
   };

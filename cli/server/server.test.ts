@@ -16,7 +16,7 @@ import { createHttpGet } from '@/core/http/axios-get';
 import { MARKETS } from '@/features/timetable/domain';
 
 import { buildFeed } from '../../test/feed-builder';
-import { file, hangUp, status, usePublisher } from '../../test/publisher';
+import { file, hangUp, setUpPublisher,status } from '../../test/publisher';
 import {
   feedNamed,
   launchLibrary,
@@ -32,7 +32,7 @@ import { addStandIn } from './stand-in';
 import { createWebServer } from './web-app';
 import { whySample } from './why-sample';
 
-const publisher = usePublisher();
+const publisher = setUpPublisher();
 const OLD = feedNamed('Old');
 
 let folder;

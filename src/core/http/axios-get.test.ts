@@ -1,7 +1,7 @@
-import { file, hangUp, silence, usePublisher } from '../../../test/publisher';
+import { file, hangUp, setUpPublisher,silence } from '../../../test/publisher';
 import { createHttpGet } from './axios-get';
 
-const publisher = usePublisher();
+const publisher = setUpPublisher();
 
 async function sizeOf(reply) {
   let size = 0;

@@ -26,14 +26,6 @@ const streamingFetch: typeof fetch = async (input, init) => {
 
 /** Streams bodies, so that no download has to fit in memory. */
 export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
-  const client = axios.create({
-    adapter: 'fetch',
-    env: { fetch: streamingFetch },
-    responseType: 'stream',
-    validateStatus: null,
-    headers: { Accept: '*/*' },
-  });
-
   return async ({ url, headers, signal }, read) => {
     const connection = new AbortController();
     let body: ReadableStreamDefaultReader<Uint8Array> | undefined;
@@ -73,9 +65,13 @@ export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
     signal?.addEventListener('abort', cancel);
     renewPatience();
     try {
-      const response = await client
+      const response = await axios
         .get<ReadableStream<Uint8Array> | null>(url, {
-          headers,
+          adapter: 'fetch',
+          env: { fetch: streamingFetch },
+          responseType: 'stream',
+          validateStatus: null,
+          headers: { Accept: '*/*', ...headers },
           signal: connection.signal,
         })
         .catch(() => fail('unreachable'));

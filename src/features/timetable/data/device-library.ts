@@ -1,13 +1,12 @@
 import Constants from 'expo-constants';
 
 import type { Clock } from '@/core/clock';
-import { createHttpGet } from '@/core/http/axios-get';
 
 import { MARKETS } from '../domain/markets/markets';
 import type { TimetableLibrary } from '../domain/supply/library';
 import { createTimetableLibrary } from '../domain/supply/library';
 import { loadBundledRail } from './bundled-rail';
-import { FEED_BASE } from './feed-base';
+import { createFeedHost } from './feed-host';
 import { createFileStore } from './file-store';
 import { yieldThread } from './yield-thread';
 
@@ -16,9 +15,8 @@ export function createDeviceLibrary(clock: Clock): TimetableLibrary {
   return createTimetableLibrary({
     markets: MARKETS,
     files: createFileStore(),
-    get: createHttpGet(),
     clock,
-    feedBase: FEED_BASE,
+    ...createFeedHost(),
     loadRail: loadBundledRail,
     yieldThread,
     revision: Constants.expoConfig?.version ?? '',

@@ -82,7 +82,7 @@ function coverageNotice(
 
 function refreshNotice(
   { t, format }: Locale,
-  { refresh, isOffline, downloadedAt }: State,
+  { refresh, isBehind, isOffline, downloadedAt }: State,
   store: TimetableStore
 ): Notice | undefined {
   if (refresh?.status === 'asking') {
@@ -100,7 +100,7 @@ function refreshNotice(
       action: { label: t('common.cancel'), onPress: store.cancel },
     };
   }
-  if (!isOffline && refresh?.status !== 'failed') return undefined;
+  if (!isOffline && !isBehind) return undefined;
   const date = format.dateWithYear(deviceWallClock(downloadedAt));
   return isOffline
     ? { text: t('timetable.notices.offline', { date }), icon: 'offline' }

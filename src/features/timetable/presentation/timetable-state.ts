@@ -22,6 +22,8 @@ export interface Ready {
   readonly downloadedAt: number;
   /** The refresh behind the timetable on show; null if all is well. */
   readonly refresh: Transfer | null;
+  /** Whether the last refresh failed; true also while it is tried again. */
+  readonly isBehind: boolean;
   /** Whether the device or the last refresh found no connection. */
   readonly isOffline: boolean;
   /** True until the first look for live data has ended. */

@@ -3,9 +3,9 @@ import { DAY } from '@/core/clock';
 import {
   file,
   hangUp,
+  setUpPublisher,
   silence,
   status,
-  usePublisher,
 } from '../../../../test/publisher';
 import {
   epoch,
@@ -20,7 +20,7 @@ import {
 import { MARKETS } from '../domain';
 import { createTimetableStore } from './timetable-store';
 
-const publisher = usePublisher();
+const publisher = setUpPublisher();
 const OLD = file(feedNamed('Old'));
 const NEW = file(feedNamed('New'));
 const HUGE = (_, reply) =>

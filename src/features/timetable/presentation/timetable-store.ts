@@ -121,6 +121,7 @@ function startSession(
       snapshot: shown.poller.snapshot(),
       downloadedAt: shown.held.entry.downloadedAt,
       refresh: transfer,
+      isBehind: failure !== null,
       isOffline:
         !presence.isOnline() || (failure !== null && isOffline(failure)),
       awaitsLive: shown.poller.awaitsLive(),

@@ -5,14 +5,14 @@ import { createHttpGet } from '@/core/http/axios-get';
 import {
   file,
   hangUp,
+  setUpPublisher,
   status,
-  usePublisher,
 } from '../../../../../test/publisher';
 import { feedNamed, padded } from '../../../../../test/supply-rig';
 import { downloadFeed, MAX_DOWNLOAD_BYTES, RANGE_BYTES } from './download-feed';
 import { toFailure } from './to-failure';
 
-const publisher = usePublisher();
+const publisher = setUpPublisher();
 const SMALL = feedNamed('Small');
 const LARGE = padded(SMALL, RANGE_BYTES + 1000);
 const PAGE = Buffer.from('<html>Please sign in</html>');
@@ -62,6 +62,22 @@ test.each([
   ['breaks off now and then', file(LARGE, { cutAfter: 2_500_000 })],
 ])('gets the whole file from a server that %s', async (_, handler) => {
   expect((await download(handler)).is(LARGE)).toBe(true);
+});
+
+test('picks up where it was after a pause in a long download', async () => {
+  const { is } = await download(
+    (request, reply) =>
+      publisher.requests.length !== 2 && file(LARGE)(request, reply),
+    {
+      get: (request, read) =>
+        createHttpGet(publisher.requests.length === 1 ? 500 : 30_000)(
+          request,
+          read
+        ),
+    }
+  );
+  expect(is(LARGE)).toBe(true);
+  expect(ranges().at(-1)).toBe('bytes=4000000-7999999');
 });
 
 test('never mixes two editions of the same size', async () => {

@@ -1,5 +1,4 @@
 import type { HttpGet, HttpHeaders, HttpReply } from '@/core/http/http';
-import { HttpError } from '@/core/http/http';
 
 import { FeedRefusal } from '../feed-failure';
 import type { FeedSource } from '../markets/market';
@@ -12,7 +11,7 @@ export const RANGE_BYTES = 4 * MEGABYTE;
 export const ASK_ABOVE_BYTES = 50 * MEGABYTE;
 export const MAX_DOWNLOAD_BYTES = 1500 * MEGABYTE;
 
-/** How often one download may pick up after a break. */
+/** How often in a row a download may pick up after a break. */
 const MAX_BREAKS = 3;
 
 /** Statuses by which servers turn down a Range header. */
@@ -161,7 +160,7 @@ async function transfer(
     return { kind: 'complete', edition };
   };
 
-  for (let breaks = 0; ;) {
+  for (let breaks = 0, brokeAt = 0; ;) {
     const headers = {
       ...source.headers,
       ...(inRanges && rangeFrom(received)),
@@ -172,8 +171,13 @@ async function transfer(
       const outcome = await get({ url, headers, signal }, read);
       if (outcome) return outcome;
     } catch (error) {
-      const brokeOff = error instanceof HttpError && error.code === 'cutOff';
-      if (!brokeOff || !resumable || ++breaks > MAX_BREAKS) throw error;
+      // A phone that sleeps or changes networks breaks a long download often.
+      const { code } = toFailure(error);
+      const hasAdvanced = received - brokeAt >= RANGE_BYTES;
+      const isBreak = code === 'cutOff' || (code === 'timedOut' && hasAdvanced);
+      breaks = hasAdvanced ? 1 : breaks + 1;
+      brokeAt = received;
+      if (!isBreak || !resumable || breaks > MAX_BREAKS) throw error;
     }
   }
 }

@@ -4,8 +4,8 @@ import { buildFeed } from '../../../../../test/feed-builder';
 import {
   file,
   hangUp,
+  setUpPublisher,
   status,
-  usePublisher,
 } from '../../../../../test/publisher';
 import {
   epoch,
@@ -21,7 +21,7 @@ import {
 } from '../../../../../test/supply-rig';
 import { MARKETS } from '../markets/markets';
 
-const publisher = usePublisher();
+const publisher = setUpPublisher();
 const OLD = feedNamed('Old');
 const NEW = feedNamed('New');
 const NO_STOPS = buildFeed({

@@ -53,7 +53,7 @@ export function createStockKeeper(
   /** Zips that arrived in an update that then failed. */
   const drafts = new Map<string, KeptZip>();
   /** Why the import refused those zips, so that it need not read them again. */
-  let verdict: { readonly stems: string; readonly error: unknown } | undefined;
+  let verdict: { readonly key: string; readonly error: unknown } | undefined;
 
   const isSound = (loaded: Loaded): boolean =>
     isHeld(loaded) && loaded.entry.revision === revision;
@@ -125,20 +125,20 @@ export function createStockKeeper(
     const atHand = reuse && newest && isSound(newest) ? newest.entry.zips : [];
     for (const zip of atHand) if (!drafts.has(zip.id)) drafts.set(zip.id, zip);
     const zips = await downloadMarket(deps, market, cache, drafts, job);
-    const stems = stemsOf(zips);
-    if (stems === verdict?.stems) throw verdict.error;
+    const key = keyOf(zips);
+    if (key === verdict?.key) throw verdict.error;
 
     let next = all;
-    if (stems !== stemsOf(atHand)) {
+    if (key !== keyOf(atHand)) {
       const { save, ...fresh } = await build(zips, clock(), job).catch(
         (error: unknown) => {
-          if (isAboutContent(error)) verdict = { stems, error };
+          if (isAboutContent(error)) verdict = { key, error };
           throw error;
         }
       );
       if (fresh.entry.report.isSample && all.some(isReal)) {
         const error = new FeedRefusal('refused', 'It offers only the sample');
-        verdict = { stems, error };
+        verdict = { key, error };
         throw error;
       }
       await save();
@@ -176,8 +176,7 @@ export function createStockKeeper(
   };
 }
 
-const stemsOf = (zips: readonly KeptZip[]): string =>
-  zips.map(({ stem }) => stem).join();
+const keyOf = (zips: readonly KeptZip[]): string => JSON.stringify(zips);
 
 const isReal = ({ entry }: Loaded): boolean => !entry.report.isSample;
 

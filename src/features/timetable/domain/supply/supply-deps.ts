@@ -5,13 +5,16 @@ import type { Market, MarketCode } from '../markets/market';
 import type { RailLoader } from '../track/track-request';
 import type { FileStore } from './file-store';
 
-export interface SupplyDeps {
-  readonly markets: Readonly<Record<MarketCode, Market>>;
-  readonly files: FileStore;
-  readonly get: HttpGet;
-  readonly clock: Clock;
+export interface FeedHost {
   /** Where `<CODE>.zip` and `<CODE>.pb` are; null for the publishers. */
   readonly feedBase: string | null;
+  readonly get: HttpGet;
+}
+
+export interface SupplyDeps extends FeedHost {
+  readonly markets: Readonly<Record<MarketCode, Market>>;
+  readonly files: FileStore;
+  readonly clock: Clock;
   readonly loadRail: RailLoader;
   /** Lets the interface run, and resolves as soon after as it can. */
   readonly yieldThread: () => Promise<void>;
