@@ -1,8 +1,14 @@
+import { MINUTE } from '@/core/clock';
+
 import type { Timetable } from '../packed/timetable';
 import { callCountOf, firstCallOf, plannedAt, type Run } from './run';
 
-/** Unrelated trains can share a call or a hop by chance, but not two hops. */
+/**
+ * Unrelated trains share a hop by chance, and several where they cross a city
+ * side by side. Sections share at least this much, in one stretch.
+ */
 const SHARED_HOPS = 2;
+const SHARED_TIME = 15 * MINUTE;
 
 /** A run, and one of its calls. */
 export interface RunCall {
@@ -48,14 +54,15 @@ export function areCoupled(
   offset: 0 | -1
 ): boolean {
   if (!sharesHop(timetable, a, b, offset)) return false;
-  let shared = 1;
-  for (const step of [-1, 1]) {
-    for (let at = offset + step; shared < SHARED_HOPS; at += step) {
-      if (!sharesHop(timetable, a, b, at)) break;
-      shared++;
-    }
-  }
-  return shared >= SHARED_HOPS;
+  let [first, last]: [number, number] = [offset, offset];
+  const isEnough = (): boolean =>
+    last - first + 1 >= SHARED_HOPS &&
+    plannedAt(timetable, a.run, (a.call + last) * 2 + 2) -
+      plannedAt(timetable, a.run, (a.call + first) * 2 + 1) >=
+      SHARED_TIME;
+  while (!isEnough() && sharesHop(timetable, a, b, first - 1)) first--;
+  while (!isEnough() && sharesHop(timetable, a, b, last + 1)) last++;
+  return isEnough();
 }
 
 /**

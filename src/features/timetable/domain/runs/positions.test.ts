@@ -72,12 +72,12 @@ it('draws coupled sections as one dot until they part', async () => {
   expect(dots('12:15')).toEqual(['7', '9', '27']);
 });
 
-it('keeps apart trains that run side by side from other platforms', async () => {
+it.each([
+  ['for a few minutes', 'A 10:00, B 10:04, C 10:08'],
+  ['from other platforms', 'A 10:00 @1, B 10:30 @1, C 11:00 @1'],
+])('keeps apart trains that run side by side %s', async (_, calls) => {
   const feed = await open({
-    trips: [
-      { calls: 'A 10:00 @1, B 10:04 @1, C 10:08 @1' },
-      { calls: 'A 10:00 @3, B 10:04 @3, C 10:08 @3' },
-    ],
+    trips: [{ calls }, { calls: calls.replaceAll('@1', '@3') }],
   });
   expect(gatherDots(feed, trainsAt(feed, at('10:02')))).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { importFixture , packFixture } from '../../../../../test/feed-builder';
+import { importFixture, packFixture } from '../../../../../test/feed-builder';
 import { epochOf } from '../../../../../test/live-builder';
 import { planned } from '../../../../../test/queries';
 import {
