@@ -2,10 +2,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radius, space, themedStyles } from '../theme';
+import { Heading } from './heading';
 
 /** A solid panel that groups rows on a page. */
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View {...rest} style={[useStyles().card, style]} />;
+}
+
+/** A card under its heading. */
+export function Section({
+  title,
+  children,
+}: {
+  readonly title: string;
+  readonly children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={useStyles().section}>
+      <Heading>{title}</Heading>
+      <Card>{children}</Card>
+    </View>
+  );
 }
 
 export function Divider(): ReactNode {
@@ -13,6 +30,7 @@ export function Divider(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
+  section: { gap: space.xs },
   card: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

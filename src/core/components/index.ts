@@ -1,6 +1,6 @@
 export { type Action, Banner } from './banner';
 export { Button } from './button';
-export { Card, Divider } from './card';
+export { Card, Divider, Section } from './card';
 export { DateTimeField } from './date-time-field';
 export { Dialog } from './dialog';
 export { EmptyState } from './empty-state';

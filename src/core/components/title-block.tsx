@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useT } from '../i18n';
-import { radius, size, space, themedStyles } from '../theme';
+import {
+  radius,
+  size,
+  space,
+  type TextVariant,
+  themedStyles,
+  typeScale,
+} from '../theme';
 import { RoundButton } from './round-button';
 import { Text } from './text';
 
@@ -16,8 +23,21 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-/** Longer titles take the smaller size, to stay within about two lines. */
-const SHORT_TITLE = 14;
+/** The width of an average letter of Inter SemiBold, in ems. */
+const LETTER = 0.56;
+
+/** The largest size at which the title takes one line, or else about two. */
+function fitTitle(title: string, room: number): TextVariant {
+  const fits = (letters: number, variant: TextVariant): boolean =>
+    letters * LETTER * typeScale[variant].fontSize <= room;
+  if (fits(title.length, 'display')) return 'display';
+  const longestWord = Math.max(
+    ...title.split(/[ -]/).map((word) => word.length)
+  );
+  return fits(Math.max(longestWord, title.length / 2), 'title')
+    ? 'title'
+    : 'headline';
+}
 
 export function TitleBlock({
   title,
@@ -28,6 +48,12 @@ export function TitleBlock({
 }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
+  // Worked out rather than measured, so that the title never changes size.
+  const buttons = Number(Boolean(onBack)) + Number(Boolean(trailing));
+  const room =
+    Math.min(useWindowDimensions().width, size.card) -
+    2 * (space.lg + space.md) -
+    buttons * (size.target + space.md);
   return (
     <View style={styles.block}>
       {onBack && (
@@ -38,11 +64,7 @@ export function TitleBlock({
         />
       )}
       <View style={[styles.lines, !onBack && styles.first]}>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={title.length > SHORT_TITLE ? 'title' : 'display'}
-        >
+        <Text role="heading" aria-level={1} variant={fitTitle(title, room)}>
           {title}
         </Text>
         {subtitle ? (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { radius, themedStyles } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 
 import type { AdSource } from './ad-slot';
 
@@ -28,6 +28,7 @@ export const placeholderAds: AdSource = { load: () => okAsync(Placeholder) };
 const useStyles = themedStyles((colors) => ({
   frame: {
     minHeight: BANNER_HEIGHT,
+    marginBottom: space.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

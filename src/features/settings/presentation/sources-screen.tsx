@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Card, Heading, Page, Scroll, TitleBlock } from '@/core/components';
+import { Page, Scroll, Section, TitleBlock } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 
@@ -18,12 +17,9 @@ export function SourcesScreen(): ReactNode {
       <TitleBlock title={title} onBack={goBack} />
       <Scroll>
         {namedMarkets(locale).map(({ value, label }) => (
-          <View key={value}>
-            <Heading>{label}</Heading>
-            <Card>
-              <MarketSources code={value} downloads={downloads} />
-            </Card>
-          </View>
+          <Section key={value} title={label}>
+            <MarketSources code={value} downloads={downloads} />
+          </Section>
         ))}
       </Scroll>
     </Page>

@@ -10,6 +10,7 @@ import {
   Heading,
   Page,
   Row,
+  Section,
   SwitchRow,
   Text,
   TitleBlock,
@@ -79,23 +80,17 @@ export function SettingsScreen(): ReactNode {
         <UseLocationRow />
       </Card>
       <NotificationsHint />
-      <View>
-        <Heading>{t('settings.account')}</Heading>
-        <Card>
-          <AccountBlock />
-        </Card>
-      </View>
-      <View>
-        <Heading>{t('settings.sources.title')}</Heading>
-        <Card>
-          <MarketSources code={marketCode} downloads={downloads} />
-          <Divider />
-          <Row
-            title={t('settings.sources.all')}
-            onPress={() => router.push('/sources')}
-          />
-        </Card>
-      </View>
+      <Section title={t('settings.account')}>
+        <AccountBlock />
+      </Section>
+      <Section title={t('settings.sources.title')}>
+        <MarketSources code={marketCode} downloads={downloads} />
+        <Divider />
+        <Row
+          title={t('settings.sources.all')}
+          onPress={() => router.push('/sources')}
+        />
+      </Section>
       <View>
         <Heading>{t('settings.about')}</Heading>
         <Text variant="detail">{t('settings.disclaimer')}</Text>
