@@ -2,7 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { fingerprint, ROOT, run } = require('./checkout');
+const { fingerprint, ROOT, runExpo } = require('./checkout');
 
 const INPUTS = [
   'src',
@@ -47,11 +47,7 @@ if (built !== wanted || !fs.existsSync(output)) {
   // Metro's cache would keep the old settings inlined.
   if (built && !built.startsWith(settings)) args.push('--clear');
   console.error('Building the web app. The first time takes a minute or two.');
-  run(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    NODE_ENV: 'production',
-  });
+  runExpo(...args);
   fs.rmSync(output, { recursive: true, force: true });
   fs.renameSync(draft, output);
   fs.writeFileSync(stamp, wanted);

@@ -39,4 +39,11 @@ function run(program, args, env = {}) {
 const npm = (...args) =>
   run(process.execPath, [process.env.npm_execpath, ...args]);
 
-module.exports = { fingerprint, npm, ROOT, run };
+const runExpo = (...args) =>
+  run(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NODE_ENV: 'production',
+  });
+
+module.exports = { fingerprint, npm, ROOT, run, runExpo };

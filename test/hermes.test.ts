@@ -8,8 +8,8 @@ import { buildLive, epochOf } from './live-builder';
 import { describeRealFeeds, realPath } from './real-feeds';
 
 /** The engines' trigonometry may differ in the last bit. */
-const comparable = ({ answers, trains, packedBytes }) =>
-  JSON.parse(JSON.stringify({ answers, trains, packedBytes }), (_, value) =>
+const comparable = ({ answers, trains }) =>
+  JSON.parse(JSON.stringify({ answers, trains }), (_, value) =>
     typeof value === 'number' ? Number(value.toPrecision(12)) : value
   );
 

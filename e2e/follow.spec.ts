@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { buildFeed } from '../test/feed-builder';
+import { expect, expectAccessible, test } from './support';
+
+const TRAIN = '/train?market=US&id=48&date=2027-01-06';
+const at = (time: string) => `2027-01-06T${time}:00-05:00`;
+
+/** Stands in for the browser's notification centre, which a test cannot see. */
+async function fakeNotifications(page: Page, answer: string) {
+  await page.clock.install();
+  await page.addInitScript((given) => {
+    window.shown = [];
+    window.Notification = class {
+      static get permission() {
+        return localStorage.getItem('permission') ?? 'default';
+      }
+      static async requestPermission() {
+        localStorage.setItem('permission', given);
+        return given;
+      }
+      constructor(title, { body }) {
+        this.text = `${title}: ${body}`;
+        window.shown.push(this);
+      }
+      close() {}
+    };
+  }, answer);
+}
+
+const shownIn = (page: Page) =>
+  page.evaluate(() => window.shown.map(({ text }) => text));
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+test.beforeEach(async ({ app }) => {
+  await app.serveFeed(
+    'US',
+    buildFeed({ trips: [{ number: '48', calls: 'Alder 10:00, Birch 11:00' }] })
+  );
+});
+
+test('check 8: a followed train’s notification opens that run', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.open(TRAIN, { at: at('09:00') });
+  await press(page, 'Follow');
+  await expect(page.getByText(/Reminder on .* at 9:45\sAM/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/');
+  await expect(
+    page.getByRole('heading', { name: 'Followed trains' })
+  ).toBeVisible();
+  await expect(page.getByText('Coast 48')).toBeVisible();
+  await app.setTime(at('09:45'));
+  await page.clock.fastForward('01:01');
+  await expect
+    .poll(() => shownIn(page))
+    .toEqual([expect.stringMatching(/^Coast 48: .*Alder.* 10:00\sAM/)]);
+
+  await page.evaluate(() => window.shown[0].onclick());
+  await expect(page).toHaveURL(TRAIN);
+  await expect(
+    page.getByRole('button', { name: 'Unfollow', exact: true })
+  ).toBeVisible();
+});
+
+test('check 9: after sign-out the account’s notification does not come', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.open('/settings', { at: at('09:00') });
+  await press(page, 'Sign in');
+  await expect(page.getByText('Local account')).toBeVisible();
+  await page.goto(TRAIN);
+  await press(page, 'Follow');
+  await expect(page.getByText(/Reminder on/)).toBeVisible();
+
+  await page.goto('/settings');
+  await press(page, 'Sign out');
+  await expect(page.getByText('Not signed in')).toBeVisible();
+  await app.setTime(at('09:46'));
+  await page.clock.fastForward('01:01');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText('Coast 48')).toBeVisible();
+  expect(await shownIn(page)).toEqual([]);
+});
+
+test('a refused permission disables the bell, with a hint', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'denied');
+  await app.open(TRAIN, { at: at('09:00') });
+  await press(page, 'Follow');
+  await expect(page.getByRole('switch', { name: /Notify me/ })).toBeDisabled();
+  await expect(page.getByText(/browser’s settings/)).toBeVisible();
+});
