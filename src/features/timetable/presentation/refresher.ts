@@ -13,8 +13,8 @@ import type { Transfer } from './timetable-state';
 /** While the sample is on show, a real feed is looked for this often. */
 const SAMPLE_CHECK_SEC = 2 * MINUTE;
 
-/** Progress is passed on in steps of this size, to spare renders. */
-const PROGRESS_STEP = 0.02;
+/** Progress within a stage is passed on this often, to spare renders. */
+const PROGRESS_MS = 200;
 
 export interface RefreshState {
   readonly stock: Stock;
@@ -55,6 +55,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   let running: AbortController | null = null;
   let answer: ((agreed: boolean) => void) | undefined;
   let failures = 0;
+  let reportedAt = 0;
   /** The next refresh is due `seconds` after `since`. */
   let wait = { since: 0, seconds: 0 };
 
@@ -65,15 +66,13 @@ export function createRefresher(deps: RefresherDeps): Refresher {
 
   const jobOf = ({ signal }: AbortController): Job => ({
     signal,
-    onProgress(stage, exact) {
-      const share = exact && Math.floor(exact / PROGRESS_STEP) * PROGRESS_STEP;
-      const old = state.transfer;
-      const isNews =
-        old?.status !== 'loading' || old.stage !== stage || old.share !== share;
-      if (isNews && !signal.aborted) {
-        const agreed = old?.status === 'loading' && old.agreed;
-        change({ transfer: { status: 'loading', stage, share, agreed } });
-      }
+    onProgress(stage, share) {
+      const old = state.transfer?.status === 'loading' ? state.transfer : null;
+      const isEarly = performance.now() - reportedAt < PROGRESS_MS;
+      if (signal.aborted || (old?.stage === stage && isEarly)) return;
+      reportedAt = performance.now();
+      const agreed = old?.agreed;
+      change({ transfer: { status: 'loading', stage, share, agreed } });
     },
     confirm: (bytes) =>
       new Promise((resolve) => {

@@ -6,6 +6,7 @@ import { zipSourcesOf } from './feed-addresses';
 import type { KeptZip } from './kept-zip';
 import { createPartSink } from './kept-zip';
 import type { MarketCache } from './market-cache';
+import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';
 
 /**
@@ -13,13 +14,15 @@ import type { Job, SupplyDeps } from './supply-deps';
  * arrived before a failure need not be fetched again. Resolves to them in order.
  */
 export async function downloadMarket(
-  { files, get, feedBase }: SupplyDeps,
+  { files, get, feedBase, yieldThread }: SupplyDeps,
   market: Market,
   cache: MarketCache,
   zips: Map<string, KeptZip>,
   job: Job
 ): Promise<KeptZip[]> {
   const sources = zipSourcesOf(market, feedBase);
+  // Pieces that have piled up arrive as microtasks, which let nothing else run.
+  const pacer = createSlicePacer(yieldThread, job.signal);
   let spent = 0;
   let agreed = false;
   const consent: SizeConsent = {
@@ -33,7 +36,7 @@ export async function downloadMarket(
   for (const [done, source] of sources.entries()) {
     const { id } = source;
     const stem = await cache.newName('zip');
-    const sink = createPartSink(files, stem);
+    const sink = createPartSink(files, stem, pacer);
     const edition = await downloadFeed({
       get,
       source,

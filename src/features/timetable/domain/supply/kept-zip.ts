@@ -1,3 +1,5 @@
+import type { Pacer } from '@/core/pacer';
+
 import { FeedRefusal } from '../feed-failure';
 import type { ByteSource } from '../import/import-request';
 import { joinBytes } from './bytes';
@@ -25,7 +27,11 @@ export interface PartSink extends FeedSink {
   readonly end: () => Promise<number>;
 }
 
-export function createPartSink(files: FileStore, stem: string): PartSink {
+export function createPartSink(
+  files: FileStore,
+  stem: string,
+  pacer: Pacer
+): PartSink {
   const part = new Uint8Array(PART_BYTES);
   let size = 0;
   const save = (length: number): Promise<void> => {
@@ -44,6 +50,7 @@ export function createPartSink(files: FileStore, stem: string): PartSink {
         size += fitting.length;
         rest = rest.subarray(fitting.length);
         if (size % PART_BYTES === 0) await save(PART_BYTES);
+        if (pacer.isDue()) await pacer.rest();
       }
     },
     async end() {

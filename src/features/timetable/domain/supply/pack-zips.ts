@@ -1,27 +1,9 @@
-import type { Pacer } from '@/core/pacer';
-
 import { FeedRefusal } from '../feed-failure';
 import type { MarketCode } from '../markets/market';
 import type { KeptZip } from './kept-zip';
 import { openKeptZip } from './kept-zip';
+import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';
-
-const SLICE_MS = 10;
-
-function createPacer(
-  yieldThread: () => Promise<void>,
-  signal: AbortSignal
-): Pacer {
-  let sliceEnd = performance.now() + SLICE_MS;
-  return {
-    isDue: () => performance.now() >= sliceEnd,
-    async rest() {
-      await yieldThread();
-      if (signal.aborted) throw new FeedRefusal('cancelled', 'It was stopped');
-      sliceEnd = performance.now() + SLICE_MS;
-    },
-  };
-}
 
 /** Imports the zips in short slices, and throws the import's failure. */
 export async function packZips(
@@ -39,7 +21,7 @@ export async function packZips(
     files: zips.map((zip) => ({ id: zip.id, bytes: openKeptZip(files, zip) })),
     market,
     loadRail,
-    pacer: createPacer(yieldThread, signal),
+    pacer: createSlicePacer(yieldThread, signal),
     onProgress,
   });
   if (packed.isOk()) return packed.value;
