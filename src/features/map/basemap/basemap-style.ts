@@ -1,32 +1,21 @@
 import type { StyleSpecification } from 'maplibre-gl';
 
 import type { BasemapFiles } from './basemap-files';
+import { groundLayers } from './ground-layers';
+import { labelLayers } from './label-layers';
 import { BASEMAP_PALETTES, type MapScheme } from './palette';
-
-/** The lowest label layer. Lines inserted before it run under the names. */
-export const FIRST_LABEL_LAYER = 'basemap-towns';
+import { TILE_SOURCE } from './style-parts';
 
 /** The one style of the phone's map and the browser's. */
 export function basemapStyle(
   scheme: MapScheme,
   files: BasemapFiles
 ): StyleSpecification {
-  const { land } = BASEMAP_PALETTES[scheme];
+  const palette = BASEMAP_PALETTES[scheme];
   return {
     version: 8,
     glyphs: files.glyphsUrl,
-    sources: {},
-    layers: [
-      {
-        id: 'basemap-land',
-        type: 'background',
-        paint: { 'background-color': land },
-      },
-      {
-        id: FIRST_LABEL_LAYER,
-        type: 'background',
-        layout: { visibility: 'none' },
-      },
-    ],
+    sources: { [TILE_SOURCE]: { type: 'vector', url: files.tilesUrl } },
+    layers: [...groundLayers(palette), ...labelLayers(palette)],
   };
 }

@@ -17,11 +17,6 @@ export const BASEMAP_CREDITS: readonly BasemapCredit[] = [
     url: 'https://www.naturalearthdata.com',
   },
   { name: 'GeoNames', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
-  {
-    name: 'U.S. Census Bureau',
-    licence: 'Public domain',
-    url: 'https://www.census.gov',
-  },
   { name: 'Inter', licence: 'OFL 1.1', url: 'https://rsms.me/inter' },
   { name: 'MapLibre', licence: 'BSD', url: 'https://maplibre.org' },
 ];

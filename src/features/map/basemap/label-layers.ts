@@ -1,0 +1,68 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+
+import { MAP_FONTS } from './basemap-files';
+import type { BasemapPalette } from './palette';
+import { byZoom, fromTiles } from './style-parts';
+import type { TileLayer } from './tile-schema';
+
+/** The lowest label layer. Lines inserted before it run under the names. */
+export const FIRST_LABEL_LAYER = fromTiles('states').id;
+
+const SIZE: ExpressionSpecification = ['get', 'size'];
+const IS_CITY: ExpressionSpecification = ['>=', SIZE, 2];
+
+function names(
+  layer: TileLayer,
+  color: string | ExpressionSpecification,
+  halo: string,
+  layout: SymbolLayerSpecification['layout']
+): SymbolLayerSpecification {
+  return {
+    ...fromTiles(layer),
+    type: 'symbol',
+    filter: ['<=', ['get', 'zoom'], ['zoom']],
+    layout: { 'text-field': ['get', 'name'], 'text-max-width': 7, ...layout },
+    paint: {
+      'text-color': color,
+      'text-halo-color': halo,
+      'text-halo-width': 1.2,
+    },
+  };
+}
+
+/** Names, from the first to give way to the last. */
+export function labelLayers(
+  palette: BasemapPalette
+): SymbolLayerSpecification[] {
+  const { city, land, region, town } = palette;
+  const states = names('states', region, land, {
+    'text-font': MAP_FONTS.regular,
+    'text-size': byZoom([4, 9], [7, 13]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.14,
+  });
+  const towns = names('towns', ['case', IS_CITY, city, town], land, {
+    'text-font': [
+      'case',
+      IS_CITY,
+      ['literal', MAP_FONTS.semiBold],
+      ['literal', MAP_FONTS.regular],
+    ],
+    'text-size': byZoom(
+      [3, ['+', 9.5, ['*', SIZE, 0.7]]],
+      [9, ['+', 11, SIZE]],
+      [14, ['+', 13, ['*', SIZE, 1.5]]]
+    ),
+    'text-padding': 4,
+  });
+  const countries = names('countries', region, land, {
+    'text-font': MAP_FONTS.semiBold,
+    'text-size': byZoom([2, 10], [6, 14]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.1,
+  });
+  return [{ ...states, maxzoom: 7.5 }, towns, { ...countries, maxzoom: 6.5 }];
+}

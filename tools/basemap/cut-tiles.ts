@@ -1,0 +1,118 @@
+import { fromGeojsonVt, type Feature as TileFeature } from '@maplibre/vt-pbf';
+import geojsonvt from 'geojson-vt';
+
+import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
+
+import { isDetailed, tileBounds } from './coverage';
+import type { Layer, MapFeature } from './layer';
+import { mergePolygons, type Ring } from './merge-polygons';
+import type { Tile } from './pmtiles-archive';
+import { roundCorners } from './round-corners';
+
+const TILE_PIXELS = 512;
+const BUFFER_PIXELS = 4;
+const [POINT, LINE, POLYGON] = [1, 2, 3] as const;
+
+interface Grid {
+  readonly zoom: number;
+  readonly extent: number;
+  /** Scales each layer's tolerance and smallest patch. */
+  readonly coarseness: number;
+  /** How many pixels each pass may cut off an area's corners. */
+  readonly roundings: readonly number[];
+}
+
+type Cutter = (x: number, y: number) => TileFeature[];
+
+function gridFor(zoom: number, detailed: boolean): Grid {
+  if (!detailed) {
+    const coarseness = Math.max(1, 2 ** (zoom - 3));
+    return { zoom, extent: 1024, coarseness, roundings: [] };
+  }
+  // The last zoom is enlarged up to 64 times, so it keeps finer shapes.
+  return zoom === LAST_TILE_ZOOM
+    ? { zoom, extent: 8192, coarseness: 0.35, roundings: [2, 1.5] }
+    : { zoom, extent: 2048, coarseness: 1, roundings: [] };
+}
+
+function cutter(layer: Layer, all: readonly MapFeature[], grid: Grid): Cutter {
+  const { zoom, extent } = grid;
+  const unit = extent / TILE_PIXELS;
+  const slack = unit * grid.coarseness;
+  const index = geojsonvt(
+    {
+      type: 'FeatureCollection',
+      features: all.filter(({ from }) => from <= zoom),
+    },
+    {
+      extent,
+      buffer: BUFFER_PIXELS * unit,
+      tolerance: layer.tolerance * slack,
+      // The library leaves its last zoom unsimplified.
+      maxZoom: zoom + 1,
+      indexMaxZoom: 0,
+    }
+  );
+  return (x, y) => {
+    const features = (index.getTile(zoom, x, y)?.features ??
+      []) as TileFeature[];
+    if (features.length === 0 || features[0]!.type === POINT) return features;
+    // Lines and areas have no properties, so one feature holds them all.
+    const parts = features.flatMap(({ geometry }) => geometry as Ring[]);
+    if (layer.smallestPatch === undefined) {
+      return [{ type: LINE, tags: {}, geometry: parts }];
+    }
+    const rings = mergePolygons(
+      parts,
+      extent,
+      layer.smallestPatch * slack ** 2
+    ).map((ring) =>
+      grid.roundings.reduce(
+        (shape, pixels) => roundCorners(shape, pixels * unit),
+        ring
+      )
+    );
+    return rings.length > 0
+      ? [{ type: POLYGON, tags: {}, geometry: rings }]
+      : [];
+  };
+}
+
+function cutZoom(
+  layers: readonly Layer[],
+  zoom: number,
+  detailed: boolean
+): Tile[] {
+  const grid = gridFor(zoom, detailed);
+  const cutters = layers.map((layer) => {
+    const hasDetail = detailed && layer.detail.some(({ from }) => from <= zoom);
+    const features = hasDetail ? layer.detail : layer.outline;
+    return [layer.name, cutter(layer, features, grid)] as const;
+  });
+  const tiles: Tile[] = [];
+  for (let x = 0; x < 2 ** zoom; x++) {
+    for (let y = 0; y < 2 ** zoom; y++) {
+      if (isDetailed(tileBounds(zoom, x, y)) !== detailed) continue;
+      const content = cutters
+        .map(([name, cut]) => [name, { features: cut(x, y) }] as const)
+        .filter(([, { features }]) => features.length > 0);
+      if (content.length === 0) continue;
+      const options = { version: 2, extent: grid.extent };
+      tiles.push({
+        zoom,
+        x,
+        y,
+        bytes: fromGeojsonVt(Object.fromEntries(content), options),
+      });
+    }
+  }
+  return tiles;
+}
+
+/** Every tile of the world that shows more than bare land. */
+export function cutTiles(layers: readonly Layer[]): Tile[] {
+  return Array.from({ length: LAST_TILE_ZOOM + 1 }, (_, zoom) => [
+    ...cutZoom(layers, zoom, true),
+    ...cutZoom(layers, zoom, false),
+  ]).flat();
+}
