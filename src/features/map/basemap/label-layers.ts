@@ -12,7 +12,20 @@ import type { TileLayer } from './tile-schema';
 export const FIRST_LABEL_LAYER = fromTiles('states').id;
 
 const SIZE: ExpressionSpecification = ['get', 'size'];
-const IS_CITY: ExpressionSpecification = ['>=', SIZE, 2];
+
+/** One value for cities and another for towns; from afar, fewer count as cities. */
+function byRank(
+  city: string | ExpressionSpecification,
+  town: string | ExpressionSpecification
+): ExpressionSpecification {
+  const from = (size: number): ExpressionSpecification => [
+    'case',
+    ['>=', SIZE, size],
+    city,
+    town,
+  ];
+  return ['step', ['zoom'], from(3), 6, from(2)];
+}
 
 function names(
   layer: TileLayer,
@@ -44,13 +57,11 @@ export function labelLayers(
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.14,
   });
-  const towns = names('towns', ['case', IS_CITY, city, town], land, {
-    'text-font': [
-      'case',
-      IS_CITY,
+  const towns = names('towns', byRank(city, town), land, {
+    'text-font': byRank(
       ['literal', MAP_FONTS.semiBold],
-      ['literal', MAP_FONTS.regular],
-    ],
+      ['literal', MAP_FONTS.regular]
+    ),
     'text-size': byZoom(
       [3, ['+', 9.5, ['*', SIZE, 0.7]]],
       [9, ['+', 11, SIZE]],

@@ -1,3 +1,5 @@
+import { importFixture } from '../../../../../test/feed-builder';
+import { describeRealFeeds, readReal } from '../../../../../test/real-feeds';
 import { labelAmtrakStation } from './amtrak';
 
 const label = (name: string, lat: number, lon: number, id = 'NEW1') =>
@@ -58,4 +60,32 @@ test("keeps the feed's name as an alias of a replaced one", () => {
 test('gives no state to a stop that lies in none', () => {
   expect(label('Nowhere', 0, 0, '__proto__')).toBe('Nowhere');
   expect(label('Amtrak', 0, 0, 'XYZ')).toBe('XYZ');
+});
+
+describeRealFeeds("Amtrak's editions", () => {
+  test.each(['US.zip', 'other/amtrak-2023.zip'])(
+    '%s has a distinct label for each station',
+    async (file) => {
+      const timetable = await importFixture(readReal(file), { market: 'US' });
+      const names = Array.from(
+        { length: timetable.stationCount },
+        (_, index) => timetable.station(index).name
+      );
+      expect(new Set(names).size).toBe(names.length);
+      expect(
+        names.filter((name) => /Amtrak/.test(name) || !/, [A-Z]{2}$/.test(name))
+      ).toEqual([]);
+      expect(names).toEqual(
+        expect.arrayContaining([
+          'New York Penn Station, NY',
+          'Harpers Ferry, WV',
+          'South Portsmouth, KY',
+          'Texarkana, AR',
+          'Windsor-Mt. Ascutney, VT',
+          'Wishram, WA',
+          'Yuma, AZ',
+        ])
+      );
+    }
+  );
 });
