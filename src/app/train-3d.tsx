@@ -1,0 +1,1 @@
+export { View3dScreen as default } from '@/features/train';

@@ -1,0 +1,47 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { StoreApi } from 'zustand';
+
+import { type CompassPoint, compassPoint } from './compass';
+import { useFrame, useThree } from './gl-canvas';
+import { createDiorama, type DioramaPlan } from './scene/diorama';
+import type { Orbit } from './scene/orbit';
+
+interface Props {
+  readonly plan: DioramaPlan;
+  readonly orbit: StoreApi<Orbit>;
+  /** How far along the line the train is at this moment. */
+  readonly readMetres: () => number;
+  readonly onHeading: (point: CompassPoint) => void;
+}
+
+/** With a priority, fiber leaves the drawing to us, where we can catch it. */
+const OWN_RENDER = 1;
+
+/** Draws each frame, and throws to the nearest guard once it cannot. */
+export function Stage({ plan, orbit, readMetres, onHeading }: Props): null {
+  const renderer = useThree(({ gl }) => gl);
+  const [failure, setFailure] = useState<{ cause: unknown }>();
+  const diorama = useMemo(() => createDiorama(plan), [plan]);
+  useEffect(() => diorama.dispose, [diorama]);
+
+  useEffect(() => {
+    const fail = (cause: unknown): void => setFailure({ cause });
+    const { debug, domElement } = renderer;
+    Object.assign(debug, { onShaderError: () => fail('shader') });
+    domElement.addEventListener('webglcontextlost', fail);
+    return () => domElement.removeEventListener('webglcontextlost', fail);
+  }, [renderer]);
+
+  useFrame(({ size }) => {
+    try {
+      diorama.arrange(readMetres(), orbit.getState(), size.width / size.height);
+      renderer.render(diorama.scene, diorama.camera);
+      onHeading(compassPoint(diorama.heading()));
+    } catch (cause) {
+      setFailure({ cause });
+    }
+  }, OWN_RENDER);
+
+  if (failure) throw new Error('3D rendering failed', failure);
+  return null;
+}

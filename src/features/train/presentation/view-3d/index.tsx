@@ -1,0 +1,34 @@
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+
+import { LoadingBar, Page, RenderGuard, TitleBlock } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { goBack } from '@/core/shell';
+import type { TrainRun } from '@/features/timetable/domain';
+
+import { LinkedRun } from '../linked-run';
+import { FlatView } from './_flat-view';
+
+export function View3dScreen(): ReactNode {
+  return (
+    <LinkedRun>{(trainRun) => <GuardedView trainRun={trainRun} />}</LinkedRun>
+  );
+}
+
+function GuardedView({ trainRun }: { readonly trainRun: TrainRun }): ReactNode {
+  const t = useT();
+  // `lazy` remembers a failed load, so each visit makes its own.
+  const [SpatialView] = useState(() => lazy(() => import('./_spatial-view')));
+  const loading = (
+    <Page title={t('three.title')}>
+      <TitleBlock title={trainRun.train.fullName} onBack={goBack} />
+      <LoadingBar />
+    </Page>
+  );
+  return (
+    <RenderGuard fallback={<FlatView trainRun={trainRun} />}>
+      <Suspense fallback={loading}>
+        <SpatialView trainRun={trainRun} />
+      </Suspense>
+    </RenderGuard>
+  );
+}
