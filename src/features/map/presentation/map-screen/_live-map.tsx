@@ -1,5 +1,4 @@
 import {
-  lazy,
   memo,
   type ReactNode,
   Suspense,
@@ -20,11 +19,9 @@ import type { Camera, Frame } from '../../domain/camera';
 import type { Director } from '../../domain/director';
 import type { Selection } from '../../domain/selection';
 import { selectionAt } from '../../domain/tap';
+import { MapView } from '../map-view';
 import { useAim } from './_use-aim';
 import { useScene } from './_use-scene';
-
-/** MapLibre is the web app's largest part, and only this screen needs it. */
-const MapView = lazy(() => import('../map-view/map-view'));
 
 interface Props {
   readonly director: Director;

@@ -1,0 +1,281 @@
+import type { Page } from '@playwright/test';
+
+import { buildFeed } from '../test/feed-builder';
+import { BEND, MAP_FEED, MEETING, NOON, PLACES, TODAY } from '../test/map-feed';
+import { hasRealFeeds } from '../test/real-feeds';
+import { expect, expectAccessible, expectNothingClipped, test } from './support';
+import type { App } from './support/app';
+import { MapDriver } from './support/map';
+
+const FEED = buildFeed(MAP_FEED);
+const at = (time: string) => `${TODAY}T${time}-05:00`;
+
+async function openMap(page: Page, app: App, path = '/map') {
+  await app.serveFeed('US', FEED);
+  await app.open(path, { at: NOON });
+  const map = new MapDriver(page);
+  await map.settle();
+  return map;
+}
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first();
+const title = (page: Page) =>
+  page.getByTestId('map-screen').getByRole('heading', { level: 1 });
+
+// The camera jumps, which spares the tests its flights.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('shows the trains on the network, and more as it is zoomed in', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app);
+  await expect(
+    page.getByText('Positions calculated from timetable')
+  ).toBeVisible();
+  expect(await map.values('dots', 'label')).toEqual([
+    '40',
+    '41',
+    '5 · Tue',
+    '5 · Wed',
+    '7/27',
+  ]);
+  await expect.poll(() => map.drawn('network')).not.toEqual([]);
+  expect(await map.drawn('network-approximate')).not.toEqual([]);
+  expect(await map.drawn('numbers')).toEqual([]);
+
+  await expect(title(page)).toHaveText('6 trains');
+  await expect(page.getByTestId('train-row').nth(1)).toHaveAccessibleName(
+    'Slow 5, Wednesday departure, Willow to Yew, Scheduled between Willow and Yew'
+  );
+  await expectAccessible(page);
+  await expectNothingClipped(page);
+
+  await map.lookAt(BEND, 6);
+  await expect.poll(() => map.values('numbers', 'label')).toEqual(['7/27']);
+
+  await map.lookAt(PLACES.B, 8.9);
+  expect(await map.drawn('stations')).toEqual([]);
+  await map.lookAt(PLACES.B, 9);
+  await expect.poll(() => map.values('station-names', 'name')).toEqual(['Birch']);
+
+  await map.lookAt(BEND, 14);
+  await expect.poll(() => map.drawn('detail')).not.toEqual([]);
+});
+
+test('taps open a train, a station or a choice, and Back steps through them', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app);
+  const overview = await map.zoom();
+
+  await map.tap(BEND, 20);
+  await expect(title(page)).toHaveText('Plains 7');
+  await expect.poll(() => map.values('piece', 'behind')).toEqual([false, true]);
+  await expect
+    .poll(() => map.values('stops', 'name'))
+    .toEqual(expect.arrayContaining(['Alder', 'Birch']));
+  await expectAccessible(page);
+
+  await button(page, /Plains 27/).click();
+  await expect(title(page)).toHaveText('Plains 27');
+
+  await map.lookAt(PLACES.E, 10);
+  await expect.poll(() => map.values('stations', 'name')).toEqual(['Elm']);
+  await map.tap(PLACES.E, -20);
+  await expect(title(page)).toHaveText('Elm');
+  await expect(page.getByTestId('board-row').first()).toBeVisible();
+  await expect(page).toHaveURL('/map?market=US&station=E');
+
+  await map.lookAt(MEETING, 7);
+  await map.tap(MEETING);
+  await expect(title(page)).toHaveText('Which one?');
+  await expectAccessible(page);
+  await button(page, /^River 41/).click();
+  await expect(title(page)).toHaveText('River 41');
+
+  await page.goBack();
+  await expect(button(page, /^River 40/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveText('Elm');
+  await page.goBack();
+  await expect(title(page)).toHaveText('Plains 27');
+  await page.goForward();
+  await expect(title(page)).toHaveText('Elm');
+  for (const next of ['Plains 27', 'Plains 7', '6 trains']) {
+    await button(page, 'Back').click();
+    await expect(title(page)).toHaveText(next);
+  }
+  await expect(page).toHaveURL('/map');
+  await expect.poll(() => map.zoom()).toBeCloseTo(overview);
+  await expect.poll(() => map.drawn('piece')).toEqual([]);
+});
+
+test('follows a train each second, clear of the sheet, until the user pans', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app, `/map?train=40&date=${TODAY}`);
+  const sheetTop = (await title(page).boundingBox())!.y;
+  const along = (minutes: number) => ({ lat: 35, lon: -89 + minutes / 60 });
+  const xOf = async (minutes: number) => (await map.pointOf(along(minutes))).x;
+  // Well within the 15 seconds of the slow pace.
+  const soon = { timeout: 8000 };
+
+  await map.lookAt(MEETING, 10);
+  await app.setTime(at('12:02:00'));
+  await expect.poll(() => xOf(2), soon).toBeCloseTo(195, 0);
+  expect((await map.pointOf(along(2))).y).toBeLessThan(sheetTop - 100);
+
+  await map.pan(60);
+  const panned = await xOf(2);
+  await app.setTime(at('12:03:00'));
+  await expect
+    .poll(async () => (await map.drawn('dot-glow'))[0]?.lon, soon)
+    .toBeCloseTo(along(3).lon, 3);
+  expect(await xOf(2)).toBe(panned);
+
+  await button(page, 'Keep the train in view').click();
+  await expect.poll(() => xOf(3)).toBeCloseTo(195, 0);
+  await expect(button(page, 'Keep the train in view')).toBeHidden();
+});
+
+test('rests on another tab, and is right at once on return', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app, '/map?market=US&station=B');
+  await map.lookAt(BEND, 9);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await app.setTime(at('14:00:00'));
+  await page.waitForTimeout(2500);
+  expect(await map.held('dots')).toContain('7/27');
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(title(page)).toHaveText('Birch');
+  await button(page, 'Show all trains').click();
+  await expect(title(page)).toHaveText('4 trains');
+  await expect
+    .poll(() => map.values('dots', 'label'), { timeout: 8000 })
+    .toEqual(['27', '5 · Tue', '5 · Wed', '7']);
+});
+
+test('other screens open the map on their train, in its market', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', FEED);
+  await app.serveFeed('PT', buildFeed(MAP_FEED));
+  await app.open(`/map?market=US&station=C`, {
+    at: NOON,
+    prefs: { marketCode: 'PT' },
+  });
+  await expect(title(page)).toHaveText('Cedar');
+
+  await page.goto(`/train?market=US&id=41&date=${TODAY}`);
+  await button(page, 'Show on map').click();
+  await expect(title(page)).toHaveText('River 41');
+  const map = new MapDriver(page);
+  await expect.poll(() => map.values('dot-glow', 'label')).toEqual(['41']);
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveText('6 trains');
+
+  await page.goto('/map?train=999&date=x');
+  await expect(page.getByText('Train not found')).toBeVisible();
+});
+
+test('asks for location only from its row, then shows the nearest stations', async ({
+  page,
+  app,
+  context,
+}) => {
+  await page.addInitScript(() => {
+    const { geolocation } = navigator;
+    const ask = geolocation.getCurrentPosition.bind(geolocation);
+    geolocation.getCurrentPosition = (...args) => {
+      document.body.dataset.asked = 'yes';
+      ask(...args);
+    };
+  });
+  const map = await openMap(page, app);
+  await expect(button(page, 'Use my location')).toBeVisible();
+  await expect(button(page, /^My location/)).toBeHidden();
+  await expect(page.locator('body')).not.toHaveAttribute('data-asked');
+
+  await context.setGeolocation({ latitude: 40.1, longitude: -98.8 });
+  await context.grantPermissions(['geolocation']);
+  await button(page, 'Use my location').click();
+  await expect(page.getByTestId('station-row').first()).toContainText('Birch');
+  await expect.poll(() => map.values('marks', 'user')).toEqual([true]);
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await expect(button(page, 'Use my location')).toBeHidden();
+  await button(page, /^My location/).click();
+  await button(page, /^Cedar/).click();
+  await expect(title(page)).toHaveText('Cedar');
+});
+
+test('without WebGL the list and the boards still work', async ({
+  page,
+  app,
+}) => {
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  app.expectError(/WebGL/);
+  await app.serveFeed('US', FEED);
+  await app.open('/map', { at: NOON });
+  await expect(page.getByText('The map cannot be shown')).toBeVisible();
+  await button(page, /^Slow 5, Tuesday/).click();
+  await expect(title(page)).toHaveText('Slow 5');
+});
+
+test.describe('on a wide, dark screen', () => {
+  test.use({
+    viewport: { width: 1280, height: 800 },
+    colorScheme: 'dark',
+    contextOptions: { reducedMotion: 'no-preference' },
+  });
+
+  test('works by keyboard, gives credit and follows the theme', async ({
+    page,
+    app,
+  }) => {
+    const map = await openMap(page, app);
+    await expectAccessible(page);
+
+    const row = button(page, /^Plains 7\/27/);
+    await row.press('Enter');
+    await expect(title(page)).toHaveText('Plains 7');
+    await expect
+      .poll(async () => (await map.pointOf(BEND)).x)
+      .toBeCloseTo((416 + 1280) / 2, 0);
+    await page.keyboard.press('Tab');
+    await expect(button(page, 'Back')).toBeFocused();
+
+    await page.emulateMedia({ colorScheme: 'light' });
+    await map.settle();
+    await expect.poll(() => map.values('dot-glow', 'label')).toEqual(['7/27']);
+
+    await page.keyboard.press('Enter');
+    await expect(row).toBeFocused();
+
+    await button(page, 'Credits').click();
+    await expect(page.getByRole('link', { name: 'Amtrak' })).toBeVisible();
+    await expect(page.getByRole('link', { name: 'OpenStreetMap' })).toBeVisible();
+    await expectAccessible(page);
+  });
+});
+
+test('lists and draws the 126 runs of Amtrak’s feed', async ({ page, app }) => {
+  test.skip(!hasRealFeeds, 'Needs FEEDS_DIR.');
+  await app.open('/map', { at: '2027-01-06T22:07:30Z' });
+  await expect(title(page)).toHaveText('126 trains');
+  const map = new MapDriver(page);
+  await map.settle();
+  const labels: string[] = await map.values('dots', 'label');
+  expect(labels.flatMap((label) => label.split('/'))).toHaveLength(126);
+});

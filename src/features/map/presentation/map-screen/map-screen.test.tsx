@@ -1,0 +1,180 @@
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { okAsync } from 'neverthrow';
+import { AppState, Platform, Text } from 'react-native';
+
+import { createLocationStore, LocationProvider } from '@/features/location';
+import { TimetableProvider } from '@/features/timetable';
+import { MARKETS } from '@/features/timetable/domain';
+
+import { importFixture } from '../../../../../test/feed-builder';
+import { BEND, MAP_FEED, NOON, PLACES } from '../../../../../test/map-feed';
+import { native } from '../../../../../test/maplibre-stand-in';
+import { readyTimetableStore } from '../../../../../test/ready-timetable';
+import { renderScreen } from '../../../../../test/render';
+import { MapScreen, MapStep } from '.';
+
+jest.mock('@maplibre/maplibre-react-native', () =>
+  require('../../../../../test/maplibre-stand-in')
+);
+jest.mock('../../basemap/open-basemap', () => ({
+  openBasemap: () =>
+    require('neverthrow').okAsync({
+      tilesUrl: 'pmtiles://file:///basemap.pmtiles',
+      glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
+    }),
+}));
+jest.mock('@/features/follow', () => ({ FollowControls: () => null }));
+
+let snapshot;
+beforeAll(async () => {
+  snapshot = { timetable: await importFixture(MAP_FEED), live: null };
+});
+
+const LAYOUT = { nativeEvent: { layout: { width: 390, height: 780 } } };
+
+async function showMap(url = '/map') {
+  native.moves = [];
+  native.underTap = [];
+  const timetables = readyTimetableStore(snapshot);
+  const location = createLocationStore({
+    checkAccess: async () => 'askable',
+    askAccess: async () => 'granted',
+    findPlace: () => okAsync(PLACES.C),
+    openSettings: null,
+  });
+  const view = await renderScreen(<Text>Home</Text>, {
+    at: NOON,
+    url,
+    routes: { 'map/_layout': MapScreen, 'map/index': MapStep },
+    wrapper: ({ children }) => (
+      <TimetableProvider value={timetables}>
+        <LocationProvider value={location}>{children}</LocationProvider>
+      </TimetableProvider>
+    ),
+  });
+  fireEvent(screen.getByTestId('map-screen'), 'layout', LAYOUT);
+  fireEvent(screen.getByLabelText('Expand the panel'), 'layout', LAYOUT);
+  await screen.findByTestId('native-map');
+  await act(async () => {});
+  return { ...view, timetables };
+}
+
+const textOf = (id) => screen.getByTestId(`source-${id}`).props.data;
+const valuesOf = (id, name) =>
+  JSON.parse(textOf(id)).features.map(({ properties }) => properties[name]);
+const emit = (event, nativeEvent) =>
+  act(async () =>
+    screen.getByTestId('native-map').props[event]({ nativeEvent })
+  );
+const pass = (seconds) =>
+  act(async () => jest.advanceTimersByTime(seconds * 1000));
+
+async function lookAt({ lat, lon }, zoom, how = {}) {
+  native.zoom = zoom;
+  const event = { center: [lon, lat], zoom, userInteraction: true, ...how };
+  await emit('onRegionWillChange', event);
+  await emit('onRegionDidChange', event);
+}
+
+const tap = ({ lat, lon }) =>
+  emit('onPress', { lngLat: [lon, lat], point: [0, 0] });
+
+test('gives the phone a valid style, and its sources as text', async () => {
+  await showMap();
+  const style = JSON.parse(screen.getByTestId('native-map').props.mapStyle);
+  const layers = screen.getAllByTestId('native-layer').map((it) => it.props.spec);
+  for (const { beforeId, ...layer } of layers) {
+    if (beforeId) expect(style.layers.map(({ id }) => id)).toContain(beforeId);
+    style.layers.push(layer);
+    const data = JSON.parse(textOf(layer.source));
+    style.sources[layer.source] = { type: 'geojson', data };
+  }
+  expect(validateStyleMin(style)).toEqual([]);
+  expect(valuesOf('dots', 'label')).toContain('7/27');
+  expect(valuesOf('network', 'approximate')).toEqual([false, true]);
+  expect(
+    layers.filter((it) => it.source === 'dots' && it.layout?.['text-field'])
+  ).toEqual([]);
+});
+
+test('redraws every 15 s, each second from zoom 9, and never in the background', async () => {
+  await showMap();
+  let drawn = textOf('dots');
+  const hasMoved = () => drawn !== (drawn = textOf('dots'));
+  await pass(13);
+  expect(hasMoved()).toBe(false);
+  await pass(2);
+  expect(hasMoved()).toBe(true);
+
+  await lookAt(BEND, 9);
+  hasMoved();
+  await pass(1);
+  expect(hasMoved()).toBe(true);
+
+  const turn = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      for (const [, notify] of AppState.addEventListener.mock.calls) notify(state);
+    });
+  await turn('background');
+  hasMoved();
+  await pass(2 * 3600);
+  expect(hasMoved()).toBe(false);
+  await turn('active');
+  expect(valuesOf('dots', 'label')).toEqual(['5 · Tue', '5 · Wed', '7', '27']);
+});
+
+test('a tap opens a train or a named station, and Back steps out again', async () => {
+  await showMap();
+  await lookAt(BEND, 9);
+  await tap(BEND);
+  expect(screen.getByRole('heading', { name: 'Plains 7' })).toBeTruthy();
+  expect(valuesOf('stops', 'behind')).toEqual([true, false, false, false]);
+
+  native.underTap = [{ properties: { station: 'E' } }];
+  await tap({ lat: 30, lon: -80 });
+  expect(screen.getByRole('heading', { name: 'Elm' })).toBeTruthy();
+
+  // What Android's Back does.
+  await act(async () => router.back());
+  expect(screen.getByRole('heading', { name: 'Plains 7' })).toBeTruthy();
+  await act(async () => router.back());
+  expect(screen.getByRole('heading', { name: '6 trains' })).toBeTruthy();
+  expect(valuesOf('stops', 'behind')).toEqual([]);
+});
+
+test('on Android the camera’s own flight is not taken for a pan', async () => {
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  await showMap('/map?train=7&date=2027-01-06');
+  const { zoom } = native.moves.at(-1);
+  await lookAt(BEND, zoom, { animated: true });
+  expect(screen.queryByLabelText('Keep the train in view')).toBeNull();
+  await lookAt(PLACES.A, zoom, { animated: false });
+  expect(screen.getByLabelText('Keep the train in view')).toBeTruthy();
+  os.restore();
+});
+
+test('what is open outlives a new timetable, but not a new market', async () => {
+  const { timetables } = await showMap('/map?market=US&train=40&date=2027-01-06');
+  jest.useRealTimers();
+  const trips = MAP_FEED.trips.slice(3);
+  const timetable = await importFixture({ ...MAP_FEED, trips });
+  jest.useFakeTimers({ now: new Date(NOON) });
+  await act(async () => timetables.setState({ snapshot: { timetable, live: null } }));
+  expect(screen.getByRole('heading', { name: 'River 40' })).toBeTruthy();
+  expect(valuesOf('dots', 'rank')).toEqual([2, 0]);
+
+  await act(async () => timetables.setState({ market: MARKETS.PT }));
+  expect(screen.getByRole('heading', { name: '2 trains' })).toBeTruthy();
+  expect(native.moves.at(-1).center[0]).toBeCloseTo(-8, 0);
+});
+
+test('“My location” appears only once the row has been given permission', async () => {
+  await showMap();
+  expect(screen.queryByLabelText('My location')).toBeNull();
+  await act(async () => fireEvent.press(screen.getByText('Use my location')));
+  expect(screen.getAllByTestId('station-row')[0]).toHaveTextContent(/^Cedar/);
+  expect(screen.getByLabelText('My location')).toBeTruthy();
+});
