@@ -3,7 +3,12 @@ import type { Page } from '@playwright/test';
 import { buildFeed } from '../test/feed-builder';
 import { BEND, MAP_FEED, MEETING, NOON, PLACES, TODAY } from '../test/map-feed';
 import { hasRealFeeds } from '../test/real-feeds';
-import { expect, expectAccessible, expectNothingClipped, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  expectNothingClipped,
+  test,
+} from './support';
 import type { App } from './support/app';
 import { MapDriver } from './support/map';
 
@@ -58,7 +63,9 @@ test('shows the trains on the network, and more as it is zoomed in', async ({
   await map.lookAt(PLACES.B, 8.9);
   expect(await map.drawn('stations')).toEqual([]);
   await map.lookAt(PLACES.B, 9);
-  await expect.poll(() => map.values('station-names', 'name')).toEqual(['Birch']);
+  await expect
+    .poll(() => map.values('station-names', 'name'))
+    .toEqual(['Birch']);
 
   await map.lookAt(BEND, 14);
   await expect.poll(() => map.drawn('detail')).not.toEqual([]);
@@ -265,7 +272,9 @@ test.describe('on a wide, dark screen', () => {
 
     await button(page, 'Credits').click();
     await expect(page.getByRole('link', { name: 'Amtrak' })).toBeVisible();
-    await expect(page.getByRole('link', { name: 'OpenStreetMap' })).toBeVisible();
+    await expect(
+      page.getByRole('link', { name: 'OpenStreetMap' })
+    ).toBeVisible();
     await expectAccessible(page);
   });
 });

@@ -44,8 +44,18 @@ export const MAP_FEED: FeedSpec = {
   },
   trips: [
     { number: '5', route: 'Slow', calls: 'W 06:00, Y 54:00' },
-    { number: '7', route: 'Plains', shape: 'north', calls: `${TOGETHER}, D 15:00` },
-    { number: '27', route: 'Plains', shape: 'south', calls: `${TOGETHER}, H 15:00` },
+    {
+      number: '7',
+      route: 'Plains',
+      shape: 'north',
+      calls: `${TOGETHER}, D 15:00`,
+    },
+    {
+      number: '27',
+      route: 'Plains',
+      shape: 'south',
+      calls: `${TOGETHER}, H 15:00`,
+    },
     { number: '40', route: 'River', shape: 'east', calls: 'E 11:00, F 13:00' },
     { number: '41', route: 'River', shape: 'west', calls: 'F 11:00, E 13:00' },
   ],

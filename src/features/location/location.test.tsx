@@ -64,7 +64,10 @@ test('forgets the place when permission is withdrawn', async () => {
 
   check.mockResolvedValue(answer('denied', false));
   await store.check();
-  expect(store.getState()).toEqual({ access: 'blocked', fix: { status: 'none' } });
+  expect(store.getState()).toEqual({
+    access: 'blocked',
+    fix: { status: 'none' },
+  });
 });
 
 test('gives up on a fix that never comes', async () => {

@@ -36,8 +36,16 @@ function inTime<T>(work: Promise<T>): Promise<T> {
 }
 
 export const deviceLocator: Locator = {
-  checkAccess: () =>
-    getForegroundPermissionsAsync().then(toAccess, unavailable),
+  async checkAccess(last) {
+    const access = await getForegroundPermissionsAsync().then(
+      toAccess,
+      unavailable
+    );
+    // A browser that has allowed it for this visit may still report "prompt".
+    return isBrowser && last === 'granted' && access === 'askable'
+      ? last
+      : access;
+  },
   askAccess: () =>
     requestForegroundPermissionsAsync().then(toAccess, unavailable),
   findPlace: () =>

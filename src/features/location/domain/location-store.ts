@@ -41,7 +41,9 @@ export function createLocationStore(locator: Locator): LocationStore {
   return {
     ...store,
     openSettings: locator.openSettings,
-    check: async () => void setAccess(await locator.checkAccess()),
+    async check() {
+      setAccess(await locator.checkAccess(store.getState().access));
+    },
     ask: async () => setAccess(await locator.askAccess()),
     async locate() {
       const { access, fix } = store.getState();

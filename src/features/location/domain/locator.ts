@@ -6,8 +6,10 @@ import type { LatLon } from '@/core/geo';
 export type LocationAccess = 'askable' | 'granted' | 'blocked';
 
 export interface Locator {
-  /** Never shows a prompt. */
-  readonly checkAccess: () => Promise<LocationAccess>;
+  /** Never shows a prompt. `last` is what was known before. */
+  readonly checkAccess: (
+    last: LocationAccess | null
+  ) => Promise<LocationAccess>;
   readonly askAccess: () => Promise<LocationAccess>;
   readonly findPlace: () => ResultAsync<LatLon, unknown>;
   /** Null where an app cannot open those settings. */

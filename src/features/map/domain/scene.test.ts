@@ -69,7 +69,9 @@ describe('dots', () => {
     const timetable = await importFixture({
       trips: [{ number, calls: 'A 11:00, B 13:00' }],
     });
-    expect(labelsOf(painted({ timetable, live: null }, noon))).toEqual([number]);
+    expect(labelsOf(painted({ timetable, live: null }, noon))).toEqual([
+      number,
+    ]);
   });
 
   test('a row is spoken as one sentence', () => {
@@ -87,7 +89,9 @@ describe('dots', () => {
 });
 
 test('the network tells a straight guess from track', () => {
-  const features = featuresOf(networkText(snapshot.timetable, WHOLE_NETWORK, 40));
+  const features = featuresOf(
+    networkText(snapshot.timetable, WHOLE_NETWORK, 40)
+  );
   const guess = features.find((it) => it.properties.approximate);
   expect(features).toHaveLength(2);
   expect(guess.geometry.coordinates.map((line) => line[0][1])).toEqual([45]);
@@ -156,10 +160,11 @@ describe('a tap', () => {
   });
 
   test('offers a choice where things overlap', () => {
-    expect(tap(MEETING, 3).trains.map((it) => it.trainId).sort()).toEqual([
-      '40',
-      '41',
-    ]);
+    expect(
+      tap(MEETING, 3)
+        .trains.map((it) => it.trainId)
+        .sort()
+    ).toEqual(['40', '41']);
     expect(tap(PLACES.B, 0, noon + 35 * 60)).toEqual({
       kind: 'choice',
       trains: [run('7')],
@@ -199,7 +204,11 @@ describe('the camera', () => {
 
 test('the nearest stations come nearest first', () => {
   const nearest = nearestStations(snapshot.timetable, { lat: 40, lon: -98.8 });
-  expect(nearest.slice(0, 3).map((it) => it.station.id)).toEqual(['B', 'C', 'A']);
+  expect(nearest.slice(0, 3).map((it) => it.station.id)).toEqual([
+    'B',
+    'C',
+    'A',
+  ]);
 });
 
 test.each([
@@ -218,7 +227,9 @@ describeRealFeeds('on Amtrak', () => {
     const now = epochOf('2027-01-06T22:07:30Z');
     const labels = labelsOf(painted(real, now));
     expect(dotsAt(real, now).flat()).toHaveLength(126);
-    expect(labels).toEqual(expect.arrayContaining(['7/27 · Tue', '7/27 · Wed']));
+    expect(labels).toEqual(
+      expect.arrayContaining(['7/27 · Tue', '7/27 · Wed'])
+    );
     expect(new Set(labels).size).toBe(labels.length);
   });
 });

@@ -2,7 +2,11 @@ import { useEffect } from 'react';
 
 import type { LatLon } from '@/core/geo';
 import { useClock } from '@/core/time';
-import { useMarket, useSnapshotIfReady, useTimetableStore } from '@/features/timetable';
+import {
+  useMarket,
+  useSnapshotIfReady,
+  useTimetableStore,
+} from '@/features/timetable';
 
 import { aimFor } from '../../domain/aim';
 import type { Director } from '../../domain/director';

@@ -39,7 +39,7 @@ async function showMap(url = '/map') {
   native.underTap = [];
   const timetables = readyTimetableStore(snapshot);
   const location = createLocationStore({
-    checkAccess: async () => 'askable',
+    checkAccess: async (last) => last ?? 'askable',
     askAccess: async () => 'granted',
     findPlace: () => okAsync(PLACES.C),
     openSettings: null,
@@ -84,7 +84,9 @@ const tap = ({ lat, lon }) =>
 test('gives the phone a valid style, and its sources as text', async () => {
   await showMap();
   const style = JSON.parse(screen.getByTestId('native-map').props.mapStyle);
-  const layers = screen.getAllByTestId('native-layer').map((it) => it.props.spec);
+  const layers = screen
+    .getAllByTestId('native-layer')
+    .map((it) => it.props.spec);
   for (const { beforeId, ...layer } of layers) {
     if (beforeId) expect(style.layers.map(({ id }) => id)).toContain(beforeId);
     style.layers.push(layer);
@@ -116,7 +118,8 @@ test('redraws every 15 s, each second from zoom 9, and never in the background',
   const turn = (state) =>
     act(async () => {
       AppState.currentState = state;
-      for (const [, notify] of AppState.addEventListener.mock.calls) notify(state);
+      for (const [, notify] of AppState.addEventListener.mock.calls)
+        notify(state);
     });
   await turn('background');
   hasMoved();
@@ -157,12 +160,16 @@ test('on Android the camera’s own flight is not taken for a pan', async () => 
 });
 
 test('what is open outlives a new timetable, but not a new market', async () => {
-  const { timetables } = await showMap('/map?market=US&train=40&date=2027-01-06');
+  const { timetables } = await showMap(
+    '/map?market=US&train=40&date=2027-01-06'
+  );
   jest.useRealTimers();
   const trips = MAP_FEED.trips.slice(3);
   const timetable = await importFixture({ ...MAP_FEED, trips });
   jest.useFakeTimers({ now: new Date(NOON) });
-  await act(async () => timetables.setState({ snapshot: { timetable, live: null } }));
+  await act(async () =>
+    timetables.setState({ snapshot: { timetable, live: null } })
+  );
   expect(screen.getByRole('heading', { name: 'River 40' })).toBeTruthy();
   expect(valuesOf('dots', 'rank')).toEqual([2, 0]);
 
