@@ -36,14 +36,17 @@ export class MapDriver {
     return [...new Set(features.map((feature) => feature[property]))].sort();
   }
 
-  /** The labels in a source's data, whether the map is on screen or not. */
-  held(source: string) {
-    return this.holder.evaluate(async ({ map }: Holder, id) => {
-      const data = await map.getSource<GeoJSONSource>(id)!.getData();
-      return (data as GeoJSON.FeatureCollection).features.map(
-        ({ properties }) => properties?.label
-      );
-    }, source);
+  /** One property in a source's data, whether the map is on screen or not. */
+  held(source: string, property: string) {
+    return this.holder.evaluate(
+      async ({ map }: Holder, [id, name]) => {
+        const data = await map.getSource<GeoJSONSource>(id)!.getData();
+        return (data as GeoJSON.FeatureCollection).features.map(
+          ({ properties }) => properties?.[name]
+        );
+      },
+      [source, property] as const
+    );
   }
 
   /** Waits until there are dots, and the map has nothing left to do. */

@@ -1,4 +1,3 @@
-import { routeColor, sectionsNumber } from '@/features/train-look/domain';
 import {
   gatherDots,
   isSameRun,
@@ -13,6 +12,7 @@ import {
   trainOf,
   wallClock,
 } from '@/features/timetable/domain';
+import { routeColor, sectionsNumber } from '@/features/train-look/domain';
 
 import { collection, pointFeature } from './geojson-text';
 

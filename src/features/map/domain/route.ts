@@ -1,4 +1,3 @@
-import { routeColor } from '@/features/train-look/domain';
 import {
   type Progress,
   type Shape,
@@ -6,6 +5,7 @@ import {
   type Timetable,
   type TrainRun,
 } from '@/features/timetable/domain';
+import { routeColor } from '@/features/train-look/domain';
 
 import { collection, type Line, linesFeature, lineText } from './geojson-text';
 

@@ -1,3 +1,6 @@
+import { fromThrowable } from 'neverthrow';
+import { z } from 'zod';
+
 import type { RunName } from '@/features/timetable/domain';
 
 /** What is open in the map's sheet. Names, since a timetable can be replaced. */
@@ -28,20 +31,34 @@ export function selectionOf(
 /** The most that a choice offers. */
 export const LONGEST_CHOICE = 12;
 
-const listOf = (value: Query[string]): string[] =>
-  [value ?? []].flat().filter(Boolean).slice(0, LONGEST_CHOICE);
+/** Ids may hold any character, and the router joins a list with commas. */
+const CHOICE = z.object({
+  trains: z
+    .array(z.object({ trainId: z.string(), serviceDate: z.string() }))
+    .max(LONGEST_CHOICE),
+  stations: z.array(z.string()).max(LONGEST_CHOICE),
+});
 
-/** Reads the links of `mapPath`, where a repeated name makes a choice. */
+const readChoice = fromThrowable((text: string) => {
+  const { trains, stations } = CHOICE.parse(JSON.parse(text));
+  return selectionOf(trains, stations);
+});
+
+const firstOf = (value: Query[string]): string => [value].flat()[0] ?? '';
+
+/** Reads the links of `mapPath` and of `toQuery`. */
 export function fromQuery(query: Query): Selection {
   if (query.nearby) return { kind: 'nearby' };
-  const dates = listOf(query.date);
-  return selectionOf(
-    listOf(query.train).map((trainId, index) => ({
-      trainId,
-      serviceDate: dates[index] ?? '',
-    })),
-    listOf(query.station)
-  );
+  if (query.choice) {
+    return readChoice(firstOf(query.choice)).unwrapOr({ kind: 'none' });
+  }
+  const name = {
+    trainId: firstOf(query.train),
+    serviceDate: firstOf(query.date),
+  };
+  if (name.trainId) return { kind: 'train', name };
+  const id = firstOf(query.station);
+  return id ? { kind: 'station', id } : { kind: 'none' };
 }
 
 export function toQuery(selection: Selection): Query {
@@ -59,9 +76,10 @@ export function toQuery(selection: Selection): Query {
       };
     case 'choice':
       return {
-        train: selection.trains.map((name) => name.trainId),
-        date: selection.trains.map((name) => name.serviceDate),
-        station: [...selection.stations],
+        choice: JSON.stringify({
+          trains: selection.trains,
+          stations: selection.stations,
+        }),
       };
   }
 }

@@ -1,11 +1,11 @@
 import { type Bounds, type LatLon, metresBetween } from '@/core/geo';
-import { routeColor } from '@/features/train-look/domain';
 import type {
   Progress,
   Station,
   Timetable,
   TrainRun,
 } from '@/features/timetable/domain';
+import { routeColor } from '@/features/train-look/domain';
 
 import { collection, pointFeature } from './geojson-text';
 

@@ -59,20 +59,17 @@ export function wordDot(
     focusOf(first, progressOf(snapshot, first, now))
   );
   const setOut = setsOutAt(snapshot.timetable, dot[0]!.run);
+  const day = hasNamesake
+    ? t('map.trains.day', { weekday: format.weekday(setOut) })
+    : null;
   return {
     run: { trainId: first.trainId, serviceDate: first.serviceDate },
     train: first.train,
     name,
     journey,
     progress,
-    day: hasNamesake ? format.weekdayShort(setOut) : null,
+    day,
     next,
-    spoken: sentence(
-      name,
-      hasNamesake && t('map.trains.day', { weekday: format.weekday(setOut) }),
-      journey,
-      progress,
-      next.status?.spoken
-    ),
+    spoken: sentence(name, day, journey, progress, next.status?.spoken),
   };
 }

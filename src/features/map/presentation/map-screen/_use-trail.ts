@@ -15,6 +15,14 @@ import {
 
 const NOTHING: Selection = { kind: 'none' };
 
+/** Spelled out, or a reset takes back the query that first opened the tab. */
+const NO_QUERY = Object.fromEntries(
+  ['market', 'train', 'date', 'station', 'choice', 'nearby'].map((name) => [
+    name,
+    undefined,
+  ])
+);
+
 export interface Trail {
   readonly selection: Selection;
   readonly open: (selection: Selection) => void;
@@ -49,7 +57,7 @@ export function useTrail(): Trail {
 
   const close = useCallback(() => {
     const { navigation, name } = latest.current;
-    navigation.reset({ index: 0, routes: [{ name }] });
+    navigation.reset({ index: 0, routes: [{ name, params: NO_QUERY }] });
   }, []);
 
   // A new link brings its market; a new market leaves the old one's links.
@@ -62,14 +70,16 @@ export function useTrail(): Trail {
     else close();
   }, [query, linked, code, close]);
 
-  const [open, swap] = useMemo(() => {
-    const by = (step: 'push' | 'replace') => (next: Selection) => {
+  const go = useCallback(
+    (step: 'push' | 'replace', next: Selection) => {
       if (isSameSelection(next, latest.current.selection)) return;
       const params = { market: code, ...toQuery(next) };
       router[step]({ pathname: '/map', params });
-    };
-    return [by('push'), by('replace')] as const;
-  }, [code]);
+    },
+    [code]
+  );
+  const open = useCallback((next: Selection) => go('push', next), [go]);
+  const swap = useCallback((next: Selection) => go('replace', next), [go]);
 
   const back = useCallback(() => {
     const { state, navigation } = latest.current;

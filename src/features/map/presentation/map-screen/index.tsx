@@ -1,7 +1,7 @@
 import { Navigator } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Sheet, type SheetCover, type SheetLevel } from '@/core/components';

@@ -16,11 +16,11 @@ import { renderScreen } from '../../../../../test/render';
 import { MapScreen, MapStep } from '.';
 
 jest.mock('@maplibre/maplibre-react-native', () =>
-  require('../../../../../test/maplibre-stand-in')
+  jest.requireActual('../../../../../test/maplibre-stand-in')
 );
 jest.mock('../../basemap/open-basemap', () => ({
   openBasemap: () =>
-    require('neverthrow').okAsync({
+    jest.requireActual('neverthrow').okAsync({
       tilesUrl: 'pmtiles://file:///basemap.pmtiles',
       glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
     }),

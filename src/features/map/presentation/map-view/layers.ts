@@ -9,7 +9,7 @@ import { MAP_FONTS } from '../../basemap/basemap-files';
 import { BASEMAP_PALETTES, type MapScheme } from '../../basemap/palette';
 import { RANK } from '../../domain/dots';
 import { ZOOM } from '../../domain/zooms';
-import { type Inks, INKS } from './inks';
+import { INKS, type Inks } from './inks';
 import { type SourceId, TRAIN_ICON } from './map-view-props';
 
 export type Layer =

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { EmptyState, List, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { UseLocationRow, useLocationAccess } from '@/features/location';
+import { useLocationAccess, UseLocationRow } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
 import { coverageAt, type RunName } from '@/features/timetable/domain';
 

@@ -14,7 +14,7 @@ export function StationRow({ station, subtitle, onOpen }: Props): ReactNode {
   return (
     <Row
       testID="station-row"
-      aria-label={sentence(station.name, subtitle)}
+      aria-label={sentence(station.name, station.code, subtitle)}
       leading={<Glyph icon="pin" tone="accent" />}
       title={station.name}
       detail={station.code}
