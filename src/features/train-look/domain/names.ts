@@ -28,7 +28,7 @@ export function sectionsName(trains: readonly Train[]): string {
     : distinct(trains.map(({ fullName }) => fullName)).join(' / ');
 }
 
-const US_ENDING = /( (Union|Penn) Station)?, [A-Z]{2}$/;
+const US_ENDING = /( (Union|Penn) (Station|Passenger Terminal))?, [A-Z]{2}$/;
 
 /** For a sentence or a list: "Chicago" for "Chicago Union Station, IL". */
 export const shortName = ({ name }: Station): string =>

@@ -8,8 +8,9 @@ import { routeColor } from '../domain';
 interface Props {
   readonly train: Train;
   readonly small?: boolean;
+  readonly tiny?: boolean;
 }
 
-export function TrainGlyph({ train, small }: Props): ReactNode {
-  return <Glyph icon="train" color={routeColor(train)} small={small} />;
+export function TrainGlyph({ train, ...size }: Props): ReactNode {
+  return <Glyph icon="train" color={routeColor(train)} {...size} />;
 }

@@ -66,7 +66,7 @@ export const TrainRow = memo(function TrainRow({
             </Text>
             <View style={styles.wraps}>
               <View style={styles.train}>
-                <TrainGlyph train={first.train} small />
+                <TrainGlyph train={first.train} tiny />
                 <Text
                   variant="detail"
                   tone={isOff ? 'muted' : 'text'}
@@ -137,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
   },
   main: { flex: 1, flexDirection: 'row', gap: space.sm },
   stacked: { flexDirection: 'column' },
-  lines: { gap: space.hair },
+  lines: { gap: space.xs },
   fills: { flex: 1 },
   shrinks: { flexShrink: 1 },
   wraps: {
