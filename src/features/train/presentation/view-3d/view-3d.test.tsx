@@ -1,0 +1,85 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import { RenderGuard, Text } from '@/core/components';
+import { TimetableProvider } from '@/features/timetable';
+import { findRun, trainRunOf } from '@/features/timetable/domain';
+
+import { importFixture } from '../../../../../test/feed-builder';
+import { readyTimetableStore } from '../../../../../test/ready-timetable';
+import { renderScreen } from '../../../../../test/render';
+import SpatialView from './_spatial-view';
+
+// Jest has no GL, so the phone's canvas gives way to one that runs on demand.
+const mockGl = {
+  render: jest.fn(),
+  debug: {},
+  domElement: { addEventListener() {}, removeEventListener() {} },
+};
+let mockFrame;
+let mockCanvasProps;
+jest.mock('@react-three/fiber/native', () => ({
+  Canvas: (props) => (mockCanvasProps = props).children,
+  useThree: (select) => select({ gl: mockGl }),
+  useFrame: (frame) => (mockFrame = frame),
+}));
+
+function draw() {
+  act(() => mockFrame({ size: { width: 390, height: 844 } }));
+  return mockGl.render.mock.lastCall[1].position.clone();
+}
+
+beforeEach(async () => {
+  mockGl.render.mockReset();
+  const timetable = await importFixture({
+    trips: [{ number: '48', calls: 'A 10:00, B 10:10' }],
+  });
+  const snapshot = { timetable, live: null };
+  const run = findRun(timetable, { trainId: '48', serviceDate: '2026-02-11' });
+  await renderScreen(
+    <TimetableProvider value={readyTimetableStore(snapshot)}>
+      <RenderGuard fallback={<Text>Fallback</Text>}>
+        <SpatialView trainRun={trainRunOf(snapshot, run)} />
+      </RenderGuard>
+    </TimetableProvider>,
+    { at: '2026-02-11T15:05:00Z' }
+  );
+});
+
+test('the train moves with the clock', () => {
+  const before = draw();
+  expect(screen.getByText('Heading east')).toBeTruthy();
+  jest.setSystemTime(Date.now() + 6000);
+  expect(draw().x - before.x).toBeCloseTo(100, 0);
+});
+
+test('a drag turns the camera and a pinch brings it closer', () => {
+  expect(mockCanvasProps.pointerEvents).toBe('none');
+  const first = draw();
+  const gesture = (id, change) =>
+    fireGestureHandler(getByGestureTestId(id), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.ACTIVE, ...change },
+      { state: State.END },
+    ]);
+  gesture('orbit-drag', { translationX: -200 });
+  const turned = draw();
+  expect(Math.sign(turned.z)).toBe(-Math.sign(first.z));
+  gesture('orbit-pinch', { scale: 1.5 });
+  expect(draw().z).toBeCloseTo(turned.z / 1.5);
+});
+
+test('a throw while drawing reaches the guard', () => {
+  const report = jest.spyOn(console, 'error').mockImplementation(() => {});
+  mockGl.render.mockImplementation(() => {
+    throw new Error('GL');
+  });
+  draw();
+  expect(screen.getByText('Fallback')).toBeTruthy();
+  report.mockRestore();
+});
