@@ -1,4 +1,4 @@
-import { type Feature as TileFeature,fromGeojsonVt } from '@maplibre/vt-pbf';
+import { type Feature as TileFeature, fromGeojsonVt } from '@maplibre/vt-pbf';
 import geojsonvt from 'geojson-vt';
 
 import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';

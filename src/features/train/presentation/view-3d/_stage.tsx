@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
 import { type CompassPoint, compassPoint } from './compass';
@@ -16,6 +16,8 @@ interface Props {
 
 /** With a priority, fiber leaves the drawing to us, where we can catch it. */
 const OWN_RENDER = 1;
+/** A standing train is drawn only this often, which spares the battery. */
+const IDLE_REDRAW_SEC = 1;
 
 /** Draws each frame, and throws to the nearest guard once it cannot. */
 export function Stage({ plan, orbit, readMetres, onHeading }: Props): null {
@@ -32,9 +34,18 @@ export function Stage({ plan, orbit, readMetres, onHeading }: Props): null {
     return () => domElement.removeEventListener('webglcontextlost', fail);
   }, [renderer]);
 
-  useFrame(({ size }) => {
+  const drawn = useRef({ inputs: [] as unknown[], age: 0 });
+  useFrame(({ size: { width, height } }, elapsed) => {
     try {
-      diorama.arrange(readMetres(), orbit.getState(), size.width / size.height);
+      const metres = readMetres();
+      const view = orbit.getState();
+      const inputs = [diorama, metres, view, width, height];
+      const last = drawn.current;
+      last.age += elapsed;
+      const isSame = inputs.every((input, i) => input === last.inputs[i]);
+      if (isSame && last.age < IDLE_REDRAW_SEC) return;
+      drawn.current = { inputs, age: 0 };
+      diorama.arrange(metres, view, width / height);
       renderer.render(diorama.scene, diorama.camera);
       onHeading(compassPoint(diorama.heading()));
     } catch (cause) {

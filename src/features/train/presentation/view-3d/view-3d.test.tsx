@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import { RenderGuard, Text } from '@/core/components';
-import { TimetableProvider } from '@/features/timetable';
+import { TimetableGate, TimetableProvider } from '@/features/timetable';
 import { findRun, trainRunOf } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../../test/feed-builder';
@@ -29,7 +29,7 @@ jest.mock('@react-three/fiber/native', () => ({
 }));
 
 function draw() {
-  act(() => mockFrame({ size: { width: 390, height: 844 } }));
+  act(() => mockFrame({ size: { width: 390, height: 844 } }, 0.016));
   return mockGl.render.mock.lastCall[1].position.clone();
 }
 
@@ -42,9 +42,11 @@ beforeEach(async () => {
   const run = findRun(timetable, { trainId: '48', serviceDate: '2026-02-11' });
   await renderScreen(
     <TimetableProvider value={readyTimetableStore(snapshot)}>
-      <RenderGuard fallback={<Text>Fallback</Text>}>
-        <SpatialView trainRun={trainRunOf(snapshot, run)} />
-      </RenderGuard>
+      <TimetableGate>
+        <RenderGuard fallback={<Text>Fallback</Text>}>
+          <SpatialView trainRun={trainRunOf(snapshot, run)} />
+        </RenderGuard>
+      </TimetableGate>
     </TimetableProvider>,
     { at: '2026-02-11T15:05:00Z' }
   );
@@ -57,20 +59,26 @@ test('the train moves with the clock', () => {
   expect(draw().x - before.x).toBeCloseTo(100, 0);
 });
 
+test('an unchanged picture is not drawn again at once', () => {
+  draw();
+  draw();
+  expect(mockGl.render).toHaveBeenCalledTimes(1);
+});
+
 test('a drag turns the camera and a pinch brings it closer', () => {
   expect(mockCanvasProps.pointerEvents).toBe('none');
   const first = draw();
-  const gesture = (id, change) =>
+  const gesture = (id, start, change) =>
     fireGestureHandler(getByGestureTestId(id), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
       { state: State.ACTIVE, ...change },
-      { state: State.END },
+      { state: State.END, ...change },
     ]);
-  gesture('orbit-drag', { translationX: -200 });
+  gesture('orbit-drag', { translationX: 0 }, { translationX: -200 });
   const turned = draw();
   expect(Math.sign(turned.z)).toBe(-Math.sign(first.z));
-  gesture('orbit-pinch', { scale: 1.5 });
+  gesture('orbit-pinch', { scale: 1 }, { scale: 1.5 });
   expect(draw().z).toBeCloseTo(turned.z / 1.5);
 });
 
