@@ -20,5 +20,6 @@ const isMissing = ([folder, wanted]) =>
 
 if (Object.entries(packagesOf('package-lock.json')).some(isMissing)) {
   console.error('Installing the dependencies.');
-  npm('ci', '--include=dev', '--no-audit', '--no-fund');
+  // `npm pack --dry-run` would pass its flag on.
+  npm('ci', '--dry-run=false', '--include=dev', '--no-audit', '--no-fund');
 }
