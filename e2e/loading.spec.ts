@@ -1,6 +1,7 @@
 import { buildSampleFeed } from '../cli/sample/sample-feed';
 import { buildFeed } from '../test/feed-builder';
 import { expect, expectAccessible, test } from './support';
+import { MapDriver } from './support/map';
 
 const AT = '2026-06-10T14:30:00Z';
 const NEXT_DAY = '2026-06-11T14:31:00Z';
@@ -9,6 +10,7 @@ const BOARD = '/station?market=US&id=A';
 const feedOf = (route: string) =>
   buildFeed({
     agency: 'Amtrak',
+    stops: { A: { lat: 40, lon: -100 }, B: { lat: 40, lon: -99 } },
     trips: [
       { route, number: '48', calls: 'A 10:00, B 11:00' },
       { route, number: '50', calls: 'A 12:00, B 13:00' },
@@ -23,6 +25,22 @@ async function sync(page, app) {
   await app.open(BOARD, { at: AT });
   await shows(page, 'Morning 50');
 }
+
+test('check 1: offline after a first sync, the map shows US dots', async ({
+  page,
+  app,
+}) => {
+  await sync(page, app);
+  await app.serveFeed('US', 'offline');
+  await app.open('/', { at: NEXT_DAY });
+  await page.getByRole('tab', { name: 'Map' }).click();
+  const map = new MapDriver(page);
+  await map.settle();
+  expect(await map.values('dots', 'label')).toEqual(['48']);
+  await shows(page, 'Positions calculated from timetable');
+  await shows(page, 'Offline – timetable from Jun 10, 2026');
+  await expect(page.getByText(/sign in/i)).toHaveCount(0);
+});
 
 test('with no cache and no connection it says so, and Retry mends it', async ({
   page,
