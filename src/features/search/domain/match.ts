@@ -23,38 +23,42 @@ export interface MatchQuery {
   readonly keyInText?: boolean;
 }
 
+export interface Match {
+  readonly entries: readonly number[];
+  /** Whether the query finds this `findableText` too. */
+  readonly finds: (text: string) => boolean;
+}
+
 function matchWords(
   { texts, keys }: WordIndex,
   words: readonly string[],
   { limit, keyInText }: MatchQuery
-): number[] {
-  if (words.length === 0) return [];
+): Match {
   const starts = words.map((word) => ` ${word}`);
-  const found = new Set<number>();
-  function offer(entry: number): void {
-    for (let i = 0; i < starts.length; i++) {
-      if (!texts[entry]!.includes(starts[i]!)) return;
-    }
-    if (found.size < limit) found.add(entry);
-  }
+  const finds = (text: string): boolean =>
+    starts.every((start) => text.includes(start));
+  if (words.length === 0) return { entries: [], finds };
 
+  const found = new Set<number>();
   for (const key of new Set([words.join(' '), ...(keyInText ? words : [])])) {
-    for (let at = -1; (at = keys.indexOf(key, at + 1)) >= 0;) offer(at);
+    for (let at = -1; (at = keys.indexOf(key, at + 1)) >= 0;) {
+      if (found.size < limit && finds(texts[at]!)) found.add(at);
+    }
   }
-  const rarest = starts.reduce((a, b) => (b.length > a.length ? b : a));
-  for (let entry = 0; entry < texts.length; entry++) {
-    if (!texts[entry]!.includes(rarest)) continue;
-    offer(entry);
-    if (found.size >= limit) break;
+  const longest = starts.reduce((a, b) => (b.length > a.length ? b : a));
+  let room = limit - found.size;
+  for (let at = 0; room > 0 && at < texts.length; at++) {
+    if (!texts[at]!.includes(longest) || !finds(texts[at]!)) continue;
+    room = limit - found.add(at).size;
   }
-  return Array.from(found);
+  return { entries: Array.from(found), finds };
 }
 
 /** The entries in which each typed word starts a word; exact keys first. */
-export function match(index: WordIndex, query: MatchQuery): number[] {
+export function match(index: WordIndex, query: MatchQuery): Match {
   const found = matchWords(index, wordsOf(query.text), query);
   const spelled = spelledOut(query.text);
-  return found.length > 0 || spelled === query.text.toLowerCase()
+  return found.entries.length > 0 || spelled === query.text.toLowerCase()
     ? found
     : matchWords(index, wordsOf(spelled), query);
 }

@@ -10,10 +10,25 @@ export const textOfStation = (timetable: Timetable, station: Station): string =>
     [station.name, station.code, ...timetable.aliasesOf(station)].join(' ')
   );
 
+/** How many stop patterns begin at the station. */
+function startsAt({ columns }: Timetable, { index }: Station): number {
+  const { callPattern, patternCalls, stationCall, stationCalls } = columns;
+  let count = 0;
+  for (let i = stationCalls[index]!; i < stationCalls[index + 1]!; i++) {
+    const call = stationCall[i]!;
+    if (patternCalls[callPattern[call]!] === call) count++;
+  }
+  return count;
+}
+
 const indexOf = derived((timetable: Timetable) => {
-  const stations = timetable
-    .servedStations()
-    .sort((a, b) => b.traffic - a.traffic || (a.name < b.name ? -1 : 1));
+  const stations = timetable.servedStations().sort(
+    (a, b) =>
+      b.traffic - a.traffic ||
+      // A city's terminus, before the stop that all of its trains also make.
+      startsAt(timetable, b) - startsAt(timetable, a) ||
+      (a.name < b.name ? -1 : 1)
+  );
   return {
     stations,
     texts: stations.map((station) => textOfStation(timetable, station)),
@@ -29,5 +44,7 @@ export function searchStations(
 ): Station[] {
   if (!isSearchable(text)) return [];
   const index = indexOf(timetable);
-  return match(index, { text, limit }).map((entry) => index.stations[entry]!);
+  return match(index, { text, limit }).entries.map(
+    (entry) => index.stations[entry]!
+  );
 }

@@ -1,0 +1,162 @@
+/** Connections by trying everything, to hold the real search against. */
+import { DAY, MINUTE } from '@/core/clock';
+import type { Connection } from '@/features/connections/domain';
+import {
+  callCountOf,
+  linkedRuns,
+  type Run,
+  type Snapshot,
+  type Station,
+  type StopTime,
+  stopsOf,
+  updateOf,
+} from '@/features/timetable/domain';
+
+interface Ride {
+  from: Station;
+  to: Station;
+  dep: number;
+  arr: number;
+}
+
+export const outline = ({ dep, arr, changes }: Connection) => ({
+  dep,
+  arr,
+  changes,
+});
+type Option = ReturnType<typeof outline>;
+
+const beats = (a: Option, b: Option) =>
+  a.dep >= b.dep && a.arr <= b.arr && a.changes <= b.changes;
+const byRank = (a: Option, b: Option) =>
+  a.arr - b.arr || a.changes - b.changes || a.arr - a.dep - (b.arr - b.dep);
+
+function groupBy<T>(items: T[], keyOf: (item: T) => Station) {
+  const groups = new Map<Station, T[]>();
+  for (const item of items) {
+    if (!groups.has(keyOf(item))) groups.set(keyOf(item), []);
+    groups.get(keyOf(item))!.push(item);
+  }
+  return groups;
+}
+
+/** Reads every run from `from` to `until`, which must hold any whole journey. */
+export function bruteForce(snapshot: Snapshot, from: number, until: number) {
+  const { timetable } = snapshot;
+  const runs = new Map<string, StopTime[]>();
+  const [firstDay, lastDay] = timetable.serviceDays(from, until);
+  for (let day = firstDay; day <= lastDay; day++) {
+    for (let trip = 0; trip < timetable.tripCount; trip++) {
+      if (!timetable.runsOn(trip, day)) continue;
+      runs.set(`${trip} ${day}`, stopsOf(snapshot, { trip, day }));
+    }
+  }
+  const stopsOfRun = ({ trip, day }: Run) => runs.get(`${trip} ${day}`) ?? [];
+  const stopsAt = groupBy([...runs.values()].flat(), (stop) => stop.station);
+
+  function timeOf({ run, call, ...stop }: StopTime, side: 'arr' | 'dep') {
+    const update = updateOf(snapshot, run.trip, run.day);
+    const offset = update?.times[call * 2 + (side === 'dep' ? 1 : 0)];
+    return offset === undefined
+      ? stop[side]!
+      : timetable.startOf(run.trip, run.day) + offset;
+  }
+
+  function misses({ trip, day }: Run, end: 'onward' | 'inward') {
+    const update = updateOf(snapshot, trip, day);
+    const call = end === 'onward' ? callCountOf(timetable, trip) - 1 : 0;
+    return update?.cancelled || update?.skipped[call];
+  }
+
+  /** The stops of the runs that one stays aboard into, or came aboard in. */
+  function linkedStops(run: Run, way: 'onward' | 'inward'): StopTime[] {
+    if (misses(run, way)) return [];
+    return linkedRuns(timetable, run, way)
+      .filter((next) => !misses(next, way === 'onward' ? 'inward' : 'onward'))
+      .flatMap((next) => [...stopsOfRun(next), ...linkedStops(next, way)]);
+  }
+
+  const rideOf = (on: StopTime, off: StopTime): Ride[] => {
+    if (!on.canBoard || !off.canAlight || on.skipped || off.skipped) return [];
+    const [dep, arr] = [timeOf(on, 'dep'), timeOf(off, 'arr')];
+    return dep <= arr ? [{ from: on.station, to: off.station, dep, arr }] : [];
+  };
+  const ridesFrom = (station: Station) =>
+    (stopsAt.get(station) ?? []).flatMap((on) =>
+      [
+        ...stopsOfRun(on.run).filter(({ call }) => call > on.call),
+        ...linkedStops(on.run, 'onward'),
+      ].flatMap((off) => rideOf(on, off))
+    );
+  const ridesTo = (station: Station) =>
+    (stopsAt.get(station) ?? []).flatMap((off) =>
+      [
+        ...stopsOfRun(off.run).filter(({ call }) => call < off.call),
+        ...linkedStops(off.run, 'inward'),
+      ].flatMap((on) => rideOf(on, off))
+    );
+
+  return function search(query: {
+    from: Station;
+    to: Station;
+    at: number;
+    arriveBy: boolean;
+  }): Option[] {
+    const { at, arriveBy } = query;
+    const fits = (dep: number, arr: number) =>
+      arriveBy
+        ? arr <= at && arr > at - 7 * DAY
+        : dep >= at && dep < at + 7 * DAY;
+    // Of the options that share a departure, only the first to arrive counts.
+    const options = new Map<number, Option>();
+    function offer(dep: number, arr: number, changes: number) {
+      const known = options.get(dep * 2 + changes);
+      if (fits(dep, arr) && !(known && known.arr <= arr)) {
+        options.set(dep * 2 + changes, { dep, arr, changes });
+      }
+    }
+    const lastRides = groupBy(ridesTo(query.to), (ride) => ride.from);
+    for (const first of ridesFrom(query.from)) {
+      if (first.to === query.to) offer(first.dep, first.arr, 0);
+      if (first.to === query.to || first.to === query.from) continue;
+      for (const second of lastRides.get(first.to) ?? []) {
+        const wait = second.dep - first.arr;
+        if (wait >= 10 * MINUTE && wait <= DAY) offer(first.dep, second.arr, 1);
+      }
+    }
+    const all = [...options.values()];
+    const unbeaten = all
+      .filter((option) => !all.some((x) => x !== option && beats(x, option)))
+      .sort(byRank);
+    if (arriveBy) unbeaten.sort((a, b) => b.dep - a.dep);
+    return unbeaten.slice(0, 8).sort(byRank);
+  };
+}
+
+/** Each leg is a ride that the timetable allows, and leads into the next. */
+export function expectRideable(
+  snapshot: Snapshot,
+  { legs }: Connection,
+  ends: { from: Station; to: Station }
+) {
+  expect([legs[0]!.from, legs.at(-1)!.to]).toEqual([ends.from, ends.to]);
+  legs.forEach((leg, i) => {
+    const stops = stopsOf(snapshot, leg.run);
+    const at = (call: number) => stops.find((stop) => stop.call === call);
+    expect(leg.fromCall).toBeLessThan(leg.toCall);
+    if (!legs[i + 1]?.staysAboard) {
+      expect(at(leg.toCall)).toMatchObject({ canAlight: true, skipped: false });
+    }
+    const before = legs[i - 1];
+    if (leg.staysAboard) {
+      const onward = linkedRuns(snapshot.timetable, before!.run, 'onward');
+      expect(onward).toContainEqual(leg.run);
+      return;
+    }
+    expect(at(leg.fromCall)).toMatchObject({ canBoard: true, skipped: false });
+    if (!before) return;
+    expect(leg.from).toBe(before.to);
+    expect(leg.dep - before.arr).toBeGreaterThanOrEqual(10 * MINUTE);
+    expect(leg.dep - before.arr).toBeLessThanOrEqual(DAY);
+  });
+}
