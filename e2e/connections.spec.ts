@@ -14,11 +14,16 @@ const prefs = { marketCode: 'CA' } as const;
 /** An id with the characters that mean something in a link. */
 const CEDAR = 'C/1&x=%41#+';
 
+const ROUTES = ['Coast Flyer', 'Too Soon', 'Prairie Star', 'Homeward'];
+
 const FEED: FeedSpec = {
+  routes: Object.fromEntries(
+    ROUTES.map((name) => [name, { route_short_name: name }])
+  ),
   stops: {
     A: { name: 'Alder' },
     B: { name: 'Birch' },
-    [CEDAR]: { name: 'Cedar', tz: 'America/Winnipeg' },
+    [CEDAR]: { name: 'Cedar', tz: 'America/Chicago' },
     D: { name: 'Dogwood' },
   },
   trips: [

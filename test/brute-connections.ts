@@ -7,8 +7,8 @@ import {
   type Run,
   type Snapshot,
   type Station,
-  type StopTime,
   stopsOf,
+  type StopTime,
   updateOf,
 } from '@/features/timetable/domain';
 
