@@ -29,6 +29,10 @@ export const connections = {
   details: {
     title: 'Connection details',
     towards: 'Towards {station}',
+    showStops: {
+      one: 'Show {count} stop in between',
+      other: 'Show {count} stops in between',
+    },
     change: 'Change at {station}',
     wait: 'Transfer time: {duration}',
     stayAboard: 'Stay aboard',
@@ -44,7 +48,6 @@ export const connections = {
   route: {
     save: 'Save this route',
     remove: 'Remove this route from Home',
-    saved: 'Route saved on Home',
     removed: 'Route deleted',
     undo: 'Undo',
   },

@@ -1,12 +1,10 @@
 export const home = {
   running: {
-    scheduled: {
-      one: '{count} train scheduled to be running',
-      other: '{count} trains scheduled to be running',
-    },
-    live: { one: '{count} train running', other: '{count} trains running' },
+    count: { one: '{count} train running', other: '{count} trains running' },
     none: 'No trains are running now',
     open: 'Open the map',
+    /** In place of `open` where there is no live data. */
+    scheduled: 'As scheduled. Open the map',
   },
   routes: {
     heading: 'Saved routes',

@@ -1,9 +1,5 @@
-import { useStore } from 'zustand';
-
 import type { Clock } from '@/core/clock';
-import { createService } from '@/core/service';
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
-import type { Saved } from '@/core/storage/saved-store';
 import type { MarketCode, Station } from '@/features/timetable/domain';
 
 import {
@@ -20,7 +16,11 @@ export interface SavedRoutesStore extends Omit<
   'update'
 > {
   /** Does nothing if that direction is saved already. */
-  readonly add: (code: MarketCode, from: Station, to: Station) => Promise<void>;
+  readonly add: (
+    code: MarketCode,
+    from: Station,
+    to: Station
+  ) => Promise<boolean>;
   readonly rename: (id: string, label: string) => Promise<boolean>;
   /** Offers to undo it. */
   readonly remove: (route: SavedRoute) => Promise<void>;
@@ -38,8 +38,8 @@ export function createSavedRoutes(deps: Deps): SavedRoutesStore {
     update((routes) => withRoute(routes, route));
   return {
     ...store,
-    async add(marketCode, from, to) {
-      const isSaved = await put({
+    add: (marketCode, from, to) =>
+      put({
         id: newId(),
         marketCode,
         fromStationId: from.id,
@@ -48,13 +48,7 @@ export function createSavedRoutes(deps: Deps): SavedRoutesStore {
         toName: to.name,
         label: '',
         createdAt: clock(),
-      });
-      if (!isSaved) return;
-      toasts.show({
-        tone: 'success',
-        text: (t) => t('connections.route.saved'),
-      });
-    },
+      }),
     rename: (id, label) => update((routes) => withLabel(routes, id, label)),
     async remove(route) {
       if (!(await update((routes) => withoutRoute(routes, route.id)))) return;
@@ -66,9 +60,3 @@ export function createSavedRoutes(deps: Deps): SavedRoutesStore {
     },
   };
 }
-
-export const [SavedRoutesProvider, useSavedRoutesStore] =
-  createService<SavedRoutesStore>('saved routes');
-
-export const useSavedRoutes = (): Saved<SavedRoutes> =>
-  useStore(useSavedRoutesStore());

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Row } from '@/core/components';
+import { Button, Card, Divider, Row } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
@@ -17,6 +17,9 @@ interface Props {
   readonly baseDay: Day;
 }
 
+/** A longer list starts folded, which keeps the change in view. */
+const MOST_STOPS_SHOWN = 6;
+
 export function RideCard({
   ride: { trainRun, stops },
   baseDay,
@@ -25,6 +28,8 @@ export function RideCard({
   const { code } = useMarket();
   const { train } = trainRun;
   const terminus = trainRun.stops.at(-1)?.station;
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isFolded = !isUnfolded && stops.length > MOST_STOPS_SHOWN;
   return (
     <Card testID="ride">
       <Row
@@ -39,11 +44,21 @@ export function RideCard({
       <Divider />
       <View style={styles.stops}>
         <StopTimeline
-          stops={stops}
+          stops={isFolded ? [stops[0]!, stops.at(-1)!] : stops}
           color={routeColor(train)}
           baseDay={baseDay}
         />
       </View>
+      {isFolded && (
+        <Button
+          kind="link"
+          icon="chevronDown"
+          label={t('connections.details.showStops', {
+            count: stops.length - 2,
+          })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { Fragment, type ReactNode, useMemo } from 'react';
 
 import {
@@ -12,6 +12,7 @@ import {
 } from '@/core/components';
 import { useLocale, useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
+import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
 import { localDay, wallClock } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-look';
@@ -27,7 +28,7 @@ import { RideCard } from './_ride-card';
 /** The link names the legs, so nothing is searched again and delays stay live. */
 export function ConnectionDetailsScreen(): ReactNode {
   const title = useT()('connections.details.title');
-  const { market, id = '' } = useLocalSearchParams<Record<string, string>>();
+  const { market, id = '' } = useLinkParams();
   return (
     <MarketGate market={market} title={title}>
       <Page title={title}>

@@ -6,7 +6,7 @@ import { useMarket } from '@/features/timetable';
 import type { Station } from '@/features/timetable/domain';
 
 import { findRoute } from '../../domain/saved-routes';
-import { useSavedRoutes, useSavedRoutesStore } from '../saved-routes-store';
+import { useSavedRoutes, useSavedRoutesStore } from '../use-saved-routes';
 
 interface Props {
   readonly from: Station;

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { MINUTE } from '@/core/clock';
@@ -13,6 +13,7 @@ import {
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useNow } from '@/core/time';
+import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import { instantOf, wallClock, zoneLabel } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-look';
@@ -25,7 +26,7 @@ import { type Ends, StationFields } from './_station-fields';
 /** The stations live in the link, so it can be reloaded and shared. */
 export function ConnectionSearchScreen(): ReactNode {
   const t = useT();
-  const { market, from, to } = useLocalSearchParams<Record<string, string>>();
+  const { market, from, to } = useLinkParams();
   return (
     <MarketGate market={market} title={t('connections.title')}>
       <SearchPage ends={{ from: from || undefined, to: to || undefined }} />

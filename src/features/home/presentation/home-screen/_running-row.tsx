@@ -6,26 +6,28 @@ import { Glyph, Row } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
-import { gatherDots, positionsAt } from '@/features/timetable/domain';
+import { positionsAt } from '@/features/timetable/domain';
 
-/** Counts as the map does: coupled sections are one train. */
+/** Counts as the map does: each of a train's coupled sections. */
 export function RunningRow(): ReactNode {
   const t = useT();
   const snapshot = useSnapshot();
   const now = useNow(MINUTE);
-  const count = useMemo(() => {
-    const positions = positionsAt(snapshot, now, { betweenLegs: true });
-    return gatherDots(snapshot, positions).length;
-  }, [snapshot, now]);
+  const count = useMemo(
+    () => positionsAt(snapshot, now, { betweenLegs: true }).length,
+    [snapshot, now]
+  );
   return (
     <Row
       leading={<Glyph icon="map" />}
       title={
         count === 0
           ? t('home.running.none')
-          : t(`home.running.${snapshot.live ? 'live' : 'scheduled'}`, { count })
+          : t('home.running.count', { count })
       }
-      subtitle={t('home.running.open')}
+      subtitle={t(
+        snapshot.live ? 'home.running.open' : 'home.running.scheduled'
+      )}
       onPress={() => router.navigate('/map')}
     />
   );

@@ -5,7 +5,6 @@ import {
   Card,
   Divider,
   Page,
-  Scroll,
   SearchCardButton,
   TitleBlock,
 } from '@/core/components';
@@ -26,28 +25,26 @@ export function HomeScreen(): ReactNode {
   const t = useT();
   const { code } = useMarket();
   return (
-    <Page title={t('common.tabs.home')}>
-      <Scroll>
-        <TitleBlock
-          title={t(`settings.markets.${code}`)}
-          subtitle={t('common.appName')}
-        />
-        <SearchCardButton
-          label={t('search.prompt')}
-          onPress={() => router.navigate('/search?focus=1')}
-        />
-        <TimetableNotices />
-        <TimetableGate>
-          <Card>
-            <RunningRow />
-            <Divider />
-            <FindConnectionRow />
-          </Card>
-        </TimetableGate>
-        <SavedRoutes />
-        <FollowedTrains />
-        <AdSlot placement="home" />
-      </Scroll>
+    <Page title={t('common.tabs.home')} scrolls>
+      <TitleBlock
+        title={t(`settings.markets.${code}`)}
+        subtitle={t('common.appName')}
+      />
+      <SearchCardButton
+        label={t('search.prompt')}
+        onPress={() => router.navigate('/search?focus=1')}
+      />
+      <TimetableNotices />
+      <TimetableGate>
+        <Card>
+          <RunningRow />
+          <Divider />
+          <FindConnectionRow />
+        </Card>
+      </TimetableGate>
+      <SavedRoutes />
+      <FollowedTrains />
+      <AdSlot placement="home" />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import {
   Card,
@@ -12,6 +12,7 @@ import {
   TitleBlock,
 } from '@/core/components';
 import { useT } from '@/core/i18n';
+import { space } from '@/core/theme';
 import { AdSlot } from '@/features/ads';
 import {
   TimetableGate,
@@ -53,7 +54,6 @@ export function SearchScreen(): ReactNode {
         placeholder={t(`search.placeholder.${by}`)}
         value={text}
         onChangeText={setText}
-        selectTextOnFocus
       />
       <Segments
         label={t('search.by.label')}
@@ -95,7 +95,11 @@ export function SearchScreen(): ReactNode {
           </TimetableGate>
         </Scroll>
       )}
-      <AdSlot placement="search" />
+      <View style={styles.foot}>
+        <AdSlot placement="search" />
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ foot: { paddingBottom: space.sm } });
