@@ -78,8 +78,8 @@ test('check 6: one change of 10 minutes or more, with full names', async ({
   await expectAccessible(page);
   await button(page, 'Prairie Star 3').click();
   await expect(page).toHaveURL(/train\?market=CA&id=3&date=2026-06-01/);
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
+  await button(page, /^Back$/).click();
   await expect(field(page, 'To')).toHaveValue('Cedar');
 
   await option(page).click();
@@ -133,7 +133,7 @@ test('check 7: a saved route keeps its direction', async ({ page, app }) => {
   await button(page, 'Swap From and To').click();
   await expect(option(page)).toContainText('Homeward 4');
   await expect(button(page, 'Save this route')).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await page.reload();
 
   const route = page.getByTestId('saved-route');
@@ -204,7 +204,7 @@ test('routes of a gone station and of another market are kept', async ({
   ]);
   await button(page, /^Alder to Birch/).click();
   await expect(option(page)).toContainText('Direct');
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(page.getByTestId('saved-route')).toHaveText([
     /Today/,
     /Opens the timetable of Canada/,
