@@ -16,7 +16,7 @@ import { createHttpGet } from '@/core/http/axios-get';
 import { MARKETS } from '@/features/timetable/domain';
 
 import { buildFeed } from '../../test/feed-builder';
-import { file, hangUp, setUpPublisher,status } from '../../test/publisher';
+import { file, hangUp, setUpPublisher, status } from '../../test/publisher';
 import {
   feedNamed,
   launchLibrary,

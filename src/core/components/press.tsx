@@ -8,17 +8,20 @@ import {
 } from 'react-native';
 
 import { opacity, size } from '../theme';
+import { spokenAs } from './spoken-as';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  readonly children?: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A button of at least a thumb's size that fades while held. */
-export function Press({ style, ...rest }: Props): ReactNode {
+export function Press({ style, children, ...rest }: Props): ReactNode {
   return (
     <Pressable
       role="button"
       {...rest}
+      {...spokenAs(rest['aria-label'], children)}
       style={({ pressed }) => [
         styles.target,
         style,

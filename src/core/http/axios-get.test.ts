@@ -1,4 +1,4 @@
-import { file, hangUp, setUpPublisher,silence } from '../../../test/publisher';
+import { file, hangUp, setUpPublisher, silence } from '../../../test/publisher';
 import { createHttpGet } from './axios-get';
 
 const publisher = setUpPublisher();

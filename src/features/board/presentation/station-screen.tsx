@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Page, RoundButton } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
+import { useLinkParams } from '@/core/use-link-params';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { mapPath, runPath } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-look';
@@ -12,7 +13,7 @@ import { BoardPanel } from './board-panel';
 
 export function StationScreen(): ReactNode {
   const t = useT();
-  const { market, id = '' } = useLocalSearchParams<Record<string, string>>();
+  const { market, id = '' } = useLinkParams();
   return (
     <MarketGate market={market} title={t('board.title')}>
       <StationPage key={id} id={id} />

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { MINUTE } from '@/core/clock';
 import {
-  Card,
   Divider,
   Glyph,
-  Heading,
   RoundButton,
   Row,
+  Section,
   Text,
 } from '@/core/components';
 import { useLocale, useT } from '@/core/i18n';
@@ -19,7 +18,7 @@ import { runPath } from '@/features/timetable/domain';
 import { TrainGlyph } from '@/features/train-look';
 import { sentence, wordProgress } from '@/features/train-look/domain';
 
-import { followedRun,type FollowedTrain } from '../domain/followed-train';
+import { followedRun, type FollowedTrain } from '../domain/followed-train';
 import { useFollowedTrains, useFollows } from './use-follows';
 
 function FollowedRow({
@@ -88,17 +87,14 @@ export function FollowedTrains(): ReactNode {
   );
   if (follows.length === 0) return null;
   return (
-    <>
-      <Heading>{t('follow.heading')}</Heading>
-      <Card>
-        {follows.map((follow, index) => (
-          <Fragment key={follow.id}>
-            {index > 0 && <Divider />}
-            <FollowedRow follow={follow} />
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <Section title={t('follow.heading')}>
+      {follows.map((follow, index) => (
+        <Fragment key={follow.id}>
+          {index > 0 && <Divider />}
+          <FollowedRow follow={follow} />
+        </Fragment>
+      ))}
+    </Section>
   );
 }
 

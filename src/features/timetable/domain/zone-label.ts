@@ -30,6 +30,7 @@ const BY_REGION = new Map<string, Labels>([
 const BY_NAME = new Map([
   ['America/Vancouver', 'PT'],
   ['America/Edmonton', 'MT'],
+  ['America/Winnipeg', 'CT'],
   ['Europe/London', 'GMT/BST'],
   ['Europe/Dublin', 'GMT/IST'],
 ]);

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Page } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
+import { useLinkParams } from '@/core/use-link-params';
 import type { RunName, TrainRun } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-look';
 
@@ -21,11 +22,7 @@ export function switchLinkedRun({ trainId, serviceDate }: RunName): void {
 /** Gives the run that the link names, in its market; else a page that helps. */
 export function LinkedRun({ children }: Props): ReactNode {
   const t = useT();
-  const {
-    market,
-    id = '',
-    date = '',
-  } = useLocalSearchParams<Record<string, string>>();
+  const { market, id = '', date = '' } = useLinkParams();
   return (
     <MarketGate market={market} title={t('train.title')}>
       <FoundRun name={{ trainId: id, serviceDate: date }}>{children}</FoundRun>
