@@ -64,6 +64,17 @@ query('search', 'find stations or trains')
   );
 
 program
+  .command('mirror')
+  .description('write small rail-only GTFS zips, with track, for a static host')
+  .requiredOption('--out <dir>', 'the folder to write <CODE>.zip into')
+  .option('--market <code>', 'only that market', toMarket)
+  .option('--rail <file>', 'rail lines to route on (.geojson or .geojson.gz)')
+  .option('--json', 'print JSON')
+  .action(async (options) =>
+    (await import('./commands/mirror')).mirror(options)
+  );
+
+program
   .command('devices')
   .description('run the device registry')
   .requiredOption('--port <number>', 'the port', toPort)

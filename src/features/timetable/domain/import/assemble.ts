@@ -10,14 +10,17 @@ import type {
 } from '../schedule';
 import type { HopCounts, Track } from '../track/track';
 import { hopLength } from '../track/track';
-import type { LaidTrack, TrackRequest } from '../track/track-request';
+import type { Itinerary, LaidTrack } from '../track/track-request';
 import { ListPool, remember } from './collections';
 import { firstDayIn, lastDayIn, slide } from './day-sets';
 import type { DaySet, DraftShape, DraftStation, DraftTrip } from './draft';
 import { compareText, eachPaced, sortPaced } from './paced';
 
+/** An itinerary's indexes are into these stations and shapes. */
 export type TrackLayer = (
-  request: Omit<TrackRequest, 'loadRail'>
+  stations: readonly DraftStation[],
+  itineraries: readonly Itinerary[],
+  shapes: readonly DraftShape[]
 ) => Promise<LaidTrack>;
 
 export type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
@@ -128,11 +131,7 @@ export async function assemble(
     shape: key[0]!,
     stations: key.slice(1),
   }));
-  const laid = await layTrack({
-    stations,
-    itineraries,
-    shapes: shapes.map((shape) => shape.coords),
-  });
+  const laid = await layTrack(stations, itineraries, shapes);
 
   const tripIndexes = indexesOf(drafts);
   const trimmed = new Map<DaySet, DaySet>();

@@ -1,6 +1,3 @@
-import type { Pacer } from '@/core/pacer';
-
-import type { Day } from '../days';
 import { FeedRefusal } from '../feed-failure';
 import { MARKETS } from '../markets/markets';
 import { PLAIN_PROFILE, PROFILES } from '../markets/profiles';
@@ -8,21 +5,20 @@ import type { Schedule } from '../schedule';
 import { CORRECTIONS } from '../schedule';
 import { layTrack } from '../track/lay-track';
 import { correctAmtrak } from './amtrak-corrections';
+import type { TrackLayer } from './assemble';
 import { assemble } from './assemble';
-import { buildCalendar } from './calendar';
-import type { DraftTrip } from './draft';
+import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
 import { visitFeeds } from './files/find-feeds';
 import type { ImportRequest } from './import-request';
-import type { FeedTrips } from './join-stations';
+
 import { joinStations } from './join-stations';
 import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';
-import { compareText, eachPaced } from './paced';
+import { compareText } from './paced';
 import type { Feed } from './read-feed';
 import { readFeed } from './read-feed';
 import type { Reading } from './reading';
-import type { Service } from './tables/services';
 
 interface SourcedFeed extends Feed {
   readonly prefix: string;
@@ -59,30 +55,6 @@ async function readFeeds(
   }));
 }
 
-/** Each feed's trips that run on some day. */
-async function dateTrips(
-  feeds: readonly SourcedFeed[],
-  pacer: Pacer
-): Promise<{ firstDay: Day; dated: FeedTrips[] }> {
-  const services = new Set<Service>();
-  for (const feed of feeds) {
-    await eachPaced(feed.trips, pacer, (trip) => services.add(trip.service));
-  }
-  const calendar = await buildCalendar(services, pacer);
-  const links = [] as const;
-  const dated: FeedTrips[] = [];
-  for (const feed of feeds) {
-    const trips: DraftTrip[] = [];
-    await eachPaced(feed.trips, pacer, (source) => {
-      const { ids, course, service } = source;
-      const days = calendar.days.get(service);
-      if (days) trips.push({ source, ids, course, days, links });
-    });
-    dated.push({ prefix: feed.prefix, trips });
-  }
-  return { firstDay: calendar.firstDay, dated };
-}
-
 function noTrains(skipped: ReadonlyMap<string, number>): FeedRefusal {
   const [worst] = [...skipped].sort((a, b) => b[1] - a[1]);
   const hint = worst ? ` (${worst[1]} rows skipped for ${worst[0]})` : '';
@@ -103,11 +75,14 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   };
 
   const feeds = await readFeeds(request, reading);
-  const { firstDay, dated } = await dateTrips(feeds, pacer);
-  await joinStations(dated, pacer);
-  const published = dated.flatMap((feed) => feed.trips);
+  const { firstDay, byFeed } = await dateTrips(feeds, pacer);
+  await joinStations(
+    byFeed.map((trips, i) => ({ prefix: feeds[i]!.prefix, trips })),
+    pacer
+  );
+  const published = byFeed.flat();
   if (published.length === 0) throw noTrains(skipped);
-  const { profile } = feeds[0]!;
+  const { profile, mirror } = feeds[0]!;
   if (profile.hasAmtrakFaults) await correctAmtrak(published, firstDay, pacer);
   await linkTrips(published, profile.cutsTrains ?? false, pacer);
   const trips = await dropDuplicateRuns(
@@ -116,10 +91,15 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   );
 
   onProgress?.('track', 0);
+  const layAnew: TrackLayer = (stations, itineraries, shapes) =>
+    layTrack(
+      { stations, itineraries, shapes: shapes.map((s) => s.coords), loadRail },
+      pacer
+    );
   const { hops, ...schedule } = await assemble(
     trips,
     firstDay,
-    (track) => layTrack({ ...track, loadRail }, pacer),
+    (feeds.length === 1 && mirror?.layTrack) || layAnew,
     pacer
   );
   onProgress?.('track', 1);

@@ -95,12 +95,14 @@ function daysOf(service: Service, { first, last }: Span): DaySet {
 
 /** Turns the services of all feeds into sets of days over one span. */
 export async function buildCalendar(
-  services: Iterable<Service>,
+  services: Iterable<Service | undefined>,
   pacer: Pacer
 ): Promise<Calendar> {
   const equals = new Map<string, Service[]>();
-  await eachPaced(services, pacer, (service) =>
-    addTo(equals, keyOf(service), service)
+  await eachPaced(
+    services,
+    pacer,
+    (service) => service && addTo(equals, keyOf(service), service)
   );
   const distinct = [...equals.values()].map((group) => group[0]!);
   const span = await spanOf(distinct, pacer);

@@ -25,6 +25,10 @@ export class TextPool {
   readonly texts: string[] = [];
   private readonly indexes = new Map<string, number>();
 
+  indexOf(text: string): number | undefined {
+    return this.indexes.get(text);
+  }
+
   add(text: string): number {
     let index = this.indexes.get(text);
     if (index === undefined) {

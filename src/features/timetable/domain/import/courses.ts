@@ -2,9 +2,9 @@ import { DAY, HOUR } from '@/core/clock';
 
 import type { CallLabels } from '../schedule';
 import { ESTIMATED_TIME } from '../schedule';
-import { ListPool, sameItems } from './collections';
+import { ListPool, remember, sameItems } from './collections';
 import type { Course } from './draft';
-import type { StopTimes } from './tables/stop-times';
+
 import {
   ARRIVAL,
   CALL_WIDTH,
@@ -138,7 +138,7 @@ export interface CheckedCalls {
 
 /** Gives the function that checks a feed's call lists, each of them once. */
 export function callChecker(
-  { stopIds, platforms }: StopTimes,
+  platforms: readonly string[],
   stops: readonly (Stop | undefined)[]
 ): (calls: readonly number[]) => CheckedCalls {
   const checked = new Map<readonly number[], CheckedCalls>();
@@ -155,7 +155,7 @@ export function callChecker(
       );
     }
     return (labels[labelKeys.add(key)] ??= {
-      stopIds: rows.map((row) => stopIds[calls[row + STOP]!]!),
+      stopIds: rows.map((row) => stops[calls[row + STOP]!]!.id),
       sequences: rows.map((row) => calls[row + SEQUENCE]!),
       platforms: rows.map(
         (row) =>
@@ -166,17 +166,14 @@ export function callChecker(
   };
 
   const courseOf = (calls: readonly number[], rows: Rows): Course => {
-    const stations = [];
-    const flags = [];
-    const times = [];
-    for (const row of rows) {
-      const arrival = calls[row + ARRIVAL]!;
-      stations.push(stops[calls[row + STOP]!]!.station);
-      flags.push(calls[row + FLAGS]! | (arrival < 0 ? ESTIMATED_TIME : 0));
-      times.push(arrival, calls[row + DEPARTURE]!);
-    }
+    const times = new Array<number>(rows.length * 2);
+    const flags = rows.map((row, call) => {
+      const arrival = (times[call * 2] = calls[row + ARRIVAL]!);
+      times[call * 2 + 1] = calls[row + DEPARTURE]!;
+      return calls[row + FLAGS]! | (arrival === BLANK ? ESTIMATED_TIME : 0);
+    });
     return {
-      stations,
+      stations: rows.map((row) => stops[calls[row + STOP]!]!.station),
       flags,
       times,
       labels: labelsOf(calls, rows),
@@ -200,9 +197,5 @@ export function callChecker(
     return { course: rows.length < 2 ? null : courseOf(calls, rows), faults };
   };
 
-  return (calls) => {
-    let result = checked.get(calls);
-    if (!result) checked.set(calls, (result = check(calls)));
-    return result;
-  };
+  return (calls) => remember(checked, calls, check);
 }

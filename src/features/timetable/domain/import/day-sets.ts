@@ -44,5 +44,13 @@ export function addDays(days: DaySet, more: DaySet): void {
   for (let i = 0; i < days.length; i++) days[i]! |= more[i]!;
 }
 
+export function isWithin(days: DaySet, other: DaySet): boolean {
+  for (let i = 0; i < days.length; i++) if (days[i]! & ~other[i]!) return false;
+  return true;
+}
+
+export const within = (days: DaySet, other: DaySet): DaySet =>
+  days.map((bits, i) => bits & other[i]!);
+
 export const without = (days: DaySet, other: DaySet): DaySet =>
   days.map((bits, i) => bits & ~other[i]!);

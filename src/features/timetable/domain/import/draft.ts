@@ -34,6 +34,8 @@ export interface FeedTrip {
   readonly service: Service;
   /** Unique across feeds, or empty. */
   readonly block: string;
+  /** Sequence, service and stop of each platform that holds on some days. */
+  readonly overrides: readonly number[] | undefined;
   /** True for the trips to stay aboard into, false where that is forbidden. */
   transfers: Map<FeedTrip, boolean> | undefined;
 }

@@ -1,7 +1,7 @@
 import { DAY } from '@/core/clock';
 
 import { PASSING_POINT } from '../schedule';
-import { addTo, ListPool, sameItems, TextPool } from './collections';
+import { addTo, ListPool, TextPool } from './collections';
 import { firstDayIn, overlap, slide, without } from './day-sets';
 import type { DraftLink, DraftTrip } from './draft';
 import { departureOf } from './draft';
@@ -31,7 +31,7 @@ function runKey(trip: DraftTrip, texts: TextPool): number[] {
 
 /**
  * Leaves each run to the first trip that gives it. That trip takes over the
- * other's links, and its ids too where their live updates would fit it.
+ * other's links, and its ids too if they share their service dates.
  */
 export async function dropDuplicateRuns(
   trips: readonly DraftTrip[],
@@ -56,11 +56,7 @@ export async function dropDuplicateRuns(
           dayShift: link.dayShift - dayShift,
         }))
       );
-      const { sequences } = trip.course.labels;
-      if (
-        dayShift === 0 &&
-        sameItems(sequences, first.course.labels.sequences)
-      ) {
+      if (dayShift === 0) {
         first.ids = [...new Set([...first.ids, ...trip.ids])];
       }
     }

@@ -7,7 +7,7 @@ import { compareText, eachPaced, sortPaced } from './paced';
 
 const SAME_STATION_METRES = 500;
 
-export interface FeedTrips {
+interface FeedTrips {
   /** Put before the ids of its stations: "cercanias:", or nothing. */
   readonly prefix: string;
   readonly trips: readonly DraftTrip[];

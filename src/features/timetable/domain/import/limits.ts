@@ -8,8 +8,8 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   zipMembers: 2000,
   tableBytes: 4096 * MB,
-  /** A zip compressed inside another is unpacked in memory. */
-  innerZipBytes: 256 * MB,
+  /** For what is unpacked in memory, such as a zip compressed in a zip. */
+  wholeMemberBytes: 256 * MB,
   rowLength: 100_000,
   trainTrips: 2_000_000,
   trainCalls: 30_000_000,

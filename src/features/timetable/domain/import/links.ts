@@ -4,7 +4,7 @@ import { metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
 import { addTo } from './collections';
-import { addDays, overlap, slide } from './day-sets';
+import { addDays, overlap, slide, within } from './day-sets';
 import type { Course, DaySet, DraftTrip, FeedTrip } from './draft';
 import { arrivalOf, departureOf, lastStationOf } from './draft';
 import { compareText, eachPaced } from './paced';
@@ -64,17 +64,18 @@ async function linkDeclared(
   pacer: Pacer
 ): Promise<void> {
   if (!trips.some((trip) => trip.source.transfers)) return;
-  const bySource = new Map<FeedTrip, DraftTrip>();
-  await eachPaced(trips, pacer, (trip) => bySource.set(trip.source, trip));
+  const bySource = new Map<FeedTrip, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => addTo(bySource, trip.source, trip));
   await eachPaced(trips, pacer, (trip) => {
     for (const [target, staysAboard] of trip.source.transfers ?? []) {
-      const next = bySource.get(target);
-      if (!next || !staysAboard) continue;
       const gap = metresBetween(
         lastStationOf(trip.course),
-        next.course.stations[0]!
+        target.course.stations[0]!
       );
-      if (gap <= NEAR_METRES) link(trip, next, dayShiftOf(trip, next));
+      if (!staysAboard || gap > NEAR_METRES) continue;
+      for (const next of bySource.get(target) ?? []) {
+        link(trip, next, dayShiftOf(trip, next));
+      }
     }
   });
 }
@@ -95,7 +96,7 @@ async function linkBlock(block: DraftTrip[], pacer: Pacer): Promise<void> {
       if (departureOf(next.course) > latest) break;
       if (departureOf(next.course) < arrivalOf(trip.course)) continue;
       if (!overlap(trip.days, next.days)) continue;
-      const shared = trip.days.map((bits, byte) => bits & next.days[byte]!);
+      const shared = within(trip.days, next.days);
       if (
         !overlap(shared, followed) &&
         continues(trip.course, next.course, 0) &&

@@ -1,32 +1,37 @@
 import type { Profile } from '../markets/profile';
 import { PLAIN_PROFILE } from '../markets/profiles';
-import { addTo } from './collections';
+import type { MirrorExtras } from '../mirror/read-mirror';
+import { MIRROR_PROFILE, readMirrorExtras } from '../mirror/read-mirror';
+import { addTo, TextPool } from './collections';
 import { callChecker } from './courses';
 import type { DraftShape, FeedTrip } from './draft';
 import { departureOf, shifted } from './draft';
 import type { FeedTables } from './files/feed-tables';
-import { SAMPLE_FEED_ID } from './import-request';
 import { eachPaced } from './paced';
+import type { About } from './tables/about';
 import { readAbout } from './tables/about';
 import { readFrequencies } from './tables/frequencies';
+import { readPlatformOverrides } from './tables/platform-overrides';
 import { readRoutes } from './tables/routes';
+import type { Service } from './tables/services';
 import { readServices } from './tables/services';
 import { readShapes } from './tables/shapes';
 import { readStopTimes } from './tables/stop-times';
+import type { Stop } from './tables/stops';
 import { readStops } from './tables/stops';
 import type { Transfer } from './tables/transfers';
 import { readTransfers } from './tables/transfers';
 import type { TripRow } from './tables/trips';
 import { readTrips } from './tables/trips';
 
-export interface Feed {
-  /** Unique among the feeds of one import. */
-  readonly name: string;
+export interface Feed extends About {
   /** The profile that it was read by. */
   readonly profile: Profile;
   readonly trips: readonly FeedTrip[];
-  readonly attributions: readonly string[];
-  readonly isSample: boolean;
+  /** What a trip's `overrides` index. */
+  readonly services: readonly (Service | undefined)[];
+  readonly stops: readonly (Stop | undefined)[];
+  readonly mirror?: MirrorExtras;
 }
 
 function noteTransfers(
@@ -43,67 +48,82 @@ function noteTransfers(
   }
 }
 
-/** Reads the rows of one feed that belong to trains. */
+async function shapesOf(
+  tables: FeedTables,
+  trips: Iterable<TripRow>,
+  feedName: string
+): Promise<Map<string, DraftShape>> {
+  const ids = new Set<string>();
+  await eachPaced(trips, tables.reading.pacer, (trip) => ids.add(trip.shapeId));
+  ids.delete('');
+  const shapes = new Map<string, DraftShape>();
+  for (const [id, coords] of await readShapes(tables, ids)) {
+    shapes.set(id, { key: `${feedName}\0${id}`, coords });
+  }
+  return shapes;
+}
+
+/** Reads a feed's rows that belong to trains. `name` is unique in an import. */
 export async function readFeed(
   tables: FeedTables,
   name: string,
   marketProfile: Profile
 ): Promise<Feed> {
   const { skip, pacer } = tables.reading;
-  const { feedId, attributions } = await readAbout(tables);
-  const isSample = feedId === SAMPLE_FEED_ID;
-  const profile = isSample ? PLAIN_PROFILE : marketProfile;
-  const feed = { name, profile, attributions, isSample };
+  const about = await readAbout(tables);
+  const ownProfile = about.isSample ? PLAIN_PROFILE : marketProfile;
+  const profile = about.isMirror ? MIRROR_PROFILE : ownProfile;
+  const mirror = about.isMirror ? await readMirrorExtras(tables) : undefined;
 
-  const rows = await readTrips(
+  const serviceIds = new TextPool();
+  const stopIds = new TextPool();
+  const routes = await readRoutes(tables, profile);
+  const rows = await readTrips(tables, routes, serviceIds, profile);
+  if (rows.size === 0) {
+    return { ...about, profile, trips: [], services: [], stops: [] };
+  }
+  const overrides = await readPlatformOverrides(
     tables,
-    await readRoutes(tables, profile),
-    profile
+    rows,
+    serviceIds,
+    stopIds
   );
-  if (rows.size === 0) return { ...feed, trips: [] };
-  const serviceIds = new Set<string>();
-  const shapeIds = new Set<string>();
-  await eachPaced(rows.values(), pacer, (row) => {
-    serviceIds.add(row.serviceId);
-    if (row.shapeId) shapeIds.add(row.shapeId);
-  });
   const services = await readServices(tables, serviceIds);
-  const stopTimes = await readStopTimes(tables, rows);
-  const stops = await readStops(tables, stopTimes.stopIds, profile);
+  const stopTimes = await readStopTimes(tables, rows, stopIds);
+  const stops = await readStops(tables, stopIds.texts, profile);
   const frequencies = await readFrequencies(tables, rows);
   const transfers = await readTransfers(tables, rows);
-  const shapes = new Map<string, DraftShape>();
-  for (const [id, coords] of await readShapes(tables, shapeIds)) {
-    shapes.set(id, { key: `${name}\0${id}`, coords });
-  }
+  const shapes =
+    mirror?.shapes ?? (await shapesOf(tables, rows.values(), name));
 
-  const check = callChecker(stopTimes, stops);
+  const check = callChecker(stopTimes.platforms, stops);
   const trips: FeedTrip[] = [];
   const runs = new Map<TripRow, FeedTrip[]>();
   await eachPaced(rows.values(), pacer, (row) => {
-    const service = services.get(row.serviceId);
+    const service = services[row.service];
     if (!service) return skip('trips.txt: unknown service_id');
-    const calls = stopTimes.calls.get(row);
-    const { course, faults } = calls ? check(calls) : { faults: [] };
+    const { course, faults } = check(stopTimes.calls.get(row) ?? []);
     for (const fault of faults) skip(fault);
     if (!course) return skip('trips.txt: fewer than two calls');
     const trainName = profile.rename
       ? profile.rename(row.name, course.labels.stopIds[0]!)
       : row.name;
     if (!trainName) return;
+    const origin = mirror?.origins.get(row.id);
     const courses = frequencies
       .get(row)
       ?.map((start) => shifted(course, start - departureOf(course)));
     for (const run of courses ?? [course]) {
       const trip: FeedTrip = {
-        ids: [row.id],
+        ids: origin?.ids ?? [row.id],
         name: trainName,
         colour: row.route.colour,
         zone: row.route.zone,
-        course: run,
+        course: origin ? { ...run, corrections: origin.corrections } : run,
         shape: shapes.get(row.shapeId),
         service,
         block: row.blockId && `${name}\0${row.blockId}`,
+        overrides: overrides.get(row),
         transfers: undefined,
       };
       trips.push(trip);
@@ -111,5 +131,5 @@ export async function readFeed(
     }
   });
   noteTransfers(transfers, runs);
-  return { ...feed, trips };
+  return { ...about, profile, trips, services, stops, mirror };
 }

@@ -43,6 +43,8 @@ export interface Profile {
   /** One train may be several trips with the same number. */
   readonly cutsTrains?: boolean;
   readonly hasAmtrakFaults?: boolean;
+  /** Even if every route has the same. */
+  readonly keepsColours?: boolean;
   /** Zips within the publisher's zip that hold no trains. */
   readonly ignoredZips?: RegExp;
 }

@@ -9,9 +9,25 @@ type Parsed = Papa.ParseResult<string[]>;
 /** Papa Parse sees a quote only at the very start of a cell. */
 const PADDED_QUOTE = /(^|,)[ \t]*("[^"]*(?:""[^"]*)*")/gm;
 
+/**
+ * Papa Parse's fast mode leans on `split`. That is three times as fast as its
+ * own loop in Hermes, and a third slower where there is a JIT.
+ */
+const FAST_MODE = 'HermesInternal' in globalThis ? undefined : false;
+
+/** CRLF needs no rewriting, since its CR is trimmed off the last cell. */
+function endsLinesWithCr(text: string): boolean {
+  const first = text.indexOf('\r');
+  return first >= 0 && text[first + 1] !== '\n';
+}
+
 /** Splits text into rows as it arrives. Cells keep their padding. */
 export class RowSplitter {
-  private readonly parser = new Papa.Parser({ delimiter: ',', newline: '\n' });
+  private readonly parser = new Papa.Parser({
+    delimiter: ',',
+    newline: '\n',
+    fastMode: FAST_MODE,
+  });
   private unfinished = '';
 
   constructor(private readonly table: string) {}
@@ -20,7 +36,7 @@ export class RowSplitter {
   push(more: string, isLast: boolean): Cells[] {
     const text =
       this.unfinished +
-      (more.includes('\r') ? more.replace(/\r\n?/g, '\n') : more);
+      (endsLinesWithCr(more) ? more.replace(/\r\n?/g, '\n') : more);
     const end = isLast ? text.length : text.lastIndexOf('\n') + 1;
     let lines = text.slice(0, end);
     if (lines.includes('"') && /[ \t]"/.test(lines)) {

@@ -6,10 +6,10 @@ import type { Reading } from '../reading';
 import type { Cells } from './csv';
 import { cell, RowSplitter } from './csv';
 import type { ZipMember } from './zip-directory';
-import { streamMember } from './zip-member';
+import { streamMember, unpackMember } from './zip-member';
 
-/** The position of the first of these columns that the table has, or -1. */
-export type ColumnOf = (...names: string[]) => number;
+/** A column's position, or -1. */
+export type ColumnOf = (name: string) => number;
 
 /** A row's value in a column, or empty. */
 export type Field = (column: string) => string;
@@ -37,13 +37,7 @@ function readHeader(
       `${table} has no column ${missing.join(', ')}${hint}`
     );
   }
-  return (...wanted) => {
-    for (const name of wanted) {
-      const position = positions.get(name);
-      if (position !== undefined) return position;
-    }
-    return -1;
-  };
+  return (name) => positions.get(name) ?? -1;
 }
 
 /** The tables of one GTFS feed. A table that is absent has no rows. */
@@ -53,8 +47,9 @@ export class FeedTables {
     readonly reading: Reading
   ) {}
 
-  has(table: string): boolean {
-    return this.members.has(table);
+  async bytesOf(file: string): Promise<Uint8Array | undefined> {
+    const member = this.members.get(file);
+    return member && unpackMember(member, this.reading);
   }
 
   sizeOf(table: string): number {
@@ -79,9 +74,11 @@ export class FeedTables {
         if (!isBlank(rows[i]!)) readRow(rows[i]!);
       }
     };
-    await streamMember(member, this.reading, (piece) =>
-      readRows(splitter.push(decoder.decode(piece, { stream: true }), false))
-    );
+    await streamMember(member, this.reading, (piece) => {
+      // Streaming is slower, and needed only where a character may be cut.
+      const stream = piece[piece.length - 1]! >= 0x80;
+      readRows(splitter.push(decoder.decode(piece, { stream }), false));
+    });
     readRows(splitter.push(decoder.decode(), true));
   }
 

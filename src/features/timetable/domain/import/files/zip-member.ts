@@ -91,22 +91,30 @@ export async function streamMember(
   if (total !== unpackedSize || crc >>> 0 !== member.crc) throw damaged;
 }
 
+export async function unpackMember(
+  member: ZipMember,
+  reading: Reading
+): Promise<Uint8Array> {
+  const { unpackedSize, path } = member;
+  refuseOver(LIMITS.wholeMemberBytes, unpackedSize, `bytes in ${path}`);
+  const bytes = new Uint8Array(unpackedSize);
+  let filled = 0;
+  await streamMember(member, { ...reading, advance: () => {} }, (piece) => {
+    bytes.set(piece, filled);
+    filled += piece.length;
+  });
+  return bytes;
+}
+
 /** A member as a file of its own: in place if stored, else in memory. */
 export async function openMember(
   member: ZipMember,
   reading: Reading
 ): Promise<ByteSource> {
   if (member.method === STORED) return member.packed;
-  const size = member.unpackedSize;
-  refuseOver(LIMITS.innerZipBytes, size, `bytes in ${member.path}`);
-  const bytes = new Uint8Array(size);
-  let filled = 0;
-  await streamMember(member, { ...reading, advance: () => {} }, (piece) => {
-    bytes.set(piece, filled);
-    filled += piece.length;
-  });
+  const bytes = await unpackMember(member, reading);
   return {
-    size,
+    size: bytes.length,
     read: (at, length) => Promise.resolve(bytes.subarray(at, at + length)),
   };
 }

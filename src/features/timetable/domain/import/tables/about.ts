@@ -1,21 +1,34 @@
+import { FeedRefusal } from '../../feed-failure';
+import { MIRROR_FORMAT } from '../../mirror/mirror-format';
 import { detach } from '../collections';
 import type { FeedTables } from '../files/feed-tables';
+import { SAMPLE_FEED_ID } from '../import-request';
 import { oneLine } from './values';
 
 export interface About {
-  readonly feedId: string;
+  readonly isSample: boolean;
+  /** Written by the `mirror` command, so already named and corrected. */
+  readonly isMirror: boolean;
   readonly attributions: readonly string[];
 }
 
 export async function readAbout(tables: FeedTables): Promise<About> {
-  let feedId = '';
+  let isSample = false;
+  let format = '';
   await tables.each('feed_info.txt', [], (field) => {
-    feedId ||= field('feed_id');
+    isSample ||= field('feed_id') === SAMPLE_FEED_ID;
+    format ||= field('mirror_format');
   });
+  if (format && format !== MIRROR_FORMAT) {
+    throw new FeedRefusal(
+      'badTable',
+      `the mirror has format ${format}, and this version reads ${MIRROR_FORMAT}`
+    );
+  }
   const attributions: string[] = [];
   await tables.each('attributions.txt', [], (field) => {
     const name = oneLine(field('organization_name'));
     if (name) attributions.push(detach(name));
   });
-  return { feedId, attributions };
+  return { isSample, isMirror: format !== '', attributions };
 }

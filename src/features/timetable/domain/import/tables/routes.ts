@@ -76,7 +76,8 @@ export async function readRoutes(
     };
     if (profile.isTrainRoute?.(route) ?? true) trainRoutes.push(route);
   }
-  const coloursDiffer = new Set(trainRoutes.map((r) => r.colour)).size > 1;
+  const coloursDiffer =
+    profile.keepsColours || new Set(trainRoutes.map((r) => r.colour)).size > 1;
   for (const route of trainRoutes) {
     routes.set(route.id, coloursDiffer ? route : { ...route, colour: '' });
   }

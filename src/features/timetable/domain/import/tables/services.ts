@@ -1,5 +1,6 @@
 import type { Day } from '../../days';
 import { parseDay } from '../../days';
+import type { TextPool } from '../collections';
 import { detach } from '../collections';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
@@ -14,7 +15,7 @@ export interface Period {
 
 /** A service's days as the feed spells them. A removal beats the rest. */
 export interface Service {
-  readonly periods: Period[];
+  periods: readonly Period[];
   readonly added: Day[];
   readonly removed: Day[];
 }
@@ -29,20 +30,19 @@ export const WEEKDAY_COLUMNS = [
   'sunday',
 ];
 
-/** Those of the wanted services that either calendar names. */
+/** For each wanted id its service; undefined if neither calendar names it. */
 export async function readServices(
   tables: FeedTables,
-  wanted: ReadonlySet<string>
-): Promise<Map<string, Service>> {
+  wanted: TextPool
+): Promise<(Service | undefined)[]> {
   const { skip } = tables.reading;
-  const services = new Map<string, Service>();
+  const services = new Array<Service | undefined>(wanted.texts.length).fill(
+    undefined
+  );
   const serviceOf = (id: string): Service | undefined => {
-    let service = services.get(id);
-    if (!service && wanted.has(id)) {
-      service = { periods: [], added: [], removed: [] };
-      services.set(detach(id), service);
-    }
-    return service;
+    const index = wanted.indexOf(id);
+    if (index === undefined) return undefined;
+    return (services[index] ??= { periods: [], added: [], removed: [] });
   };
   const days = new Map<string, Day | null>();
   const dayOf = (text: string): Day | null => {
@@ -73,7 +73,9 @@ export async function readServices(
           if (flag === 1) weekdays |= 1 << day;
           else if (flag !== 0) return skip('calendar.txt: bad weekday');
         }
-        if (weekdays !== 0) service.periods.push({ first, last, weekdays });
+        if (weekdays === 0) return;
+        // Pushing would reserve room for many, and nearly every service has one.
+        service.periods = service.periods.concat({ first, last, weekdays });
       };
     }
   );

@@ -89,8 +89,8 @@ export async function readShapes(
         }
       }
       if (!points) return;
-      const lat = parseDegrees(cells[latColumn]);
-      const lon = parseDegrees(cells[lonColumn]);
+      const lat = parseFloat(cells[latColumn]!);
+      const lon = parseFloat(cells[lonColumn]!);
       const sequence = parseCount(cell(cells, sequenceColumn));
       if (
         sequence >= 0 &&
@@ -114,10 +114,4 @@ export async function readShapes(
     if (pacer.isDue()) await pacer.rest();
   }
   return shapes;
-}
-
-/** NaN for a blank, which JavaScript would read as zero. */
-function parseDegrees(text: string | undefined): number {
-  const value = +text!;
-  return value === 0 && text!.trim() === '' ? NaN : value;
 }

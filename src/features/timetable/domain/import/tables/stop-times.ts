@@ -19,8 +19,7 @@ export const CALL_WIDTH = 6;
 export interface StopTimes {
   /** Each trip's rows in the file's order. Equal lists are one object. */
   readonly calls: ReadonlyMap<TripRow, readonly number[]>;
-  /** What a call's `STOP` and `PLATFORM` index. */
-  readonly stopIds: readonly string[];
+  /** What a call's `PLATFORM` indexes. */
   readonly platforms: readonly string[];
 }
 
@@ -32,6 +31,9 @@ const REQUIRED = [
   'stop_sequence',
 ];
 
+/** Where there are both, `track` is a track beside the platform. */
+const PLATFORM_COLUMNS = ['platform_code', 'platform', 'track'];
+
 const NOT_AVAILABLE = 1;
 
 /**
@@ -40,10 +42,11 @@ const NOT_AVAILABLE = 1;
  */
 export async function readStopTimes(
   tables: FeedTables,
-  trips: ReadonlyMap<string, TripRow>
+  trips: ReadonlyMap<string, TripRow>,
+  stopIds: TextPool
 ): Promise<StopTimes> {
   const { skip, pacer } = tables.reading;
-  const stopIds = new TextPool();
+
   const platforms = new TextPool();
   const noPlatform = platforms.add('');
   const pool = new ListPool();
@@ -75,7 +78,8 @@ export async function readStopTimes(
     const sequenceColumn = columnOf('stop_sequence');
     const pickupColumn = columnOf('pickup_type');
     const dropOffColumn = columnOf('drop_off_type');
-    const platformColumn = columnOf('platform_code', 'platform', 'track');
+    const platformColumn =
+      PLATFORM_COLUMNS.map(columnOf).find((at) => at >= 0) ?? -1;
     let lastId: string | undefined;
     return (cells) => {
       if (cells[tripColumn] !== lastId) {
@@ -108,5 +112,5 @@ export async function readStopTimes(
   });
   turnTo(undefined);
   await eachPaced(scattered, pacer, ([owner, list]) => keep(owner, list));
-  return { calls, stopIds: stopIds.texts, platforms: platforms.texts };
+  return { calls, platforms: platforms.texts };
 }

@@ -24,12 +24,15 @@ const stopSchema = z.object({
   stop_timezone: z.string(),
   parent_station: z.string(),
   platform_code: displayText,
+  source_stop_id: z.string(),
 });
 
 type StopRow = z.output<typeof stopSchema>;
 type StopRows = ReadonlyMap<string, StopRow>;
 
 export interface Stop {
+  /** As the publisher's live updates name it. */
+  readonly id: string;
   readonly station: DraftStation;
   readonly platform: string;
 }
@@ -150,6 +153,12 @@ export async function readStops(
   return stopIds.map((id) => {
     const row = rows.get(id);
     const station = row && stations.get(outermost(row, rows));
-    return station && { station, platform: row.platform_code };
+    return (
+      station && {
+        id: row.source_stop_id || id,
+        station,
+        platform: row.platform_code,
+      }
+    );
   });
 }

@@ -9,7 +9,8 @@ export interface TripRow {
   readonly id: string;
   readonly route: TrainRoute;
   readonly name: TrainName;
-  readonly serviceId: string;
+  /** Index into the feed's service ids. */
+  readonly service: number;
   readonly shapeId: string;
   readonly blockId: string;
 }
@@ -17,7 +18,7 @@ export interface TripRow {
 const sameTrip = (a: TripRow, b: TripRow): boolean =>
   a.route === b.route &&
   a.name === b.name &&
-  a.serviceId === b.serviceId &&
+  a.service === b.service &&
   a.shapeId === b.shapeId &&
   a.blockId === b.blockId;
 
@@ -25,6 +26,7 @@ const sameTrip = (a: TripRow, b: TripRow): boolean =>
 export async function readTrips(
   tables: FeedTables,
   routes: ReadonlyMap<string, TrainRoute | null>,
+  serviceIds: TextPool,
   profile: Profile
 ): Promise<Map<string, TripRow>> {
   const { skip } = tables.reading;
@@ -59,7 +61,7 @@ export async function readTrips(
         id,
         route,
         name,
-        serviceId: shared(field('service_id')),
+        service: serviceIds.add(field('service_id')),
         shapeId: shared(field('shape_id')),
         blockId: shared(field('block_id')),
       };
