@@ -1,4 +1,4 @@
-/** What a mirrored zip holds beyond ordinary GTFS; docs/mirror.md lists it. */
+/** What a mirrored zip holds beyond ordinary GTFS; docs/phones.md lists it. */
 import type { Format } from '../packed/sections';
 import { TRACK_LAYOUT } from '../track/track';
 
