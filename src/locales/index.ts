@@ -1,5 +1,6 @@
 import { en } from './en';
 import type { Messages } from './messages';
+import { pl } from './pl';
 
 export const LANGUAGES = [
   'en',
@@ -40,7 +41,7 @@ export const MESSAGES: Readonly<Record<Language, () => Messages>> = {
   it: () => en,
   nl: () => en,
   nb: () => en,
-  pl: () => en,
+  pl: () => pl,
   pt: () => en,
   fi: () => en,
   sv: () => en,
