@@ -11,7 +11,6 @@ import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
 import { visitFeeds } from './files/find-feeds';
 import type { ImportRequest } from './import-request';
-
 import { joinStations } from './join-stations';
 import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';

@@ -4,7 +4,6 @@ import type { CallLabels } from '../schedule';
 import { ESTIMATED_TIME } from '../schedule';
 import { ListPool, remember, sameItems } from './collections';
 import type { Course } from './draft';
-
 import {
   ARRIVAL,
   CALL_WIDTH,
