@@ -23,7 +23,7 @@ test('check 10: Polish applies at once on an English phone', async ({
   await expect(page.locator('html')).toHaveAttribute('lang', 'pl');
 });
 
-for (const language of ['pl'] as const) {
+for (const language of ['de', 'pl'] as const) {
   test(`nothing is clipped in ${language}`, async ({ page, app }) => {
     const { t } = createLocale(language, false);
     const screens = {

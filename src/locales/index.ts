@@ -1,3 +1,4 @@
+import { de } from './de';
 import { en } from './en';
 import type { Messages } from './messages';
 import { pl } from './pl';
@@ -35,7 +36,7 @@ export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = {
 /** Functions, so that inline requires evaluate only the language in use. */
 export const MESSAGES: Readonly<Record<Language, () => Messages>> = {
   en: () => en,
-  de: () => en,
+  de: () => de,
   es: () => en,
   fr: () => en,
   it: () => en,
