@@ -1,6 +1,8 @@
 import { open, readFile } from 'node:fs/promises';
-import { gunzipSync } from 'node:zlib';
+import { pipeline } from 'node:stream/promises';
+import { crc32, createInflateRaw, gunzipSync } from 'node:zlib';
 
+import type { Unpacker } from '@/features/timetable/domain/import/files/unpacker';
 import type { ByteSource } from '@/features/timetable/domain/import/import-request';
 import { packRailLines } from '@/features/timetable/domain/track/rail-lines';
 import type { RailLoader } from '@/features/timetable/domain/track/track-request';
@@ -28,6 +30,21 @@ export async function openByteSource(
     close: () => file.close(),
   };
 }
+
+/** zlib inflates the next chunk on another thread while this one is parsed. */
+export const nodeUnpacker: Unpacker = {
+  crc32,
+  inflate: (next, take) =>
+    pipeline(
+      async function* () {
+        for (let block = await next(); block; block = await next()) yield block;
+      },
+      createInflateRaw({ chunkSize: 256 * 1024 }),
+      async (chunks: AsyncIterable<Uint8Array>) => {
+        for await (const chunk of chunks) await take(chunk);
+      }
+    ),
+};
 
 export const loadBundledRail: RailLoader = (region) =>
   readFile(inPackage('assets', 'rail', `${region}.bin`));

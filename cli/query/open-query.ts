@@ -17,7 +17,7 @@ import {
 import { importTimetable } from '@/features/timetable/domain/import';
 
 import { remark } from '../terminal';
-import { loadBundledRail, openByteSource, readRailFile } from './import-files';
+import { loadBundledRail, nodeUnpacker, openByteSource, readRailFile } from './import-files';
 
 /** The options that every query command takes. */
 export interface QueryOptions {
@@ -43,6 +43,7 @@ async function importFeed(options: QueryOptions): Promise<Timetable> {
     market,
     loadRail,
     pacer: unpaced,
+    unpacker: nodeUnpacker,
   });
   await bytes.close();
   if (packed.isErr()) throw new Error(`${feed}: ${packed.error.detail}`);

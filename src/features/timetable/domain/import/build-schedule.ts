@@ -10,6 +10,7 @@ import { assemble } from './assemble';
 import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
 import { visitFeeds } from './files/find-feeds';
+import { portableUnpacker } from './files/unpacker';
 import type { ImportRequest } from './import-request';
 import { joinStations } from './join-stations';
 import { linkTrips } from './links';
@@ -68,6 +69,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   let bytesRead = 0;
   const reading: Reading = {
     pacer,
+    unpacker: request.unpacker ?? portableUnpacker,
     skip: (reason) => void skipped.set(reason, (skipped.get(reason) ?? 0) + 1),
     advance: (bytes) =>
       onProgress?.('reading', Math.min(1, (bytesRead += bytes) / totalBytes)),

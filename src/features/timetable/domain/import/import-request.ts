@@ -2,6 +2,7 @@ import type { Pacer } from '@/core/pacer';
 
 import type { MarketCode } from '../markets/market';
 import type { RailLoader } from '../track/track-request';
+import type { Unpacker } from './files/unpacker';
 
 /** A file that is read in pieces, and so never has to fit in memory. */
 export interface ByteSource {
@@ -27,6 +28,8 @@ export interface ImportRequest {
   readonly market: MarketCode | null;
   readonly loadRail: RailLoader;
   readonly pacer: Pacer;
+  /** A faster one than the portable, where the platform has it. */
+  readonly unpacker?: Unpacker;
   /** `share` runs from 0 to 1 within each stage. */
   readonly onProgress?: (stage: ImportStage, share: number) => void;
 }

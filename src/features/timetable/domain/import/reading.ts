@@ -1,8 +1,11 @@
 import type { Pacer } from '@/core/pacer';
 
+import type { Unpacker } from './files/unpacker';
+
 /** What every step of one import shares. */
 export interface Reading {
   readonly pacer: Pacer;
+  readonly unpacker: Unpacker;
   /** Counts a row that is left out. */
   readonly skip: (reason: string) => void;
   /** Reports zipped bytes that have been read. */

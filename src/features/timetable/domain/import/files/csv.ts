@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { detach } from '../collections';
 import { LIMITS, refuseOver } from '../limits';
 
 export type Cells = readonly string[];
@@ -68,3 +69,27 @@ export class RowSplitter {
 /** A cell without its padding; empty for column -1 or a short row. */
 export const cell = (cells: Cells, column: number): string =>
   column >= 0 && column < cells.length ? cells[column]!.trim() : '';
+
+/** Bounds a column reader's memory; a real column has far fewer spellings. */
+const MOST_SPELLINGS = 200_000;
+
+/** Reads a column of a large table, parsing each distinct cell only once. */
+export function columnReader<T extends NonNullable<unknown> | null>(
+  column: number,
+  parse: (text: string) => T
+): (cells: Cells) => T {
+  if (column < 0) {
+    const absent = parse('');
+    return () => absent;
+  }
+  const known = new Map<string, T>();
+  return (cells) => {
+    const text = cells[column] ?? '';
+    let value = known.get(text);
+    if (value === undefined) {
+      if (known.size === MOST_SPELLINGS) known.clear();
+      known.set(detach(text), (value = parse(text.trim())));
+    }
+    return value;
+  };
+}

@@ -14,7 +14,12 @@ export type ColumnOf = (name: string) => number;
 /** A row's value in a column, or empty. */
 export type Field = (column: string) => string;
 
+const SPACE = 32;
+const NOT_ASCII = 0x80;
+
 const isBlank = (cells: Cells): boolean => {
+  const first = cells.length > 0 ? cells[0]!.charCodeAt(0) : 0;
+  if (first > SPACE && first < NOT_ASCII) return false;
   for (let i = 0; i < cells.length; i++) if (cells[i]!.trim()) return false;
   return true;
 };
@@ -76,7 +81,7 @@ export class FeedTables {
     };
     await streamMember(member, this.reading, (piece) => {
       // Streaming is slower, and needed only where a character may be cut.
-      const stream = piece[piece.length - 1]! >= 0x80;
+      const stream = piece[piece.length - 1]! >= NOT_ASCII;
       readRows(splitter.push(decoder.decode(piece, { stream }), false));
     });
     readRows(splitter.push(decoder.decode(), true));

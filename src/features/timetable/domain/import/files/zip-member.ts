@@ -1,18 +1,16 @@
-import CRC32 from 'crc-32';
-import { Inflate } from 'fflate';
-
 import { FeedRefusal } from '../../feed-failure';
 import type { ByteSource } from '../import-request';
 import { LIMITS, refuseOver } from '../limits';
 import type { Reading } from '../reading';
+import type { Inflate } from './unpacker';
 import type { ZipMember } from './zip-directory';
 
 const STORED = 0;
 const DEFLATED = 8;
 const READ_BYTES = 512 * 1024;
-/** Deflate expands at most 1032 times, so this bounds the time of a step. */
-const INFLATE_BYTES = 384;
-const PIECE_BYTES = 32 * 1024;
+/** Bounds the time between two rests, on a table that zod checks too. */
+const PIECE_BYTES = 8 * 1024;
+const LINE_FEED = 10;
 
 /** Only one byte repeated packs this well. */
 const isBomb = ({ unpackedSize, packed }: ZipMember): boolean =>
@@ -32,62 +30,60 @@ function checkReadable(member: ZipMember): void {
   }
 }
 
+const copy: Inflate = async (next, take) => {
+  for (let block = await next(); block; block = await next()) await take(block);
+};
+
+/** A plain view, since slicing and searching one of Node's Buffers is slow. */
+const plain = ({ buffer, byteOffset, length }: Uint8Array): Uint8Array =>
+  new Uint8Array(buffer, byteOffset, length);
+
+/** Whole lines where it can be, as text that need not be joined parses faster. */
+function pieceAt(bytes: Uint8Array, start: number): Uint8Array {
+  const piece = bytes.subarray(start, start + PIECE_BYTES);
+  const lines = piece.lastIndexOf(LINE_FEED) + 1;
+  return lines > 0 ? piece.subarray(0, lines) : piece;
+}
+
 /**
  * Hands over a member's bytes in small pieces, each valid only during the
  * call. Rejects at the end if they do not match the zip's checksum.
  */
 export async function streamMember(
   member: ZipMember,
-  { pacer, advance }: Reading,
+  { pacer, advance, unpacker }: Reading,
   take: (piece: Uint8Array) => void
 ): Promise<void> {
   checkReadable(member);
   const { packed, unpackedSize } = member;
   const damaged = new FeedRefusal('damaged', `${member.path} is damaged`);
-  const piece = new Uint8Array(PIECE_BYTES);
-  let filled = 0;
+  let offset = 0;
   let total = 0;
   let crc = 0;
-  const handOver = (): void => {
-    const bytes = piece.subarray(0, filled);
-    crc = CRC32.buf(bytes, crc);
-    filled = 0;
-    take(bytes);
-  };
-
-  let output: Uint8Array = piece;
-  const inflater = new Inflate((bytes) => (output = bytes));
-  const step = member.method === STORED ? PIECE_BYTES : INFLATE_BYTES;
-  for (let offset = 0; offset < packed.size; offset += READ_BYTES) {
+  const next = async (): Promise<Uint8Array | null> => {
     const length = Math.min(READ_BYTES, packed.size - offset);
-    const read = await packed.read(offset, length);
-    // A plain view, since slicing one of Node's Buffers is slow.
-    const block = new Uint8Array(read.buffer, read.byteOffset, read.length);
-    for (let at = 0; at < length; at += step) {
-      const input = block.subarray(at, at + step);
-      try {
-        if (member.method === STORED) output = input;
-        else inflater.push(input, offset + at + input.length === packed.size);
-      } catch {
-        throw damaged;
-      }
-      if ((total += output.length) > unpackedSize) throw damaged;
-      while (filled + output.length >= PIECE_BYTES) {
-        const room = PIECE_BYTES - filled;
-        piece.set(output.subarray(0, room), filled);
-        output = output.subarray(room);
-        filled = PIECE_BYTES;
-        if (pacer.isDue()) await pacer.rest();
-        handOver();
-        if (pacer.isDue()) await pacer.rest();
-      }
-      piece.set(output, filled);
-      filled += output.length;
-    }
+    if (length <= 0) return null;
+    const block = await packed.read(offset, length);
+    offset += length;
     advance(length);
     if (pacer.isDue()) await pacer.rest();
-  }
-  handOver();
+    return plain(block);
+  };
+  const handOver = async (output: Uint8Array): Promise<void> => {
+    if ((total += output.length) > unpackedSize) throw damaged;
+    const bytes = plain(output);
+    for (let at = 0; at < bytes.length; ) {
+      if (pacer.isDue()) await pacer.rest();
+      const piece = pieceAt(bytes, at);
+      at += piece.length;
+      crc = unpacker.crc32(piece, crc);
+      take(piece);
+    }
+  };
+  const isStored = member.method === STORED || packed.size === 0;
+  await (isStored ? copy : unpacker.inflate)(next, handOver).catch((error) => {
+    throw error instanceof FeedRefusal ? error : damaged;
+  });
   if (total !== unpackedSize || crc >>> 0 !== member.crc) throw damaged;
 }
 

@@ -1,6 +1,7 @@
 import { NO_DROP_OFF, NO_PICKUP } from '../../schedule';
 import { ListPool, TextPool } from '../collections';
-import { cell } from '../files/csv';
+import type { Cells } from '../files/csv';
+import { cell, columnReader } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import { eachPaced } from '../paced';
@@ -48,7 +49,6 @@ export async function readStopTimes(
   const { skip, pacer } = tables.reading;
 
   const platforms = new TextPool();
-  const noPlatform = platforms.add('');
   const pool = new ListPool();
   const calls = new Map<TripRow, readonly number[]>();
   const scattered = new Map<TripRow, number[]>();
@@ -72,14 +72,18 @@ export async function readStopTimes(
 
   await tables.scan('stop_times.txt', REQUIRED, (columnOf) => {
     const tripColumn = columnOf('trip_id');
-    const arrivalColumn = columnOf('arrival_time');
-    const departureColumn = columnOf('departure_time');
-    const stopColumn = columnOf('stop_id');
-    const sequenceColumn = columnOf('stop_sequence');
-    const pickupColumn = columnOf('pickup_type');
-    const dropOffColumn = columnOf('drop_off_type');
-    const platformColumn =
-      PLATFORM_COLUMNS.map(columnOf).find((at) => at >= 0) ?? -1;
+    const flagOf = (name: string, flag: number): ((cells: Cells) => number) =>
+      columnReader(columnOf(name), (type) => (+type === NOT_AVAILABLE ? flag : 0));
+    const sequenceOf = columnReader(columnOf('stop_sequence'), parseCount);
+    const arrivalOf = columnReader(columnOf('arrival_time'), parseTime);
+    const departureOf = columnReader(columnOf('departure_time'), parseTime);
+    const stopOf = columnReader(columnOf('stop_id'), (id) => stopIds.add(id));
+    const pickupOf = flagOf('pickup_type', NO_PICKUP);
+    const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF);
+    const platformOf = columnReader(
+      PLATFORM_COLUMNS.map(columnOf).find((at) => at >= 0) ?? -1,
+      (platform) => platforms.add(platform)
+    );
     let lastId: string | undefined;
     return (cells) => {
       if (cells[tripColumn] !== lastId) {
@@ -87,22 +91,20 @@ export async function readStopTimes(
         turnTo(trips.get(cell(cells, tripColumn)));
       }
       if (!trip) return;
-      const sequence = parseCount(cell(cells, sequenceColumn));
+      const sequence = sequenceOf(cells);
       if (sequence < 0) return skip('stop_times.txt: bad stop_sequence');
-      const arrival = parseTime(cell(cells, arrivalColumn));
-      const departure = parseTime(cell(cells, departureColumn));
+      const arrival = arrivalOf(cells);
+      const departure = departureOf(cells);
       if (arrival === MALFORMED || departure === MALFORMED) {
         return skip('stop_times.txt: bad time');
       }
-      const platform = cell(cells, platformColumn);
       rows.push(
         sequence,
-        stopIds.add(cell(cells, stopColumn)),
+        stopOf(cells),
         arrival < 0 ? departure : arrival,
         departure < 0 ? arrival : departure,
-        (+cell(cells, pickupColumn) === NOT_AVAILABLE ? NO_PICKUP : 0) |
-          (+cell(cells, dropOffColumn) === NOT_AVAILABLE ? NO_DROP_OFF : 0),
-        platform === '' ? noPlatform : platforms.add(platform)
+        pickupOf(cells) | dropOffOf(cells),
+        platformOf(cells)
       );
       rowCount++;
       if (rows.length > longest) {
