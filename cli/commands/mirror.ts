@@ -20,6 +20,7 @@ import { openFeedShelf } from '../feeds/feed-shelf';
 import { replaceFile } from '../feeds/replace-file';
 import {
   loadBundledRail,
+  nodeUnpacker,
   openByteSource,
   readRailFile,
 } from '../query/import-files';
@@ -64,6 +65,7 @@ async function fetchSchedule(
     market: market.code,
     loadRail,
     pacer: unpaced,
+    unpacker: nodeUnpacker,
     onProgress: show,
   });
   await Promise.all(files.map(({ bytes }) => bytes.close()));

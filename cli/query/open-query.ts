@@ -17,7 +17,12 @@ import {
 import { importTimetable } from '@/features/timetable/domain/import';
 
 import { remark } from '../terminal';
-import { loadBundledRail, nodeUnpacker, openByteSource, readRailFile } from './import-files';
+import {
+  loadBundledRail,
+  nodeUnpacker,
+  openByteSource,
+  readRailFile,
+} from './import-files';
 
 /** The options that every query command takes. */
 export interface QueryOptions {

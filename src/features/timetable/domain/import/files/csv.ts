@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { detach } from '../collections';
 import { LIMITS, refuseOver } from '../limits';
 
 export type Cells = readonly string[];
@@ -70,25 +69,19 @@ export class RowSplitter {
 export const cell = (cells: Cells, column: number): string =>
   column >= 0 && column < cells.length ? cells[column]!.trim() : '';
 
-/** Bounds a column reader's memory; a real column has far fewer spellings. */
-const MOST_SPELLINGS = 200_000;
-
-/** Reads a column of a large table, parsing each distinct cell only once. */
-export function columnReader<T extends NonNullable<unknown> | null>(
+/** Reads a large table's column, parsing a cell only if the one above differs. */
+export function columnReader<T>(
   column: number,
   parse: (text: string) => T
 ): (cells: Cells) => T {
-  if (column < 0) {
-    const absent = parse('');
-    return () => absent;
-  }
-  const known = new Map<string, T>();
+  let above: string | undefined = '';
+  let value = parse('');
+  if (column < 0) return () => value;
   return (cells) => {
-    const text = cells[column] ?? '';
-    let value = known.get(text);
-    if (value === undefined) {
-      if (known.size === MOST_SPELLINGS) known.clear();
-      known.set(detach(text), (value = parse(text.trim())));
+    const text = cells[column];
+    if (text !== above) {
+      above = text;
+      value = parse(text === undefined ? '' : text.trim());
     }
     return value;
   };

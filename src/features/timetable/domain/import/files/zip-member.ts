@@ -72,7 +72,7 @@ export async function streamMember(
   const handOver = async (output: Uint8Array): Promise<void> => {
     if ((total += output.length) > unpackedSize) throw damaged;
     const bytes = plain(output);
-    for (let at = 0; at < bytes.length; ) {
+    for (let at = 0; at < bytes.length;) {
       if (pacer.isDue()) await pacer.rest();
       const piece = pieceAt(bytes, at);
       at += piece.length;

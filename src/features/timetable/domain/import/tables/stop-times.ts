@@ -73,11 +73,13 @@ export async function readStopTimes(
   await tables.scan('stop_times.txt', REQUIRED, (columnOf) => {
     const tripColumn = columnOf('trip_id');
     const flagOf = (name: string, flag: number): ((cells: Cells) => number) =>
-      columnReader(columnOf(name), (type) => (+type === NOT_AVAILABLE ? flag : 0));
-    const sequenceOf = columnReader(columnOf('stop_sequence'), parseCount);
-    const arrivalOf = columnReader(columnOf('arrival_time'), parseTime);
-    const departureOf = columnReader(columnOf('departure_time'), parseTime);
-    const stopOf = columnReader(columnOf('stop_id'), (id) => stopIds.add(id));
+      columnReader(columnOf(name), (type) =>
+        +type === NOT_AVAILABLE ? flag : 0
+      );
+    const sequenceColumn = columnOf('stop_sequence');
+    const arrivalColumn = columnOf('arrival_time');
+    const departureColumn = columnOf('departure_time');
+    const stopColumn = columnOf('stop_id');
     const pickupOf = flagOf('pickup_type', NO_PICKUP);
     const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF);
     const platformOf = columnReader(
@@ -91,16 +93,19 @@ export async function readStopTimes(
         turnTo(trips.get(cell(cells, tripColumn)));
       }
       if (!trip) return;
-      const sequence = sequenceOf(cells);
+      const sequence = parseCount(cell(cells, sequenceColumn));
       if (sequence < 0) return skip('stop_times.txt: bad stop_sequence');
-      const arrival = arrivalOf(cells);
-      const departure = departureOf(cells);
+      const arrival = parseTime(cell(cells, arrivalColumn));
+      const departure =
+        cells[departureColumn] === cells[arrivalColumn]
+          ? arrival
+          : parseTime(cell(cells, departureColumn));
       if (arrival === MALFORMED || departure === MALFORMED) {
         return skip('stop_times.txt: bad time');
       }
       rows.push(
         sequence,
-        stopOf(cells),
+        stopIds.add(cell(cells, stopColumn)),
         arrival < 0 ? departure : arrival,
         departure < 0 ? arrival : departure,
         pickupOf(cells) | dropOffOf(cells),
