@@ -11,10 +11,11 @@ import type {
 import type { HopCounts, Track } from '../track/track';
 import { hopLength } from '../track/track';
 import type { Itinerary, LaidTrack } from '../track/track-request';
-import { ListPool, remember } from './collections';
+import { ListPool, remember, rememberPairs } from './collections';
 import { firstDayIn, lastDayIn, slide } from './day-sets';
 import type { DaySet, DraftShape, DraftStation, DraftTrip } from './draft';
 import { compareText, eachPaced, sortPaced } from './paced';
+import { BLANK } from './tables/values';
 
 /** An itinerary's indexes are into these stations and shapes. */
 export type TrackLayer = (
@@ -36,8 +37,12 @@ async function placesOf(
 ): Promise<Places> {
   const stations = new Set<DraftStation>();
   const shapes = new Set<DraftShape>();
+  const seen = new Set<readonly DraftStation[]>();
   await eachPaced(trips, pacer, ({ course, source }) => {
-    for (const station of course.stations) stations.add(station);
+    if (!seen.has(course.stations)) {
+      seen.add(course.stations);
+      for (const station of course.stations) stations.add(station);
+    }
     if (source.shape) shapes.add(source.shape);
   });
   return {
@@ -62,7 +67,7 @@ function fillBlankTimes(
   hops: ArrayLike<number>,
   track: Track
 ): readonly number[] {
-  if (!blanked.some((time) => time < 0)) return blanked;
+  if (!blanked.includes(BLANK)) return blanked;
   const times = blanked.slice();
   const metres = [0];
   let from = 0;
@@ -118,12 +123,15 @@ export async function assemble(
   const itineraryOf: number[] = [];
   let first = Infinity;
   let last = 0;
-  await eachPaced(drafts, pacer, ({ course, source, days }) => {
-    const key = [shapeIndexes.get(source.shape) ?? -1];
-    for (const station of course.stations) {
-      key.push(stationIndexes.get(station)!);
+  const itineraryOfCalls = rememberPairs(
+    (calls: readonly DraftStation[], shape: DraftShape | undefined) => {
+      const key = [shapeIndexes.get(shape) ?? -1];
+      for (const station of calls) key.push(stationIndexes.get(station)!);
+      return itineraryKeys.add(key);
     }
-    itineraryOf.push(itineraryKeys.add(key));
+  );
+  await eachPaced(drafts, pacer, ({ course, source, days }) => {
+    itineraryOf.push(itineraryOfCalls(course.stations, source.shape));
     first = Math.min(first, firstDayIn(days));
     last = Math.max(last, lastDayIn(days));
   });
@@ -139,14 +147,20 @@ export async function assemble(
     slide(days, first, ((last - first) >> 3) + 1);
   const patternKeys = new ListPool();
   const patterns: SchedulePattern[] = [];
+  const patternOf = rememberPairs(
+    (itinerary: number, flags: readonly number[]) => {
+      const calls = itineraries[itinerary]!.stations;
+      const hops = laid.hops[itinerary]!;
+      const pattern = patternKeys.add(calls.concat(flags, hops));
+      patterns[pattern] ??= { stations: calls, flags, hops };
+      return pattern;
+    }
+  );
   const trips: ScheduleTrip[] = [];
-  await eachPaced(drafts, pacer, (draft) => {
+  await eachPaced(drafts, pacer, (draft, index) => {
     const { course, source } = draft;
-    const itinerary = itineraryOf[trips.length]!;
-    const calls = itineraries[itinerary]!.stations;
-    const hops = laid.hops[itinerary]!;
-    const pattern = patternKeys.add(calls.concat(course.flags, hops));
-    patterns[pattern] ??= { stations: calls, flags: course.flags, hops };
+    const pattern = patternOf(itineraryOf[index]!, course.flags);
+    const { hops } = patterns[pattern]!;
     trips.push({
       pattern,
       labels: course.labels,

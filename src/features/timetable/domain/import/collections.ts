@@ -39,9 +39,12 @@ export class TextPool {
   }
 }
 
-/** A copy of a cell, which as a slice would keep its whole chunk in memory. */
+/**
+ * A copy of a cell, which as a slice would keep its whole chunk in memory and
+ * be slow to compare. V8 slices from 13 characters on, and `join` copies.
+ */
 export const detach = (text: string): string =>
-  text.length < 13 ? text : ` ${text}`.slice(1);
+  text.length < 13 ? text : [text[0], text.slice(1)].join('');
 
 export function sameItems<T>(a: ArrayLike<T>, b: ArrayLike<T>): boolean {
   if (a.length !== b.length) return false;
@@ -60,4 +63,18 @@ export function remember<K, V>(map: Map<K, V>, key: K, make: (key: K) => V): V {
   let value = map.get(key);
   if (value === undefined) map.set(key, (value = make(key)));
   return value;
+}
+
+/** `make`, run once for each pair of keys. */
+export function rememberPairs<A, B, V>(
+  make: (a: A, b: B) => V
+): (a: A, b: B) => V {
+  const made = new Map<A, Map<B, V>>();
+  return (a, b) => {
+    let values = made.get(a);
+    if (!values) made.set(a, (values = new Map()));
+    let value = values.get(b);
+    if (value === undefined) values.set(b, (value = make(a, b)));
+    return value;
+  };
 }

@@ -1,6 +1,5 @@
 import { DAY, HOUR } from '@/core/clock';
 
-import type { CallLabels } from '../schedule';
 import { ESTIMATED_TIME } from '../schedule';
 import { ListPool, remember, sameItems } from './collections';
 import type { Course } from './draft';
@@ -128,6 +127,9 @@ function mendTimes(calls: number[], rows: Rows, faults: string[]): Rows {
   });
 }
 
+/** What courses that call at the same stops share, whatever their times. */
+type Stopping = Pick<Course, 'stations' | 'labels'>;
+
 export interface CheckedCalls {
   /** Null if fewer than two calls are sound. */
   readonly course: Course | null;
@@ -141,41 +143,45 @@ export function callChecker(
   stops: readonly (Stop | undefined)[]
 ): (calls: readonly number[]) => CheckedCalls {
   const checked = new Map<readonly number[], CheckedCalls>();
-  const labelKeys = new ListPool();
-  const labels: CallLabels[] = [];
+  const stoppingKeys = new ListPool();
+  const stoppings: Stopping[] = [];
+  const flagLists = new ListPool();
 
-  const labelsOf = (calls: readonly number[], rows: Rows): CallLabels => {
-    const key: number[] = [];
-    for (const row of rows) {
-      key.push(
-        calls[row + SEQUENCE]!,
-        calls[row + STOP]!,
-        calls[row + PLATFORM]!
-      );
-    }
-    return (labels[labelKeys.add(key)] ??= {
-      stopIds: rows.map((row) => stops[calls[row + STOP]!]!.id),
-      sequences: rows.map((row) => calls[row + SEQUENCE]!),
-      platforms: rows.map(
-        (row) =>
-          platforms[calls[row + PLATFORM]!] ||
-          stops[calls[row + STOP]!]!.platform
-      ),
-    });
+  const stoppingOf = (calls: readonly number[], rows: Rows): Stopping => {
+    const stopOf = (row: number): Stop => stops[calls[row + STOP]!]!;
+    return {
+      stations: rows.map((row) => stopOf(row).station),
+      labels: {
+        stopIds: rows.map((row) => stopOf(row).id),
+        sequences: rows.map((row) => calls[row + SEQUENCE]!),
+        platforms: rows.map(
+          (row) => platforms[calls[row + PLATFORM]!] || stopOf(row).platform
+        ),
+      },
+    };
   };
 
   const courseOf = (calls: readonly number[], rows: Rows): Course => {
     const times = new Array<number>(rows.length * 2);
-    const flags = rows.map((row, call) => {
+    const flags: number[] = [];
+    const key: number[] = [];
+    for (let call = 0; call < rows.length; call++) {
+      const row = rows[call]!;
       const arrival = (times[call * 2] = calls[row + ARRIVAL]!);
       times[call * 2 + 1] = calls[row + DEPARTURE]!;
-      return calls[row + FLAGS]! | (arrival === BLANK ? ESTIMATED_TIME : 0);
-    });
+      flags[call] =
+        calls[row + FLAGS]! | (arrival === BLANK ? ESTIMATED_TIME : 0);
+      key[call * 3] = calls[row + SEQUENCE]!;
+      key[call * 3 + 1] = calls[row + STOP]!;
+      key[call * 3 + 2] = calls[row + PLATFORM]!;
+    }
+    const { stations, labels } = (stoppings[stoppingKeys.add(key)] ??=
+      stoppingOf(calls, rows));
     return {
-      stations: rows.map((row) => stops[calls[row + STOP]!]!.station),
-      flags,
+      stations,
+      flags: flagLists.lists[flagLists.add(flags)]!,
       times,
-      labels: labelsOf(calls, rows),
+      labels,
       corrections: NO_CORRECTIONS,
     };
   };

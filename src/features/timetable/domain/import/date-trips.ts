@@ -1,9 +1,10 @@
 import type { Pacer } from '@/core/pacer';
 
 import type { Day } from '../days';
+import type { CallLabels } from '../schedule';
 import type { Calendar } from './calendar';
 import { buildCalendar } from './calendar';
-import { remember } from './collections';
+import { addTo, remember, rememberPairs } from './collections';
 import { isWithin, overlap, within, without } from './day-sets';
 import type { Course, DaySet, DraftTrip, FeedTrip } from './draft';
 import { eachPaced } from './paced';
@@ -15,37 +16,80 @@ interface Part {
   readonly platforms: (string | null | undefined)[];
 }
 
+interface Override {
+  readonly call: number;
+  readonly platform: string;
+}
+
 const NO_LINKS = [] as const;
 
-/** Divides a trip's days into parts that each have one platform at each call. */
-function partsOf(
+/** A trip's overrides, by the days on which they apply. */
+function overridesOf(
   { course, overrides = [] }: FeedTrip,
-  days: DaySet,
-  feed: Feed,
+  { services, stops }: Feed,
   calendar: Calendar
-): Part[] {
-  const parts: Part[] = [{ days, platforms: [] }];
+): Map<DaySet, Override[]> {
+  const byDays = new Map<DaySet, Override[]>();
   const sequences = course.labels.sequences as readonly number[];
   for (let row = 0; row < overrides.length; row += 3) {
     const call = sequences.indexOf(overrides[row]!);
-    const service = feed.services[overrides[row + 1]!];
-    const stop = feed.stops[overrides[row + 2]!];
-    const applies = service && calendar.days.get(service);
-    if (!applies || !stop || stop.station !== course.stations[call]) continue;
-    for (let i = parts.length - 1; i >= 0; i--) {
-      const part = parts[i]!;
-      if (!overlap(part.days, applies)) continue;
-      if (!isWithin(part.days, applies)) {
-        const rest = without(part.days, applies);
-        parts.push({ days: rest, platforms: part.platforms.slice() });
-        part.days = within(part.days, applies);
-      }
-      const known = part.platforms[call];
-      part.platforms[call] =
-        known === undefined || known === stop.platform ? stop.platform : null;
+    const service = services[overrides[row + 1]!];
+    const stop = stops[overrides[row + 2]!];
+    const days = service && calendar.days.get(service);
+    if (days && stop && stop.station === course.stations[call]) {
+      addTo(byDays, days, { call, platform: stop.platform });
     }
   }
+  return byDays;
+}
+
+/** Divides a trip's days into parts that each have one platform at each call. */
+function partsOf(
+  days: DaySet,
+  calls: number,
+  byDays: ReadonlyMap<DaySet, readonly Override[]>
+): Part[] {
+  const parts: Part[] = [{ days, platforms: new Array(calls).fill(undefined) }];
+  byDays.forEach((overrides, applies) => {
+    for (let i = parts.length - 1; i >= 0; i--) {
+      const part = parts[i]!;
+      if (part.days !== applies) {
+        if (!overlap(part.days, applies)) continue;
+        if (!isWithin(part.days, applies)) {
+          const rest = without(part.days, applies);
+          parts.push({ days: rest, platforms: part.platforms.slice() });
+          part.days = within(part.days, applies);
+        }
+      }
+      for (const { call, platform } of overrides) {
+        const known = part.platforms[call];
+        part.platforms[call] =
+          known === undefined || known === platform ? platform : null;
+      }
+    }
+  });
   return parts;
+}
+
+/** Gives a course a part's platforms. Equal labels and courses stay one object. */
+function platformSetter(): (course: Course, part: Part) => Course {
+  const variants = new Map<CallLabels, Map<string, CallLabels>>();
+  const withLabels = rememberPairs((labels: CallLabels, course: Course) => ({
+    ...course,
+    labels,
+  }));
+  return (course, part) => {
+    const own = course.labels;
+    const platforms = own.platforms.map(
+      (usual, i) => part.platforms[i] || usual
+    );
+    const labels = remember(
+      remember(variants, own, () => new Map()),
+      platforms.join('\0'),
+      () => ({ ...own, platforms })
+    );
+    return withLabels(labels, course);
+  };
 }
 
 async function dateFeed(
@@ -54,33 +98,17 @@ async function dateFeed(
   pacer: Pacer
 ): Promise<DraftTrip[]> {
   const trips: DraftTrip[] = [];
-  const variants = new Map<Course, Map<string, Course>>();
-  const withPlatforms = (course: Course, part: Part): Course => {
-    const { labels } = course;
-    const platforms = labels.platforms.map(
-      (own, i) => part.platforms[i] || own
-    );
-    return remember(
-      remember(variants, course, () => new Map()),
-      platforms.join('\0'),
-      () => ({ ...course, labels: { ...labels, platforms } })
-    );
-  };
+  const withPlatforms = platformSetter();
+  const add = (source: FeedTrip, course: Course, days: DaySet): void =>
+    void trips.push({ source, ids: source.ids, course, days, links: NO_LINKS });
   await eachPaced(feed.trips, pacer, (source) => {
-    const { ids, course } = source;
+    const { course } = source;
     const days = calendar.days.get(source.service);
     if (!days) return;
-    const whole: DraftTrip = { source, ids, course, days, links: NO_LINKS };
-    if (!source.overrides) return void trips.push(whole);
-    for (const part of partsOf(source, days, feed, calendar)) {
-      const own = withPlatforms(course, part);
-      trips.push({
-        source,
-        ids,
-        course: own,
-        days: part.days,
-        links: NO_LINKS,
-      });
+    if (!source.overrides) return add(source, course, days);
+    const overrides = overridesOf(source, feed, calendar);
+    for (const part of partsOf(days, course.stations.length, overrides)) {
+      add(source, withPlatforms(course, part), part.days);
     }
   });
   return trips;

@@ -1,56 +1,79 @@
 import { MINUTE } from '@/core/clock';
 import type { Pacer } from '@/core/pacer';
 
+import { addTo, type TextPool } from '../import/collections';
+import { addDays, overlap } from '../import/day-sets';
+import { eachPaced } from '../import/paced';
 import type { Schedule, ScheduleTrip } from '../schedule';
 import { extendTrainId } from '../train-id';
-import { addTo } from './pools';
+import type { Part } from './format';
+import { countUpTo, KeyedItems } from './pools';
 
 /** A train without a number is always named down to its minute. */
 const PARTS_WITHOUT_NUMBER = 4;
 
-function shareADay(trips: readonly ScheduleTrip[]): boolean {
-  if (trips.length === 1) return false;
-  const taken: number[] = [];
-  for (const { days } of trips) {
-    for (let i = 0; i < days.length; i++) {
-      if (taken[i]! & days[i]!) return true;
-      taken[i]! |= days[i]!;
-    }
+/** Trips whose ids agree in their first `depth` parts. */
+interface Namesakes {
+  readonly id: string | null;
+  readonly depth: number;
+  readonly members: readonly number[];
+}
+
+function shareADay(
+  trips: readonly ScheduleTrip[],
+  members: readonly number[]
+): boolean {
+  if (members.length === 1) return false;
+  const taken = trips[members[0]!]!.days.slice();
+  for (let i = 1; i < members.length; i++) {
+    const { days } = trips[members[i]!]!;
+    if (overlap(taken, days)) return true;
+    if (i + 1 < members.length) addDays(taken, days);
   }
   return false;
 }
 
-/** Each `Train.id` with its trips, of which no two run on the same day. */
+/** Gives each trip its `Train.id`. No two trips of one id run on the same day. */
 export async function nameTrains(
   { stations, patterns, trips }: Schedule,
+  texts: TextPool,
   pacer: Pacer
-): Promise<Map<string, number[]>> {
+): Promise<Part<'tripTrain' | `train${string}`>> {
   const partOf = (trip: ScheduleTrip, depth: number, rank: number): string => {
-    const calls = patterns[trip.pattern]!.stations;
     if (depth === 0) return trip.number || trip.fullName;
+    const calls = patterns[trip.pattern]!.stations;
     if (depth === 1) return stations[calls[0]!]!.id;
     if (depth === 2) return stations[calls[calls.length - 1]!]!.id;
     return String(depth === 3 ? Math.floor(trip.times[1]! / MINUTE) : rank);
   };
 
-  const named = new Map<string, number[]>();
-  let open = new Map<string | null, number[]>([[null, trips.map((_, i) => i)]]);
-  for (let depth = 0; open.size > 0; depth++) {
+  const named = new KeyedItems();
+  const open: Namesakes[] = [
+    { id: null, depth: 0, members: countUpTo(trips.length) },
+  ];
+  for (let next = open.pop(); next; next = open.pop()) {
+    const { id: shorter, depth } = next;
     const groups = new Map<string, number[]>();
-    for (const [id, members] of open) {
-      for (let rank = 0; rank < members.length; rank++) {
-        const part = partOf(trips[members[rank]!]!, depth, rank);
-        addTo(groups, extendTrainId(id, part), members[rank]!);
-        if (pacer.isDue()) await pacer.rest();
-      }
-    }
-    open = new Map();
+    await eachPaced(next.members, pacer, (trip, rank) => {
+      const part = partOf(trips[trip]!, depth, rank);
+      addTo(groups, extendTrainId(shorter, part), trip);
+    });
     for (const [id, members] of groups) {
-      const group = members.map((index) => trips[index]!);
-      const isVague = !group[0]!.number && depth + 1 < PARTS_WITHOUT_NUMBER;
-      (isVague || shareADay(group) ? open : named).set(id, members);
       if (pacer.isDue()) await pacer.rest();
+      const isVague =
+        !trips[members[0]!]!.number && depth + 1 < PARTS_WITHOUT_NUMBER;
+      if (isVague || shareADay(trips, members)) {
+        open.push({ id, depth: depth + 1, members });
+      } else for (const trip of members) named.add(id, trip);
     }
   }
-  return named;
+
+  const { keys, range, items } = await named.pack(texts, pacer);
+  const tripTrain = new Uint32Array(trips.length);
+  let train = 0;
+  await eachPaced(items, pacer, (trip, at) => {
+    if (at === range[train + 1]) train++;
+    tripTrain[trip] = train;
+  });
+  return { tripTrain, trainId: keys, trainTrips: range, trainTrip: items };
 }

@@ -1,12 +1,21 @@
 import type { Pacer } from '@/core/pacer';
 
+import type { TextPool } from '../import/collections';
+import { compareText, eachPaced, sortPaced } from '../import/paced';
 import type { CallLabels, Schedule } from '../schedule';
 import type { Part } from './format';
-import { addTo, sortedIndex, type TextPool } from './pools';
+import { KeyedItems } from './pools';
 
 type LabelColumns = Part<
   'tripLabels' | `${'label' | 'stop' | 'source'}${string}`
 >;
+
+/** A stop_id's values in the `stop` sections. */
+interface StopEntry {
+  readonly id: number;
+  readonly station: number;
+  readonly platform: number;
+}
 
 /** Platforms, and the feed's own ids by which realtime names things. */
 export async function packLabels(
@@ -15,34 +24,50 @@ export async function packLabels(
   pacer: Pacer
 ): Promise<LabelColumns> {
   const tripLabels = new Uint32Array(trips.length);
-  const labelStop: number[] = [];
-  const labelSequence: number[] = [];
-  const labelPlatform: number[] = [];
   const starts = new Map<CallLabels, number>();
-  const sources = new Map<string, number[]>();
-  const stops = new Map(stations.map(({ id }, station) => [id, [station, 0]]));
-  for (let t = 0; t < trips.length; t++) {
-    const { labels, pattern, sourceIds } = trips[t]!;
-    for (const id of sourceIds) addTo(sources, id, t);
-    if (!starts.has(labels)) {
-      starts.set(labels, labelStop.length);
-      const { stopIds, sequences, platforms } = labels;
-      for (let i = 0; i < stopIds.length; i++) {
-        const platform = texts.add(platforms[i]!);
-        labelStop.push(texts.add(stopIds[i]!));
-        labelSequence.push(sequences[i]!);
-        labelPlatform.push(platform);
-        if (!stops.has(stopIds[i]!)) {
-          stops.set(stopIds[i]!, [patterns[pattern]!.stations[i]!, platform]);
-        }
-      }
+  const firstTrips: number[] = [];
+  const sources = new KeyedItems();
+  let count = 0;
+  await eachPaced(trips, pacer, ({ labels, sourceIds }, trip) => {
+    for (const id of sourceIds) sources.add(id, trip);
+    let start = starts.get(labels);
+    if (start === undefined) {
+      starts.set(labels, (start = count));
+      firstTrips.push(trip);
+      count += labels.stopIds.length;
     }
-    tripLabels[t] = starts.get(labels)!;
-    if (pacer.isDue()) await pacer.rest();
-  }
-  const bySource = sortedIndex(sources, texts);
-  if (pacer.isDue()) await pacer.rest();
-  const byStop = sortedIndex(stops, texts);
+    tripLabels[trip] = start;
+  });
+
+  const stops = new Map<string, StopEntry>();
+  await eachPaced(stations, pacer, ({ id }, station) =>
+    stops.set(id, { id: texts.add(id), station, platform: 0 })
+  );
+  const labelStop = new Uint32Array(count);
+  const labelSequence = new Uint32Array(count);
+  const labelPlatform = new Uint32Array(count);
+  await eachPaced(firstTrips, pacer, (trip) => {
+    const { labels, pattern } = trips[trip]!;
+    const { stopIds, sequences, platforms } = labels;
+    const start = tripLabels[trip]!;
+    labelSequence.set(sequences, start);
+    for (let i = 0; i < stopIds.length; i++) {
+      const platform = platforms[i] ? texts.add(platforms[i]!) : 0;
+      let stop = stops.get(stopIds[i]!);
+      if (!stop) {
+        const station = patterns[pattern]!.stations[i]!;
+        stop = { id: texts.add(stopIds[i]!), station, platform };
+        stops.set(stopIds[i]!, stop);
+      }
+      labelStop[start + i] = stop.id;
+      labelPlatform[start + i] = platform;
+    }
+  });
+
+  const byId = (await sortPaced([...stops.keys()], pacer, compareText)).map(
+    (id) => stops.get(id)!
+  );
+  const bySource = await sources.pack(texts, pacer);
   return {
     tripLabels,
     labelStop,
@@ -51,8 +76,8 @@ export async function packLabels(
     sourceId: bySource.keys,
     sourceTrips: bySource.range,
     sourceTrip: bySource.items,
-    stopId: byStop.keys,
-    stopStation: byStop.items.filter((_, i) => i % 2 === 0),
-    stopPlatform: byStop.items.filter((_, i) => i % 2 === 1),
+    stopId: byId.map(({ id }) => id),
+    stopStation: byId.map(({ station }) => station),
+    stopPlatform: byId.map(({ platform }) => platform),
   };
 }

@@ -1,3 +1,6 @@
+import type { Pacer } from '@/core/pacer';
+
+import { eachPaced } from '../import/paced';
 import type { ScheduleTrip } from '../schedule';
 import type { Part } from './format';
 import { groupByOwner } from './pools';
@@ -7,20 +10,25 @@ type LinkColumns = Part<
 >;
 
 /** The staying-aboard links, readable from either end. */
-export function packLinks(trips: readonly ScheduleTrip[]): LinkColumns {
+export async function packLinks(
+  trips: readonly ScheduleTrip[],
+  pacer: Pacer
+): Promise<LinkColumns> {
   const from: number[] = [];
   const onwardTrip: number[] = [];
   const onwardShift: number[] = [];
-  trips.forEach(({ links }, trip) => {
+  const tripOnward = new Uint32Array(trips.length + 1);
+  await eachPaced(trips, pacer, ({ links }, trip) => {
     for (const link of links) {
       from.push(trip);
       onwardTrip.push(link.trip);
       onwardShift.push(link.dayShift);
     }
+    tripOnward[trip + 1] = from.length;
   });
-  const inward = groupByOwner(onwardTrip, trips.length);
+  const inward = await groupByOwner(onwardTrip, trips.length, pacer);
   return {
-    tripOnward: groupByOwner(from, trips.length).range,
+    tripOnward,
     onwardTrip,
     onwardShift,
     tripInward: inward.range,

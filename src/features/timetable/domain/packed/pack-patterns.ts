@@ -1,5 +1,6 @@
 import type { Pacer } from '@/core/pacer';
 
+import { eachPaced } from '../import/paced';
 import { PASSING_POINT, type Schedule } from '../schedule';
 import { hopLength } from '../track/track';
 import type { Part } from './format';
@@ -19,31 +20,32 @@ export async function packPatterns(
   runsOfPattern: ArrayLike<number>,
   pacer: Pacer
 ): Promise<PatternColumns> {
-  const patternCalls = [0];
-  const callPattern: number[] = [];
-  const callStation: number[] = [];
-  const callFlags: number[] = [];
-  const callHop: number[] = [];
-  const callMetres: number[] = [];
+  const patternCalls = new Uint32Array(patterns.length + 1);
+  await eachPaced(patterns, pacer, (pattern, p) => {
+    patternCalls[p + 1] = patternCalls[p]! + pattern.stations.length;
+  });
+  const count = patternCalls[patterns.length]!;
+  const callPattern = new Uint32Array(count);
+  const callStation = new Uint32Array(count);
+  const callFlags = new Uint8Array(count);
+  const callHop = new Uint32Array(count);
+  const callMetres = new Float64Array(count);
   const stationTraffic = new Float64Array(stations.length);
-  for (let p = 0; p < patterns.length; p++) {
-    const { stations: calls, flags, hops } = patterns[p]!;
-    let metres = 0;
-    for (let i = 0; i < calls.length; i++) {
-      if (i > 0) metres += hopLength(track, hops[i - 1]!);
-      callPattern.push(p);
-      callStation.push(calls[i]!);
-      callFlags.push(flags[i]!);
-      callHop.push(hops[i] ?? 0);
-      callMetres.push(metres);
+  await eachPaced(patterns, pacer, ({ stations: calls, flags, hops }, p) => {
+    for (let i = 0, at = patternCalls[p]!; i < calls.length; i++, at++) {
+      callPattern[at] = p;
+      callStation[at] = calls[i]!;
+      callFlags[at] = flags[i]!;
+      if (i < hops.length) {
+        callHop[at] = hops[i]!;
+        callMetres[at + 1] = callMetres[at]! + hopLength(track, hops[i]!);
+      }
       if ((flags[i]! & PASSING_POINT) !== PASSING_POINT) {
         stationTraffic[calls[i]!]! += runsOfPattern[p]!;
       }
     }
-    patternCalls.push(callStation.length);
-    if (pacer.isDue()) await pacer.rest();
-  }
-  const byStation = groupByOwner(callStation, stations.length);
+  });
+  const byStation = await groupByOwner(callStation, stations.length, pacer);
   return {
     patternCalls,
     callPattern,

@@ -2,8 +2,8 @@ import moment from 'moment-timezone';
 
 import { DAY, MINUTE } from '@/core/clock';
 
+import type { TextPool } from '../import/collections';
 import type { Schedule } from '../schedule';
-import type { TextPool } from './pools';
 
 /** Offsets are kept for this many days before and after the calendar. */
 const MARGIN = 3 * 366;
@@ -40,7 +40,7 @@ export function packZones(
     zonePeriods.push(periodUntil.length);
   }
   return {
-    zoneName: names.map(texts.add),
+    zoneName: names.map((name) => texts.add(name)),
     zonePeriods,
     periodUntil,
     periodOffset,

@@ -1,92 +1,135 @@
-/** The builders that the packer stores repeated values with. */
+/** How the packer stores repeated values once, and indexes them. */
+import type { Pacer } from '@/core/pacer';
+import { joinArrays } from '@/core/typed-arrays';
 
-export class TextPool {
-  private readonly indexes = new Map<string, number>([['', 0]]);
+import { ListPool, type TextPool } from '../import/collections';
+import {
+  compareText,
+  eachPaced,
+  sortPaced,
+  stretchesPaced,
+} from '../import/paced';
+import type { Part } from './format';
 
-  readonly add = (text: string): number => {
-    let index = this.indexes.get(text);
-    if (index === undefined) {
-      index = this.indexes.size;
-      this.indexes.set(text, index);
+const TEXTS_AT_ONCE = 256;
+
+export async function packTexts(
+  { texts }: TextPool,
+  pacer: Pacer
+): Promise<Part<`text${string}`>> {
+  const encoder = new TextEncoder();
+  const batches: Uint8Array[] = [];
+  const textRange = new Uint32Array(texts.length + 1);
+  for (let first = 0; first < texts.length; first += TEXTS_AT_ONCE) {
+    if (pacer.isDue()) await pacer.rest();
+    const batch = texts
+      .slice(first, first + TEXTS_AT_ONCE)
+      .map((text) => (text.includes('\0') ? text.replaceAll('\0', ' ') : text));
+    const bytes = encoder.encode(`${batch.join('\0')}\0`);
+    for (let i = 1, end = 0; i <= batch.length; i++) {
+      end = bytes.indexOf(0, end) + 1;
+      textRange[first + i] = textRange[first]! + end;
     }
-    return index;
-  };
-
-  finish(): { textBytes: Uint8Array; textRange: Uint32Array } {
-    let joined = '';
-    this.indexes.forEach((_, text) => {
-      joined += `${text.includes('\0') ? text.replaceAll('\0', ' ') : text}\0`;
-    });
-    const textBytes = new TextEncoder().encode(joined);
-    const textRange = new Uint32Array(this.indexes.size + 1);
-    for (let i = 1; i < textRange.length; i++) {
-      textRange[i] = textBytes.indexOf(0, textRange[i - 1]) + 1;
-    }
-    return { textBytes, textRange };
+    batches.push(bytes);
   }
+  return { textBytes: joinArrays(Uint8Array, batches), textRange };
 }
 
 /** Integer sequences laid end to end, each distinct one once. */
 export class SequencePool {
-  readonly values: number[] = [];
-  private readonly starts = new Map<number, number>();
+  private readonly pool = new ListPool();
+  private readonly starts = [0];
 
   /** Stores `sequence` less `base`, and says where it begins. */
   add(sequence: ArrayLike<number>, base = 0): number {
-    const { values, starts } = this;
-    const { length } = sequence;
-    let hash = length;
-    for (let i = 0; i < length; i++) {
-      hash = (hash * 31 + sequence[i]! - base) | 0;
-    }
-    const known = starts.get(hash);
-    if (known !== undefined) {
-      let i = 0;
-      while (i < length && values[known + i] === sequence[i]! - base) i++;
-      if (i === length) return known;
-    }
-    const start = values.length;
-    starts.set(hash, start);
-    for (let i = 0; i < length; i++) values.push(sequence[i]! - base);
-    return start;
+    const { starts } = this;
+    const list: number[] = [];
+    for (let i = 0; i < sequence.length; i++) list[i] = sequence[i]! - base;
+    const index = this.pool.add(list);
+    starts[index + 1] ??= starts[index]! + list.length;
+    return starts[index]!;
+  }
+
+  async values<Column extends Int32Array | Uint8Array>(
+    Type: new (length: number) => Column,
+    pacer: Pacer
+  ): Promise<Column> {
+    const { starts } = this;
+    const values = new Type(starts[starts.length - 1]!);
+    await eachPaced(this.pool.lists, pacer, (list, i) =>
+      values.set(list, starts[i])
+    );
+    return values;
   }
 }
 
-/**
- * Groups items by owner: `items[range[owner]…range[owner + 1]]` are the indexes
- * into `owners` that name it, in their order.
- */
-export function groupByOwner(
+/** Owner `i` has `items[range[i]…range[i + 1]]`. */
+interface Groups {
+  readonly range: Uint32Array;
+  readonly items: Uint32Array;
+}
+
+/** Groups the indexes into `owners` by the owner that each names, in order. */
+export async function groupByOwner(
   owners: ArrayLike<number>,
-  ownerCount: number
-): { range: Uint32Array; items: Uint32Array } {
+  ownerCount: number,
+  pacer: Pacer
+): Promise<Groups> {
   const range = new Uint32Array(ownerCount + 1);
-  for (let i = 0; i < owners.length; i++) range[owners[i]! + 1]!++;
-  for (let i = 0; i < ownerCount; i++) range[i + 1]! += range[i]!;
+  await stretchesPaced(owners.length, pacer, (first, end) => {
+    for (let i = first; i < end; i++) range[owners[i]! + 1]!++;
+  });
+  await stretchesPaced(ownerCount, pacer, (first, end) => {
+    for (let i = first; i < end; i++) range[i + 1]! += range[i]!;
+  });
   const next = range.slice();
   const items = new Uint32Array(owners.length);
-  for (let i = 0; i < owners.length; i++) items[next[owners[i]!]!++] = i;
+  await stretchesPaced(owners.length, pacer, (first, end) => {
+    for (let i = first; i < end; i++) items[next[owners[i]!]!++] = i;
+  });
   return { range, items };
 }
 
-/** Lays out a map's keys in sorted order, each with a range of its values. */
-export function sortedIndex(
-  map: ReadonlyMap<string, readonly number[]>,
-  texts: TextPool
-): { keys: number[]; range: number[]; items: number[] } {
-  const keys: number[] = [];
-  const range = [0];
-  const items: number[] = [];
-  for (const key of Array.from(map.keys()).sort()) {
-    keys.push(texts.add(key));
-    for (const item of map.get(key)!) items.push(item);
-    range.push(items.length);
+/** Pairs of a key and an item, to be looked up by key. */
+export class KeyedItems {
+  private readonly keys: string[] = [];
+  private readonly items: number[] = [];
+
+  add(key: string, item: number): void {
+    this.keys.push(key);
+    this.items.push(item);
   }
-  return { keys, range, items };
+
+  /** The distinct keys as texts in sorted order, each with its items. */
+  async pack(
+    texts: TextPool,
+    pacer: Pacer
+  ): Promise<Groups & { readonly keys: Uint32Array }> {
+    const given = this.keys;
+    const order = await sortPaced(countUpTo(given.length), pacer, (a, b) =>
+      compareText(given[a]!, given[b]!)
+    );
+    const keys = new Uint32Array(order.length);
+    const range = new Uint32Array(order.length + 1);
+    const items = new Uint32Array(order.length);
+    let count = 0;
+    await eachPaced(order, pacer, (pair, at) => {
+      if (at === 0 || given[pair] !== given[order[at - 1]!]) {
+        keys[count++] = texts.add(given[pair]!);
+      }
+      items[at] = this.items[pair]!;
+      range[count] = at + 1;
+    });
+    return {
+      keys: keys.subarray(0, count),
+      range: range.subarray(0, count + 1),
+      items,
+    };
+  }
 }
 
-export function addTo<K, V>(map: Map<K, V[]>, key: K, value: V): void {
-  const list = map.get(key);
-  if (list) list.push(value);
-  else map.set(key, [value]);
+export function countUpTo(count: number): number[] {
+  const numbers: number[] = [];
+  for (let i = 0; i < count; i++) numbers[i] = i;
+  return numbers;
 }

@@ -1,8 +1,9 @@
 import type { HttpGet, HttpReply } from '@/core/http/http';
+import { joinArrays } from '@/core/typed-arrays';
 
 import { FeedRefusal } from '../feed-failure';
 import type { LiveSource } from '../markets/market';
-import { joinBytes, MEGABYTE } from './bytes';
+import { MEGABYTE } from './bytes';
 import { refusalOf } from './download-feed';
 
 const MAX_LIVE_BYTES = 64 * MEGABYTE;
@@ -21,7 +22,7 @@ export async function downloadLive(
   );
   const [first] = results;
   if (messages.length === 0 && first?.status === 'rejected') throw first.reason;
-  return joinBytes(messages);
+  return joinArrays(Uint8Array, messages);
 }
 
 async function readMessage(reply: HttpReply): Promise<Uint8Array> {
@@ -36,5 +37,5 @@ async function readMessage(reply: HttpReply): Promise<Uint8Array> {
     }
     pieces.push(piece);
   }
-  return joinBytes(pieces);
+  return joinArrays(Uint8Array, pieces);
 }

@@ -1,8 +1,8 @@
 import type { Pacer } from '@/core/pacer';
+import { joinArrays } from '@/core/typed-arrays';
 
 import { FeedRefusal } from '../feed-failure';
 import type { ByteSource } from '../import/import-request';
-import { joinBytes } from './bytes';
 import type { Edition, FeedSink } from './download-feed';
 import type { FileStore } from './file-store';
 import { readSealed, writeSealed } from './sealed-file';
@@ -84,7 +84,7 @@ export function openKeptZip(files: FileStore, zip: KeptZip): ByteSource {
         pieces.push((await load(part)).subarray(at - start, end - start));
         at = start + PART_BYTES;
       }
-      return joinBytes(pieces);
+      return joinArrays(Uint8Array, pieces);
     },
   };
 }

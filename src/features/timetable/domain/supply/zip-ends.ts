@@ -1,5 +1,6 @@
+import { joinArrays } from '@/core/typed-arrays';
+
 import { FeedRefusal } from '../feed-failure';
-import { joinBytes } from './bytes';
 
 /** A zip's closing record has 22 bytes and a comment of up to 65,535. */
 const CLOSING_BYTES = 22;
@@ -29,7 +30,7 @@ export function watchZipEnds(): ZipEnds {
       tail.push(piece);
       tailSize += piece.length;
       if (!isZip && tailSize >= 2) {
-        const start = joinBytes(tail);
+        const start = joinArrays(Uint8Array, tail);
         isZip = (start[0] === 0x50 && start[1] === 0x4b) || refuse();
       }
       while (tailSize - tail[0]!.length >= TAIL_BYTES) {
@@ -38,7 +39,7 @@ export function watchZipEnds(): ZipEnds {
     },
     finish() {
       if (!isZip) refuse();
-      const end = new DataView(joinBytes(tail).buffer);
+      const end = new DataView(joinArrays(Uint8Array, tail).buffer);
       for (let at = end.byteLength - CLOSING_BYTES; at >= 0; at--) {
         if (end.getUint32(at, true) === 0x06054b50) return;
       }

@@ -1,3 +1,5 @@
+import { joinArrays } from '@/core/typed-arrays';
+
 import { remember } from '../import/collections';
 import type { Course, Leg, Place } from './leg';
 import {
@@ -8,14 +10,7 @@ import {
   shortestPath,
 } from './leg';
 import type { Coords } from './polyline';
-import {
-  concat,
-  lastSpot,
-  lengthOf,
-  metresApart,
-  reversed,
-  spotAt,
-} from './polyline';
+import { lastSpot, lengthOf, metresApart, reversed, spotAt } from './polyline';
 import { follow } from './proximity';
 import type { Pass, Shape } from './shape';
 import { reachOf } from './shape';
@@ -42,9 +37,9 @@ function splice(before: Coords, after: Coords): Coords {
   const shared = follow(after, back, SAME_LINE).points;
   const sharedBack = follow(back, after, SAME_LINE).points;
   if (shared * 2 === after.length || sharedBack * 2 === back.length) {
-    return concat([before, after]);
+    return joinArrays(Int32Array, [before, after]);
   }
-  return concat([
+  return joinArrays(Int32Array, [
     before.subarray(0, before.length - Math.max(0, sharedBack - 1) * 2),
     after.subarray(Math.max(0, shared - 1) * 2),
   ]);

@@ -1,3 +1,5 @@
+import { joinArrays } from '@/core/typed-arrays';
+
 import { remember } from '../import/collections';
 import type { Leg, Place } from './leg';
 import { OTHER_SHAPE, pairKey, RAIL_LINES } from './leg';
@@ -5,7 +7,6 @@ import type { Box, Coords } from './polyline';
 import {
   boxOf,
   compareLists,
-  concat,
   lastSpot,
   lengthOf,
   measure,
@@ -108,8 +109,14 @@ export class HopStore {
       hopPoints: Uint32Array.from(starts),
       hopSource: Uint8Array.from(hops, (hop) => hop.source),
       hopDrawn,
-      hopBoxes: concat(hops.map((hop) => hop.box)),
-      pointCoords: concat(hops.map((hop) => hop.coords)),
+      hopBoxes: joinArrays(
+        Int32Array,
+        hops.map((hop) => hop.box)
+      ),
+      pointCoords: joinArrays(
+        Int32Array,
+        hops.map((hop) => hop.coords)
+      ),
       pointMetres,
       pointSignificance,
     };

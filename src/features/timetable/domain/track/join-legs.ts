@@ -1,9 +1,10 @@
+import { joinArrays } from '@/core/typed-arrays';
+
 import { remember } from '../import/collections';
 import type { Course, Leg } from './leg';
 import { STRAIGHT } from './leg';
 import type { Coords, Spot } from './polyline';
 import {
-  concat,
   cut,
   lastSpot,
   measure,
@@ -31,7 +32,10 @@ function bridge(spot: Spot, coords: Coords): Coords {
     beside ? valueAt(metres, beside.at) + beside.offset : 0,
     metres[last]! * BRIDGE_SHARE
   );
-  return concat([spot, cut(coords, pointAtMetres(metres, merge), last)]);
+  return joinArrays(Int32Array, [
+    spot,
+    cut(coords, pointAtMetres(metres, merge), last),
+  ]);
 }
 
 /** Two metres of track from `spot`, facing as the segment `from`–`to` does. */

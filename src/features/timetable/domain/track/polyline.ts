@@ -101,18 +101,6 @@ export function reversed(coords: Coords): Coords {
   return result;
 }
 
-export function concat(parts: readonly ArrayLike<number>[]): Coords {
-  const result = new Int32Array(
-    parts.reduce((sum, part) => sum + part.length, 0)
-  );
-  let offset = 0;
-  for (const part of parts) {
-    result.set(part, offset);
-    offset += part.length;
-  }
-  return result;
-}
-
 /** The value at a fractional point of a column with `stride` values a point. */
 export function valueAt(
   column: ArrayLike<number>,

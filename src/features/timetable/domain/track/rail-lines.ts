@@ -1,9 +1,11 @@
 import Flatbush from 'flatbush';
 
+import { joinArrays } from '@/core/typed-arrays';
+
 import { writeSections } from '../packed/sections';
 import { linesOf } from './geojson-lines';
 import type { Coords } from './polyline';
-import { boxOf, concat, lengthOf, startsOf } from './polyline';
+import { boxOf, lengthOf, startsOf } from './polyline';
 import { RAIL_FORMAT } from './rail-format';
 import { simplify } from './simplify';
 
@@ -114,7 +116,7 @@ export function packLines(
     edgePoints: startsOf(edges.map((edge) => edge.length / 2)),
     edgeNodes,
     edgeMetres: edges.map(lengthOf),
-    pointCoords: concat(edges),
+    pointCoords: joinArrays(Int32Array, edges),
     nodeCoords,
     nodeLinks: startsOf(links.map((list) => list.length)),
     links: links.flat(),

@@ -1,14 +1,10 @@
 import FlatQueue from 'flatqueue';
 
+import { joinArrays } from '@/core/typed-arrays';
+
 import { OFFSET_WEIGHT } from './leg';
 import type { Coords, Spot } from './polyline';
-import {
-  concat,
-  cut,
-  METRES_PER_UNIT,
-  narrowingAt,
-  reversed,
-} from './polyline';
+import { cut, METRES_PER_UNIT, narrowingAt, reversed } from './polyline';
 import type { RailGraph } from './rail-format';
 import { edgeCoords } from './rail-format';
 import type { Pass } from './shape';
@@ -105,7 +101,8 @@ export class RailSearch {
     if (links.length === 0) {
       return cut(edgeCoords(graph, start.edge), start.at, end.at);
     }
-    return concat(
+    return joinArrays(
+      Int32Array,
       links.map((link, i) => {
         const coords = edgeCoords(graph, link >> 1);
         const entry = (link & 1) * (coords.length / 2 - 1);
