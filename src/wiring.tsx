@@ -124,14 +124,22 @@ const services = (): Services => (graph ??= buildServices());
 
 defineBackgroundCheck(() => services().follows.refresh());
 
+function showMarket({ preferences, timetable }: Services): void {
+  const { status, data } = preferences.getState();
+  if (status === 'ready') timetable.select(data.marketCode);
+}
+
+/** Reads what is stored while the router is still starting. */
+export function openStores(): void {
+  const app = services();
+  void app.preferences.loaded.then(() => showMarket(app));
+}
+
 /** Starts the work that goes on while there are screens. Returns how to stop. */
-function start({ preferences, timetable, account }: Services): () => void {
-  const showMarket = (): void => {
-    const { status, data } = preferences.getState();
-    if (status === 'ready') timetable.select(data.marketCode);
-  };
-  const unsubscribe = preferences.subscribe(showMarket);
-  showMarket();
+function start(app: Services): () => void {
+  const { preferences, timetable, account } = app;
+  const unsubscribe = preferences.subscribe(() => showMarket(app));
+  showMarket(app);
   void account.flush();
   return () => {
     unsubscribe();

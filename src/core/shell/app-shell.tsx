@@ -1,6 +1,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -20,6 +20,9 @@ const FONTS = {
   [font.regular]: Inter_400Regular,
   [font.strong]: Inter_600SemiBold,
 };
+
+/** Starts early what the shell waits for. The shell deals with a failure. */
+export const loadFonts = (): void => void loadAsync(FONTS).catch(() => null);
 
 /** The stack of screens, with what all of them share. */
 export function AppShell({
