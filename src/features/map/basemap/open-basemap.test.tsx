@@ -43,7 +43,7 @@ jest.mock('expo-file-system', () => {
       this.files().forEach((uri) => mockDisk.delete(uri));
     }
   }
-  return { File, Directory, Paths: { cache: 'file:///cache' } };
+  return { File, Directory, Paths: { document: 'file:///files' } };
 });
 jest.mock('./bundled-assets', () => {
   const asset = (localUri) => () => ({
@@ -65,7 +65,7 @@ function bundle(hash: string, byte: number) {
   );
 }
 const lastGlyph = () => [
-  ...mockDisk.get('file:///cache/map-glyphs/Inter/256-511.pbf')!,
+  ...mockDisk.get('file:///files/map-glyphs/Inter/256-511.pbf')!,
 ];
 
 beforeEach(() => {
@@ -77,7 +77,7 @@ beforeEach(() => {
 test('gives local addresses, with the glyphs laid out once', async () => {
   expect((await openBasemap())._unsafeUnwrap()).toEqual({
     tilesUrl: 'pmtiles://file:///app/tiles',
-    glyphsUrl: 'file:///cache/map-glyphs/{fontstack}/{range}.pbf',
+    glyphsUrl: 'file:///files/map-glyphs/{fontstack}/{range}.pbf',
   });
   await openBasemap();
   expect(lastGlyph()).toEqual([1]);

@@ -5,10 +5,13 @@ import { ResultAsync } from 'neverthrow';
 import { type BasemapFiles, GLYPH_PATH } from './basemap-files';
 import { glyphsAsset, tilesAsset } from './bundled-assets';
 
-/** Unpacks the glyphs once for each version of the archive. */
+/**
+ * Unpacks the glyphs once for each version of the archive. Not into the cache,
+ * which Android empties file by file: one missing range hides the basemap.
+ */
 async function layOutGlyphs(): Promise<Directory> {
   const asset = glyphsAsset();
-  const root = new Directory(Paths.cache, 'map-glyphs');
+  const root = new Directory(Paths.document, 'map-glyphs');
   const done = new File(root, `${asset.hash}.done`);
   if (done.exists) return root;
 

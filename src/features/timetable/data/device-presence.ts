@@ -10,8 +10,9 @@ export function createDevicePresence(): Presence {
     isForeground: () => AppState.currentState !== 'background',
     isOnline: () => isOnline,
     subscribe(onChange) {
-      const learn = ({ isConnected }: NetworkState): void => {
-        isOnline = isConnected !== false;
+      const learn = (state: NetworkState): void => {
+        // Android calls a kind of link that it has no name for "not connected".
+        isOnline = state.isConnected !== false || !!state.isInternetReachable;
         onChange();
       };
       const ask = (): void => {

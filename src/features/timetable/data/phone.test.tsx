@@ -62,6 +62,12 @@ test('presence follows the network and the app’s state', async () => {
   expect(presence.isOnline()).toBe(false);
   jest.mocked(addNetworkStateListener).mock.calls[0][0]({ isConnected: true });
   expect(presence.isOnline()).toBe(true);
+  jest.mocked(addNetworkStateListener).mock.calls[0][0]({
+    type: 'UNKNOWN',
+    isConnected: false,
+    isInternetReachable: true,
+  });
+  expect(presence.isOnline()).toBe(true);
   AppState.currentState = 'background';
   expect(presence.isForeground()).toBe(false);
   stop();
