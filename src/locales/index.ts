@@ -1,7 +1,15 @@
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fi } from './fi';
+import { fr } from './fr';
+import { it } from './it';
 import type { Messages } from './messages';
+import { nb } from './nb';
+import { nl } from './nl';
 import { pl } from './pl';
+import { pt } from './pt';
+import { sv } from './sv';
 
 export const LANGUAGES = [
   'en',
@@ -37,13 +45,13 @@ export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = {
 export const MESSAGES: Readonly<Record<Language, () => Messages>> = {
   en: () => en,
   de: () => de,
-  es: () => en,
-  fr: () => en,
-  it: () => en,
-  nl: () => en,
-  nb: () => en,
+  es: () => es,
+  fr: () => fr,
+  it: () => it,
+  nl: () => nl,
+  nb: () => nb,
   pl: () => pl,
-  pt: () => en,
-  fi: () => en,
-  sv: () => en,
+  pt: () => pt,
+  fi: () => fi,
+  sv: () => sv,
 };
