@@ -68,6 +68,9 @@ export function labelLayers(
       [14, ['+', 13, ['*', SIZE, 1.5]]]
     ),
     'text-padding': 4,
+    // Steps aside for a train before it gives up its place.
+    'text-variable-anchor': ['center', 'top', 'bottom'],
+    'text-radial-offset': 0.8,
   });
   const countries = names('countries', region, land, {
     'text-font': MAP_FONTS.semiBold,

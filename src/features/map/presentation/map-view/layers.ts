@@ -123,14 +123,33 @@ const disc = (
   paint: { 'circle-radius': radius, ...paint },
 });
 
-const dotSize = (size: number): Expression => [
-  'case',
-  IS_CHOSEN,
-  0.8,
-  IS_FADED,
-  size * 0.8,
-  size,
-];
+function dotSize(share: number): Expression {
+  const sized = (size: number): Expression => [
+    'case',
+    IS_CHOSEN,
+    0.8 * share,
+    IS_FADED,
+    size * 0.8 * share,
+    size * share,
+  ];
+  return byZoom([2, sized(0.33)], [7, sized(0.46)], [10, sized(0.66)]);
+}
+
+/**
+ * Keeps labels off the dots. The dot itself would claim far too much, with
+ * its margin and its turned corners. The phone's map skips a wholly clear layer.
+ */
+const DOT_ROOM: Layer = {
+  id: 'dot-room',
+  type: 'symbol',
+  layout: {
+    'icon-image': TRAIN_ICON,
+    'icon-size': dotSize(0.5),
+    'icon-padding': 0,
+    'icon-allow-overlap': true,
+  },
+  paint: { 'icon-opacity': 0.01 },
+};
 
 /** Dots that differ in this are drawn apart, each with its own outline. */
 const DOT_PLANES = 8;
@@ -142,16 +161,13 @@ const dots = (inks: Inks): Layer[] => [
     { 'circle-color': ['get', 'colour'], 'circle-opacity': 0.22 },
     { filter: IS_CHOSEN }
   ),
+  DOT_ROOM,
   {
     id: 'dots',
     type: 'symbol',
     layout: {
       'icon-image': TRAIN_ICON,
-      'icon-size': byZoom(
-        [2, dotSize(0.33)],
-        [5, dotSize(0.5)],
-        [10, dotSize(0.66)]
-      ),
+      'icon-size': dotSize(1),
       'icon-rotate': ['get', 'heading'],
       'icon-rotation-alignment': 'map',
       'icon-allow-overlap': true,
@@ -221,6 +237,8 @@ export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
     numbers: [
       label('numbers', inks, land, {
         minzoom: ZOOM.numbers,
+        // From afar they would crowd out the names of the chosen train's stops.
+        filter: ['any', not(IS_FADED), ['>=', ['zoom'], ZOOM.stations]],
         layout: {
           'text-field': ['get', 'label'],
           'text-size': byZoom([ZOOM.numbers, 11], [10, 13]),

@@ -7,15 +7,15 @@ export const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
 
 /**
  * From the bottom up. `numbers` repeats `dots`, since a glyph that fails to
- * load can hide its whole source.
+ * load can hide its whole source. A label gives way to what lies above it.
  */
 export const SOURCE_IDS = [
   ...LINE_SOURCES,
   'stations',
   'stops',
   'marks',
-  'dots',
   'numbers',
+  'dots',
 ] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
 
