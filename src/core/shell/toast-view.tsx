@@ -8,11 +8,14 @@ import { useT } from '../i18n';
 import { duration, size, space } from '../theme';
 import { useToasts } from '../toast';
 
+/** Clear of the tab bar, and far from a page's own buttons at the top. */
+const ABOVE_TABS = size.target + space.lg;
+
 export function ToastView(): ReactNode {
   const t = useT();
   const toasts = useToasts();
   const toast = useStore(toasts, (state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -27,7 +30,7 @@ export function ToastView(): ReactNode {
   if (!toast) return null;
   const { action, tone } = toast;
   return (
-    <View style={[styles.stage, { top }]}>
+    <View style={[styles.stage, { bottom: bottom + ABOVE_TABS }]}>
       <Frost role="alert" style={styles.toast}>
         {tone === 'success' ? (
           <Icon name="check" tone="primary" />

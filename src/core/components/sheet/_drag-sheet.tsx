@@ -118,6 +118,8 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   background: {
+    // The map would show through the outline along the screen's edges.
+    marginHorizontal: -StyleSheet.hairlineWidth,
     borderRadius: radius.sheet,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
