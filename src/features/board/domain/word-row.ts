@@ -36,7 +36,9 @@ export function wordRow(
   const { sections, platform } = row;
   const time = wordTime(locale, row);
   const countdown = wordCountdown(locale, row, now);
-  const place = format.list(distinct(sections.map(({ end }) => end.name)));
+  const ends = distinct(sections.map(({ end }) => end));
+  const place =
+    ends.length > 1 ? format.list(ends.map(shortName)) : ends[0]!.name;
   const name = sectionsName(sections.map(({ train }) => train));
   const via =
     row.via.length > 0

@@ -28,7 +28,7 @@ export interface DotWords {
   /** "Chicago to Seattle and Portland". */
   readonly journey: string;
   readonly progress: string;
-  /** The day it set out, where another run has the same number. */
+  /** The day it set out, as on its dot, where another run has the same number. */
   readonly day: string | null;
   /** Its next call, for the delay. */
   readonly next: TimeWords;
@@ -59,17 +59,16 @@ export function wordDot(
     focusOf(first, progressOf(snapshot, first, now))
   );
   const setOut = setsOutAt(snapshot.timetable, dot[0]!.run);
-  const day = hasNamesake
-    ? t('map.trains.day', { weekday: format.weekday(setOut) })
-    : null;
+  const spokenDay =
+    hasNamesake && t('map.trains.day', { weekday: format.weekday(setOut) });
   return {
     run: { trainId: first.trainId, serviceDate: first.serviceDate },
     train: first.train,
     name,
     journey,
     progress,
-    day,
+    day: hasNamesake ? format.weekdayShort(setOut) : null,
     next,
-    spoken: sentence(name, day, journey, progress, next.status?.spoken),
+    spoken: sentence(name, spokenDay, journey, progress, next.status?.spoken),
   };
 }

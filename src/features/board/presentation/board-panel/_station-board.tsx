@@ -52,13 +52,13 @@ export function StationBoard({
         {(station.code !== '' || isAbroad) && (
           <View style={styles.facts}>
             {station.code ? (
-              <Text variant="detail" tone="muted" strong>
+              <Text variant="note" tone="muted" strong>
                 {station.code}
               </Text>
             ) : null}
             {isAbroad && (
               <>
-                <Text variant="detail" tone="muted" tabular>
+                <Text variant="note" tone="muted" tabular>
                   {t('board.localTime', {
                     time: format.time(wallClock(station, now)),
                   })}
