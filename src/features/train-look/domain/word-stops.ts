@@ -23,7 +23,7 @@ const LONG_STOP = 5 * MINUTE;
 
 export interface StopWords {
   readonly station: Station;
-  /** Only at a long stop. */
+  /** Only at a long stop, or the current one. */
   readonly arrival: TimeWords | null;
   /** The departure, or the arrival where nobody gets on. */
   readonly time: TimeWords;
@@ -52,11 +52,16 @@ interface Shown {
 }
 
 /** The calls that a stop shows: two at a long stop, else one. */
-function callsShown(stop: StopTime, isFirst: boolean, isLast: boolean): Shown {
+function callsShown(
+  stop: StopTime,
+  isFirst: boolean,
+  isLast: boolean,
+  longStop: number
+): Shown {
   const [arrival, departure] = [callOf(stop, 'arr'), callOf(stop, 'dep')];
   if (isFirst) return { arrival: null, main: departure, leaves: true };
   if (isLast) return { arrival: null, main: arrival, leaves: false };
-  if (departure.time - arrival.time >= LONG_STOP && !stop.skipped) {
+  if (departure.time - arrival.time >= longStop && !stop.skipped) {
     return { arrival, main: departure, leaves: true };
   }
   const leaves = stop.canBoard;
@@ -80,11 +85,15 @@ function wordClockShift(
 
 const dayOf = (call: Call): Day => localDay(call.station, expectedAt(call));
 
-/** A timeline's stops. The first shows its departure, the last its arrival. */
+/**
+ * A timeline's stops. The first shows its departure, the last its arrival.
+ * The `current` one shows both wherever they differ, as the status names either.
+ */
 export function wordStops(
   locale: Locale,
   stops: readonly StopTime[],
-  baseDay: Day = departureDay(stops)
+  baseDay: Day = departureDay(stops),
+  current?: number
 ): StopWords[] {
   const { t, format } = locale;
   const isCancelled = stops.every(({ skipped }) => skipped);
@@ -95,7 +104,12 @@ export function wordStops(
       baseDay
     );
   const shown = stops.map((stop, index) =>
-    callsShown(stop, index === 0, index === stops.length - 1)
+    callsShown(
+      stop,
+      index === 0,
+      index === stops.length - 1,
+      index === current ? MINUTE : LONG_STOP
+    )
   );
 
   return stops.map((stop, index) => {

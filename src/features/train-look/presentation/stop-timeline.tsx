@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, TimelineStop } from '@/core/components';
@@ -22,6 +22,9 @@ interface Props {
 /** Fewer passed stops than this are not worth a tap to unfold. */
 const LEAST_FOLDED = 3;
 
+/** The rest lie below the fold, and follow at once. */
+const FIRST_PAINT_STOPS = 4;
+
 /** Stops long passed are folded away, which keeps the next one in view. */
 export function StopTimeline({
   stops,
@@ -31,14 +34,16 @@ export function StopTimeline({
   onOpenStation,
 }: Props): ReactNode {
   const locale = useLocale();
+  const currentStop = current?.stop;
   const words = useMemo(
-    () => wordStops(locale, stops, baseDay),
-    [locale, stops, baseDay]
+    () => wordStops(locale, stops, baseDay, currentStop),
+    [locale, stops, baseDay, currentStop]
   );
+  const limit = useDeferredValue(Infinity, FIRST_PAINT_STOPS);
   const clockWidth = useClockWidth(words.some(({ time }) => time.dayMark));
   // Fixed at opening, so that no stop vanishes under the reader's eyes.
   const [folded, setFolded] = useState(() => {
-    const count = (current?.stop ?? 0) - 2;
+    const count = (currentStop ?? 0) - 2;
     return count >= LEAST_FOLDED ? count : 0;
   });
 
@@ -53,6 +58,7 @@ export function StopTimeline({
     <View>
       {words.map((stop, index) => {
         if (index > 1 && index <= folded) return null;
+        if (index >= folded + limit) return null;
         if (index === 1 && folded > 0) {
           return (
             <TimelineStop
