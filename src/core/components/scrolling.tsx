@@ -32,14 +32,26 @@ function useScrollProps(given: ScrollViewProps): ScrollViewProps {
   };
 }
 
+/** On a whole screen. The first paint has no more, and the rest follow. */
+const ROWS_IN_SIGHT = 6;
+
 /** A virtualised list for a page or the sheet. */
 export function List<T>(
   props: FlatListProps<T> & { readonly ref?: Ref<FlatList<T>> }
 ): ReactNode {
-  const Rows = useContext(InSheetContext)
+  const isInSheet = useContext(InSheetContext);
+  const Rows = isInSheet
     ? (BottomSheetFlatList as unknown as typeof FlatList)
     : FlatList;
-  return <Rows windowSize={7} {...props} {...useScrollProps(props)} />;
+  return (
+    <Rows
+      initialNumToRender={isInSheet ? ROWS_IN_SIGHT / 2 : ROWS_IN_SIGHT}
+      maxToRenderPerBatch={ROWS_IN_SIGHT}
+      windowSize={5}
+      {...props}
+      {...useScrollProps(props)}
+    />
+  );
 }
 
 /** Short content for a page or the sheet, with gaps between its children. */

@@ -32,7 +32,6 @@ interface Props {
 const LATER_ROWS = 25;
 /** Few, so that the row that was first stays on the screen. */
 const EARLIER_ROWS = 4;
-const FIRST_PAINT_LINES = 6;
 
 export function BoardList({
   station,
@@ -106,7 +105,6 @@ export function BoardList({
     <List
       data={lines}
       renderItem={({ item, index }) => <>{renderLine(item, index)}</>}
-      initialNumToRender={FIRST_PAINT_LINES}
       ListHeaderComponent={showsNotices ? <TimetableNotices /> : null}
       ListFooterComponent={
         board.hasLater ? (

@@ -1,7 +1,6 @@
 import {
   memo,
   type ReactNode,
-  Suspense,
   useDeferredValue,
   useEffect,
   useState,
@@ -75,20 +74,18 @@ export const LiveMap = memo(function LiveMap({
         failure
       ) : (
         <RenderGuard fallback={failure}>
-          <Suspense>
-            <MapView
-              scheme={scheme}
-              label={t('map.label')}
-              sources={scene.sources}
-              move={move}
-              onGesture={director.onGesture}
-              onCameraChange={director.onCameraChange}
-              onRest={director.onRest}
-              onTap={tap}
-              onDrawn={() => setStatus('drawn')}
-              onFailure={() => setStatus('failed')}
-            />
-          </Suspense>
+          <MapView
+            scheme={scheme}
+            label={t('map.label')}
+            sources={scene.sources}
+            move={move}
+            onGesture={director.onGesture}
+            onCameraChange={director.onCameraChange}
+            onRest={director.onRest}
+            onTap={tap}
+            onDrawn={() => setStatus('drawn')}
+            onFailure={() => setStatus('failed')}
+          />
         </RenderGuard>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { Navigator } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { TimetableNotices, useMarket } from '@/features/timetable';
 
 import type { Frame } from '../../domain/camera';
 import { createDirector, type Director } from '../../domain/director';
+import { prepareMapView } from '../map-view';
 import { Controls } from './_controls';
 import { LiveMap } from './_live-map';
 import { Panes } from './_panes';
@@ -22,6 +23,7 @@ const MOST_COVER = 0.55;
 
 /** The Map tab's layout: one map, under a stack of what has been opened. */
 export function MapScreen(): ReactNode {
+  useEffect(prepareMapView, []);
   return (
     <Navigator>
       <Stage />

@@ -5,6 +5,7 @@ import {
   type GeoJSONSource,
   type LayerSpecification,
   MapLibreMap,
+  prewarm,
   setWorkerUrl,
   type StyleSpecification,
 } from 'maplibre-gl';
@@ -24,6 +25,10 @@ import {
 import { TRAIN_MARKER } from './train-marker';
 import { useBasemap } from './use-basemap';
 
+// The worker starts up while the main thread is still making the map.
+setWorkerUrl('/maplibre-gl-worker.mjs');
+prewarm();
+
 const FILL = { position: 'absolute', inset: 0 } as const;
 const PRESSABLE_LAYERS = ['dots', 'stations', 'stops', ...NAME_LAYERS];
 
@@ -32,7 +37,8 @@ const toWeb = ({ lat, lon, zoom }: Camera) =>
 
 function withLayers(
   basemap: StyleSpecification,
-  scheme: MapScheme
+  scheme: MapScheme,
+  texts: MapViewProps['sources']
 ): StyleSpecification {
   const own = layersFor(scheme);
   const layers = [...basemap.layers];
@@ -43,10 +49,7 @@ function withLayers(
       : layers.length;
     const added = own[id].map((layer) => ({ ...layer, source: id }));
     layers.splice(at, 0, ...(added as LayerSpecification[]));
-    sources[id] = {
-      type: 'geojson',
-      data: { type: 'FeatureCollection', features: [] },
-    };
+    sources[id] = { type: 'geojson', data: JSON.parse(texts[id]) };
   }
   return { ...basemap, sources, layers };
 }
@@ -55,7 +58,6 @@ function createMap(
   container: HTMLElement,
   props: () => MapViewProps
 ): MapLibreMap {
-  setWorkerUrl('/maplibre-gl-worker.mjs');
   const map = new MapLibreMap({
     container,
     ...toWeb(props().move.to),
@@ -85,6 +87,11 @@ function createMap(
     lon: lng,
     zoom: map.getZoom(),
   });
+  const drawing = map.on('render', () => {
+    if (!map.getSource('dots') || !map.isSourceLoaded('dots')) return;
+    drawing.unsubscribe();
+    props().onDrawn();
+  });
   map.on('movestart', (event) => event.originalEvent && props().onGesture());
   map.on('move', () => props().onCameraChange(at()));
   map.on('moveend', () => props().onRest(at()));
@@ -105,7 +112,7 @@ export default function MapView(props: MapViewProps): ReactNode {
   const latest = useRef(props);
   const map = useRef<MapLibreMap | null>(null);
   /** The text that each source of the present style holds. */
-  const [sent, setSent] = useState<Map<SourceId, string> | null>(null);
+  const [sent, setSent] = useState<Map<string, string> | null>(null);
 
   useEffect(() => {
     latest.current = props;
@@ -114,7 +121,6 @@ export default function MapView(props: MapViewProps): ReactNode {
   useEffect(() => {
     try {
       const created = createMap(container.current!, () => latest.current);
-      created.on('style.load', () => setSent(new Map()));
       // Lets the browser's console, and its tests, ask what is drawn.
       Object.assign(container.current!, { map: created });
       map.current = created;
@@ -127,7 +133,11 @@ export default function MapView(props: MapViewProps): ReactNode {
 
   useEffect(() => {
     if (!basemap) return;
-    map.current?.setStyle(withLayers(basemap, scheme), { diff: false });
+    const texts = latest.current.sources;
+    const loading = map.current
+      ?.setStyle(withLayers(basemap, scheme, texts), { diff: false })
+      .on('style.load', () => setSent(new Map(Object.entries(texts))));
+    return () => loading?.unsubscribe();
   }, [basemap, scheme]);
 
   useEffect(() => {
@@ -135,8 +145,7 @@ export default function MapView(props: MapViewProps): ReactNode {
       const source = map.current?.getSource<GeoJSONSource>(id);
       if (!source || !sent || sent.get(id) === sources[id]) continue;
       sent.set(id, sources[id]);
-      const loaded = source.setData(JSON.parse(sources[id]));
-      if (id === 'dots') void loaded.then(latest.current.onDrawn);
+      void source.setData(JSON.parse(sources[id]));
     }
   }, [sent, sources]);
 

@@ -15,8 +15,6 @@ interface Props {
   readonly onLocated: () => void;
 }
 
-const FIRST_ROWS = 8;
-
 const keyOf = (dot: Dot): string => `${dot[0]!.run.trip}@${dot[0]!.run.day}`;
 
 export const RunningTrains = memo(function RunningTrains({
@@ -46,8 +44,6 @@ export const RunningTrains = memo(function RunningTrains({
         data={dots}
         extraData={now}
         keyExtractor={keyOf}
-        initialNumToRender={FIRST_ROWS}
-        maxToRenderPerBatch={FIRST_ROWS}
         renderItem={({ item }) => (
           <DotRow
             dot={item}

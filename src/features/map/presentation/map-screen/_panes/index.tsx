@@ -1,4 +1,11 @@
-import { Activity, memo, type ReactNode, useCallback, useState } from 'react';
+import {
+  Activity,
+  memo,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/core/theme';
@@ -21,6 +28,8 @@ export const Panes = memo(function Panes({
 }): ReactNode {
   const { selection, open, swap, back } = trail;
   const isOpen = selection.kind !== 'none';
+  // Putting the list to rest takes longer than showing what was opened.
+  const isListResting = useDeferredValue(isOpen) && isOpen;
   const pane = usePaneFocus(selection);
   // A link that opens a train need not wait for a list that it hides.
   const [hasList, setHasList] = useState(!isOpen);
@@ -71,8 +80,8 @@ export const Panes = memo(function Panes({
     <TimetableGate>
       {hasList && (
         // Hidden, it stops ticking and keeps its place for the way back.
-        <Activity mode={isOpen ? 'hidden' : 'visible'}>
-          <View style={styles.pane}>
+        <Activity mode={isListResting ? 'hidden' : 'visible'}>
+          <View style={[styles.pane, isOpen && styles.gone]}>
             <RunningTrains onOpenRun={openRun} onLocated={openNearby} />
           </View>
         </Activity>
@@ -88,4 +97,5 @@ export const Panes = memo(function Panes({
 
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: space.md, outlineWidth: 0, outlineStyle: 'solid' },
+  gone: { display: 'none' },
 });

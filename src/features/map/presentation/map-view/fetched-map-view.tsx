@@ -1,0 +1,22 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import type { MapViewProps } from './map-view-props';
+
+/** MapLibre is the web app's largest part, and only the Map tab needs it. */
+const load = () => import('./map-view');
+
+/** Fetches the map's code while the screen is still being measured. */
+export function prepareMapView(): void {
+  // `MapView` meets the same failure, and reports it.
+  load().catch(() => {});
+}
+
+/** Not `lazy`, because React holds suspended content back for 300 ms. */
+export function MapView(props: MapViewProps): ReactNode {
+  const [code, setCode] = useState<Awaited<ReturnType<typeof load>>>();
+  const fail = useEffectEvent(props.onFailure);
+  useEffect(() => {
+    load().then(setCode, () => fail());
+  }, []);
+  return code && <code.default {...props} />;
+}
