@@ -4,7 +4,8 @@ import { inflate } from './inflate';
 
 /**
  * Inflates the raw deflate stream that `next` gives until null, and hands the
- * result to `take` in parts, one at a time. Rejects if the stream is damaged.
+ * result to `take` in parts, each valid until it resolves. Rejects if the
+ * stream is damaged.
  */
 export type Inflate = (
   next: () => Promise<Uint8Array | null>,

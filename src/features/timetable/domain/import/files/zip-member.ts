@@ -66,18 +66,18 @@ export async function streamMember(
     const block = await packed.read(offset, length);
     offset += length;
     advance(length);
-    if (pacer.isDue()) await pacer.rest();
     return plain(block);
   };
   const handOver = async (output: Uint8Array): Promise<void> => {
     if ((total += output.length) > unpackedSize) throw damaged;
+    if (pacer.isDue()) await pacer.rest();
     const bytes = plain(output);
     for (let at = 0; at < bytes.length;) {
-      if (pacer.isDue()) await pacer.rest();
       const piece = pieceAt(bytes, at);
       at += piece.length;
       crc = unpacker.crc32(piece, crc);
       take(piece);
+      if (pacer.isDue()) await pacer.rest();
     }
   };
   const isStored = member.method === STORED || packed.size === 0;
