@@ -1,13 +1,14 @@
 import {
   type BoardKind,
-  isSameRun,
+  legsOf,
+  nameOfRun,
   type RunName,
   type Snapshot,
   type Station,
   type StationCall,
-  type StopTime,
   type Train,
-  trainRunOf,
+  trainOf,
+  wayBeyond,
 } from '@/features/timetable/domain';
 import type { Call } from '@/features/train-look/domain';
 
@@ -29,23 +30,6 @@ export interface BoardRow extends Call {
   readonly via: readonly Station[];
 }
 
-/** The stops after a departure or before an arrival, going away from it. */
-function stopsBeyond(
-  stops: readonly StopTime[],
-  { run, call, withdrawn }: StationCall,
-  kind: BoardKind
-): StopTime[] {
-  let at = stops.findIndex(
-    (stop) => stop.call === call && isSameRun(stop.run, run)
-  );
-  // The last call of a leg is merged into the first of the next.
-  if (at < 0) at = stops.findLastIndex((stop) => isSameRun(stop.run, run)) + 1;
-  const beyond =
-    kind === 'departures' ? stops.slice(at + 1) : stops.slice(0, at).reverse();
-  const made = withdrawn ? beyond : beyond.filter((stop) => !stop.skipped);
-  return made.length > 0 ? made : beyond;
-}
-
 /** The busiest station of each third, so that they span the whole way. */
 function pickVia(stations: readonly Station[]): Station[] {
   const parts = Math.min(VIA_COUNT, stations.length);
@@ -65,25 +49,19 @@ export function boardRow(
   kind: BoardKind,
   calls: readonly StationCall[]
 ): BoardRow {
-  const leaves = kind === 'departures';
+  const { timetable } = snapshot;
   const sections: Section[] = [];
   let shared: Station[] | undefined;
   for (const call of calls) {
-    const { trainId, serviceDate, train, stops } = trainRunOf(
-      snapshot,
-      call.run
-    );
-    const beyond = stopsBeyond(stops, call, kind);
-    const end = beyond.pop()?.station ?? station;
-    sections.push({ name: { trainId, serviceDate }, train, end });
-    const usable: Station[] = [];
-    for (const stop of beyond) {
-      const isUsable = leaves ? stop.canAlight : stop.canBoard;
-      if (isUsable && (shared?.includes(stop.station) ?? true)) {
-        usable.push(stop.station);
-      }
-    }
-    shared = usable;
+    const legs = legsOf(timetable, call.run);
+    const { end = station, between } = wayBeyond(snapshot, legs, call, kind);
+    sections.push({
+      name: nameOfRun(timetable, legs[0]!),
+      train: trainOf(timetable, call.run.trip),
+      end,
+    });
+    const before = shared;
+    shared = before ? between.filter((stop) => before.includes(stop)) : between;
   }
   const { run, call, time, delaySec, estimated, withdrawn } = calls[0]!;
   const via = pickVia(shared!);
@@ -96,6 +74,6 @@ export function boardRow(
     withdrawn,
     platform: calls.find(({ platform }) => platform)?.platform ?? null,
     sections,
-    via: leaves ? via : via.reverse(),
+    via: kind === 'departures' ? via : via.reverse(),
   };
 }

@@ -117,6 +117,20 @@ describe('a row', () => {
     expect(first('E', 'arrivals').place).toBe('From A');
   });
 
+  test('names the origin of a train whose legs meet at a border point', async () => {
+    const snapshot = await snapshotOf({
+      trips: [
+        { number: '9', calls: 'A 10:00, B 10:30, X 10:40 pass' },
+        { number: '9', calls: 'X 10:40 pass, C 11:00' },
+        { number: '9', calls: 'C 11:05, D 11:30' },
+      ],
+      tables: stayingAboard(['t1', 't2'], ['t2', 't3']),
+    });
+    expect(
+      open(snapshot, 'C', june1('09:00'), { kind: 'arrivals' }).rows[0]
+    ).toMatchObject({ place: 'From A', via: 'via B' });
+  });
+
   test('tells apart the two passes of a repeated hour', async () => {
     const snapshot = await snapshotOf({
       trips: [{ calls: 'A 00:30, B 03:00' }, { calls: 'A 01:30, B 04:00' }],

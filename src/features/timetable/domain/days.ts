@@ -3,9 +3,16 @@ import { DAY } from '@/core/clock';
 /** A calendar date, as days since 1970-01-01. */
 export type Day = number;
 
+/** A board names the same date in row after row, and `Date` is slow. */
+let lastFormatted = { day: NaN, text: '' };
+
 /** "2026-02-11". */
 export function formatDay(day: Day): string {
-  return new Date(day * DAY * 1000).toISOString().slice(0, 10);
+  if (day !== lastFormatted.day) {
+    const text = new Date(day * DAY * 1000).toISOString().slice(0, 10);
+    lastFormatted = { day, text };
+  }
+  return lastFormatted.text;
 }
 
 /** Reads "2026-02-11" or "20260211"; null if that is no date. */

@@ -43,6 +43,7 @@ export function adjoiningLeg(
  */
 export function legsOf(timetable: Timetable, run: Run): Run[] {
   const legs = [run];
+  if (timetable.columns.onwardTrip.length === 0) return legs;
   for (const direction of ['inward', 'onward'] as const) {
     let leg = adjoiningLeg(timetable, run, direction);
     while (leg && !legs.some((known) => isSameRun(known, leg!))) {

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@/core/clock';
+import { derived } from '@/core/derived';
 
 import type { Timetable } from '../packed/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
@@ -102,13 +103,13 @@ export function locateBetweenLegs(
 /** The whole timetable is scanned once per this long, not at every tick. */
 const SCAN_PERIOD = 10 * MINUTE;
 
-const scans = new WeakMap<Snapshot, { from: number; runs: Run[] }>();
+const lastScanOf = derived((_: Snapshot) => ({ from: NaN, runs: [] as Run[] }));
 
 /** Every run that can be under way, or about to be, in the scan period. */
 function runsAround(snapshot: Snapshot, now: number): readonly Run[] {
   const from = Math.floor(now / SCAN_PERIOD) * SCAN_PERIOD;
-  const known = scans.get(snapshot);
-  if (known?.from === from) return known.runs;
+  const known = lastScanOf(snapshot);
+  if (known.from === from) return known.runs;
 
   const { timetable, live } = snapshot;
   const { tripDuration, tripInward } = timetable.columns;
@@ -132,8 +133,7 @@ function runsAround(snapshot: Snapshot, now: number): readonly Run[] {
     }
   }
   runs.sort((a, b) => compareNumbers(timetable, a, b));
-  scans.set(snapshot, { from, runs });
-  return runs;
+  return Object.assign(known, { from, runs }).runs;
 }
 
 /**

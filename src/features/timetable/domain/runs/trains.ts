@@ -24,10 +24,15 @@ export interface RunName {
   readonly serviceDate: string;
 }
 
+function trainIdOf(timetable: Timetable, trip: number): string {
+  const { trainId, tripTrain } = timetable.columns;
+  return timetable.text(trainId[tripTrain[trip]!]!);
+}
+
 export function trainOf(timetable: Timetable, trip: number): Train {
   const { columns } = timetable;
   return {
-    id: timetable.text(columns.trainId[columns.tripTrain[trip]!]!),
+    id: trainIdOf(timetable, trip),
     number: timetable.text(columns.tripNumber[trip]!),
     fullName: timetable.text(columns.tripFullName[trip]!),
     routeName: timetable.text(columns.tripRouteName[trip]!),
@@ -36,7 +41,7 @@ export function trainOf(timetable: Timetable, trip: number): Train {
 }
 
 export function nameOfRun(timetable: Timetable, { trip, day }: Run): RunName {
-  return { trainId: trainOf(timetable, trip).id, serviceDate: formatDay(day) };
+  return { trainId: trainIdOf(timetable, trip), serviceDate: formatDay(day) };
 }
 
 /** The trips of the trains from index `first` up to `end`. */
