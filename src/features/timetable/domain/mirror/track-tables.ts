@@ -7,24 +7,47 @@ import { TRACK_FILE, TRACK_FORMAT } from './mirror-format';
 
 type Shapes = readonly (readonly HopRef[])[];
 
-/** About a metre, which is finer than the track is kept. */
-const DECIMALS = 5;
+/**
+ * shapes.txt repeats a line for every way of calling along it, and only other
+ * readers draw from it. It takes the finest of these that keeps it small.
+ */
+const TOLERANCES_METRES = [10, 25, 50];
+const COARSEST_METRES = 100;
+const POINT_BUDGET = 150_000;
+
+function toleranceFor(shapes: Shapes, track: Track): number {
+  const hops = shapes.flat();
+  const fits = (tolerance: number): boolean => {
+    let points = 0;
+    for (const hop of hops) walkHop(track, hop, () => points++, tolerance);
+    return points <= POINT_BUDGET;
+  };
+  return TOLERANCES_METRES.find(fits) ?? COARSEST_METRES;
+}
 
 function* shapeRows(shapes: Shapes, track: Track): Table {
+  const tolerance = toleranceFor(shapes, track);
+  // Steps of about 1 m, or 11 m.
+  const decimals = tolerance < 50 ? 5 : 4;
   yield ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
   for (const [id, hops] of shapes.entries()) {
     const rows: Row[] = [];
     for (const hop of hops) {
-      walkHop(track, hop, (lat, lon) => {
-        const row = [
-          id,
-          lat.toFixed(DECIMALS),
-          lon.toFixed(DECIMALS),
-          rows.length,
-        ];
-        const last = rows.length > 1 ? rows[rows.length - 1]! : [];
-        if (last[1] !== row[1] || last[2] !== row[2]) rows.push(row);
-      });
+      walkHop(
+        track,
+        hop,
+        (lat, lon) => {
+          const row = [
+            id,
+            lat.toFixed(decimals),
+            lon.toFixed(decimals),
+            rows.length,
+          ];
+          const last = rows.length > 1 ? rows[rows.length - 1]! : [];
+          if (last[1] !== row[1] || last[2] !== row[2]) rows.push(row);
+        },
+        tolerance
+      );
     }
     yield* rows;
   }

@@ -7,6 +7,7 @@ import { calendarTables } from './calendar-tables';
 import type { Row, Table } from './gtfs-zip';
 import { zipPieces } from './gtfs-zip';
 import { MIRROR_FORMAT, ORIGINS_TABLE } from './mirror-format';
+import { inOneZone } from './one-zone';
 import type { StopTables } from './stop-tables';
 import { stopTables, uniqueIds } from './stop-tables';
 import { trackFiles } from './track-tables';
@@ -151,9 +152,10 @@ function creditTables(
 
 /** The pieces of a GTFS zip from which the import reads the same schedule. */
 export function writeMirror(
-  schedule: Schedule,
+  published: Schedule,
   market: Market
 ): Iterable<Uint8Array> {
+  const schedule = inOneZone(published);
   const unique = uniqueIds();
   const tripIds = schedule.trips.map((trip) => unique(trip.sourceIds[0]!));
   const stops = stopTables(schedule);
