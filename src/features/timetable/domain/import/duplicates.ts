@@ -1,9 +1,16 @@
 import { DAY } from '@/core/clock';
 
-import { PASSING_POINT } from '../schedule';
-import { addTo, ListPool, TextPool } from './collections';
-import { firstDayIn, overlap, slide, without } from './day-sets';
-import type { DraftLink, DraftTrip } from './draft';
+import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule';
+import { addTo, ListPool, sameItems, TextPool } from './collections';
+import {
+  firstDayIn,
+  isWithin,
+  overlap,
+  slide,
+  within,
+  without,
+} from './day-sets';
+import type { Course, DraftLink, DraftTrip } from './draft';
 import { departureOf } from './draft';
 import { eachPaced } from './paced';
 import type { Reading } from './reading';
@@ -12,6 +19,12 @@ import type { Reading } from './reading';
 const daysLate = ({ course }: DraftTrip): number =>
   Math.floor(departureOf(course) / DAY);
 
+/** Whether passengers see the call: it is no passing point on the way. */
+const isSeen = (flags: readonly number[], call: number): boolean =>
+  (flags[call]! & PASSING_POINT) !== PASSING_POINT ||
+  call === 0 ||
+  call === flags.length - 1;
+
 /** The number, stops and times of day that a passenger sees. */
 function runKey(trip: DraftTrip, texts: TextPool): number[] {
   const { stations, flags, times } = trip.course;
@@ -19,14 +32,36 @@ function runKey(trip: DraftTrip, texts: TextPool): number[] {
   const last = stations.length - 1;
   const key = [texts.add(trip.source.name.number), texts.add(trip.source.zone)];
   for (let i = 0; i <= last; i++) {
-    const isPassed = (flags[i]! & PASSING_POINT) === PASSING_POINT;
-    if (isPassed && i > 0 && i < last) continue;
+    if (!isSeen(flags, i)) continue;
     key.push(texts.add(stations[i]!.id));
     if (times[i * 2]! < 0) continue;
     if (i > 0) key.push(times[i * 2]! - midnight);
     if (i < last) key.push(times[i * 2 + 1]! - midnight);
   }
   return key;
+}
+
+/**
+ * The course with what its duplicate adds: boarding or alighting that only the
+ * other allows, and platforms that only the other knows. Itself if nothing.
+ */
+function completed(course: Course, other: Course): Course {
+  const flags = course.flags.slice();
+  const platforms = course.labels.platforms.slice();
+  const last = flags.length - 1;
+  for (let call = 0, twin = 0; call <= last; call++) {
+    if (!isSeen(course.flags, call)) continue;
+    while (!isSeen(other.flags, twin)) twin++;
+    // Nobody alights at a first stop or boards at a last, whatever it says.
+    const rules = (call > 0 ? NO_DROP_OFF : 0) | (call < last ? NO_PICKUP : 0);
+    flags[call]! &= other.flags[twin]! | ~rules;
+    platforms[call] ||= other.labels.platforms[twin]!;
+    twin++;
+  }
+  return sameItems(flags, course.flags) &&
+    sameItems(platforms, course.labels.platforms)
+    ? course
+    : { ...course, flags, labels: { ...course.labels, platforms } };
 }
 
 /**
@@ -48,6 +83,17 @@ export async function dropDuplicateRuns(
       const dayShift = daysLate(trip) - daysLate(first);
       const taken = slide(first.days, dayShift);
       if (!overlap(trip.days, taken)) continue;
+      const course = completed(first.course, trip.course);
+      const shared = slide(trip.days, -dayShift);
+      if (course !== first.course && !isWithin(first.days, shared)) {
+        // On its other days it stays as published.
+        const rest = { ...first, days: without(first.days, shared) };
+        first.days = within(first.days, shared);
+        addTo(heirs, first, { trip: rest, dayShift: 0 });
+        addTo(alike, key, rest);
+        kept.push(rest);
+      }
+      first.course = course;
       trip.days = without(trip.days, taken);
       addTo(heirs, trip, { trip: first, dayShift });
       first.links = first.links.concat(
@@ -66,16 +112,16 @@ export async function dropDuplicateRuns(
   });
   if (heirs.size === 0) return kept;
 
+  const withHeirs = (link: DraftLink): DraftLink[] => [
+    link,
+    ...(heirs.get(link.trip) ?? []).flatMap((heir) =>
+      withHeirs({ trip: heir.trip, dayShift: link.dayShift + heir.dayShift })
+    ),
+  ];
   await eachPaced(kept, pacer, (trip) => {
     if (trip.links.length === 0) return;
     trip.links = trip.links
-      .flatMap((link) => [
-        link,
-        ...(heirs.get(link.trip) ?? []).map((heir) => ({
-          trip: heir.trip,
-          dayShift: link.dayShift + heir.dayShift,
-        })),
-      ])
+      .flatMap(withHeirs)
       .filter((link) =>
         overlap(trip.days, slide(link.trip.days, link.dayShift))
       );
