@@ -29,13 +29,14 @@ export interface TripUpdate {
 }
 
 export interface FeedMessage {
-  hasHeader: boolean;
   timestamp?: number;
   readonly trips: TripUpdate[];
 }
 
 export const STOP_SKIPPED = 1;
 export const STOP_NO_DATA = 2;
+/** REPLACEMENT. */
+export const TRIP_DIVERTED = 5;
 /** CANCELED and DELETED. */
 export const TRIP_WITHDRAWN: readonly number[] = [3, 7];
 /** ADDED, DUPLICATED and NEW: trains that the timetable does not have. */
@@ -88,28 +89,27 @@ const readEntity: FieldReader<FeedMessage> = (tag, message, pbf) => {
 };
 
 const readHeader: FieldReader<FeedMessage> = (tag, message, pbf) => {
-  message.hasHeader = true;
-  if (tag !== 3) return;
-  // Several publishers' messages read as one are as old as the oldest.
-  const timestamp = pbf.readVarint();
-  if (timestamp) {
-    message.timestamp = Math.min(message.timestamp ?? Infinity, timestamp);
-  }
+  if (tag === 3) message.timestamp = pbf.readVarint() || undefined;
 };
 
-const readMessage: FieldReader<FeedMessage> = (tag, message, pbf) => {
-  if (tag === 1) nested(pbf, readHeader, message);
-  else if (tag === 2) nested(pbf, readEntity, message);
-};
-
-/** Null if the bytes are no FeedMessage, or are cut off. */
-export function decodeTripUpdates(bytes: Uint8Array): FeedMessage | null {
+/**
+ * The messages that the bytes hold end to end, each begun by its header. Null
+ * if they hold none, or are cut off.
+ */
+export function decodeTripUpdates(bytes: Uint8Array): FeedMessage[] | null {
   const pbf = new PbfReader(bytes);
-  const message: FeedMessage = { hasHeader: false, trips: [] };
+  const messages: FeedMessage[] = [];
+  let message: FeedMessage = { trips: [] };
+  const readField = (tag: number): void => {
+    if (tag === 2) nested(pbf, readEntity, message);
+    if (tag !== 1) return;
+    if (messages.length > 0) message = { trips: [] };
+    messages.push(nested(pbf, readHeader, message));
+  };
   try {
-    pbf.readFields(readMessage, message);
+    pbf.readFields(readField, null);
   } catch {
     return null;
   }
-  return message.hasHeader && pbf.pos === bytes.length ? message : null;
+  return messages.length > 0 && pbf.pos === bytes.length ? messages : null;
 }

@@ -1,4 +1,4 @@
-import { DAY } from '@/core/clock';
+import { DAY, HOUR } from '@/core/clock';
 
 import type { Timetable } from '../packed/timetable';
 import { callCountOf, firstCallOf, type Run } from '../runs/run';
@@ -10,15 +10,17 @@ import {
   STOP_SKIPPED,
   type StopEvent,
   type StopUpdate,
+  TRIP_DIVERTED,
   TRIP_WITHDRAWN,
   type TripUpdate,
 } from './trip-updates';
 
-/** A larger delay is a publisher's mistake, and counts as not given. */
+/** A delay outside these is a publisher's mistake, and counts as not given. */
+const LEAST_DELAY = -3 * HOUR;
 const LARGEST_DELAY = 2 * DAY;
 
-function plausible(delay: number | undefined): number | undefined {
-  return Math.abs(delay ?? Infinity) <= LARGEST_DELAY ? delay : undefined;
+function plausible(delay = NaN): number | undefined {
+  return delay >= LEAST_DELAY && delay <= LARGEST_DELAY ? delay : undefined;
 }
 
 function delayOf(
@@ -32,12 +34,15 @@ function delayOf(
 function updatesByCall(
   timetable: Timetable,
   trip: number,
-  stops: readonly StopUpdate[]
+  { stops, relationship }: TripUpdate
 ): Map<number, StopUpdate> {
   const byCall = new Map<number, StopUpdate>();
   let from = 0;
   for (const stop of stops) {
-    const call = matchCall(timetable, trip, stop, from);
+    // A diverted train numbers its stops anew.
+    const isRenumbered = relationship === TRIP_DIVERTED && stop.stopId;
+    const named = isRenumbered ? { stopId: stop.stopId } : stop;
+    const call = matchCall(timetable, trip, named, from);
     if (call < 0) continue;
     byCall.set(call, stop);
     from = call + 1;
@@ -92,7 +97,7 @@ export function updateRun(
   const count = callCountOf(timetable, trip);
   const planned = times.subarray(tripTimes[trip], tripTimes[trip]! + count * 2);
   const start = timetable.startOf(trip, day);
-  const stops = updatesByCall(timetable, trip, update.stops);
+  const stops = updatesByCall(timetable, trip, update);
   const delays: number[] = [];
   const skipped: boolean[] = [];
   let delay = plausible(update.delay) ?? NaN;

@@ -14,7 +14,10 @@ export const MAX_DOWNLOAD_BYTES = 1500 * MEGABYTE;
 /** How often in a row a download may pick up after a break. */
 const MAX_BREAKS = 3;
 
-/** Statuses by which servers turn down a Range header. */
+/**
+ * Statuses by which servers turn down a Range header. Digitraffic's 406 asks
+ * for gzip, which every platform accepts by itself once there is no range.
+ */
 const RANGE_REFUSALS = [400, 406, 416, 501];
 
 /** Tells one version of a file at one address from the next. */
@@ -74,11 +77,7 @@ async function downloadFrom(
   url: string,
   job: FeedDownload
 ): Promise<Edition | null> {
-  // A range of a body that is compressed in transit cannot be unpacked.
-  let inRanges = !Object.keys(job.source.headers ?? {}).some(
-    (name) => name.toLowerCase() === 'accept-encoding'
-  );
-  for (;;) {
+  for (let inRanges = true; ;) {
     const outcome = await transfer(url, job, inRanges);
     if (outcome.kind === 'complete') return outcome.edition;
     if (outcome.kind === 'unchanged') return null;

@@ -3,6 +3,7 @@ import { joinArrays } from '@/core/typed-arrays';
 
 import { FeedRefusal } from '../feed-failure';
 import type { LiveSource } from '../markets/market';
+import { decodeTripUpdates } from '../realtime/trip-updates';
 import { MEGABYTE } from './bytes';
 import { refusalOf } from './download-feed';
 
@@ -22,7 +23,9 @@ export async function downloadLive(
   );
   const [first] = results;
   if (messages.length === 0 && first?.status === 'rejected') throw first.reason;
-  return joinArrays(Uint8Array, messages);
+  // Nor may its error page, sent with status 200, spoil the others' messages.
+  const sound = messages.length > 1 ? messages.filter(decodeTripUpdates) : [];
+  return joinArrays(Uint8Array, sound.length > 0 ? sound : messages);
 }
 
 async function readMessage(reply: HttpReply): Promise<Uint8Array> {
