@@ -16,6 +16,13 @@ export const CORRECTIONS = [
 ] as const;
 export type Correction = (typeof CORRECTIONS)[number];
 
+export interface StationStop {
+  /** Its stop_id, as the publisher's live updates name it. */
+  readonly id: string;
+  /** Its platform_code, or empty. */
+  readonly platform: string;
+}
+
 export interface ScheduleStation {
   readonly id: string;
   /** The full label: "Boston Back Bay, MA". */
@@ -28,6 +35,8 @@ export interface ScheduleStation {
   readonly lon: number;
   /** IANA zone in which its times are shown. */
   readonly tz: string;
+  /** Also those at which no train is planned to call. */
+  readonly stops: readonly StationStop[];
 }
 
 /** What trips with the same calls and the same track share. */

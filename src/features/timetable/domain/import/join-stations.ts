@@ -1,11 +1,18 @@
-import { metresBetween } from '@/core/geo';
+import { type LatLon, metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
 import { addTo } from './collections';
 import type { DraftStation, DraftTrip } from './draft';
 import { compareText, eachPaced, sortPaced } from './paced';
 
-const SAME_STATION_METRES = 500;
+/** How far apart two feeds place one station, with a shared id or name. */
+const NAMESAKE_METRES = 500;
+
+/** The same, where they spell it differently: "Berlin Hbf", "S+U Berlin Hbf". */
+const SAME_PLACE_METRES = 200;
+
+/** More than `NAMESAKE_METRES` of latitude. */
+const BAND_DEGREES = 0.005;
 
 interface FeedTrips {
   /** Put before the ids of its stations: "cercanias:", or nothing. */
@@ -38,38 +45,67 @@ async function stationsOf(
   return sortPaced([...zones.keys()], pacer, (a, b) => compareText(a.id, b.id));
 }
 
+/** A station of an earlier feed, as that feed gave it. */
+interface Known {
+  readonly id: string;
+  readonly name: string;
+  readonly place: LatLon;
+  readonly station: DraftStation;
+}
+
+const bandOf = ({ lat }: LatLon): number => Math.floor(lat / BAND_DEGREES);
+
+/** The nearest namesake, else the nearest station at the same place. */
+function twinOf(
+  { id, name, place }: Known,
+  bands: ReadonlyMap<number, Known[]>
+): DraftStation | undefined {
+  let twin: DraftStation | undefined;
+  let best = Infinity;
+  for (const step of [-1, 0, 1]) {
+    for (const other of bands.get(bandOf(place) + step) ?? []) {
+      const metres = metresBetween(place, other.place);
+      const isNamesake = other.id === id || other.name === name;
+      if (metres > (isNamesake ? NAMESAKE_METRES : SAME_PLACE_METRES)) continue;
+      const rank = isNamesake ? metres : NAMESAKE_METRES + metres;
+      if (rank < best) [twin, best] = [other.station, rank];
+    }
+  }
+  return twin;
+}
+
 /**
- * Gives the stations their final ids, and makes one station of those in
- * different feeds that are near each other and share an id or a name.
+ * Gives the stations their final ids, and makes one station of those that
+ * different feeds both have.
  */
 export async function joinStations(
   feeds: readonly FeedTrips[],
   pacer: Pacer
 ): Promise<void> {
-  const earlier = new Map<string, DraftStation[]>();
+  const earlier = new Map<number, Known[]>();
   const takenIds = new Set<string>();
   for (const { prefix, trips } of feeds) {
     const stations = await stationsOf(trips, pacer);
     if (feeds.length === 1 && prefix === '') return;
     const twins = new Map<DraftStation, DraftStation>();
-    const added: [string, DraftStation][] = [];
+    const added: Known[] = [];
     await eachPaced(stations, pacer, (station) => {
-      const keys = [`id ${station.id}`, `name ${nameKey(station)}`];
-      const twin = keys
-        .flatMap((key) => earlier.get(key) ?? [])
-        .find((other) => metresBetween(station, other) <= SAME_STATION_METRES);
+      const { id } = station;
+      const known = { id, name: nameKey(station), place: station, station };
+      const twin = twinOf(known, earlier);
       if (twin) {
         twins.set(station, twin);
         twin.code ||= station.code;
+        twin.stops = [...twin.stops, ...station.stops];
         twin.aliases = [...twin.aliases, station.name, ...station.aliases];
       } else {
-        station.id = prefix + station.id;
+        station.id = prefix + id;
         while (takenIds.has(station.id)) station.id += '+';
         takenIds.add(station.id);
       }
-      for (const key of keys) added.push([key, twin ?? station]);
+      added.push({ ...known, station: twin ?? station });
     });
-    for (const [key, station] of added) addTo(earlier, key, station);
+    for (const known of added) addTo(earlier, bandOf(known.place), known);
     if (twins.size === 0) continue;
     await eachPaced(trips, pacer, ({ course: { stations: calls } }) => {
       for (let i = 0; i < calls.length; i++) {

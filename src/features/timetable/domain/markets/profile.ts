@@ -30,6 +30,8 @@ export interface StationNames {
 
 /** How a market's publishers spell their feeds. */
 export interface Profile {
+  /** A route_type under which it lists trains, though that is no rail type. */
+  readonly extraRailType?: number;
   /** Narrows the routes of a rail type. */
   readonly isTrainRoute?: (route: Route) => boolean;
   /** `trip` gives a column of trips.txt. Null if the trip is no train. */
@@ -40,6 +42,10 @@ export interface Profile {
   /** For what only the first call's stop_id tells. Null if it is no train. */
   readonly rename?: (name: TrainName, stopId: string) => TrainName | null;
   readonly labelStation: (station: PublishedStation) => StationNames;
+  /** Stops with one stop_code are one station, even without a parent. */
+  readonly codeNamesStation?: boolean;
+  /** Stations with one name get their codes added to it. */
+  readonly codeTellsApart?: boolean;
   /** One train may be several trips with the same number. */
   readonly cutsTrains?: boolean;
   readonly hasAmtrakFaults?: boolean;

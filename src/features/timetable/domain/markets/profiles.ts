@@ -1,6 +1,6 @@
 import { labelAmtrakStation } from '../station-names/amtrak';
 import type { MarketCode } from './market';
-import type { Profile, Route, TrainName } from './profile';
+import type { Profile, Route, StationNames, TrainName } from './profile';
 
 const words = (...parts: string[]): string => parts.filter(Boolean).join(' ');
 
@@ -25,6 +25,20 @@ function train(routeName: string, number: string): TrainName {
 const lineOf = ({ shortName, longName, agency }: Route): string =>
   /^\d*$/.test(shortName) ? longName || shortName || agency : shortName;
 
+/** "Roma Termini" from "ROMA TERMINI"; a name in mixed case stays. */
+const unshouted = (name: string): string =>
+  name === name.toUpperCase()
+    ? name.replace(/[A-ZÀ-Ý]{2,}/g, (word) =>
+        word === 'AV' ? word : word[0] + word.slice(1).toLowerCase()
+      )
+    : name;
+
+const namedOnly = (name: string): StationNames => ({
+  name,
+  code: '',
+  aliases: [],
+});
+
 const isBus = (text: string): boolean => /^(bus|zka)(?![a-z])/i.test(text);
 
 export const PLAIN_PROFILE: Profile = {
@@ -37,18 +51,15 @@ const COMMON: Profile = {
   isTrainRoute: ({ shortName }) => !isBus(shortName),
   nameTrain: (trip, route) =>
     train(lineOf(route), unpadded(trip('trip_short_name'))),
-  labelStation: ({ name }) => ({ name, code: '', aliases: [] }),
+  labelStation: ({ name }) => namedOnly(name),
 };
 
 /** SNCF's stop ids name the brand: "StopPoint:OCETGV INOUI-87686006". */
 function brandSncfTrain(name: TrainName, stopId: string): TrainName | null {
   const brand = capture(stopId, /^StopPoint:OCE(.+)-\d+$/);
   if (/^(Car|Bus)\b/i.test(brand)) return null;
-  if (!brand) return name;
-  return {
-    ...name,
-    fullName: words(brand.replace(/^Train /, ''), name.number),
-  };
+  const named = train(brand.replace(/^Train /, '') || 'SNCF', name.number);
+  return { ...named, routeName: name.routeName || named.routeName };
 }
 
 /** "VYG:ServiceJourney:139_…", "FLT:ServiceJourney:1-2-3707-…", "NSB:…:1-1316-2266". */
@@ -69,6 +80,7 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
       ...labelAmtrakStation(station),
       code: station.id,
     }),
+    codeTellsApart: true,
     hasAmtrakFaults: true,
   },
   PL: {
@@ -110,17 +122,15 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
           inId ||
           trip('trip_short_name')
       );
+      // Trains on no known line have a route named "INCONNU" and "-".
+      const routeName = route.longName || lineOf(route);
       return {
         ...train('SNCF', number),
-        routeName: route.longName || lineOf(route),
+        routeName: routeName === '-' ? '' : routeName,
       };
     },
     rename: brandSncfTrain,
-    labelStation: ({ name }) => ({
-      name: name.replace(/^Gare de /, ''),
-      code: '',
-      aliases: [],
-    }),
+    labelStation: ({ name }) => namedOnly(name.replace(/^Gare de /, '')),
   },
   ES: {
     ...COMMON,
@@ -164,6 +174,7 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
       code: [id, code].find((text) => /^[A-Z]{3}$/.test(text)) ?? '',
       aliases: [],
     }),
+    codeNamesStation: true,
   },
   CH: COMMON,
   NO: {
@@ -180,10 +191,13 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
   },
   AT: {
     ...COMMON,
-    // "RJX 765", on a route that may be a line of its own such as "REX 1".
+    // "RJX 765", on a route that is a line of that category, such as "REX 1",
+    // or else a page of the timetable book, such as "A-1".
     nameTrain: (trip, route) => {
       const label = trip('trip_short_name');
-      const routeName = lineOf(route);
+      const category = capture(label, /^(\D+?) ?\d/);
+      const line = lineOf(route).replace(/ -$/, '');
+      const routeName = line.startsWith(category) ? line : category;
       const fullName = /^\D/.test(label) ? label : words(routeName, label);
       return { number: capture(label, /(\d+)$/), routeName, fullName };
     },
@@ -199,6 +213,7 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
         capture(trip('trip_short_name'), /0*(\d+)$/) ||
           capture(trip('trip_id'), /^0*(\d{1,5})(?!\d)/)
       ),
+    labelStation: ({ name }) => namedOnly(unshouted(name)),
   },
   HR: {
     ...COMMON,
@@ -223,6 +238,8 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
   },
   AU: {
     ...COMMON,
+    // Melbourne's suburban trains are an "urban railway".
+    extraRailType: 400,
     isTrainRoute: ({ id }) => !id.endsWith('-R:'),
     // The run ends the id: "…-1234" in Victoria, "…-DB27" in Queensland.
     nameTrain: (trip, route) =>

@@ -23,7 +23,7 @@ export interface StopTables {
   readonly stopIds: readonly ReadonlyMap<string, string>[];
 }
 
-/** A station is one stop, or the parent of the stops that its trips name. */
+/** A station is one stop, or the parent of its platforms. */
 export function stopTables({
   stations,
   patterns,
@@ -45,24 +45,32 @@ export function stopTables({
       'location_type',
       'parent_station',
       'source_stop_id',
+      'platform_code',
     ],
   ];
   const names: Row[] = [
     ['table_name', 'field_name', 'language', 'translation', 'record_id'],
   ];
   const unique = uniqueIds(stations.map((station) => station.id));
-  stations.forEach(({ id, name, lat, lon, code, tz, aliases }, index) => {
+  stations.forEach((station, index) => {
+    const { id, name, lat, lon, code, tz, aliases } = station;
     aliases.forEach((alias, i) =>
       names.push(['stops', 'stop_name', `mul-x-${i + 1}`, alias, id])
     );
     const own = stopIds[index]!;
+    const platforms = new Map<string, string>();
+    for (const stop of station.stops) {
+      if (stop.id !== id) own.set(stop.id, stop.id);
+      platforms.set(stop.id, platforms.get(stop.id) || stop.platform);
+    }
     const isParent = own.size > 1 || !own.has(id);
-    stops.push([id, name, lat, lon, code, tz, isParent ? 1 : 0, '', '']);
+    stops.push([id, name, lat, lon, code, tz, isParent ? 1 : 0, '', '', '']);
     for (const published of isParent ? [...own.keys()].sort() : []) {
       const stopId = unique(published);
       own.set(published, stopId);
       const source = stopId === published ? '' : published;
-      stops.push([stopId, name, lat, lon, '', '', 0, id, source]);
+      const platform = platforms.get(published) ?? '';
+      stops.push([stopId, name, lat, lon, '', '', 0, id, source, platform]);
     }
   });
   return { tables: { 'stops.txt': stops, 'translations.txt': names }, stopIds };

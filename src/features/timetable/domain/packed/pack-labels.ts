@@ -14,7 +14,7 @@ type LabelColumns = Part<
 interface StopEntry {
   readonly id: number;
   readonly station: number;
-  readonly platform: number;
+  platform: number;
 }
 
 /** Platforms, and the feed's own ids by which realtime names things. */
@@ -52,15 +52,23 @@ export async function packLabels(
     const start = tripLabels[trip]!;
     labelSequence.set(sequences, start);
     for (let i = 0; i < stopIds.length; i++) {
-      const platform = platforms[i] ? texts.add(platforms[i]!) : 0;
       let stop = stops.get(stopIds[i]!);
       if (!stop) {
         const station = patterns[pattern]!.stations[i]!;
-        stop = { id: texts.add(stopIds[i]!), station, platform };
+        stop = { id: texts.add(stopIds[i]!), station, platform: 0 };
         stops.set(stopIds[i]!, stop);
       }
       labelStop[start + i] = stop.id;
-      labelPlatform[start + i] = platform;
+      labelPlatform[start + i] = platforms[i] ? texts.add(platforms[i]!) : 0;
+    }
+  });
+
+  // Where two feeds use one id, the stop that trains call at keeps it.
+  await eachPaced(stations, pacer, ({ stops: own }, station) => {
+    for (const { id, platform } of own) {
+      const stop = stops.get(id) ?? { id: texts.add(id), station, platform: 0 };
+      if (stop.station === station) stop.platform ||= texts.add(platform);
+      stops.set(id, stop);
     }
   });
 

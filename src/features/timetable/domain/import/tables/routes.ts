@@ -63,7 +63,8 @@ export async function readRoutes(
   const trainRoutes: TrainRoute[] = [];
   for (const [id, row] of rows) {
     routes.set(id, null);
-    if (!isRail(Number(row.route_type))) continue;
+    const type = Number(row.route_type);
+    if (!isRail(type) && type !== profile.extraRailType) continue;
     const agency = agencies.get(row.agency_id) ?? soleAgency;
     const route: TrainRoute = {
       id,

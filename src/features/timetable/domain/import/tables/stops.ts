@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { Profile } from '../../markets/profile';
+import type { StationStop } from '../../schedule';
 import { addTo, detach, remember } from '../collections';
 import type { DraftStation } from '../draft';
 import type { FeedTables } from '../files/feed-tables';
-import { eachPaced } from '../paced';
+import { compareText, eachPaced } from '../paced';
 import { displayText, knownZone, oneLine } from './values';
 
 const degrees = (most: number): z.ZodType<number, string> =>
@@ -30,17 +31,25 @@ const stopSchema = z.object({
 type StopRow = z.output<typeof stopSchema>;
 type StopRows = ReadonlyMap<string, StopRow>;
 
-export interface Stop {
-  /** As the publisher's live updates name it. */
-  readonly id: string;
+export interface Stop extends StationStop {
   readonly station: DraftStation;
-  readonly platform: string;
 }
+
+const stopOf = (row: StopRow): StationStop => ({
+  id: row.source_stop_id || row.stop_id,
+  platform: row.platform_code,
+});
+
+const byStopId = (a: StopRow, b: StopRow): number =>
+  compareText(a.stop_id, b.stop_id);
 
 /** A boarding area lies in a platform, and that in a station. */
 const LEVELS = 3;
 
-/** The stops called at and their parents, in a pass for each level. */
+/**
+ * The stops called at, their parents and those parents' other platforms, in a
+ * pass for each level.
+ */
 async function readRows(
   tables: FeedTables,
   stopIds: readonly string[]
@@ -52,7 +61,11 @@ async function readRows(
       id: 'stop_id',
       required: ['stop_id', 'stop_lat', 'stop_lon'],
       schema: stopSchema,
-      isWanted: (field) => wanted.has(field('stop_id')),
+      isWanted: (field) =>
+        wanted.has(field('stop_id')) ||
+        (wanted.has(field('parent_station')) &&
+          +field('location_type') === 0 &&
+          !rows.has(field('stop_id'))),
     });
     for (const [id, row] of found) rows.set(id, row);
     wanted = new Set();
@@ -69,6 +82,33 @@ function outermost(row: StopRow, rows: StopRows): StopRow {
     top = rows.get(top.parent_station) ?? top;
   }
   return top;
+}
+
+/** Gives the function that finds the row of a stop's station. */
+function stationFinder(
+  rows: StopRows,
+  { codeNamesStation }: Profile
+): (row: StopRow) => StopRow {
+  if (!codeNamesStation) return (row) => outermost(row, rows);
+  const byCode = new Map<string, StopRow>();
+  for (const row of [...rows.values()].sort(byStopId)) {
+    const top = outermost(row, rows);
+    if (top.stop_code) remember(byCode, top.stop_code, () => top);
+  }
+  return (row) => {
+    const top = outermost(row, rows);
+    return byCode.get(top.stop_code) ?? top;
+  };
+}
+
+/** Adds its code to each name that several stations have. */
+function tellApart(stations: Iterable<DraftStation>): void {
+  const byName = new Map<string, DraftStation[]>();
+  for (const station of stations) addTo(byName, station.name, station);
+  for (const namesakes of byName.values()) {
+    if (namesakes.length === 1) continue;
+    for (const station of namesakes) station.name += ` (${station.code})`;
+  }
 }
 
 /** Feeds write 0, 0 for an unknown place; only a feed near there means it. */
@@ -115,16 +155,16 @@ export async function readStops(
   const rows = await readRows(tables, stopIds);
   const { byId, byName } = await readTranslations(tables, rows);
   const hasPlace = placeTest(rows);
+  const stationRowOf = stationFinder(rows, profile);
 
   const children = new Map<StopRow, StopRow[]>();
-  for (const id of stopIds.slice().sort()) {
-    const row = rows.get(id);
-    if (row) addTo(children, outermost(row, rows), row);
-  }
+  await eachPaced(rows.values(), pacer, (row) =>
+    addTo(children, stationRowOf(row), row)
+  );
   const stations = new Map<StopRow, DraftStation>();
   const zones = new Map<string, string | null>();
   await eachPaced(children, pacer, ([top, below]) => {
-    const family = [top, ...below];
+    const family = [top, ...below.sort(byStopId)];
     const place = family.find(hasPlace);
     if (!place) return skip('stops.txt: bad position');
     const tz = remember(zones, top.stop_timezone, knownZone);
@@ -142,6 +182,7 @@ export async function readStops(
       name,
       code,
       tz: tz ?? '',
+      stops: below.map(stopOf),
       aliases: [
         ...aliases,
         ...(byName.get(published.name) ?? []),
@@ -150,15 +191,11 @@ export async function readStops(
     });
   });
 
+  if (profile.codeTellsApart) tellApart(stations.values());
+
   return stopIds.map((id) => {
     const row = rows.get(id);
-    const station = row && stations.get(outermost(row, rows));
-    return (
-      station && {
-        id: row.source_stop_id || id,
-        station,
-        platform: row.platform_code,
-      }
-    );
+    const station = row && stations.get(stationRowOf(row));
+    return station && { ...stopOf(row), station };
   });
 }
