@@ -8,22 +8,11 @@ import {
   Map,
   type MapRef,
   type PressEvent,
-  type ViewState,
-  type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import {
-  memo,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FIRST_LABEL_LAYER, type MapScheme } from '../../basemap';
-import type { Camera as Viewpoint } from '../../domain/camera';
-import type { Move } from '../../domain/director';
 import { ZOOM } from '../../domain/zooms';
 import { layersFor, NAME_LAYERS } from './layers';
 import {
@@ -35,41 +24,23 @@ import {
 } from './map-view-props';
 import { TRAIN_MARKER } from './train-marker';
 import { useBasemap } from './use-basemap';
+import { useNativeCamera } from './use-native-camera';
 
 const IMAGES = { [TRAIN_ICON]: { source: TRAIN_MARKER, sdf: true } };
 
-const fromNative = ({ center: [lon, lat], zoom }: ViewState): Viewpoint => ({
-  lat,
-  lon,
-  zoom,
-});
-
-const toNative = ({ lat, lon, zoom }: Viewpoint) =>
-  ({ center: [lon, lat] as [number, number], zoom }) as const;
-
-/** Android also counts some of the app's own animations as the user's. */
-const isGesture = (event: ViewStateChangeEvent): boolean =>
-  event.userInteraction && !(Platform.OS === 'android' && event.animated);
-
 export default function MapView(props: MapViewProps): ReactNode {
-  const { scheme, sources, move } = props;
+  const { scheme, sources } = props;
   const style = useBasemap(scheme, props.onFailure);
   // As text, or the map would turn it into text again at every tick.
   const styleText = useMemo(() => style && JSON.stringify(style), [style]);
-  const [resting, setResting] = useState(move.to);
   const [loadedScheme, setLoadedScheme] = useState<MapScheme | null>(null);
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
-  const carriedOut = useRef<Move | null>(null);
-
-  const isLoaded = loadedScheme === scheme;
-  useEffect(() => {
-    if (!isLoaded || carriedOut.current === move) return;
-    carriedOut.current = move;
-    const stop = { ...toNative(move.to), duration: move.durationMs };
-    if (move.durationMs > 0) camera.current?.flyTo(stop);
-    else camera.current?.jumpTo(stop);
-  }, [isLoaded, move]);
+  const { resting, events } = useNativeCamera(
+    camera,
+    props,
+    loadedScheme === scheme
+  );
 
   async function tap({ lngLat: [lon, lat], point }: PressEvent): Promise<void> {
     if (!map.current) return;
@@ -95,23 +66,14 @@ export default function MapView(props: MapViewProps): ReactNode {
       touchRotate={false}
       touchPitch={false}
       onPress={({ nativeEvent }) => void tap(nativeEvent)}
-      onRegionWillChange={({ nativeEvent }) => {
-        if (isGesture(nativeEvent)) props.onGesture();
-      }}
-      onRegionIsChanging={({ nativeEvent }) =>
-        props.onCameraChange(fromNative(nativeEvent))
-      }
-      onRegionDidChange={({ nativeEvent }) => {
-        setResting(fromNative(nativeEvent));
-        props.onRest(fromNative(nativeEvent));
-      }}
+      {...events}
       onDidFinishLoadingStyle={() => setLoadedScheme(scheme)}
       onDidFinishLoadingMap={props.onDrawn}
       onDidFailLoadingMap={props.onFailure}
     >
       <Camera
         ref={camera}
-        initialViewState={toNative(resting)}
+        initialViewState={resting}
         minZoom={ZOOM.least}
         maxZoom={ZOOM.most}
       />
