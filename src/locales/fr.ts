@@ -179,7 +179,7 @@ export const fr: Messages = {
           'Des trains circulent peut-être : renseignez-vous auprès du transporteur en attendant les nouveaux horaires.',
       },
     },
-    choice: { title: 'Lequel ?', gone: 'Ces trains ne circulent plus' },
+    choice: { title: 'Lequel ?', gone: 'Ces trains ne sont plus en route' },
     nearby: {
       title: 'Gares les plus proches',
       away: 'À {distance} km',
@@ -299,7 +299,7 @@ export const fr: Messages = {
         after: 'Arrivé à {station} selon l’horaire',
       },
       live: {
-        before: 'Départ attendu de {station}',
+        before: 'Départ estimé de {station}',
         at: 'À {station}',
         between: 'Entre {from} et {to}',
         after: 'Arrivé à {station}',
@@ -403,7 +403,7 @@ export const fr: Messages = {
     },
     run: {
       next: 'Prochain départ : {day}, {time}',
-      current: 'En circulation : {day}, {time}',
+      current: 'Trajet en cours : {day}, {time}',
       last: 'Dernier départ : {day}, {time}',
     },
     connections: {

@@ -15,6 +15,13 @@ function textsOf(node, key = '') {
 const withoutCount = (text) =>
   placeholders(text).filter((name) => name !== '{count}');
 
+test('no language stands in for another', () => {
+  const prompts = LANGUAGES.map(
+    (language) => MESSAGES[language]().search.prompt
+  );
+  expect(new Set(prompts).size).toBe(LANGUAGES.length);
+});
+
 test.each(LANGUAGES)('%s has English’s keys and placeholders', (language) => {
   const english = new Map(textsOf(MESSAGES.en()));
   const texts = textsOf(MESSAGES[language]());

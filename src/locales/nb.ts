@@ -133,7 +133,7 @@ export const nb: Messages = {
       notStarted: 'Denne rutetabellen gjelder fra {date}',
       calculated: 'Posisjoner beregnet fra rutetabellen',
       live: 'Sanntidsdata er oppdatert',
-      liveAge: 'Sanntidsdata fra {age} siden',
+      liveAge: 'Sanntidsdata oppdatert for {age} siden',
       liveUnavailable: 'Sanntidsdata er utilgjengelige',
     },
     failures: {
@@ -239,7 +239,8 @@ export const nb: Messages = {
       departures: 'Ingen flere avganger denne dagen.',
       arrivals: 'Ingen flere ankomster denne dagen.',
     },
-    lastTrain: 'Ingen senere tog i denne rutetabellen, som gjelder til {date}.',
+    lastTrain:
+      'Ingen senere tog i denne rutetabellen, som gjelder til og med {date}.',
     noTrains: {
       title: 'Ingen tog',
       departures: 'Ingen avganger herfra før rutetabellen utløper {date}.',
@@ -430,7 +431,7 @@ export const nb: Messages = {
       before:
         'Søket omfattet bare direktetog og reiser med ett bytte, i de {days} dagene før dette tidspunktet. Prøv å søke i to deler, via en større stasjon.',
       outside: 'Ingen rutetabell for denne datoen',
-      span: 'Rutetabellen gjelder fra {first} til {last}.',
+      span: 'Rutetabellen gjelder fra {first} til og med {last}.',
     },
     direct: 'Direkte',
     changes: { one: '{count} bytte', other: '{count} bytter' },
@@ -541,7 +542,7 @@ export const nb: Messages = {
         arizonaZone:
           'Stasjoner i Arizona vises i Arizona-tid, som ikke har sommertid.',
         arizonaHour:
-          'Vintertider i Arizona som er oppført en time for sent, flyttes en time tilbake.',
+          'Vintertider i Arizona som er oppført en time for sent, settes en time tidligere.',
         serviceDay:
           'Kveldstog vestfra som er oppført en dag for tidlig, flyttes til dagen de går.',
       },

@@ -177,7 +177,7 @@ export const nl: Messages = {
           'Er kunnen nog treinen rijden: raadpleeg de vervoerder tot er een nieuwe is geladen.',
       },
     },
-    choice: { title: 'Welke?', gone: 'Deze treinen rijden niet meer' },
+    choice: { title: 'Welke?', gone: 'Deze treinen zijn niet meer onderweg' },
     nearby: {
       title: 'Stations in de buurt',
       away: 'Op {distance} km',
@@ -461,7 +461,7 @@ export const nl: Messages = {
       save: 'Traject opslaan',
       remove: 'Traject van Home verwijderen',
       removed: 'Traject verwijderd',
-      undo: 'Herstellen',
+      undo: 'Ongedaan maken',
     },
   },
   home: {

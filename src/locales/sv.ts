@@ -133,7 +133,7 @@ export const sv: Messages = {
       notStarted: 'Tidtabellen gäller från {date}',
       calculated: 'Positioner beräknade från tidtabellen',
       live: 'Realtidsdata är aktuella',
-      liveAge: 'Realtidsdata från för {age} sedan',
+      liveAge: 'Realtidsdata uppdaterades för {age} sedan',
       liveUnavailable: 'Realtidsdata saknas',
     },
     failures: {
@@ -398,7 +398,7 @@ export const sv: Messages = {
     run: {
       next: 'Nästa tur: {day}, {time}',
       current: 'Pågående tur: {day}, {time}',
-      last: 'Senaste tur: {day}, {time}',
+      last: 'Sista tur: {day}, {time}',
     },
     connections: { title: 'Sök resa', subtitle: 'Direkt eller med ett byte' },
   },

@@ -42,6 +42,10 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 export const twoDigits = (value: number): string =>
   value < 10 ? `0${value}` : `${value}`;
 
+/** Most languages write months and weekdays small, except to begin a heading. */
+const capitalised = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
 const dayOf = (wall: number): number => Math.floor(wall / DAY);
 
 function hoursAndMinutes(seconds: number): readonly [number, number] {
@@ -101,12 +105,15 @@ export function createFormats(
     dateWithYear: (wall) => dateIn('withYear', wall),
     month(wall) {
       const date = new Date(wall * 1000);
-      return `${names.months[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
+      const name = capitalised(names.months[date.getUTCMonth()]!);
+      return `${name} ${date.getUTCFullYear()}`;
     },
     day: (wall, wallNow) => nearDay(wall, wallNow) ?? dateIn('short', wall),
     dayHeading(wall, wallNow) {
       const near = nearDay(wall, wallNow);
-      return near ? `${near} · ${dateIn('short', wall)}` : dateIn('long', wall);
+      return near
+        ? `${near} · ${dateIn('short', wall)}`
+        : capitalised(dateIn('long', wall));
     },
     duration(seconds) {
       const [hours, minutes] = hoursAndMinutes(seconds);

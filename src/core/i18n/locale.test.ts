@@ -16,6 +16,49 @@ test.each(LANGUAGES)('plurals in %s agree with CLDR', (language) => {
   }
 });
 
+test.each(LANGUAGES)(
+  'weekdays and months in %s agree with CLDR',
+  (language) => {
+    const own = createLocale(language, false).format;
+    for (let month = 0; month < 12; month++) {
+      const date = Date.UTC(2027, month, 1);
+      const cldr = (options) =>
+        new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' })
+          .format(date)
+          .toLowerCase();
+      expect(own.weekday(date / 1000).toLowerCase()).toBe(
+        cldr({ weekday: 'long' })
+      );
+      expect(own.month(date / 1000).toLowerCase()).toBe(
+        `${cldr({ month: 'long' })} 2027`
+      );
+    }
+  }
+);
+
+test.each([
+  ['de', 'Freitag, 8. Jan', '8. Jan 2027', 'Januar 2027'],
+  ['es', 'Viernes, 8 ene', '8 ene 2027', 'Enero 2027'],
+  ['fi', 'Perjantai 8.1.', '8.1.2027', 'Tammikuu 2027'],
+  ['fr', 'Vendredi 8 janv.', '8 janv. 2027', 'Janvier 2027'],
+  ['pl', 'Piątek, 8 sty', '8 sty 2027', 'Styczeń 2027'],
+])('dates in %s read %s', (language, ...expected) => {
+  const own = createLocale(language, false).format;
+  const day = wall('2027-01-08T12:00');
+  expect([
+    own.dayHeading(day, 0),
+    own.dateWithYear(day),
+    own.month(day),
+  ]).toEqual(expected);
+});
+
+test('Polish counts in three forms', () => {
+  const polish = createLocale('pl', false).t;
+  expect(
+    [1, 22, 12].map((count) => polish('map.trains.count', { count }))
+  ).toEqual(['1 pociąg', '22 pociągi', '12 pociągów']);
+});
+
 test('values stay text', () => {
   expect(
     t('common.list.last', { others: '{last} $& %{x}', last: '{{others}}' })
