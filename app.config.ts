@@ -1,12 +1,42 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import type { Language } from './src/locales';
+import locationPrompt from './src/locales/location-prompt.json';
 
 const ID = 'org.traintimetablemap.app';
 
 // Expo reads this file without the app's modules, so these repeat the theme.
 const GREEN = '#53C46C';
 const GROUND = { light: '#F8F7F2', dark: '#121517' };
+
+/** iOS shows this itself, in the phone's language. Machine-translated. */
+const PROMPTS: Record<Language, string> = locationPrompt;
+
+/** Added by the template and by libraries, for features that go unused. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.ACCESS_WIFI_STATE',
+  // Launcher badges, from ShortcutBadger in expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const icon = (name: string): string => `./assets/icons/${name}.png`;
 
@@ -17,6 +47,12 @@ const config: ExpoConfig = {
   version,
   icon: icon('icon'),
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    Object.entries(PROMPTS).map(([language, prompt]) => [
+      language,
+      { ios: { NSLocationWhenInUseUsageDescription: prompt } },
+    ])
+  ),
   ios: { bundleIdentifier: ID, supportsTablet: true },
   android: {
     package: ID,
@@ -25,42 +61,21 @@ const config: ExpoConfig = {
       monochromeImage: icon('monochrome'),
       backgroundColor: GREEN,
     },
-    // Added by the template and by libraries, for features that go unused.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    // Without it, Android 12 and later may hold a reminder back for an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', favicon: icon('badge') },
   plugins: [
     'expo-router',
     'expo-background-task',
     '@maplibre/maplibre-react-native',
-    [
-      'expo-localization',
-      {
-        supportedLocales: [
-          'en',
-          'de',
-          'es',
-          'fr',
-          'it',
-          'nl',
-          'nb',
-          'pl',
-          'pt',
-          'fi',
-          'sv',
-        ],
-      },
-    ],
+    ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
     ['expo-notifications', { icon: icon('notification'), color: GREEN }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location is used to show you on the map and to find the nearest stations. It stays on this device.',
+        locationWhenInUsePermission: PROMPTS.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
