@@ -76,14 +76,16 @@ export class ShapeLender {
 
   lend(from: Place, to: Place): Leg | undefined {
     const leg = remember(this.lent, pairKey(from, to), () => {
-      const coords = this.sameHop(from, to) ?? this.search(from, to);
+      const same = this.sameHop(from, to);
+      if (same) return same;
+      const coords = this.search(from, to);
       return coords ? { origin: OTHER_SHAPE, coords } : null;
     });
     return leg ?? undefined;
   }
 
   /** The shortest track that another trip takes between the same stations. */
-  private sameHop(from: Place, to: Place): Coords | undefined {
+  private sameHop(from: Place, to: Place): Leg | undefined {
     const there = [...(this.fitted.get(pairKey(from, to)) ?? [])];
     const back = [...(this.fitted.get(pairKey(to, from)) ?? [])];
     const legs = [...there, ...back];
@@ -94,7 +96,11 @@ export class ShapeLender {
     const best = lengths.indexOf(Math.min(...lengths));
     if (best < 0) return undefined;
     const { coords } = legs[best]!;
-    return best < there.length ? coords : reversed(coords);
+    return {
+      origin: OTHER_SHAPE,
+      coords: best < there.length ? coords : reversed(coords),
+      isLeap: allLeap,
+    };
   }
 
   private search(from: Place, to: Place): Coords | undefined {

@@ -38,6 +38,14 @@ function bridge(spot: Spot, coords: Coords): Coords {
   ]);
 }
 
+/** The leg, bent to start and end at the spots that are given. */
+export function bridged(leg: Leg, start?: Spot, end?: Spot): Leg {
+  let { coords } = leg;
+  if (start) coords = bridge(start, coords);
+  if (end) coords = reversed(bridge(end, reversed(coords)));
+  return { origin: leg.origin, coords };
+}
+
 /** Two metres of track from `spot`, facing as the segment `from`–`to` does. */
 function stub(spot: Spot, from: Spot, to: Spot): Coords {
   const metres = metresApart(from, to);
@@ -70,7 +78,7 @@ function meets(before: Coords, after: Coords): boolean {
 /** Completes courses: a leg for every hop, each starting where the last ends. */
 export class LegJoiner {
   private readonly straights = new Map<string, Leg>();
-  private readonly bridged = new Map<Leg, Map<string, Leg>>();
+  private readonly bent = new Map<Leg, Map<string, Leg>>();
 
   join(course: Course): Leg[] {
     const { places, legs } = course;
@@ -93,20 +101,18 @@ export class LegJoiner {
   /** Bends the less trusted of two legs to meet the other. */
   private meet(before: Leg | undefined, leg: Leg, after: Leg | undefined): Leg {
     const start =
-      before && !meets(before.coords, leg.coords) && lastSpot(before.coords);
+      before && !meets(before.coords, leg.coords)
+        ? lastSpot(before.coords)
+        : undefined;
     const end =
-      after &&
-      after.origin < leg.origin &&
-      !meets(leg.coords, after.coords) &&
-      spotAt(after.coords, 0);
+      after && after.origin < leg.origin && !meets(leg.coords, after.coords)
+        ? spotAt(after.coords, 0)
+        : undefined;
     if (!start && !end) return leg;
-    const variants = remember(this.bridged, leg, () => new Map());
-    return remember(variants, `${start} ${end}`, () => {
-      let { coords } = leg;
-      if (start) coords = bridge(start, coords);
-      if (end) coords = reversed(bridge(end, reversed(coords)));
-      return { origin: leg.origin, coords };
-    });
+    const variants = remember(this.bent, leg, () => new Map());
+    return remember(variants, `${start} ${end}`, () =>
+      bridged(leg, start, end)
+    );
   }
 
   /** A straight line between the neighbouring legs, or else the stations. */

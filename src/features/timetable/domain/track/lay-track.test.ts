@@ -164,6 +164,68 @@ describe('a missing or wrong shape', () => {
     });
     for (const trip of trips) expect(trip.at(-1).at(0.5).km).toEqual([30, 5]);
   });
+
+  test.each([
+    ['to rail lines that bend', '20,0 30,5 40,0', 'routed', 5],
+    ['to rail lines that end 4 km short', '20,0 28,5 36,0', 'routed', 4],
+    ['not at all where they run straight too', '20,1 40,1', 'shape', 0],
+    ['to a dashed line where there are none', '0,9 1,9', 'approximate', 0],
+  ])('that leaps gives way %s', async (_, rail, source, north) => {
+    const { trip } = await laySketch({
+      stations: places('A 0,0 B 20,0 C 40,0'),
+      trips: ['ABC 0'],
+      shapes: [[...dense(path('0,0 20,0')), [40, 0]]],
+      rail: [path(rail)],
+    });
+    expect(trip[1].source).toBe(source);
+    expect(trip[1].at(0.5).km[1]).toBeCloseTo(north, 0);
+    expect([trip[1].line[0], trip[1].line.at(-1)]).toEqual(path('20,0 40,0'));
+  });
+});
+
+describe('a kink', () => {
+  const headings = ({ at }) =>
+    Array.from({ length: 1001 }, (_, i) => at(i / 1000).heading);
+
+  test.each([
+    ['that doubles back', '0,0 3,0 2.9,0.01 10,0'],
+    ['that doubles back, with points repeated', '0,0 3,0 3,0 2.9,0 2.9,0 10,0'],
+    ['out to a stop beside the line', '0,0 5,0 5,0.07 5,0 10,0'],
+    ['back to a stop that was passed', '0,0 5.2,0 5,0.07 5.2,0 10,0'],
+    ['by which a shape starts', '0,0.04 -0.13,0 10,0'],
+    ['sideways from a station building', '0,0.07 0,0 10,0'],
+    ['by which a shape ends', '0,0 10.2,0 10,0.04'],
+  ])('%s never turns the train round', async (_, shape) => {
+    const { trip } = await laySketch({
+      stations: places('A 0,0.04 B 5,0.07 C 10,0.04'),
+      trips: ['ABC 0'],
+      shapes: [path(shape)],
+    });
+    expect(trip.map(({ km }) => km)).toEqual([5, 5]);
+    expect(new Set(trip.flatMap(headings))).toEqual(new Set([90]));
+  });
+
+  test('in the rail lines is smoothed too', async () => {
+    const { trip } = await laySketch({
+      stations: places('A 0,0 B 10,0'),
+      trips: ['AB'],
+      rail: [path('0,0 3,0 2.9,0.01 10,0')],
+    });
+    expect(new Set(headings(trip[0]))).toEqual(new Set([90]));
+  });
+
+  test.each([
+    ['a switchback', '0,0 6,0 5,0.05 10,0.05', 12],
+    ['a tight corner', '0,0 0,0.9 0,1 0.1,1 9.9,1 10,1 10,0.9 10,0', 12],
+    ['a spur of half a kilometre', '0,0 5,0 5,0.5 5,0 10,0', 11],
+  ])('is not seen in %s', async (_, shape, km) => {
+    const { trip } = await laySketch({
+      stations: places('A 0,0 B 10,0'),
+      trips: ['AB 0'],
+      shapes: [path(shape)],
+    });
+    expect(trip[0].km).toBeCloseTo(km, 2);
+  });
 });
 
 describe('rail lines', () => {

@@ -1,11 +1,14 @@
 import type { LatLon } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
+import { remember } from '../import/collections';
 import { ShapeLender } from './borrow-shapes';
 import { drawnHops } from './drawn-hops';
 import { fitShape } from './fit-shape';
 import { HopStore } from './hop-store';
 import { LegJoiner } from './join-legs';
+import { withoutKinks, withoutStubs } from './kinks';
+import { settleLeaps } from './leaps';
 import type { Course, Place } from './leg';
 import type { Coords, Spot } from './polyline';
 import { compareLists } from './polyline';
@@ -53,11 +56,12 @@ async function shapesOf(
   const order = [...lines.keys()]
     .filter((line) => lines[line]!.length >= 4)
     .sort((a, b) => compareLists(lines[a]!, lines[b]!));
+  let last: Coords | undefined;
   for (const line of order) {
     if (pacer.isDue()) await pacer.rest();
-    const last = shapes[shapes.length - 1];
-    if (!last || compareLists(last.coords, lines[line]!) !== 0) {
-      shapes.push(new Shape(lines[line]!));
+    if (!last || compareLists(last, lines[line]!) !== 0) {
+      last = lines[line]!;
+      shapes.push(new Shape(withoutStubs(withoutKinks(last))));
     }
     indexes[line] = shapes.length - 1;
   }
@@ -97,7 +101,8 @@ async function layOnShapes(
 async function routeOverRail(
   courses: readonly Course[],
   loadRail: RailLoader,
-  pacer: Pacer
+  pacer: Pacer,
+  reach?: number
 ): Promise<void> {
   const routers = new Map<RailRegion, RailRouter>();
   for (const course of courses) {
@@ -106,7 +111,7 @@ async function routeOverRail(
     if (pacer.isDue()) await pacer.rest();
     const region = railRegionAt(course.places[open]!.spot[1] / MICRODEGREES);
     if (!routers.has(region)) {
-      routers.set(region, new RailRouter(await loadRail(region)));
+      routers.set(region, new RailRouter(await loadRail(region), reach));
     }
     await routers.get(region)!.route(course, pacer);
   }
@@ -141,7 +146,13 @@ export async function layTrack(
   );
 
   if (shapes.length > 0) await layOnShapes(courses, shapes, places, pacer);
-  await routeOverRail(courses, request.loadRail, pacer);
+  const lines = new Map<RailRegion, Promise<Uint8Array>>();
+  const loadRail: RailLoader = (region) =>
+    remember(lines, region, request.loadRail);
+  await settleLeaps(courses, (trials, reach) =>
+    routeOverRail(trials, loadRail, pacer, reach)
+  );
+  await routeOverRail(courses, loadRail, pacer);
 
   const joiner = new LegJoiner();
   const store = new HopStore();

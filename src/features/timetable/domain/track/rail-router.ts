@@ -6,6 +6,7 @@ import { remember } from '../import/collections';
 import { readSections } from '../packed/sections';
 import type { HopCosts } from './cheapest-chain';
 import { cheapestChain } from './cheapest-chain';
+import { withoutKinks } from './kinks';
 import type { Course, Leg, Place } from './leg';
 import { longestPath, pairKey, RAIL_LINES, shortestPath } from './leg';
 import { boxAround, measure, metresApart, reversed, valueAt } from './polyline';
@@ -47,7 +48,10 @@ export class RailRouter {
   private readonly berths = new Map<Place, readonly Berth[]>();
   private readonly crossings = new Map<number, Crossing>();
 
-  constructor(bytes: Uint8Array) {
+  constructor(
+    bytes: Uint8Array,
+    private readonly reach = REACH
+  ) {
     const graph = readSections(RAIL_FORMAT, bytes);
     if (!graph) {
       throw new Error('The rail lines are damaged or of another version.');
@@ -91,7 +95,7 @@ export class RailRouter {
   }
 
   private legOf({ backwards, legs }: Crossing, path: RailPath): Leg {
-    const coords = this.search.trace(path);
+    const coords = withoutKinks(this.search.trace(path));
     const leg = {
       origin: RAIL_LINES,
       coords: backwards ? reversed(coords) : coords,
@@ -157,14 +161,14 @@ export class RailRouter {
   /** Where each line within reach comes nearest, the nearest first. */
   private berthsOf(place: Place): readonly Berth[] {
     return remember(this.berths, place, () => {
-      const { graph } = this;
-      const edges = this.index?.search(...boxAround(place.spot, REACH)) ?? [];
+      const { graph, reach } = this;
+      const edges = this.index?.search(...boxAround(place.spot, reach)) ?? [];
       const berths: Berth[] = [];
       const nodeVotes = new Map<number, number>();
       for (const edge of edges) {
         const coords = edgeCoords(graph, edge);
         const last = coords.length / 2 - 1;
-        for (const { at, offset } of approaches(coords, place.spot, REACH)) {
+        for (const { at, offset } of approaches(coords, place.spot, reach)) {
           if (at === 0 || at === last) {
             // A junction counts only if none of its lines leads nearer.
             const node = graph.edgeNodes[edge * 2 + (at === 0 ? 0 : 1)]!;

@@ -8,7 +8,7 @@ import { describeRealFeeds, readReal } from '../../../../../test/real-feeds';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule';
 import { packRailLines } from './rail-lines';
-import { hopLength, pointOnHop } from './track';
+import { HOP_SOURCES, hopLength, pointOnHop } from './track';
 
 const read = (market: MarketCode, loadRail = loadBundledRail) =>
   scheduleFixture(readReal(`${market}.zip`), { market, loadRail });
@@ -48,6 +48,38 @@ describeRealFeeds('track of real feeds', () => {
     expect(offset).toBeLessThan(reach + 10);
     expect(jump).toBeLessThan(25);
     expect(bytes.reduce((a, b) => a + b)).toBeLessThan(2_500_000);
+  });
+
+  test('US: no heading swings at a kink, and Tampa is reached by rail', async () => {
+    const { patterns, stations, track } = await read('US');
+    const hopsOf = (pair: string) =>
+      patterns.flatMap(({ hops, stations: calls }) =>
+        Array.from(hops).filter(
+          (_, i) =>
+            `${stations[calls[i]].id} ${stations[calls[i + 1]].id}` === pair
+        )
+      );
+    for (const pair of [
+      'STM BRP',
+      'BRP NHV',
+      'CLT SAL',
+      'CDL CEN',
+      'SEA EDM',
+    ]) {
+      expect(hopsOf(pair).length).toBeGreaterThan(0);
+      for (const hop of new Set(hopsOf(pair))) {
+        let sharpest = 1;
+        for (let metres = 5; metres < hopLength(track, hop); metres += 5) {
+          const turn =
+            pointOnHop(track, hop, metres).heading -
+            pointOnHop(track, hop, metres - 5).heading;
+          sharpest = Math.min(sharpest, Math.cos((turn * Math.PI) / 180));
+        }
+        expect([pair, sharpest > 0]).toEqual([pair, true]);
+      }
+    }
+    const [toTampa] = hopsOf('LKL TPA');
+    expect(HOP_SOURCES[track.hopSource[toTampa >> 1]]).toBe('routed');
   });
 
   test('BE, FR and PT: at most 3% straight over detailed lines', async () => {
