@@ -29,7 +29,8 @@ function bundleInto(outdir) {
     platform: 'node',
     target: 'node20',
     minifyWhitespace: true,
-    external: ['fastify', '@fastify/static', 'libsql'],
+    // Native code. All else is bundled, at the versions that were tested.
+    external: ['libsql'],
     banner: { js: COMMON_JS },
     logLevel: 'error',
   });

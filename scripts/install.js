@@ -20,6 +20,7 @@ const isMissing = ([folder, wanted]) =>
 
 if (Object.entries(packagesOf('package-lock.json')).some(isMissing)) {
   console.error('Installing the dependencies.');
-  // `npm pack --dry-run` would pass its flag on.
-  npm('ci', '--dry-run=false', '--include=dev', '--no-audit', '--no-fund');
+  // `npm pack --dry-run` and `npm install -g` would pass their flags on.
+  const inPlace = ['--dry-run=false', '--global=false', '--location=project'];
+  npm('ci', ...inPlace, '--include=dev', '--no-audit', '--no-fund');
 }

@@ -12,7 +12,31 @@ const isOwnInstall =
   !['pack', 'publish', 'run', 'run-script'].includes(command) &&
   path.resolve(project ?? ROOT) === ROOT;
 
-if (!isOwnInstall) {
+/**
+ * For `npm install -g GIT-URL`, npm means to install the dependencies of its
+ * temporary clone, but inherits `-g`: it sets the package's folder aside and
+ * links to the clone, which it later deletes. This puts the folder back.
+ */
+function undoGlobalLink() {
+  const name = process.env.npm_package_name;
+  const modules = path.join(
+    process.env.npm_config_global_prefix,
+    process.platform === 'win32' ? '' : 'lib',
+    'node_modules'
+  );
+  const folder = path.join(modules, name);
+  const aside = fs
+    .readdirSync(modules)
+    .find((it) => it.startsWith(`.${name}-`));
+  if (!aside || !fs.lstatSync(folder).isSymbolicLink()) return;
+  fs.unlinkSync(folder);
+  fs.renameSync(path.join(modules, aside), folder);
+}
+
+const isGitClone = Boolean(process.env._PACOTE_NO_PREPARE_);
+if (isOwnInstall && isGitClone && process.env.npm_config_global === 'true') {
+  undoGlobalLink();
+} else if (!isOwnInstall) {
   run(process.execPath, [require.resolve('./install')]);
   run(process.execPath, [require.resolve('./build-web')]);
   const bundle = path.join(ROOT, 'dist', 'cli');
