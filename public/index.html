@@ -31,7 +31,8 @@
         outline: 2px solid #0772ff;
         outline-offset: -2px;
       }
-      /* A field's frame shows its focus. */
+      /* A field's frame shows its focus, and a whole panel needs none. */
+      [tabindex='-1']:focus-visible,
       input:not([type='checkbox']):focus-visible {
         outline: none;
       }

@@ -96,6 +96,6 @@ export const Panes = memo(function Panes({
 });
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, gap: space.md, outlineWidth: 0, outlineStyle: 'solid' },
+  pane: { flex: 1, gap: space.md },
   gone: { display: 'none' },
 });
