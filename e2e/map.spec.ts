@@ -48,7 +48,7 @@ test('shows the trains on the network, and more as it is zoomed in', async ({
   ]);
   await expect.poll(() => map.drawn('network')).not.toEqual([]);
   expect(await map.drawn('network-approximate')).not.toEqual([]);
-  expect(await map.drawn('numbers')).toEqual([]);
+  expect(await map.drawn('numbers-above')).toEqual([]);
 
   await expect(title(page)).toHaveText('6 trains');
   await expect(page.getByTestId('train-row').nth(1)).toHaveAccessibleName(
@@ -58,7 +58,9 @@ test('shows the trains on the network, and more as it is zoomed in', async ({
   await expectNothingClipped(page);
 
   await map.lookAt(BEND, 6);
-  await expect.poll(() => map.values('numbers', 'label')).toEqual(['7/27']);
+  await expect
+    .poll(() => map.values('numbers-above', 'label'))
+    .toEqual(['7/27']);
 
   await map.lookAt(PLACES.B, 8.9);
   expect(await map.drawn('stations')).toEqual([]);
@@ -150,6 +152,15 @@ test('follows a train each second, clear of the sheet, until the user pans', asy
   await button(page, 'Keep the train in view').click();
   await expect.poll(() => xOf(3)).toBeCloseTo(195, 0);
   await expect(button(page, 'Keep the train in view')).toBeHidden();
+});
+
+test('with reduced motion the camera jumps', async ({ page, app }) => {
+  const map = await openMap(page, app);
+  const zooms = await map.zoomsDuring(async () => {
+    await page.getByTestId('train-row').first().click();
+    await expect.poll(() => map.drawn('dot-glow')).not.toEqual([]);
+  });
+  expect(zooms).toEqual([await map.zoom()]);
 });
 
 test('rests on another tab, and is right at once on return', async ({

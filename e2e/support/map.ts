@@ -23,7 +23,7 @@ export class MapDriver {
               .map(({ properties, geometry }) => {
                 const [lon, lat] =
                   geometry.type === 'Point' ? geometry.coordinates : [];
-                return { ...properties, lon, lat } as Record<string, never>;
+                return { ...properties, lon, lat } as Record<string, unknown>;
               })
           : [],
       layer
@@ -64,6 +64,18 @@ export class MapDriver {
 
   zoom() {
     return this.holder.evaluate(({ map }: Holder) => map.getZoom());
+  }
+
+  /** The distinct zoom levels that the camera passes meanwhile. */
+  async zoomsDuring(work: () => Promise<void>) {
+    const seen = await this.holder.evaluateHandle(({ map }: Holder) => {
+      const zooms = new Set<number>();
+      map.on('zoom', () => zooms.add(map.getZoom()));
+      return zooms;
+    });
+    await work();
+    await this.rest();
+    return seen.evaluate((zooms) => [...zooms]);
   }
 
   pointOf({ lat, lon }: LatLon) {

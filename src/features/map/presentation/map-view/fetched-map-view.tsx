@@ -1,9 +1,19 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 
 import type { MapViewProps } from './map-view-props';
 
+interface Code {
+  readonly default: ComponentType<MapViewProps>;
+}
+
 /** MapLibre is the web app's largest part, and only the Map tab needs it. */
-const load = () => import('./map-view');
+const load = (): Promise<Code> => import('./map-view');
 
 /** Fetches the map's code while the screen is still being measured. */
 export function prepareMapView(): void {
@@ -13,7 +23,7 @@ export function prepareMapView(): void {
 
 /** Not `lazy`, because React holds suspended content back for 300 ms. */
 export function MapView(props: MapViewProps): ReactNode {
-  const [code, setCode] = useState<Awaited<ReturnType<typeof load>>>();
+  const [code, setCode] = useState<Code>();
   const fail = useEffectEvent(props.onFailure);
   useEffect(() => {
     load().then(setCode, () => fail());

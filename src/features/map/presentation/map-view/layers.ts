@@ -20,6 +20,7 @@ export type Layer =
 /** The layers on which a station's name can be tapped. */
 export const NAME_LAYERS = ['station-names', 'stop-names'];
 
+type Anchors = ('left' | 'right' | 'top' | 'bottom')[];
 type Value = number | Expression;
 
 const byZoom = (...stops: [zoom: number, value: Value][]): Expression =>
@@ -188,6 +189,48 @@ const dots = (inks: Inks): Layer[] => [
   },
 ];
 
+/** Within 45 degrees of east or west. */
+const RUNS_ACROSS: Expression = [
+  '<',
+  ['%', ['+', ['get', 'heading'], 135], 180],
+  90,
+];
+
+/** From afar, other trains' numbers would crowd out the chosen train's stops. */
+const IS_NUMBERED: Expression = [
+  'any',
+  not(IS_FADED),
+  ['>=', ['zoom'], ZOOM.stations],
+];
+
+/** A number tries first to stand clear of its train's track. */
+function numbers(inks: Inks, halo: string): Layer[] {
+  const placed = (id: string, test: Expression, anchors: Anchors): Layer =>
+    label(id, inks, halo, {
+      minzoom: ZOOM.numbers,
+      filter: ['all', IS_NUMBERED, test],
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-size': byZoom([ZOOM.numbers, 11], [10, 13]),
+        'text-variable-anchor': anchors,
+        'text-radial-offset': ['case', IS_CHOSEN, 1.7, 1.2],
+        'symbol-sort-key': ['-', RANK.chosen, ['get', 'rank']],
+      },
+      paint: {
+        'text-color': ['case', IS_FADED, inks.fadedLabel, inks.label],
+      },
+    });
+  return [
+    placed('numbers-beside', not(RUNS_ACROSS), [
+      'left',
+      'right',
+      'bottom',
+      'top',
+    ]),
+    placed('numbers-above', RUNS_ACROSS, ['bottom', 'top', 'left', 'right']),
+  ];
+}
+
 /** What the app draws over the basemap, by source. Later layers lie on top. */
 export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
   const inks = INKS[scheme];
@@ -234,22 +277,6 @@ export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
       }),
     ],
     dots: dots(inks),
-    numbers: [
-      label('numbers', inks, land, {
-        minzoom: ZOOM.numbers,
-        // From afar they would crowd out the names of the chosen train's stops.
-        filter: ['any', not(IS_FADED), ['>=', ['zoom'], ZOOM.stations]],
-        layout: {
-          'text-field': ['get', 'label'],
-          'text-size': byZoom([ZOOM.numbers, 11], [10, 13]),
-          'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
-          'text-radial-offset': ['case', IS_CHOSEN, 1.7, 1.2],
-          'symbol-sort-key': ['-', RANK.chosen, ['get', 'rank']],
-        },
-        paint: {
-          'text-color': ['case', IS_FADED, inks.fadedLabel, inks.label],
-        },
-      }),
-    ],
+    numbers: numbers(inks, land),
   };
 }

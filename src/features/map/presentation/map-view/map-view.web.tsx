@@ -19,7 +19,6 @@ import {
   isLineSource,
   type MapViewProps,
   SOURCE_IDS,
-  type SourceId,
   TRAIN_ICON,
 } from './map-view-props';
 import { TRAIN_MARKER } from './train-marker';
