@@ -20,10 +20,11 @@ import { SHEET_LEVELS, type SheetProps } from './sheet-props';
 
 /** Room for the grip and a title block. */
 const LOW_HEIGHT = 108;
-const MIDDLE_SHARE = 0.48;
+const MIDDLE_SHARE = { usual: 0.48, tall: 0.64 } as const;
 
 export function DragSheet({
   level,
+  tall,
   onLevelChange,
   onCoverChange,
   floating,
@@ -33,13 +34,14 @@ export function DragSheet({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
+  const share = tall ? MIDDLE_SHARE.tall : MIDDLE_SHARE.usual;
   const heights = useMemo(
     () => [
       LOW_HEIGHT,
-      Math.max(LOW_HEIGHT + 1, Math.round(room * MIDDLE_SHARE)),
+      Math.max(LOW_HEIGHT + 1, Math.round(room * share)),
       Math.max(LOW_HEIGHT + 2, room - top - space.md),
     ],
-    [room, top]
+    [room, share, top]
   );
   const index = SHEET_LEVELS.indexOf(level);
   const bottom = heights[index]!;

@@ -11,6 +11,8 @@ export interface SheetCover {
 
 export interface SheetProps {
   readonly level: SheetLevel;
+  /** Raises the middle height, for content that matters more than the map. */
+  readonly tall?: boolean;
   readonly onLevelChange: (level: SheetLevel) => void;
   /** Called as a move begins. Keep it stable, as a state setter is. */
   readonly onCoverChange: (cover: SheetCover) => void;

@@ -9,7 +9,7 @@ import { List, Sheet, Text } from '..';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
-async function showSheet(width) {
+async function showSheet(width, tall = false) {
   const size = { width, height: 800, scale: 1, fontScale: 1 };
   act(() => Dimensions.set({ window: size }));
   const onCoverChange = jest.fn();
@@ -18,6 +18,7 @@ async function showSheet(width) {
     return (
       <Sheet
         level={level}
+        tall={tall}
         onLevelChange={setLevel}
         onCoverChange={onCoverChange}
       >
@@ -45,6 +46,13 @@ test('ticks at each height, and reports how much it covers', async () => {
     low,
   ]);
   expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+test('a tall sheet takes most of the height at its middle', async () => {
+  const onCoverChange = await showSheet(390, true);
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+  fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 700 } } });
+  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 448, left: 0 });
 });
 
 test('is a side panel from 900 wide', async () => {

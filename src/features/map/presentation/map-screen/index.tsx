@@ -19,7 +19,7 @@ import { Panes } from './_panes';
 import { useTrail } from './_use-trail';
 
 /** Past this share of the height, the sheet is being read and not the map. */
-const MOST_COVER = 0.55;
+const MOST_COVER = 0.65;
 
 /** The Map tab's layout: one map, under a stack of what has been opened. */
 export function MapScreen(): ReactNode {
@@ -94,6 +94,7 @@ function Stage(): ReactNode {
       </View>
       <Sheet
         level={level}
+        tall={selection.kind === 'station'}
         onLevelChange={setLevel}
         onCoverChange={setCover}
         floating={director && <Controls director={director} trail={trail} />}
