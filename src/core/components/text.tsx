@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import {
   font,
+  textGrowth,
   type TextVariant,
   themedStyles,
   type Tone,
@@ -19,6 +20,9 @@ interface Props extends TextProps {
   readonly centered?: boolean;
 }
 
+/** True within a title block. */
+export const InHeadingContext = createContext(false);
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -30,12 +34,13 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const inks = useInks();
+  const isHeading =
+    useContext(InHeadingContext) ||
+    variant === 'display' ||
+    variant === 'title';
   return (
     <NativeText
-      // Titles are large already, and would push all else off the screen.
-      maxFontSizeMultiplier={
-        variant === 'display' || variant === 'title' ? 1.4 : 2
-      }
+      maxFontSizeMultiplier={isHeading ? textGrowth.heading : textGrowth.most}
       {...rest}
       style={[
         styles[variant],

@@ -2,11 +2,11 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { radius, size, space, useColors } from '../theme';
+import { radius, size, space, useColors, useHasLargeText } from '../theme';
 import { Press } from './press';
 
 interface Props extends Omit<ComponentProps<typeof Press>, 'children'> {
-  /** Left of the line. Give it one width in all stops. */
+  /** Left of the line, or above large text. Give it one width in all stops. */
   readonly leading?: ReactNode;
   /** On the line: a small `Glyph` or a `TimelineDot`. */
   readonly mark: ReactNode;
@@ -31,9 +31,12 @@ export function TimelineStop({
   ...rest
 }: Props): ReactNode {
   const { outline } = useColors();
+  const isStacked = useHasLargeText();
   const content = (
     <>
-      {leading ? <View style={styles.beside}>{leading}</View> : null}
+      {leading && !isStacked ? (
+        <View style={styles.beside}>{leading}</View>
+      ) : null}
       <View style={styles.rail}>
         <View style={styles.mark}>{mark}</View>
         {!isLast && (
@@ -59,7 +62,10 @@ export function TimelineStop({
         )}
       </View>
       <View style={[styles.beside, styles.words]}>
-        <View>{children}</View>
+        <View>
+          {isStacked && leading}
+          {children}
+        </View>
         {onward}
       </View>
     </>

@@ -11,7 +11,7 @@ import {
   typeScale,
 } from '../theme';
 import { RoundButton } from './round-button';
-import { Text } from './text';
+import { InHeadingContext, Text } from './text';
 
 interface Props {
   readonly title: string;
@@ -64,15 +64,17 @@ export function TitleBlock({
         />
       )}
       <View style={[styles.lines, !onBack && styles.first]}>
-        <Text role="heading" aria-level={1} variant={fitTitle(title, room)}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" tone="muted">
-            {subtitle}
+        <InHeadingContext value>
+          <Text role="heading" aria-level={1} variant={fitTitle(title, room)}>
+            {title}
           </Text>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <Text variant="detail" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </InHeadingContext>
       </View>
       {trailing}
     </View>

@@ -4,6 +4,8 @@ export * from './tokens';
 export {
   themedStyles,
   useColors,
+  useHasLargeText,
   useHasSidePanel,
   useScheme,
+  useTextScale,
 } from './use-theme';

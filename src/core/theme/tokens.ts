@@ -87,3 +87,11 @@ export const typeScale = {
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** Multiples of the normal text size. */
+export const textGrowth = {
+  /** For what never scrolls away, and would push all else off the screen. */
+  heading: 1.4,
+  large: 1.5,
+  most: 2,
+} as const;

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { COLORS, type Colors, type Scheme } from './colors';
-import { size } from './tokens';
+import { size, textGrowth } from './tokens';
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -12,6 +12,14 @@ export const useColors = (): Colors => COLORS[useScheme()];
 
 export const useHasSidePanel = (): boolean =>
   useWindowDimensions().width >= size.wide;
+
+/** How far the system's text size enlarges ordinary text. */
+export const useTextScale = (): number =>
+  Math.min(useWindowDimensions().fontScale, textGrowth.most);
+
+/** Then a time goes above its words, to leave them room. */
+export const useHasLargeText = (): boolean =>
+  useTextScale() >= textGrowth.large;
 
 /** A hook for styles that need colours; each scheme's are made once. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(

@@ -139,6 +139,16 @@ describe('the timeline', () => {
     ]);
   });
 
+  test('shows both times at the current stop, however short', async () => {
+    const snapshot = await snapshotOf({
+      trips: [{ calls: 'A 10:00, B 10:10-10:12, C 10:20-10:22, D 10:30' }],
+    });
+    const { stops } = runOf(snapshot, '101');
+    expect(
+      wordStops(english, stops, undefined, 1).map((it) => it.arrival?.clock)
+    ).toEqual([undefined, '10:10', undefined, undefined]);
+  });
+
   test('shows each stop’s own live state, and nothing where there is none', async () => {
     const snapshot = await snapshotOf(
       { trips: [{ calls: 'A 10:00, B 10:10, C 10:20, D 10:30, E 10:40' }] },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Tag, Text } from '@/core/components';
 import { useFormat, useLocale } from '@/core/i18n';
-import type { Tone } from '@/core/theme';
+import { type Tone, useTextScale } from '@/core/theme';
 import type { Day } from '@/features/timetable/domain';
 
 import {
@@ -26,7 +26,7 @@ const WIDTH = { digits: 56, half: 18, dayMark: 14 } as const;
 /** The width that keeps a column of `ClockFace`s in line. */
 export function useClockWidth(hasDayMarks: boolean): number {
   const { hour12 } = useFormat();
-  const scale = Math.min(useWindowDimensions().fontScale, 2);
+  const scale = useTextScale();
   return (
     (WIDTH.digits +
       (hour12 ? WIDTH.half : 0) +

@@ -1,9 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, Press, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
-import { radius, size, space, themedStyles } from '@/core/theme';
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useHasLargeText,
+} from '@/core/theme';
 import type { BoardKind, RunName } from '@/features/timetable/domain';
 import {
   ClockFace,
@@ -23,9 +29,6 @@ interface Props {
   readonly onOpen: (run: RunName) => void;
 }
 
-/** From this text size the time goes above the words, to leave them room. */
-const STACKED_SCALE = 1.5;
-
 export const TrainRow = memo(function TrainRow({
   row,
   kind,
@@ -34,7 +37,7 @@ export const TrainRow = memo(function TrainRow({
 }: Props): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_SCALE;
+  const isStacked = useHasLargeText();
   const clockWidth = useClockWidth(false);
   const words = wordRow(locale, row, kind, now);
   const first = row.sections[0]!;

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { showOnPhone } from '../../../../../test/train-screens';
+import { BoardPanel } from '.';
+
+async function showBirch(fontScale) {
+  const onOpenRun = jest.fn();
+  await showOnPhone(
+    <BoardPanel stationId="B" onOpenRun={onOpenRun} onBack={jest.fn()} />,
+    fontScale
+  );
+  return onOpenRun;
+}
+
+const firstRow = () => screen.getAllByTestId('board-row')[0];
+
+test('a splitting train is one spoken row, and opens either section', async () => {
+  const onOpenRun = await showBirch();
+  expect(firstRow()).toHaveAccessibleName(
+    /^12:40.*Plains 7\/27 to Dogwood and Hazel.*in 40 minutes/
+  );
+  fireEvent.press(firstRow());
+  fireEvent.press(screen.getAllByLabelText('Plains 27 to Hazel')[0]);
+  expect(onOpenRun.mock.calls).toEqual([
+    [{ trainId: '7', serviceDate: '2027-01-06' }],
+    [{ trainId: '27', serviceDate: '2027-01-06' }],
+  ]);
+});
+
+test('a departed row rolls off by itself', async () => {
+  await showBirch();
+  await act(async () => jest.advanceTimersByTime(40 * 60_000));
+  expect(within(firstRow()).getByText('now')).toBeOnTheScreen();
+  await act(async () => jest.advanceTimersByTime(60_000));
+  expect(screen.getByText('No more departures on this day.')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'row'],
+  [2, 'column'],
+])('at text size %d the time and the words form a %s', async (scale, flow) => {
+  await showBirch(scale);
+  const [main] = firstRow().children;
+  expect(main.children[0]).toHaveStyle({ flexDirection: flow });
+});
