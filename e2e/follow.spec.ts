@@ -90,6 +90,47 @@ test('check 9: after sign-out the account’s notification does not come', async
   expect(await shownIn(page)).toEqual([]);
 });
 
+test('a notification opens its train from another market', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.serveFeed(
+    'CA',
+    buildFeed({ trips: [{ calls: 'X 10:00, Y 11:00' }] })
+  );
+  await app.open(TRAIN, { at: at('09:00') });
+  await press(page, 'Follow');
+  await expect(page.getByText(/Reminder on/)).toBeVisible();
+  await page.goto('/station?market=CA&id=X');
+  await expect(page.getByText('Coast 101').first()).toBeVisible();
+  await app.setTime(at('09:45'));
+  await page.clock.fastForward('01:01');
+  await expect.poll(() => shownIn(page)).toHaveLength(1);
+  await page.evaluate(() => window.shown[0].onclick());
+  await expect(page.getByRole('heading', { name: 'Coast 48' })).toBeVisible();
+});
+
+test('a dismissed prompt promises no reminder, and the bell asks again', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'default');
+  await app.open(TRAIN, { at: at('09:00') });
+  await press(page, 'Follow');
+  const bell = page.getByRole('switch', { name: /Notify me/ });
+  await expect(bell).not.toBeChecked();
+  await expect(page.getByText(/Reminder on/)).toHaveCount(0);
+  await page.evaluate(() => {
+    Notification.requestPermission = async () => {
+      localStorage.setItem('permission', 'granted');
+      return 'granted';
+    };
+  });
+  await bell.click();
+  await expect(page.getByText(/Reminder on/)).toBeVisible();
+});
+
 test('a refused permission disables the bell, with a hint', async ({
   page,
   app,

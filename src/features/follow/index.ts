@@ -5,4 +5,5 @@ export { FollowControls } from './presentation/follow-controls';
 export { FollowKeeper } from './presentation/follow-keeper';
 export { FollowedTrains } from './presentation/followed-trains';
 export { NotificationsHint } from './presentation/notifications-hint';
+export { NotificationsRow } from './presentation/notifications-row';
 export { FollowsProvider } from './presentation/use-follows';

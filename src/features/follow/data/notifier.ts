@@ -41,7 +41,11 @@ export function createNotifier(channelName: () => string): Notifier {
     },
     async askPermission() {
       await ensureChannel();
-      wasRefused = !(await Notifications.requestPermissionsAsync()).granted;
+      // The default also asks for the icon's badge, which goes unused.
+      const { granted } = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      wasRefused = !granted;
       return wasRefused ? 'denied' : 'granted';
     },
     openSettings: () => void Linking.openSettings(),

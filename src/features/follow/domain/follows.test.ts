@@ -181,6 +181,41 @@ it('replaces the reminder of a cancelled train with an alert', async () => {
   expect(device.shown).toEqual(['The 10:00 from A is cancelled.']);
 });
 
+it('keeps a cancelled train’s reminder off until live data takes it back', async () => {
+  const device = await phone();
+  await device.follow('BE');
+  device.hear('08:00', {
+    trip: { tripId: 't1', scheduleRelationship: 'CANCELED' },
+  });
+  await device.app.refresh();
+  device.snapshot = { ...device.snapshot, live: null };
+  await device.launch().refresh();
+  expect(device.reminders()).toEqual([]);
+  device.hear('08:00', { delay: 0 });
+  await device.launch().refresh();
+  expect(device.reminders()).toHaveLength(1);
+});
+
+it('asks for permission when the switch is turned on after following', async () => {
+  const device = await phone();
+  device.audience.notificationsOn = false;
+  await device.follow();
+  expect(device.permission).toBe('undetermined');
+  device.audience.notificationsOn = true;
+  await device.app.allow();
+  expect(device.reminders()).toHaveLength(1);
+});
+
+it('words a waiting reminder anew in the chosen language', async () => {
+  const device = await phone();
+  await device.follow();
+  device.audience.locale = createLocale('fi', false);
+  await device.app.reschedule();
+  expect(device.reminders()).toMatchObject([
+    { body: 'Lähtee aikataulun mukaan klo 10:00 asemalta A asemalle C.' },
+  ]);
+});
+
 it('opens a tapped notification once, even if a restart reports it again', async () => {
   const device = await phone();
   const open = jest.fn();

@@ -18,6 +18,8 @@ export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
   readonly follow: (market: MarketCode, run: TrainRun) => Promise<void>;
   readonly unfollow: (id: string) => Promise<void>;
   readonly setBell: (id: string, isOn: boolean) => Promise<void>;
+  /** Asks for permission if it can still be asked for. Call from a press. */
+  readonly allow: () => Promise<void>;
   /** Call when the audience changes. Waits for no network. */
   readonly reschedule: () => Promise<void>;
   /** Call when a timetable or its live data changes, or time has passed. */
@@ -51,9 +53,8 @@ export function createFollows(deps: FollowsDeps): Follows {
     await reschedule();
   });
 
-  async function askIfWanted(): Promise<void> {
-    const { notificationsOn } = deps.audience();
-    if (notificationsOn && permission.getState() === 'undetermined') {
+  async function ask(): Promise<void> {
+    if (permission.getState() === 'undetermined') {
       permission.setState(await notifier.askPermission());
     }
   }
@@ -65,7 +66,7 @@ export function createFollows(deps: FollowsDeps): Follows {
   async function ringFor(
     edit: (data: FollowData) => FollowData
   ): Promise<void> {
-    await Promise.all([askIfWanted(), update(edit)]);
+    await Promise.all([deps.audience().notificationsOn && ask(), update(edit)]);
     await refresh();
   }
 
@@ -75,6 +76,7 @@ export function createFollows(deps: FollowsDeps): Follows {
     openSettings: notifier.openSettings,
     reschedule,
     refresh,
+    allow: () => ask().then(refresh),
     async follow(marketCode, run) {
       const outline = outlineOf(run);
       if (!outline) return;

@@ -110,6 +110,10 @@ export function createReview(
       ...follow.outline,
       isRunning: false,
     };
+    // Only live data can take a cancellation back.
+    if (!snapshot.live && follow.alerted.includes('cancelled')) {
+      outline.isRunning &&= follow.outline.isRunning;
+    }
     if (!shallow(outline, follow.outline)) {
       await store.update(editFollow(follow.id, (f) => ({ ...f, outline })));
     }

@@ -15,7 +15,7 @@ import { progressOf, type TrainRun } from '@/features/timetable/domain';
 import { followOf, isBellOn, type Outline } from '../domain/followed-train';
 import { reminderTime } from '../domain/notices';
 import { NotificationsHint } from './notifications-hint';
-import { useFollowedTrains, useFollows, useIsDenied } from './use-follows';
+import { useFollowedTrains, useFollows, usePermission } from './use-follows';
 
 function wordReminder(
   { t, format }: Locale,
@@ -47,9 +47,12 @@ export function FollowControls({ run, children }: Props): ReactNode {
   const now = useNow(MINUTE);
   const { notificationsOn } = usePreferences();
   const accountId = useAccountId();
-  const isDenied = useIsDenied();
+  const permission = usePermission();
+  const isDenied = permission === 'denied';
   const follow = followOf(useFollowedTrains(), { market, snapshot }, run);
-  const isRinging = !!follow && !isDenied && isBellOn(follow, accountId);
+  // An unanswered prompt leaves the bell off, and pressing it asks again.
+  const mayRing = notificationsOn ? permission === 'granted' : !isDenied;
+  const isRinging = !!follow && mayRing && isBellOn(follow, accountId);
   const isOver = progressOf(snapshot, run, now).state === 'finished';
 
   function toggle(): void {

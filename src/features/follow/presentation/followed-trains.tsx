@@ -15,8 +15,13 @@ import { useLocale, useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 import { runPath } from '@/features/timetable/domain';
-import { TrainGlyph } from '@/features/train-look';
-import { sentence, wordProgress } from '@/features/train-look/domain';
+import { StatusTag, TrainGlyph } from '@/features/train-look';
+import {
+  callOf,
+  sentence,
+  wordProgress,
+  wordTime,
+} from '@/features/train-look/domain';
 
 import { followedRun, type FollowedTrain } from '../domain/followed-train';
 import { useFollowedTrains, useFollows } from './use-follows';
@@ -33,7 +38,7 @@ function FollowedRow({
   const shown = useSnapshotIfReady();
   const snapshot = useMarket().code === follow.marketCode ? shown : null;
   const run = snapshot && followedRun(snapshot, follow);
-  const { fullName, origin, destination, departs, departsWall } =
+  const { fullName, origin, destination, departs, departsWall, isRunning } =
     follow.outline;
 
   const journey = t('follow.journey', { origin, destination });
@@ -42,10 +47,12 @@ function FollowedRow({
     time: format.time(departsWall),
   });
   let status = departure;
+  if (!run && !isRunning) status = t('train.otherDay.title');
   if (snapshot && !run) status = t('follow.notRunning');
-  if (run && (now >= departs || run.cancelled)) {
-    status = wordProgress(locale, snapshot, run, now);
-  }
+  const hasProgress = run && (now >= departs || run.cancelled);
+  if (hasProgress) status = wordProgress(locale, snapshot, run, now);
+  const first = hasProgress ? undefined : run?.stops[0];
+  const leaving = first && wordTime(locale, callOf(first, 'dep'));
 
   return (
     <View style={styles.line}>
@@ -61,12 +68,22 @@ function FollowedRow({
         title={fullName}
         subtitle={journey}
         chevron={false}
-        aria-label={sentence(fullName, journey, status)}
+        aria-label={sentence(
+          fullName,
+          journey,
+          status,
+          leaving?.status?.spoken
+        )}
         onPress={() => router.push(runPath(follow.marketCode, follow))}
       >
         <Text variant="detail" tabular>
           {status}
         </Text>
+        {leaving?.status && (
+          <View style={styles.tag}>
+            <StatusTag words={leaving} />
+          </View>
+        )}
       </Row>
       <RoundButton
         kind="bare"
@@ -101,4 +118,5 @@ export function FollowedTrains(): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
+  tag: { alignSelf: 'flex-start' },
 });

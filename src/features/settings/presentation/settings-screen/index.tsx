@@ -6,18 +6,16 @@ import { View } from 'react-native';
 import {
   Card,
   Divider,
-  Glyph,
   Heading,
   Page,
   Row,
   Section,
-  SwitchRow,
   Text,
   TitleBlock,
 } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { AccountBlock } from '@/features/account';
-import { NotificationsHint } from '@/features/follow';
+import { NotificationsHint, NotificationsRow } from '@/features/follow';
 import { UseLocationRow } from '@/features/location';
 import { usePreferences, useSetPreferences } from '@/features/preferences';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales';
@@ -32,7 +30,7 @@ const FROM_DEVICE = 'device' as const;
 export function SettingsScreen(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { marketCode, language, notificationsOn } = usePreferences();
+  const { marketCode, language } = usePreferences();
   const set = useSetPreferences();
   const downloads = useDownloads();
   const markets = useMemo(() => namedMarkets(locale), [locale]);
@@ -69,13 +67,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Card>
       <Card>
-        <SwitchRow
-          leading={<Glyph icon="bell" tone="warning" />}
-          title={t('settings.notifications')}
-          subtitle={t('settings.notificationsDetail')}
-          isOn={notificationsOn}
-          onChange={(isOn) => set({ notificationsOn: isOn })}
-        />
+        <NotificationsRow />
         <Divider />
         <UseLocationRow />
       </Card>

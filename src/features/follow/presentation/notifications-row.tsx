@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Glyph, SwitchRow } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { usePreferences, useSetPreferences } from '@/features/preferences';
+
+import { useFollows } from './use-follows';
+
+/** The switch for all notifications. */
+export function NotificationsRow(): ReactNode {
+  const t = useT();
+  const follows = useFollows();
+  const setPreferences = useSetPreferences();
+  function change(notificationsOn: boolean): void {
+    setPreferences({ notificationsOn });
+    // Trains followed while it was off have not asked for permission.
+    if (notificationsOn) void follows.allow();
+  }
+  return (
+    <SwitchRow
+      leading={<Glyph icon="bell" tone="warning" />}
+      title={t('settings.notifications')}
+      subtitle={t('settings.notificationsDetail')}
+      isOn={usePreferences().notificationsOn}
+      onChange={change}
+    />
+  );
+}
