@@ -385,6 +385,7 @@ export const de: Messages = {
       route: 'Linie oder ihre Endpunkte',
       station: 'Bahnhof, Stadt oder Code',
     },
+    busiest: 'Bahnhöfe mit den meisten Zügen',
     keepTyping: 'Mindestens 2 Zeichen eingeben',
     oneDigit: 'Für Zug {digit} „0{digit}“ oder „#{digit}“ eingeben.',
     noMatches: 'Keine Treffer: {market}',

@@ -391,6 +391,7 @@ export const es: Messages = {
       route: 'Nombre de la ruta, u origen y destino',
       station: 'Estación, ciudad o código',
     },
+    busiest: 'Estaciones con más trenes',
     keepTyping: 'Escribe al menos 2 caracteres',
     oneDigit: 'Para el tren {digit}, escribe «0{digit}» o «#{digit}».',
     noMatches: 'Sin resultados en {market}',

@@ -389,6 +389,7 @@ export const fi: Messages = {
       route: 'Reitin nimi tai pääteasemat',
       station: 'Asema, kaupunki tai tunnus',
     },
+    busiest: 'Vilkkaimmat asemat',
     keepTyping: 'Kirjoita vähintään 2 merkkiä',
     oneDigit: 'Hae junaa {digit} kirjoittamalla ”0{digit}” tai ”#{digit}”.',
     noMatches: 'Ei tuloksia ({market})',

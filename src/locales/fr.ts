@@ -391,6 +391,7 @@ export const fr: Messages = {
       route: 'Nom de la ligne ou ses terminus',
       station: 'Gare, ville ou code',
     },
+    busiest: 'Gares les mieux desservies',
     keepTyping: 'Saisissez au moins 2 caractères',
     oneDigit: 'Pour le train {digit}, saisissez « 0{digit} » ou « #{digit} ».',
     noMatches: 'Aucun résultat ({market})',

@@ -389,6 +389,7 @@ export const it: Messages = {
       route: 'Nome della linea o capolinea',
       station: 'Stazione, città o codice',
     },
+    busiest: 'Stazioni con più treni',
     keepTyping: 'Digita almeno 2 caratteri',
     oneDigit: 'Per il treno {digit}, digita “0{digit}” o “#{digit}”.',
     noMatches: 'Nessun risultato ({market})',

@@ -389,6 +389,7 @@ export const nb: Messages = {
       route: 'Linjenavn eller endestasjoner',
       station: 'Stasjon, by eller kode',
     },
+    busiest: 'Stasjoner med flest tog',
     keepTyping: 'Skriv minst 2 tegn',
     oneDigit: 'For tog {digit} skriver du «0{digit}» eller «#{digit}».',
     noMatches: 'Ingen treff i {market}',

@@ -389,6 +389,7 @@ export const nl: Messages = {
       route: 'Lijnnaam, of begin- en eindpunt',
       station: 'Station, plaats of code',
     },
+    busiest: 'Drukste stations',
     keepTyping: 'Typ minstens 2 tekens',
     oneDigit: 'Typ ‘0{digit}’ of ‘#{digit}’ voor trein {digit}.',
     noMatches: 'Geen resultaten ({market})',

@@ -405,6 +405,7 @@ export const pl: Messages = {
       route: 'Nazwa linii lub jej krańce',
       station: 'Stacja, miasto lub kod',
     },
+    busiest: 'Stacje o największym ruchu',
     keepTyping: 'Wpisz co najmniej 2 znaki',
     oneDigit: 'Dla pociągu {digit} wpisz „0{digit}” lub „#{digit}”.',
     noMatches: 'Brak wyników: {market}',

@@ -389,6 +389,7 @@ export const pt: Messages = {
       route: 'Nome do percurso, ou origem e destino',
       station: 'Estação, cidade ou código',
     },
+    busiest: 'Estações com mais comboios',
     keepTyping: 'Escreva pelo menos 2 carateres',
     oneDigit: 'Para o comboio {digit}, escreva «0{digit}» ou «#{digit}».',
     noMatches: 'Sem resultados ({market})',

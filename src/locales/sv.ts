@@ -385,6 +385,7 @@ export const sv: Messages = {
       route: 'Linjenamn eller ändstationer',
       station: 'Station, ort eller kod',
     },
+    busiest: 'Stationer med flest tåg',
     keepTyping: 'Skriv minst 2 tecken',
     oneDigit: 'Skriv ”0{digit}” eller ”#{digit}” för tåg {digit}.',
     noMatches: 'Inga träffar i {market}',

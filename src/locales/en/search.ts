@@ -12,6 +12,7 @@ export const search = {
     route: 'Route name, or its two ends',
     station: 'Station, city or code',
   },
+  busiest: 'Busiest stations',
   keepTyping: 'Type at least 2 characters',
   oneDigit: 'For train {digit}, type “0{digit}” or “#{digit}”.',
   noMatches: 'No matches in {market}',

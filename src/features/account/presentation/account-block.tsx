@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Glyph, Row } from '@/core/components';
+import { Button, Glyph, Row, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
+import { space } from '@/core/theme';
 import { useToasts } from '@/core/toast';
 
 import { useAccount, useAccountId } from './use-account';
@@ -23,18 +25,31 @@ export function AccountBlock(): ReactNode {
   }
 
   return (
-    <Row
-      leading={<Glyph icon="person" tone={isSignedIn ? 'primary' : 'muted'} />}
-      title={t(isSignedIn ? 'account.local' : 'account.signedOut')}
-      subtitle={t(isSignedIn ? 'account.signOutHint' : 'account.optional')}
-    >
-      <Button
-        kind="link"
-        label={t(isSignedIn ? 'account.signOut' : 'account.signIn')}
-        disabled={isBusy || isLoading}
-        onPress={isSignedIn ? account.signOut : signIn}
-        style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+    <>
+      <Row
+        leading={
+          <Glyph icon="person" tone={isSignedIn ? 'primary' : 'muted'} />
+        }
+        title={t(isSignedIn ? 'account.local' : 'account.signedOut')}
+        trailing={
+          <Button
+            kind="link"
+            label={t(isSignedIn ? 'account.signOut' : 'account.signIn')}
+            disabled={isBusy || isLoading}
+            onPress={isSignedIn ? account.signOut : signIn}
+            style={styles.button}
+          />
+        }
       />
-    </Row>
+      <Text variant="note" tone="muted" style={styles.hint}>
+        {t(isSignedIn ? 'account.signOutHint' : 'account.optional')}
+      </Text>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long label wraps, rather than squeeze the title.
+  button: { maxWidth: '35%', paddingHorizontal: 0 },
+  hint: { paddingBottom: space.md },
+});

@@ -99,6 +99,7 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
             placeholder={t('search.placeholder.station')}
             value={drafts[side] ?? stationOf(side)?.name ?? ''}
             error={errorOf(side)}
+            autoFocus={side === 'from' && !ends.from && !ends.to}
             selectTextOnFocus
             submitBehavior="submit"
             blurOnSubmit={false}

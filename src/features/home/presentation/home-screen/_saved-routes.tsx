@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
-import { Card, EmptyState, Heading } from '@/core/components';
+import { Divider, EmptyState, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSavedRoutes } from '@/features/connections';
 import { useMarket } from '@/features/timetable';
 
-import { RouteCard } from './_route-card';
+import { RouteRow } from './_route-row';
 
 /** The active market's routes, then those of the others. */
 export function SavedRoutes(): ReactNode {
@@ -18,16 +18,16 @@ export function SavedRoutes(): ReactNode {
     ...data.filter(({ marketCode }) => marketCode !== code),
   ];
   return (
-    <>
-      <Heading>{t('home.routes.heading')}</Heading>
-      {routes.map((route) => (
-        <RouteCard key={route.id} route={route} />
+    <Section title={t('home.routes.heading')}>
+      {routes.map((route, index) => (
+        <Fragment key={route.id}>
+          {index > 0 && <Divider />}
+          <RouteRow route={route} />
+        </Fragment>
       ))}
       {routes.length === 0 && (
-        <Card>
-          <EmptyState icon="star" title={t('home.routes.empty')} />
-        </Card>
+        <EmptyState icon="star" title={t('home.routes.empty')} />
       )}
-    </>
+    </Section>
   );
 }

@@ -23,6 +23,7 @@ import {
 import { isSearchable } from '../../domain/match';
 import { SEARCH_KINDS, type SearchKind } from '../../domain/search';
 import { FindConnectionRow } from '../find-connection-row';
+import { BusiestStations } from './_busiest-stations';
 import { Hits } from './_hits';
 import { useDebounced } from './_use-debounced';
 
@@ -81,6 +82,7 @@ export function SearchScreen(): ReactNode {
                 <FindConnectionRow />
               </Card>
             )}
+            {text === '' && by === 'station' && <BusiestStations />}
             {text !== '' && !isSearchable(text) && (
               <EmptyState
                 icon="search"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Press, RoundButton, Text } from '@/core/components';
+import { Press, RoundButton, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
 import { TimeSpan, ZoneNote } from '@/features/connections';
@@ -12,11 +12,7 @@ import { sentence } from '@/features/train-look/domain';
 import { RouteDialog } from './_route-dialog';
 import { useOutlook } from './_use-outlook';
 
-export function RouteCard({
-  route,
-}: {
-  readonly route: SavedRoute;
-}): ReactNode {
+export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
   const t = useT();
   const [isEditing, setEditing] = useState(false);
   const { from, to, departures = [], note } = useOutlook(route);
@@ -27,7 +23,7 @@ export function RouteCard({
   const direction = `${ends.from} → ${ends.to}`;
   const spoken = t('train.journey', ends);
   return (
-    <Card testID="saved-route">
+    <View testID="saved-route">
       <Press
         aria-label={sentence(
           route.label,
@@ -77,7 +73,7 @@ export function RouteCard({
           onClose={() => setEditing(false)}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
@@ -94,5 +90,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  more: { position: 'absolute', top: space.xs, right: space.xs },
+  more: { position: 'absolute', top: 0, right: -space.md },
 });
