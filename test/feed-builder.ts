@@ -8,7 +8,8 @@
  * A call is `STOP TIME` or `STOP ARRIVAL-DEPARTURE` (`-` for a blank time),
  * then any of `noPickup`, `noDropOff`, `pass` and `@PLATFORM`. Stops that are
  * not described lie on the equator 10 km apart, in the order first called at.
- * By default a trip runs every day of 2026 and 2027 in America/New_York.
+ * A space in a stop's id is `%20`. By default a trip runs every day of 2026
+ * and 2027 in America/New_York.
  */
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
@@ -109,7 +110,7 @@ function callRows(tripId: string, calls: string): Row[] {
       trip_id: tripId,
       arrival_time: withSeconds(arrival),
       departure_time: withSeconds(departure),
-      stop_id: stop,
+      stop_id: stop?.replaceAll('%20', ' '),
       stop_sequence: index + 1,
       pickup_type: has('noPickup'),
       drop_off_type: has('noDropOff'),
@@ -236,6 +237,21 @@ export function zipTables(tables: Record<string, Row[] | string>): Uint8Array {
 }
 
 export const buildFeed = (spec: FeedSpec) => zipTables(feedTables(spec));
+
+/** A zip of zips by name; level 0 stores them, as the stand-in does. */
+export const bundleFeeds = (
+  feeds: Record<string, FeedSpec | Uint8Array>,
+  level: 0 | 6 = 0
+) =>
+  zipSync(
+    Object.fromEntries(
+      Object.entries(feeds).map(([name, feed]) => [
+        `${name}.zip`,
+        ArrayBuffer.isView(feed) ? feed : buildFeed(feed),
+      ])
+    ),
+    { level }
+  );
 
 export const bytesSource = (bytes: Uint8Array): ByteSource => ({
   size: bytes.length,
