@@ -2,7 +2,13 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
+
 const config = getDefaultConfig(__dirname);
+
+// The web build inlines the app's version, which decides whether timetables are
+// packed again. Metro's cache would keep the old one.
+config.cacheVersion = `${config.cacheVersion} ${version}`;
 
 config.resolver.assetExts.push('pmtiles', 'pbf', 'bin');
 
