@@ -3,12 +3,14 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import { version } from '../package.json';
 import { atKm, buildFeed } from '../test/feed-builder';
 import { buildLive, epochOf } from '../test/live-builder';
 
 const BIN = resolve('bin/train-timetable-map.js');
 const AT = '2026-06-01T10:05:00-04:00';
 const FEED = `--feed feed.zip --at ${AT}`;
+const NETWORK = '--feed network.zip --at 2026-06-01T09:00-04:00';
 const folder = mkdtempSync(join(tmpdir(), 'cli-'));
 
 beforeAll(() => {
@@ -19,6 +21,15 @@ beforeAll(() => {
   });
   const files = {
     'feed.zip': feed,
+    'network.zip': buildFeed({
+      stops: { A: { name: 'Łódź Fabryczna' }, C: { name: 'Lodi' } },
+      services: { day: { add: ['2026-06-01'] } },
+      trips: [
+        { number: '486', calls: 'A 10:00, B 11:00' },
+        { number: '48', route: 'Valley', calls: 'B 11:10, C 12:00' },
+        { number: '1', route: 'Valley', calls: 'B 11:09, C 11:30' },
+      ].map((trip) => ({ ...trip, service: 'day' })),
+    }),
     'cut.zip': feed.subarray(0, 300),
     'page.zip': '<!doctype html><h1>Not found</h1>',
     'live.pb': buildLive(AT, [{ trip: { tripId: 't1' }, delay: 120 }]),
@@ -93,6 +104,60 @@ it.each([
   expect(rows.map((row) => row.delaySec)).toEqual([null]);
 });
 
+it('lists a connection with a change of ten minutes, not nine', async () => {
+  const at = (time) => epochOf(`2026-06-01T${time}-04:00`);
+  const leg = (number, fromStationId, dep, toStationId, arr) => ({
+    trainId: number,
+    number,
+    serviceDate: '2026-06-01',
+    fromStationId,
+    toStationId,
+    dep: at(dep),
+    arr: at(arr),
+  });
+  expect(await json(`connections ${NETWORK} --from A --to C`)).toMatchObject([
+    {
+      id: expect.any(String),
+      legs: [
+        leg('486', 'A', '10:00', 'B', '11:00'),
+        leg('48', 'B', '11:10', 'C', '12:00'),
+      ],
+      durationMin: 120,
+      changes: 1,
+    },
+  ]);
+});
+
+it('reads --at as the latest arrival, and keeps the direction', async () => {
+  const by = '--feed network.zip --arrive-by --at 2026-06-01T11:59-04:00';
+  const [there, back] = await Promise.all([
+    run(`connections ${by} --from B --to C`),
+    run(`connections ${by} --from C --to B`),
+  ]);
+  expect(there.out).toMatch(/11:09 ET.*11:30 ET +21 min +Valley 1 +direct\n$/);
+  expect(back.out).toContain('No connection within 7 days');
+});
+
+it.each([
+  ['station lodz', [{ id: 'A', name: 'Łódź Fabryczna' }]],
+  [
+    'number 48',
+    [
+      { id: '48', number: '48', fullName: 'Valley 48' },
+      { id: '486', number: '486', fullName: 'Coast 486' },
+    ],
+  ],
+  ['number 01', [{ number: '1' }]],
+  ['number 1', []],
+  ['route coa', [{ fullName: 'Coast 486' }]],
+])('searches by %s', async (query, hits) => {
+  expect(await json(`search ${NETWORK} --by ${query}`)).toMatchObject(hits);
+});
+
+it('tells its version', async () => {
+  expect((await run('--version')).out).toBe(`${version}\n`);
+});
+
 it('prints a table without a feed’s control characters', async () => {
   const { out } = await run(`board ${FEED} --station B`);
   expect(out).toMatch(/2026-06-01 +10:10 +Coast 101 +C +2/);
@@ -114,6 +179,12 @@ it.each([
   ['check --feed feed.zip --at 2026-06-01T10:00', 'offset'],
   [`board ${FEED} --station Z`, '"Z"'],
   [`board ${FEED} --station A --hours 0`, 'above 0'],
+  [`check ${FEED} --realtime ..`, '.. is not a file'],
+  [`connections ${FEED} --from A --to A`, 'two different stations'],
+  [`connections ${FEED} --from A --to Z`, '"Z"'],
+  [`search ${FEED} --by town ab`, 'station, number, route'],
+  ['serve --port 70000', '65535'],
+  ['devices --port 0 --db page.zip', 'not a database'],
   ['bord', 'unknown command'],
 ])('fails in one line: %s', async (line, cause) => {
   const { status, out, err } = await run(line);

@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 
+import { version } from '../package.json';
 import { toHours, toInstant, toMarket, toPort } from './options';
 import { oneLine, remark } from './terminal';
 
@@ -7,6 +8,7 @@ import { oneLine, remark } from './terminal';
 
 const program = new Command('train-timetable-map')
   .description('Serves the train map, and answers questions about a GTFS feed.')
+  .version(version)
   .configureOutput({
     outputError: (text, write) => write(`${oneLine(text)}\n`),
   });

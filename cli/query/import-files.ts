@@ -46,12 +46,18 @@ export const nodeUnpacker: Unpacker = {
     ),
 };
 
+/** Node's own error for a folder does not name it. */
+export const readNamedFile = (path: string): Promise<Buffer> =>
+  readFile(path).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EISDIR' ? new Error(`${path} is not a file.`) : error;
+  });
+
 export const loadBundledRail: RailLoader = (region) =>
   readFile(inPackage('assets', 'rail', `${region}.bin`));
 
 /** The lines of a .geojson or .geojson.gz file, in place of the bundled ones. */
 export async function readRailFile(path: string): Promise<RailLoader> {
-  const bytes = await readFile(path);
+  const bytes = await readNamedFile(path);
   try {
     const plain = path.endsWith('.gz') ? gunzipSync(bytes) : bytes;
     const lines = packRailLines(JSON.parse(new TextDecoder().decode(plain)));

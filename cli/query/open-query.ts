@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { MINUTE, systemClock } from '@/core/clock';
 import { unpaced } from '@/core/pacer';
 import {
@@ -21,6 +19,7 @@ import {
   loadBundledRail,
   nodeUnpacker,
   openByteSource,
+  readNamedFile,
   readRailFile,
 } from './import-files';
 
@@ -65,7 +64,7 @@ async function readLive(
     remark('US times come from the timetable alone; --realtime is not used.');
     return null;
   }
-  const live = readLiveData(timetable, await readFile(realtime), now);
+  const live = readLiveData(timetable, await readNamedFile(realtime), now);
   if (live.isErr()) {
     if (live.error === 'damaged') {
       throw new Error(`${realtime} is not a whole GTFS-Realtime message.`);
