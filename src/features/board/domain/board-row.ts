@@ -1,3 +1,4 @@
+import { MINUTE } from '@/core/clock';
 import {
   type BoardKind,
   legsOf,
@@ -9,10 +10,13 @@ import {
   type Train,
   trainOf,
   wayBeyond,
+  type WayStop,
 } from '@/features/timetable/domain';
 import type { Call } from '@/features/train-look/domain';
 
 const VIA_COUNT = 3;
+const DOUBLING_WAIT = 3 * MINUTE;
+const LONG_WAIT = 15 * MINUTE;
 
 /** One run in a row; a train that splits or joins has several. */
 export interface Section {
@@ -30,14 +34,22 @@ export interface BoardRow extends Call {
   readonly via: readonly Station[];
 }
 
-/** The busiest station of each third, so that they span the whole way. */
-function pickVia(stations: readonly Station[]): Station[] {
-  const parts = Math.min(VIA_COUNT, stations.length);
+/** A train stands longer where it matters more, which its traffic can hide. */
+const weightOf = ({ station, wait }: WayStop): number =>
+  station.traffic * (1 + Math.min(wait, LONG_WAIT) / DOUBLING_WAIT);
+
+/** The weightiest stop of each third, so that they span the whole way. */
+function pickVia(stops: readonly WayStop[]): Station[] {
+  const parts = Math.min(VIA_COUNT, stops.length);
   const picked: Station[] = [];
-  for (let i = 0; i < stations.length; i++) {
-    const part = Math.floor((i * parts) / stations.length);
-    const station = stations[i]!;
-    if (station.traffic > (picked[part]?.traffic ?? -1)) picked[part] = station;
+  let most = 0;
+  for (let i = 0; i < stops.length; i++) {
+    const part = Math.floor((i * parts) / stops.length);
+    const weight = weightOf(stops[i]!);
+    if (part === picked.length || weight > most) {
+      picked[part] = stops[i]!.station;
+      most = weight;
+    }
   }
   return picked;
 }
@@ -51,7 +63,7 @@ export function boardRow(
 ): BoardRow {
   const { timetable } = snapshot;
   const sections: Section[] = [];
-  let shared: Station[] | undefined;
+  let shared: WayStop[] | undefined;
   for (const call of calls) {
     const legs = legsOf(timetable, call.run);
     const { end = station, between } = wayBeyond(snapshot, legs, call, kind);
@@ -61,7 +73,11 @@ export function boardRow(
       end,
     });
     const before = shared;
-    shared = before ? between.filter((stop) => before.includes(stop)) : between;
+    shared = before
+      ? between.filter((stop) =>
+          before.some((other) => other.station === stop.station)
+        )
+      : between;
   }
   const { run, call, time, delaySec, estimated, withdrawn } = calls[0]!;
   const via = pickVia(shared!);

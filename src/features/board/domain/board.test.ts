@@ -68,6 +68,16 @@ describe('a row', () => {
     expect(open(snapshot, 'A', june1('10:00')).rows[0].via).toBe('via C, D, G');
   });
 
+  test('prefers a stop at which the train stands long to a busier one', async () => {
+    const snapshot = await snapshotOf({
+      trips: [
+        { calls: 'A 10:00, B 10:10, C 10:20-10:30, D 10:40, E 10:50, Z 11:00' },
+        { calls: 'B 12:00, Z 13:00' },
+      ],
+    });
+    expect(open(snapshot, 'A', june1('10:00')).rows[0].via).toBe('via C, D, E');
+  });
+
   test('holds coupled sections, with both ends and only their shared stops', async () => {
     const snapshot = await snapshotOf({
       trips: [

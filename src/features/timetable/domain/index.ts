@@ -55,7 +55,7 @@ export {
   trainOf,
   tripsOfTrains,
 } from './runs/trains';
-export { wayBeyond } from './runs/way-beyond';
+export { wayBeyond, type WayStop } from './runs/way-beyond';
 export {
   type Correction,
   type FeedReport,

@@ -16,8 +16,6 @@ export const LIMITS = {
   repeatedRuns: 200_000,
   callsPerTrip: 2000,
   latestTime: 240 * HOUR,
-  /** Past this, shapes.txt is left out and the track is routed instead. */
-  shapesBytes: 500 * MB,
 } as const;
 
 export function refuseOver(limit: number, count: number, what: string): void {

@@ -4,12 +4,18 @@ import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule';
 import { callCountOf, firstCallOf, isSameRun, type Run } from './run';
 import type { BoardKind, StationCall } from './station-calls';
 
+export interface WayStop {
+  readonly station: Station;
+  /** Seconds for which the train is planned to stand there. */
+  readonly wait: number;
+}
+
 /** Where a departure goes on to, or where an arrival has come from. */
 export interface WayBeyond {
   /** The farthest stop; undefined if the train only passes the rest. */
   readonly end: Station | undefined;
   /** The stops before it that this call's passengers can use, nearest first. */
-  readonly between: Station[];
+  readonly between: WayStop[];
 }
 
 function walk(
@@ -20,10 +26,10 @@ function walk(
   withSkipped: boolean
 ): WayBeyond {
   const { timetable } = snapshot;
-  const { callFlags, callStation } = timetable.columns;
+  const { callFlags, callStation, times, tripTimes } = timetable.columns;
   const barred = step > 0 ? NO_DROP_OFF : NO_PICKUP;
-  const between: Station[] = [];
-  let end: Station | undefined;
+  const between: WayStop[] = [];
+  let end: WayStop | undefined;
   let isEndUsable = false;
   const own = legs.findIndex((leg) => isSameRun(leg, from.run));
   for (let leg = own; leg >= 0 && leg < legs.length; leg += step) {
@@ -39,11 +45,15 @@ function walk(
       if ((flags & PASSING_POINT) === PASSING_POINT) continue;
       if (update?.skipped[call]) continue;
       if (isEndUsable) between.push(end!);
-      end = timetable.station(callStation[first + call]!);
+      const slot = tripTimes[trip]! + call * 2;
+      end = {
+        station: timetable.station(callStation[first + call]!),
+        wait: times[slot + 1]! - times[slot]!,
+      };
       isEndUsable = (flags & barred) === 0;
     }
   }
-  return { end, between };
+  return { end: end?.station, between };
 }
 
 /**
