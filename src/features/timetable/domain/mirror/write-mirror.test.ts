@@ -1,18 +1,31 @@
+import { strFromU8, unzipSync } from 'fflate';
+
 import { loadBundledRail } from '../../../../../cli/query/import-files';
 import {
   atKm,
+  bundleFeeds,
   importFixture,
   scheduleFixture,
 } from '../../../../../test/feed-builder';
 import { boardAt, planned, trainsAt } from '../../../../../test/queries';
 import { describeRealFeeds, readReal } from '../../../../../test/real-feeds';
-import { MARKETS, trainOf } from '..';
+import { linkedRuns, MARKETS, trainOf } from '..';
 import { writeMirror } from './write-mirror';
 
 function reading(timetable, at) {
   const snapshot = planned(timetable);
-  const named = ({ run }) => JSON.stringify(trainOf(timetable, run.trip));
+  const named = ({ run }) =>
+    JSON.stringify(
+      [run, ...linkedRuns(timetable, run, 'onward')].map(({ trip }) => {
+        const { id, number, fullName, routeName } = trainOf(timetable, trip);
+        return [id, number, fullName, routeName];
+      })
+    );
+  const { stopId, stopPlatform } = timetable.columns;
   return [
+    ...Array.from(stopId, (id, stop) =>
+      [id, stopPlatform[stop]].map((text) => timetable.text(text)).join()
+    ),
     ...trainsAt(snapshot, at).map(
       (train) =>
         `${named(train)} ${train.serviceDate} ${train.km} ${train.approximate}`
@@ -36,12 +49,16 @@ async function expectSameReading(feed, options, at) {
   const original = reading(await importFixture(feed, options), at);
   expect(original.length).toBeGreaterThan(0);
   expect(reading(await importFixture(zip, options), at)).toEqual(original);
+  return unzipSync(zip);
 }
 
 it('reads a mirrored fixture as the original', () =>
   expectSameReading(
     {
-      stops: { B: { name: 'B, "the" halt' } },
+      stops: {
+        B: { name: 'B, "the" halt' },
+        unused: { parent: 'E', row: { platform_code: '3' } },
+      },
       shapes: { line: [atKm(0), atKm(5, 1), atKm(10), atKm(20)] },
       trips: [
         { shape: 'line', calls: 'A 10:00 @2, B -, C 10:30' },
@@ -51,6 +68,35 @@ it('reads a mirrored fixture as the original', () =>
     { market: 'CA' },
     '2026-06-01T10:00-04:00'
   ));
+
+// Melbourne's clocks go back early on 5 April; Brisbane's never change.
+it.each([
+  '2026-04-04T08:00+10:00',
+  '2026-04-04T22:00+10:00',
+  '2026-04-06T08:00+10:00',
+])('gives two states one agency zone and the same times at %s', async (at) => {
+  const row = { block_id: 'b' };
+  const trips = [
+    { row, calls: 'A 00:10, B 00:50, C 08:30' },
+    { row, calls: 'C 08:35, D 24:30, E 27:30' },
+  ];
+  const stops = Object.fromEntries(
+    [...'ABCDE'].map((id, i) => [id, { km: 500 + i * 10 }])
+  );
+  const files = await expectSameReading(
+    bundleFeeds({
+      qld: { zone: 'Australia/Brisbane', trips },
+      vic: {
+        zone: 'Australia/Melbourne',
+        stops,
+        trips: trips.map((trip, i) => ({ ...trip, number: `X${i}` })),
+      },
+    }),
+    { market: 'AU' },
+    at
+  );
+  expect(strFromU8(files['agency.txt']).trim().split('\n')).toHaveLength(2);
+});
 
 describeRealFeeds('real feeds', () => {
   it.each([
