@@ -1,7 +1,12 @@
 import { file, hangUp, setUpPublisher, silence } from '../../../test/publisher';
-import { createHttpGet } from './axios-get';
 
 const publisher = setUpPublisher();
+
+/** Loaded afresh, since axios looks at the globals only once. */
+function createHttpGet(patienceMs?: number) {
+  jest.resetModules();
+  return jest.requireActual('./axios-get').createHttpGet(patienceMs);
+}
 
 async function sizeOf(reply) {
   let size = 0;
@@ -31,27 +36,50 @@ test.each([
   expect(error.message).not.toContain('secret');
 });
 
-// React Native's Response has no body stream, though Expo's fetch gives one.
+const BROWSER = { Response, fetch };
+
+// React Native's Response has no body stream. Expo's fetch gives one, but
+// cancelling it leaves the download running: only the signal ends that.
+const PHONE = {
+  Response: class Bodiless {},
+  async fetch(request, init) {
+    const { status, headers, body } = await BROWSER.fetch(request, init);
+    const stream = body.pipeThrough(new TransformStream(), {
+      preventCancel: true,
+    });
+    return { status, headers, body: stream };
+  },
+};
+
 describe.each([
-  ['a browser', Response],
-  ['a phone', class Bodiless {}],
-])('with the Response of %s', (_, stand) => {
-  const original = Response;
-  beforeEach(() => void (globalThis.Response = stand));
-  afterEach(() => void (globalThis.Response = original));
+  ['a browser', BROWSER],
+  ['a phone', PHONE],
+])('with the fetch of %s', (_, globals) => {
+  beforeEach(() => void Object.assign(globalThis, globals));
+  afterEach(() => void Object.assign(globalThis, BROWSER));
 
-  test('streams the body', async () => {
-    expect(await fetchSize(file(new Uint8Array(300_000)))).toBe(300_000);
-  });
-
-  test('cancelling closes the connection', async () => {
-    const wish = new AbortController();
-    const closed = new Promise((resolve) => {
+  const closing = () =>
+    new Promise((resolve) => {
       publisher.routes['/f'] = (request, reply) => {
         reply.on('close', resolve);
         trickle(request, reply);
       };
     });
+
+  test('streams the body', async () => {
+    expect(await fetchSize(file(new Uint8Array(300_000)))).toBe(300_000);
+  });
+
+  test('leaving the body unread closes the connection', async () => {
+    const closed = closing();
+    const url = `${publisher.url}/f`;
+    expect(await createHttpGet()({ url }, async (it) => it.status)).toBe(200);
+    await closed;
+  });
+
+  test('cancelling closes the connection', async () => {
+    const wish = new AbortController();
+    const closed = closing();
     const result = createHttpGet()(
       { url: `${publisher.url}/f`, signal: wish.signal },
       (reply) => {

@@ -15,12 +15,21 @@ const REASONS: Readonly<Record<HttpFault, string>> = {
   cancelled: 'was no longer wanted',
 };
 
+interface FetchOptions extends RequestInit {
+  readonly closeOn?: AbortSignal;
+}
+
 /**
  * Expo's fetch streams, but axios judges by React Native's `Response`, which
- * does not, and then looks for a method named after the response type.
+ * does not. It then looks for a method named after the response type, and lets
+ * go of its signal once the headers are in. Only a signal ends a download on a
+ * phone, so ours comes by a way of its own.
  */
-const streamingFetch: typeof fetch = async (input, init) => {
-  const response = await fetch(input, init);
+const streamingFetch = async (
+  input: RequestInfo | URL,
+  { closeOn, ...init }: FetchOptions = {}
+): Promise<Response> => {
+  const response = await fetch(input, { ...init, signal: closeOn });
   return Object.assign(response, { stream: () => response.body });
 };
 
@@ -72,7 +81,7 @@ export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
           responseType: 'stream',
           validateStatus: null,
           headers: { Accept: '*/*', ...headers },
-          signal: connection.signal,
+          fetchOptions: { closeOn: connection.signal } satisfies FetchOptions,
         })
         .catch(() => fail('unreachable'));
       body = response.data?.getReader();
