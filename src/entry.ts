@@ -1,10 +1,8 @@
 import 'expo-router/entry';
+// The system may start the app for its background check alone, and then the
+// router loads no route. The wiring defines that check, and opens the stores.
+import './wiring';
 
 import { loadFonts } from '@/core/shell/app-shell';
 
-import { openStores } from './wiring';
-
-// This also evaluates the wiring, which defines the background check: the
-// system may start the app for that alone, and then the router loads no route.
-openStores();
 loadFonts();

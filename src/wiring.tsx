@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { type Clock, systemClock } from '@/core/clock';
 import { deviceLocale, type Locale } from '@/core/i18n';
@@ -119,32 +119,27 @@ function buildServices(): Services {
 }
 
 /** The screens and the background check share one graph, and so one cache lock. */
-let graph: Services | undefined;
-const services = (): Services => (graph ??= buildServices());
+const app = buildServices();
 
-defineBackgroundCheck(() => services().follows.refresh());
+defineBackgroundCheck(app.follows.refresh);
 
-function showMarket({ preferences, timetable }: Services): void {
-  const { status, data } = preferences.getState();
-  if (status === 'ready') timetable.select(data.marketCode);
+function showMarket(): void {
+  const { status, data } = app.preferences.getState();
+  if (status === 'ready') app.timetable.select(data.marketCode);
 }
 
-/** Reads what is stored while the router is still starting. */
-export function openStores(): void {
-  const app = services();
-  void app.preferences.loaded.then(() => showMarket(app));
-}
+// The cache is read while the router is still starting.
+void app.preferences.loaded.then(showMarket);
 
 /** Starts the work that goes on while there are screens. Returns how to stop. */
-function start(app: Services): () => void {
-  const { preferences, timetable, account } = app;
-  const unsubscribe = preferences.subscribe(() => showMarket(app));
-  showMarket(app);
-  void account.flush();
+function start(): () => void {
+  const unsubscribe = app.preferences.subscribe(showMarket);
+  showMarket();
+  void app.account.flush();
   return () => {
     unsubscribe();
-    timetable.stop();
-    account.stop();
+    app.timetable.stop();
+    app.account.stop();
   };
 }
 
@@ -153,8 +148,7 @@ export function Wiring({
 }: {
   readonly children: ReactNode;
 }): ReactNode {
-  const [app] = useState(services);
-  useEffect(() => start(app), [app]);
+  useEffect(() => start(), []);
   return (
     <ClockProvider value={app.clock}>
       <ToastsProvider value={app.toasts}>
