@@ -23,7 +23,6 @@ export function Map({ ref, children, ...props }) {
   }));
   useEffect(() => {
     props.onDidFinishLoadingStyle();
-    props.onDidFinishLoadingMap();
     // eslint-disable-next-line react-hooks/exhaustive-deps -- a map loads once
   }, []);
   return (

@@ -67,8 +67,11 @@ export default function MapView(props: MapViewProps): ReactNode {
       touchPitch={false}
       onPress={({ nativeEvent }) => void tap(nativeEvent)}
       {...events}
-      onDidFinishLoadingStyle={() => setLoadedScheme(scheme)}
-      onDidFinishLoadingMap={props.onDrawn}
+      onDidFinishLoadingStyle={() => {
+        setLoadedScheme(scheme);
+        // The dots came with the style, and are drawn on another thread.
+        props.onDrawn();
+      }}
       onDidFailLoadingMap={props.onFailure}
     >
       <Camera
