@@ -200,6 +200,19 @@ describe('several feeds', () => {
   });
 });
 
+it('reads whole numbers with a point, and names padded with NULs', async () => {
+  const spelled = (point, padding) => ({
+    stops: {
+      A: { name: `Ash${padding}`, row: { platform_code: `3${point}` } },
+    },
+    trips: [{ number: `48${point}`, calls: 'A 10:00, B 11:00' }],
+    services: { daily: { add: [`20260601${point}`] } },
+  });
+  expect(await packFixture(spelled('.0', '\0\0'))).toEqual(
+    await packFixture(spelled('', ''))
+  );
+});
+
 const withTable = (name, table) => ({ ...SPEC, tables: { [name]: table } });
 
 it.each([
@@ -212,6 +225,11 @@ it.each([
     bundleFeeds({ a: bundleFeeds({ b: bundleFeeds({ c: SPEC }) }) }),
   ],
   ['badTable', /no column stop_lat/, withTable('stops.txt', 'stop_id\nA\n')],
+  [
+    'badTable',
+    /calendar_dates.txt has dates like "03.06.2026"/,
+    { ...SPEC, services: { odd: { add: ['01.06.2026', '03.06.2026'] } } },
+  ],
   ['noTrains', /no trains/, { ...SPEC, routes: { Coast: { route_type: 3 } } }],
   [
     'tooLarge',

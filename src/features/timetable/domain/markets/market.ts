@@ -41,7 +41,7 @@ export interface FeedSource {
 
 /** A market's GTFS-Realtime TripUpdates. */
 export interface LiveSource {
-  /** Fetched together; their messages are read as one. */
+  /** Fetched together, and read as one feed. */
   readonly urls: readonly string[];
   readonly headers?: Headers;
   /** The shortest time between polls that respects the publisher's quota. */

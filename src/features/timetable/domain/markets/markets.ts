@@ -118,8 +118,8 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         `${BELGIAN_HOST}/api/gtfs/feed/nmbssncb/rt/trip-update?format=protobuf`,
       ],
       headers: BELGIAN_HEADERS,
-      // Without a key a day allows 100 calls, and the timetable takes one.
-      intervalSec: BELGIAN_KEY ? 60 : 880,
+      // Without a key a day allows 100 calls, and the timetable takes two.
+      intervalSec: BELGIAN_KEY ? 60 : 890,
     },
   },
   DE: {

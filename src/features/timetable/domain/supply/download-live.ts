@@ -9,7 +9,7 @@ import { refusalOf } from './download-feed';
 
 const MAX_LIVE_BYTES = 64 * MEGABYTE;
 
-/** The source's messages end to end, which protobuf reads as one message. */
+/** The source's messages end to end. */
 export async function downloadLive(
   get: HttpGet,
   { urls, headers }: LiveSource

@@ -1,10 +1,11 @@
 import type { Day } from '../../days';
 import { parseDay } from '../../days';
+import { FeedRefusal } from '../../feed-failure';
 import type { TextPool } from '../collections';
 import { detach } from '../collections';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
-import { parseCount } from './values';
+import { parseCount, withoutPoint } from './values';
 
 export interface Period {
   readonly first: Day;
@@ -47,8 +48,24 @@ export async function readServices(
   const days = new Map<string, Day | null>();
   const dayOf = (text: string): Day | null => {
     let day = days.get(text);
-    if (day === undefined) days.set(detach(text), (day = parseDay(text)));
+    if (day === undefined) {
+      days.set(detach(text), (day = parseDay(withoutPoint(text))));
+    }
     return day;
+  };
+  // Skipping a whole table would list trains on days when they do not run. One
+  // bad date may be a slip, but several like 01.06.2026 and no good one are not.
+  const checkDates = (table: string): void => {
+    const bad = [...days.keys()].filter(
+      (text) => days.get(text) === null && /\d[.,/]\d/.test(text)
+    );
+    if (bad.length >= 2 && bad.length === days.size) {
+      throw new FeedRefusal(
+        'badTable',
+        `${table} has dates like "${bad.sort().pop()!.slice(0, 20)}", not YYYYMMDD`
+      );
+    }
+    days.clear();
   };
 
   const periodColumns = ['service_id', 'start_date', 'end_date'];
@@ -80,6 +97,8 @@ export async function readServices(
     }
   );
 
+  checkDates('calendar.txt');
+
   const dateColumns = ['service_id', 'date', 'exception_type'];
   await tables.scan('calendar_dates.txt', dateColumns, (columnOf) => {
     const [id, date, exception] = dateColumns.map((name) => columnOf(name));
@@ -97,5 +116,6 @@ export async function readServices(
       else skip('calendar_dates.txt: bad exception_type');
     };
   });
+  checkDates('calendar_dates.txt');
   return services;
 }

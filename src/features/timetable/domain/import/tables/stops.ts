@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Profile } from '../../markets/profile';
 import type { StationStop } from '../../schedule';
@@ -6,7 +6,7 @@ import { addTo, detach, remember } from '../collections';
 import type { DraftStation } from '../draft';
 import type { FeedTables } from '../files/feed-tables';
 import { compareText, eachPaced } from '../paced';
-import { displayText, knownZone, oneLine } from './values';
+import { displayText, knownZone, oneLine, withoutPoint } from './values';
 
 const degrees = (most: number): z.ZodType<number, string> =>
   z
@@ -24,7 +24,7 @@ const stopSchema = z.object({
   stop_lon: degrees(180),
   stop_timezone: z.string(),
   parent_station: z.string(),
-  platform_code: displayText,
+  platform_code: displayText.transform(withoutPoint),
   source_stop_id: z.string(),
 });
 

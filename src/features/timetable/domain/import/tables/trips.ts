@@ -1,9 +1,9 @@
 import type { Profile, TrainName } from '../../markets/profile';
 import { detach, TextPool } from '../collections';
-import type { FeedTables } from '../files/feed-tables';
+import type { FeedTables, Field } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import type { TrainRoute } from './routes';
-import { oneLine } from './values';
+import { oneLine, withoutPoint } from './values';
 
 export interface TripRow {
   readonly id: string;
@@ -35,6 +35,8 @@ export async function readTrips(
   const names = new Map<string, TrainName>();
   const ids = new TextPool();
   const shared = (id: string): string => id && ids.texts[ids.add(id)]!;
+  let row: Field;
+  const label: Field = (column) => withoutPoint(row(column));
 
   await tables.each(
     'trips.txt',
@@ -42,7 +44,8 @@ export async function readTrips(
     (field) => {
       const route = routes.get(field('route_id'));
       if (route === undefined) return skip('trips.txt: unknown route_id');
-      const found = route && profile.nameTrain(field, route);
+      row = field;
+      const found = route && profile.nameTrain(label, route);
       if (!found) return;
       const id = detach(field('trip_id'));
       if (id === '') return skip('trips.txt: bad trip_id');

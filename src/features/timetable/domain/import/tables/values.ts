@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 
@@ -44,7 +44,12 @@ export function parseCount(text: string): number {
 export const knownZone = (name: string): string | null =>
   (/^[A-Za-z]/.test(name) && moment.tz.zone(name)?.name) || null;
 
-/** Text for display, on one line. */
-export const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
+/** Text for display, on one line. Fixed-width exports pad with NULs. */
+export const oneLine = (text: string): string =>
+  text.replace(/[\s\0]+/g, ' ').trim();
+
+/** "4001" from "4001.0", as a column with blanks comes out of a data frame. */
+export const withoutPoint = (text: string): string =>
+  text.endsWith('.0') ? text.slice(0, -2) : text;
 
 export const displayText = z.string().transform(oneLine);
