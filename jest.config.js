@@ -39,6 +39,8 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      // Babel leaves `import()` to Metro, and Jest cannot run it.
+      transform: { 'pack-zips\\.ts$': '<rootDir>/test/esbuild-transform.js' },
       setupFiles: ['<rootDir>/test/phone-setup.js'],
       moduleNameMapper,
       transformIgnorePatterns,
