@@ -15,7 +15,6 @@ import { mirror } from './mirror';
 
 const folder = mkdtempSync(join(tmpdir(), 'mirror-'));
 const [feeds, out] = [join(folder, 'feeds'), join(folder, 'out')];
-const { FEEDS_DIR } = process.env;
 
 const leavingAt = (time) =>
   buildFeed({ trips: [{ calls: `A ${time}, B 12:00` }] });
@@ -30,11 +29,11 @@ async function mirrored(market) {
 
 beforeAll(() => {
   mkdirSync(feeds);
-  process.env.FEEDS_DIR = feeds;
+  jest.replaceProperty(process, 'env', { ...process.env, FEEDS_DIR: feeds });
   jest.spyOn(console, 'log').mockImplementation(() => {});
 });
 afterAll(() => {
-  process.env.FEEDS_DIR = FEEDS_DIR ?? '';
+  jest.restoreAllMocks();
   rmSync(folder, { recursive: true });
 });
 

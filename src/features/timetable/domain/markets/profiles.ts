@@ -1,45 +1,22 @@
 import { labelAmtrakStation } from '../station-names/amtrak';
 import type { MarketCode } from './market';
-import type { Profile, Route, StationNames, TrainName } from './profile';
-
-const words = (...parts: string[]): string => parts.filter(Boolean).join(' ');
-
-const capture = (text: string, pattern: RegExp): string =>
-  pattern.exec(text)?.[1] ?? '';
-
-/** "165" from "00165", "IC 165" or "165 Narew". */
-const digitsOf = (text: string): string => capture(text, /0*(\d+)/);
-
-const unpadded = (text: string): string => text.replace(/^0+(?=\d)/, '');
-
-/** "IC 165", without saying either part twice. */
-function train(routeName: string, number: string): TrainName {
-  const fullName =
-    number.startsWith(routeName) && /^\D/.test(routeName)
-      ? number
-      : words(routeName, number === routeName ? '' : number);
-  return { number, routeName, fullName };
-}
-
-/** A bare figure would read as part of the train's number. */
-const lineOf = ({ shortName, longName, agency }: Route): string =>
-  /^\d*$/.test(shortName) ? longName || shortName || agency : shortName;
-
-/** "Roma Termini" from "ROMA TERMINI"; a name in mixed case stays. */
-const unshouted = (name: string): string =>
-  name === name.toUpperCase()
-    ? name.replace(/[A-ZÀ-Ý]{2,}/g, (word) =>
-        word === 'AV' ? word : word[0] + word.slice(1).toLowerCase()
-      )
-    : name;
+import type { Profile, StationNames, TrainName } from './profile';
+import {
+  capture,
+  digitsOf,
+  isBus,
+  lineOf,
+  train,
+  unpadded,
+  unshouted,
+  words,
+} from './spelling';
 
 const namedOnly = (name: string): StationNames => ({
   name,
   code: '',
   aliases: [],
 });
-
-const isBus = (text: string): boolean => /^(bus|zka)(?![a-z])/i.test(text);
 
 export const PLAIN_PROFILE: Profile = {
   nameTrain: (trip, route) => train(lineOf(route), trip('trip_short_name')),

@@ -51,6 +51,11 @@ const gzipped = (request, reply) => {
   reply.setHeader('Content-Encoding', 'gzip');
   file(gzipSync(LARGE, { level: 0 }))(request, reply);
 };
+const onlyGzipped = (request, reply) =>
+  (/gzip/.test(request.headers['accept-encoding']) ? gzipped : status(406))(
+    request,
+    reply
+  );
 
 test.each([
   ['has no ranges', file(LARGE, { noRanges: true })],
@@ -59,6 +64,7 @@ test.each([
   ['refuses ranges', unlessRanged(status(406), file(LARGE))],
   ['hides Content-Range', unlessRanged(status(206), file(LARGE))],
   ['compresses its ranges', gzipped],
+  ['insists on gzip, as Digitraffic does', onlyGzipped],
   ['breaks off now and then', file(LARGE, { cutAfter: 2_500_000 })],
 ])('gets the whole file from a server that %s', async (_, handler) => {
   expect((await download(handler)).is(LARGE)).toBe(true);
