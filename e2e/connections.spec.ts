@@ -43,7 +43,7 @@ const option = (page: Page) => page.getByTestId('option').first();
 
 async function choose(page: Page, side: string, station: string) {
   await field(page, side).fill(station.slice(0, 3));
-  await page.getByTestId('station-hit').filter({ hasText: station }).click();
+  await page.getByTestId('station-row').filter({ hasText: station }).click();
   await expect(field(page, side)).toHaveValue(station);
 }
 

@@ -71,7 +71,7 @@ test('Home’s card leads to the field, and a station to its board', async ({
     .click();
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.type('new york');
-  await page.getByTestId('station-hit').filter({ hasText: 'NYP' }).click();
+  await page.getByTestId('station-row').filter({ hasText: 'NYP' }).click();
   await expect(page).toHaveURL(/station\?market=US&id=NYP/);
 });
 

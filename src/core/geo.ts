@@ -20,3 +20,10 @@ export function metresBetween(a: LatLon, b: LatLon): number {
   const half = Math.asin(Math.sqrt(north * north + narrowing * east * east));
   return ((2 * half) / RADIANS_PER_DEGREE) * METRES_PER_DEGREE;
 }
+
+/** Mercator's y, scaled like a degree of longitude. */
+export const northing = (lat: number): number =>
+  Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+
+export const latitudeAt = (north: number): number =>
+  Math.atan(Math.sinh(north * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;

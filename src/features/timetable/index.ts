@@ -10,10 +10,10 @@ export {
 } from './presentation/timetable-store';
 export {
   TimetableProvider,
+  useIsRefreshing,
   useMarket,
   useSnapshot,
   useSnapshotIfReady,
-  useTimetableLibrary,
   useTimetableState,
   useTimetableStore,
 } from './presentation/use-timetable';

@@ -8,7 +8,6 @@ import {
   type MarketCode,
   type Snapshot,
   type TrainRun,
-  trainRunOf,
   wallClock,
 } from '@/features/timetable/domain';
 
@@ -67,14 +66,6 @@ export function outlineOf(run: TrainRun): Outline | null {
     arrives: last.arr,
     isRunning: !run.cancelled,
   };
-}
-
-export function followedRun(
-  snapshot: Snapshot,
-  follow: FollowedTrain
-): TrainRun | undefined {
-  const run = findRun(snapshot.timetable, follow);
-  return run && trainRunOf(snapshot, run);
 }
 
 /** The follow of this run, even if a feed update has since changed its id. */

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { type Clock, DAY, HOUR, MINUTE } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
 import type { SavedStore } from '@/core/storage';
+import { namedRun } from '@/features/timetable/domain';
 import {
   type MarketCode,
   MARKETS,
@@ -11,7 +12,6 @@ import {
 
 import {
   type FollowData,
-  followedRun,
   type FollowedTrain,
   isBellOn,
   outlineOf,
@@ -105,7 +105,7 @@ export function createReview(
     follow: FollowedTrain,
     snapshot: Snapshot
   ): Promise<void> {
-    const run = followedRun(snapshot, follow);
+    const run = namedRun(snapshot, follow);
     const outline = (run && outlineOf(run)) ?? {
       ...follow.outline,
       isRunning: false,

@@ -14,7 +14,7 @@ import {
 import { useLocale, useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
-import { runPath } from '@/features/timetable/domain';
+import { namedRun, runPath } from '@/features/timetable/domain';
 import { StatusTag, TrainGlyph } from '@/features/train-look';
 import {
   callOf,
@@ -23,7 +23,7 @@ import {
   wordTime,
 } from '@/features/train-look/domain';
 
-import { followedRun, type FollowedTrain } from '../domain/followed-train';
+import { type FollowedTrain } from '../domain/followed-train';
 import { useFollowedTrains, useFollows } from './use-follows';
 
 function FollowedRow({
@@ -37,7 +37,7 @@ function FollowedRow({
   const now = useNow(MINUTE);
   const shown = useSnapshotIfReady();
   const snapshot = useMarket().code === follow.marketCode ? shown : null;
-  const run = snapshot && followedRun(snapshot, follow);
+  const run = snapshot && namedRun(snapshot, follow);
   const { fullName, origin, destination, departs, departsWall, isRunning } =
     follow.outline;
 

@@ -1,11 +1,9 @@
 import type { LatLon } from '@/core/geo';
 import {
-  findRun,
+  namedRun,
   progressOf,
-  type RunName,
   type Snapshot,
   type TrainRun,
-  trainRunOf,
 } from '@/features/timetable/domain';
 
 import {
@@ -20,14 +18,6 @@ import type { Aim } from './director';
 import type { Selection } from './selection';
 import { nearestStations } from './stations';
 import { ZOOM } from './zooms';
-
-export function namedRun(
-  snapshot: Snapshot,
-  name: RunName
-): TrainRun | undefined {
-  const run = findRun(snapshot.timetable, name);
-  return run && trainRunOf(snapshot, run);
-}
 
 function placeOf(
   snapshot: Snapshot,

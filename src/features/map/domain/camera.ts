@@ -1,7 +1,9 @@
 import {
   type Bounds,
+  latitudeAt,
   type LatLon,
   METRES_PER_DEGREE,
+  northing,
   RADIANS_PER_DEGREE,
 } from '@/core/geo';
 
@@ -28,15 +30,13 @@ const MARGIN = 16;
 const worldSize = (zoom: number): number => 512 * 2 ** zoom;
 
 function project({ lat, lon }: LatLon, zoom: number): [number, number] {
-  const stretch = Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE));
-  const size = worldSize(zoom);
-  return [(lon / 360) * size, (-stretch / (2 * Math.PI)) * size];
+  const scale = worldSize(zoom) / 360;
+  return [lon * scale, -northing(lat) * scale];
 }
 
 function unproject(x: number, y: number, zoom: number): LatLon {
-  const size = worldSize(zoom);
-  const lat = Math.atan(Math.sinh((-y / size) * 2 * Math.PI));
-  return { lat: lat / RADIANS_PER_DEGREE, lon: (x / size) * 360 };
+  const scale = worldSize(zoom) / 360;
+  return { lat: latitudeAt(-y / scale), lon: x / scale };
 }
 
 export const metresPerPoint = (lat: number, zoom: number): number =>

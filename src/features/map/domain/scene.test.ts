@@ -1,5 +1,5 @@
 import { createLocale } from '@/core/i18n/locale';
-import { progressOf } from '@/features/timetable/domain';
+import { namedRun, progressOf } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../test/feed-builder';
 import { epochOf } from '../../../../test/live-builder';
@@ -12,7 +12,7 @@ import {
   TODAY,
 } from '../../../../test/map-feed';
 import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
-import { aimFor, namedRun } from './aim';
+import { aimFor } from './aim';
 import { createDotPainter, dotsAt, namesakesAmong } from './dots';
 import { networkText, WHOLE_NETWORK } from './network';
 import { pieceInUse, pieceText, routeOf, routeText } from './route';

@@ -43,6 +43,7 @@ export {
   stopsOf,
   type StopTime,
   type TrainRun,
+  namedRun,
   trainRunOf,
 } from './runs/train-run';
 export {

@@ -4,7 +4,6 @@ import { createService } from '@/core/service';
 
 import type { Snapshot } from '../domain';
 import type { Market } from '../domain/markets/market';
-import type { TimetableLibrary } from '../domain/supply/library';
 import type { TimetableState } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
 
@@ -28,5 +27,9 @@ export const useSnapshotIfReady = (): Snapshot | null =>
     state.status === 'ready' ? state.snapshot : null
   );
 
-export const useTimetableLibrary = (): TimetableLibrary =>
-  useTimetableStore().library;
+/** Whether a newer timetable is being looked for, behind the one on show. */
+export const useIsRefreshing = (): boolean =>
+  useStore(
+    useTimetableStore(),
+    (state) => state.status === 'ready' && state.refresh?.status === 'loading'
+  );

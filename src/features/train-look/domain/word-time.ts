@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
+import { deviceWallClock } from '@/core/time/device-wall-clock';
 import {
   type Day,
   localDay,
@@ -160,7 +161,5 @@ export function wordCountdown(
 }
 
 /** Whether the station's clock shows another time than the device's. */
-export function differsFromDevice(station: Station, time: number): boolean {
-  const deviceOffset = -new Date(time * 1000).getTimezoneOffset() * MINUTE;
-  return offsetAt(station, time) !== deviceOffset;
-}
+export const differsFromDevice = (station: Station, time: number): boolean =>
+  wallClock(station, time) !== deviceWallClock(time);

@@ -1,17 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Tag, Text } from '@/core/components';
-import { useFormat, useLocale } from '@/core/i18n';
+import { useFormat } from '@/core/i18n';
 import { type Tone, useTextScale } from '@/core/theme';
-import type { Day } from '@/features/timetable/domain';
 
-import {
-  type Call,
-  type Status,
-  type TimeWords,
-  wordTime,
-} from '../domain/word-time';
+import { type Status, type TimeWords } from '../domain/word-time';
 
 const TONES: Readonly<Record<Status['kind'], Tone>> = {
   onTime: 'primary',
@@ -82,21 +75,3 @@ export function StatusTag({
 }: Pick<FaceProps, 'words'>): ReactNode {
   return status && <Tag label={status.text} tone={TONES[status.kind]} />;
 }
-
-interface Props {
-  readonly call: Call;
-  readonly baseDay?: Day;
-}
-
-/** A station-local time with its day mark and delay. */
-export function CallTime({ call, baseDay }: Props): ReactNode {
-  const words = wordTime(useLocale(), call, baseDay);
-  return (
-    <View style={LEFT}>
-      <ClockFace words={words} />
-      <StatusTag words={words} />
-    </View>
-  );
-}
-
-const LEFT = { alignItems: 'flex-start' } as const;

@@ -1,4 +1,10 @@
-import { type Bounds, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/core/geo';
+import {
+  type Bounds,
+  latitudeAt,
+  METRES_PER_DEGREE,
+  northing,
+  RADIANS_PER_DEGREE,
+} from '@/core/geo';
 
 type Coordinates = readonly (readonly [number, number])[];
 
@@ -14,13 +20,6 @@ export interface Frame {
   readonly bounds: Bounds;
   readonly metresPerPoint: number;
 }
-
-/** Mercator's y, scaled like a degree of longitude. */
-const northing = (lat: number): number =>
-  Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-
-const latitude = (y: number): number =>
-  Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 
 /** In degrees: keeps a train that goes nowhere from filling the box. */
 const LEAST_EXTENT = 0.01;
@@ -55,9 +54,9 @@ export function fitFrame(
     }),
     bounds: [
       left,
-      latitude(upper - height / scale),
+      latitudeAt(upper - height / scale),
       left + width / scale,
-      latitude(upper),
+      latitudeAt(upper),
     ],
     metresPerPoint:
       (METRES_PER_DEGREE *

@@ -6,28 +6,26 @@ import { useLocale } from '@/core/i18n';
 import { useClock } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
 import {
-  findRun,
+  namedRun,
   nameOfRun,
   parseDay,
   type RunName,
   trainOf,
   type TrainRun,
-  trainRunOf,
 } from '@/features/timetable/domain';
 import { NotFound } from '@/features/train-look';
 
 import { leavingDay, substituteRun } from '../domain/other-days';
 
-/** Undefined if the timetable has no such run. */
 export function useTrainRun({
   trainId,
   serviceDate,
 }: RunName): TrainRun | undefined {
   const snapshot = useSnapshot();
-  return useMemo(() => {
-    const run = findRun(snapshot.timetable, { trainId, serviceDate });
-    return run && trainRunOf(snapshot, run);
-  }, [snapshot, trainId, serviceDate]);
+  return useMemo(
+    () => namedRun(snapshot, { trainId, serviceDate }),
+    [snapshot, trainId, serviceDate]
+  );
 }
 
 interface Props {

@@ -4,10 +4,10 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { Card, RoundButton, Text, TextField } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { StationRow } from '@/features/search';
 import { isSearchable, searchStations } from '@/features/search/domain';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import type { Station } from '@/features/timetable/domain';
+import { StationRow } from '@/features/train-look';
 
 type Side = 'from' | 'to';
 

@@ -15,6 +15,7 @@ import { FindConnectionRow } from '@/features/search';
 import {
   TimetableGate,
   TimetableNotices,
+  useIsRefreshing,
   useMarket,
 } from '@/features/timetable';
 
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactNode {
       />
       <SearchCardButton
         label={t('search.prompt')}
+        loading={useIsRefreshing()}
         onPress={() => router.navigate('/search?focus=1')}
       />
       <TimetableNotices />

@@ -6,8 +6,8 @@ import {
   progressOf,
   type Station,
 } from '@/features/timetable/domain';
+import { namedRun } from '@/features/timetable/domain';
 
-import { namedRun } from '../../domain/aim';
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { pieceInUse, pieceText, routeOf, routeText } from '../../domain/route';
 import type { Selection } from '../../domain/selection';

@@ -5,8 +5,7 @@ import { Divider, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { stationPath } from '@/features/timetable/domain';
-
-import { StationRow } from '../station-row';
+import { StationRow } from '@/features/train-look';
 
 const SHOWN = 5;
 

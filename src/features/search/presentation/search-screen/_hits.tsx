@@ -7,9 +7,9 @@ import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useMarket } from '@/features/timetable';
 import { type Snapshot, stationPath } from '@/features/timetable/domain';
+import { StationRow } from '@/features/train-look';
 
 import { SEARCH_KINDS, searchBy, type SearchKind } from '../../domain/search';
-import { StationRow } from '../station-row';
 import { TrainRow } from './_train-row';
 
 const PAGE = 40;

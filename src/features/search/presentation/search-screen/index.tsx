@@ -17,6 +17,7 @@ import { AdSlot } from '@/features/ads';
 import {
   TimetableGate,
   TimetableNotices,
+  useIsRefreshing,
   useSnapshotIfReady,
 } from '@/features/timetable';
 
@@ -53,6 +54,7 @@ export function SearchScreen(): ReactNode {
         ref={input}
         label={t('search.prompt')}
         placeholder={t(`search.placeholder.${by}`)}
+        loading={useIsRefreshing()}
         value={text}
         onChangeText={setText}
       />

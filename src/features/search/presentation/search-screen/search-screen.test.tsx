@@ -17,7 +17,7 @@ const type = (text) =>
   );
 const stations = () =>
   screen
-    .queryAllByTestId('station-hit')
+    .queryAllByTestId('station-row')
     .map(({ props }) => props.accessibilityLabel);
 
 let view;
@@ -45,7 +45,7 @@ test('offers the busiest stations, then searches after 300 ms', () => {
   expect(stations()).toEqual([]);
   wait(1);
   expect(stations()).toEqual([expect.stringMatching(/^Cedar/)]);
-  fireEvent.press(screen.getByTestId('station-hit'));
+  fireEvent.press(screen.getByTestId('station-row'));
   expect(view.getPathnameWithParams()).toBe('/station?market=US&id=Cedar');
 });
 

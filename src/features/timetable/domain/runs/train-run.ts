@@ -11,7 +11,13 @@ import {
 import type { RunCall } from './coupling';
 import { legsOf } from './links';
 import { callCountOf, firstCallOf, platformAt, type Run } from './run';
-import { nameOfRun, type RunName, type Train, trainOf } from './trains';
+import {
+  findRun,
+  nameOfRun,
+  type RunName,
+  type Train,
+  trainOf,
+} from './trains';
 
 /** A call at which passengers get on or off. `run` is the leg it is part of. */
 export interface StopTime extends RunCall {
@@ -130,4 +136,13 @@ export function trainRunOf(snapshot: Snapshot, run: Run): TrainRun {
     cancelled: runs.every((r) => updateOf(snapshot, r.trip, r.day)?.cancelled),
     corrections: CORRECTIONS.filter((_, bit) => corrected & (1 << bit)),
   };
+}
+
+/** Undefined if the timetable has no such run. */
+export function namedRun(
+  snapshot: Snapshot,
+  name: RunName
+): TrainRun | undefined {
+  const run = findRun(snapshot.timetable, name);
+  return run && trainRunOf(snapshot, run);
 }

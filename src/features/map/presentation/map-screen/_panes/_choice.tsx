@@ -5,12 +5,12 @@ import { EmptyState, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { findRun, type RunName } from '@/features/timetable/domain';
+import { StationRow } from '@/features/train-look';
 import { distinct } from '@/features/train-look/domain';
 
 import { dotWith } from '../../../domain/dots';
 import type { Selection } from '../../../domain/selection';
 import { DotRow } from './_dot-row';
-import { StationRow } from './_station-row';
 import { useDots } from './_use-dots';
 
 interface Props {
@@ -49,7 +49,7 @@ export function Choice({
               key={station.id}
               station={station}
               subtitle={t('board.title')}
-              onOpen={onOpenStation}
+              onPress={() => onOpenStation(station.id)}
             />
           ))}
           {running.map((dot, index) => (

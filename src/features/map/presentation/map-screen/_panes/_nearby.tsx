@@ -11,9 +11,9 @@ import {
   useLocationStore,
 } from '@/features/location';
 import { useMarket, useSnapshot } from '@/features/timetable';
+import { StationRow } from '@/features/train-look';
 
 import { nearestStations } from '../../../domain/stations';
-import { StationRow } from './_station-row';
 
 interface Props {
   readonly onBack: () => void;
@@ -84,7 +84,7 @@ function Stations({ place, onOpen }: StationsProps): ReactNode {
           key={station.id}
           station={station}
           subtitle={distanceTracking ? away(metres / 1000) : t('board.title')}
-          onOpen={onOpen}
+          onPress={() => onOpen(station.id)}
         />
       ))}
     </View>

@@ -87,7 +87,7 @@ export const Panes = memo(function Panes({
         </Activity>
       )}
       {isOpen && (
-        <View ref={pane} tabIndex={-1} style={styles.pane}>
+        <View ref={pane} collapsable={false} tabIndex={-1} style={styles.pane}>
           {opened()}
         </View>
       )}

@@ -2,24 +2,32 @@ import type { ReactNode } from 'react';
 
 import { Glyph, Row } from '@/core/components';
 import type { Station } from '@/features/timetable/domain';
-import { sentence } from '@/features/train-look/domain';
+
+import { sentence } from '../domain/word-time';
 
 interface Props {
   readonly station: Station;
+  readonly subtitle?: string;
   readonly onPress: () => void;
   /** For a suggestion, which fills a field and leads to no other screen. */
   readonly small?: boolean;
 }
 
-export function StationRow({ station, onPress, small }: Props): ReactNode {
+export function StationRow({
+  station,
+  subtitle,
+  onPress,
+  small,
+}: Props): ReactNode {
   return (
     <Row
-      testID="station-hit"
+      testID="station-row"
       leading={<Glyph icon="pin" tone="accent" small={small} />}
       title={station.name}
       detail={station.code}
+      subtitle={subtitle}
       chevron={!small}
-      aria-label={sentence(station.name, station.code)}
+      aria-label={sentence(station.name, station.code, subtitle)}
       onPress={onPress}
     />
   );
