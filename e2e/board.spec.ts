@@ -49,6 +49,11 @@ test.describe('with the device in Berlin', () => {
 
 test('check 4: no US board or train speaks of delay', async ({ page, app }) => {
   await app.serveFeed('US', usFeed);
+  await app.serveLive('US', beLive);
+  const liveRequests: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('.pb')) liveRequests.push(request.url());
+  });
   await app.open('/station?market=US&id=ALB', { at: MORNING });
   const main = page.getByRole('main');
   await expect(rowsOf(page).first()).toBeVisible();
@@ -64,6 +69,7 @@ test('check 4: no US board or train speaks of delay', async ({ page, app }) => {
     page.getByText(/^Scheduled between New York and Albany/)
   ).toBeVisible();
   expect(await main.ariaSnapshot()).not.toMatch(LIVE_WORDS);
+  expect(liveRequests).toEqual([]);
 });
 
 test('rows roll off, come back with Earlier, and open each section', async ({

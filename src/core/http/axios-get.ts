@@ -1,7 +1,6 @@
 import axios from 'axios';
 
-import type { HttpFault, HttpGet } from './http';
-import { HttpError } from './http';
+import { HttpError, type HttpFault, type HttpGet } from './http';
 
 const DEFAULT_PATIENCE_MS = 30_000;
 

@@ -102,6 +102,20 @@ describe('a row', () => {
     ]);
   });
 
+  test('offers no choice of sections that end at one station', async () => {
+    const snapshot = await snapshotOf({
+      trips: [
+        { number: '1', calls: 'X 08:00, A 10:00, B 11:00, C 12:00, D 13:00' },
+        { number: '421', calls: 'Y 07:00, A 10:00, B 11:00, C 12:00, D 13:00' },
+      ],
+    });
+    expect(open(snapshot, 'A', june1('09:00')).rows[0]).toMatchObject({
+      name: 'Coast 1/421',
+      place: 'D',
+      sections: [],
+    });
+  });
+
   test('gives the real ends of a train that the feed cuts into legs', async () => {
     const snapshot = await snapshotOf({
       trips: [

@@ -20,7 +20,7 @@ export interface RowWords {
   readonly place: string;
   readonly name: string;
   readonly via: string | null;
-  /** One for each section where there are several: "27 to Portland". */
+  /** One for each section where their ends differ: "27 to Portland". */
   readonly sections: readonly { text: string; spoken: string }[];
   /** The whole row as one sentence. */
   readonly spoken: string;
@@ -50,7 +50,7 @@ export function wordRow(
     place: kind === 'departures' ? place : t('board.from', { place }),
     name,
     via,
-    sections: (sections.length > 1 ? sections : []).map(({ train, end }) => {
+    sections: (ends.length > 1 ? sections : []).map(({ train, end }) => {
       const named = (label: string): string =>
         t(`board.section.${kind}`, { train: label, place: shortName(end) });
       return {

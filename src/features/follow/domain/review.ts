@@ -3,10 +3,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { type Clock, DAY, HOUR, MINUTE } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
 import type { SavedStore } from '@/core/storage';
-import { namedRun } from '@/features/timetable/domain';
 import {
   type MarketCode,
   MARKETS,
+  namedRun,
   type Snapshot,
 } from '@/features/timetable/domain';
 

@@ -69,8 +69,15 @@ export function labelLayers(
     ),
     'text-padding': 4,
     // Steps aside for a train before it gives up its place.
-    'text-variable-anchor': ['center', 'top', 'bottom'],
-    'text-radial-offset': 0.8,
+    'text-variable-anchor': [
+      'step',
+      ['zoom'],
+      // From this far, a name to one side would lie in another state.
+      ['literal', ['center', 'top', 'bottom']],
+      4,
+      ['literal', ['center', 'top', 'bottom', 'left', 'right']],
+    ],
+    'text-radial-offset': 1.1,
   });
   const countries = names('countries', region, land, {
     'text-font': MAP_FONTS.semiBold,

@@ -61,8 +61,11 @@ export const dotWith = (dots: readonly Dot[], run: Run): Dot | undefined =>
 /** A dot's `rank` property, which sets its size and what it is drawn over. */
 export const RANK = { faded: 0, plain: 1, chosen: 2 } as const;
 
-/** Gives the dots as GeoJSON text, with the chosen one standing out. */
-export type DotPainter = (dots: readonly Dot[], chosen?: Dot) => string;
+/**
+ * Gives the dots as GeoJSON text, with the chosen one standing out. With null,
+ * the chosen train is not under way, and all of them fade.
+ */
+export type DotPainter = (dots: readonly Dot[], chosen?: Dot | null) => string;
 
 /**
  * Runs at each tick, so it keeps the properties that do not change as text.
@@ -95,7 +98,7 @@ export function createDotPainter(
 
   return (dots, chosen) => {
     const namesakes = namesakesAmong(timetable, dots);
-    const others = chosen ? RANK.faded : RANK.plain;
+    const others = chosen === undefined ? RANK.plain : RANK.faded;
     const features = new Array<string>(dots.length);
     for (let i = 0; i < dots.length; i++) {
       const dot = dots[i]!;

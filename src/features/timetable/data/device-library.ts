@@ -3,8 +3,10 @@ import Constants from 'expo-constants';
 import type { Clock } from '@/core/clock';
 
 import { MARKETS } from '../domain/markets/markets';
-import type { TimetableLibrary } from '../domain/supply/library';
-import { createTimetableLibrary } from '../domain/supply/library';
+import {
+  createTimetableLibrary,
+  type TimetableLibrary,
+} from '../domain/supply/library';
 import { loadBundledRail } from './bundled-rail';
 import { createFeedHost } from './feed-host';
 import { createFileStore } from './file-store';

@@ -1,5 +1,8 @@
-import type { NetworkState } from 'expo-network';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
 
 import type { Presence } from '../domain/supply/presence';

@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from '../domain/supply/file-store';
-import { createLocalLock } from '../domain/supply/file-store';
+import { createLocalLock, type FileStore } from '../domain/supply/file-store';
 
 /** Among the documents, because the system may empty its cache folder. */
 export function createFileStore(): FileStore {

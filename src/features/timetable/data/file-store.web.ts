@@ -1,7 +1,6 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import type { FileStore } from '../domain/supply/file-store';
-import { createLocalLock } from '../domain/supply/file-store';
+import { createLocalLock, type FileStore } from '../domain/supply/file-store';
 
 export function createFileStore(): FileStore {
   const store = createStore('timetables', 'files');

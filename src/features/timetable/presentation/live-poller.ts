@@ -1,8 +1,7 @@
 import type { Clock } from '@/core/clock';
 
 import type { Snapshot, Timetable } from '../domain';
-import type { MarketSupply } from '../domain/supply/library';
-import { liveExpiresAt } from '../domain/supply/library';
+import { liveExpiresAt, type MarketSupply } from '../domain/supply/library';
 
 /** Pairs one timetable with its newest live data. */
 export interface LivePoller {

@@ -1,10 +1,8 @@
 import { backOffSec } from '@/core/back-off';
-import type { Clock } from '@/core/clock';
-import { DAY, MINUTE } from '@/core/clock';
+import { type Clock, DAY, MINUTE } from '@/core/clock';
 
 import type { FeedFailure } from '../domain/feed-failure';
-import type { MarketSupply } from '../domain/supply/library';
-import { EMPTY_STOCK } from '../domain/supply/library';
+import { EMPTY_STOCK, type MarketSupply } from '../domain/supply/library';
 import type { Stock } from '../domain/supply/stock';
 import type { Job } from '../domain/supply/supply-deps';
 import { isOffline } from '../domain/supply/to-failure';

@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { DAY, MINUTE } from '@/core/clock';
 import { Banner, LoadingBar } from '@/core/components';
-import type { Locale } from '@/core/i18n';
-import { useLocale } from '@/core/i18n';
+import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { deviceWallClock, useNow } from '@/core/time';
 
-import type { Market } from '../domain';
-import { coverageAt } from '../domain';
+import { coverageAt, type Market } from '../domain';
 import { MEGABYTE } from '../domain/supply/bytes';
 import type { Ready } from './timetable-state';
 import type { TimetableStore } from './timetable-store';

@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/shallow';
-import type { StoreApi } from 'zustand/vanilla';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/core/clock';
 import type { Toasts } from '@/core/toast/toasts';
@@ -12,10 +11,8 @@ import type { Held } from '../domain/supply/stock';
 import { inForce } from '../domain/supply/succession';
 import { isOffline } from '../domain/supply/to-failure';
 import { createAlarm } from './alarm';
-import type { LivePoller } from './live-poller';
-import { createLivePoller } from './live-poller';
-import type { Refresher } from './refresher';
-import { createRefresher } from './refresher';
+import { createLivePoller, type LivePoller } from './live-poller';
+import { createRefresher, type Refresher } from './refresher';
 import type { TimetableState } from './timetable-state';
 
 export interface TimetableStoreDeps {

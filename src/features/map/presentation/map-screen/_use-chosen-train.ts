@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { useSnapshotIfReady } from '@/features/timetable';
 import {
+  namedRun,
   type Position,
   progressOf,
   type Station,
 } from '@/features/timetable/domain';
-import { namedRun } from '@/features/timetable/domain';
 
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { pieceInUse, pieceText, routeOf, routeText } from '../../domain/route';

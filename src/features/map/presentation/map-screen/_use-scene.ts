@@ -57,7 +57,8 @@ export function useScene(
     () => timetable && createDotPainter(timetable, weekdayShort),
     [timetable, weekdayShort]
   );
-  const chosenRun = chosen.position?.run;
+  const chosenRun =
+    chosen.position?.run ?? (chosen.stations.length > 0 ? null : undefined);
   const dotsText = useMemo(
     () => paint?.(dots, chosenRun && dotWith(dots, chosenRun)) ?? NO_FEATURES,
     [paint, dots, chosenRun]

@@ -5,13 +5,17 @@ import { DAY, HOUR } from '@/core/clock';
 import { metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
-import type { Day } from '../days';
-import { weekdayOf } from '../days';
+import { type Day, weekdayOf } from '../days';
 import type { Correction } from '../schedule';
 import { remember } from './collections';
 import { firstDayIn, hasDay } from './day-sets';
-import type { Course, DraftStation, DraftTrip } from './draft';
-import { departureOf, shifted } from './draft';
+import {
+  type Course,
+  departureOf,
+  type DraftStation,
+  type DraftTrip,
+  shifted,
+} from './draft';
 import { eachPaced } from './paced';
 
 const ARIZONA = new Set(['BEN', 'FLG', 'KNG', 'MRC', 'TUS', 'WLO', 'YUM']);

@@ -8,8 +8,7 @@ import type {
   ScheduleTrip,
   TripLink,
 } from '../schedule';
-import type { HopCounts, Track } from '../track/track';
-import { hopLength } from '../track/track';
+import { type HopCounts, hopLength, type Track } from '../track/track';
 import type { Itinerary, LaidTrack } from '../track/track-request';
 import { ListPool, remember, rememberPairs } from './collections';
 import { firstDayIn, lastDayIn, slide } from './day-sets';

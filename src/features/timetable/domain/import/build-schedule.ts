@@ -1,12 +1,10 @@
 import { FeedRefusal } from '../feed-failure';
 import { MARKETS } from '../markets/markets';
 import { PLAIN_PROFILE, PROFILES } from '../markets/profiles';
-import type { Schedule } from '../schedule';
-import { CORRECTIONS } from '../schedule';
+import { CORRECTIONS, type Schedule } from '../schedule';
 import { layTrack } from '../track/lay-track';
 import { correctAmtrak } from './amtrak-corrections';
-import type { TrackLayer } from './assemble';
-import { assemble } from './assemble';
+import { assemble, type TrackLayer } from './assemble';
 import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
 import { visitFeeds } from './files/find-feeds';
@@ -16,8 +14,7 @@ import { joinStations } from './join-stations';
 import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';
 import { compareText } from './paced';
-import type { Feed } from './read-feed';
-import { readFeed } from './read-feed';
+import { type Feed, readFeed } from './read-feed';
 import type { Reading } from './reading';
 
 interface SourcedFeed extends Feed {

@@ -1,7 +1,6 @@
 import type { Pacer } from '@/core/pacer';
 
-import type { Day } from '../days';
-import { parseDay, weekdayOf } from '../days';
+import { type Day, parseDay, weekdayOf } from '../days';
 import { addTo } from './collections';
 import { firstDayIn } from './day-sets';
 import type { DaySet } from './draft';

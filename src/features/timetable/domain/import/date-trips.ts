@@ -2,8 +2,7 @@ import type { Pacer } from '@/core/pacer';
 
 import type { Day } from '../days';
 import type { CallLabels } from '../schedule';
-import type { Calendar } from './calendar';
-import { buildCalendar } from './calendar';
+import { buildCalendar, type Calendar } from './calendar';
 import { addTo, remember, rememberPairs } from './collections';
 import { isWithin, overlap, within, without } from './day-sets';
 import type { Course, DaySet, DraftTrip, FeedTrip } from './draft';

@@ -10,8 +10,12 @@ import {
   within,
   without,
 } from './day-sets';
-import type { Course, DraftLink, DraftTrip } from './draft';
-import { departureOf } from './draft';
+import {
+  type Course,
+  departureOf,
+  type DraftLink,
+  type DraftTrip,
+} from './draft';
 import { eachPaced } from './paced';
 import type { Reading } from './reading';
 

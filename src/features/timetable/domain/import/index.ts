@@ -1,7 +1,10 @@
 import { ResultAsync } from 'neverthrow';
 
-import type { FeedFailure, FeedFailureCode } from '../feed-failure';
-import { FeedRefusal } from '../feed-failure';
+import {
+  type FeedFailure,
+  type FeedFailureCode,
+  FeedRefusal,
+} from '../feed-failure';
 import { packSchedule } from '../packed/pack';
 import type { Schedule } from '../schedule';
 import { buildSchedule } from './build-schedule';

@@ -5,8 +5,15 @@ import type { Pacer } from '@/core/pacer';
 
 import { addTo } from './collections';
 import { addDays, overlap, slide, within } from './day-sets';
-import type { Course, DaySet, DraftTrip, FeedTrip } from './draft';
-import { arrivalOf, departureOf, lastStationOf } from './draft';
+import {
+  arrivalOf,
+  type Course,
+  type DaySet,
+  departureOf,
+  type DraftTrip,
+  type FeedTrip,
+  lastStationOf,
+} from './draft';
 import { compareText, eachPaced } from './paced';
 
 /** A train that stands longer is put away, not waiting with its passengers. */

@@ -2,8 +2,7 @@ import type { Pacer } from '@/core/pacer';
 
 import { addTo, ListPool } from './collections';
 import { addDays, firstDayIn } from './day-sets';
-import type { DraftTrip } from './draft';
-import { departureOf } from './draft';
+import { departureOf, type DraftTrip } from './draft';
 import { compareText, eachPaced, sortPaced } from './paced';
 
 /** Numbers values by identity. */

@@ -1,28 +1,25 @@
 import type { Profile } from '../markets/profile';
 import { PLAIN_PROFILE } from '../markets/profiles';
-import type { MirrorExtras } from '../mirror/read-mirror';
-import { MIRROR_PROFILE, readMirrorExtras } from '../mirror/read-mirror';
+import {
+  MIRROR_PROFILE,
+  type MirrorExtras,
+  readMirrorExtras,
+} from '../mirror/read-mirror';
 import { addTo, TextPool } from './collections';
 import { callChecker } from './courses';
-import type { DraftShape, FeedTrip } from './draft';
-import { departureOf, shifted } from './draft';
+import { departureOf, type DraftShape, type FeedTrip, shifted } from './draft';
 import type { FeedTables } from './files/feed-tables';
 import { eachPaced } from './paced';
-import type { About } from './tables/about';
-import { readAbout } from './tables/about';
+import { type About, readAbout } from './tables/about';
 import { readFrequencies } from './tables/frequencies';
 import { readPlatformOverrides } from './tables/platform-overrides';
 import { readRoutes } from './tables/routes';
-import type { Service } from './tables/services';
-import { readServices } from './tables/services';
+import { readServices, type Service } from './tables/services';
 import { readShapes } from './tables/shapes';
 import { readStopTimes } from './tables/stop-times';
-import type { Stop } from './tables/stops';
-import { readStops } from './tables/stops';
-import type { Transfer } from './tables/transfers';
-import { readTransfers } from './tables/transfers';
-import type { TripRow } from './tables/trips';
-import { readTrips } from './tables/trips';
+import { readStops, type Stop } from './tables/stops';
+import { readTransfers, type Transfer } from './tables/transfers';
+import { readTrips, type TripRow } from './tables/trips';
 
 export interface Feed extends About {
   /** The profile that it was read by. */

@@ -1,5 +1,4 @@
-import type { Day } from '../days';
-import { formatDay, weekdayOf } from '../days';
+import { type Day, formatDay, weekdayOf } from '../days';
 import { firstDayIn, hasDay, lastDayIn } from '../import/day-sets';
 import { WEEKDAY_COLUMNS } from '../import/tables/services';
 import type { Row } from './gtfs-zip';

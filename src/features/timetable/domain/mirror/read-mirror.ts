@@ -5,10 +5,8 @@ import type { DraftShape } from '../import/draft';
 import type { FeedTables } from '../import/files/feed-tables';
 import type { Profile } from '../markets/profile';
 import { PLAIN_PROFILE } from '../markets/profiles';
-import type { Sections } from '../packed/sections';
-import { readSections } from '../packed/sections';
-import type { Correction } from '../schedule';
-import { CORRECTIONS } from '../schedule';
+import { readSections, type Sections } from '../packed/sections';
+import { type Correction, CORRECTIONS } from '../schedule';
 import { ORIGINS_TABLE, TRACK_FILE, TRACK_FORMAT } from './mirror-format';
 
 export const MIRROR_PROFILE: Profile = {

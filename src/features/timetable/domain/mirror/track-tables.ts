@@ -1,7 +1,6 @@
 import { writeSections } from '../packed/sections';
 import type { Schedule } from '../schedule';
-import type { HopRef, Track } from '../track/track';
-import { HOP_SOURCES, walkHop } from '../track/track';
+import { HOP_SOURCES, type HopRef, type Track, walkHop } from '../track/track';
 import type { Row, Table } from './gtfs-zip';
 import { TRACK_FILE, TRACK_FORMAT } from './mirror-format';
 

@@ -1,15 +1,17 @@
 import { ListPool, remember } from '../import/collections';
 import { SAMPLE_FEED_ID } from '../import/import-request';
 import type { Market } from '../markets/market';
-import type { Schedule } from '../schedule';
-import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule';
+import {
+  ESTIMATED_TIME,
+  NO_DROP_OFF,
+  NO_PICKUP,
+  type Schedule,
+} from '../schedule';
 import { calendarTables } from './calendar-tables';
-import type { Row, Table } from './gtfs-zip';
-import { zipPieces } from './gtfs-zip';
+import { type Row, type Table, zipPieces } from './gtfs-zip';
 import { MIRROR_FORMAT, ORIGINS_TABLE } from './mirror-format';
 import { inOneZone } from './one-zone';
-import type { StopTables } from './stop-tables';
-import { stopTables, uniqueIds } from './stop-tables';
+import { type StopTables, stopTables, uniqueIds } from './stop-tables';
 import { trackFiles } from './track-tables';
 
 const RAIL = 2;

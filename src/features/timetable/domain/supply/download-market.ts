@@ -1,10 +1,12 @@
 import { FeedRefusal } from '../feed-failure';
 import type { Market } from '../markets/market';
-import type { SizeConsent } from './download-feed';
-import { ASK_ABOVE_BYTES, downloadFeed } from './download-feed';
+import {
+  ASK_ABOVE_BYTES,
+  downloadFeed,
+  type SizeConsent,
+} from './download-feed';
 import { zipSourcesOf } from './feed-addresses';
-import type { KeptZip } from './kept-zip';
-import { createPartSink } from './kept-zip';
+import { createPartSink, type KeptZip } from './kept-zip';
 import type { MarketCache } from './market-cache';
 import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';

@@ -1,8 +1,7 @@
 import type { MarketCode } from '../markets/market';
 import type { FeedReport } from '../schedule';
 import type { FileStore } from './file-store';
-import type { KeptZip } from './kept-zip';
-import { partNames } from './kept-zip';
+import { type KeptZip, partNames } from './kept-zip';
 import { readSealedJson, writeSealedJson } from './sealed-file';
 
 /** Starts every file's name, so that no version touches another's files. */

@@ -1,7 +1,6 @@
 import { FeedRefusal } from '../feed-failure';
 import type { MarketCode } from '../markets/market';
-import type { KeptZip } from './kept-zip';
-import { openKeptZip } from './kept-zip';
+import { type KeptZip, openKeptZip } from './kept-zip';
 import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';
 

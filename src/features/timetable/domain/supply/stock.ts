@@ -1,11 +1,9 @@
 import { FeedRefusal } from '../feed-failure';
 import type { Market } from '../markets/market';
-import type { Timetable } from '../packed/timetable';
-import { openTimetable } from '../packed/timetable';
+import { openTimetable, type Timetable } from '../packed/timetable';
 import { downloadMarket } from './download-market';
 import type { KeptZip } from './kept-zip';
-import type { CacheEntry } from './market-cache';
-import { openMarketCache } from './market-cache';
+import { type CacheEntry, openMarketCache } from './market-cache';
 import { packZips } from './pack-zips';
 import { readSealed, writeSealed } from './sealed-file';
 import { stillNeeded } from './succession';

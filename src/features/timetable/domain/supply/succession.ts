@@ -1,5 +1,4 @@
-import type { Timetable } from '../packed/timetable';
-import { coverageAt } from '../packed/timetable';
+import { coverageAt, type Timetable } from '../packed/timetable';
 
 // A market's timetables are listed in the order of their download.
 

@@ -1,7 +1,10 @@
 import { HttpError } from '@/core/http/http';
 
-import type { FeedFailure, FeedFailureCode } from '../feed-failure';
-import { FeedRefusal } from '../feed-failure';
+import {
+  type FeedFailure,
+  type FeedFailureCode,
+  FeedRefusal,
+} from '../feed-failure';
 
 /** Names whatever was thrown; `otherwise` is for errors that carry no code. */
 export function toFailure(

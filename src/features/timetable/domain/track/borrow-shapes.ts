@@ -1,19 +1,26 @@
 import { joinArrays } from '@/core/typed-arrays';
 
 import { remember } from '../import/collections';
-import type { Course, Leg, Place } from './leg';
 import {
+  type Course,
+  type Leg,
   longestPath,
   OFFSET_WEIGHT,
   OTHER_SHAPE,
   pairKey,
+  type Place,
   shortestPath,
 } from './leg';
-import type { Coords } from './polyline';
-import { lastSpot, lengthOf, metresApart, reversed, spotAt } from './polyline';
+import {
+  type Coords,
+  lastSpot,
+  lengthOf,
+  metresApart,
+  reversed,
+  spotAt,
+} from './polyline';
 import { follow } from './proximity';
-import type { Pass, Shape } from './shape';
-import { reachOf } from './shape';
+import { type Pass, reachOf, type Shape } from './shape';
 
 /** A path changes shapes only at a place that both pass this near. */
 const JUNCTION_REACH = 250;

@@ -3,8 +3,7 @@ import type { Pacer } from '@/core/pacer';
 import { remember } from '../import/collections';
 import type { StoredHop } from './hop-store';
 import type { Place } from './leg';
-import type { Coords } from './polyline';
-import { lastSpot, metresApart, reversed } from './polyline';
+import { type Coords, lastSpot, metresApart, reversed } from './polyline';
 import { follow } from './proximity';
 import { HOP_SOURCES } from './track';
 

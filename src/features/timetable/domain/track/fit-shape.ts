@@ -1,7 +1,5 @@
-import type { HopCosts } from './cheapest-chain';
-import { cheapestChain } from './cheapest-chain';
-import type { Course } from './leg';
-import { shortestPath } from './leg';
+import { cheapestChain, type HopCosts } from './cheapest-chain';
+import { type Course, shortestPath } from './leg';
 import { metresApart } from './polyline';
 import type { Pass, Shape } from './shape';
 

@@ -1,12 +1,12 @@
 import { joinArrays } from '@/core/typed-arrays';
 
 import { remember } from '../import/collections';
-import type { Leg, Place } from './leg';
-import { OTHER_SHAPE, pairKey, RAIL_LINES } from './leg';
-import type { Box, Coords } from './polyline';
+import { type Leg, OTHER_SHAPE, pairKey, type Place, RAIL_LINES } from './leg';
 import {
+  type Box,
   boxOf,
   compareLists,
+  type Coords,
   lastSpot,
   lengthOf,
   measure,
@@ -16,10 +16,8 @@ import {
   startsOf,
 } from './polyline';
 import { follow } from './proximity';
-import type { Simplified } from './simplify';
-import { simplify } from './simplify';
-import type { HopCounts, HopRef, Track } from './track';
-import { HOP_SOURCES } from './track';
+import { type Simplified, simplify } from './simplify';
+import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from './track';
 
 const TOLERANCE = 4;
 /** A leg that stays this near a stored hop is that hop. */

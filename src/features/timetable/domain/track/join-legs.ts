@@ -1,10 +1,9 @@
 import { joinArrays } from '@/core/typed-arrays';
 
 import { remember } from '../import/collections';
-import type { Course, Leg } from './leg';
-import { STRAIGHT } from './leg';
-import type { Coords, Spot } from './polyline';
+import { type Course, type Leg, STRAIGHT } from './leg';
 import {
+  type Coords,
   cut,
   lastSpot,
   measure,
@@ -12,6 +11,7 @@ import {
   metresApart,
   pointAtMetres,
   reversed,
+  type Spot,
   spotAt,
   valueAt,
 } from './polyline';

@@ -4,8 +4,8 @@
  */
 import { joinArrays } from '@/core/typed-arrays';
 
-import type { Coords } from './polyline';
 import {
+  type Coords,
   lengthOf,
   metresApart,
   narrowingAt,

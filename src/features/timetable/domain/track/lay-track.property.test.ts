@@ -2,8 +2,12 @@ import fc from 'fast-check';
 
 import { metresBetween } from '@/core/geo';
 
-import type { Km, Sketch } from '../../../../../test/track-sketch';
-import { degrees, laySketch } from '../../../../../test/track-sketch';
+import {
+  degrees,
+  type Km,
+  laySketch,
+  type Sketch,
+} from '../../../../../test/track-sketch';
 import { hopLength, pointOnHop } from './track';
 
 const RUNS = { seed: 20270106, numRuns: 200 };

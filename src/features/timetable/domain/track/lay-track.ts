@@ -10,19 +10,17 @@ import { LegJoiner } from './join-legs';
 import { withoutKinks, withoutStubs } from './kinks';
 import { settleLeaps } from './leaps';
 import type { Course, Place } from './leg';
-import type { Coords, Spot } from './polyline';
-import { compareLists } from './polyline';
+import { compareLists, type Coords, type Spot } from './polyline';
 import { RailRouter } from './rail-router';
 import { Shape } from './shape';
-import type { HopRef } from './track';
-import { MICRODEGREES } from './track';
-import type {
-  LaidTrack,
-  RailLoader,
-  RailRegion,
-  TrackRequest,
+import { type HopRef, MICRODEGREES } from './track';
+import {
+  type LaidTrack,
+  type RailLoader,
+  type RailRegion,
+  railRegionAt,
+  type TrackRequest,
 } from './track-request';
-import { railRegionAt } from './track-request';
 
 interface PlannedCourse extends Course {
   readonly itinerary: number;

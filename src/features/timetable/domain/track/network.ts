@@ -1,7 +1,11 @@
 import type { Bounds } from '@/core/geo';
 
-import type { Track } from './track';
-import { isApproximate, MICRODEGREES, significanceFor } from './track';
+import {
+  isApproximate,
+  MICRODEGREES,
+  significanceFor,
+  type Track,
+} from './track';
 
 /** Longitude and latitude pairs, as in a GeoJSON LineString. */
 export type NetworkLine = [number, number][];

@@ -1,5 +1,9 @@
-import type { Coords, Spot } from './polyline';
-import { METRES_PER_UNIT, narrowingAt } from './polyline';
+import {
+  type Coords,
+  METRES_PER_UNIT,
+  narrowingAt,
+  type Spot,
+} from './polyline';
 
 /** A place where a line stops nearing a spot and starts to leave it. */
 export interface Approach {

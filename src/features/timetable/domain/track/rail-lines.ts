@@ -4,8 +4,7 @@ import { joinArrays } from '@/core/typed-arrays';
 
 import { writeSections } from '../packed/sections';
 import { linesOf } from './geojson-lines';
-import type { Coords } from './polyline';
-import { boxOf, lengthOf, startsOf } from './polyline';
+import { boxOf, type Coords, lengthOf, startsOf } from './polyline';
 import { RAIL_FORMAT } from './rail-format';
 import { simplify } from './simplify';
 

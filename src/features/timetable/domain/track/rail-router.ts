@@ -4,17 +4,21 @@ import type { Pacer } from '@/core/pacer';
 
 import { remember } from '../import/collections';
 import { readSections } from '../packed/sections';
-import type { HopCosts } from './cheapest-chain';
-import { cheapestChain } from './cheapest-chain';
+import { cheapestChain, type HopCosts } from './cheapest-chain';
 import { withoutKinks } from './kinks';
-import type { Course, Leg, Place } from './leg';
-import { longestPath, pairKey, RAIL_LINES, shortestPath } from './leg';
+import {
+  type Course,
+  type Leg,
+  longestPath,
+  pairKey,
+  type Place,
+  RAIL_LINES,
+  shortestPath,
+} from './leg';
 import { boxAround, measure, metresApart, reversed, valueAt } from './polyline';
 import { approaches } from './proximity';
-import type { RailGraph } from './rail-format';
-import { edgeCoords, RAIL_FORMAT } from './rail-format';
-import type { Berth, RailPath } from './rail-search';
-import { RailSearch } from './rail-search';
+import { edgeCoords, RAIL_FORMAT, type RailGraph } from './rail-format';
+import { type Berth, type RailPath, RailSearch } from './rail-search';
 
 /** A stop this near fits a rail line. */
 const REACH = 3000;

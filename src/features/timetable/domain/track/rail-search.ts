@@ -3,10 +3,15 @@ import FlatQueue from 'flatqueue';
 import { joinArrays } from '@/core/typed-arrays';
 
 import { OFFSET_WEIGHT } from './leg';
-import type { Coords, Spot } from './polyline';
-import { cut, METRES_PER_UNIT, narrowingAt, reversed } from './polyline';
-import type { RailGraph } from './rail-format';
-import { edgeCoords } from './rail-format';
+import {
+  type Coords,
+  cut,
+  METRES_PER_UNIT,
+  narrowingAt,
+  reversed,
+  type Spot,
+} from './polyline';
+import { edgeCoords, type RailGraph } from './rail-format';
 import type { Pass } from './shape';
 
 /** A place on an edge at which a train could call at a station. */

@@ -1,10 +1,15 @@
 import { remember } from '../import/collections';
-import type { Leg, Place } from './leg';
-import { OWN_SHAPE } from './leg';
-import type { Box, Coords } from './polyline';
-import { boxAround, boxOf, cut, measure, valueAt } from './polyline';
-import type { Approach } from './proximity';
-import { approaches } from './proximity';
+import { type Leg, OWN_SHAPE, type Place } from './leg';
+import {
+  type Box,
+  boxAround,
+  boxOf,
+  type Coords,
+  cut,
+  measure,
+  valueAt,
+} from './polyline';
+import { type Approach, approaches } from './proximity';
 
 /** A stop this near fits a shape. */
 const REACH = 2000;

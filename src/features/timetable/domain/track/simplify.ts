@@ -1,5 +1,4 @@
-import type { Coords } from './polyline';
-import { METRES_PER_UNIT, narrowingAt } from './polyline';
+import { type Coords, METRES_PER_UNIT, narrowingAt } from './polyline';
 import { END_SIGNIFICANCE } from './track';
 
 export interface Simplified {

@@ -1,5 +1,4 @@
-import type { LatLon } from '@/core/geo';
-import { RADIANS_PER_DEGREE } from '@/core/geo';
+import { type LatLon, RADIANS_PER_DEGREE } from '@/core/geo';
 
 import type { Sections } from '../packed/sections';
 

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { FeedRefusal } from '../../feed-failure';
 import { detach } from '../collections';
 import type { Reading } from '../reading';
-import type { Cells } from './csv';
-import { cell, RowSplitter } from './csv';
+import { cell, type Cells, RowSplitter } from './csv';
 import type { ZipMember } from './zip-directory';
 import { streamMember, unpackMember } from './zip-member';
 

@@ -3,8 +3,7 @@ import type { ByteSource } from '../import-request';
 import { compareText } from '../paced';
 import type { Reading } from '../reading';
 import { FeedTables } from './feed-tables';
-import type { ZipMember } from './zip-directory';
-import { listZip } from './zip-directory';
+import { listZip, type ZipMember } from './zip-directory';
 import { openMember } from './zip-member';
 
 const REQUIRED_TABLES = [

@@ -1,8 +1,6 @@
-import type { Day } from '../../days';
-import { parseDay } from '../../days';
+import { type Day, parseDay } from '../../days';
 import { FeedRefusal } from '../../feed-failure';
-import type { TextPool } from '../collections';
-import { detach } from '../collections';
+import { detach, type TextPool } from '../collections';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { parseCount, withoutPoint } from './values';

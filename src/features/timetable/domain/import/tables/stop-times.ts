@@ -1,7 +1,6 @@
 import { NO_DROP_OFF, NO_PICKUP } from '../../schedule';
 import { ListPool, TextPool } from '../collections';
-import type { Cells } from '../files/csv';
-import { cell, columnReader } from '../files/csv';
+import { cell, type Cells, columnReader } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import { eachPaced } from '../paced';
