@@ -1,0 +1,28 @@
+import { atKm, buildFeed } from '../test/feed-builder';
+import { expect, test } from './support';
+
+const FEED = buildFeed({
+  agency: 'Amtrak',
+  shapes: { line: [atKm(0), atKm(10)] },
+  trips: [{ calls: 'A 12:00, B 13:00', shape: 'line' }],
+});
+
+test('a cached launch to a board loads no importer, map library or 3D view', async ({
+  page,
+  app,
+}) => {
+  const scripts: string[] = [];
+  page.on('request', (request) => {
+    const name = /\/([^/]+)-\w{32}\.js$/.exec(request.url())?.[1];
+    if (name && !name.startsWith('__')) scripts.push(name);
+  });
+  const row = page.getByTestId('board-row').first();
+  await app.serveFeed('US', FEED);
+  await app.open('/station?market=US&id=A', { at: '2026-06-10T14:30:00Z' });
+  await expect(row).toBeVisible();
+  expect(scripts.splice(0)).toEqual(['entry', 'index']);
+
+  await page.reload();
+  await expect(row).toBeVisible();
+  expect(scripts).toEqual(['entry']);
+});
