@@ -4,7 +4,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 import { ResultAsync } from 'neverthrow';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Clock } from '@/core/clock';
 import { HOUR, systemClock } from '@/core/clock';
