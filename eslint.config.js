@@ -31,6 +31,11 @@ const MISSING_IN_HERMES = [
   ),
 ].map((entry) => ({ ...entry, message: 'Hermes lacks this built-in.' }));
 
+const WHOLE_ZOD = {
+  selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier',
+  message: 'Use `import * as z`, or the command line bundles all of zod.',
+};
+
 const ban = (regex, message) => ({ regex, message });
 
 const restrict = (files, patterns) => ({
@@ -101,6 +106,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-syntax': ['error', WHOLE_ZOD],
       '@typescript-eslint/explicit-function-return-type': [
         'error',
         { allowExpressions: true },
@@ -115,6 +121,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'WebAssembly', 'Worker', 'Iterator'],
       'no-restricted-syntax': [
         'error',
+        WHOLE_ZOD,
         {
           selector:
             'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',

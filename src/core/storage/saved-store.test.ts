@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { memorySaving } from '../../../test/memory-storage';
 import { createTranslator } from '../i18n/translator';

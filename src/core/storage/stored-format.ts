@@ -1,5 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Stored under `key` as the JSON `{"version": n, "data": …}`. */
 export interface StoredFormat<T> {

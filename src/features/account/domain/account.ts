@@ -1,5 +1,5 @@
 import { ResultAsync } from 'neverthrow';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { backOffSec } from '@/core/back-off';
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MARKET_CODES, runPath } from '@/features/timetable/domain';
 

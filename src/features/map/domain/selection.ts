@@ -1,5 +1,5 @@
 import { fromThrowable } from 'neverthrow';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { RunName } from '@/features/timetable/domain';
 

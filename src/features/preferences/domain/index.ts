@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
 import { MARKET_CODES } from '@/features/timetable/domain';
