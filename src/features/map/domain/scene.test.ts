@@ -97,6 +97,12 @@ test('the network tells a straight guess from track', () => {
   expect(guess.geometry.coordinates.map((line) => line[0][1])).toEqual([45]);
 });
 
+test('all dots fade behind a train that is not under way', () => {
+  const paint = createDotPainter(snapshot.timetable, String);
+  const features = featuresOf(paint(dotsAt(snapshot, noon), null));
+  expect(features.map((it) => it.properties.rank)).toEqual([0, 0, 0, 0, 0]);
+});
+
 describe('a route', () => {
   const parts = (shot, name, now) => {
     const trainRun = namedRun(shot, name);
@@ -120,11 +126,11 @@ describe('a route', () => {
 
   test('is parted exactly at the train, whichever piece it is on', async () => {
     const zigzag = Array.from({ length: 700 }, (_, i) => [
-      (i % 2) / 1000,
+      (i % 2) * 0.0003,
       i / 1000,
     ]);
     const timetable = await importFixture({
-      stops: { A: { lat: 0, lon: 0 }, B: { lat: 0.001, lon: 0.699 } },
+      stops: { A: { lat: 0, lon: 0 }, B: { lat: 0.0003, lon: 0.699 } },
       shapes: { zigzag },
       trips: [{ number: '1', shape: 'zigzag', calls: 'A 12:00, B 13:00' }],
     });
