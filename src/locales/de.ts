@@ -12,7 +12,7 @@ export const de: Messages = {
     done: 'Fertig',
     loading: 'Lädt',
     now: 'Jetzt',
-    retry: 'Erneut',
+    retry: 'Wiederholen',
     save: 'Speichern',
     tabs: {
       home: 'Start',
@@ -482,7 +482,7 @@ export const de: Messages = {
   },
   follow: {
     follow: 'Folgen',
-    unfollow: 'Nicht folgen',
+    unfollow: 'Entfolgen',
     unfollowTrain: '{train} nicht mehr folgen',
     bell: 'Über diesen Zug benachrichtigen',
     heading: 'Verfolgte Züge',

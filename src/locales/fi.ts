@@ -387,7 +387,7 @@ export const fi: Messages = {
     placeholder: {
       number: 'Junan numero',
       route: 'Reitin nimi tai pääteasemat',
-      station: 'Asema, kaupunki tai tunnus',
+      station: 'Asema, paikka tai koodi',
     },
     busiest: 'Vilkkaimmat asemat',
     keepTyping: 'Kirjoita vähintään 2 merkkiä',

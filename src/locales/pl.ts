@@ -87,7 +87,7 @@ export const pl: Messages = {
         'sobota',
         'niedziela',
       ],
-      weekdaysShort: ['pon.', 'wt.', 'śr.', 'czw.', 'pt.', 'sob.', 'niedz.'],
+      weekdaysShort: ['pon.', 'wt.', 'śr.', 'czw.', 'pt.', 'sob.', 'ndz.'],
       months: [
         'styczeń',
         'luty',
@@ -432,7 +432,7 @@ export const pl: Messages = {
     swap: 'Zamień stacje',
     timeMeans: 'Godzina dotyczy',
     departAfter: 'Odjazd po',
-    arriveBy: 'Przyjazd do',
+    arriveBy: 'Przyjazd przed',
     timeAt: 'Czas lokalny: {station} ({zone})',
     sameStation: 'Wybierz dwie różne stacje',
     unknownStation: 'Tej stacji nie ma w rozkładzie. Wybierz inną.',

@@ -22,6 +22,7 @@ export function Tag({ label, tone = 'muted' }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.hair,
     borderRadius: radius.tag,

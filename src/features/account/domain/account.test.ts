@@ -52,7 +52,7 @@ afterEach(async () => {
 });
 
 describe('the app against the registry', () => {
-  it('registers at sign-in and unregisters at sign-out', async () => {
+  it('check 9: registers at sign-in and unregisters at sign-out', async () => {
     const account = launch();
     await account.signIn();
     await account.flush();

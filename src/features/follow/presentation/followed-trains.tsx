@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/core/components';
 import { useLocale, useT } from '@/core/i18n';
+import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 import { namedRun, runPath } from '@/features/timetable/domain';
@@ -116,7 +117,7 @@ export function FollowedTrains(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
   row: { flex: 1 },
   tag: { alignSelf: 'flex-start' },
 });
