@@ -1,0 +1,1 @@
+export { keepQueryEncoded as redirectSystemPath } from '@/core/shell/system-link';
