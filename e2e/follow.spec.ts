@@ -103,7 +103,9 @@ test('a notification opens its train from another market', async ({
   await press(page, 'Follow');
   await expect(page.getByText(/Reminder on/)).toBeVisible();
   await page.goto('/station?market=CA&id=X');
-  await expect(page.getByText('Coast 101').first()).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'X', exact: true })
+  ).toBeVisible();
   await app.setTime(at('09:45'));
   await page.clock.fastForward('01:01');
   await expect.poll(() => shownIn(page)).toHaveLength(1);
