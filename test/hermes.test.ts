@@ -1,7 +1,8 @@
 /** The timetable code gives the same answers in a Hermes VM as in Node. */
 import { hasHermes, runInHermes } from '../bench/hermes/run-in-hermes';
 import { readJob } from '../bench/read-job';
-import { runQueries, sourceOf, timeImport } from '../bench/suite/run-suite';
+import { runQueries } from '../bench/suite/run-queries';
+import { sourceOf, timeImport } from '../bench/suite/time-import';
 import { packLines } from '../src/features/timetable/domain/track/rail-lines';
 import { atKm, buildFeed } from './feed-builder';
 import { buildLive, epochOf } from './live-builder';
@@ -16,7 +17,8 @@ const comparable = ({ answers, trains }) =>
 async function expectSameAnswers(timedJob) {
   const job = { ...timedJob, isTimed: false };
   const inHermes = runInHermes(job);
-  const inNode = runQueries(await timeImport(sourceOf(job)), job);
+  const { packed } = await timeImport(sourceOf(job));
+  const inNode = runQueries(packed, job);
   expect(inNode.trains).toBeGreaterThan(0);
   expect(comparable(await inHermes)).toEqual(comparable(inNode));
 }
