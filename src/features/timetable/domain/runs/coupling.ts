@@ -54,6 +54,10 @@ export function areCoupled(
   offset: 0 | -1
 ): boolean {
   if (!sharesHop(timetable, a, b, offset)) return false;
+  // Some feeds list one train twice, whole and in part.
+  const { tripNumber } = timetable.columns;
+  const number = tripNumber[a.run.trip];
+  if (number && number === tripNumber[b.run.trip]) return true;
   let [first, last]: [number, number] = [offset, offset];
   const isEnough = (): boolean =>
     last - first + 1 >= SHARED_HOPS &&

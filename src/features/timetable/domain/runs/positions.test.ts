@@ -72,6 +72,16 @@ it('draws coupled sections as one dot until they part', async () => {
   expect(dots('12:15')).toEqual(['7', '9', '27']);
 });
 
+it('draws a train that is listed twice as one dot, on a single hop too', async () => {
+  const feed = await open({
+    trips: [
+      { number: '7', calls: 'A 10:00, B 10:10, C 12:00' },
+      { number: '7', calls: 'A 10:00, B 10:10' },
+    ],
+  });
+  expect(gatherDots(feed, trainsAt(feed, at('10:05')))).toHaveLength(1);
+});
+
 it.each([
   ['for a few minutes', 'A 10:00, B 10:04, C 10:08'],
   ['from other platforms', 'A 10:00 @1, B 10:30 @1, C 11:00 @1'],

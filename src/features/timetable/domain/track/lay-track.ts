@@ -12,7 +12,7 @@ import { settleLeaps } from './leaps';
 import type { Course, Place } from './leg';
 import { compareLists, type Coords, type Spot } from './polyline';
 import { RailRouter } from './rail-router';
-import { Shape } from './shape';
+import { LegPool, Shape } from './shape';
 import { type HopRef, MICRODEGREES } from './track';
 import {
   type LaidTrack,
@@ -54,12 +54,13 @@ async function shapesOf(
   const order = [...lines.keys()]
     .filter((line) => lines[line]!.length >= 4)
     .sort((a, b) => compareLists(lines[a]!, lines[b]!));
+  const pool = new LegPool();
   let last: Coords | undefined;
   for (const line of order) {
     if (pacer.isDue()) await pacer.rest();
     if (!last || compareLists(last, lines[line]!) !== 0) {
       last = lines[line]!;
-      shapes.push(new Shape(withoutStubs(withoutKinks(last))));
+      shapes.push(new Shape(withoutStubs(withoutKinks(last)), pool));
     }
     indexes[line] = shapes.length - 1;
   }

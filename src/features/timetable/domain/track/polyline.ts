@@ -37,16 +37,15 @@ export function metresApart(a: Spot, b: Spot): number {
 /** The cosine is reused while the latitude stays within about 200 m. */
 const SAME_LATITUDE = 2000;
 
-/** Metres from the start to each point. */
-export function measure(coords: Coords): Float64Array {
-  const metres = new Float64Array(coords.length / 2);
+/** The line's length, noting in `metres` how far along each point lies. */
+export function lengthOf(coords: Coords, metres?: Float64Array): number {
   const { sqrt } = Math;
   let lat = coords[0]!;
   let lon = coords[1]!;
   let reference = Infinity;
   let narrowing = 1;
   let total = 0;
-  for (let point = 1, count = metres.length; point < count; point++) {
+  for (let point = 1, count = coords.length / 2; point < count; point++) {
     const north = coords[point * 2]! - lat;
     const across = coords[point * 2 + 1]! - lon;
     const drift = lat + north / 2 - reference;
@@ -56,15 +55,29 @@ export function measure(coords: Coords): Float64Array {
     }
     const east = across * narrowing;
     total += sqrt(north * north + east * east);
-    metres[point] = total * METRES_PER_UNIT;
+    if (metres) metres[point] = total * METRES_PER_UNIT;
     lat += north;
     lon += across;
   }
+  return total * METRES_PER_UNIT;
+}
+
+/** Metres from the start to each point. */
+export function measure(coords: Coords): Float64Array {
+  const metres = new Float64Array(coords.length / 2);
+  lengthOf(coords, metres);
   return metres;
 }
 
-export function lengthOf(coords: Coords): number {
-  return measure(coords)[coords.length / 2 - 1]!;
+/** Metres from the start to a fractional point. */
+export function metresAt(coords: Coords, at: number): number {
+  const point = Math.floor(at);
+  const before = lengthOf(coords.subarray(0, point * 2 + 2));
+  if (point === at) return before;
+  return (
+    before +
+    (at - point) * metresApart(spotAt(coords, point), spotAt(coords, point + 1))
+  );
 }
 
 /** West, south, east and north, in millionths of a degree. */

@@ -114,7 +114,7 @@ export function packLines(
   return writeSections(RAIL_FORMAT, {
     edgePoints: startsOf(edges.map((edge) => edge.length / 2)),
     edgeNodes,
-    edgeMetres: edges.map(lengthOf),
+    edgeMetres: edges.map((edge) => lengthOf(edge)),
     pointCoords: joinArrays(Int32Array, edges),
     nodeCoords,
     nodeLinks: startsOf(links.map((list) => list.length)),

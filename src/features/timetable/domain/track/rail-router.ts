@@ -15,7 +15,7 @@ import {
   RAIL_LINES,
   shortestPath,
 } from './leg';
-import { boxAround, measure, metresApart, reversed, valueAt } from './polyline';
+import { boxAround, metresApart, metresAt, reversed } from './polyline';
 import { approaches } from './proximity';
 import { edgeCoords, RAIL_FORMAT, type RailGraph } from './rail-format';
 import { type Berth, type RailPath, RailSearch } from './rail-search';
@@ -181,13 +181,7 @@ export class RailRouter {
             const degree = graph.nodeLinks[node + 1]! - graph.nodeLinks[node]!;
             if (votes < degree) continue;
           }
-          const before = coords.subarray(0, (Math.ceil(at) + 1) * 2);
-          berths.push({
-            edge,
-            at,
-            offset,
-            metres: valueAt(measure(before), at),
-          });
+          berths.push({ edge, at, offset, metres: metresAt(coords, at) });
         }
       }
       return berths.sort((x, y) => x.offset - y.offset || x.edge - y.edge);

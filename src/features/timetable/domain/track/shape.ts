@@ -4,10 +4,11 @@ import {
   type Box,
   boxAround,
   boxOf,
+  compareLists,
   type Coords,
   cut,
-  measure,
-  valueAt,
+  lengthOf,
+  metresAt,
 } from './polyline';
 import { type Approach, approaches } from './proximity';
 
@@ -31,21 +32,44 @@ const overlaps = (a: Box, b: Box): boolean =>
 
 export const reachOf = (place: Place): Box => boxAround(place.spot, REACH);
 
+/** Most shapes repeat the stretches of others, which then become one leg. */
+export class LegPool {
+  private readonly byEnds = new Map<number, Leg[]>();
+
+  share(coords: Coords, isLeap: boolean): Leg {
+    const key = (coords[0]! + 31 * coords[coords.length - 1]!) & 0x3fffffff;
+    const alike = remember(this.byEnds, key, () => []);
+    let leg = alike.find(
+      (other) =>
+        other.isLeap === isLeap && compareLists(other.coords, coords) === 0
+    );
+    if (!leg) alike.push((leg = { origin: OWN_SHAPE, coords, isLeap }));
+    return leg;
+  }
+}
+
 /** A feed's shape, measured and indexed. */
 export class Shape {
-  private readonly metres: Float64Array;
   private readonly blocks: Box[] = [];
+  /** To the start of each block, and last to the shape's end. */
+  private readonly metres = [0];
   private readonly box: Box;
   private readonly passes = new Map<Place, readonly Pass[]>();
   private readonly legs = new Map<Pass, Map<Pass, Leg>>();
 
-  constructor(readonly coords: Coords) {
-    this.metres = measure(coords);
-    for (let i = 0; i < coords.length - 2; i += BLOCK * 2) {
-      this.blocks.push(boxOf(coords.subarray(i, i + BLOCK * 2 + 2)));
+  constructor(
+    readonly coords: Coords,
+    private readonly pool: LegPool
+  ) {
+    const corners: number[] = [];
+    for (let i = 0, total = 0; i < coords.length - 2; i += BLOCK * 2) {
+      const block = coords.subarray(i, i + BLOCK * 2 + 2);
+      const box = boxOf(block);
+      this.blocks.push(box);
+      this.metres.push((total += lengthOf(block)));
+      corners.push(box[1], box[0], box[3], box[2]);
     }
-    const corners = this.blocks.flatMap(([w, s, e, n]) => [s, w, n, e]);
-    this.box = boxOf(Int32Array.from(corners));
+    this.box = boxOf(new Int32Array(corners));
   }
 
   /** In the shape's order. `around` saves work when asking many shapes. */
@@ -57,25 +81,31 @@ export class Shape {
   legBetween(from: Pass, to: Pass): Leg {
     const legs = remember(this.legs, from, () => new Map());
     return remember(legs, to, () => {
-      const segments = this.metres.length - 1;
-      const usual = this.metres[segments]! / segments;
+      const usual =
+        this.metres[this.blocks.length]! / (this.coords.length / 2 - 1);
       const own = (to.metres - from.metres) / (to.at - from.at);
       const coords = cut(this.coords, from.at, to.at);
-      return { origin: OWN_SHAPE, coords, isLeap: own > usual * LEAP };
+      return this.pool.share(coords, own > usual * LEAP);
     });
   }
 
+  private metresAt(at: number): number {
+    const block = Math.floor(at / BLOCK);
+    const rest = this.coords.subarray(block * BLOCK * 2);
+    return this.metres[block]! + metresAt(rest, at - block * BLOCK);
+  }
+
   private find(place: Place, around: Box): Pass[] {
-    const { blocks, coords, metres } = this;
+    const { blocks, coords } = this;
     const found: Pass[] = [];
     for (let block = 0; block < blocks.length; block++) {
       if (!overlaps(blocks[block]!, around)) continue;
       const first = block * BLOCK;
       while (blocks[block + 1] && overlaps(blocks[block + 1]!, around)) block++;
-      const last = Math.min((block + 1) * BLOCK, metres.length - 1);
+      const last = Math.min((block + 1) * BLOCK, coords.length / 2 - 1);
       for (const near of approaches(coords, place.spot, REACH, first, last)) {
         const { at, offset } = near;
-        found.push({ at, offset, metres: valueAt(metres, at) });
+        found.push({ at, offset, metres: this.metresAt(at) });
       }
     }
     if (found.length <= MAX_PASSES) return found;

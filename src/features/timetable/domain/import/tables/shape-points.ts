@@ -3,87 +3,97 @@ import { joinArrays } from '@/core/typed-arrays';
 
 import type { Coords } from '../../track/polyline';
 import { simplify } from '../../track/simplify';
-import { sortPaced } from '../paced';
+import { sortPaced, stretchesPaced } from '../paced';
 
 /** A point this near the line between its neighbours adds nothing. */
 const THINNED_METRES = 1;
-/** Points that are thinned together. A block's last is the next one's first. */
+/** Points that are kept, and thinned, together. */
 const BLOCK = 256;
-/** Sequence, latitude and longitude. */
+/** A row is the sequence, latitude and longitude. */
 const WIDTH = 3;
+
+function copyCoords(rows: Int32Array, coords: Coords, start: number): void {
+  for (let at = 0, to = start; at < rows.length; at += WIDTH) {
+    coords[to++] = rows[at + 1]!;
+    coords[to++] = rows[at + 2]!;
+  }
+}
+
+function thin(rows: Int32Array): Coords {
+  const coords = new Int32Array((rows.length / WIDTH) * 2);
+  copyCoords(rows, coords, 0);
+  return coords.length > 4 ? simplify(coords, THINNED_METRES).coords : coords;
+}
+
+/** Puts the blocks' rows in sequence, in place. */
+async function sortRows(
+  blocks: readonly Int32Array[],
+  pacer: Pacer
+): Promise<void> {
+  const rows = joinArrays(Int32Array, blocks);
+  const order = await sortPaced(
+    Array.from({ length: rows.length / WIDTH }, (_, i) => i * WIDTH),
+    pacer,
+    (a, b) =>
+      rows[a]! - rows[b]! ||
+      rows[a + 1]! - rows[b + 1]! ||
+      rows[a + 2]! - rows[b + 2]!
+  );
+  await stretchesPaced(order.length, pacer, (first, end) => {
+    for (let i = first; i < end; i++) {
+      const block = blocks[Math.floor(i / BLOCK)]!;
+      for (let field = 0; field < WIDTH; field++) {
+        block[(i % BLOCK) * WIDTH + field] = rows[order[i]! + field]!;
+      }
+    }
+  });
+}
 
 /** A shape's points as they are read, in any order. */
 export class ShapePoints {
-  /** Out of order after some were thinned, so that they must be read again. */
-  isSpoilt = false;
-  private values = new Int32Array(WIDTH * 64);
-  private length = 0;
-  private isInOrder = true;
   private readonly thinned: Coords[] = [];
+  private readonly blocks: Int32Array[] = [];
+  private readonly open = new Int32Array(BLOCK * WIDTH);
+  private filled = 0;
+  private lastSequence = -1;
+  private isInOrder = true;
 
   /** With `thinsEarly`, points that come in order are thinned at once. */
   constructor(private readonly thinsEarly: boolean) {}
 
+  /** Out of order after some were thinned, so that they must be read again. */
+  get isSpoilt(): boolean {
+    return !this.isInOrder && this.thinned.length > 0;
+  }
+
   add(sequence: number, lat: number, lon: number): void {
-    if (this.length === this.values.length) this.makeRoom();
-    const { values, length: at } = this;
-    if (at > 0 && values[at - WIDTH]! >= sequence) {
-      this.isInOrder = false;
-      this.isSpoilt = this.thinned.length > 0;
-    }
-    values[at] = sequence;
-    values[at + 1] = lat;
-    values[at + 2] = lon;
-    this.length = at + WIDTH;
+    if (this.filled === BLOCK * WIDTH) this.closeBlock();
+    const { open, filled } = this;
+    if (sequence <= this.lastSequence) this.isInOrder = false;
+    open[filled] = this.lastSequence = sequence;
+    open[filled + 1] = lat;
+    open[filled + 2] = lon;
+    this.filled = filled + WIDTH;
   }
 
   /** In sequence. Thinning gives the same line whether early or late. */
   async finish(thins: boolean, pacer: Pacer): Promise<Coords> {
-    const { values } = this;
-    const coords = this.coords(
-      this.isInOrder
-        ? null
-        : await sortPaced(
-            Array.from({ length: this.length / WIDTH }, (_, i) => i * WIDTH),
-            pacer,
-            (a, b) =>
-              values[a]! - values[b]! ||
-              values[a + 1]! - values[b + 1]! ||
-              values[a + 2]! - values[b + 2]!
-          )
-    );
-    if (!thins) return coords;
-    for (let at = 0; at < coords.length - 2; at += (BLOCK - 1) * 2) {
+    const { blocks, thinned } = this;
+    blocks.push(this.open.subarray(0, this.filled));
+    if (!this.isInOrder) await sortRows(blocks, pacer);
+    const count = thins ? 0 : (blocks.length - 1) * BLOCK + this.filled / WIDTH;
+    const coords = new Int32Array(count * 2);
+    for (let i = 0; i < blocks.length; i++) {
       if (pacer.isDue()) await pacer.rest();
-      this.thin(coords.subarray(at, at + BLOCK * 2));
+      if (thins) thinned.push(thin(blocks[i]!));
+      else copyCoords(blocks[i]!, coords, i * BLOCK * 2);
     }
-    return joinArrays(Int32Array, [...this.thinned, coords.subarray(-2)]);
+    return thins ? joinArrays(Int32Array, thinned) : coords;
   }
 
-  private makeRoom(): void {
-    const { values, length } = this;
-    if (this.thinsEarly && this.isInOrder && length === BLOCK * WIDTH) {
-      this.thin(this.coords(null));
-      values.copyWithin(0, length - WIDTH);
-      this.length = WIDTH;
-    } else {
-      this.values = new Int32Array(length * 2);
-      this.values.set(values);
-    }
-  }
-
-  private thin(block: Coords): void {
-    this.thinned.push(simplify(block, THINNED_METRES).coords.subarray(0, -2));
-  }
-
-  private coords(order: readonly number[] | null): Coords {
-    const { values, length } = this;
-    const coords = new Int32Array((length / WIDTH) * 2);
-    for (let point = 0; point * WIDTH < length; point++) {
-      const at = order ? order[point]! : point * WIDTH;
-      coords[point * 2] = values[at + 1]!;
-      coords[point * 2 + 1] = values[at + 2]!;
-    }
-    return coords;
+  private closeBlock(): void {
+    if (this.thinsEarly && this.isInOrder) this.thinned.push(thin(this.open));
+    else this.blocks.push(this.open.slice());
+    this.filled = 0;
   }
 }
