@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildFeed } from '../test/feed-builder';
+import { beFeed, beLive, MORNING } from './board-feeds';
 import { expect, expectAccessible, test } from './support';
 
 const TRAIN = '/train?market=US&id=48&date=2027-01-06';
@@ -111,6 +112,28 @@ test('a notification opens its train from another market', async ({
   await expect.poll(() => shownIn(page)).toHaveLength(1);
   await page.evaluate(() => window.shown[0].onclick());
   await expect(page.getByRole('heading', { name: 'Coast 48' })).toBeVisible();
+});
+
+test('a delay alerts once, and not again after a reload', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.serveFeed('BE', beFeed);
+  await app.serveLive('BE', beLive);
+  await app.open('/train?market=BE&id=101&date=2026-06-01', { at: MORNING });
+  await press(page, 'Follow');
+  await expect
+    .poll(() => shownIn(page))
+    .toEqual([
+      expect.stringMatching(/^IC 101: Running 7 minutes late.* 4:02\sPM/),
+    ]);
+  await page.reload();
+  await expect(page.getByText('+7 min').first()).toBeVisible();
+  await expect(
+    page.getByText(/time for a reminder .* has passed/)
+  ).toBeVisible();
+  expect(await shownIn(page)).toEqual([]);
 });
 
 test('a dismissed prompt promises no reminder, and the bell asks again', async ({
