@@ -388,7 +388,7 @@ export const es: Messages = {
     },
     placeholder: {
       number: 'Número de tren',
-      route: 'Nombre de la ruta, u origen y destino',
+      route: 'Ruta, u origen y destino',
       station: 'Estación, ciudad o código',
     },
     busiest: 'Estaciones con más trenes',

@@ -388,7 +388,7 @@ export const fr: Messages = {
     },
     placeholder: {
       number: 'Numéro de train',
-      route: 'Nom de la ligne ou ses terminus',
+      route: 'Ligne ou terminus',
       station: 'Gare, ville ou code',
     },
     busiest: 'Gares les mieux desservies',

@@ -386,7 +386,7 @@ export const nb: Messages = {
     },
     placeholder: {
       number: 'Tognummer',
-      route: 'Linjenavn eller endestasjoner',
+      route: 'Linje eller endestasjoner',
       station: 'Stasjon, by eller kode',
     },
     busiest: 'Stasjoner med flest tog',

@@ -386,7 +386,7 @@ export const nl: Messages = {
     },
     placeholder: {
       number: 'Treinnummer',
-      route: 'Lijnnaam, of begin- en eindpunt',
+      route: 'Lijnnaam of eindpunten',
       station: 'Station, plaats of code',
     },
     busiest: 'Drukste stations',

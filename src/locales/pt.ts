@@ -386,7 +386,7 @@ export const pt: Messages = {
     },
     placeholder: {
       number: 'Número do comboio',
-      route: 'Nome do percurso, ou origem e destino',
+      route: 'Percurso ou terminais',
       station: 'Estação, cidade ou código',
     },
     busiest: 'Estações com mais comboios',
