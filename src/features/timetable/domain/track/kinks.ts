@@ -104,13 +104,30 @@ function isShortcut(coords: Coords, from: number, to: number): boolean {
   );
 }
 
-/** The shortcut past a turn that leaves out the fewest points. */
+/** The first point on one side that is too far from a turn to be in its kink. */
+function clearOf(coords: Coords, turn: number, end: number): number {
+  const spot = spotAt(coords, turn);
+  const step = Math.sign(end - turn);
+  let at = turn + step;
+  while (
+    at !== end &&
+    Math.abs(at - turn) < MOST_POINTS &&
+    metresApart(spot, spotAt(coords, at)) <= LONGEST_RUN_BACK
+  ) {
+    at += step;
+  }
+  return at;
+}
+
+/** The shortcut past a turn that leaves out the fewest points, from `start` on. */
 function shortcutAt(
   coords: Coords,
   turn: number,
-  first: number,
-  last: number
+  start: number
 ): readonly [number, number] | undefined {
+  if (turn <= start) return undefined;
+  const first = clearOf(coords, turn, start);
+  const last = clearOf(coords, turn, coords.length / 2 - 1);
   for (let span = 2; span <= MOST_POINTS; span++) {
     for (let to = turn + 1; to < turn + span && to <= last; to++) {
       const from = to - span;
@@ -126,7 +143,7 @@ export function withoutKinks(coords: Coords): Coords {
   const kept: Coords[] = [];
   let start = 0;
   for (const turn of sharpTurns(coords)) {
-    const shortcut = shortcutAt(coords, turn, start, last);
+    const shortcut = shortcutAt(coords, turn, start);
     if (!shortcut) continue;
     kept.push(stretch(coords, start, shortcut[0]));
     start = shortcut[1];
