@@ -85,7 +85,7 @@ test('taps open a train, a station or a choice, and Back steps through them', as
   await expect.poll(() => map.values('piece', 'behind')).toEqual([false, true]);
   await expect
     .poll(() => map.values('stops', 'name'))
-    .toEqual(expect.arrayContaining(['Alder, NE', 'Birch, NE']));
+    .toEqual(expect.arrayContaining(['Alder', 'Birch']));
   await expectAccessible(page);
 
   await button(page, /Plains 27/).click();

@@ -55,7 +55,7 @@ function aimAtTrain(trainRun: TrainRun, scene: Scene): Aim | null {
   const route = cameraOver(boundsAround([place, ...stations]), frame);
   // Someone who has zoomed in on a train stays that close.
   const kept = isInView(place, camera, frame) ? camera.zoom : 0;
-  const zoom = Math.max(route.zoom, ZOOM.numbers, kept);
+  const zoom = Math.max(route.zoom, ZOOM.stops, kept);
   return { kind: 'train', place, zoom };
 }
 

@@ -5,7 +5,7 @@ import type {
   Timetable,
   TrainRun,
 } from '@/features/timetable/domain';
-import { routeColor } from '@/features/train-look/domain';
+import { routeColor, shortName } from '@/features/train-look/domain';
 
 import { collection, pointFeature } from './geojson-text';
 
@@ -58,6 +58,7 @@ export function stopsText({ stops, train }: TrainRun, passed: number): string {
       skipped
         ? []
         : stationFeature(station, {
+            name: shortName(station),
             colour,
             behind: index < passed,
             end: index === 0 || index === stops.length - 1,

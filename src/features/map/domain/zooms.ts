@@ -4,7 +4,7 @@ export const ZOOM = {
   /** Dots carry their numbers. */
   numbers: 4.5,
   /** The chosen train's stops are far enough apart to be named and tapped. */
-  stops: 5.5,
+  stops: 5,
   /** The network is drawn from the detailed lines around the view. */
   detail: 8,
   /** Stations appear, and dots move each second. */
