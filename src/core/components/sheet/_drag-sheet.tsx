@@ -2,7 +2,13 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -56,12 +62,16 @@ export function DragSheet({
     transform: [{ translateY: Math.max(edge.get(), highest) }],
   }));
 
-  function settle(at: number): void {
-    const next = SHEET_LEVELS[at];
-    if (!next || next === level) return;
-    if (Platform.OS !== 'web') selectionAsync().catch(() => {});
-    onLevelChange(next);
-  }
+  // With a new `onChange`, the library renders every list in the sheet again.
+  const settle = useCallback(
+    (at: number): void => {
+      const next = SHEET_LEVELS[at];
+      if (!next || next === level) return;
+      if (Platform.OS !== 'web') selectionAsync().catch(() => {});
+      onLevelChange(next);
+    },
+    [level, onLevelChange]
+  );
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { RoundButton } from '@/core/components';
@@ -13,11 +13,16 @@ import type { Trail } from './_use-trail';
 
 interface Props {
   readonly director: Director;
-  readonly trail: Trail;
+  readonly onOpen: Trail['open'];
+  readonly onClose: Trail['close'];
 }
 
 /** The buttons that float over the map. */
-export function Controls({ director, trail }: Props): ReactNode {
+export const Controls = memo(function Controls({
+  director,
+  onOpen,
+  onClose,
+}: Props): ReactNode {
   const t = useT();
   const { bounds } = useMarket();
   const { locate } = useLocationStore();
@@ -57,7 +62,7 @@ export function Controls({ director, trail }: Props): ReactNode {
         icon="globe"
         label={t('map.controls.whole')}
         onPress={() => {
-          trail.close();
+          onClose();
           director.showOverview({ kind: 'area', bounds });
         }}
       />
@@ -68,7 +73,7 @@ export function Controls({ director, trail }: Props): ReactNode {
           label={t('map.controls.myLocation')}
           onPress={() => {
             void locate();
-            trail.open({ kind: 'nearby' });
+            onOpen({ kind: 'nearby' });
           }}
         />
       )}
@@ -81,4 +86,4 @@ export function Controls({ director, trail }: Props): ReactNode {
       {showsCredits && <Credits onClose={() => setShowsCredits(false)} />}
     </>
   );
-}
+});

@@ -1,5 +1,12 @@
 import { Navigator } from 'expo-router';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +56,9 @@ function Stage(): ReactNode {
     if (selection.kind !== 'none') setLevel('middle');
   }
 
+  // A board is painted first, and then the sheet makes room for it.
+  const isTall = useDeferredValue(selection.kind === 'station');
+
   const top = insets.top + size.target;
   const frame = useMemo(
     () =>
@@ -84,26 +94,38 @@ function Stage(): ReactNode {
           onSelect={trail.open}
         />
       )}
-      <View
-        style={[
-          styles.notices,
-          { top: insets.top + space.md, left: cover?.left ?? 0 },
-        ]}
-      >
-        <TimetableNotices positions floating />
-      </View>
+      <Notices top={insets.top + space.md} left={cover?.left ?? 0} />
       <Sheet
         level={level}
-        tall={selection.kind === 'station'}
+        tall={isTall}
         onLevelChange={setLevel}
         onCoverChange={setCover}
-        floating={director && <Controls director={director} trail={trail} />}
+        floating={
+          director && (
+            <Controls
+              director={director}
+              onOpen={trail.open}
+              onClose={trail.close}
+            />
+          )
+        }
       >
         <Panes trail={trail} />
       </Sheet>
     </View>
   );
 }
+
+const Notices = memo(function Notices(corner: {
+  readonly top: number;
+  readonly left: number;
+}): ReactNode {
+  return (
+    <View style={[styles.notices, corner]}>
+      <TimetableNotices positions floating />
+    </View>
+  );
+});
 
 /** Made once the screen has been measured, aimed at the market. */
 function useDirector(frame: Frame | null): Director | null {

@@ -9,14 +9,11 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/core/theme';
-import { BoardPanel } from '@/features/board';
 import { TimetableGate } from '@/features/timetable';
 import type { RunName } from '@/features/timetable/domain';
-import { TrainPanel } from '@/features/train';
 
 import type { Trail } from '../_use-trail';
-import { Choice } from './_choice';
-import { Nearby } from './_nearby';
+import { Opened } from './_opened';
 import { RunningTrains } from './_running-trains';
 import { usePaneFocus } from './_use-pane-focus';
 
@@ -26,7 +23,7 @@ export const Panes = memo(function Panes({
 }: {
   readonly trail: Trail;
 }): ReactNode {
-  const { selection, open, swap, back } = trail;
+  const { selection, open } = trail;
   const isOpen = selection.kind !== 'none';
   // Putting the list to rest takes longer than showing what was opened.
   const isListResting = useDeferredValue(isOpen) && isOpen;
@@ -39,42 +36,7 @@ export const Panes = memo(function Panes({
     (name: RunName) => open({ kind: 'train', name }),
     [open]
   );
-  const openStation = useCallback(
-    (id: string) => open({ kind: 'station', id }),
-    [open]
-  );
   const openNearby = useCallback(() => open({ kind: 'nearby' }), [open]);
-  const shared = { onBack: back, onOpenRun: openRun };
-
-  function opened(): ReactNode {
-    switch (selection.kind) {
-      case 'train':
-        return (
-          <TrainPanel
-            {...shared}
-            besideMap
-            run={selection.name}
-            onOpenStation={openStation}
-            onSwitchRun={(name) => swap({ kind: 'train', name })}
-          />
-        );
-      case 'station':
-        return (
-          <BoardPanel
-            {...shared}
-            key={selection.id}
-            besideMap
-            stationId={selection.id}
-          />
-        );
-      case 'choice':
-        return (
-          <Choice {...shared} choice={selection} onOpenStation={openStation} />
-        );
-      case 'nearby':
-        return <Nearby onBack={back} onOpenStation={openStation} />;
-    }
-  }
 
   return (
     <TimetableGate>
@@ -88,7 +50,7 @@ export const Panes = memo(function Panes({
       )}
       {isOpen && (
         <View ref={pane} collapsable={false} tabIndex={-1} style={styles.pane}>
-          {opened()}
+          <Opened trail={trail} onOpenRun={openRun} />
         </View>
       )}
     </TimetableGate>
