@@ -68,6 +68,8 @@ function createMap(
     attributionControl: false,
     // A fade would keep the map drawing between the ticks.
     fadeDuration: 0,
+    // Bundled tiles never change, whatever age their host gives them.
+    refreshExpiredTiles: false,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
