@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Activity, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { renderScreen } from '../../../test/render';
@@ -51,5 +52,24 @@ test('rests behind another screen and is right at once on return', async () => {
   wait(601);
   expect(shown()).toHaveTextContent('0');
   act(() => router.back());
+  expect(shown()).toHaveTextContent('601');
+});
+
+test('rests while React hides it and is right at once when shown', async () => {
+  function Hideable() {
+    const [isHidden, setIsHidden] = useState(false);
+    return (
+      <>
+        <Text onPress={() => setIsHidden(!isHidden)}>Toggle</Text>
+        <Activity mode={isHidden ? 'hidden' : 'visible'}>
+          <Ticking />
+        </Activity>
+      </>
+    );
+  }
+  await renderScreen(<Hideable />, { at });
+  fireEvent.press(screen.getByText('Toggle'));
+  wait(601);
+  fireEvent.press(screen.getByText('Toggle'));
   expect(shown()).toHaveTextContent('601');
 });

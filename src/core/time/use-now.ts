@@ -29,7 +29,10 @@ function createTicker(clock: Clock, period: number, runs: boolean): Ticker {
         schedule();
         onTick();
       };
-      if (runs) schedule();
+      // React subscribes again when it reveals a hidden `Activity`.
+      const isBehind = clock() >= now - (now % period) + period;
+      if (runs && isBehind) tick();
+      else if (runs) schedule();
       return () => clearTimeout(timer);
     },
   };
