@@ -70,6 +70,8 @@ function createMap(
     fadeDuration: 0,
     // Bundled tiles never change, whatever age their host gives them.
     refreshExpiredTiles: false,
+    // The style is our own, and the tests validate it.
+    validateStyle: false,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
