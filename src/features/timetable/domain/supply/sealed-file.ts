@@ -1,32 +1,45 @@
+import { type Pacer, unpaced } from '@/core/pacer';
+
 import type { FileStore } from './file-store';
 
 /** After the content, padded to whole words: its length and two sums. */
 const SEAL_WORDS = 3;
+const WORDS_AT_ONCE = 32_768;
+
+type Sums = readonly [number, number];
+const NO_SUMS: Sums = [1, 0];
 
 /**
  * Fletcher's sums over 32-bit words. Without a JIT this takes a fraction of
  * the time of a CRC, and the whole timetable passes through it at each launch.
  */
-function sumsOf(words: Uint32Array): readonly [number, number] {
-  let low = 1;
-  let high = 0;
-  for (let i = 0, end = words.length - 2; i < end; i++) {
+function sumsOf(words: Uint32Array, before: Sums): Sums {
+  let [low, high] = before;
+  for (let i = 0, end = words.length; i < end; i++) {
     low = (low + words[i]!) | 0;
     high = (high + low) | 0;
   }
   return [low >>> 0, high >>> 0];
 }
 
-export function writeSealed(
+export async function writeSealed(
   files: FileStore,
   name: string,
-  content: Uint8Array
+  content: Uint8Array,
+  pacer: Pacer = unpaced
 ): Promise<void> {
   const words = new Uint32Array(Math.ceil(content.length / 4) + SEAL_WORDS);
   const bytes = new Uint8Array(words.buffer);
-  bytes.set(content);
   words[words.length - SEAL_WORDS] = content.length;
-  words.set(sumsOf(words), words.length - 2);
+  const summed = words.subarray(0, -2);
+  let sums = NO_SUMS;
+  for (let from = 0; from < summed.length; from += WORDS_AT_ONCE) {
+    const to = from + WORDS_AT_ONCE;
+    bytes.set(content.subarray(from * 4, to * 4), from * 4);
+    sums = sumsOf(summed.subarray(from, to), sums);
+    if (pacer.isDue()) await pacer.rest();
+  }
+  words.set(sums, summed.length);
   return files.write(name, bytes);
 }
 
@@ -41,7 +54,7 @@ export async function readSealed(
   const count = bytes.length / 4;
   if (count < SEAL_WORDS) return null;
   const words = new Uint32Array(bytes.buffer, bytes.byteOffset, count);
-  const [low, high] = sumsOf(words);
+  const [low, high] = sumsOf(words.subarray(0, -2), NO_SUMS);
   return words[count - 2] === low && words[count - 1] === high
     ? bytes.subarray(0, words[count - SEAL_WORDS])
     : null;

@@ -6,6 +6,7 @@ import type { KeptZip } from './kept-zip';
 import { type CacheEntry, openMarketCache } from './market-cache';
 import { packZips } from './pack-zips';
 import { readSealed, writeSealed } from './sealed-file';
+import { createSlicePacer } from './slice-pacer';
 import { stillNeeded } from './succession';
 import type { Job, SupplyDeps } from './supply-deps';
 import { isOffline, toFailure } from './to-failure';
@@ -83,7 +84,8 @@ export function createStockKeeper(
     return {
       entry: { downloadedAt, zips, packed, revision, report },
       timetable,
-      save: () => writeSealed(files, packed, bytes),
+      save: () =>
+        writeSealed(files, packed, bytes, createSlicePacer(deps.yieldThread)),
     };
   }
 

@@ -1,0 +1,34 @@
+import { readSealed, writeSealed } from './sealed-file';
+
+function memoryFiles() {
+  const held = new Map();
+  return {
+    held,
+    read: async (name) => held.get(name) ?? null,
+    write: async (name, bytes) => void held.set(name, bytes),
+  };
+}
+
+const contentOf = (length) =>
+  Uint8Array.from({ length }, (_, i) => (i * 31) >> 3);
+const BLOCK = 128 * 1024;
+
+test.each([0, 1, 5, BLOCK - 4, BLOCK - 1, BLOCK, BLOCK + 1, 3 * BLOCK + 2])(
+  '%i bytes come back whole, and a changed one is noticed',
+  async (length) => {
+    const files = memoryFiles();
+    const content = contentOf(length);
+    await writeSealed(files, 'a', content);
+    expect(Buffer.compare(await readSealed(files, 'a'), content)).toBe(0);
+
+    files.held.get('a')[length >> 1] ^= 1;
+    expect(await readSealed(files, 'a')).toBeNull();
+  }
+);
+
+test('gives the thread away while it seals a large file', async () => {
+  const rest = jest.fn(async () => {});
+  const pacer = { isDue: () => true, rest };
+  await writeSealed(memoryFiles(), 'a', contentOf(8 * BLOCK), pacer);
+  expect(rest.mock.calls.length).toBeGreaterThanOrEqual(8);
+});
