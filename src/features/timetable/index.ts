@@ -14,6 +14,5 @@ export {
   useMarket,
   useSnapshot,
   useSnapshotIfReady,
-  useTimetableState,
   useTimetableStore,
 } from './presentation/use-timetable';

@@ -1,2 +1,1 @@
 export { type Account, createAccount } from './account';
-export { deviceSchema, LONGEST_TOKEN } from './device';

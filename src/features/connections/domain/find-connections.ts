@@ -6,7 +6,7 @@ import type { Snapshot, Station } from '@/features/timetable/domain';
 import { type Connection, connectionOf } from './connection';
 import { sweep } from './sweep';
 
-export const MOST_OPTIONS = 8;
+const MOST_OPTIONS = 8;
 export const SEARCH_DAYS = 7;
 
 export interface ConnectionQuery {

@@ -13,7 +13,6 @@ export {
   delayAt,
   LIVE_EXPIRY_SEC,
   type LiveData,
-  runKey,
   type RunUpdate,
   type Snapshot,
   updateOf,
@@ -25,7 +24,6 @@ export { gatherDots, type Position, positionsAt } from './runs/positions';
 export { type Progress, progressOf } from './runs/progress';
 export {
   callCountOf,
-  endOf,
   firstCallOf,
   isSameRun,
   plannedAt,
@@ -62,7 +60,6 @@ export {
   type FeedReport,
   NO_DROP_OFF,
   NO_PICKUP,
-  PASSING_POINT,
 } from './schedule';
 export { instantOf, localDay, offsetAt, wallClock } from './zone';
 export { zoneLabel } from './zone-label';

@@ -1,7 +1,6 @@
 export { distinct, sectionsName, sectionsNumber, shortName } from './names';
 export { routeColor } from './route-color';
 export { focusOf, servedStops, wordProgress } from './word-progress';
-export { departureDay } from './word-stops';
 export {
   type Call,
   callOf,

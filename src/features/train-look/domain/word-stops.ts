@@ -39,7 +39,7 @@ export interface StopWords {
 }
 
 /** The local date on which the first stop is left, as planned. */
-export function departureDay(stops: readonly StopTime[]): Day {
+function departureDay(stops: readonly StopTime[]): Day {
   const { station, time } = callOf(stops[0]!, 'dep');
   return localDay(station, time);
 }

@@ -3,7 +3,7 @@ import type { Camera } from '../../domain/camera';
 import type { Move } from '../../domain/director';
 
 /** These run under the basemap's place names. */
-export const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
+const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
 
 /**
  * From the bottom up. `numbers` repeats `dots`, since a glyph that fails to
