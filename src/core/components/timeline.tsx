@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   line: { flex: 1, marginVertical: space.hair },
   // Level with the middle of the mark.
-  beside: { paddingTop: DOT },
+  beside: { paddingVertical: DOT },
   words: { flex: 1, gap: space.sm, paddingBottom: space.md },
   dot: {
     width: size.iconSmall,
