@@ -25,6 +25,8 @@ const transformIgnorePatterns = [
 // `*.test.ts` is plain TypeScript in Node; `*.test.tsx` runs as the phone app.
 module.exports = {
   testTimeout: 60_000,
+  // By default one core stays free, which on two is half of them.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
