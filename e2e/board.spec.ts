@@ -6,6 +6,7 @@ import {
   expectAccessible,
   expectNothingClipped,
   test,
+  watchRequests,
 } from './support';
 
 const NEW_YORK = '/station?market=US&id=NYP';
@@ -50,10 +51,7 @@ test.describe('with the device in Berlin', () => {
 test('check 4: no US board or train speaks of delay', async ({ page, app }) => {
   await app.serveFeed('US', usFeed);
   await app.serveLive('US', beLive);
-  const liveRequests: string[] = [];
-  page.on('request', (request) => {
-    if (request.url().endsWith('.pb')) liveRequests.push(request.url());
-  });
+  const liveRequests = watchRequests(page, /\.pb$/);
   await app.open('/station?market=US&id=ALB', { at: MORNING });
   const main = page.getByRole('main');
   await expect(rowsOf(page).first()).toBeVisible();

@@ -1,5 +1,5 @@
 import { atKm, buildFeed } from '../test/feed-builder';
-import { expect, test } from './support';
+import { expect, test, watchRequests } from './support';
 
 const FEED = buildFeed({
   agency: 'Amtrak',
@@ -11,11 +11,7 @@ test('a cached launch to a board loads no importer, map library or 3D view', asy
   page,
   app,
 }) => {
-  const scripts: string[] = [];
-  page.on('request', (request) => {
-    const name = /\/([^/]+)-\w{32}\.js$/.exec(request.url())?.[1];
-    if (name && !name.startsWith('__')) scripts.push(name);
-  });
+  const scripts = watchRequests(page, /\/(?!__)([^/]+)-\w{32}\.js$/);
   const row = page.getByTestId('board-row').first();
   await app.serveFeed('US', FEED);
   await app.open('/station?market=US&id=A', { at: '2026-06-10T14:30:00Z' });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { buildFeed } from '../test/feed-builder';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, test, watchRequests } from './support';
 
 // The track runs east and then north, so never along the straight line.
 const FEED = buildFeed({
@@ -45,10 +45,7 @@ test('check 11: the model follows the track, and a render error shows the 2D map
   app,
   page,
 }) => {
-  const chunks: string[] = [];
-  page.on('request', (request) => {
-    if (request.url().includes('spatial-view')) chunks.push(request.url());
-  });
+  const chunks = watchRequests(page, /spatial-view/);
   await app.open(`/train${RUN}`, { at });
   const open = page.getByRole('button', { name: '3D view' });
   await expect(open).toBeVisible();

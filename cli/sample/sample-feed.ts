@@ -5,6 +5,7 @@ import { HOUR, MINUTE } from '@/core/clock';
 import type { LatLon } from '@/core/geo';
 import { metresBetween } from '@/core/geo';
 import { SAMPLE_FEED_ID } from '@/features/timetable/domain/import/import-request';
+import { clockOf } from '@/features/timetable/domain/mirror/gtfs-zip';
 
 import type { SampleRoute } from './network';
 import { CITIES, ROUTES } from './network';
@@ -29,11 +30,6 @@ function placeOf(city: CityId): LatLon {
   const [, lat, lon] = CITIES[city];
   return { lat, lon };
 }
-
-const clockOf = (seconds: number): string =>
-  [Math.floor(seconds / HOUR), (seconds % HOUR) / MINUTE, 0]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
 
 function callsOf(
   trip: number,

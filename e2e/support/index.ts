@@ -40,3 +40,4 @@ export const test = base.extend<{ app: App }>({
     { auto: true },
   ],
 });
+export { watchRequests } from './requests';

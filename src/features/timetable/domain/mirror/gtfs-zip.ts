@@ -48,3 +48,9 @@ export function* zipPieces(
   zip.end();
   yield* ready;
 }
+
+/** Seconds as a GTFS time, such as "26:05:00". */
+export const clockOf = (time: number): string =>
+  [time / 3600, (time / 60) % 60, time % 60]
+    .map((part) => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');

@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from '../schedule';
 import { calendarTables } from './calendar-tables';
-import { type Row, type Table, zipPieces } from './gtfs-zip';
+import { clockOf, type Row, type Table, zipPieces } from './gtfs-zip';
 import { MIRROR_FORMAT, ORIGINS_TABLE } from './mirror-format';
 import { inOneZone } from './one-zone';
 import { type StopTables, stopTables, uniqueIds } from './stop-tables';
@@ -16,11 +16,6 @@ import { trackFiles } from './track-tables';
 
 const RAIL = 2;
 const STAY_ABOARD = 4;
-
-const clockOf = (time: number): string =>
-  [time / 3600, (time / 60) % 60, time % 60]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
 
 function* callRows(
   { trips, patterns }: Schedule,

@@ -1,13 +1,5 @@
+import { memoryFiles } from '../../../../../test/supply-rig';
 import { readSealed, writeSealed } from './sealed-file';
-
-function memoryFiles() {
-  const held = new Map();
-  return {
-    held,
-    read: async (name) => held.get(name) ?? null,
-    write: async (name, bytes) => void held.set(name, bytes),
-  };
-}
 
 const contentOf = (length) =>
   Uint8Array.from({ length }, (_, i) => (i * 31) >> 3);
@@ -21,7 +13,7 @@ test.each([0, 1, 5, BLOCK - 4, BLOCK - 1, BLOCK, BLOCK + 1, 3 * BLOCK + 2])(
     await writeSealed(files, 'a', content);
     expect(Buffer.compare(await readSealed(files, 'a'), content)).toBe(0);
 
-    files.held.get('a')[length >> 1] ^= 1;
+    files.disk.get('a')[length >> 1] ^= 1;
     expect(await readSealed(files, 'a')).toBeNull();
   }
 );

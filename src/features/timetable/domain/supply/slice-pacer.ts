@@ -2,7 +2,7 @@ import type { Pacer } from '@/core/pacer';
 
 import { FeedRefusal } from '../feed-failure';
 
-const SLICE_MS = 10;
+export const SLICE_MS = 10;
 
 export function createSlicePacer(
   yieldThread: () => Promise<void>,

@@ -35,8 +35,6 @@ export async function readTrips(
   const names = new Map<string, TrainName>();
   const ids = new TextPool();
   const shared = (id: string): string => id && ids.texts[ids.add(id)]!;
-  let row: Field;
-  const label: Field = (column) => withoutPoint(row(column));
 
   await tables.each(
     'trips.txt',
@@ -44,7 +42,7 @@ export async function readTrips(
     (field) => {
       const route = routes.get(field('route_id'));
       if (route === undefined) return skip('trips.txt: unknown route_id');
-      row = field;
+      const label: Field = (column) => withoutPoint(field(column));
       const found = route && profile.nameTrain(label, route);
       if (!found) return;
       const id = detach(field('trip_id'));
