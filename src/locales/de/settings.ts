@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Land',
+  language: 'Sprache',
+  deviceLanguage: 'Gerätesprache',
+  notifications: 'Mitteilungen',
+  notificationsDetail: 'Für Züge, denen du folgst',
+  account: 'Konto',
+  about: 'Über die App',
+  disclaimer:
+    'Train Timetable Map ist mit keinem Bahnbetreiber verbunden. Die Zeiten stammen aus veröffentlichten Fahrplänen; prüfe sie vor der Reise beim Betreiber.',
+  version: 'Version {version}',
+  sources: {
+    title: 'Datenquellen',
+    all: 'Quellen aller Länder',
+    licence: 'Lizenz: {licence}',
+    noLicence: 'Keine offene Lizenz angegeben',
+    downloaded: 'Geladen am {date}',
+    notDownloaded: 'Nicht geladen',
+    sample: 'Ein erfundenes Beispiel ersetzt diesen Fahrplan.',
+    attributions: 'Mit Daten von {names}',
+    corrected: 'Die App korrigiert diese Fehler der veröffentlichten Datei:',
+    corrections: {
+      arizonaZone:
+        'Bahnhöfe in Arizona stehen in Arizona-Zeit, ohne Sommerzeit.',
+      arizonaHour:
+        'Winterzeiten in Arizona, die eine Stunde zu spät stehen, werden vorverlegt.',
+      serviceDay:
+        'Abendzüge aus dem Westen, die einen Tag zu früh stehen, kommen auf ihren Abfahrtstag.',
+    },
+  },
+  markets: {
+    US: 'USA',
+    PL: 'Polen',
+    BE: 'Belgien',
+    DE: 'Deutschland',
+    NL: 'Niederlande',
+    FR: 'Frankreich',
+    ES: 'Spanien',
+    FI: 'Finnland',
+    CA: 'Kanada',
+    GB: 'Großbritannien',
+    CH: 'Schweiz',
+    NO: 'Norwegen',
+    AT: 'Österreich',
+    IT: 'Italien',
+    HR: 'Kroatien',
+    IE: 'Irland',
+    PT: 'Portugal',
+    SE: 'Schweden',
+    AU: 'Australien',
+  },
+};

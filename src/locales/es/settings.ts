@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'País',
+  language: 'Idioma',
+  deviceLanguage: 'Idioma del dispositivo',
+  notifications: 'Notificaciones',
+  notificationsDetail: 'De los trenes que sigues',
+  account: 'Cuenta',
+  about: 'Acerca de',
+  disclaimer:
+    'Train Timetable Map no está vinculada a ningún operador ferroviario. Las horas proceden de horarios publicados, así que consulta al operador antes de viajar.',
+  version: 'Versión {version}',
+  sources: {
+    title: 'Fuentes de datos',
+    all: 'Fuentes de todos los países',
+    licence: 'Licencia: {licence}',
+    noLicence: 'No consta licencia abierta',
+    downloaded: 'Descargado el {date}',
+    notDownloaded: 'Sin descargar',
+    sample: 'Un ejemplo ficticio sustituye a este horario.',
+    attributions: 'Con datos de {names}',
+    corrected: 'La app corrige estos errores del archivo publicado:',
+    corrections: {
+      arizonaZone:
+        'Las estaciones de Arizona se muestran en hora de Arizona, que no tiene horario de verano.',
+      arizonaHour:
+        'Las horas de invierno de Arizona que figuran una hora más tarde se pasan a una hora antes.',
+      serviceDay:
+        'Los trenes vespertinos procedentes del oeste que figuran un día antes se pasan al día en que salen.',
+    },
+  },
+  markets: {
+    US: 'Estados Unidos',
+    PL: 'Polonia',
+    BE: 'Bélgica',
+    DE: 'Alemania',
+    NL: 'Países Bajos',
+    FR: 'Francia',
+    ES: 'España',
+    FI: 'Finlandia',
+    CA: 'Canadá',
+    GB: 'Gran Bretaña',
+    CH: 'Suiza',
+    NO: 'Noruega',
+    AT: 'Austria',
+    IT: 'Italia',
+    HR: 'Croacia',
+    IE: 'Irlanda',
+    PT: 'Portugal',
+    SE: 'Suecia',
+    AU: 'Australia',
+  },
+};

@@ -1,0 +1,53 @@
+import type { Messages } from '../messages';
+
+export const board: Messages['board'] = {
+  title: 'Aseman aikataulu',
+  kind: 'Lähtevät tai saapuvat',
+  departures: 'Lähtevät',
+  arrivals: 'Saapuvat',
+  localTime: 'Paikallinen aika {time}',
+  pickerHint: 'Paikallinen aika asemalla {station} ({zone})',
+  earlier: 'Aiemmat',
+  later: 'Myöhemmät',
+  backToNow: 'Nykyhetkeen',
+  from: 'Asemalta {place}',
+  via: 'kautta: {stops}',
+  platformShort: 'Raide',
+  section: {
+    departures: '{train} asemalle {place}',
+    arrivals: '{train} asemalta {place}',
+  },
+  spoken: {
+    departures: '{time}, {train} asemalle {place}',
+    arrivals: '{time}, {train} asemalta {place}',
+  },
+  quietDay: {
+    departures: 'Ei enää lähteviä junia tänä päivänä.',
+    arrivals: 'Ei enää saapuvia junia tänä päivänä.',
+  },
+  lastTrain: 'Ei myöhempiä junia tässä aikataulussa, joka päättyy {date}.',
+  noTrains: {
+    title: 'Ei junia',
+    departures: 'Täältä ei lähde junia ennen aikataulun päättymistä ({date}).',
+    arrivals: 'Tänne ei saavu junia ennen aikataulun päättymistä ({date}).',
+  },
+  before: {
+    title: 'Ennen aikataulukautta',
+    message: 'Aikataulu alkaa {date}, joten aiemmat junat eivät ole tiedossa.',
+  },
+  beyond: {
+    title: 'Aikataulukauden jälkeen',
+    message:
+      'Julkaistun aikataulun viimeinen päivä on {date}. Valitse aiempi päivä.',
+  },
+  ended: {
+    title: 'Aikataulu on päättynyt',
+    message:
+      'Sen viimeinen päivä oli {date}. Junat voivat silti kulkea: tarkista liikennöitsijältä, kunnes uusi aikataulu on ladattu.',
+  },
+  unknown: {
+    title: 'Asemaa ei löytynyt',
+    message:
+      'Aikataulussa ei ole asemaa ”{id}”. Se on ehkä suljettu tai saanut uuden tunnuksen.',
+  },
+};

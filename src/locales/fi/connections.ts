@@ -1,0 +1,57 @@
+import type { Messages } from '../messages';
+
+export const connections: Messages['connections'] = {
+  title: 'Yhteyshaku',
+  from: 'Mistä',
+  to: 'Minne',
+  swap: 'Vaihda suunta',
+  timeMeans: 'Lähtö- tai saapumisaika',
+  departAfter: 'Lähtöaika',
+  arriveBy: 'Perillä',
+  timeAt: 'Paikallinen aika asemalla {station} ({zone})',
+  sameStation: 'Valitse kaksi eri asemaa',
+  unknownStation: 'Tätä asemaa ei ole aikataulussa. Valitse toinen.',
+  chooseFromList: 'Valitse asema luettelosta.',
+  start: 'Valitse, mistä lähdet ja minne menet',
+  localTimes: 'Ajat ovat paikallisia: {from} ({fromZone}), {to} ({toZone})',
+  oneZone: 'Aikavyöhyke: {zone}',
+  none: {
+    title: 'Yhteyttä ei löytynyt',
+    after:
+      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta tästä ajankohdasta eteenpäin. Kokeile hakea kahdessa osassa suuremman aseman kautta.',
+    before:
+      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta ennen tätä ajankohtaa. Kokeile hakea kahdessa osassa suuremman aseman kautta.',
+    outside: 'Tälle päivälle ei ole aikataulua',
+    span: 'Aikataulu on voimassa {first} – {last}.',
+  },
+  direct: 'Suora',
+  changes: { one: '{count} vaihto', other: '{count} vaihtoa' },
+  changeAt: 'Vaihtoaika {duration} asemalla {station}',
+  departed: 'Lähtöaika on mennyt',
+  details: {
+    title: 'Yhteyden tiedot',
+    towards: 'Suunta: {station}',
+    showStops: {
+      one: 'Näytä {count} väliasema',
+      other: 'Näytä {count} väliasemaa',
+    },
+    change: 'Vaihto: {station}',
+    wait: 'Vaihtoaika: {duration}',
+    stayAboard: 'Pysy junassa',
+    continuesAs: 'Juna jatkaa tunnuksella {train}',
+    withdrawn:
+      'Jokin yhteyden junista on peruttu tai ohittaa yhteyteen kuuluvan aseman.',
+    missed: 'Myöhästymisten vuoksi vaihtoon jää alle {duration}.',
+    gone: {
+      title: 'Yhteyttä ei löytynyt',
+      message: 'Tätä yhteyttä ei ole enää aikataulussa.',
+    },
+    searchAgain: 'Hae uudelleen',
+  },
+  route: {
+    save: 'Tallenna reitti',
+    remove: 'Poista reitti etusivulta',
+    removed: 'Reitti poistettu',
+    undo: 'Kumoa',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Messages } from '../messages';
+
+export const follow: Messages['follow'] = {
+  follow: 'Seuraa',
+  unfollow: 'Älä seuraa',
+  unfollowTrain: 'Lopeta junan {train} seuraaminen',
+  bell: 'Ilmoita tästä junasta',
+  heading: 'Seuratut junat',
+  journey: '{origin} – {destination}',
+  departure: 'Lähtö {date} klo {time}',
+  notRunning: 'Ei enää aikataulussa',
+  reminderAt: 'Muistutus {date} klo {time} paikallista aikaa ({origin}).',
+  tooLate: 'Lähtöä edeltävän muistutuksen aika on jo mennyt.',
+  switchedOff: 'Ilmoitukset on poistettu käytöstä asetuksissa.',
+  denied: 'Tämän sovelluksen ilmoituksia ei ole sallittu.',
+  deniedInBrowser:
+    'Ilmoitukset on estetty. Salli ne selaimen sivustoasetuksissa.',
+  openSettings: 'Avaa asetukset',
+  failed: 'Seurattujen junien ilmoituksia ei voitu asettaa.',
+  reminder:
+    'Lähtee aikataulun mukaan klo {time} asemalta {origin} asemalle {destination}.',
+  delayed: {
+    one: '{count} minuutin myöhässä. Arviolta asemalla {station} klo {time}.',
+    other:
+      '{count} minuuttia myöhässä. Arviolta asemalla {station} klo {time}.',
+  },
+  cancelled: 'Asemalta {origin} klo {time} lähtevä juna on peruttu.',
+};

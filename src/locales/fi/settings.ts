@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Maa',
+  language: 'Kieli',
+  deviceLanguage: 'Laitteen kieli',
+  notifications: 'Ilmoitukset',
+  notificationsDetail: 'Seuraamistasi junista',
+  account: 'Tili',
+  about: 'Tietoja',
+  disclaimer:
+    'Train Timetable Map ei ole sidoksissa mihinkään liikennöitsijään. Ajat perustuvat julkaistuihin aikatauluihin, joten tarkista ne liikennöitsijältä ennen matkaa.',
+  version: 'Versio {version}',
+  sources: {
+    title: 'Tietolähteet',
+    all: 'Kaikkien maiden lähteet',
+    licence: 'Lisenssi: {licence}',
+    noLicence: 'Avointa lisenssiä ei ole ilmoitettu',
+    downloaded: 'Ladattu {date}',
+    notDownloaded: 'Ei ladattu',
+    sample: 'Tämän aikataulun tilalla on kuvitteellinen esimerkki.',
+    attributions: 'Sisältää tietoja lähteistä: {names}',
+    corrected: 'Sovellus korjaa nämä julkaistun tiedoston virheet:',
+    corrections: {
+      arizonaZone:
+        'Arizonan asemat näytetään Arizonan ajassa, jossa ei ole kesäaikaa.',
+      arizonaHour:
+        'Tunnin liian myöhäisiksi merkityt Arizonan talviajat siirretään tuntia aiemmaksi.',
+      serviceDay:
+        'Päivän liian aikaisiksi merkityt lännestä lähtevät iltajunat siirretään oikealle lähtöpäivälle.',
+    },
+  },
+  markets: {
+    US: 'Yhdysvallat',
+    PL: 'Puola',
+    BE: 'Belgia',
+    DE: 'Saksa',
+    NL: 'Alankomaat',
+    FR: 'Ranska',
+    ES: 'Espanja',
+    FI: 'Suomi',
+    CA: 'Kanada',
+    GB: 'Iso-Britannia',
+    CH: 'Sveitsi',
+    NO: 'Norja',
+    AT: 'Itävalta',
+    IT: 'Italia',
+    HR: 'Kroatia',
+    IE: 'Irlanti',
+    PT: 'Portugali',
+    SE: 'Ruotsi',
+    AU: 'Australia',
+  },
+};

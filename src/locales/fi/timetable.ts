@@ -1,0 +1,45 @@
+import type { Messages } from '../messages';
+
+export const timetable: Messages['timetable'] = {
+  stages: {
+    downloading: 'Ladataan aikataulua',
+    reading: 'Luetaan aikataulua',
+    track: 'Sijoitetaan junia radalle',
+    packing: 'Tallennetaan offline-käyttöön',
+  },
+  step: 'Vaihe {step}/{steps}',
+  large: {
+    title: 'Ladataanko tämä aikataulu?',
+    message:
+      'Latauksen koko on vähintään {megabytes} Mt. Mobiilidatasta voi aiheutua kuluja.',
+    update: 'Uudempi aikataulu on saatavilla (vähintään {megabytes} Mt)',
+    updating: 'Päivitetään aikataulua',
+    accept: 'Lataa',
+  },
+  missing: 'Yhdistä verkkoon ladataksesi aikataulut',
+  notices: {
+    sample: 'Esimerkkiaikataulu',
+    offline: 'Ei yhteyttä – aikataulu päivältä {date}',
+    notUpdated: 'Päivitys epäonnistui – aikataulu päivältä {date}',
+    ended: 'Tämä aikataulu päättyi {date}',
+    notStarted: 'Tämä aikataulu alkaa {date}',
+    calculated: 'Sijainnit laskettu aikataulusta',
+    live: 'Reaaliaikatiedot ovat ajan tasalla',
+    liveAge: 'Reaaliaikatiedot päivitetty {age} sitten',
+    liveUnavailable: 'Reaaliaikatietoja ei saatavilla',
+  },
+  failures: {
+    unreachable: 'Aikataulupalvelimeen ei saatu yhteyttä.',
+    timedOut: 'Aikataulupalvelin ei vastannut ajoissa.',
+    refused: 'Aikataulupalvelin esti latauksen.',
+    cutOff: 'Aikataulun lataus keskeytyi.',
+    cancelled: 'Lataus peruutettiin.',
+    storage: 'Aikataulua ei voitu tallentaa. Vapauta laitteelta tilaa.',
+    notZip: 'Palvelin lähetti jotain muuta kuin aikataulun.',
+    damaged: 'Ladattu aikataulu on vioittunut.',
+    missingTable: 'Ladattu aikataulu on puutteellinen.',
+    badTable: 'Ladattua aikataulua ei voitu lukea.',
+    noTrains: 'Ladatussa aikataulussa ei ole junia.',
+    tooLarge: 'Aikataulu on liian suuri tälle sovellukselle.',
+  },
+};

@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Pays',
+  language: 'Langue',
+  deviceLanguage: 'Langue de l’appareil',
+  notifications: 'Notifications',
+  notificationsDetail: 'Pour les trains que vous suivez',
+  account: 'Compte',
+  about: 'À propos',
+  disclaimer:
+    'Train Timetable Map n’est affiliée à aucune compagnie ferroviaire. Les heures proviennent des horaires publiés : vérifiez-les auprès du transporteur avant de voyager.',
+  version: 'Version {version}',
+  sources: {
+    title: 'Sources des données',
+    all: 'Sources de tous les pays',
+    licence: 'Licence : {licence}',
+    noLicence: 'Aucune licence ouverte indiquée',
+    downloaded: 'Téléchargé le {date}',
+    notDownloaded: 'Non téléchargé',
+    sample: 'Un exemple fictif remplace ces horaires.',
+    attributions: 'Avec des données de {names}',
+    corrected: 'L’app corrige ces erreurs du fichier publié :',
+    corrections: {
+      arizonaZone:
+        'Les gares d’Arizona sont à l’heure de l’Arizona, qui n’a pas d’heure d’été.',
+      arizonaHour:
+        'En Arizona, les horaires d’hiver indiqués une heure trop tard sont ramenés une heure plus tôt.',
+      serviceDay:
+        'Les trains du soir venant de l’ouest indiqués un jour trop tôt sont replacés au jour de leur départ.',
+    },
+  },
+  markets: {
+    US: 'États-Unis',
+    PL: 'Pologne',
+    BE: 'Belgique',
+    DE: 'Allemagne',
+    NL: 'Pays-Bas',
+    FR: 'France',
+    ES: 'Espagne',
+    FI: 'Finlande',
+    CA: 'Canada',
+    GB: 'Grande-Bretagne',
+    CH: 'Suisse',
+    NO: 'Norvège',
+    AT: 'Autriche',
+    IT: 'Italie',
+    HR: 'Croatie',
+    IE: 'Irlande',
+    PT: 'Portugal',
+    SE: 'Suède',
+    AU: 'Australie',
+  },
+};

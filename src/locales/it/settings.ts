@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Paese',
+  language: 'Lingua',
+  deviceLanguage: 'Lingua del dispositivo',
+  notifications: 'Notifiche',
+  notificationsDetail: 'Per i treni che segui',
+  account: 'Account',
+  about: 'Informazioni',
+  disclaimer:
+    'Train Timetable Map non è affiliata ad alcun operatore ferroviario. I dati provengono dagli orari pubblicati: verifica con l’operatore prima di partire.',
+  version: 'Versione {version}',
+  sources: {
+    title: 'Fonti dei dati',
+    all: 'Fonti di tutti i paesi',
+    licence: 'Licenza: {licence}',
+    noLicence: 'Nessuna licenza aperta indicata',
+    downloaded: 'Scaricato il {date}',
+    notDownloaded: 'Non scaricato',
+    sample: 'Un esempio fittizio sostituisce questo orario.',
+    attributions: 'Con dati di {names}',
+    corrected: 'L’app corregge questi errori nel file pubblicato:',
+    corrections: {
+      arizonaZone:
+        'Le stazioni in Arizona sono indicate con l’ora dell’Arizona, che non adotta l’ora legale.',
+      arizonaHour:
+        'Gli orari invernali in Arizona indicati un’ora più tardi vengono anticipati di un’ora.',
+      serviceDay:
+        'I treni serali da ovest indicati un giorno prima vengono spostati al giorno in cui partono.',
+    },
+  },
+  markets: {
+    US: 'Stati Uniti',
+    PL: 'Polonia',
+    BE: 'Belgio',
+    DE: 'Germania',
+    NL: 'Paesi Bassi',
+    FR: 'Francia',
+    ES: 'Spagna',
+    FI: 'Finlandia',
+    CA: 'Canada',
+    GB: 'Gran Bretagna',
+    CH: 'Svizzera',
+    NO: 'Norvegia',
+    AT: 'Austria',
+    IT: 'Italia',
+    HR: 'Croazia',
+    IE: 'Irlanda',
+    PT: 'Portogallo',
+    SE: 'Svezia',
+    AU: 'Australia',
+  },
+};

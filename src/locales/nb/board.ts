@@ -1,0 +1,53 @@
+import type { Messages } from '../messages';
+
+export const board: Messages['board'] = {
+  title: 'Stasjonstavle',
+  kind: 'Avganger eller ankomster',
+  departures: 'Avganger',
+  arrivals: 'Ankomster',
+  localTime: 'Lokal tid {time}',
+  pickerHint: 'Lokal tid på {station} ({zone})',
+  earlier: 'Tidligere',
+  later: 'Senere',
+  backToNow: 'Tilbake til nå',
+  from: 'Fra {place}',
+  via: 'via {stops}',
+  platformShort: 'Spor',
+  section: {
+    departures: '{train} til {place}',
+    arrivals: '{train} fra {place}',
+  },
+  spoken: {
+    departures: '{time}, {train} til {place}',
+    arrivals: '{time}, {train} fra {place}',
+  },
+  quietDay: {
+    departures: 'Ingen flere avganger denne dagen.',
+    arrivals: 'Ingen flere ankomster denne dagen.',
+  },
+  lastTrain:
+    'Ingen senere tog i denne rutetabellen, som gjelder til og med {date}.',
+  noTrains: {
+    title: 'Ingen tog',
+    departures: 'Ingen avganger herfra før rutetabellen utløper {date}.',
+    arrivals: 'Ingen ankomster hit før rutetabellen utløper {date}.',
+  },
+  before: {
+    title: 'Før rutetabellen gjelder',
+    message: 'Den gjelder fra {date}, så tidligere tog er ikke kjent.',
+  },
+  beyond: {
+    title: 'Etter at rutetabellen utløper',
+    message: 'Rutetider er publisert til og med {date}. Velg en tidligere dag.',
+  },
+  ended: {
+    title: 'Rutetabellen er utløpt',
+    message:
+      'Siste dag var {date}. Det kan fortsatt gå tog: sjekk med togselskapet til en ny er lastet inn.',
+  },
+  unknown: {
+    title: 'Fant ikke stasjonen',
+    message:
+      'Rutetabellen har ingen stasjon «{id}». Den kan være nedlagt eller ha fått ny kode.',
+  },
+};

@@ -1,0 +1,64 @@
+import type { Messages } from '../messages';
+
+export const map: Messages['map'] = {
+  label: 'Kart over togene som er underveis. De står også i listen i panelet.',
+  trains: {
+    title: 'Tog',
+    count: { one: '{count} tog', other: '{count} tog' },
+    running: 'Underveis nå',
+    scheduled: 'Underveis nå ifølge rutetabellen',
+    day: 'Avgang {weekday}',
+  },
+  empty: {
+    current: {
+      title: 'Ingen tog er underveis nå',
+      message: 'Zoom inn og trykk på en stasjon for å se neste avgang.',
+    },
+    notStarted: {
+      title: 'Rutetabellen gjelder ikke ennå',
+      message: 'Togene vises her fra første dag den gjelder.',
+    },
+    ended: {
+      title: 'Rutetabellen er utløpt',
+      message:
+        'Det kan fortsatt gå tog: sjekk med togselskapet til en ny er lastet inn.',
+    },
+  },
+  choice: {
+    title: 'Hva vil du se?',
+    gone: 'Disse togene er ikke lenger underveis',
+  },
+  nearby: {
+    title: 'Nærmeste stasjoner',
+    away: '{distance} km unna',
+    searching: 'Finner posisjonen din',
+    failed: 'Fant ikke posisjonen din',
+    failedHint: 'Sjekk at posisjon er slått på for denne enheten.',
+  },
+  controls: {
+    resume: 'Hold toget i bildet',
+    zoomIn: 'Zoom inn',
+    zoomOut: 'Zoom ut',
+    whole: 'Vis alle tog',
+    myLocation: 'Min posisjon',
+  },
+  credits: {
+    title: 'Kilder',
+    message:
+      'Posisjonene er beregnet ut fra tider og er ikke GPS-målinger. En stiplet linje viser spor der traseen er ukjent.',
+    timetable: 'Rutetabell',
+    map: 'Kart',
+  },
+  failed: {
+    title: 'Kartet kan ikke vises',
+    message: 'Toglisten og tavlene virker fortsatt.',
+  },
+  location: {
+    use: 'Bruk min posisjon',
+    askable: 'Finn stasjonene nærmest deg',
+    granted: 'På. Posisjonen din blir på denne enheten.',
+    blocked: 'Av. Tillat posisjon i innstillingene.',
+    blockedInBrowser:
+      'Av. Tillat posisjon i nettleserens innstillinger for nettstedet.',
+  },
+};

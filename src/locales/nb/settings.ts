@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Land',
+  language: 'Språk',
+  deviceLanguage: 'Enhetens språk',
+  notifications: 'Varsler',
+  notificationsDetail: 'For togene du følger',
+  account: 'Konto',
+  about: 'Om appen',
+  disclaimer:
+    'Train Timetable Map er ikke tilknyttet noe togselskap. Tidene kommer fra publiserte rutetabeller, så sjekk med togselskapet før du reiser.',
+  version: 'Versjon {version}',
+  sources: {
+    title: 'Datakilder',
+    all: 'Kilder for alle land',
+    licence: 'Lisens: {licence}',
+    noLicence: 'Ingen åpen lisens oppgitt',
+    downloaded: 'Lastet ned {date}',
+    notDownloaded: 'Ikke lastet ned',
+    sample: 'Et oppdiktet eksempel erstatter denne rutetabellen.',
+    attributions: 'Med data fra {names}',
+    corrected: 'Appen retter disse feilene i den publiserte filen:',
+    corrections: {
+      arizonaZone:
+        'Stasjoner i Arizona vises i Arizona-tid, som ikke har sommertid.',
+      arizonaHour:
+        'Vintertider i Arizona som er oppført en time for sent, settes en time tidligere.',
+      serviceDay:
+        'Kveldstog vestfra som er oppført en dag for tidlig, flyttes til dagen de går.',
+    },
+  },
+  markets: {
+    US: 'USA',
+    PL: 'Polen',
+    BE: 'Belgia',
+    DE: 'Tyskland',
+    NL: 'Nederland',
+    FR: 'Frankrike',
+    ES: 'Spania',
+    FI: 'Finland',
+    CA: 'Canada',
+    GB: 'Storbritannia',
+    CH: 'Sveits',
+    NO: 'Norge',
+    AT: 'Østerrike',
+    IT: 'Italia',
+    HR: 'Kroatia',
+    IE: 'Irland',
+    PT: 'Portugal',
+    SE: 'Sverige',
+    AU: 'Australia',
+  },
+};

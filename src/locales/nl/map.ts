@@ -1,0 +1,61 @@
+import type { Messages } from '../messages';
+
+export const map: Messages['map'] = {
+  label: 'Kaart van de rijdende treinen. Ze staan ook in het paneel.',
+  trains: {
+    title: 'Treinen',
+    count: { one: '{count} trein', other: '{count} treinen' },
+    running: 'Nu onderweg',
+    scheduled: 'Nu onderweg volgens dienstregeling',
+    day: 'Vertrek op {weekday}',
+  },
+  empty: {
+    current: {
+      title: 'Er rijdt nu niets',
+      message: 'Zoom in en tik op een station om het volgende vertrek te zien.',
+    },
+    notStarted: {
+      title: 'De dienstregeling is nog niet ingegaan',
+      message: 'Vanaf de eerste dag verschijnen hier treinen.',
+    },
+    ended: {
+      title: 'De dienstregeling is verlopen',
+      message:
+        'Er kunnen nog treinen rijden: raadpleeg de vervoerder tot er een nieuwe is geladen.',
+    },
+  },
+  choice: { title: 'Welke?', gone: 'Deze treinen zijn niet meer onderweg' },
+  nearby: {
+    title: 'Stations in de buurt',
+    away: 'Op {distance} km',
+    searching: 'Je locatie bepalen',
+    failed: 'Je locatie is niet gevonden',
+    failedHint: 'Controleer of locatie aanstaat op dit apparaat.',
+  },
+  controls: {
+    resume: 'Trein in beeld houden',
+    zoomIn: 'Inzoomen',
+    zoomOut: 'Uitzoomen',
+    whole: 'Toon alle treinen',
+    myLocation: 'Mijn locatie',
+  },
+  credits: {
+    title: 'Bronnen',
+    message:
+      'Posities zijn berekend uit tijden en zijn geen gps-metingen. Een stippellijn staat voor spoor waarvan het verloop onbekend is.',
+    timetable: 'Dienstregeling',
+    map: 'Kaart',
+  },
+  failed: {
+    title: 'De kaart kan niet worden getoond',
+    message: 'De treinlijst en de stationsborden werken nog wel.',
+  },
+  location: {
+    use: 'Gebruik mijn locatie',
+    askable: 'Vind stations bij jou in de buurt',
+    granted: 'Aan. Je locatie blijft op dit apparaat.',
+    blocked: 'Uit. Sta locatie toe in de instellingen.',
+    blockedInBrowser:
+      'Uit. Sta locatie toe in de site-instellingen van je browser.',
+  },
+};

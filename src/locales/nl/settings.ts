@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Land',
+  language: 'Taal',
+  deviceLanguage: 'Taal van apparaat',
+  notifications: 'Meldingen',
+  notificationsDetail: 'Voor de treinen die je volgt',
+  account: 'Account',
+  about: 'Over',
+  disclaimer:
+    'Train Timetable Map is niet verbonden aan een vervoerder. De tijden komen uit gepubliceerde dienstregelingen, dus controleer ze voor je reis bij de vervoerder.',
+  version: 'Versie {version}',
+  sources: {
+    title: 'Gegevensbronnen',
+    all: 'Bronnen van alle landen',
+    licence: 'Licentie: {licence}',
+    noLicence: 'Geen open licentie vermeld',
+    downloaded: 'Gedownload: {date}',
+    notDownloaded: 'Niet gedownload',
+    sample: 'Een fictief voorbeeld vervangt deze dienstregeling.',
+    attributions: 'Met gegevens van {names}',
+    corrected: 'De app corrigeert deze fouten in het gepubliceerde bestand:',
+    corrections: {
+      arizonaZone:
+        'Stations in Arizona staan in de tijd van Arizona, die geen zomertijd kent.',
+      arizonaHour:
+        'Tijden in Arizona die in de winter een uur te laat staan, worden een uur vervroegd.',
+      serviceDay:
+        'Avondtreinen uit het westen die een dag te vroeg staan, worden naar hun vertrekdag verplaatst.',
+    },
+  },
+  markets: {
+    US: 'Verenigde Staten',
+    PL: 'Polen',
+    BE: 'België',
+    DE: 'Duitsland',
+    NL: 'Nederland',
+    FR: 'Frankrijk',
+    ES: 'Spanje',
+    FI: 'Finland',
+    CA: 'Canada',
+    GB: 'Groot-Brittannië',
+    CH: 'Zwitserland',
+    NO: 'Noorwegen',
+    AT: 'Oostenrijk',
+    IT: 'Italië',
+    HR: 'Kroatië',
+    IE: 'Ierland',
+    PT: 'Portugal',
+    SE: 'Zweden',
+    AU: 'Australië',
+  },
+};

@@ -1,0 +1,52 @@
+import type { Messages } from '../messages';
+
+export const board: Messages['board'] = {
+  title: 'Tablica stacji',
+  kind: 'Odjazdy lub przyjazdy',
+  departures: 'Odjazdy',
+  arrivals: 'Przyjazdy',
+  localTime: 'Czas lokalny {time}',
+  pickerHint: 'Czas lokalny: {station} ({zone})',
+  earlier: 'Wcześniej',
+  later: 'Później',
+  backToNow: 'Wróć do teraz',
+  from: 'Z: {place}',
+  via: 'przez {stops}',
+  platformShort: 'Peron',
+  section: {
+    departures: '{train} do stacji {place}',
+    arrivals: '{train} ze stacji {place}',
+  },
+  spoken: {
+    departures: '{time}, {train} do stacji {place}',
+    arrivals: '{time}, {train} ze stacji {place}',
+  },
+  quietDay: {
+    departures: 'Tego dnia nie ma już odjazdów.',
+    arrivals: 'Tego dnia nie ma już przyjazdów.',
+  },
+  lastTrain: 'Brak późniejszych pociągów w rozkładzie ważnym do {date}.',
+  noTrains: {
+    title: 'Brak pociągów',
+    departures: 'Brak odjazdów do końca rozkładu ({date}).',
+    arrivals: 'Brak przyjazdów do końca rozkładu ({date}).',
+  },
+  before: {
+    title: 'Przed początkiem rozkładu',
+    message: 'Obowiązuje od {date}, więc wcześniejsze pociągi nie są znane.',
+  },
+  beyond: {
+    title: 'Poza rozkładem',
+    message: 'Godziny opublikowano do {date}. Wybierz wcześniejszy dzień.',
+  },
+  ended: {
+    title: 'Rozkład wygasł',
+    message:
+      'Obowiązywał do {date}. Pociągi mogą nadal kursować: sprawdź u przewoźnika, zanim wczyta się nowy.',
+  },
+  unknown: {
+    title: 'Nie znaleziono stacji',
+    message:
+      'W rozkładzie nie ma stacji „{id}”. Mogła zostać zamknięta lub ma nowy kod.',
+  },
+};

@@ -1,0 +1,29 @@
+// Machine-translated from English.
+import type { Messages } from '../messages';
+import { account } from './account';
+import { board } from './board';
+import { common } from './common';
+import { connections } from './connections';
+import { follow } from './follow';
+import { home } from './home';
+import { map } from './map';
+import { search } from './search';
+import { settings } from './settings';
+import { three } from './three';
+import { timetable } from './timetable';
+import { train } from './train';
+
+export const pl: Messages = {
+  common,
+  timetable,
+  map,
+  board,
+  train,
+  search,
+  connections,
+  home,
+  follow,
+  account,
+  settings,
+  three,
+};

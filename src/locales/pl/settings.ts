@@ -1,0 +1,53 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Kraj',
+  language: 'Język',
+  deviceLanguage: 'Język urządzenia',
+  notifications: 'Powiadomienia',
+  notificationsDetail: 'O obserwowanych pociągach',
+  account: 'Konto',
+  about: 'O aplikacji',
+  disclaimer:
+    'Train Timetable Map nie jest powiązana z żadnym przewoźnikiem. Godziny pochodzą z opublikowanych rozkładów, więc przed podróżą sprawdź je u przewoźnika.',
+  version: 'Wersja {version}',
+  sources: {
+    title: 'Źródła danych',
+    all: 'Źródła wszystkich krajów',
+    licence: 'Licencja: {licence}',
+    noLicence: 'Nie podano otwartej licencji',
+    downloaded: 'Pobrano {date}',
+    notDownloaded: 'Nie pobrano',
+    sample: 'Ten rozkład zastępuje fikcyjny przykład.',
+    attributions: 'Dane: {names}',
+    corrected: 'Aplikacja poprawia te błędy opublikowanego pliku:',
+    corrections: {
+      arizonaZone: 'Stacje w Arizonie mają czas Arizony, bez czasu letniego.',
+      arizonaHour:
+        'Zimowe godziny w Arizonie podane o godzinę za późno są cofane.',
+      serviceDay:
+        'Wieczorne pociągi z zachodu podane o dzień za wcześnie są przenoszone na dzień odjazdu.',
+    },
+  },
+  markets: {
+    US: 'Stany Zjednoczone',
+    PL: 'Polska',
+    BE: 'Belgia',
+    DE: 'Niemcy',
+    NL: 'Holandia',
+    FR: 'Francja',
+    ES: 'Hiszpania',
+    FI: 'Finlandia',
+    CA: 'Kanada',
+    GB: 'Wielka Brytania',
+    CH: 'Szwajcaria',
+    NO: 'Norwegia',
+    AT: 'Austria',
+    IT: 'Włochy',
+    HR: 'Chorwacja',
+    IE: 'Irlandia',
+    PT: 'Portugalia',
+    SE: 'Szwecja',
+    AU: 'Australia',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Messages } from '../messages';
+
+export const timetable: Messages['timetable'] = {
+  stages: {
+    downloading: 'Pobieranie rozkładu',
+    reading: 'Odczytywanie rozkładu',
+    track: 'Ustawianie pociągów na torach',
+    packing: 'Zapisywanie do użytku offline',
+  },
+  step: 'Krok {step} z {steps}',
+  large: {
+    title: 'Pobrać ten rozkład?',
+    message:
+      'Plik ma co najmniej {megabytes} MB. Mogą zostać naliczone opłaty za dane.',
+    update: 'Dostępny jest nowszy rozkład (co najmniej {megabytes} MB)',
+    updating: 'Aktualizowanie rozkładu',
+    accept: 'Pobierz',
+  },
+  missing: 'Połącz się, aby wczytać rozkłady',
+  notices: {
+    sample: 'Rozkład przykładowy',
+    offline: 'Offline – rozkład z {date}',
+    notUpdated: 'Brak aktualizacji – rozkład z {date}',
+    ended: 'Ten rozkład wygasł {date}',
+    notStarted: 'Ten rozkład obowiązuje od {date}',
+    calculated: 'Pozycje obliczone z rozkładu',
+    live: 'Dane na żywo są aktualne',
+    liveAge: 'Dane na żywo sprzed {age}',
+    liveUnavailable: 'Dane na żywo niedostępne',
+  },
+  failures: {
+    unreachable: 'Brak połączenia z serwerem rozkładu.',
+    timedOut: 'Serwer rozkładu odpowiadał zbyt długo.',
+    refused: 'Serwer rozkładu odmówił pobrania.',
+    cutOff: 'Pobieranie rozkładu zostało przerwane.',
+    cancelled: 'Pobieranie anulowano.',
+    storage: 'Nie udało się zapisać rozkładu. Zwolnij miejsce na urządzeniu.',
+    notZip: 'Serwer przesłał coś, co nie jest rozkładem.',
+    damaged: 'Pobrany rozkład jest uszkodzony.',
+    missingTable: 'Pobrany rozkład jest niepełny.',
+    badTable: 'Nie udało się odczytać pobranego rozkładu.',
+    noTrains: 'Pobrany rozkład nie zawiera pociągów.',
+    tooLarge: 'Rozkład jest za duży dla tej aplikacji.',
+  },
+};

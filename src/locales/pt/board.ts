@@ -1,0 +1,53 @@
+import type { Messages } from '../messages';
+
+export const board: Messages['board'] = {
+  title: 'Painel da estação',
+  kind: 'Partidas ou chegadas',
+  departures: 'Partidas',
+  arrivals: 'Chegadas',
+  localTime: 'Hora local {time}',
+  pickerHint: 'Hora local em {station} ({zone})',
+  earlier: 'Mais cedo',
+  later: 'Mais tarde',
+  backToNow: 'Hora atual',
+  from: 'De {place}',
+  via: 'via {stops}',
+  platformShort: 'Linha',
+  section: {
+    departures: '{train} para {place}',
+    arrivals: '{train} de {place}',
+  },
+  spoken: {
+    departures: '{time}, {train} com destino a {place}',
+    arrivals: '{time}, {train} procedente de {place}',
+  },
+  quietDay: {
+    departures: 'Não há mais partidas neste dia.',
+    arrivals: 'Não há mais chegadas neste dia.',
+  },
+  lastTrain: 'Não há mais comboios neste horário, que termina em {date}.',
+  noTrains: {
+    title: 'Sem comboios',
+    departures: 'Não há partidas daqui até ao fim do horário, em {date}.',
+    arrivals: 'Não há chegadas aqui até ao fim do horário, em {date}.',
+  },
+  before: {
+    title: 'Antes do início do horário',
+    message:
+      'Começa em {date}, pelo que não se conhecem os comboios anteriores.',
+  },
+  beyond: {
+    title: 'Depois do fim do horário',
+    message: 'Há horários publicados até {date}. Escolha um dia anterior.',
+  },
+  ended: {
+    title: 'O horário terminou',
+    message:
+      'O último dia foi {date}. Os comboios podem continuar a circular: consulte o operador até ser carregado um novo horário.',
+  },
+  unknown: {
+    title: 'Estação não encontrada',
+    message:
+      'O horário não inclui a estação «{id}». Pode ter encerrado ou ter um novo código.',
+  },
+};

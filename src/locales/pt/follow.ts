@@ -1,0 +1,28 @@
+import type { Messages } from '../messages';
+
+export const follow: Messages['follow'] = {
+  follow: 'Seguir',
+  unfollow: 'Não seguir',
+  unfollowTrain: 'Deixar de seguir {train}',
+  bell: 'Receber avisos deste comboio',
+  heading: 'Comboios que segue',
+  journey: 'De {origin} para {destination}',
+  departure: 'Partida {date}, {time}',
+  notRunning: 'Já não consta do horário',
+  reminderAt: 'Lembrete: {date}, às {time}, hora local de {origin}.',
+  tooLate: 'Já é tarde para um lembrete antes da partida.',
+  switchedOff: 'As notificações estão desativadas nas Definições.',
+  denied: 'Esta app não tem permissão para enviar notificações.',
+  deniedInBrowser:
+    'As notificações estão bloqueadas. Permita-as para este site nas definições do navegador.',
+  openSettings: 'Abrir definições',
+  failed: 'Não foi possível agendar as notificações dos comboios que segue.',
+  reminder:
+    'Partida programada de {origin} às {time}, com destino a {destination}.',
+  delayed: {
+    one: 'Circula com {count} minuto de atraso. Previsto em {station} às {time}.',
+    other:
+      'Circula com {count} minutos de atraso. Previsto em {station} às {time}.',
+  },
+  cancelled: 'O comboio das {time} com partida de {origin} foi suprimido.',
+};

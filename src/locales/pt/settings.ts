@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'País',
+  language: 'Idioma',
+  deviceLanguage: 'Idioma do dispositivo',
+  notifications: 'Notificações',
+  notificationsDetail: 'Dos comboios que segue',
+  account: 'Conta',
+  about: 'Sobre',
+  disclaimer:
+    'A app Train Timetable Map não está associada a nenhum operador ferroviário. As horas provêm de horários publicados, por isso consulte o operador antes de viajar.',
+  version: 'Versão {version}',
+  sources: {
+    title: 'Fontes de dados',
+    all: 'Fontes de todos os países',
+    licence: 'Licença: {licence}',
+    noLicence: 'Sem licença aberta indicada',
+    downloaded: 'Transferido em {date}',
+    notDownloaded: 'Não transferido',
+    sample: 'Um exemplo fictício substitui este horário.',
+    attributions: 'Com dados de {names}',
+    corrected: 'A app corrige estes erros do ficheiro publicado:',
+    corrections: {
+      arizonaZone:
+        'As estações do Arizona são mostradas na hora do Arizona, que não tem hora de verão.',
+      arizonaHour:
+        'As horas de inverno no Arizona indicadas uma hora mais tarde são recuadas uma hora.',
+      serviceDay:
+        'Os comboios do fim do dia vindos do oeste indicados um dia mais cedo passam para o dia em que partem.',
+    },
+  },
+  markets: {
+    US: 'Estados Unidos',
+    PL: 'Polónia',
+    BE: 'Bélgica',
+    DE: 'Alemanha',
+    NL: 'Países Baixos',
+    FR: 'França',
+    ES: 'Espanha',
+    FI: 'Finlândia',
+    CA: 'Canadá',
+    GB: 'Grã-Bretanha',
+    CH: 'Suíça',
+    NO: 'Noruega',
+    AT: 'Áustria',
+    IT: 'Itália',
+    HR: 'Croácia',
+    IE: 'Irlanda',
+    PT: 'Portugal',
+    SE: 'Suécia',
+    AU: 'Austrália',
+  },
+};

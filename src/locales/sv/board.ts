@@ -1,0 +1,52 @@
+import type { Messages } from '../messages';
+
+export const board: Messages['board'] = {
+  title: 'Stationstavla',
+  kind: 'Avgångar eller ankomster',
+  departures: 'Avgångar',
+  arrivals: 'Ankomster',
+  localTime: 'Lokal tid {time}',
+  pickerHint: 'Lokal tid i {station} ({zone})',
+  earlier: 'Tidigare',
+  later: 'Senare',
+  backToNow: 'Tillbaka till nu',
+  from: 'Från {place}',
+  via: 'via {stops}',
+  platformShort: 'Spår',
+  section: {
+    departures: '{train} till {place}',
+    arrivals: '{train} från {place}',
+  },
+  spoken: {
+    departures: '{time}, {train} till {place}',
+    arrivals: '{time}, {train} från {place}',
+  },
+  quietDay: {
+    departures: 'Inga fler avgångar den här dagen.',
+    arrivals: 'Inga fler ankomster den här dagen.',
+  },
+  lastTrain: 'Inga senare tåg i tidtabellen, som gäller till och med {date}.',
+  noTrains: {
+    title: 'Inga tåg',
+    departures: 'Inga avgångar härifrån innan tidtabellen går ut {date}.',
+    arrivals: 'Inga ankomster hit innan tidtabellen går ut {date}.',
+  },
+  before: {
+    title: 'Före tidtabellens början',
+    message: 'Den gäller från {date}, så tidigare tåg är okända.',
+  },
+  beyond: {
+    title: 'Efter tidtabellens slut',
+    message: 'Tider finns till och med {date}. Välj en tidigare dag.',
+  },
+  ended: {
+    title: 'Tidtabellen har gått ut',
+    message:
+      'Sista dagen var {date}. Tåg kan fortfarande gå: kontrollera med tågbolaget tills en ny har hämtats.',
+  },
+  unknown: {
+    title: 'Stationen hittades inte',
+    message:
+      'Tidtabellen har ingen station ”{id}”. Den kan ha stängts eller fått en ny kod.',
+  },
+};

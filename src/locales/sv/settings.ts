@@ -1,0 +1,54 @@
+import type { Messages } from '../messages';
+
+export const settings: Messages['settings'] = {
+  market: 'Land',
+  language: 'Språk',
+  deviceLanguage: 'Enhetens språk',
+  notifications: 'Aviseringar',
+  notificationsDetail: 'För tågen du följer',
+  account: 'Konto',
+  about: 'Om',
+  disclaimer:
+    'Train Timetable Map har ingen koppling till något tågbolag. Tiderna kommer från publicerade tidtabeller, så kontrollera med tågbolaget innan du reser.',
+  version: 'Version {version}',
+  sources: {
+    title: 'Datakällor',
+    all: 'Källor för alla länder',
+    licence: 'Licens: {licence}',
+    noLicence: 'Ingen öppen licens angiven',
+    downloaded: 'Hämtad {date}',
+    notDownloaded: 'Inte hämtad',
+    sample: 'Ett påhittat exempel ersätter den här tidtabellen.',
+    attributions: 'Med data från {names}',
+    corrected: 'Appen rättar följande fel i den publicerade filen:',
+    corrections: {
+      arizonaZone:
+        'Stationer i Arizona visas i Arizonatid, som saknar sommartid.',
+      arizonaHour:
+        'Tider i Arizona som på vintern anges en timme för sent tidigareläggs en timme.',
+      serviceDay:
+        'Kvällståg västerifrån som anges en dag för tidigt flyttas till dagen då de avgår.',
+    },
+  },
+  markets: {
+    US: 'USA',
+    PL: 'Polen',
+    BE: 'Belgien',
+    DE: 'Tyskland',
+    NL: 'Nederländerna',
+    FR: 'Frankrike',
+    ES: 'Spanien',
+    FI: 'Finland',
+    CA: 'Kanada',
+    GB: 'Storbritannien',
+    CH: 'Schweiz',
+    NO: 'Norge',
+    AT: 'Österrike',
+    IT: 'Italien',
+    HR: 'Kroatien',
+    IE: 'Irland',
+    PT: 'Portugal',
+    SE: 'Sverige',
+    AU: 'Australien',
+  },
+};
