@@ -1,14 +1,9 @@
+export * from './coverage';
 export { type Day, formatDay, parseDay, weekdayOf } from './days';
 export type { FeedFailure } from './feed-failure';
 export { type Market, MARKET_CODES, type MarketCode } from './markets/market';
 export { MARKETS } from './markets/markets';
-export {
-  type Coverage,
-  coverageAt,
-  openTimetable,
-  type Station,
-  type Timetable,
-} from './packed/timetable';
+export { openTimetable, type Station, type Timetable } from './packed/timetable';
 export {
   delayAt,
   LIVE_EXPIRY_SEC,

@@ -22,12 +22,14 @@ export function runPath(
   return withQuery('/train', { market, id: trainId, date: serviceDate });
 }
 
-/** "/station?market=US&id=NYP". */
+/** "/station?market=US&id=NYP"; "…&at=1770832800" opens it at that epoch. */
 export function stationPath(
   market: MarketCode,
-  stationId: string
+  stationId: string,
+  at?: number
 ): `/station?${string}` {
-  return withQuery('/station', { market, id: stationId });
+  const time = at === undefined ? undefined : { at: `${at}` };
+  return withQuery('/station', { market, id: stationId, ...time });
 }
 
 /** "/map?market=US&station=NYP", or "…&train=48&date=2026-02-11". */

@@ -183,10 +183,3 @@ export function openTimetable(bytes: Uint8Array): Timetable | null {
   const columns = readSections(TIMETABLE_FORMAT, bytes);
   return columns && new Timetable(columns);
 }
-
-export type Coverage = 'notStarted' | 'current' | 'ended';
-
-export function coverageAt(timetable: Timetable, now: number): Coverage {
-  if (now < timetable.startsAt) return 'notStarted';
-  return now < timetable.endsAt ? 'current' : 'ended';
-}

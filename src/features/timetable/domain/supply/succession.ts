@@ -1,4 +1,5 @@
-import { coverageAt, type Timetable } from '../packed/timetable';
+import { coverageAt } from '../coverage';
+import type { Timetable } from '../packed/timetable';
 
 // A market's timetables are listed in the order of their download.
 
