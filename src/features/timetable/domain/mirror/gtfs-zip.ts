@@ -1,6 +1,8 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import Papa from 'papaparse';
 
+import { escapeCell } from './escape-cell';
+
 export type Row = readonly (string | number)[];
 
 /** The header, then the rows. */
@@ -20,7 +22,9 @@ function* csvPieces(table: Table): Generator<Uint8Array> {
       yield piece();
       rows = [];
     }
-    rows.push(row);
+    rows.push(
+      row.map((cell) => (typeof cell === 'string' ? escapeCell(cell) : cell))
+    );
   }
   yield piece();
 }

@@ -3,7 +3,10 @@ import type { Format } from '../packed/sections';
 import { TRACK_LAYOUT } from '../track/track';
 
 /** The value of `mirror_format` in feed_info.txt. */
-export const MIRROR_FORMAT = '1';
+export const MIRROR_FORMAT = '2';
+
+/** The format before it, which differs only in that no cell is escaped. */
+export const UNESCAPED_MIRROR_FORMAT = '1';
 
 export const ORIGINS_TABLE = 'source_trips.txt';
 

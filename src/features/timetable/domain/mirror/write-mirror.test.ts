@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 import { loadBundledRail } from '../../../../../cli/query/import-files';
 import {
@@ -68,6 +68,45 @@ it('reads a mirrored fixture as the original', () =>
     { market: 'CA' },
     '2026-06-01T10:00-04:00'
   ));
+
+it('writes no formula or control, and reads the same names back', async () => {
+  const names = [
+    '=1+1',
+    "'=1+1",
+    '@SUM(1) "q", \u001b[31m\u009b2J',
+    '+a \u202eb',
+    '-1+1',
+    "'-1",
+    'a;=1',
+    String.raw`a\u0041`,
+    "'s-Hertogenbosch",
+  ];
+  const files = await expectSameReading(
+    {
+      stops: Object.fromEntries(
+        names.map((name, i) => [`=${i}`, { name, km: -10 * i }])
+      ),
+      trips: [
+        {
+          id: '@trip',
+          number: '\u001b[2J1',
+          route: '=3+3',
+          calls: names.map((_, i) => `=${i} 1${i}:00 @+${i}`).join(),
+        },
+      ],
+    },
+    { market: 'CA' },
+    '2026-06-01T10:00-04:00'
+  );
+  const text = Object.keys(files)
+    .filter((name) => name.endsWith('.txt'))
+    .map((name) => strFromU8(files[name]).replaceAll('\r\n', ','))
+    .join();
+  expect(text).not.toMatch(/[,;]"?([=+@]|-1\+)|[\p{Cc}\p{Bidi_Control}]/u);
+  expect(text).toMatch(/,'s-Hertogenbosch,0,-0\.7/);
+  const { stations } = await scheduleFixture(zipSync(files), { market: 'CA' });
+  expect(stations.map(({ name }) => name)).toEqual(names);
+});
 
 // Melbourne's clocks go back early on 5 April; Brisbane's never change.
 it.each([

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { FeedRefusal } from '../../feed-failure';
+import { mayHoldEscapes, unescapeCell } from '../../mirror/escape-cell';
 import { detach } from '../collections';
 import type { Reading } from '../reading';
 import { cell, type Cells, RowSplitter } from './csv';
@@ -46,10 +47,17 @@ function readHeader(
 
 /** The tables of one GTFS feed. A table that is absent has no rows. */
 export class FeedTables {
+  private isEscaped = false;
+
   constructor(
     private readonly members: ReadonlyMap<string, ZipMember>,
     readonly reading: Reading
   ) {}
+
+  /** From now on, reads cells as a mirror writes them. */
+  unescapeCells(): void {
+    this.isEscaped = true;
+  }
 
   async bytesOf(file: string): Promise<Uint8Array | undefined> {
     const member = this.members.get(file);
@@ -78,12 +86,18 @@ export class FeedTables {
         if (!isBlank(rows[i]!)) readRow(rows[i]!);
       }
     };
+    let hasEscapes = false;
+    const split = (text: string, isLast: boolean): Cells[] => {
+      hasEscapes ||= this.isEscaped && mayHoldEscapes(text);
+      const rows = splitter.push(text, isLast);
+      return hasEscapes ? rows.map((cells) => cells.map(unescapeCell)) : rows;
+    };
     await streamMember(member, this.reading, (piece) => {
       // Streaming is slower, and needed only where a character may be cut.
       const stream = piece[piece.length - 1]! >= NOT_ASCII;
-      readRows(splitter.push(decoder.decode(piece, { stream }), false));
+      readRows(split(decoder.decode(piece, { stream }), false));
     });
-    readRows(splitter.push(decoder.decode(), true));
+    readRows(split(decoder.decode(), true));
   }
 
   /** Visits each row, with its values by column name. */

@@ -1,5 +1,8 @@
 import { FeedRefusal } from '../../feed-failure';
-import { MIRROR_FORMAT } from '../../mirror/mirror-format';
+import {
+  MIRROR_FORMAT,
+  UNESCAPED_MIRROR_FORMAT,
+} from '../../mirror/mirror-format';
 import { detach } from '../collections';
 import type { FeedTables } from '../files/feed-tables';
 import { SAMPLE_FEED_ID } from '../import-request';
@@ -19,10 +22,11 @@ export async function readAbout(tables: FeedTables): Promise<About> {
     isSample ||= field('feed_id') === SAMPLE_FEED_ID;
     format ||= field('mirror_format');
   });
-  if (format && format !== MIRROR_FORMAT) {
+  if (format === MIRROR_FORMAT) tables.unescapeCells();
+  else if (format && format !== UNESCAPED_MIRROR_FORMAT) {
     throw new FeedRefusal(
       'badTable',
-      `the mirror has format ${format}, and this version reads ${MIRROR_FORMAT}`
+      `the mirror has format ${format}, and this version reads up to ${MIRROR_FORMAT}`
     );
   }
   const attributions: string[] = [];
