@@ -36,8 +36,13 @@ export interface FeedTrip {
   readonly block: string;
   /** Sequence, service and stop of each platform that holds on some days. */
   readonly overrides: readonly number[] | undefined;
+  readonly transfers: TripTransfers | undefined;
+}
+
+/** What transfers.txt says of a published trip. All its runs share one. */
+export interface TripTransfers {
   /** True for the trips to stay aboard into, false where that is forbidden. */
-  transfers: Map<FeedTrip, boolean> | undefined;
+  readonly onward: Map<TripTransfers, boolean>;
 }
 
 /** Bit `n & 7` of byte `n >> 3` stands for day `n` of the calendar. */

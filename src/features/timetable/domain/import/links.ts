@@ -3,7 +3,8 @@ import { DAY, HOUR } from '@/core/clock';
 import { metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
-import { addTo } from './collections';
+import { addTo, remember } from './collections';
+import { DailyDepartures } from './daily-departures';
 import { addDays, overlap, slide, within } from './day-sets';
 import {
   arrivalOf,
@@ -13,7 +14,9 @@ import {
   type DraftTrip,
   type FeedTrip,
   lastStationOf,
+  type TripTransfers,
 } from './draft';
+import { LIMITS, refuseOver } from './limits';
 import { compareText, eachPaced } from './paced';
 
 /** A train that stands longer is put away, not waiting with its passengers. */
@@ -22,26 +25,49 @@ const LONGEST_STAND = 2 * HOUR;
 /** A declared link may join two stops that the feed does not call one station. */
 const NEAR_METRES = 1000;
 
-/** How far ahead in its block a trip's successor is looked for. */
-const BLOCK_LOOKAHEAD = 500;
+/** Among how many trips of its block or number a trip's successor is sought. */
+const LOOKAHEAD = 500;
 
-/** The fewest days by which `next` must be moved to leave after `trip` arrives. */
-const dayShiftOf = (trip: DraftTrip, next: DraftTrip): number =>
-  Math.ceil((arrivalOf(trip.course) - departureOf(next.course)) / DAY) || 0;
+/** For each trip, the trips that it goes on as, with their day shifts. */
+type Links = Map<DraftTrip, Map<DraftTrip, number>>;
 
-function link(trip: DraftTrip, next: DraftTrip, dayShift: number): void {
+/** One departure of a published trip, divided where its platforms differ by day. */
+interface Run {
+  readonly course: Course;
+  readonly parts: DraftTrip[];
+}
+
+/** The fewest days by which `to` must be moved to leave after `from` arrives. */
+const dayShiftOf = (from: Course, to: Course): number =>
+  Math.ceil((arrivalOf(from) - departureOf(to)) / DAY) || 0;
+
+function link(
+  links: Links,
+  trip: DraftTrip,
+  next: DraftTrip,
+  dayShift: number
+): void {
+  const target = next.source.transfers;
+  const isForbidden =
+    target && trip.source.transfers?.onward.get(target) === false;
   if (
     trip !== next &&
-    trip.source.transfers?.get(next.source) !== false &&
-    overlap(trip.days, slide(next.days, dayShift)) &&
-    !trip.links.some((known) => known.trip === next)
+    !isForbidden &&
+    overlap(trip.days, slide(next.days, dayShift))
   ) {
-    trip.links = [...trip.links, { trip: next, dayShift }];
+    const onward = remember(links, trip, () => new Map());
+    if (!onward.has(next)) onward.set(next, dayShift);
   }
 }
 
-function continues(from: Course, to: Course, dayShift: number): boolean {
-  const stand = departureOf(to) + dayShift * DAY - arrivalOf(from);
+const standBetween = (
+  from: Course,
+  to: Course,
+  dayShift = dayShiftOf(from, to)
+): number => departureOf(to) + dayShift * DAY - arrivalOf(from);
+
+function continues(from: Course, to: Course): boolean {
+  const stand = standBetween(from, to, 0);
   return (
     lastStationOf(from) === to.stations[0] &&
     stand >= 0 &&
@@ -66,29 +92,78 @@ function turnsBack(from: Course, to: Course): boolean {
   return isRetraced && isAcute;
 }
 
+/** The runs of each published trip that transfers.txt names. */
+async function declaredRuns(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Map<TripTransfers, Run[]>> {
+  const parts = new Map<FeedTrip, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    if (trip.source.transfers) addTo(parts, trip.source, trip);
+  });
+  const runs = new Map<TripTransfers, Run[]>();
+  await eachPaced(parts, pacer, ([{ transfers }, own]) =>
+    addTo(runs, transfers!, { course: own[0]!.course, parts: own })
+  );
+  return runs;
+}
+
+/** Of trips that repeat, a departure takes over the last arrival before it. */
+function pairRuns(
+  arriving: readonly Run[],
+  leaving: DailyDepartures<Run>,
+  longestStand: number
+): Iterable<{ from: Run; to: Run }> {
+  const pairs = new Map<Run, { from: Run; to: Run; stand: number }>();
+  for (const from of arriving) {
+    const to = leaving.from(arrivalOf(from.course), 1)[0]!;
+    const stand = standBetween(from.course, to.course);
+    if (stand <= (pairs.get(to)?.stand ?? longestStand))
+      pairs.set(to, { from, to, stand });
+  }
+  return pairs.values();
+}
+
 async function linkDeclared(
+  links: Links,
   trips: readonly DraftTrip[],
   pacer: Pacer
 ): Promise<void> {
-  if (!trips.some((trip) => trip.source.transfers)) return;
-  const bySource = new Map<FeedTrip, DraftTrip[]>();
-  await eachPaced(trips, pacer, (trip) => addTo(bySource, trip.source, trip));
-  await eachPaced(trips, pacer, (trip) => {
-    for (const [target, staysAboard] of trip.source.transfers ?? []) {
+  const runs = await declaredRuns(trips, pacer);
+  const sorted = new Map<Run[], DailyDepartures<Run>>();
+  let count = 0;
+  await eachPaced(runs, pacer, ([{ onward }, arriving]) => {
+    for (const [target, staysAboard] of onward) {
+      const leaving = runs.get(target);
+      if (!staysAboard || !leaving) continue;
       const gap = metresBetween(
-        lastStationOf(trip.course),
-        target.course.stations[0]!
+        lastStationOf(arriving[0]!.course),
+        leaving[0]!.course.stations[0]!
       );
-      if (!staysAboard || gap > NEAR_METRES) continue;
-      for (const next of bySource.get(target) ?? []) {
-        link(trip, next, dayShiftOf(trip, next));
+      if (gap > NEAR_METRES) continue;
+      count += arriving.length;
+      refuseOver(LIMITS.trainTrips, count, 'runs linked in transfers.txt');
+      const repeats = arriving.length > 1 || leaving.length > 1;
+      for (const { from, to } of pairRuns(
+        arriving,
+        remember(sorted, leaving, () => new DailyDepartures(leaving)),
+        repeats ? LONGEST_STAND : DAY
+      )) {
+        const dayShift = dayShiftOf(from.course, to.course);
+        for (const trip of from.parts) {
+          for (const next of to.parts) link(links, trip, next, dayShift);
+        }
       }
     }
   });
 }
 
 /** Links each trip to those that follow it directly on every day they share. */
-async function linkBlock(block: DraftTrip[], pacer: Pacer): Promise<void> {
+async function linkBlock(
+  links: Links,
+  block: DraftTrip[],
+  pacer: Pacer
+): Promise<void> {
   block.sort(
     (a, b) =>
       departureOf(a.course) - departureOf(b.course) ||
@@ -99,17 +174,17 @@ async function linkBlock(block: DraftTrip[], pacer: Pacer): Promise<void> {
     const trip = block[i]!;
     const latest = arrivalOf(trip.course) + LONGEST_STAND;
     const followed: DaySet = new Uint8Array(trip.days.length);
-    for (const next of block.slice(i + 1, i + 1 + BLOCK_LOOKAHEAD)) {
+    for (const next of block.slice(i + 1, i + 1 + LOOKAHEAD)) {
       if (departureOf(next.course) > latest) break;
       if (departureOf(next.course) < arrivalOf(trip.course)) continue;
       if (!overlap(trip.days, next.days)) continue;
       const shared = within(trip.days, next.days);
       if (
         !overlap(shared, followed) &&
-        continues(trip.course, next.course, 0) &&
+        continues(trip.course, next.course) &&
         !turnsBack(trip.course, next.course)
       ) {
-        link(trip, next, 0);
+        link(links, trip, next, 0);
       }
       addDays(followed, shared);
     }
@@ -119,6 +194,7 @@ async function linkBlock(block: DraftTrip[], pacer: Pacer): Promise<void> {
 
 /** Links the legs of a train that its feed cuts into several trips. */
 async function linkLegs(
+  links: Links,
   trips: readonly DraftTrip[],
   pacer: Pacer
 ): Promise<void> {
@@ -127,15 +203,28 @@ async function linkLegs(
     const { number } = trip.source.name;
     if (number) addTo(starts, `${number} ${trip.course.stations[0]!.id}`, trip);
   });
+  const sorted = new Map<DraftTrip[], DailyDepartures<DraftTrip>>();
   await eachPaced(trips, pacer, (trip) => {
-    const key = `${trip.source.name.number} ${lastStationOf(trip.course).id}`;
-    for (const next of starts.get(key) ?? []) {
-      const dayShift = dayShiftOf(trip, next);
+    const { course, source } = trip;
+    const leaving = starts.get(
+      `${source.name.number} ${lastStationOf(course).id}`
+    );
+    if (!leaving) return;
+    const departures = remember(
+      sorted,
+      leaving,
+      () => new DailyDepartures(leaving)
+    );
+    const firstRuns = new Map<string, FeedTrip>();
+    for (const next of departures.from(arrivalOf(course), LOOKAHEAD)) {
+      if (standBetween(course, next.course) > LONGEST_STAND) break;
+      // Of a leg that repeats, only the next run carries this train on.
+      const first = remember(firstRuns, next.ids[0]!, () => next.source);
       if (
-        continues(trip.course, next.course, dayShift) &&
-        lastStationOf(next.course) !== trip.course.stations[0]
+        first === next.source &&
+        lastStationOf(next.course) !== course.stations[0]
       ) {
-        link(trip, next, dayShift);
+        link(links, trip, next, dayShiftOf(course, next.course));
       }
     }
   });
@@ -146,13 +235,17 @@ export async function linkTrips(
   cutsTrains: boolean,
   pacer: Pacer
 ): Promise<void> {
-  await linkDeclared(trips, pacer);
+  const links: Links = new Map();
+  await linkDeclared(links, trips, pacer);
   const blocks = new Map<string, DraftTrip[]>();
   await eachPaced(trips, pacer, (trip) => {
     if (trip.source.block) addTo(blocks, trip.source.block, trip);
   });
   for (const block of blocks.values()) {
-    if (block.length > 1) await linkBlock(block, pacer);
+    if (block.length > 1) await linkBlock(links, block, pacer);
   }
-  if (cutsTrains) await linkLegs(trips, pacer);
+  if (cutsTrains) await linkLegs(links, trips, pacer);
+  await eachPaced(links, pacer, ([from, onward]) => {
+    from.links = Array.from(onward, ([trip, dayShift]) => ({ trip, dayShift }));
+  });
 }

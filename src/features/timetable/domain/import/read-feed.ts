@@ -5,7 +5,7 @@ import {
   type MirrorExtras,
   readMirrorExtras,
 } from '../mirror/read-mirror';
-import { addTo, TextPool } from './collections';
+import { TextPool } from './collections';
 import { callChecker } from './courses';
 import { departureOf, type DraftShape, type FeedTrip, shifted } from './draft';
 import type { FeedTables } from './files/feed-tables';
@@ -18,7 +18,7 @@ import { readServices, type Service } from './tables/services';
 import { readShapes } from './tables/shapes';
 import { readStopTimes } from './tables/stop-times';
 import { readStops, type Stop } from './tables/stops';
-import { readTransfers, type Transfer } from './tables/transfers';
+import { readTransfers } from './tables/transfers';
 import { readTrips, type TripRow } from './tables/trips';
 
 export interface Feed extends About {
@@ -29,20 +29,6 @@ export interface Feed extends About {
   readonly services: readonly (Service | undefined)[];
   readonly stops: readonly (Stop | undefined)[];
   readonly mirror?: MirrorExtras;
-}
-
-function noteTransfers(
-  transfers: readonly Transfer[],
-  runs: ReadonlyMap<TripRow, FeedTrip[]>
-): void {
-  for (const { from, to, staysAboard } of transfers) {
-    for (const trip of runs.get(from) ?? []) {
-      const rules = (trip.transfers ??= new Map());
-      for (const next of runs.get(to) ?? []) {
-        rules.set(next, staysAboard && rules.get(next) !== false);
-      }
-    }
-  }
 }
 
 async function shapesOf(
@@ -95,7 +81,6 @@ export async function readFeed(
 
   const check = callChecker(stopTimes.platforms, stops);
   const trips: FeedTrip[] = [];
-  const runs = new Map<TripRow, FeedTrip[]>();
   await eachPaced(rows.values(), pacer, (row) => {
     const service = services[row.service];
     if (!service) return skip('trips.txt: unknown service_id');
@@ -121,12 +106,10 @@ export async function readFeed(
         service,
         block: row.blockId && `${name}\0${row.blockId}`,
         overrides: overrides.get(row),
-        transfers: undefined,
+        transfers: transfers.get(row),
       };
       trips.push(trip);
-      if (transfers.length > 0) addTo(runs, row, trip);
     }
   });
-  noteTransfers(transfers, runs);
   return { ...about, profile, trips, services, stops, mirror };
 }

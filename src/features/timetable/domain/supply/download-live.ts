@@ -7,7 +7,7 @@ import { decodeTripUpdates } from '../realtime/trip-updates';
 import { MEGABYTE } from './bytes';
 import { refusalOf } from './download-feed';
 
-const MAX_LIVE_BYTES = 64 * MEGABYTE;
+export const MAX_LIVE_BYTES = 64 * MEGABYTE;
 
 /** The source's messages end to end. */
 export async function downloadLive(
