@@ -12,6 +12,8 @@ export type { IconName } from './icon-paths';
 export { LoadingBar } from './loading-bar';
 export { Page } from './page';
 export { Press } from './press';
+export { acceptTap } from './press/double-tap';
+export { tapOf } from './press/tap-of';
 export { RenderGuard } from './render-guard';
 export { RoundButton } from './round-button';
 export { Row } from './row';

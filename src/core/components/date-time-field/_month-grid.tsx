@@ -65,6 +65,7 @@ function Header({ month, addMonth, firstDay }: HeaderProps): ReactNode {
           icon="chevronLeft"
           kind="bare"
           label={t('common.picker.previousMonth')}
+          repeats
           onPress={() => addMonth(-1)}
         />
         <Text
@@ -79,6 +80,7 @@ function Header({ month, addMonth, firstDay }: HeaderProps): ReactNode {
           icon="chevronRight"
           kind="bare"
           label={t('common.picker.nextMonth')}
+          repeats
           onPress={() => addMonth(1)}
         />
       </View>

@@ -61,6 +61,7 @@ export function BoardList({
       kind="link"
       icon="chevronUp"
       label={t('board.earlier')}
+      repeats
       onPress={() => setBefore(before + EARLIER_ROWS)}
     />
   );
@@ -111,6 +112,7 @@ export function BoardList({
           <Button
             icon="chevronDown"
             label={t('board.later')}
+            repeats
             onPress={() => setAfter(after + LATER_ROWS)}
             style={styles.footer}
           />

@@ -47,12 +47,14 @@ export const Controls = memo(function Controls({
             kind="frost"
             icon="minus"
             label={t('map.controls.zoomOut')}
+            repeats
             onPress={() => director.zoomBy(-1)}
           />
           <RoundButton
             kind="frost"
             icon="plus"
             label={t('map.controls.zoomIn')}
+            repeats
             onPress={() => director.zoomBy(1)}
           />
         </>

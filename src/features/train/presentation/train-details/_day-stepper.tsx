@@ -51,6 +51,7 @@ export function DayStepper({ trainRun, now, onSwitchRun }: Props): ReactNode {
         tone="accent"
         icon={side === 'next' ? 'chevronRight' : 'chevronLeft'}
         label={t(`train.days.${side}`, { date })}
+        repeats
         onPress={() => onSwitchRun(nameOfRun(timetable, other))}
       />
     );
