@@ -1,7 +1,7 @@
 import { DAY } from '@/core/clock';
 
 import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule';
-import { addTo, ListPool, sameItems, TextPool } from './collections';
+import { addTo, ListPool, remember, sameItems, TextPool } from './collections';
 import {
   firstDayIn,
   isWithin,
@@ -80,6 +80,9 @@ export async function dropDuplicateRuns(
   const keys = new ListPool();
   const alike = new Map<number, DraftTrip[]>();
   const heirs = new Map<DraftTrip, DraftLink[]>();
+  const ids = new Map<DraftTrip, Set<string>>();
+  const idsOf = (trip: DraftTrip): Set<string> =>
+    remember(ids, trip, () => new Set(trip.ids));
   const kept: DraftTrip[] = [];
   await eachPaced(trips, pacer, (trip) => {
     const key = keys.add(runKey(trip, texts));
@@ -93,6 +96,7 @@ export async function dropDuplicateRuns(
         // On its other days it stays as published.
         const rest = { ...first, days: without(first.days, shared) };
         first.days = within(first.days, shared);
+        ids.set(rest, new Set(idsOf(first)));
         addTo(heirs, first, { trip: rest, dayShift: 0 });
         addTo(alike, key, rest);
         kept.push(rest);
@@ -107,13 +111,14 @@ export async function dropDuplicateRuns(
         }))
       );
       if (dayShift === 0) {
-        first.ids = [...new Set([...first.ids, ...trip.ids])];
+        for (const id of trip.ids) idsOf(first).add(id);
       }
     }
     if (firstDayIn(trip.days) < 0) return skip('trips.txt: duplicate run');
     addTo(alike, key, trip);
     kept.push(trip);
   });
+  await eachPaced(ids, pacer, ([trip, all]) => (trip.ids = [...all]));
   if (heirs.size === 0) return kept;
 
   const withHeirs = (link: DraftLink): DraftLink[] => [

@@ -1,7 +1,7 @@
 import { type LatLon, metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
-import { addTo } from './collections';
+import { addTo, remember } from './collections';
 import type { DraftStation, DraftTrip } from './draft';
 import { compareText, eachPaced, sortPaced } from './paced';
 
@@ -11,8 +11,16 @@ const NAMESAKE_METRES = 500;
 /** The same, where they spell it differently: "Berlin Hbf", "S+U Berlin Hbf". */
 const SAME_PLACE_METRES = 200;
 
-/** More than `NAMESAKE_METRES` of latitude. */
-const BAND_DEGREES = 0.005;
+/** A grid whose cells are more than `NAMESAKE_METRES` across, up to latitude 80°. */
+const ROW_DEGREES = 0.005;
+const COLUMN_DEGREES = 0.03;
+const COLUMNS = 12_000;
+
+/** From a cell to itself and the eight around it. */
+const NEIGHBOURS = [-COLUMNS, 0, COLUMNS].flatMap((at) => [at - 1, at, at + 1]);
+
+/** Far more than a real cell's stations. It bounds the search for a twin. */
+const MOST_IN_CELL = 200;
 
 interface FeedTrips {
   /** Put before the ids of its stations: "cercanias:", or nothing. */
@@ -53,17 +61,18 @@ interface Known {
   readonly station: DraftStation;
 }
 
-const bandOf = ({ lat }: LatLon): number => Math.floor(lat / BAND_DEGREES);
+const cellOf = ({ lat, lon }: LatLon): number =>
+  Math.floor(lat / ROW_DEGREES) * COLUMNS + Math.floor(lon / COLUMN_DEGREES);
 
 /** The nearest namesake, else the nearest station at the same place. */
 function twinOf(
   { id, name, place }: Known,
-  bands: ReadonlyMap<number, Known[]>
+  cells: ReadonlyMap<number, Known[]>
 ): DraftStation | undefined {
   let twin: DraftStation | undefined;
   let best = Infinity;
-  for (const step of [-1, 0, 1]) {
-    for (const other of bands.get(bandOf(place) + step) ?? []) {
+  for (const step of NEIGHBOURS) {
+    for (const other of cells.get(cellOf(place) + step) ?? []) {
       const metres = metresBetween(place, other.place);
       const isNamesake = other.id === id || other.name === name;
       if (metres > (isNamesake ? NAMESAKE_METRES : SAME_PLACE_METRES)) continue;
@@ -72,6 +81,19 @@ function twinOf(
     }
   }
   return twin;
+}
+
+/** Gives each twin the codes, stops and names of the stations that it replaces. */
+function completeTwins(twins: ReadonlyMap<DraftStation, DraftStation>): void {
+  const replaced = new Map<DraftStation, DraftStation[]>();
+  twins.forEach((twin, station) => addTo(replaced, twin, station));
+  replaced.forEach((stations, twin) => {
+    twin.code ||= stations.find(({ code }) => code)?.code ?? '';
+    twin.stops = twin.stops.concat(stations.flatMap(({ stops }) => stops));
+    twin.aliases = twin.aliases.concat(
+      stations.flatMap(({ name, aliases }) => [name, ...aliases])
+    );
+  });
 }
 
 /**
@@ -95,9 +117,6 @@ export async function joinStations(
       const twin = twinOf(known, earlier);
       if (twin) {
         twins.set(station, twin);
-        twin.code ||= station.code;
-        twin.stops = [...twin.stops, ...station.stops];
-        twin.aliases = [...twin.aliases, station.name, ...station.aliases];
       } else {
         station.id = prefix + id;
         while (takenIds.has(station.id)) station.id += '+';
@@ -105,8 +124,12 @@ export async function joinStations(
       }
       added.push({ ...known, station: twin ?? station });
     });
-    for (const known of added) addTo(earlier, bandOf(known.place), known);
+    for (const known of added) {
+      const cell = remember(earlier, cellOf(known.place), () => []);
+      if (cell.length < MOST_IN_CELL) cell.push(known);
+    }
     if (twins.size === 0) continue;
+    completeTwins(twins);
     await eachPaced(trips, pacer, ({ course: { stations: calls } }) => {
       for (let i = 0; i < calls.length; i++) {
         calls[i] = twins.get(calls[i]!) ?? calls[i]!;

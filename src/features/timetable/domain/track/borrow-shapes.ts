@@ -30,6 +30,8 @@ const PIECE_COST = 2000;
 const MAX_JUNCTIONS = 48;
 /** Shapes this near each other run on the same line. */
 const SAME_LINE = 30;
+/** Stations in one square of this many microdegrees, about 10 m, are one junction. */
+const SAME_JUNCTION = 100;
 
 interface Piece {
   readonly shape: Shape;
@@ -69,7 +71,12 @@ export class ShapeLender {
         ends.set(spot.join(), { id: -1, spot });
       }
     }
-    this.junctions = [...places, ...ends.values()];
+    const stations = new Map<string, Place>();
+    for (const place of places) {
+      const square = place.spot.map((part) => Math.floor(part / SAME_JUNCTION));
+      remember(stations, square.join(), () => place);
+    }
+    this.junctions = [...stations.values(), ...ends.values()];
   }
 
   /** Notes the legs that a course took from its own shape. */

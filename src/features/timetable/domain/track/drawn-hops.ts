@@ -1,6 +1,6 @@
 import type { Pacer } from '@/core/pacer';
 
-import { remember } from '../import/collections';
+import { addTo } from '../import/collections';
 import type { StoredHop } from './hop-store';
 import type { Place } from './leg';
 import { type Coords, lastSpot, metresApart, reversed } from './polyline';
@@ -11,6 +11,12 @@ import { HOP_SOURCES } from './track';
 const SAME_LINE = 40;
 /** A chain that covers a hop is as long as it, give or take this share. */
 const LENGTH_MARGIN = 0.01;
+/**
+ * These bound the search where a feed heaps its stations on one spot. Past
+ * them a covered hop is drawn too, which only costs the map a line.
+ */
+const MOST_EXITS = 32;
+const MOST_PLACES = 256;
 
 /** A drawn hop as it leaves a station. */
 interface Exit {
@@ -34,6 +40,7 @@ function isCovered(hop: StoredHop, exits: Map<Place, Exit[]>): boolean {
   const seen = new Set([hop.from]);
   const pending = [{ place: hop.from, segment: 0, metres: 0 }];
   for (let at = pending.pop(); at; at = pending.pop()) {
+    if (seen.size > MOST_PLACES) break;
     for (const exit of exits.get(at.place) ?? []) {
       if (seen.has(exit.to) || (isExact(hop) && !exit.isExact)) continue;
       const metres = at.metres + exit.metres;
@@ -67,13 +74,15 @@ export async function drawnHops(
     if (pacer.isDue()) await pacer.rest();
     if (isCovered(hop, exits)) continue;
     drawn[hop.index] = 1;
-    const add = (from: Place, to: Place, coords: Coords): number =>
-      remember(exits, from, () => []).push({
+    const add = (from: Place, to: Place, coords: Coords): void => {
+      if (exits.get(from)?.length === MOST_EXITS) return;
+      addTo(exits, from, {
         to,
         coords,
         metres: lengthOfHop(hop),
         isExact: isExact(hop),
       });
+    };
     add(hop.from, hop.to, hop.coords);
     add(hop.to, hop.from, reversed(hop.coords));
   }

@@ -22,6 +22,8 @@ import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from './track';
 const TOLERANCE = 4;
 /** A leg that stays this near a stored hop is that hop. */
 const SAME_HOP = 5.5;
+/** A leg is compared with no more lines than this; past them it is stored again. */
+const MOST_COMPARED = 64;
 
 export interface StoredHop extends Simplified {
   readonly index: number;
@@ -62,7 +64,7 @@ function absorbs(coords: Coords, hop: StoredHop): boolean {
   const same =
     follow(coords, stored, SAME_HOP).points * 2 === coords.length &&
     follow(stored, coords, SAME_HOP).points * 2 === stored.length;
-  if (same) hop.originals.push(coords);
+  if (same && hop.originals.length < MOST_COMPARED) hop.originals.push(coords);
   return same;
 }
 
@@ -122,9 +124,9 @@ export class HopStore {
 
   private intern(from: Place, to: Place, line: Coords, source: number): HopRef {
     const variants = remember(this.pairs, pairKey(from, to), () => []);
-    const same = variants.find(
-      (hop) => hop.source === source && absorbs(line, hop)
-    );
+    const same = variants
+      .slice(-MOST_COMPARED)
+      .find((hop) => hop.source === source && absorbs(line, hop));
     if (same) return same.index * 2;
     const simplified = simplify(line, TOLERANCE);
     // A tiny loop would be left without a length or a heading.
