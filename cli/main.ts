@@ -2,7 +2,7 @@ import { Command, Option } from 'commander';
 
 import { version } from '../package.json';
 import { toHours, toInstant, toMarket, toPort } from './options';
-import { oneLine, remark } from './terminal';
+import { fail, oneLine, watchOutput } from './terminal';
 
 // Each command is loaded when it is run, so none pays for another's libraries.
 
@@ -17,7 +17,7 @@ function query(name: string, description: string): Command {
   return program
     .command(name)
     .description(description)
-    .requiredOption('--feed <zip>', 'a GTFS zip')
+    .requiredOption('--feed <path>', 'a GTFS zip, or an unzipped folder')
     .option('--market <code>', "read it by that market's rules", toMarket)
     .option('--realtime <file>', 'GTFS-Realtime TripUpdates (.pb)')
     .option('--rail <file>', 'rail lines to route on (.geojson or .geojson.gz)')
@@ -82,16 +82,13 @@ program
   .requiredOption('--port <number>', 'the port', toPort)
   .requiredOption('--db <file>', 'its SQLite file, created if missing')
   .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option(
+    '--allow-host <names...>',
+    'host names to answer to, besides loopback'
+  )
   .action(async (options) =>
     (await import('./commands/devices')).devices(options)
   );
 
-// A reader that stops early, such as `head`, is no failure.
-process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') throw error;
-});
-
-program.parseAsync().catch((error: Error) => {
-  remark(`error: ${error.message}`);
-  process.exitCode = 1;
-});
+watchOutput();
+program.parseAsync().catch((error: Error) => fail(error.message));

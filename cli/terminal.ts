@@ -4,20 +4,48 @@ import {
   type Station,
   wallClock,
 } from '@/features/timetable/domain';
+import { unicodeEscape } from '@/features/timetable/domain/mirror/escape-cell';
 
 export type Cell = string | number | null;
 
-/** Text from a feed must not move the cursor or recolour the terminal. */
+/** Text from a feed must not move the cursor, recolour or reorder a line. */
 export const oneLine = (text: string): string =>
-  text.replace(/\s*\p{Cc}[\s\p{Cc}]*/gu, ' ').trim();
+  text
+    .replace(/\p{Bidi_Control}/gu, '')
+    .replace(/\s*[\p{Cc}\p{Zl}\p{Zp}][\s\p{Cc}]*/gu, ' ')
+    .trim();
 
 /** A remark for the person at the terminal, apart from the result. */
 export function remark(text: string): void {
   console.error(oneLine(text));
 }
 
+/** Says why the command failed, and sets its status. */
+export function fail(cause: string): void {
+  remark(`error: ${cause}`);
+  process.exitCode = 1;
+}
+
+/** Makes output that cannot be written one line of failure, not a stack trace. */
+export function watchOutput(): void {
+  const ignore = (): void => undefined;
+  process.stderr.on('error', ignore);
+  process.stdout.on('error', ignore);
+  process.stdout.once('error', ({ code, message }: NodeJS.ErrnoException) => {
+    // A reader that stops early, such as `head`, is no failure.
+    if (code !== 'EPIPE') fail(`cannot write the output: ${message}`);
+  });
+}
+
+export function printLine(text: string): void {
+  console.log(oneLine(text));
+}
+
+/** The controls that JSON allows as they are. */
+const RAW_CONTROL = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
+
 export function printJson(value: unknown): void {
-  console.log(JSON.stringify(value));
+  console.log(JSON.stringify(value).replace(RAW_CONTROL, unicodeEscape));
 }
 
 /** Aligned columns; a column that is empty in every row is left out. */

@@ -16,8 +16,8 @@ import {
 import {
   localDate,
   localTime,
-  oneLine,
   printJson,
+  printLine,
   printTable,
 } from '../terminal';
 
@@ -60,7 +60,7 @@ export async function board(options: BoardOptions): Promise<void> {
     return printJson({ station: { id, name, tz, zoneLabel: label }, rows });
   }
 
-  console.log(oneLine(`${name} (${id}): ${kind}, in ${label}`));
+  printLine(`${name} (${id}): ${kind}, in ${label}`);
   if (rows.length === 0) {
     return console.log(whyEmpty(query, `No trains in ${options.hours} hours.`));
   }

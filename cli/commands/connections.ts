@@ -17,8 +17,8 @@ import {
 import {
   localDate,
   localTime,
-  oneLine,
   printJson,
+  printLine,
   printTable,
 } from '../terminal';
 
@@ -61,7 +61,7 @@ export async function connections(options: ConnectionsOptions): Promise<void> {
   if (found.isErr()) throw new Error(t(`connections.${found.error}`));
   if (options.json) return printJson(found.value.map(toJson));
 
-  console.log(oneLine(`${from.name} to ${to.name}`));
+  printLine(`${from.name} to ${to.name}`);
   if (found.value.length === 0) {
     const usual = `No connection within ${SEARCH_DAYS} days. Only direct trains and one change were tried.`;
     return console.log(whyEmpty(query, usual));

@@ -4,6 +4,7 @@ import {
   readdirSync,
   readFileSync,
   rmSync,
+  symlinkSync,
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -53,4 +54,21 @@ it('leaves the other markets, and its own last good file, when one fails', async
     '10:00',
     '11:00',
   ]);
+});
+
+it('refuses to overwrite its source, by any link', async () => {
+  const feed = Buffer.from(leavingAt('10:00'));
+  const [alias, store] = [join(folder, 'alias'), join(folder, 'store')];
+  publish('PL', feed);
+  symlinkSync(feeds, alias);
+  mkdirSync(store);
+  writeFileSync(join(store, 'PL.zip'), feed);
+  symlinkSync(join(store, 'PL.zip'), join(feeds, 'NO.zip'));
+
+  for (const target of [feeds, `${feeds}/new/..`, alias, store]) {
+    await expect(mirror({ out: target, market: 'PL' })).rejects.toThrow(
+      'overwrite its source'
+    );
+    expect(readFileSync(join(target, 'PL.zip'))).toEqual(feed);
+  }
 });

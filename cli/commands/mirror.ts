@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 import type { Result } from 'neverthrow';
@@ -18,6 +18,7 @@ import type { RailLoader } from '@/features/timetable/domain/track/track-request
 import type { FeedShelf } from '../feeds/feed-shelf';
 import { openFeedShelf } from '../feeds/feed-shelf';
 import { replaceFile } from '../feeds/replace-file';
+import { findSameFile } from '../feeds/same-file';
 import {
   loadBundledRail,
   nodeUnpacker,
@@ -87,11 +88,35 @@ async function mirrorMarket(
   });
 }
 
+const zipPath = (folder: string, { code }: Market): string =>
+  join(folder, `${code}.zip`);
+
+/** A mirror holds less than its source, so it must never take its place. */
+function refuseOwnSource(
+  out: string,
+  markets: readonly Market[],
+  shelf: FeedShelf
+): void {
+  const zips = Object.values(MARKETS).flatMap(
+    (market) => shelf.keptZips(market) ?? []
+  );
+  const source = findSameFile(
+    [shelf.cacheDir, ...zips.flatMap(({ path }) => [dirname(path), path])],
+    [out, ...markets.map((market) => zipPath(out, market))]
+  );
+  if (source) {
+    throw new Error(
+      `the mirror would overwrite its source, ${source}. Give --out another folder.`
+    );
+  }
+}
+
 export async function mirror(options: MirrorOptions): Promise<void> {
   const markets = options.market
     ? [MARKETS[options.market]]
     : Object.values(MARKETS);
   const shelf = openFeedShelf();
+  refuseOwnSource(options.out, markets, shelf);
   const loadRail = options.rail
     ? await readRailFile(options.rail)
     : loadBundledRail;
@@ -99,13 +124,15 @@ export async function mirror(options: MirrorOptions): Promise<void> {
   const bar = new SingleBar({
     format: '{bar} {value}/{total} {step}',
     clearOnComplete: true,
+    // Else it turns the terminal's wrapping off, and Ctrl-C leaves it so.
+    linewrap: true,
   });
   const written: { market: MarketCode; path: string; bytes: number }[] = [];
   const failures: string[] = [];
   bar.start(markets.length, 0, { step: '' });
   for (const [index, market] of markets.entries()) {
     const { code } = market;
-    const path = join(options.out, `${code}.zip`);
+    const path = zipPath(options.out, market);
     const show: Job['show'] = (stage, share) =>
       bar.update(index, {
         step: `${code}: ${stage} ${Math.round(share * 100)}%`,

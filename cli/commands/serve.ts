@@ -10,6 +10,7 @@ import { buildSampleFeed } from '../sample/sample-feed';
 import { addStandIn } from '../server/stand-in';
 import { createWebServer } from '../server/web-app';
 import { whySample } from '../server/why-sample';
+import { printLine } from '../terminal';
 
 const DEFAULT_PORT = 8080;
 
@@ -25,7 +26,7 @@ async function chooseSample(
   if (!isAsked) {
     const cause = await whySample(shelf, MARKETS.US);
     if (cause === null) return null;
-    console.log(`There is no US feed: ${cause}.`);
+    printLine(`There is no US feed: ${cause}.`);
   }
   console.log(
     'Serving the sample timetable for the US. Its trains are fictional.'
@@ -48,7 +49,7 @@ export async function serve(options: ServeOptions): Promise<void> {
     sample: new Promise<void>((resolve) => (onListening = resolve)).then(() =>
       chooseSample(shelf, options.sample ?? false)
     ),
-    log: console.log,
+    log: printLine,
   });
 
   const port = options.port ?? DEFAULT_PORT;

@@ -1,9 +1,11 @@
-import { open, readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { type FileHandle, open, readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { crc32, createInflateRaw, gunzipSync } from 'node:zlib';
 
 import type { Unpacker } from '@/features/timetable/domain/import/files/unpacker';
 import type { ByteSource } from '@/features/timetable/domain/import/import-request';
+import { MEGABYTE } from '@/features/timetable/domain/supply/bytes';
 import { packRailLines } from '@/features/timetable/domain/track/rail-lines';
 import type { RailLoader } from '@/features/timetable/domain/track/track-request';
 
@@ -11,17 +13,21 @@ import { inPackage } from '../package-root';
 
 /** The files that an import reads, on Node's file system. */
 
-export async function openByteSource(
-  path: string
-): Promise<ByteSource & { readonly close: () => Promise<void> }> {
-  const file = await open(path);
-  const stats = await file.stat();
-  if (!stats.isFile()) {
-    await file.close();
-    throw new Error(`${path} is not a file. Give the feed as a zip.`);
-  }
+/** About the longest text that Node can parse. */
+const MAX_RAIL_BYTES = 536 * MEGABYTE;
+
+export interface OpenSource extends ByteSource {
+  readonly close: () => Promise<void>;
+}
+
+export async function openByteSource(path: string): Promise<OpenSource> {
+  if (!(await stat(path)).isFile()) throw new Error(`${path} is not a file.`);
+  return byteSourceOf(await open(path));
+}
+
+export async function byteSourceOf(file: FileHandle): Promise<OpenSource> {
   return {
-    size: stats.size,
+    size: (await file.stat()).size,
     read: async (offset, length) => {
       const bytes = new Uint8Array(length);
       const { bytesRead } = await file.read(bytes, 0, length, offset);
@@ -46,20 +52,29 @@ export const nodeUnpacker: Unpacker = {
     ),
 };
 
-/** Node's own error for a folder does not name it. */
-export const readNamedFile = (path: string): Promise<Buffer> =>
-  readFile(path).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EISDIR' ? new Error(`${path} is not a file.`) : error;
-  });
+/** A whole file or pipe, of which no more than the limit is ever read. */
+export async function readUpTo(limit: number, path: string): Promise<Buffer> {
+  const tooLarge = new Error(`${path} is over ${limit / MEGABYTE} MB.`);
+  const stats = await stat(path);
+  // Node's own error for a folder does not name it.
+  if (stats.isDirectory()) throw new Error(`${path} is not a file.`);
+  if (stats.size > limit) throw tooLarge;
+  const pieces = await createReadStream(path, { end: limit }).toArray();
+  const bytes = Buffer.concat(pieces);
+  if (bytes.length > limit) throw tooLarge;
+  return bytes;
+}
 
 export const loadBundledRail: RailLoader = (region) =>
   readFile(inPackage('assets', 'rail', `${region}.bin`));
 
 /** The lines of a .geojson or .geojson.gz file, in place of the bundled ones. */
 export async function readRailFile(path: string): Promise<RailLoader> {
-  const bytes = await readNamedFile(path);
+  const bytes = await readUpTo(MAX_RAIL_BYTES, path);
   try {
-    const plain = path.endsWith('.gz') ? gunzipSync(bytes) : bytes;
+    const plain = path.endsWith('.gz')
+      ? gunzipSync(bytes, { maxOutputLength: MAX_RAIL_BYTES })
+      : bytes;
     const lines = packRailLines(JSON.parse(new TextDecoder().decode(plain)));
     return () => Promise.resolve(lines);
   } catch (error) {

@@ -13,15 +13,16 @@ import {
   type Timetable,
 } from '@/features/timetable/domain';
 import { importTimetable } from '@/features/timetable/domain/import';
+import { MAX_LIVE_BYTES } from '@/features/timetable/domain/supply/download-live';
 
 import { remark } from '../terminal';
 import {
   loadBundledRail,
   nodeUnpacker,
-  openByteSource,
-  readNamedFile,
   readRailFile,
+  readUpTo,
 } from './import-files';
+import { openFeed } from './open-feed';
 
 /** The options that every query command takes. */
 export interface QueryOptions {
@@ -41,7 +42,7 @@ export interface Query {
 async function importFeed(options: QueryOptions): Promise<Timetable> {
   const { feed, market = null, rail } = options;
   const loadRail = rail ? await readRailFile(rail) : loadBundledRail;
-  const bytes = await openByteSource(feed);
+  const bytes = await openFeed(feed);
   const packed = await importTimetable({
     files: [{ id: market ?? 'feed', bytes }],
     market,
@@ -54,6 +55,19 @@ async function importFeed(options: QueryOptions): Promise<Timetable> {
   return openTimetable(packed.value)!;
 }
 
+/** A run that is given twice is read well enough, and nothing is lost. */
+const HARMLESS_SKIP = /: duplicate run$/;
+
+function remarkOnUnreadableRows({ report }: Timetable): void {
+  const faults = Object.entries(report.skipped)
+    .filter(([reason]) => !HARMLESS_SKIP.test(reason))
+    .map(([reason, count]) => `${reason} (${count})`);
+  if (faults.length === 0) return;
+  remark(
+    `Some rows of the feed could not be read, so the answer may be wrong. ${faults.join('; ')}`
+  );
+}
+
 async function readLive(
   timetable: Timetable,
   { realtime, market }: QueryOptions,
@@ -64,7 +78,8 @@ async function readLive(
     remark('US times come from the timetable alone; --realtime is not used.');
     return null;
   }
-  const live = readLiveData(timetable, await readNamedFile(realtime), now);
+  const message = await readUpTo(MAX_LIVE_BYTES, realtime);
+  const live = readLiveData(timetable, message, now);
   if (live.isErr()) {
     if (live.error === 'damaged') {
       throw new Error(`${realtime} is not a whole GTFS-Realtime message.`);
@@ -82,6 +97,7 @@ async function readLive(
 export async function openQuery(options: QueryOptions): Promise<Query> {
   const now = options.at ?? Math.floor(systemClock());
   const timetable = await importFeed(options);
+  remarkOnUnreadableRows(timetable);
   const live = await readLive(timetable, options, now);
   return { snapshot: { timetable, live }, now };
 }

@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import fastify from 'fastify';
 
-const LOOPBACK_NAMES = /^(localhost|127\.0\.0\.1|\[::1\])$|\.localhost$/;
+import { addHostCheck } from './host-check';
 
 /** The export names the files in these folders by their content. */
 const HASHED_FILES = /^\/(_expo|assets)\//;
@@ -11,11 +11,8 @@ const HASHED_FILES = /^\/(_expo|assets)\//;
 export function createWebServer(root: string): FastifyInstance {
   const server = fastify({ forceCloseConnections: true });
 
-  server.addHook('onRequest', async (request, reply) => {
-    // Keeps out a foreign page whose own name has been pointed at loopback.
-    if (!LOOPBACK_NAMES.test(request.hostname)) {
-      return reply.code(403).send('This server answers on localhost only.');
-    }
+  addHostCheck(server);
+  server.addHook('onRequest', async (_, reply) => {
     reply.header('X-Content-Type-Options', 'nosniff');
   });
   server.addHook('onSend', async (request, reply) => {
