@@ -41,7 +41,8 @@ const DOT_ROOM: Layer = {
   layout: {
     'icon-image': TRAIN_ICON,
     'icon-size': dotSize(0.5),
-    'icon-padding': 0,
+    // Android's bridge reads this only as an array.
+    'icon-padding': [0],
     'icon-allow-overlap': true,
   },
   paint: { 'icon-opacity': 0.01 },

@@ -1,0 +1,29 @@
+import { bridgeFaults } from '../../../../../test/maplibre-bridge';
+import { basemapStyle } from '../../basemap/basemap-style';
+import { layersFor } from './layers';
+
+// The basemap's layers reach the phone as JSON, but must be safe as `Layer`s too.
+const layers = ['light', 'dark'].flatMap((scheme) => [
+  ...Object.values(layersFor(scheme)).flat(),
+  ...basemapStyle(scheme, { tilesUrl: '', glyphsUrl: '' }).layers,
+]);
+
+test.each(['android', 'ios'])('%s reads every layer property', (platform) => {
+  expect(layers.flatMap((layer) => bridgeFaults(platform, layer))).toEqual([]);
+});
+
+test.each([
+  ['android', 'icon-padding', 0, 'iconPadding is read as number[], not number'],
+  [
+    'android',
+    'visibility',
+    ['get', 'x'],
+    'visibility is read as string, not string[]',
+  ],
+  ['android', 'line-cap', 'round', 'lineCap is not read'],
+  ['ios', 'line-cap', 'round', 'lineCap is not read'],
+  ['ios', 'icon-offset', [1], 'iconOffset is read as 2 numbers'],
+])('%s would not read a symbol’s %s of %j', (platform, name, value, fault) => {
+  const layer = { id: 'a', type: 'symbol', layout: { [name]: value } };
+  expect(bridgeFaults(platform, layer)).toEqual([`a: ${fault}`]);
+});
