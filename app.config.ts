@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import type { Language } from './src/locales';
 import locationPrompt from './src/locales/location-prompt.json';
+import motionPrompt from './src/locales/motion-prompt.json';
 
 const ID = 'org.traintimetablemap.app';
 
@@ -12,6 +13,21 @@ const GROUND = { light: '#F8F7F2', dark: '#121517' };
 
 /** iOS shows this itself, in the phone's language. Machine-translated. */
 const PROMPTS: Record<Language, string> = locationPrompt;
+
+/** Never shown, but the App Store requires it: expo-location links Core Motion. */
+const MOTION_PROMPTS: Record<Language, string> = motionPrompt;
+
+const LANGUAGES = Object.keys(PROMPTS) as Language[];
+
+/** 1.2.3 is 1002003, so it rises with every release, as the stores require. */
+const BUILD_NUMBER = version
+  .split('.', 3)
+  .reduce((sum, part) => sum * 1000 + parseInt(part, 10), 0);
+
+/** Only a registry has any use for a push token. */
+const PUSH_PLUGINS = process.env.EXPO_PUBLIC_REGISTRY_URL
+  ? []
+  : ['./plugins/without-push-entitlement'];
 
 /** Added by the template and by libraries, for features that go unused. */
 const UNUSED_PERMISSIONS = [
@@ -48,14 +64,26 @@ const config: ExpoConfig = {
   icon: icon('icon'),
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries(PROMPTS).map(([language, prompt]) => [
+    LANGUAGES.map((language) => [
       language,
-      { ios: { NSLocationWhenInUseUsageDescription: prompt } },
+      {
+        ios: {
+          NSLocationWhenInUseUsageDescription: PROMPTS[language],
+          NSMotionUsageDescription: MOTION_PROMPTS[language],
+        },
+      },
     ])
   ),
-  ios: { bundleIdentifier: ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    // AsyncStorage otherwise keeps saved routes and follows out of backups.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: icon('adaptive'),
       monochromeImage: icon('monochrome'),
@@ -67,10 +95,14 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: icon('badge') },
   plugins: [
+    ...PUSH_PLUGINS,
+    './plugins/with-backup-rules',
+    // iOS 27 ends an app built with Xcode 27 that lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     'expo-background-task',
     '@maplibre/maplibre-react-native',
-    ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: icon('notification'), color: GREEN }],
     [
       'expo-location',
@@ -78,7 +110,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PROMPTS.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PROMPTS.en,
       },
     ],
     [

@@ -5,17 +5,28 @@ import { LANGUAGES } from '@/locales';
 
 import { packages } from '../package-lock.json';
 
+function runExpo(program, args, settings = {}) {
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...settings,
+  };
+  return JSON.parse(
+    execFileSync(
+      process.execPath,
+      [`node_modules/expo/bin/${program}`, ...args, '--json'],
+      { encoding: 'utf8', env }
+    )
+  );
+}
+
 /** The config after every plugin, with the native files that it would write. */
-const config = JSON.parse(
-  execFileSync(
-    process.execPath,
-    ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'],
-    {
-      encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    }
-  )
-);
+const configFor = (registry) =>
+  runExpo('cli', ['config', '--type', 'introspect'], {
+    EXPO_PUBLIC_REGISTRY_URL: registry,
+  });
+const config = configFor('');
 const { android, ios } = config._internal.modResults;
 
 /** Gradle merges these into the app's manifest. */
@@ -49,16 +60,70 @@ test('Android is asked only for the permissions in use', () => {
   ]);
 });
 
-test('iOS is asked only for the location while in use, in every language', () => {
-  const PROMPT = 'NSLocationWhenInUseUsageDescription';
+test('iOS has its two purpose strings, in every language', () => {
+  const KEYS = [
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ];
   const { infoPlist } = ios;
   expect(
-    Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))
-  ).toEqual([PROMPT]);
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort()
+  ).toEqual(KEYS);
   expect(infoPlist.UIBackgroundModes).not.toContain('location');
   expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
-  const prompts = LANGUAGES.map((code) => config.locales[code].ios[PROMPT]);
-  expect(new Set(prompts).size).toBe(LANGUAGES.length);
-  // Expo writes them between quotes without escaping.
-  expect(prompts.join()).not.toMatch(/["\\]/);
+  for (const key of KEYS) {
+    const prompts = LANGUAGES.map((code) => config.locales[code].ios[key]);
+    expect(new Set(prompts).size).toBe(LANGUAGES.length);
+    // Expo writes them between quotes without escaping.
+    expect(prompts.join()).not.toMatch(/["\\]/);
+  }
+});
+
+test('iOS uses the scene life cycle', () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication
+  ).toMatchObject([
+    { UISceneDelegateClassName: expect.stringMatching(/SceneDelegate$/) },
+  ]);
+});
+
+test('only a build with a registry has the push entitlement', () => {
+  expect(ios.entitlements).toEqual({});
+  const { modResults } = configFor('https://registry.example')._internal;
+  expect(modResults.ios.entitlements).toHaveProperty('aps-environment');
+});
+
+test('iOS backs up settings, saved routes and follows', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test('the build numbers follow the version', () => {
+  const [major, minor, patch] = config.version.split('.').map(Number);
+  const number = major * 1e6 + minor * 1e3 + patch;
+  expect(config.android.versionCode).toBe(number);
+  expect(ios.infoPlist.CFBundleVersion).toBe(String(number));
+});
+
+test.each([
+  ['android:fullBackupContent', ['database']],
+  ['android:dataExtractionRules', ['database', 'database']],
+])('%s backs up the databases and no file', (attribute, domains) => {
+  const [{ $: application }] = android.manifest.manifest.application;
+  expect(application['android:allowBackup']).toBe('true');
+  const rules = readFileSync(
+    `modules/phone-system/android/src/main/res/${application[attribute].slice(1)}.xml`,
+    'utf8'
+  );
+  expect(rules.match(/(?<=<include domain=")\w+/g)).toEqual(domains);
+});
+
+test.each([
+  ['android', 'org.traintimetablemap.phonesystem.ExactAlarmsModule'],
+  ['apple', 'BackupExclusionModule'],
+])('the app’s own native module is linked for %s', (platform, name) => {
+  const { modules } = runExpo('autolinking', ['resolve', '-p', platform]);
+  expect(JSON.stringify(modules)).toContain(`"${name}"`);
 });

@@ -1,100 +1,65 @@
+import { File, Paths } from 'expo-file-system';
 import { zipSync } from 'fflate';
 
 import { openBasemap } from './open-basemap';
 
-const mockDisk = new Map<string, Uint8Array>();
-const mockState = { hash: 'one', room: Infinity, writes: 0 };
+let mockRelease = 0;
 
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string;
-    constructor(...parts) {
-      this.uri = parts
-        .map((part) => (part.uri ?? part).replace(/\/$/, ''))
-        .join('/');
-    }
-  }
-  class File extends Entry {
-    get exists() {
-      return mockDisk.has(this.uri);
-    }
-    create() {
-      if (this.exists) throw new Error('The file exists');
-      mockDisk.set(this.uri, new Uint8Array());
-    }
-    write(bytes) {
-      if (mockState.room-- <= 0) throw new Error('The disk is full');
-      mockState.writes += 1;
-      mockDisk.set(this.uri, bytes);
-    }
-    bytes = async () => mockDisk.get(this.uri);
-  }
-  class Directory extends Entry {
-    constructor(...parts) {
-      super(...parts);
-      this.uri += '/';
-    }
-    files = () =>
-      [...mockDisk.keys()].filter((uri) => uri.startsWith(this.uri));
-    get exists() {
-      return this.files().length > 0;
-    }
-    delete() {
-      this.files().forEach((uri) => mockDisk.delete(uri));
-    }
-  }
-  return { File, Directory, Paths: { document: 'file:///files' } };
-});
 jest.mock('./bundled-assets', () => {
-  const asset = (localUri) => () => ({
-    hash: mockState.hash,
-    downloadAsync: async () => ({ localUri }),
+  const asset = (name) => () => ({
+    hash: String(mockRelease),
+    downloadAsync: async () => ({ localUri: `file:///mock/cache/${name}` }),
   });
-  return {
-    tilesAsset: asset('file:///app/tiles'),
-    glyphsAsset: asset('file:///app/glyphs'),
-  };
+  return { tilesAsset: asset('tiles'), glyphsAsset: asset('glyphs') };
 });
 
-function bundle(hash: string, byte: number) {
-  mockState.hash = hash;
-  const glyph = Uint8Array.of(byte);
-  mockDisk.set(
-    'file:///app/glyphs',
-    zipSync({ 'Inter/0-255.pbf': glyph, 'Inter/256-511.pbf': glyph })
+/** Each of a release's files holds one byte: the release's number. */
+function installNextRelease() {
+  const bytes = Uint8Array.of(++mockRelease);
+  new File(Paths.cache, 'tiles').write(bytes);
+  new File(Paths.cache, 'glyphs').write(
+    zipSync({ 'Inter/0-255.pbf': bytes, 'Inter/256-511.pbf': bytes })
   );
 }
-const lastGlyph = () => [
-  ...mockDisk.get('file:///files/map-glyphs/Inter/256-511.pbf')!,
-];
 
-beforeEach(() => {
-  mockDisk.clear();
-  Object.assign(mockState, { room: Infinity, writes: 0 });
-  bundle('one', 1);
-});
+async function expectToOpen() {
+  const { tilesUrl, glyphsUrl } = (await openBasemap())._unsafeUnwrap();
+  for (const uri of [
+    tilesUrl.replace('pmtiles://', ''),
+    glyphsUrl.replace('{fontstack}/{range}', 'Inter/256-511'),
+  ]) {
+    expect([...new File(uri).bytesSync()]).toEqual([mockRelease]);
+  }
+}
 
-test('gives local addresses, with the glyphs laid out once', async () => {
+beforeEach(installNextRelease);
+afterEach(() => jest.restoreAllMocks());
+
+test('still opens after the system has emptied its cache', async () => {
   expect((await openBasemap())._unsafeUnwrap()).toEqual({
-    tilesUrl: 'pmtiles://file:///app/tiles',
-    glyphsUrl: 'file:///files/map-glyphs/{fontstack}/{range}.pbf',
+    tilesUrl: 'pmtiles://file:///mock/document/map-tiles/basemap.pmtiles',
+    glyphsUrl: 'file:///mock/document/map-glyphs/{fontstack}/{range}.pbf',
   });
-  await openBasemap();
-  expect(lastGlyph()).toEqual([1]);
-  expect(mockState.writes).toBe(2);
+  Paths.cache.list().forEach((file) => file.delete());
+  await expectToOpen();
 });
 
-test('replaces the glyphs after an update of the app', async () => {
+test('replaces the files after an update of the app', async () => {
   await openBasemap();
-  bundle('two', 2);
-  await openBasemap();
-  expect(lastGlyph()).toEqual([2]);
+  installNextRelease();
+  await expectToOpen();
+});
+
+test('two maps that open at once share one unpacking', async () => {
+  const write = jest.spyOn(File.prototype, 'write');
+  await Promise.all([expectToOpen(), expectToOpen()]);
+  expect(write).toHaveBeenCalledTimes(2);
 });
 
 test('reports a full disk, and starts over the next time', async () => {
-  mockState.room = 1;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('The disk is full');
+  });
   expect((await openBasemap()).isErr()).toBe(true);
-  mockState.room = Infinity;
-  expect((await openBasemap()).isOk()).toBe(true);
-  expect(lastGlyph()).toEqual([1]);
+  await expectToOpen();
 });

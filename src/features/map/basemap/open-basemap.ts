@@ -1,45 +1,67 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import type { Asset } from 'expo-asset';
+import { type Directory, File } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 import { ResultAsync } from 'neverthrow';
+
+import {
+  createCacheFolder,
+  openCacheFolder,
+} from '@/core/storage/cache-folder';
 
 import { type BasemapFiles, GLYPH_PATH } from './basemap-files';
 import { glyphsAsset, tilesAsset } from './bundled-assets';
 
-/**
- * Unpacks the glyphs once for each version of the archive. Not into the cache,
- * which Android empties file by file: one missing range hides the basemap.
- */
-async function layOutGlyphs(): Promise<Directory> {
-  const asset = glyphsAsset();
-  const root = new Directory(Paths.document, 'map-glyphs');
-  const done = new File(root, `${asset.hash}.done`);
-  if (done.exists) return root;
+const TILES_FILE = 'basemap.pmtiles';
 
-  const { localUri } = await asset.downloadAsync();
-  const members = unzipSync(await new File(localUri!).bytes());
-  if (root.exists) root.delete();
-  for (const [path, bytes] of Object.entries(members)) {
-    const file = new File(root, path);
+type Fill = (source: File, folder: Directory) => Promise<void>;
+
+const copyTiles: Fill = (source, folder) =>
+  source.copy(new File(folder, TILES_FILE));
+
+const unpackGlyphs: Fill = async (source, folder) => {
+  for (const [path, bytes] of Object.entries(unzipSync(await source.bytes()))) {
+    const file = new File(folder, path);
     file.create({ intermediates: true });
     file.write(bytes);
   }
-  done.create();
-  return root;
+};
+
+/**
+ * Fills a folder once for each version of the asset, and gives its address.
+ * Android keeps an asset's own copy in the cache, which it empties at any time.
+ */
+async function install(
+  name: string,
+  asset: Asset,
+  fill: Fill
+): Promise<string> {
+  const folder = openCacheFolder(name);
+  const done = new File(folder, `${asset.hash}.done`);
+  if (!done.exists) {
+    const { localUri } = await asset.downloadAsync();
+    if (folder.exists) folder.delete();
+    createCacheFolder(folder);
+    await fill(new File(localUri!), folder);
+    done.create();
+  }
+  return folder.uri.replace(/\/$/, '');
 }
 
 async function locate(): Promise<BasemapFiles> {
-  const [tiles, glyphs] = await Promise.all([
-    tilesAsset().downloadAsync(),
-    layOutGlyphs(),
-  ]);
+  const tiles = await install('map-tiles', tilesAsset(), copyTiles);
+  const glyphs = await install('map-glyphs', glyphsAsset(), unpackGlyphs);
   return {
-    // `pmtiles://asset://` crashes on Android, so this reads the local copy.
-    tilesUrl: `pmtiles://${tiles.localUri}`,
-    glyphsUrl: glyphs.uri.replace(/\/?$/, `/${GLYPH_PATH}`),
+    // `pmtiles://asset://` crashes on Android.
+    tilesUrl: `pmtiles://${tiles}/${TILES_FILE}`,
+    glyphsUrl: `${glyphs}/${GLYPH_PATH}`,
   };
 }
 
+/** Shared, or a second map would delete what the first is writing. */
+let locating: Promise<BasemapFiles> | null = null;
+
 /** Makes the bundled tiles and glyphs readable by MapLibre. */
 export function openBasemap(): ResultAsync<BasemapFiles, unknown> {
-  return ResultAsync.fromPromise(locate(), (cause) => cause);
+  locating ??= locate().finally(() => (locating = null));
+  return ResultAsync.fromPromise(locating, (cause) => cause);
 }

@@ -1,10 +1,14 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+
+import {
+  createCacheFolder,
+  openCacheFolder,
+} from '@/core/storage/cache-folder';
 
 import { createLocalLock, type FileStore } from '../domain/supply/file-store';
 
-/** Among the documents, because the system may empty its cache folder. */
 export function createFileStore(): FileStore {
-  const folder = new Directory(Paths.document, 'timetables');
+  const folder = openCacheFolder('timetables');
   return {
     withLock: createLocalLock(),
     list: async () =>
@@ -14,7 +18,7 @@ export function createFileStore(): FileStore {
       return file.exists ? file.bytes() : null;
     },
     async write(name, bytes) {
-      folder.create({ idempotent: true });
+      createCacheFolder(folder);
       const file = new File(folder, name);
       file.write(bytes);
       // Android makes one call to write and ignores how much of it fitted.
