@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageTitle } from '../shell/document';
@@ -20,8 +20,11 @@ export function Page({ title, scrolls, children }: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   usePageTitle(title);
   return (
-    <View
+    <KeyboardAvoidingView
       role="main"
+      behavior="padding"
+      // Edge to edge, Android's keyboard does not resize the window.
+      enabled={Platform.OS === 'android'}
       style={[
         styles.page,
         { paddingTop: top, paddingLeft: left, paddingRight: right },
@@ -34,7 +37,7 @@ export function Page({ title, scrolls, children }: Props): ReactNode {
       ) : (
         <View style={[styles.column, styles.whole]}>{children}</View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -2,17 +2,27 @@ import {
   BottomSheetFlatList,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, type Ref, useContext } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useContext,
+  useMemo,
+  useRef,
+} from 'react';
 import {
   FlatList,
   type FlatListProps,
   ScrollView,
   type ScrollViewProps,
   StyleSheet,
+  type View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../theme';
+import { ScrollRefsContext } from './above-keyboard';
 
 /** Inside the bottom sheet, scrolling has to share the drag with it. */
 export const InSheetContext = createContext(false);
@@ -22,6 +32,7 @@ function useScrollProps(given: ScrollViewProps): ScrollViewProps {
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   return {
     keyboardShouldPersistTaps: 'handled',
+    // iOS only. On Android the page makes room.
     automaticallyAdjustKeyboardInsets: true,
     style: StyleSheet.flatten([styles.bleed, given.style]),
     contentContainerStyle: StyleSheet.flatten([
@@ -54,11 +65,26 @@ export function List<T>(
   );
 }
 
+function PageScrollView(props: ScrollViewProps): ReactNode {
+  const area = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const refs = useMemo(() => ({ area, content }), []);
+  return (
+    <ScrollRefsContext value={refs}>
+      <ScrollView
+        {...props}
+        ref={area}
+        innerViewRef={content as RefObject<View>}
+      />
+    </ScrollRefsContext>
+  );
+}
+
 /** Short content for a page or the sheet, with gaps between its children. */
 export function Scroll(props: ScrollViewProps): ReactNode {
   const Area = useContext(InSheetContext)
     ? (BottomSheetScrollView as unknown as typeof ScrollView)
-    : ScrollView;
+    : PageScrollView;
   const contentContainerStyle = [styles.gaps, props.contentContainerStyle];
   return (
     <Area {...props} {...useScrollProps({ ...props, contentContainerStyle })} />

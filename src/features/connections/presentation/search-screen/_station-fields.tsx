@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Card, RoundButton, Text, TextField } from '@/core/components';
+import { AboveKeyboard } from '@/core/components/above-keyboard';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { isSearchable, searchStations } from '@/features/search/domain';
@@ -36,6 +37,7 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
     ends[side] === undefined ? undefined : timetable.findStation(ends[side]);
   const typed = (active && drafts[active]) ?? '';
   const suggestions = searchStations(timetable, typed, SUGGESTIONS);
+  const isOpen = (side: Side): boolean => side === active && typed !== '';
 
   function type(side: Side, text: string): void {
     setDrafts({ ...drafts, [side]: text });
@@ -92,7 +94,7 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
   return (
     <View style={styles.fields}>
       {SIDES.map((side) => (
-        <View key={side} style={styles.fields}>
+        <AboveKeyboard key={side} isOpen={isOpen(side)} style={styles.fields}>
           <TextField
             ref={(input) => void (inputs.current[side] = input)}
             label={t(`connections.${side}`)}
@@ -118,8 +120,8 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
               )
             }
           />
-          {side === active && typed !== '' && list(side)}
-        </View>
+          {isOpen(side) && list(side)}
+        </AboveKeyboard>
       ))}
     </View>
   );
