@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Schweden',
     AU: 'Australien',
   },
+  privacy: {
+    title: 'Datenschutz',
+    stored:
+      'Die App verfolgt dich nicht und speichert oder sendet deinen Standort nicht. Einstellungen, gespeicherte Strecken und Züge, denen du folgst, bleiben auf diesem Gerät und in seinen Sicherungen.',
+    downloads:
+      'Die Server, die Fahrpläne und Live-Daten liefern, sehen deine IP-Adresse und welches Land du lädst. Gesucht wird auf diesem Gerät.',
+    account:
+      'Wenn du dich anmeldest, können deine Konto-ID und ein Token für Mitteilungen an den Server der App gesendet werden. Beim Abmelden werden sie dort gelöscht.',
+  },
 };

@@ -49,4 +49,13 @@ export const settings = {
     SE: 'Sweden',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Privacy',
+    stored:
+      'The app does not track you, and neither stores nor sends your location. Settings, saved routes and followed trains stay on this device and in its backups.',
+    downloads:
+      'The servers that supply timetables and live data see your IP address and which market you load. Searches are made on this device.',
+    account:
+      'If you sign in, your account ID and a notification token may be sent to the app’s server. Signing out deletes them there.',
+  },
 } as const;

@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Suecia',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Privacidad',
+    stored:
+      'La app no te rastrea, y no guarda ni envía tu ubicación. Los ajustes, las rutas guardadas y los trenes seguidos se quedan en este dispositivo y en sus copias de seguridad.',
+    downloads:
+      'Los servidores que facilitan horarios y datos en directo ven tu dirección IP y qué país cargas. Las búsquedas se hacen en este dispositivo.',
+    account:
+      'Si inicias sesión, el ID de tu cuenta y un token de notificaciones pueden enviarse al servidor de la app. Al cerrar sesión se borran de allí.',
+  },
 };

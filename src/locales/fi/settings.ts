@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Ruotsi',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Tietosuoja',
+    stored:
+      'Sovellus ei seuraa sinua eikä tallenna tai lähetä sijaintiasi. Asetukset, tallennetut reitit ja seuratut junat pysyvät tällä laitteella ja sen varmuuskopioissa.',
+    downloads:
+      'Aikatauluja ja reaaliaikatietoja toimittavat palvelimet näkevät IP-osoitteesi ja sen, minkä maan tiedot lataat. Haut tehdään tällä laitteella.',
+    account:
+      'Jos kirjaudut sisään, tilisi tunnus ja ilmoitustunniste voidaan lähettää sovelluksen palvelimelle. Uloskirjautuminen poistaa ne sieltä.',
+  },
 };

@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Suède',
     AU: 'Australie',
   },
+  privacy: {
+    title: 'Confidentialité',
+    stored:
+      'L’app ne vous piste pas, et n’enregistre ni n’envoie votre position. Les réglages, les trajets enregistrés et les trains suivis restent sur cet appareil et dans ses sauvegardes.',
+    downloads:
+      'Les serveurs qui fournissent les horaires et les données en direct voient votre adresse IP et le pays chargé. Les recherches se font sur cet appareil.',
+    account:
+      'Si vous vous connectez, l’identifiant de votre compte et un jeton de notification peuvent être envoyés au serveur de l’app. La déconnexion les y supprime.',
+  },
 };

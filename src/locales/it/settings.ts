@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Svezia',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Privacy',
+    stored:
+      'L’app non ti traccia e non salva né invia la tua posizione. Impostazioni, percorsi salvati e treni seguiti restano su questo dispositivo e nei suoi backup.',
+    downloads:
+      'I server che forniscono orari e dati in tempo reale vedono il tuo indirizzo IP e quale paese carichi. Le ricerche avvengono su questo dispositivo.',
+    account:
+      'Se accedi, l’ID del tuo account e un token per le notifiche possono essere inviati al server dell’app. Uscendo vengono eliminati dal server.',
+  },
 };

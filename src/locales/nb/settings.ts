@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Sverige',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Personvern',
+    stored:
+      'Appen sporer deg ikke, og verken lagrer eller sender posisjonen din. Innstillinger, lagrede ruter og tog du følger, blir på denne enheten og i sikkerhetskopiene av den.',
+    downloads:
+      'Serverne som leverer rutetabeller og sanntidsdata, ser IP-adressen din og hvilket land du laster inn. Søk gjøres på denne enheten.',
+    account:
+      'Hvis du logger på, kan konto-ID-en din og et varslingstoken sendes til appens server. De slettes der når du logger av.',
+  },
 };

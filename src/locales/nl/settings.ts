@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Zweden',
     AU: 'Australië',
   },
+  privacy: {
+    title: 'Privacy',
+    stored:
+      'De app volgt je niet en bewaart of verstuurt je locatie niet. Instellingen, bewaarde routes en gevolgde treinen blijven op dit apparaat en in de back-ups ervan.',
+    downloads:
+      'De servers die dienstregelingen en livegegevens leveren, zien je IP-adres en welk land je laadt. Zoeken gebeurt op dit apparaat.',
+    account:
+      'Als je inlogt, kunnen je account-ID en een meldingstoken naar de server van de app worden gestuurd. Bij uitloggen worden ze daar gewist.',
+  },
 };

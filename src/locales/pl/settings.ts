@@ -50,4 +50,13 @@ export const settings: Messages['settings'] = {
     SE: 'Szwecja',
     AU: 'Australia',
   },
+  privacy: {
+    title: 'Prywatność',
+    stored:
+      'Aplikacja Cię nie śledzi i nie zapisuje ani nie wysyła Twojej lokalizacji. Ustawienia, zapisane trasy i obserwowane pociągi pozostają na tym urządzeniu i w jego kopiach zapasowych.',
+    downloads:
+      'Serwery dostarczające rozkłady i dane na żywo widzą Twój adres IP i to, który kraj wczytujesz. Wyszukiwanie odbywa się na tym urządzeniu.',
+    account:
+      'Po zalogowaniu identyfikator konta i token powiadomień mogą zostać wysłane na serwer aplikacji. Wylogowanie je stamtąd usuwa.',
+  },
 };

@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Suécia',
     AU: 'Austrália',
   },
+  privacy: {
+    title: 'Privacidade',
+    stored:
+      'A app não faz rastreio e não guarda nem envia a sua localização. As definições, os percursos guardados e os comboios seguidos ficam neste dispositivo e nas suas cópias de segurança.',
+    downloads:
+      'Os servidores que fornecem horários e dados em tempo real veem o seu endereço IP e o país que carrega. As pesquisas são feitas neste dispositivo.',
+    account:
+      'Se iniciar sessão, o ID da sua conta e um token de notificações podem ser enviados para o servidor da app. Ao terminar a sessão, são apagados de lá.',
+  },
 };

@@ -51,4 +51,13 @@ export const settings: Messages['settings'] = {
     SE: 'Sverige',
     AU: 'Australien',
   },
+  privacy: {
+    title: 'Integritet',
+    stored:
+      'Appen spårar dig inte, och varken sparar eller skickar din plats. Inställningar, sparade rutter och följda tåg stannar på enheten och i dess säkerhetskopior.',
+    downloads:
+      'Servrarna som levererar tidtabeller och realtidsdata ser din IP-adress och vilket land du läser in. Sökningar görs på enheten.',
+    account:
+      'Om du loggar in kan ditt konto-id och en aviseringstoken skickas till appens server. De raderas där när du loggar ut.',
+  },
 };

@@ -24,6 +24,7 @@ import { namedMarkets } from '../market-names';
 import { MarketSources } from '../market-sources';
 import { useDownloads } from '../use-downloads';
 import { ChoiceRow } from './_choice-row';
+import { PrivacyStatement } from './_privacy-statement';
 
 const FROM_DEVICE = 'device' as const;
 
@@ -83,6 +84,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/sources')}
         />
       </Section>
+      <PrivacyStatement />
       <View>
         <Heading>{t('settings.about')}</Heading>
         <Text variant="detail">{t('settings.disclaimer')}</Text>
