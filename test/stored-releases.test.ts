@@ -134,6 +134,7 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
       shownSnapshot: () => snapshot,
       notifier: {
         permission: async () => 'granted',
+        hasExactAlarms: () => true,
         scheduledIds: async () => [...posted.keys()],
         post: async ({ id }, instant) => posted.set(id, instant),
         cancel: async (id) => posted.delete(id),

@@ -23,4 +23,9 @@ export const follow: Messages['follow'] = {
     other: '{count} Minuten Verspätung. Erwartet in {station} um {time}.',
   },
   cancelled: 'Der Zug um {time} ab {origin} fällt aus.',
+  undo: 'Rückgängig',
+  unfollowed: 'Du folgst {train} nicht mehr',
+  allow: 'Erlauben',
+  mayComeLate:
+    'Erlaube „Wecker und Erinnerungen“, sonst kann eine Erinnerung erst nach der Abfahrt kommen.',
 };

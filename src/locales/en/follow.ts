@@ -21,4 +21,9 @@ export const follow = {
     other: 'Running {count} minutes late. Expected at {station} at {time}.',
   },
   cancelled: 'The {time} from {origin} is cancelled.',
+  undo: 'Undo',
+  unfollowed: 'No longer following {train}',
+  allow: 'Allow',
+  mayComeLate:
+    'Allow “Alarms & reminders”, or a reminder may come after the train has left.',
 } as const;

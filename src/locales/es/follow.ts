@@ -25,4 +25,9 @@ export const follow: Messages['follow'] = {
       'Circula con {count} minutos de retraso. Hora prevista en {station}: {time}.',
   },
   cancelled: 'El tren con salida de {origin} ({time}) está cancelado.',
+  undo: 'Deshacer',
+  unfollowed: 'Ya no sigues {train}',
+  allow: 'Permitir',
+  mayComeLate:
+    'Permite «Alarmas y recordatorios» o el aviso podría llegar cuando el tren ya haya salido.',
 };

@@ -25,4 +25,9 @@ export const follow: Messages['follow'] = {
       '{count} minuuttia myöhässä. Arviolta asemalla {station} klo {time}.',
   },
   cancelled: 'Asemalta {origin} klo {time} lähtevä juna on peruttu.',
+  undo: 'Kumoa',
+  unfollowed: 'Seuranta lopetettu: {train}',
+  allow: 'Salli',
+  mayComeLate:
+    'Salli ”Herätykset ja muistutukset”, tai muistutus voi tulla vasta junan lähdettyä.',
 };

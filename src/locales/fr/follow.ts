@@ -23,4 +23,9 @@ export const follow: Messages['follow'] = {
     other: 'Retard de {count} minutes. Attendu à {station} à {time}.',
   },
   cancelled: 'Le train de {time} au départ de {origin} est supprimé.',
+  undo: 'Annuler',
+  unfollowed: 'Vous ne suivez plus {train}',
+  allow: 'Autoriser',
+  mayComeLate:
+    'Autorisez « Alarmes et rappels », sinon un rappel peut arriver après le départ du train.',
 };

@@ -24,4 +24,9 @@ export const follow: Messages['follow'] = {
       'Viaggia con {count} minuti di ritardo. Previsto a {station} alle {time}.',
   },
   cancelled: 'Il treno delle {time} da {origin} è cancellato.',
+  undo: 'Annulla',
+  unfollowed: 'Non segui più {train}',
+  allow: 'Consenti',
+  mayComeLate:
+    'Consenti «Sveglie e promemoria», altrimenti un promemoria può arrivare a treno già partito.',
 };

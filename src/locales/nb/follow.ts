@@ -23,4 +23,9 @@ export const follow: Messages['follow'] = {
     other: '{count} minutter forsinket. Ventes til {station} kl. {time}.',
   },
   cancelled: 'Toget kl. {time} fra {origin} er innstilt.',
+  undo: 'Angre',
+  unfollowed: 'Du følger ikke lenger {train}',
+  allow: 'Tillat',
+  mayComeLate:
+    'Tillat «Alarmer og påminnelser», ellers kan en påminnelse komme etter at toget har gått.',
 };

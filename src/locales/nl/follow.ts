@@ -23,4 +23,9 @@ export const follow: Messages['follow'] = {
     other: '{count} minuten vertraging. Verwacht in {station} om {time}.',
   },
   cancelled: 'De trein van {time} uit {origin} rijdt niet.',
+  undo: 'Ongedaan maken',
+  unfollowed: 'Je volgt {train} niet meer',
+  allow: 'Toestaan',
+  mayComeLate:
+    'Sta ‘Wekkers en herinneringen’ toe, anders kan een herinnering pas na vertrek komen.',
 };

@@ -24,4 +24,9 @@ export const follow: Messages['follow'] = {
     other: 'Opóźnienie {count} min. Przewidywany na stacji {station} o {time}.',
   },
   cancelled: 'Pociąg o {time} ze stacji {origin} jest odwołany.',
+  undo: 'Cofnij',
+  unfollowed: 'Nie obserwujesz już: {train}',
+  allow: 'Zezwól',
+  mayComeLate:
+    'Zezwól na „Alarmy i przypomnienia”, inaczej przypomnienie może przyjść po odjeździe pociągu.',
 };

@@ -25,4 +25,9 @@ export const follow: Messages['follow'] = {
       'Circula com {count} minutos de atraso. Previsto em {station} às {time}.',
   },
   cancelled: 'O comboio das {time} com partida de {origin} foi suprimido.',
+  undo: 'Anular',
+  unfollowed: 'Deixou de seguir {train}',
+  allow: 'Permitir',
+  mayComeLate:
+    'Permita «Alarmes e lembretes», ou um lembrete pode chegar depois de o comboio partir.',
 };

@@ -23,4 +23,9 @@ export const follow: Messages['follow'] = {
     other: '{count} minuter försenat. Beräknas vara i {station} kl. {time}.',
   },
   cancelled: 'Tåget kl. {time} från {origin} är inställt.',
+  undo: 'Ångra',
+  unfollowed: 'Du följer inte längre {train}',
+  allow: 'Tillåt',
+  mayComeLate:
+    'Tillåt ”Alarm och påminnelser”, annars kan en påminnelse komma efter att tåget har gått.',
 };

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { Notifier, Permission } from '../domain/notifier';
 import { setBackgroundChecks } from './background-check';
+import { askExactAlarms, hasExactAlarms } from './exact-alarms';
 
 const CHANNEL = 'followed-trains';
 
@@ -49,6 +50,8 @@ export function createNotifier(channelName: () => string): Notifier {
       return wasRefused ? 'denied' : 'granted';
     },
     openSettings: () => void Linking.openSettings(),
+    hasExactAlarms,
+    askExactAlarms,
     scheduledIds: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(
         ({ identifier }) => identifier

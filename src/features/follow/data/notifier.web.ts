@@ -41,6 +41,8 @@ export function createNotifier(): Notifier {
     askPermission: async () =>
       toPermission(await Notification.requestPermission()),
     openSettings: null,
+    hasExactAlarms: () => true,
+    askExactAlarms: () => undefined,
     scheduledIds: async () => Array.from(timers.keys()),
     post: async (notice, instant) => post(notice, instant),
     cancel: async (id) => cancel(id),

@@ -41,6 +41,7 @@ async function phone() {
       notifier: {
         permission: async () => state.permission,
         askPermission: async () => (state.permission = state.answer),
+        hasExactAlarms: () => true,
         scheduledIds: async () => [...state.scheduled.keys()],
         post: async (notice, instant) =>
           instant === null

@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
 import type { MarketCode, TrainRun } from '@/features/timetable/domain';
 
-import { type FollowData, FOLLOWS_FORMAT, outlineOf } from './followed-train';
+import {
+  type FollowData,
+  type FollowedTrain,
+  FOLLOWS_FORMAT,
+  outlineOf,
+} from './followed-train';
 import { pathOfPayload, type Permission } from './notifier';
 import { createReview, editFollow, type ReviewDeps } from './review';
 
@@ -15,7 +20,11 @@ export interface FollowsDeps extends Saving, ReviewDeps {
 export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
   readonly permission: Omit<StoreApi<Permission>, 'setState'>;
   readonly openSettings: (() => void) | null;
+  /** True while a reminder is to come that the system may deliver late. */
+  readonly needsExactAlarms: Omit<StoreApi<boolean>, 'setState'>;
+  readonly askExactAlarms: () => void;
   readonly follow: (market: MarketCode, run: TrainRun) => Promise<void>;
+  /** Offers to undo it. */
   readonly unfollow: (id: string) => Promise<void>;
   readonly setBell: (id: string, isOn: boolean) => Promise<void>;
   /** Asks for permission if it can still be asked for. Call from a press. */
@@ -28,11 +37,22 @@ export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
   readonly onOpen: (open: (path: `/train?${string}`) => void) => () => void;
 }
 
+const without = (data: FollowData, id: string): FollowedTrain[] =>
+  data.follows.filter((follow) => follow.id !== id);
+
+const putFollow =
+  (follow: FollowedTrain) =>
+  (data: FollowData): FollowData => ({
+    ...data,
+    follows: [...without(data, follow.id), follow],
+  });
+
 export function createFollows(deps: FollowsDeps): Follows {
   const { notifier, toasts } = deps;
   const saved = createSavedStore(FOLLOWS_FORMAT, deps);
   const { update, ...store } = saved;
   const permission = createStore<Permission>(() => 'undetermined');
+  const needsExactAlarms = createStore<boolean>(() => false);
   const review = createReview(saved, deps);
 
   /** Runs the task's calls one after another, once all stored data is in. */
@@ -45,7 +65,8 @@ export function createFollows(deps: FollowsDeps): Follows {
   }
   const reschedule = inTurn(async () => {
     permission.setState(await notifier.permission());
-    await review.schedule();
+    const hasReminders = await review.schedule();
+    needsExactAlarms.setState(hasReminders && !notifier.hasExactAlarms());
   });
   const refresh = inTurn(async () => {
     await reschedule();
@@ -69,11 +90,23 @@ export function createFollows(deps: FollowsDeps): Follows {
     await Promise.all([deps.audience().notificationsOn && ask(), update(edit)]);
     await refresh();
   }
+  function offerUndo(removed: FollowedTrain): void {
+    toasts.show({
+      text: (t) => t('follow.unfollowed', { train: removed.outline.fullName }),
+      tone: 'success',
+      action: {
+        label: 'follow.undo',
+        run: () => void change(putFollow(removed)),
+      },
+    });
+  }
 
   return {
     ...store,
     permission,
     openSettings: notifier.openSettings,
+    needsExactAlarms,
+    askExactAlarms: notifier.askExactAlarms,
     reschedule,
     refresh,
     allow: () => ask().then(refresh),
@@ -83,27 +116,25 @@ export function createFollows(deps: FollowsDeps): Follows {
       const { trainId, serviceDate } = run;
       const id = `${marketCode}/${trainId}/${serviceDate}`;
       const { accountId } = deps.audience();
-      const added = {
-        id,
-        marketCode,
-        trainId,
-        serviceDate,
-        accountId,
-        outline,
-      };
-      await ringFor((data) => ({
-        ...data,
-        follows: [
-          ...data.follows.filter((follow) => follow.id !== id),
-          { ...added, notify: true, alerted: [] },
-        ],
-      }));
+      await ringFor(
+        putFollow({
+          id,
+          marketCode,
+          trainId,
+          serviceDate,
+          accountId,
+          outline,
+          notify: true,
+          alerted: [],
+        })
+      );
     },
-    unfollow: (id) =>
-      change((data) => ({
-        ...data,
-        follows: data.follows.filter((follow) => follow.id !== id),
-      })),
+    async unfollow(id) {
+      const removed = store.getState().data.follows.find((f) => f.id === id);
+      const isSaved = await update((d) => ({ ...d, follows: without(d, id) }));
+      if (removed && isSaved) offerUndo(removed);
+      await reschedule();
+    },
     setBell(id, notify) {
       const { accountId } = deps.audience();
       const edit = editFollow(id, (f) => ({ ...f, notify, accountId }));

@@ -38,6 +38,10 @@ export interface Notifier {
   readonly askPermission: () => Promise<Permission>;
   /** Null where the app cannot open them. */
   readonly openSettings: (() => void) | null;
+  /** Without them, what is scheduled can come an hour late. */
+  readonly hasExactAlarms: () => boolean;
+  /** Opens the system's page for them, which gives no answer. */
+  readonly askExactAlarms: () => void;
   readonly scheduledIds: () => Promise<string[]>;
   /** At `instant`, or with null at once. */
   readonly post: (notice: Notice, instant: number | null) => Promise<void>;

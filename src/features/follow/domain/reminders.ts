@@ -23,9 +23,11 @@ export function createReminderSchedule(
         await notifier.cancel(id);
       }
     }
+    // An alarm that was set as inexact stays so until it is set again.
+    const isExact = notifier.hasExactAlarms();
     for (const reminder of soonest) {
       const { notice, instant } = reminder;
-      const text = JSON.stringify(reminder);
+      const text = JSON.stringify([reminder, isExact]);
       const isScheduled = scheduled.includes(notice.id);
       if (isScheduled && posted.get(notice.id) === text) continue;
       if (instant > now) {

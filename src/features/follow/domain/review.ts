@@ -54,8 +54,11 @@ export interface ReviewDeps {
 }
 
 export interface Review {
-  /** Makes the scheduled notifications agree with the follows as they stand. */
-  readonly schedule: () => Promise<void>;
+  /**
+   * Makes the scheduled notifications agree with the follows as they stand,
+   * and says whether a reminder is still to come.
+   */
+  readonly schedule: () => Promise<boolean>;
   /** Holds the follows against timetables and live data, and gives alerts. */
   readonly inspect: () => Promise<void>;
 }
@@ -140,6 +143,7 @@ export function createReview(
         }));
       await setReminders(reminders, now);
       await notifier.setBackgroundChecks(follows.some(canBeLate));
+      return reminders.some(({ instant }) => instant > now);
     },
 
     async inspect() {
