@@ -1,6 +1,6 @@
 // The whole app as a phone runs it: the real routes, wiring, download, import
 // and cache, over stand-ins for the native modules.
-import './render';
+import './phone-system';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
@@ -9,30 +9,6 @@ import { createDeviceLibrary } from '@/features/timetable';
 import { MARKETS } from '@/features/timetable/domain';
 
 import { atKm, buildFeed } from './feed-builder';
-
-jest.mock('@maplibre/maplibre-react-native', () =>
-  jest.requireActual('./maplibre-stand-in')
-);
-jest.mock('expo-background-task', () => ({ unregisterTaskAsync() {} }));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
-}));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler() {},
-  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
-  getAllScheduledNotificationsAsync: async () => [],
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  getLastNotificationResponse: () => null,
-}));
-jest.mock('@/features/map/basemap/open-basemap', () => ({
-  openBasemap: () =>
-    jest.requireActual('neverthrow').okAsync({ tilesUrl: '', glyphsUrl: '' }),
-}));
 
 const FEED = buildFeed({
   agency: 'Amtrak',
