@@ -104,6 +104,19 @@ it.each([
   expect(rows.map((row) => row.delaySec)).toEqual([null]);
 });
 
+it.each([
+  ['CA', '10:06:59', /^$/],
+  ['CA', '10:07:00', /2 minutes old\./],
+  ['CA', '10:20:01', /15 minutes old, and not used/],
+  ['BE', '10:24:50', /20 minutes old\./],
+  ['BE', '10:24:51', /20 minutes old, and not used/],
+])('in %s at %s says of live data from 10:05: %s', async (code, time, age) => {
+  const { err } = await run(
+    `positions --json --feed feed.zip --realtime live.pb --market ${code} --at 2026-06-01T${time}-04:00`
+  );
+  expect(err).toMatch(age);
+});
+
 it('lists a connection with a change of ten minutes, not nine', async () => {
   const at = (time) => epochOf(`2026-06-01T${time}-04:00`);
   const leg = (number, fromStationId, dep, toStationId, arr) => ({

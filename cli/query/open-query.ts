@@ -3,9 +3,11 @@ import { unpaced } from '@/core/pacer';
 import {
   coverageAt,
   formatDay,
-  LIVE_EXPIRY_SEC,
+  isUpToDate,
   type LiveData,
+  liveExpiresAt,
   type MarketCode,
+  MARKETS,
   openTimetable,
   readLiveData,
   type Snapshot,
@@ -87,10 +89,13 @@ async function readLive(
     remark('Live data is unavailable: hardly any update matches this feed.');
     return null;
   }
-  const age = now - live.value.timestamp;
-  if (age <= LIVE_EXPIRY_SEC) return live.value;
-  remark(`Live data is ${Math.round(age / MINUTE)} minutes old, and not used.`);
-  return null;
+  if (isUpToDate(live.value, now)) return live.value;
+  const { timestamp } = live.value;
+  const intervalSec = (market && MARKETS[market].realtime?.intervalSec) ?? 0;
+  const isUsed = now <= liveExpiresAt(live.value, timestamp, intervalSec);
+  const age = `${Math.round((now - timestamp) / MINUTE)} minutes old`;
+  remark(`Live data is ${age}${isUsed ? '' : ', and not used'}.`);
+  return isUsed ? live.value : null;
 }
 
 /** Imports the feed as the app would. Throws an error that names the cause. */

@@ -3,10 +3,14 @@ export { type Day, formatDay, parseDay, weekdayOf } from './days';
 export type { FeedFailure } from './feed-failure';
 export { type Market, MARKET_CODES, type MarketCode } from './markets/market';
 export { MARKETS } from './markets/markets';
-export { openTimetable, type Station, type Timetable } from './packed/timetable';
+export {
+  openTimetable,
+  type Station,
+  type Timetable,
+} from './packed/timetable';
+export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';
 export {
   delayAt,
-  LIVE_EXPIRY_SEC,
   type LiveData,
   type RunUpdate,
   type Snapshot,

@@ -1,7 +1,7 @@
 import type { Clock } from '@/core/clock';
 
 import type { Snapshot, Timetable } from '../domain';
-import { liveExpiresAt, type MarketSupply } from '../domain/supply/library';
+import type { MarketSupply } from '../domain/supply/library';
 
 /** Pairs one timetable with its newest live data. */
 export interface LivePoller {
@@ -22,21 +22,25 @@ export function createLivePoller(
   let snapshot: Snapshot = { timetable, live: null };
   let awaitsLive = realtime !== null;
   let pollAt = 0;
+  let expiresAt = 0;
 
   async function poll(): Promise<void> {
     pollAt = Infinity;
-    const { live, nextCallAt } = await supply.pollLive(timetable);
+    const polled = await supply.pollLive(timetable);
     // A damaged message takes nothing away before its time.
-    if (live) snapshot = { timetable, live };
+    if (polled.live) {
+      snapshot = { timetable, live: polled.live };
+      expiresAt = polled.expiresAt;
+    }
     awaitsLive = false;
-    pollAt = nextCallAt;
+    pollAt = polled.nextCallAt;
     onChange();
   }
 
   return {
     awaitsLive: () => awaitsLive,
     snapshot() {
-      if (snapshot.live && clock() > liveExpiresAt(snapshot.live)) {
+      if (snapshot.live && clock() > expiresAt) {
         snapshot = { timetable, live: null };
       }
       return snapshot;
@@ -46,8 +50,7 @@ export function createLivePoller(
       const left = pollAt - clock();
       const wasSetBack = left < Infinity && left > 2 * realtime.intervalSec;
       if (left <= 0 || wasSetBack) poll();
-      const { live } = snapshot;
-      return Math.min(pollAt, live ? liveExpiresAt(live) + 1 : Infinity);
+      return Math.min(pollAt, snapshot.live ? expiresAt + 1 : Infinity);
     },
   };
 }

@@ -40,7 +40,20 @@ test.each([
   ],
   [{ code: 'FR', state: { awaitsLive: true } }, [CALCULATED]],
   [{ code: 'FR' }, [CALCULATED, 'Live data unavailable']],
-  [{ code: 'FR', live: { timestamp: NOW - 120 } }, ['Live data is up to date']],
+  [{ code: 'FR', live: { timestamp: NOW - 119 } }, ['Live data is up to date']],
+  [{ code: 'FI', live: { timestamp: NOW - 119 } }, ['Live data is up to date']],
+  [
+    { code: 'BE', live: { timestamp: NOW - 120 } },
+    ['Live data from 2 min ago'],
+  ],
+  [
+    { code: 'BE', live: { timestamp: NOW - 840 } },
+    ['Live data from 14 min ago'],
+  ],
+  [
+    { code: 'BE', live: { timestamp: NOW - 60 }, state: { isOffline: true } },
+    ['Offline – timetable from Jun 10, 2026', 'Live data from 1 min ago'],
+  ],
   [
     { code: 'FR', live: { timestamp: NOW - 300 } },
     ['Live data from 5 min ago'],

@@ -7,7 +7,7 @@ import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { deviceWallClock, useNow } from '@/core/time';
 
-import { coverageAt, type Market } from '../domain';
+import { coverageAt, isUpToDate, type Market } from '../domain';
 import { MEGABYTE } from '../domain/supply/bytes';
 import type { Ready } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
@@ -108,18 +108,17 @@ function refreshNotice(
 /** Always one line where there is realtime, so that rows do not jump about. */
 function liveNotice(
   { t, format }: Locale,
-  { market: { realtime }, snapshot: { live }, awaitsLive }: State,
+  { market: { realtime }, snapshot: { live }, awaitsLive, isOffline }: State,
   now: number
 ): Notice | undefined {
   if (!realtime || awaitsLive) return undefined;
   if (!live) {
     return { text: t('timetable.notices.liveUnavailable'), icon: 'warning' };
   }
-  const seconds = now - live.timestamp;
-  if (seconds <= realtime.intervalSec) {
+  if (isUpToDate(live, now) && !isOffline) {
     return { text: t('timetable.notices.live'), icon: 'live' };
   }
-  const age = format.duration(Math.max(seconds, MINUTE));
+  const age = format.duration(Math.max(now - live.timestamp, MINUTE));
   return { text: t('timetable.notices.liveAge', { age }), icon: 'clock' };
 }
 

@@ -274,6 +274,26 @@ describe('live data', () => {
     expect(calls('/FI.pb')).toBe(1);
   });
 
+  test.each([0, 60, 600])(
+    'in Belgium, %i s old on arrival, lasts five minutes past the next poll',
+    async (age) => {
+      publisher.routes['/BE.pb'] = file(lateBy(300, NOW - age));
+      await synced('BE');
+      publisher.routes['/BE.pb'] = status(500);
+      now += MARKETS.BE.realtime.intervalSec - 1;
+      const app = launch('BE');
+      expect(delay(await app.settled())).toBe(300);
+      expect(delay(await app.pass(301))).toBe(300);
+      expect((await app.pass(1)).snapshot.live).toBeNull();
+    }
+  );
+
+  test('ages from its arrival if it is dated in the future', async () => {
+    publisher.routes['/FI.pb'] = file(lateBy(300, NOW + 3600));
+    const app = await synced();
+    expect(app.getState().snapshot.live.timestamp).toBe(NOW);
+  });
+
   test('outlasts a failed poll, but not 15 minutes', async () => {
     publisher.routes['/FI.pb'] = file(lateBy(300, NOW));
     const app = await synced();

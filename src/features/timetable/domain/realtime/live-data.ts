@@ -1,10 +1,5 @@
-import { MINUTE } from '@/core/clock';
-
 import type { Day } from '../days';
 import type { Timetable } from '../packed/timetable';
-
-/** Older live data says nothing about now, and is dropped. */
-export const LIVE_EXPIRY_SEC = 15 * MINUTE;
 
 /** What realtime says of one run. */
 export interface RunUpdate {

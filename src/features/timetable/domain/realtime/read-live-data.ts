@@ -1,12 +1,8 @@
 import { err, ok, type Result } from 'neverthrow';
 
 import type { Timetable } from '../packed/timetable';
-import {
-  LIVE_EXPIRY_SEC,
-  type LiveData,
-  runKey,
-  type RunUpdate,
-} from './live-data';
+import { LIVE_EXPIRY_SEC } from './live-age';
+import { type LiveData, runKey, type RunUpdate } from './live-data';
 import { stopNamed } from './match-call';
 import { matchRun } from './match-run';
 import { decodeTripUpdates, TRIP_EXTRA, type TripUpdate } from './trip-updates';

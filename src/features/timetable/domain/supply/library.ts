@@ -3,7 +3,8 @@ import { ResultAsync } from 'neverthrow';
 import type { FeedFailure } from '../feed-failure';
 import type { Market, MarketCode } from '../markets/market';
 import type { Timetable } from '../packed/timetable';
-import { LIVE_EXPIRY_SEC, type LiveData } from '../realtime/live-data';
+import { liveExpiresAt } from '../realtime/live-age';
+import type { LiveData } from '../realtime/live-data';
 import { readLiveData } from '../realtime/read-live-data';
 import type { FeedReport } from '../schedule';
 import { liveSourceOf } from './feed-addresses';
@@ -17,6 +18,8 @@ import { toFailure } from './to-failure';
 export interface LivePoll {
   /** Null if there is none, or it is expired, damaged or for other trips. */
   readonly live: LiveData | null;
+  /** The last instant at which `live` may be shown. */
+  readonly expiresAt: number;
   readonly nextCallAt: number;
 }
 
@@ -55,8 +58,7 @@ export const EMPTY_STOCK: Stock = {
   needsRebuild: false,
 };
 
-export const liveExpiresAt = (live: LiveData): number =>
-  live.timestamp + LIVE_EXPIRY_SEC;
+const NO_LIVE = { live: null, expiresAt: 0 } as const;
 
 function createSupply(deps: SupplyDeps, market: Market): MarketSupply {
   const stock = createStockKeeper(deps, market);
@@ -68,12 +70,16 @@ function createSupply(deps: SupplyDeps, market: Market): MarketSupply {
     rebuild: ResultAsync.fromThrowable(stock.rebuild, toFailure),
     update: ResultAsync.fromThrowable(stock.update, toFailure),
     async pollLive(timetable) {
-      if (!newestMessage) return { live: null, nextCallAt: Infinity };
+      if (!newestMessage) return { ...NO_LIVE, nextCallAt: Infinity };
       const { bytes, fetchedAt, nextCallAt } = await newestMessage();
-      const live =
+      const read =
         bytes && readLiveData(timetable, bytes, fetchedAt).unwrapOr(null);
-      const isUsable = live && deps.clock() <= liveExpiresAt(live);
-      return { live: isUsable ? live : null, nextCallAt };
+      if (!read) return { ...NO_LIVE, nextCallAt };
+      // A publisher's clock that runs ahead must not keep its data from ageing.
+      const live = { ...read, timestamp: Math.min(read.timestamp, fetchedAt) };
+      const expiresAt = liveExpiresAt(live, fetchedAt, source.intervalSec);
+      if (deps.clock() > expiresAt) return { ...NO_LIVE, nextCallAt };
+      return { live, expiresAt, nextCallAt };
     },
   };
 }
