@@ -161,6 +161,7 @@ it('alerts once at five minutes, also across a background check', async () => {
 
 it.each([
   ['from stale data', 'NL', '10:18'],
+  ['from stale data where polls are rare', 'BE', '10:25'],
   ['in the US', 'US', '10:30'],
 ])('raises no alert %s', async (_, market, madeAt) => {
   const device = await phone();

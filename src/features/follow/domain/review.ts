@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { type Clock, DAY, HOUR, MINUTE } from '@/core/clock';
+import { type Clock, DAY, HOUR } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
 import type { SavedStore } from '@/core/storage';
 import {
+  canRaiseAlert,
   type MarketCode,
   MARKETS,
   namedRun,
@@ -26,14 +27,10 @@ const WATCH_MARGIN = 3 * HOUR;
 /** A follow stays on Home this long after its train has arrived. */
 const KEPT_AFTER_ARRIVAL = DAY;
 
-/** A publisher's message can be this old when it is fetched. */
-const PUBLISHING_LAG = 3 * MINUTE;
-
 /** Stale live data raises no alert. */
 function isFresh({ live }: Snapshot, market: MarketCode, now: number): boolean {
-  const source = MARKETS[market].realtime;
-  if (!live || !source) return false;
-  return now - live.timestamp <= source.intervalSec + PUBLISHING_LAG;
+  if (!live || !MARKETS[market].realtime) return false;
+  return canRaiseAlert(live, now);
 }
 
 /** What decides, at this moment, who is told and in which words. */
