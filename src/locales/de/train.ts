@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Zeiten in Arizona sind korrigiert: Die Datei des Betreibers nennt sie eine Stunde zu spät.',
     serviceDay:
       'Das Datum ist korrigiert: Die Datei des Betreibers nennt diesen Zug einen Tag zu früh.',
+    gulfZone:
+      'Halte an der Golfküste stehen in Central Time; die Datei des Betreibers nennt Eastern Time.',
+    gulfHour:
+      'Zeiten an der Golfküste sind korrigiert: Die Datei des Betreibers nennt sie eine Stunde zu früh.',
+    clockChange: 'Die Zeiten sind für die Nacht der Zeitumstellung korrigiert.',
+    stopPosition:
+      'Die Lage eines Halts ist geschätzt: In der Datei des Betreibers liegt er weit abseits der Strecke.',
   },
   miniMap: {
     label: 'Karte der Strecke von {from} nach {to}',

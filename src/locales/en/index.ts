@@ -2,6 +2,7 @@ import { account } from './account';
 import { board } from './board';
 import { common } from './common';
 import { connections } from './connections';
+import { corrections } from './corrections';
 import { follow } from './follow';
 import { home } from './home';
 import { map } from './map';
@@ -14,6 +15,7 @@ import { train } from './train';
 export const en = {
   common,
   timetable,
+  corrections,
   map,
   board,
   train,

@@ -88,6 +88,14 @@ export const train = {
       'Times in Arizona are corrected: the operator’s file has them an hour late.',
     serviceDay:
       'The date is corrected: the operator’s file has this train a day early.',
+    gulfZone:
+      'Gulf Coast stops are shown in Central time; the operator’s file gives them Eastern time.',
+    gulfHour:
+      'Times on the Gulf Coast are corrected: the operator’s file has them an hour early.',
+    clockChange:
+      'Times are corrected for the night on which the clocks change.',
+    stopPosition:
+      'A stop’s place on the map is estimated: the operator’s file puts it far from the line.',
   },
   miniMap: {
     label: 'Map of the track from {from} to {to}',

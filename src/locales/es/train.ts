@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Las horas de Arizona están corregidas: el archivo del operador las indica una hora más tarde.',
     serviceDay:
       'La fecha está corregida: el archivo del operador indica este tren un día antes.',
+    gulfZone:
+      'Las paradas de la costa del Golfo se muestran en hora central; el archivo del operador les da la hora del este.',
+    gulfHour:
+      'Las horas de la costa del Golfo están corregidas: el archivo del operador las adelanta una hora.',
+    clockChange: 'Las horas están corregidas para la noche del cambio de hora.',
+    stopPosition:
+      'La ubicación de una parada es estimada: el archivo del operador la sitúa lejos de la línea.',
   },
   miniMap: {
     label: 'Mapa del trazado de {from} a {to}',

@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Arizonan ajat on korjattu: liikennöitsijän tiedostossa ne ovat tunnin liian myöhään.',
     serviceDay:
       'Päivämäärä on korjattu: liikennöitsijän tiedostossa juna on päivän liian aikaisin.',
+    gulfZone:
+      'Meksikonlahden rannikon pysähdykset näytetään Central-ajassa; liikennöitsijän tiedostossa on Eastern-aika.',
+    gulfHour:
+      'Meksikonlahden rannikon ajat on korjattu: liikennöitsijän tiedostossa ne ovat tunnin liian aikaisin.',
+    clockChange: 'Ajat on korjattu kellojen siirtoyön mukaan.',
+    stopPosition:
+      'Yhden aseman sijainti on arvio: liikennöitsijän tiedostossa se on kaukana radasta.',
   },
   miniMap: {
     label: 'Kartta radasta välillä {from} – {to}',

@@ -87,6 +87,14 @@ export const train: Messages['train'] = {
       'Les horaires en Arizona sont corrigés : le fichier du transporteur les indique une heure trop tard.',
     serviceDay:
       'La date est corrigée : le fichier du transporteur indique ce train un jour trop tôt.',
+    gulfZone:
+      'Les arrêts de la côte du Golfe sont à l’heure du Centre ; le fichier de l’exploitant indique l’heure de l’Est.',
+    gulfHour:
+      'Les horaires de la côte du Golfe sont corrigés : le fichier de l’exploitant les avance d’une heure.',
+    clockChange:
+      'Les horaires sont corrigés pour la nuit du changement d’heure.',
+    stopPosition:
+      'La position d’un arrêt est estimée : le fichier de l’exploitant le place loin de la ligne.',
   },
   miniMap: {
     label: 'Carte du parcours de {from} à {to}',

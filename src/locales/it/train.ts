@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Gli orari in Arizona sono stati corretti: il file dell’operatore li indica un’ora più tardi.',
     serviceDay:
       'La data è stata corretta: il file dell’operatore indica questo treno un giorno prima.',
+    gulfZone:
+      'Le fermate della costa del Golfo sono nel fuso centrale; il file dell’operatore indica quello orientale.',
+    gulfHour:
+      'Gli orari sulla costa del Golfo sono corretti: il file dell’operatore li anticipa di un’ora.',
+    clockChange: 'Gli orari sono adeguati alla notte del cambio dell’ora.',
+    stopPosition:
+      'La posizione di una fermata è stimata: il file dell’operatore la colloca lontano dalla linea.',
   },
   miniMap: {
     label: 'Mappa del percorso da {from} a {to}',

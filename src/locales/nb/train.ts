@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Tidene i Arizona er rettet: togselskapets fil oppgir dem en time for sent.',
     serviceDay:
       'Datoen er rettet: togselskapets fil oppgir dette toget en dag for tidlig.',
+    gulfZone:
+      'Stopp på Golfkysten vises i Central Time; operatørens fil oppgir Eastern Time.',
+    gulfHour:
+      'Tidene på Golfkysten er rettet: operatørens fil har dem én time for tidlig.',
+    clockChange: 'Tidene er rettet for natten da klokken stilles.',
+    stopPosition:
+      'Plasseringen av et stopp er anslått: operatørens fil legger det langt fra linjen.',
   },
   miniMap: {
     label: 'Kart over strekningen fra {from} til {to}',

@@ -87,6 +87,14 @@ export const train: Messages['train'] = {
       'Tijden in Arizona zijn gecorrigeerd: in het bestand van de vervoerder staan ze een uur te laat.',
     serviceDay:
       'De datum is gecorrigeerd: in het bestand van de vervoerder staat deze trein een dag te vroeg.',
+    gulfZone:
+      'Haltes aan de Golfkust staan in Central Time; het bestand van de vervoerder noemt Eastern Time.',
+    gulfHour:
+      'Tijden aan de Golfkust zijn gecorrigeerd: in het bestand van de vervoerder staan ze een uur te vroeg.',
+    clockChange:
+      'De tijden zijn gecorrigeerd voor de nacht waarin de klok wordt verzet.',
+    stopPosition:
+      'De plaats van een halte is geschat: in het bestand van de vervoerder ligt ze ver van de lijn.',
   },
   miniMap: {
     label: 'Kaart van het spoor van {from} naar {to}',

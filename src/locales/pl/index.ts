@@ -4,6 +4,7 @@ import { account } from './account';
 import { board } from './board';
 import { common } from './common';
 import { connections } from './connections';
+import { corrections } from './corrections';
 import { follow } from './follow';
 import { home } from './home';
 import { map } from './map';
@@ -16,6 +17,7 @@ import { train } from './train';
 export const pl: Messages = {
   common,
   timetable,
+  corrections,
   map,
   board,
   train,

@@ -94,6 +94,13 @@ export const train: Messages['train'] = {
       'Godziny w Arizonie poprawiono: plik przewoźnika podaje je o godzinę za późno.',
     serviceDay:
       'Datę poprawiono: plik przewoźnika podaje ten pociąg o dzień za wcześnie.',
+    gulfZone:
+      'Postoje nad Zatoką Meksykańską podano w czasie centralnym; plik przewoźnika wskazuje czas wschodni.',
+    gulfHour:
+      'Godziny nad Zatoką Meksykańską poprawiono: plik przewoźnika podaje je o godzinę za wcześnie.',
+    clockChange: 'Godziny poprawiono ze względu na noc zmiany czasu.',
+    stopPosition:
+      'Położenie jednego z postojów jest szacowane: plik przewoźnika umieszcza go daleko od linii.',
   },
   miniMap: {
     label: 'Mapa trasy {from} – {to}',

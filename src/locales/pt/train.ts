@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'As horas no Arizona foram corrigidas: o ficheiro do operador indica-as uma hora mais tarde.',
     serviceDay:
       'A data foi corrigida: o ficheiro do operador indica este comboio um dia mais cedo.',
+    gulfZone:
+      'As paragens da costa do Golfo estão na hora central; o ficheiro do operador indica a hora do leste.',
+    gulfHour:
+      'As horas na costa do Golfo foram corrigidas: o ficheiro do operador indica-as uma hora mais cedo.',
+    clockChange: 'As horas foram corrigidas para a noite da mudança de hora.',
+    stopPosition:
+      'A localização de uma paragem é estimada: o ficheiro do operador coloca-a longe da linha.',
   },
   miniMap: {
     label: 'Mapa do traçado de {from} a {to}',

@@ -87,6 +87,13 @@ export const train: Messages['train'] = {
       'Tiderna i Arizona är rättade: tågbolagets fil anger dem en timme för sent.',
     serviceDay:
       'Datumet är rättat: tågbolagets fil anger tåget en dag för tidigt.',
+    gulfZone:
+      'Uppehåll vid Gulfkusten visas i Central Time; operatörens fil anger Eastern Time.',
+    gulfHour:
+      'Tiderna vid Gulfkusten är rättade: operatörens fil har dem en timme för tidigt.',
+    clockChange: 'Tiderna är rättade för natten då klockan ställs om.',
+    stopPosition:
+      'Läget för ett uppehåll är uppskattat: operatörens fil lägger det långt från linjen.',
   },
   miniMap: {
     label: 'Karta över spåret från {from} till {to}',

@@ -228,11 +228,11 @@ test.each([
 });
 
 describeRealFeeds('on Amtrak', () => {
-  test('the 126 runs are fewer dots, each with its own label', async () => {
+  test('the 125 runs are fewer dots, each with its own label', async () => {
     const real = { timetable: await importReal('US'), live: null };
     const now = epochOf('2027-01-06T22:07:30Z');
     const labels = labelsOf(painted(real, now));
-    expect(dotsAt(real, now).flat()).toHaveLength(126);
+    expect(dotsAt(real, now).flat()).toHaveLength(125);
     expect(labels).toEqual(
       expect.arrayContaining(['7/27 · Tue', '7/27 · Wed'])
     );

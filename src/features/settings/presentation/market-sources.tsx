@@ -81,7 +81,7 @@ function DownloadNotes({ downloadedAt, report }: CacheSummary): ReactNode {
       {report.corrections.map((correction) => (
         <View key={correction} style={styles.correction}>
           <Icon name="check" size={size.iconSmall} tone="primary" />
-          <Note>{t(`settings.sources.corrections.${correction}`)}</Note>
+          <Note>{t(`corrections.${correction}`)}</Note>
         </View>
       ))}
     </>

@@ -8,11 +8,15 @@ export const NO_DROP_OFF = 2;
 export const ESTIMATED_TIME = 4;
 export const PASSING_POINT = NO_PICKUP | NO_DROP_OFF;
 
-/** Faults of a publisher's file that the import mends. */
+/** Faults of a publisher's file that the import mends. Stored by position. */
 export const CORRECTIONS = [
   'arizonaZone',
   'arizonaHour',
   'serviceDay',
+  'gulfZone',
+  'gulfHour',
+  'clockChange',
+  'stopPosition',
 ] as const;
 export type Correction = (typeof CORRECTIONS)[number];
 
@@ -74,7 +78,8 @@ export interface ScheduleTrip {
   readonly days: Uint8Array;
   /**
    * Arrival and departure of each call in turn, in seconds after noon minus
-   * 12 h of the service date. Never decreasing.
+   * 12 h of the service date. Never decreasing. Negative only with
+   * `uncorrected`, in the first hour of the day on which the clocks go back.
    */
   readonly times: ArrayLike<number>;
   /** Every trip_id that was merged into this trip. */
@@ -88,15 +93,25 @@ export interface ScheduleTrip {
   /** route_color as "RRGGBB" where it tells routes apart, else empty. */
   readonly colour: string;
   readonly corrections: readonly Correction[];
+  /** What it was before the correction for a clock change. */
+  readonly uncorrected?: Pick<ScheduleTrip, 'times' | 'corrections'>;
   /** A link holds on the days on which both trips run. */
   readonly links: readonly TripLink[];
 }
+
+/** A station that the import moved, at its published place. */
+export type MisplacedStop = Pick<
+  ScheduleStation,
+  'id' | 'name' | 'lat' | 'lon'
+>;
 
 export interface FeedReport {
   /** Rows left out, by reason. */
   readonly skipped: Readonly<Record<string, number>>;
   readonly hops: HopCounts;
   readonly corrections: readonly Correction[];
+  /** Absent if there are none. */
+  readonly misplacedStops?: readonly MisplacedStop[];
   /** The organisations in attributions.txt. */
   readonly attributions: readonly string[];
   readonly isSample: boolean;

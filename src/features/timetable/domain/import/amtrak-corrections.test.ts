@@ -1,4 +1,5 @@
 import { importFixture } from '../../../../../test/feed-builder';
+import { mirrorFixture } from '../../../../../test/mirror-fixture';
 import { boardAt, planned } from '../../../../../test/queries';
 import {
   describeRealFeeds,
@@ -62,6 +63,7 @@ describe('Arizona', () => {
         KNG: { lat: 35.19, lon: -114.05, tz },
         NDL: { lat: 34.84, lon: -114.61, tz: PACIFIC },
       },
+      services: { daily: { from: '2026-02-01', to: '2026-02-28' } },
       trips: [{ number: '3', calls: `ABQ 42:00, ${calls}, NDL 51:14` }],
     });
   const SOUND = 'FLG 47:15, KNG 50:09';
@@ -84,6 +86,65 @@ describe('Arizona', () => {
     const timetable = await chief('America/Phoenix', SOUND);
     expect(leaves(timetable, 'FLG', '3')).toBe('2026-02-12T21:15');
     expect(timetable.report.corrections).toEqual([]);
+  });
+});
+
+describe('the Gulf Coast', () => {
+  const EASTERN = 'America/New_York';
+  const CENTRAL = 'America/Chicago';
+  const EARLY = [
+    'MOE 6:30, BAS 8:42, NOL 11:13',
+    'NOL 8:35, BAS 8:59, MOE 11:18',
+    'MOE 12:00, BAS 14:12',
+  ];
+  const SOUND = [
+    'MOE 7:30, BAS 9:42, NOL 11:13',
+    'NOL 8:35, BAS 9:59, MOE 12:18',
+    'MOE 13:00, BAS 15:12',
+  ];
+  const gulf = (tz, trips) => ({
+    stops: {
+      NOL: { lat: 29.946, lon: -90.078, tz: CENTRAL },
+      BAS: { lat: 30.309, lon: -89.334, tz },
+      MOE: { lat: 30.69, lon: -88.038, tz },
+    },
+    trips: trips.map((calls, i) => ({ number: String(23 + i), calls })),
+  });
+  const expectRightTimes = (timetable) => {
+    expect(
+      boardAt(planned(timetable), 'BAS', '2026-02-11T08:15-06:00', { hours: 1 })
+    ).toMatchObject([
+      { number: '23', local: '2026-02-11T08:42' },
+      { number: '24', local: '2026-02-11T08:59' },
+    ]);
+    expect(leaves(timetable, 'MOE', '23')).toBe('2026-02-11T06:30');
+    expect(leaves(timetable, 'NOL', '24')).toBe('2026-02-11T07:35');
+  };
+
+  it.each([
+    [['gulfZone', 'gulfHour'], EASTERN, EARLY],
+    [['gulfHour'], CENTRAL, EARLY],
+    [['gulfZone'], EASTERN, SOUND],
+    [[], CENTRAL, SOUND],
+  ])(
+    'gets %j where those faults show, once',
+    async (corrections, tz, trips) => {
+      const feed = gulf(tz, trips);
+      for (const file of [feed, await mirrorFixture(feed, { market: 'US' })]) {
+        const timetable = await open(file);
+        expectRightTimes(timetable);
+        expect(leaves(timetable, 'MOE', '25')).toBe('2026-02-11T12:00');
+        expect(timetable.report.corrections).toEqual(corrections);
+      }
+    }
+  );
+
+  it('is corrected in a mirror that was written with the fault', async () => {
+    expectRightTimes(await open(await mirrorFixture(gulf(EASTERN, EARLY))));
+  });
+
+  describeRealFeeds('in the real feed', () => {
+    it('is corrected', async () => expectRightTimes(await importReal('US')));
   });
 });
 
@@ -118,7 +179,7 @@ describe('a western train that leaves after midnight Eastern', () => {
         .filter(({ number }) => number === '2')
         .map(({ local }) => local)
     ).toEqual(['2026-02-11T22:00', '2026-02-13T22:00', '2026-02-15T22:00']);
-    expect(timetable.report.corrections).toEqual([]);
+    expect(timetable.report.corrections).not.toContain('serviceDay');
   });
 });
 
@@ -129,9 +190,9 @@ describeRealFeeds('real feeds', () => {
     expect(leaves(timetable, 'LAX', '2')).toBe('2026-02-11T22:00');
   });
 
-  it('leaves the 2023 edition, which has none of the faults, alone', async () => {
+  it('corrects only the clock changes of the 2023 edition', async () => {
     const timetable = await open(readReal('other/amtrak-2023.zip'));
-    expect(timetable.report.corrections).toEqual([]);
+    expect(timetable.report.corrections).toEqual(['clockChange']);
     expect(
       boardAt(planned(timetable), 'LAX', '2023-05-10T07:00Z').find(
         ({ number }) => number === '2'

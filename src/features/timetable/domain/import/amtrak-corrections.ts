@@ -2,12 +2,12 @@
 import moment from 'moment-timezone';
 
 import { DAY, HOUR } from '@/core/clock';
-import { metresBetween } from '@/core/geo';
+import { type LatLon, metresBetween } from '@/core/geo';
 import type { Pacer } from '@/core/pacer';
 
 import { type Day, weekdayOf } from '../days';
 import type { Correction } from '../schedule';
-import { remember } from './collections';
+import { correctCourses, noting } from './correct-courses';
 import { firstDayIn, hasDay } from './day-sets';
 import {
   type Course,
@@ -16,13 +16,40 @@ import {
   type DraftTrip,
   shifted,
 } from './draft';
-import { eachPaced } from './paced';
 
 const ARIZONA = new Set(['BEN', 'FLG', 'KNG', 'MRC', 'TUS', 'WLO', 'YUM']);
-const ARIZONA_ZONE = 'America/Phoenix';
+const GULF_COAST = new Set(['BAS', 'BIX', 'GUF', 'MOE', 'PAG']);
+
+export const ARIZONA_ZONE = 'America/Phoenix';
+export const MOUNTAIN_ZONE = 'America/Denver';
+
+interface ZoneFault {
+  readonly ids: ReadonlySet<string>;
+  readonly wrong: string;
+  readonly right: string;
+  readonly correction: Correction;
+}
+
+const ZONE_FAULTS: readonly ZoneFault[] = [
+  {
+    ids: ARIZONA,
+    wrong: MOUNTAIN_ZONE,
+    right: ARIZONA_ZONE,
+    correction: 'arizonaZone',
+  },
+  {
+    ids: GULF_COAST,
+    wrong: 'America/New_York',
+    right: 'America/Chicago',
+    correction: 'gulfZone',
+  },
+];
 
 /** As the crow flies. Sound trips reach 103 km/h, faulty ones 153 or more. */
 const FASTEST_METRES_PER_SECOND = 140_000 / HOUR;
+
+/** From the Gulf Coast to New Orleans: sound trips make 54 km/h, faulty ones 33. */
+const SLOWEST_METRES_PER_SECOND = 40_000 / HOUR;
 
 /** The Sunset Limited leaves Los Angeles on Wednesday, Friday and Sunday. */
 const SUNSET_NUMBERS = ['2', '422'];
@@ -31,31 +58,101 @@ const SUNSET_WEEKDAYS = [2, 4, 6];
 const inArizona = (station: DraftStation): boolean =>
   ARIZONA.has(station.id) || station.tz === ARIZONA_ZONE;
 
-const noting = (course: Course, correction: Correction): Course => ({
-  ...course,
-  corrections: [...course.corrections, correction],
-});
+const onGulfCoast = ({ id }: DraftStation): boolean => GULF_COAST.has(id);
+
+/** The least time that a train outside the Northeast takes between two places. */
+export const leastSeconds = (from: LatLon, to: LatLon): number =>
+  metresBetween(from, to) / FASTEST_METRES_PER_SECOND;
+
+type Region = (station: DraftStation) => boolean;
+
+/** Metres a second on each timed hop that leaves a region. */
+function speedsOutOf({ stations, times }: Course, isIn: Region): number[] {
+  const speeds: number[] = [];
+  for (let call = 1; call < stations.length; call++) {
+    if (!isIn(stations[call - 1]!) || isIn(stations[call]!)) continue;
+    const [departure, arrival] = [times[call * 2 - 1]!, times[call * 2]!];
+    if (departure < 0 || arrival < 0) continue;
+    const metres = metresBetween(stations[call - 1]!, stations[call]!);
+    speeds.push(metres / (arrival - departure));
+  }
+  return speeds;
+}
+
+const speedsInto = (course: Course, isIn: Region): number[] =>
+  speedsOutOf(course, (station) => !isIn(station));
+
+const isTooFast = (speed: number): boolean => speed > FASTEST_METRES_PER_SECOND;
+const isTooSlow = (speed: number): boolean => speed < SLOWEST_METRES_PER_SECOND;
+
+/** Moves the times in a region, once, and only if they then still rise. */
+function moveTimes(
+  course: Course,
+  isIn: Region,
+  seconds: number,
+  correction: Correction
+): Course {
+  const { stations, times, corrections } = course;
+  if (corrections.includes(correction)) return course;
+  const moved = times.map((time, i) =>
+    time >= 0 && isIn(stations[i >> 1]!) ? time + seconds : time
+  );
+  const given = moved.filter((_, i) => times[i]! >= 0);
+  return given.every((time, i) => time >= (given[i - 1] ?? 0))
+    ? noting({ ...course, times: moved }, correction)
+    : course;
+}
+
+function zoneMender({
+  ids,
+  wrong,
+  right,
+  correction,
+}: ZoneFault): (course: Course) => Course {
+  const rezoned = new Set<DraftStation>();
+  return (course) => {
+    for (const station of course.stations) {
+      if (station.tz !== wrong || !ids.has(station.id)) continue;
+      station.tz = right;
+      rezoned.add(station);
+    }
+    return course.stations.some((station) => rezoned.has(station))
+      ? noting(course, correction)
+      : course;
+  };
+}
 
 /** Winter trips whose Arizona times were converted as if from Denver's summer. */
-function mendArizonaHour(course: Course): Course {
-  const { stations, times } = course;
-  const isTooFast = stations.some((station, i) => {
-    const next = stations[i + 1];
-    if (!next || !inArizona(station) || inArizona(next)) return false;
-    const [departure, arrival] = [times[i * 2 + 1]!, times[i * 2 + 2]!];
-    const reach = (arrival - departure) * FASTEST_METRES_PER_SECOND;
-    return (
-      departure >= 0 && arrival >= 0 && metresBetween(station, next) > reach
-    );
-  });
-  if (!isTooFast) return course;
-  const mended = times.map((time, i) =>
-    time >= 0 && inArizona(stations[i >> 1]!) ? time - HOUR : time
-  );
-  const given = mended.filter((_, i) => times[i]! >= 0);
-  return given.every((time, i) => time >= (given[i - 1] ?? 0))
-    ? noting({ ...course, times: mended }, 'arizonaHour')
+const mendArizonaHour = (course: Course): Course =>
+  speedsOutOf(course, inArizona).some(isTooFast)
+    ? moveTimes(course, inArizona, -HOUR, 'arizonaHour')
     : course;
+
+/** Gulf Coast times that are Central clock times, never converted to Eastern. */
+async function mendGulfHour(
+  all: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<void> {
+  const trips = all.filter(({ course }) => course.stations.some(onGulfCoast));
+  const courses = trips.map(({ course }) => course);
+  const entersEarly = (course: Course): boolean =>
+    speedsInto(course, onGulfCoast).some(isTooFast);
+  const wasRezoned = ({ corrections }: Course): boolean =>
+    corrections.includes('gulfZone');
+  // A slow hop alone proves nothing.
+  if (!courses.some(wasRezoned) && !courses.some(entersEarly)) return;
+
+  const isEarly = (course: Course): boolean =>
+    entersEarly(course) || speedsOutOf(course, onGulfCoast).some(isTooSlow);
+  // A trip that stays on the coast shows nothing, and goes with the others.
+  const staysOnCoast = ({ stations }: Course): boolean =>
+    stations.every(onGulfCoast);
+  const areOthersEarly = courses.some(isEarly) || courses.every(staysOnCoast);
+  await correctCourses(trips, pacer, (course) =>
+    (staysOnCoast(course) ? areOthersEarly : isEarly(course))
+      ? moveTimes(course, onGulfCoast, HOUR, 'gulfHour')
+      : course
+  );
 }
 
 /** The local date of the first departure minus the service date. */
@@ -91,28 +188,16 @@ export async function correctAmtrak(
   firstDay: Day,
   pacer: Pacer
 ): Promise<void> {
-  const rezoned = new Set<DraftStation>();
-  const mended = new Map<Course, Course>();
-  const mendArizona = (course: Course): Course => {
-    const stations = course.stations.filter(inArizona);
-    for (const station of stations) {
-      if (station.tz === 'America/Denver') rezoned.add(station);
-      if (rezoned.has(station)) station.tz = ARIZONA_ZONE;
-    }
-    if (stations.length === 0) return course;
-    const isRezoned = stations.some((station) => rezoned.has(station));
-    return mendArizonaHour(isRezoned ? noting(course, 'arizonaZone') : course);
-  };
-  await eachPaced(trips, pacer, (trip) => {
-    trip.course = remember(mended, trip.course, mendArizona);
-  });
+  for (const fault of ZONE_FAULTS) {
+    await correctCourses(trips, pacer, zoneMender(fault));
+  }
+  await correctCourses(trips, pacer, mendArizonaHour);
+  await mendGulfHour(trips, pacer);
 
   if (!sitsADayEarly(trips, firstDay)) return;
-  const later = new Map<Course, Course>();
-  await eachPaced(trips, pacer, (trip) => {
-    if (startDayShift(trip, firstDay) >= 0) return;
-    trip.course = remember(later, trip.course, (course) =>
-      noting(shifted(course, DAY), 'serviceDay')
-    );
-  });
+  await correctCourses(
+    trips.filter((trip) => startDayShift(trip, firstDay) < 0),
+    pacer,
+    (course) => noting(shifted(course, DAY), 'serviceDay')
+  );
 }

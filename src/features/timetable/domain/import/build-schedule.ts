@@ -3,6 +3,7 @@ import { MARKETS } from '../markets/markets';
 import { PLAIN_PROFILE, PROFILES } from '../markets/profiles';
 import { CORRECTIONS, type Schedule } from '../schedule';
 import { layTrack } from '../track/lay-track';
+import { correctClockChanges } from './amtrak-clock-changes';
 import { correctAmtrak } from './amtrak-corrections';
 import { assemble, type TrackLayer } from './assemble';
 import { dateTrips } from './date-trips';
@@ -13,6 +14,7 @@ import type { ImportRequest } from './import-request';
 import { joinStations } from './join-stations';
 import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';
+import { moveMisplacedStops } from './misplaced-stops';
 import { compareText } from './paced';
 import { type Feed, readFeed } from './read-feed';
 import type { Reading } from './reading';
@@ -80,8 +82,12 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   );
   const published = byFeed.flat();
   if (published.length === 0) throw noTrains(skipped);
-  const { profile, mirror } = feeds[0]!;
-  if (profile.hasAmtrakFaults) await correctAmtrak(published, firstDay, pacer);
+  const { profile, mirror, isSample } = feeds[0]!;
+  const misplacedStops = await moveMisplacedStops(published, pacer);
+  // By the market, since a mirror may be older than some of the corrections.
+  const isAmtrak =
+    !isSample && request.market && PROFILES[request.market].hasAmtrakFaults;
+  if (isAmtrak) await correctAmtrak(published, firstDay, pacer);
   await linkTrips(published, profile.cutsTrains ?? false, pacer);
   const trips = await dropDuplicateRuns(
     await mergeTrips(published, pacer),
@@ -94,12 +100,15 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
       { stations, itineraries, shapes: shapes.map((s) => s.coords), loadRail },
       pacer
     );
-  const { hops, ...schedule } = await assemble(
+  const { hops, ...assembled } = await assemble(
     trips,
     firstDay,
     (feeds.length === 1 && mirror?.layTrack) || layAnew,
     pacer
   );
+  const schedule = isAmtrak
+    ? { ...assembled, trips: await correctClockChanges(assembled, pacer) }
+    : assembled;
   onProgress?.('track', 1);
   return {
     ...schedule,
@@ -111,6 +120,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
       corrections: CORRECTIONS.filter((correction) =>
         schedule.trips.some((trip) => trip.corrections.includes(correction))
       ),
+      ...(misplacedStops.length > 0 && { misplacedStops }),
       attributions: [...new Set(feeds.flatMap((f) => f.attributions))].sort(),
       isSample: feeds.some((feed) => feed.isSample),
     },

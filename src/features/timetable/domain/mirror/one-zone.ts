@@ -2,7 +2,8 @@ import moment from 'moment-timezone';
 
 import { formatDay } from '../days';
 import { remember } from '../import/collections';
-import { hasDay, overlap, slide } from '../import/day-sets';
+import { hasDay } from '../import/day-sets';
+import { relinkParts } from '../import/relink-parts';
 import type { Schedule, ScheduleTrip } from '../schedule';
 
 /** Noon of each day of the calendar, from which GTFS counts back 12 h. */
@@ -51,14 +52,5 @@ export function inOneZone(schedule: Schedule): Schedule {
   const parts = schedule.trips.map((trip) =>
     recounted(trip, zones[earliest]!, leads[zones.indexOf(trip.zone)]!)
   );
-  const indexes = new Map(parts.flat().map((part, index) => [part, index]));
-  const trips = parts.flat().map((part) => ({
-    ...part,
-    links: part.links.flatMap(({ trip, dayShift }) =>
-      parts[trip]!.filter((next) =>
-        overlap(part.days, slide(next.days, dayShift))
-      ).map((next) => ({ trip: indexes.get(next)!, dayShift }))
-    ),
-  }));
-  return { ...schedule, trips };
+  return { ...schedule, trips: relinkParts(parts) };
 }

@@ -6,6 +6,7 @@ import {
   NO_DROP_OFF,
   NO_PICKUP,
   type Schedule,
+  type ScheduleTrip,
 } from '../schedule';
 import { calendarTables } from './calendar-tables';
 import { clockOf, type Row, type Table, zipPieces } from './gtfs-zip';
@@ -147,12 +148,22 @@ function creditTables(
   };
 }
 
+/** GTFS has no negative time: such a trip stays as published, for the import to correct. */
+function writable(trip: ScheduleTrip): ScheduleTrip {
+  const { times, corrections } =
+    (trip.times[0]! < 0 && trip.uncorrected) || trip;
+  return { ...trip, times, corrections };
+}
+
 /** The pieces of a GTFS zip from which the import reads the same schedule. */
 export function writeMirror(
   published: Schedule,
   market: Market
 ): Iterable<Uint8Array> {
-  const schedule = inOneZone(published);
+  const schedule = inOneZone({
+    ...published,
+    trips: published.trips.map(writable),
+  });
   const unique = uniqueIds();
   const tripIds = schedule.trips.map((trip) => unique(trip.sourceIds[0]!));
   const stops = stopTables(schedule);
