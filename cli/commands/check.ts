@@ -1,11 +1,24 @@
-import { formatDay } from '@/features/timetable/domain';
+import { MINUTE } from '@/core/clock';
+import { formatDay, trainOf } from '@/features/timetable/domain';
+import { impossibleHops } from '@/features/timetable/domain/audit/impossible-hops';
+import { suspectZones } from '@/features/timetable/domain/audit/suspect-zones';
+import { PROFILES } from '@/features/timetable/domain/markets/profiles';
 
 import { openQuery, type QueryOptions } from '../query/open-query';
 import { type Cell, printJson, printTable } from '../terminal';
 
+interface Named {
+  readonly id: string;
+  readonly name: string;
+}
+
+const named = ({ id, name }: Named): Named => ({ id, name });
+const label = ({ id, name }: Named): string => `${name} (${id})`;
+
 export async function check(options: QueryOptions): Promise<void> {
   const { timetable, live } = (await openQuery(options)).snapshot;
-  const { skipped, hops, corrections } = timetable.report;
+  const { skipped, hops, corrections, misplacedStops = [] } = timetable.report;
+  const topKmh = options.market && PROFILES[options.market].topKmh;
   const summary = {
     stations: timetable.servedStations().length,
     trains: timetable.trainCount,
@@ -14,6 +27,19 @@ export async function check(options: QueryOptions): Promise<void> {
     skipped,
     hops,
     corrections,
+    misplacedStops,
+    suspectZones: suspectZones(timetable).map(({ station, neighbourTz }) => ({
+      ...named(station),
+      tz: station.tz,
+      neighbourTz,
+    })),
+    impossibleHops: impossibleHops(timetable, topKmh).map((hop) => ({
+      from: named(hop.from),
+      to: named(hop.to),
+      km: Math.round(hop.metres / 1000),
+      minutes: Math.round(hop.seconds / MINUTE),
+      train: trainOf(timetable, hop.trip).fullName,
+    })),
     realtime: live && { updates: live.updates, matched: live.matched },
   };
   if (options.json) return printJson(summary);
@@ -30,6 +56,18 @@ export async function check(options: QueryOptions): Promise<void> {
       count,
     ]),
     ...corrections.map((correction) => ['Corrected', correction]),
+    ...misplacedStops.map((stop) => [
+      'Misplaced stop',
+      `${label(stop)}: moved to its line from ${stop.lat}, ${stop.lon}`,
+    ]),
+    ...summary.suspectZones.map((station) => [
+      'Suspect zone',
+      `${label(station)}: ${station.tz} amid ${station.neighbourTz}`,
+    ]),
+    ...summary.impossibleHops.map(({ from, to, km, minutes, train }) => [
+      'Impossible speed',
+      `${label(from)} to ${label(to)}: ${km} km in ${minutes} min, ${train}`,
+    ]),
   ];
   if (live)
     rows.push(['Updates matched', `${live.matched} of ${live.updates}`]);

@@ -49,6 +49,8 @@ export interface Profile {
   /** One train may be several trips with the same number. */
   readonly cutsTrains?: boolean;
   readonly hasAmtrakFaults?: boolean;
+  /** No train averages more between two stops; for a market without high speed. */
+  readonly topKmh?: number;
   /** Even if every route has the same. */
   readonly keepsColours?: boolean;
   /** Zips within the publisher's zip that hold no trains. */

@@ -59,6 +59,7 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
     }),
     codeTellsApart: true,
     hasAmtrakFaults: true,
+    topKmh: 200,
   },
   PL: {
     ...COMMON,
