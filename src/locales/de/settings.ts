@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Ein erfundenes Beispiel ersetzt diesen Fahrplan.',
     attributions: 'Mit Daten von {names}',
     corrected: 'Die App korrigiert diese Fehler der veröffentlichten Datei:',
-    corrections: {
-      arizonaZone:
-        'Bahnhöfe in Arizona stehen in Arizona-Zeit, ohne Sommerzeit.',
-      arizonaHour:
-        'Winterzeiten in Arizona, die eine Stunde zu spät stehen, werden vorverlegt.',
-      serviceDay:
-        'Abendzüge aus dem Westen, die einen Tag zu früh stehen, kommen auf ihren Abfahrtstag.',
-    },
   },
   markets: {
     US: 'USA',

@@ -19,14 +19,6 @@ export const settings = {
     sample: 'A fictional sample stands in for this timetable.',
     attributions: 'With data from {names}',
     corrected: 'The app corrects these faults in the published file:',
-    corrections: {
-      arizonaZone:
-        'Stations in Arizona are shown in Arizona time, which has no daylight saving.',
-      arizonaHour:
-        'Winter times in Arizona that are listed an hour late are moved back an hour.',
-      serviceDay:
-        'Evening trains from the west that are listed a day early are moved to the day they leave.',
-    },
   },
   markets: {
     US: 'United States',

@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Un ejemplo ficticio sustituye a este horario.',
     attributions: 'Con datos de {names}',
     corrected: 'La app corrige estos errores del archivo publicado:',
-    corrections: {
-      arizonaZone:
-        'Las estaciones de Arizona se muestran en hora de Arizona, que no tiene horario de verano.',
-      arizonaHour:
-        'Las horas de invierno de Arizona que figuran una hora más tarde se pasan a una hora antes.',
-      serviceDay:
-        'Los trenes vespertinos procedentes del oeste que figuran un día antes se pasan al día en que salen.',
-    },
   },
   markets: {
     US: 'Estados Unidos',

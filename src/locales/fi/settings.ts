@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Tämän aikataulun tilalla on kuvitteellinen esimerkki.',
     attributions: 'Sisältää tietoja lähteistä: {names}',
     corrected: 'Sovellus korjaa nämä julkaistun tiedoston virheet:',
-    corrections: {
-      arizonaZone:
-        'Arizonan asemat näytetään Arizonan ajassa, jossa ei ole kesäaikaa.',
-      arizonaHour:
-        'Tunnin liian myöhäisiksi merkityt Arizonan talviajat siirretään tuntia aiemmaksi.',
-      serviceDay:
-        'Päivän liian aikaisiksi merkityt lännestä lähtevät iltajunat siirretään oikealle lähtöpäivälle.',
-    },
   },
   markets: {
     US: 'Yhdysvallat',

@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Un exemple fictif remplace ces horaires.',
     attributions: 'Avec des données de {names}',
     corrected: 'L’app corrige ces erreurs du fichier publié :',
-    corrections: {
-      arizonaZone:
-        'Les gares d’Arizona sont à l’heure de l’Arizona, qui n’a pas d’heure d’été.',
-      arizonaHour:
-        'En Arizona, les horaires d’hiver indiqués une heure trop tard sont ramenés une heure plus tôt.',
-      serviceDay:
-        'Les trains du soir venant de l’ouest indiqués un jour trop tôt sont replacés au jour de leur départ.',
-    },
   },
   markets: {
     US: 'États-Unis',

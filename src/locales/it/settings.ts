@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Un esempio fittizio sostituisce questo orario.',
     attributions: 'Con dati di {names}',
     corrected: 'L’app corregge questi errori nel file pubblicato:',
-    corrections: {
-      arizonaZone:
-        'Le stazioni in Arizona sono indicate con l’ora dell’Arizona, che non adotta l’ora legale.',
-      arizonaHour:
-        'Gli orari invernali in Arizona indicati un’ora più tardi vengono anticipati di un’ora.',
-      serviceDay:
-        'I treni serali da ovest indicati un giorno prima vengono spostati al giorno in cui partono.',
-    },
   },
   markets: {
     US: 'Stati Uniti',

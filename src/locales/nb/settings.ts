@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Et oppdiktet eksempel erstatter denne rutetabellen.',
     attributions: 'Med data fra {names}',
     corrected: 'Appen retter disse feilene i den publiserte filen:',
-    corrections: {
-      arizonaZone:
-        'Stasjoner i Arizona vises i Arizona-tid, som ikke har sommertid.',
-      arizonaHour:
-        'Vintertider i Arizona som er oppført en time for sent, settes en time tidligere.',
-      serviceDay:
-        'Kveldstog vestfra som er oppført en dag for tidlig, flyttes til dagen de går.',
-    },
   },
   markets: {
     US: 'USA',

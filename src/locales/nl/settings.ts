@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Een fictief voorbeeld vervangt deze dienstregeling.',
     attributions: 'Met gegevens van {names}',
     corrected: 'De app corrigeert deze fouten in het gepubliceerde bestand:',
-    corrections: {
-      arizonaZone:
-        'Stations in Arizona staan in de tijd van Arizona, die geen zomertijd kent.',
-      arizonaHour:
-        'Tijden in Arizona die in de winter een uur te laat staan, worden een uur vervroegd.',
-      serviceDay:
-        'Avondtreinen uit het westen die een dag te vroeg staan, worden naar hun vertrekdag verplaatst.',
-    },
   },
   markets: {
     US: 'Verenigde Staten',

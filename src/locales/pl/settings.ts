@@ -21,13 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Ten rozkład zastępuje fikcyjny przykład.',
     attributions: 'Dane: {names}',
     corrected: 'Aplikacja poprawia te błędy opublikowanego pliku:',
-    corrections: {
-      arizonaZone: 'Stacje w Arizonie mają czas Arizony, bez czasu letniego.',
-      arizonaHour:
-        'Zimowe godziny w Arizonie podane o godzinę za późno są cofane.',
-      serviceDay:
-        'Wieczorne pociągi z zachodu podane o dzień za wcześnie są przenoszone na dzień odjazdu.',
-    },
   },
   markets: {
     US: 'Stany Zjednoczone',

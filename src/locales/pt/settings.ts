@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Um exemplo fictício substitui este horário.',
     attributions: 'Com dados de {names}',
     corrected: 'A app corrige estes erros do ficheiro publicado:',
-    corrections: {
-      arizonaZone:
-        'As estações do Arizona são mostradas na hora do Arizona, que não tem hora de verão.',
-      arizonaHour:
-        'As horas de inverno no Arizona indicadas uma hora mais tarde são recuadas uma hora.',
-      serviceDay:
-        'Os comboios do fim do dia vindos do oeste indicados um dia mais cedo passam para o dia em que partem.',
-    },
   },
   markets: {
     US: 'Estados Unidos',

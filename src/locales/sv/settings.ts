@@ -21,14 +21,6 @@ export const settings: Messages['settings'] = {
     sample: 'Ett påhittat exempel ersätter den här tidtabellen.',
     attributions: 'Med data från {names}',
     corrected: 'Appen rättar följande fel i den publicerade filen:',
-    corrections: {
-      arizonaZone:
-        'Stationer i Arizona visas i Arizonatid, som saknar sommartid.',
-      arizonaHour:
-        'Tider i Arizona som på vintern anges en timme för sent tidigareläggs en timme.',
-      serviceDay:
-        'Kvällståg västerifrån som anges en dag för tidigt flyttas till dagen då de avgår.',
-    },
   },
   markets: {
     US: 'USA',
