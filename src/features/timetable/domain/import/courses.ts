@@ -15,6 +15,13 @@ import {
 import type { Stop } from './tables/stops';
 import { BLANK } from './tables/values';
 
+/** Why a row of stop_times.txt is left out. */
+export type CallFault =
+  | 'repeated stop_sequence'
+  | 'unknown stop_id'
+  | 'no time at the end of a trip'
+  | 'time goes backwards';
+
 /** Each is the offset of a call in its list. */
 type Rows = number[];
 
@@ -24,7 +31,7 @@ const LONGEST_WRAP = 4 * HOUR;
 const NO_CORRECTIONS = [] as const;
 
 /** In sequence. Of rows with one sequence, one is kept if they all agree. */
-function inSequence(calls: readonly number[], faults: string[]): Rows {
+function inSequence(calls: readonly number[], faults: CallFault[]): Rows {
   const rows: Rows = [];
   let isSorted = true;
   for (let row = 0; row < calls.length; row += CALL_WIDTH) {
@@ -41,10 +48,10 @@ function inSequence(calls: readonly number[], faults: string[]): Rows {
     let agree = true;
     for (; next < rows.length && calls[rows[next]!] === calls[row]; next++) {
       agree &&= sameItems(valuesAt(row), valuesAt(rows[next]!));
-      faults.push('stop_times.txt: repeated stop_sequence');
+      faults.push('repeated stop_sequence');
     }
     if (agree) kept.push(row);
-    else faults.push('stop_times.txt: repeated stop_sequence');
+    else faults.push('repeated stop_sequence');
   }
   return kept;
 }
@@ -104,7 +111,7 @@ function isRising(calls: readonly number[], rows: Rows): boolean {
 }
 
 /** The rows with a sound time, and the blank ones between those. */
-function mendTimes(calls: number[], rows: Rows, faults: string[]): Rows {
+function mendTimes(calls: number[], rows: Rows, faults: CallFault[]): Rows {
   unwrapMidnight(calls, rows);
   const isBlank = (row: number): boolean => calls[row + ARRIVAL] === BLANK;
   const sound = risingRows(
@@ -118,9 +125,7 @@ function mendTimes(calls: number[], rows: Rows, faults: string[]): Rows {
     const keep = isBlank(row) ? i > first && i < last : isSound.has(row);
     if (!keep) {
       faults.push(
-        isBlank(row)
-          ? 'stop_times.txt: no time at the end of a trip'
-          : 'stop_times.txt: time goes backwards'
+        isBlank(row) ? 'no time at the end of a trip' : 'time goes backwards'
       );
     }
     return keep;
@@ -134,7 +139,7 @@ export interface CheckedCalls {
   /** Null if fewer than two calls are sound. */
   readonly course: Course | null;
   /** The reason for each row that was left out. */
-  readonly faults: readonly string[];
+  readonly faults: readonly CallFault[];
 }
 
 /** Gives the function that checks a feed's call lists, each of them once. */
@@ -187,11 +192,11 @@ export function callChecker(
   };
 
   const check = (published: readonly number[]): CheckedCalls => {
-    const faults: string[] = [];
+    const faults: CallFault[] = [];
     let calls = published;
     let rows = inSequence(calls, faults).filter((row) => {
       const isKnown = stops[published[row + STOP]!] !== undefined;
-      if (!isKnown) faults.push('stop_times.txt: unknown stop_id');
+      if (!isKnown) faults.push('unknown stop_id');
       return isKnown;
     });
     if (!isRising(calls, rows)) {

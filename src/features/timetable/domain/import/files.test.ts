@@ -227,7 +227,7 @@ it.each([
   ['badTable', /no column stop_lat/, withTable('stops.txt', 'stop_id\nA\n')],
   [
     'badTable',
-    /calendar_dates.txt has dates like "03.06.2026"/,
+    /calendar_dates.txt .* date "01.06.2026" is not a date/,
     { ...SPEC, services: { odd: { add: ['01.06.2026', '03.06.2026'] } } },
   ],
   ['noTrains', /no trains/, { ...SPEC, routes: { Coast: { route_type: 3 } } }],

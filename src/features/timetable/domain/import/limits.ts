@@ -4,7 +4,7 @@ import { FeedRefusal } from '../feed-failure';
 
 const MB = 1024 * 1024;
 
-/** Each lies above every real feed; docs/markets.md states them. */
+/** Each lies above every real feed; docs/gtfs-input.md states them. */
 export const LIMITS = {
   zipMembers: 2000,
   tableBytes: 4096 * MB,
@@ -14,6 +14,7 @@ export const LIMITS = {
   trainTrips: 2_000_000,
   trainCalls: 30_000_000,
   repeatedRuns: 200_000,
+  repeatedCalls: 5_000_000,
   callsPerTrip: 2000,
   latestTime: 240 * HOUR,
 } as const;

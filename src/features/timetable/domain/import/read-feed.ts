@@ -12,7 +12,10 @@ import type { FeedTables } from './files/feed-tables';
 import { eachPaced } from './paced';
 import { type About, readAbout } from './tables/about';
 import { readFrequencies } from './tables/frequencies';
-import { readPlatformOverrides } from './tables/platform-overrides';
+import {
+  checkOverrideIds,
+  readPlatformOverrides,
+} from './tables/platform-overrides';
 import { readRoutes } from './tables/routes';
 import { readServices, type Service } from './tables/services';
 import { readShapes } from './tables/shapes';
@@ -20,6 +23,7 @@ import { readStopTimes } from './tables/stop-times';
 import { readStops, type Stop } from './tables/stops';
 import { readTransfers } from './tables/transfers';
 import { readTrips, type TripRow } from './tables/trips';
+import { reportCalls, serviceReporter } from './trip-faults';
 
 export interface Feed extends About {
   /** The profile that it was read by. */
@@ -52,7 +56,7 @@ export async function readFeed(
   name: string,
   marketProfile: Profile
 ): Promise<Feed> {
-  const { skip, pacer } = tables.reading;
+  const { faults, reading } = tables;
   const about = await readAbout(tables);
   const ownProfile = about.isSample ? PLAIN_PROFILE : marketProfile;
   const profile = about.isMirror ? MIRROR_PROFILE : ownProfile;
@@ -63,6 +67,7 @@ export async function readFeed(
   const routes = await readRoutes(tables, profile);
   const rows = await readTrips(tables, routes, serviceIds, profile);
   if (rows.size === 0) {
+    faults.refuseIfUnreadable();
     return { ...about, profile, trips: [], services: [], stops: [] };
   }
   const overrides = await readPlatformOverrides(
@@ -73,20 +78,26 @@ export async function readFeed(
   );
   const services = await readServices(tables, serviceIds);
   const stopTimes = await readStopTimes(tables, rows, stopIds);
-  const stops = await readStops(tables, stopIds.texts, profile);
-  const frequencies = await readFrequencies(tables, rows);
+  const stopTable = await readStops(tables, stopIds.texts, profile);
+  const { stops } = stopTable;
+  checkOverrideIds(tables, overrides, 'service_id', serviceIds.texts, services);
+  checkOverrideIds(tables, overrides, 'stop_id', stopIds.texts, stops);
+  const frequencies = await readFrequencies(tables, rows, stopTimes);
   const transfers = await readTransfers(tables, rows);
   const shapes =
     mirror?.shapes ?? (await shapesOf(tables, rows.values(), name));
 
   const check = callChecker(stopTimes.platforms, stops);
+  const reportService = serviceReporter(tables, serviceIds.texts, services);
   const trips: FeedTrip[] = [];
-  await eachPaced(rows.values(), pacer, (row) => {
+  await eachPaced(rows.values(), reading.pacer, (row) => {
     const service = services[row.service];
-    if (!service) return skip('trips.txt: unknown service_id');
-    const { course, faults } = check(stopTimes.calls.get(row) ?? []);
-    for (const fault of faults) skip(fault);
-    if (!course) return skip('trips.txt: fewer than two calls');
+    if (!service) return reportService(row.service);
+    const calls = stopTimes.calls.get(row) ?? [];
+    const checked = check(calls);
+    reportCalls(tables, row.id, calls, checked, stopTable);
+    const { course } = checked;
+    if (!course) return;
     const trainName = profile.rename
       ? profile.rename(row.name, course.labels.stopIds[0]!)
       : row.name;
@@ -111,5 +122,6 @@ export async function readFeed(
       trips.push(trip);
     }
   });
+  faults.refuseIfUnreadable();
   return { ...about, profile, trips, services, stops, mirror };
 }

@@ -1,15 +1,15 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
-import { FeedRefusal } from '../../feed-failure';
 import { mayHoldEscapes, unescapeCell } from '../../mirror/escape-cell';
 import { detach } from '../collections';
 import type { Reading } from '../reading';
-import { cell, type Cells, RowSplitter } from './csv';
+import { RowFaults } from '../row-faults';
+import { cell, type Cells, RowSplitter, withLineFeeds } from './csv';
+import { type ColumnOf, type Header, HeaderFinder } from './header';
 import type { ZipMember } from './zip-directory';
 import { streamMember, unpackMember } from './zip-member';
 
-/** A column's position, or -1. */
-export type ColumnOf = (name: string) => number;
+type TextReader = (text: string, isLast: boolean) => void;
 
 /** A row's value in a column, or empty. */
 export type Field = (column: string) => string;
@@ -24,35 +24,17 @@ const isBlank = (cells: Cells): boolean => {
   return true;
 };
 
-function readHeader(
-  table: string,
-  cells: Cells,
-  required: readonly string[]
-): ColumnOf {
-  const names = cells.map((name) => name.trim().toLowerCase());
-  const positions = new Map(names.map((name, i) => [name, i]));
-  const header = z
-    .object(Object.fromEntries(required.map((name) => [name, z.number()])))
-    .safeParse(Object.fromEntries(positions));
-  if (!header.success) {
-    const missing = header.error.issues.map((issue) => issue.path[0]);
-    const hint = names.length === 1 ? ' (columns are split at commas)' : '';
-    throw new FeedRefusal(
-      'badTable',
-      `${table} has no column ${missing.join(', ')}${hint}`
-    );
-  }
-  return (name) => positions.get(name) ?? -1;
-}
-
 /** The tables of one GTFS feed. A table that is absent has no rows. */
 export class FeedTables {
+  readonly faults: RowFaults;
   private isEscaped = false;
 
   constructor(
     private readonly members: ReadonlyMap<string, ZipMember>,
     readonly reading: Reading
-  ) {}
+  ) {
+    this.faults = new RowFaults(reading.skip);
+  }
 
   /** From now on, reads cells as a mirror writes them. */
   unescapeCells(): void {
@@ -77,27 +59,36 @@ export class FeedTables {
     const member = this.members.get(table);
     if (!member) return;
     const decoder = new TextDecoder();
-    const splitter = new RowSplitter(table);
-    let readRow = (cells: Cells): void => {
-      readRow = start(readHeader(table, cells, required));
-    };
-    const readRows = (rows: readonly Cells[]): void => {
-      for (let i = 0; i < rows.length; i++) {
-        if (!isBlank(rows[i]!)) readRow(rows[i]!);
-      }
-    };
-    let hasEscapes = false;
-    const split = (text: string, isLast: boolean): Cells[] => {
-      hasEscapes ||= this.isEscaped && mayHoldEscapes(text);
-      const rows = splitter.push(text, isLast);
-      return hasEscapes ? rows.map((cells) => cells.map(unescapeCell)) : rows;
+    const finder = new HeaderFinder(table, required);
+    let readText: TextReader = (text, isLast) => {
+      const header = finder.push(text, isLast);
+      if (!header) return;
+      readText = this.bodyReader(table, header, start(header.columnOf));
+      readText(header.rest, isLast);
     };
     await streamMember(member, this.reading, (piece) => {
       // Streaming is slower, and needed only where a character may be cut.
       const stream = piece[piece.length - 1]! >= NOT_ASCII;
-      readRows(split(decoder.decode(piece, { stream }), false));
+      readText(withLineFeeds(decoder.decode(piece, { stream })), false);
     });
-    readRows(split(decoder.decode(), true));
+    readText(decoder.decode(), true);
+  }
+
+  private bodyReader(
+    table: string,
+    { delimiter, width }: Header,
+    readRow: (cells: Cells) => void
+  ): TextReader {
+    const splitter = new RowSplitter(table, delimiter, width);
+    let hasEscapes = false;
+    return (text, isLast) => {
+      hasEscapes ||= this.isEscaped && mayHoldEscapes(text);
+      let rows = splitter.push(text, isLast);
+      if (hasEscapes) rows = rows.map((cells) => cells.map(unescapeCell));
+      for (let i = 0; i < rows.length; i++) {
+        if (!isBlank(rows[i]!)) readRow(rows[i]!);
+      }
+    };
   }
 
   /** Visits each row, with its values by column name. */
@@ -136,7 +127,7 @@ export class FeedTables {
         return this.reading.skip(`${table}: bad ${column}`);
       }
       const twin = records.get(field(id));
-      if (twin) this.reading.skip(`${table}: repeated ${id}`);
+      if (twin) this.faults.addRepeated(table, id, field(id));
       if (!twin || JSON.stringify(data) < JSON.stringify(twin)) {
         records.set(detach(field(id)), data);
       }

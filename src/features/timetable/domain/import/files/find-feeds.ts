@@ -14,29 +14,47 @@ const REQUIRED_TABLES = [
   'stop_times.txt',
 ];
 
+/** Without one of these a feed would read, but with the wrong days or runs. */
+const TIMING_WORKBOOK =
+  /^(calendar|calendar_dates|frequencies)\.(xlsx?|ods|numbers)$/;
+
 /** A market's bundle may hold a publisher's zip, which may hold zips itself. */
 const DEEPEST_ZIP = 2;
 
 const fileOf = ({ path }: ZipMember): string =>
   path.slice(path.lastIndexOf('/') + 1).toLowerCase();
+/** "stops.txt" also for stops.csv, stops.tsv and stops.txt.csv. */
+const tableOf = (member: ZipMember): string =>
+  fileOf(member).replace(/(\.(txt|csv|tsv)){1,2}$/, '.txt');
 const folderOf = ({ path }: ZipMember): string =>
   path.slice(0, path.lastIndexOf('/') + 1);
 
 const missing = (table: string): FeedRefusal =>
   new FeedRefusal('missingTable', `the feed has no ${table}`);
 
+function refuseWorkbooks(byFile: ReadonlyMap<string, ZipMember>): void {
+  for (const file of byFile.keys()) {
+    const table = TIMING_WORKBOOK.exec(file)?.[1];
+    if (table && !byFile.has(`${table}.txt`)) {
+      throw missing(`${table}.txt, only ${file}; save it as CSV`);
+    }
+  }
+}
+
 /** The tables in the outermost folder that holds any required one. */
 function tablesIn(members: ZipMember[], reading: Reading): FeedTables | null {
   const [folder] = members
-    .filter((member) => REQUIRED_TABLES.includes(fileOf(member)))
+    .filter((member) => REQUIRED_TABLES.includes(tableOf(member)))
     .map(folderOf)
     .sort((a, b) => a.length - b.length || compareText(a, b));
   if (folder === undefined) return null;
-  const byFile = new Map(
-    members
-      .filter((member) => folderOf(member) === folder)
-      .map((member) => [fileOf(member), member])
-  );
+  const byFile = new Map<string, ZipMember>();
+  for (const member of members.filter((one) => folderOf(one) === folder)) {
+    const table = tableOf(member);
+    if (table === fileOf(member) || !byFile.has(table))
+      byFile.set(table, member);
+  }
+  refuseWorkbooks(byFile);
   const absent = REQUIRED_TABLES.find((table) => !byFile.has(table));
   if (absent) throw missing(absent);
   if (!byFile.has('calendar.txt') && !byFile.has('calendar_dates.txt')) {

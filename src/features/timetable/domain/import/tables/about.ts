@@ -6,6 +6,7 @@ import {
 import { detach } from '../collections';
 import type { FeedTables } from '../files/feed-tables';
 import { SAMPLE_FEED_ID } from '../import-request';
+import { isGarbled } from '../row-faults';
 import { oneLine } from './values';
 
 export interface About {
@@ -32,6 +33,9 @@ export async function readAbout(tables: FeedTables): Promise<About> {
   const attributions: string[] = [];
   await tables.each('attributions.txt', [], (field) => {
     const name = oneLine(field('organization_name'));
+    if (isGarbled(name)) {
+      tables.reading.skip('attributions.txt: text that is not UTF-8');
+    }
     if (name) attributions.push(detach(name));
   });
   return { isSample, isMirror: format !== '', attributions };

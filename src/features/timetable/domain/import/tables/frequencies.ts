@@ -1,8 +1,12 @@
 import type { FeedTables } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
-import type { TripRow } from './trips';
-import { parseCount, parseTime } from './values';
+import { badValue } from '../row-faults';
+import { PassedIds } from './rewritten-ids';
+import { CALL_WIDTH, type StopTimes } from './stop-times';
+import { TRIP_IDS, type TripRow } from './trips';
+import { EXPECTED, isDatedTime, parseCount, parseTime } from './values';
 
+const TABLE = 'frequencies.txt';
 const COLUMNS = ['trip_id', 'start_time', 'end_time', 'headway_secs'];
 
 /**
@@ -11,26 +15,41 @@ const COLUMNS = ['trip_id', 'start_time', 'end_time', 'headway_secs'];
  */
 export async function readFrequencies(
   tables: FeedTables,
-  trips: ReadonlyMap<string, TripRow>
+  trips: ReadonlyMap<string, TripRow>,
+  { calls }: StopTimes
 ): Promise<Map<TripRow, number[]>> {
   const starts = new Map<TripRow, number[]>();
+  const passed = new PassedIds(tables, [TABLE, 'trip_id'], () => trips.keys());
   let runs = 0;
-  await tables.each('frequencies.txt', COLUMNS, (field) => {
+  let runCalls = 0;
+  await tables.each(TABLE, COLUMNS, (field) => {
     const trip = trips.get(field('trip_id'));
-    if (!trip) return;
+    if (!trip) return passed.add(field('trip_id'));
+    tables.faults.countRows(TABLE, 1);
+    const reject = (column: string, expected: string): void =>
+      tables.faults.add(
+        TABLE,
+        badValue(column, field(column), expected, 'bad period')
+      );
     const times = starts.get(trip) ?? [];
     starts.set(trip, times);
     const start = parseTime(field('start_time'));
     const end = parseTime(field('end_time'));
     const headway = parseCount(field('headway_secs'));
-    if (start < 0 || end < start || headway <= 0) {
-      return tables.reading.skip('frequencies.txt: bad period');
+    if (start < 0 || isDatedTime(field('start_time'))) {
+      return reject('start_time', EXPECTED.time);
     }
-    runs += Math.ceil((end - start) / headway);
-    refuseOver(LIMITS.repeatedRuns, runs, 'runs in frequencies.txt');
+    if (end < start) return reject('end_time', 'a time after start_time');
+    if (headway <= 0) return reject('headway_secs', 'a whole number above 0');
+    const added = Math.max(1, Math.ceil((end - start) / headway));
+    runs += added;
+    runCalls += (added * (calls.get(trip)?.length ?? 0)) / CALL_WIDTH;
+    refuseOver(LIMITS.repeatedRuns, runs, `runs in ${TABLE}`);
+    refuseOver(LIMITS.repeatedCalls, runCalls, `calls in the runs of ${TABLE}`);
     let time = start;
     do times.push(time);
     while ((time += headway) < end);
   });
+  await passed.report([TRIP_IDS]);
   return starts;
 }

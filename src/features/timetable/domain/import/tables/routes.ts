@@ -3,7 +3,9 @@ import * as z from 'zod';
 import { FeedRefusal } from '../../feed-failure';
 import type { Profile, Route } from '../../markets/profile';
 import type { FeedTables } from '../files/feed-tables';
-import { displayText, knownZone, parseCount } from './values';
+import { badValue } from '../row-faults';
+import { twinFinder, unknownId } from './rewritten-ids';
+import { displayText, EXPECTED, knownZone, parseCount } from './values';
 
 const agencySchema = z.object({
   agency_name: displayText,
@@ -15,7 +17,7 @@ const routeSchema = z.object({
   agency_id: z.string(),
   route_short_name: displayText,
   route_long_name: displayText,
-  route_type: z.string().refine((type) => parseCount(type) >= 0),
+  route_type: z.string(),
   route_color: z
     .string()
     .transform((colour) => colour.replace('#', '').toUpperCase())
@@ -37,6 +39,7 @@ export async function readRoutes(
   tables: FeedTables,
   profile: Profile
 ): Promise<Map<string, TrainRoute | null>> {
+  const { faults } = tables;
   const agencies = await tables.records('agency.txt', {
     id: 'agency_id',
     required: ['agency_timezone'],
@@ -61,11 +64,30 @@ export async function readRoutes(
   });
   const routes = new Map<string, TrainRoute | null>();
   const trainRoutes: TrainRoute[] = [];
+  const agencyTwinOf = twinFinder(() => agencies.keys());
   for (const [id, row] of rows) {
     routes.set(id, null);
-    const type = Number(row.route_type);
-    if (!isRail(type) && type !== profile.extraRailType) continue;
+    const type = parseCount(row.route_type);
+    if (type >= 0 && !isRail(type) && type !== profile.extraRailType) continue;
+    faults.countRows('routes.txt', 1);
+    if (type < 0) {
+      faults.add(
+        'routes.txt',
+        badValue('route_type', row.route_type, EXPECTED.count)
+      );
+      routes.delete(id);
+      continue;
+    }
     const agency = agencies.get(row.agency_id) ?? soleAgency;
+    const twin = !agency && agencyTwinOf(row.agency_id);
+    if (twin) {
+      faults.add(
+        'routes.txt',
+        unknownId('agency_id', row.agency_id, 'agency.txt', twin)
+      );
+    }
+    const { route_short_name, route_long_name } = row;
+    faults.checkTexts('routes.txt', { route_short_name, route_long_name });
     const route: TrainRoute = {
       id,
       agencyId: row.agency_id,
@@ -76,6 +98,10 @@ export async function readRoutes(
       colour: row.route_color,
     };
     if (profile.isTrainRoute?.(route) ?? true) trainRoutes.push(route);
+  }
+  for (const name of new Set(trainRoutes.map((route) => route.agency))) {
+    faults.countRows('agency.txt', 1);
+    faults.checkTexts('agency.txt', { agency_name: name });
   }
   const coloursDiffer =
     profile.keepsColours || new Set(trainRoutes.map((r) => r.colour)).size > 1;

@@ -3,9 +3,12 @@ import { MICRODEGREES } from '../../track/track';
 import { detach } from '../collections';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
+import { badValue, type RowFault } from '../row-faults';
+import { PassedIds } from './rewritten-ids';
 import { ShapePoints } from './shape-points';
-import { parseCount } from './values';
+import { EXPECTED, parseCount, parseDecimal } from './values';
 
+const TABLE = 'shapes.txt';
 const COLUMNS = [
   'shape_id',
   'shape_pt_lat',
@@ -16,15 +19,22 @@ const COLUMNS = [
 /** A larger table is thinned as it is read; ÖBB's has over 600 MB. */
 const UNTHINNED_BYTES = 32 * 1024 * 1024;
 
+/** A train can do without its shape, so only ambiguous points refuse a feed. */
+function addBadPoint(tables: FeedTables, fault: RowFault): void {
+  if (fault.kind === 'ambiguous') tables.faults.add(TABLE, fault);
+  else tables.reading.skip(`${TABLE}: ${fault.reason}`);
+}
+
 async function scanPoints(
   tables: FeedTables,
   wanted: ReadonlySet<string>,
-  thinsEarly: boolean,
-  onBadPoint?: () => void
+  { thinsEarly, reports }: { thinsEarly: boolean; reports: boolean }
 ): Promise<Map<string, ShapePoints>> {
   const read = new Map<string, ShapePoints>();
   if (wanted.size === 0) return read;
-  await tables.scan('shapes.txt', COLUMNS, (columnOf) => {
+  const passed = new PassedIds(tables, [TABLE, 'shape_id'], () => wanted);
+  let railRows = 0;
+  await tables.scan(TABLE, COLUMNS, (columnOf) => {
     const idColumn = columnOf('shape_id');
     const latColumn = columnOf('shape_pt_lat');
     const lonColumn = columnOf('shape_pt_lon');
@@ -40,9 +50,10 @@ async function scanPoints(
           read.set(detach(id), (points = new ShapePoints(thinsEarly)));
         }
       }
-      if (!points) return;
-      const lat = parseFloat(cells[latColumn]!);
-      const lon = parseFloat(cells[lonColumn]!);
+      if (!points) return passed.add(lastId);
+      railRows++;
+      const lat = parseDecimal(cells[latColumn] ?? '');
+      const lon = parseDecimal(cells[lonColumn] ?? '');
       const sequence = parseCount(cell(cells, sequenceColumn));
       if (
         sequence >= 0 &&
@@ -56,9 +67,19 @@ async function scanPoints(
           Math.round(lat * MICRODEGREES),
           Math.round(lon * MICRODEGREES)
         );
-      } else onBadPoint?.();
+      } else if (reports) {
+        const axis = Math.abs(lat) <= 90 ? 'shape_pt_lon' : 'shape_pt_lat';
+        const column = sequence < 0 ? 'shape_pt_sequence' : axis;
+        const expected = sequence < 0 ? EXPECTED.count : EXPECTED.degrees;
+        const value = cell(cells, columnOf(column));
+        addBadPoint(tables, badValue(column, value, expected, 'bad point'));
+      }
     };
   });
+  if (reports) {
+    tables.faults.countRows(TABLE, railRows);
+    await passed.report([['trips.txt', 'shape_id']]);
+  }
   return read;
 }
 
@@ -66,9 +87,9 @@ async function scanPoints(
 export async function readShapes(
   tables: FeedTables,
   wanted: ReadonlySet<string>,
-  thins = tables.sizeOf('shapes.txt') > UNTHINNED_BYTES
+  thins = tables.sizeOf(TABLE) > UNTHINNED_BYTES
 ): Promise<Map<string, Coords>> {
-  const { skip, pacer } = tables.reading;
+  const { pacer } = tables.reading;
   const shapes = new Map<string, Coords>();
   const spoilt = new Set<string>();
   const finish = async (read: Map<string, ShapePoints>): Promise<void> => {
@@ -83,8 +104,10 @@ export async function readShapes(
     }
   };
   await finish(
-    await scanPoints(tables, wanted, thins, () => skip('shapes.txt: bad point'))
+    await scanPoints(tables, wanted, { thinsEarly: thins, reports: true })
   );
-  await finish(await scanPoints(tables, spoilt, false));
+  await finish(
+    await scanPoints(tables, spoilt, { thinsEarly: false, reports: false })
+  );
   return shapes;
 }

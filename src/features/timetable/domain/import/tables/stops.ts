@@ -2,26 +2,28 @@ import * as z from 'zod';
 
 import type { Profile } from '../../markets/profile';
 import type { StationStop } from '../../schedule';
-import { addTo, detach, remember } from '../collections';
+import { addTo, remember } from '../collections';
 import type { DraftStation } from '../draft';
 import type { FeedTables } from '../files/feed-tables';
 import { compareText, eachPaced } from '../paced';
-import { displayText, knownZone, oneLine, withoutPoint } from './values';
-
-const degrees = (most: number): z.ZodType<number, string> =>
-  z
-    .string()
-    .min(1)
-    .transform(Number)
-    .pipe(z.number().min(-most).max(most))
-    .catch(NaN);
+import { badValue, type RowFault } from '../row-faults';
+import { readTwins, unknownId } from './rewritten-ids';
+import { readTranslations } from './translations';
+import {
+  displayText,
+  EXPECTED,
+  knownZone,
+  parseCount,
+  parseDecimal,
+  withoutPoint,
+} from './values';
 
 const stopSchema = z.object({
   stop_id: z.string().min(1),
   stop_code: z.string(),
   stop_name: displayText,
-  stop_lat: degrees(90),
-  stop_lon: degrees(180),
+  stop_lat: z.string(),
+  stop_lon: z.string(),
   stop_timezone: z.string(),
   parent_station: z.string(),
   platform_code: displayText.transform(withoutPoint),
@@ -33,6 +35,25 @@ type StopRows = ReadonlyMap<string, StopRow>;
 
 export interface Stop extends StationStop {
   readonly station: DraftStation;
+}
+
+export interface Stops {
+  /** For each stop id its stop; undefined if it is unknown or has no place. */
+  readonly stops: (Stop | undefined)[];
+  /** By the index of each id that the table lacks, the fault of a call there. */
+  readonly unknown: ReadonlyMap<number, RowFault>;
+}
+
+function degrees(text: string, most: number): number {
+  const value = parseDecimal(text);
+  return Math.abs(value) <= most ? value : NaN;
+}
+const latOf = (row: StopRow): number => degrees(row.stop_lat, 90);
+const lonOf = (row: StopRow): number => degrees(row.stop_lon, 180);
+
+function badPosition(row: StopRow): RowFault {
+  const column = latOf(row) ? 'stop_lon' : 'stop_lat';
+  return badValue(column, row[column], EXPECTED.degrees, 'bad position');
 }
 
 const stopOf = (row: StopRow): StationStop => ({
@@ -64,7 +85,7 @@ async function readRows(
       isWanted: (field) =>
         wanted.has(field('stop_id')) ||
         (wanted.has(field('parent_station')) &&
-          +field('location_type') === 0 &&
+          parseCount(field('location_type') || '0') === 0 &&
           !rows.has(field('stop_id'))),
     });
     for (const [id, row] of found) rows.set(id, row);
@@ -114,45 +135,53 @@ function tellApart(stations: Iterable<DraftStation>): void {
 /** Feeds write 0, 0 for an unknown place; only a feed near there means it. */
 function placeTest(rows: StopRows): (row: StopRow) => boolean {
   const offOrigin = (row: StopRow): number =>
-    Math.abs(row.stop_lat) + Math.abs(row.stop_lon);
+    Math.abs(latOf(row)) + Math.abs(lonOf(row));
   const isNearOrigin = [...rows.values()].some(
     (row) => offOrigin(row) > 0 && offOrigin(row) < 30
   );
   return (row) => offOrigin(row) > 0 || (offOrigin(row) === 0 && isNearOrigin);
 }
 
-interface Translations {
-  readonly byId: Map<string, string[]>;
-  readonly byName: Map<string, string[]>;
-}
-
-/** Station names in other languages, from either form of the table. */
-async function readTranslations(
+/** Reports the rows' texts and parents, and gives `Stops.unknown`. */
+async function checkRows(
   tables: FeedTables,
-  rows: StopRows
-): Promise<Translations> {
-  const names = new Set([...rows.values()].map((row) => row.stop_name));
-  const found: Translations = { byId: new Map(), byName: new Map() };
-  await tables.each('translations.txt', [], (field) => {
-    const oldKey = field('trans_id');
-    if (!oldKey && field('field_name') !== 'stop_name') return;
-    const text = detach(oneLine(field('translation')));
-    const name = oneLine(oldKey || field('field_value'));
-    const id = field('record_id');
-    if (rows.has(id)) addTo(found.byId, detach(id), text);
-    else if (names.has(name)) addTo(found.byName, detach(name), text);
+  rows: StopRows,
+  stopIds: readonly string[]
+): Promise<Stops['unknown']> {
+  const { faults } = tables;
+  const parents = [...rows.values()].map((row) => row.parent_station);
+  const twinOf = await readTwins(
+    tables,
+    ['stops.txt', 'stop_id'],
+    [...stopIds, ...parents].filter((id) => id && !rows.has(id))
+  );
+  faults.countRows('stops.txt', rows.size);
+  await eachPaced(rows.values(), tables.reading.pacer, (row) => {
+    const { stop_name, stop_code, platform_code, parent_station: parent } = row;
+    faults.checkTexts('stops.txt', { stop_name, stop_code, platform_code });
+    const twin = parent && !rows.has(parent) && twinOf(parent);
+    if (!twin) return;
+    faults.add(
+      'stops.txt',
+      unknownId('parent_station', parent, 'stop_id', twin)
+    );
   });
-  return found;
+  const unknown = new Map<number, RowFault>();
+  stopIds.forEach((id, index) => {
+    if (rows.has(id)) return;
+    unknown.set(index, unknownId('stop_id', id, 'stops.txt', twinOf(id)));
+  });
+  return unknown;
 }
 
-/** For each stop id its stop; undefined if it is unknown or has no place. */
 export async function readStops(
   tables: FeedTables,
   stopIds: readonly string[],
   profile: Profile
-): Promise<(Stop | undefined)[]> {
+): Promise<Stops> {
   const { skip, pacer } = tables.reading;
   const rows = await readRows(tables, stopIds);
+  const unknown = await checkRows(tables, rows, stopIds);
   const { byId, byName } = await readTranslations(tables, rows);
   const hasPlace = placeTest(rows);
   const stationRowOf = stationFinder(rows, profile);
@@ -166,15 +195,17 @@ export async function readStops(
   await eachPaced(children, pacer, ([top, below]) => {
     const family = [top, ...below.sort(byStopId)];
     const place = family.find(hasPlace);
-    if (!place) return skip('stops.txt: bad position');
+    if (!place) {
+      return tables.faults.add('stops.txt', badPosition(top), below.length);
+    }
     const tz = remember(zones, top.stop_timezone, knownZone);
     if (top.stop_timezone && !tz) skip('stops.txt: bad stop_timezone');
     const published = {
       id: top.stop_id,
       name: family.find((row) => row.stop_name)?.stop_name ?? top.stop_id,
       code: family.find((row) => row.stop_code)?.stop_code ?? '',
-      lat: place.stop_lat,
-      lon: place.stop_lon,
+      lat: latOf(place),
+      lon: lonOf(place),
     };
     const { name, code, aliases } = profile.labelStation(published);
     stations.set(top, {
@@ -193,9 +224,10 @@ export async function readStops(
 
   if (profile.codeTellsApart) tellApart(stations.values());
 
-  return stopIds.map((id) => {
+  const stops = stopIds.map((id) => {
     const row = rows.get(id);
     const station = row && stations.get(stationRowOf(row));
     return station && { ...stopOf(row), station };
   });
+  return { stops, unknown };
 }
