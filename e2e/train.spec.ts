@@ -1,4 +1,4 @@
-import { bendFeed, MORNING, usFeed } from './board-feeds';
+import { beFeed, beLive, bendFeed, MORNING, usFeed } from './board-feeds';
 import {
   expect,
   expectAccessible,
@@ -65,10 +65,12 @@ test('the timeline opens at the next stop, and leads on', async ({
   await button('Next run, Tue, Jun 2').click();
   await expect(page).toHaveURL(/id=7&date=2026-06-02/);
   await expect(page.getByText('Scheduled to leave New York')).toBeVisible();
+  await button('Next run, Wed, Jun 3').click();
   await button(/^Lakeside 27 to Boston.*Runs together/).click();
-  await expect(page).toHaveURL(/id=27&date=2026-06-02/);
+  await expect(page).toHaveURL(/id=27&date=2026-06-03/);
   await button(/^Yonkers/).click();
-  await expect(page).toHaveURL('/station?market=US&id=YNY');
+  await expect(page).toHaveURL(/\/station\?market=US&id=YNY&/);
+  await expect(button(/^Date and time.*3:30 PM/)).toBeVisible();
   await button('Show on map').click();
   await expect(page).toHaveURL(/\/map\?.*station=YNY/);
   await expect(page.getByRole('heading', { name: 'Yonkers' })).toBeVisible();
@@ -89,4 +91,19 @@ test('an unknown train or date gets a page that helps', async ({
     .getByRole('button', { name: 'Open the run of Thu, Jun 4' })
     .click();
   await expect(page.getByText('Runs Thu')).toBeVisible();
+});
+
+test('a cancelled train has no 3D view, by link or button', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('BE', beFeed);
+  await app.serveLive('BE', beLive);
+  await app.open('/train-3d?market=BE&id=103&date=2026-06-01', {
+    at: MORNING,
+    prefs: { marketCode: 'BE' },
+  });
+  await page.getByRole('button', { name: 'Train details' }).click();
+  await expect(page.getByTestId('train-status')).toContainText('cancelled');
+  await expect(page.getByRole('button', { name: '3D view' })).toHaveCount(0);
 });

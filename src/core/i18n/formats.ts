@@ -23,9 +23,9 @@ export interface Formats {
   readonly dateWithYear: (wall: number) => string;
   /** "January 2027". */
   readonly month: (wall: number) => string;
-  /** "Today", "Tomorrow" or "Yesterday", else as `date`. */
+  /** "Today", "Tomorrow" or "Yesterday", else as `date`, with any other year. */
   readonly day: (wall: number, wallNow: number) => string;
-  /** "Today · Wed, Jan 6", or further off "Friday, Jan 8". */
+  /** "Today · Wed, Jan 6", or further off "Friday, Jan 8", with any other year. */
   readonly dayHeading: (wall: number, wallNow: number) => string;
   /** "1 h 5 min", to the nearest minute. */
   readonly duration: (seconds: number) => string;
@@ -37,6 +37,8 @@ export interface Formats {
   readonly number: (value: number, decimals?: number) => string;
 }
 
+type DateForm = 'short' | 'long' | 'withYear';
+
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 export const twoDigits = (value: number): string =>
@@ -47,6 +49,8 @@ const capitalised = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
 const dayOf = (wall: number): number => Math.floor(wall / DAY);
+
+const yearOf = (wall: number): number => new Date(wall * 1000).getUTCFullYear();
 
 function hoursAndMinutes(seconds: number): readonly [number, number] {
   const minutes = Math.round(seconds / MINUTE);
@@ -73,7 +77,7 @@ export function createFormats(
   const weekdayIn = (list: readonly string[], wall: number): string =>
     list[(((dayOf(wall) + 3) % 7) + 7) % 7]!;
 
-  function dateIn(form: 'short' | 'long' | 'withYear', wall: number): string {
+  function dateIn(form: DateForm, wall: number): string {
     const date = new Date(wall * 1000);
     const values = {
       weekday: weekdayIn(
@@ -85,6 +89,13 @@ export function createFormats(
       year: date.getUTCFullYear(),
     };
     return t(`common.date.${form}`, values);
+  }
+
+  function farDay(form: DateForm, wall: number, wallNow: number): string {
+    const [date, year] = [dateIn(form, wall), yearOf(wall)];
+    return year === yearOf(wallNow)
+      ? date
+      : t('common.date.inYear', { date, year });
   }
 
   function nearDay(wall: number, wallNow: number): string | undefined {
@@ -108,12 +119,13 @@ export function createFormats(
       const name = capitalised(names.months[date.getUTCMonth()]!);
       return `${name} ${date.getUTCFullYear()}`;
     },
-    day: (wall, wallNow) => nearDay(wall, wallNow) ?? dateIn('short', wall),
+    day: (wall, wallNow) =>
+      nearDay(wall, wallNow) ?? farDay('short', wall, wallNow),
     dayHeading(wall, wallNow) {
       const near = nearDay(wall, wallNow);
       return near
         ? `${near} · ${dateIn('short', wall)}`
-        : capitalised(dateIn('long', wall));
+        : capitalised(farDay('long', wall, wallNow));
     },
     duration(seconds) {
       const [hours, minutes] = hoursAndMinutes(seconds);

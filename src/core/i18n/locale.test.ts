@@ -46,10 +46,19 @@ test.each([
   const own = createLocale(language, false).format;
   const day = wall('2027-01-08T12:00');
   expect([
-    own.dayHeading(day, 0),
+    own.dayHeading(day, wall('2027-01-01T12:00')),
     own.dateWithYear(day),
     own.month(day),
   ]).toEqual(expected);
+});
+
+test.each([
+  ['en', 'Sat, Jan 15, 2028', 'Saturday, Jan 15, 2028'],
+  ['fi', 'la 15.1.2028', 'Lauantai 15.1.2028'],
+])('a day of another year has its year in %s', (language, ...expected) => {
+  const own = createLocale(language, false).format;
+  const [day, now] = [wall('2028-01-15T12:00'), wall('2027-12-31T12:00')];
+  expect([own.day(day, now), own.dayHeading(day, now)]).toEqual(expected);
 });
 
 test('Polish counts in three forms', () => {
@@ -85,7 +94,7 @@ test('days are told by the calendar, not by 24 hours', () => {
     'Tomorrow · Fri, Jan 1'
   );
   expect(format.dayHeading(wall('2027-01-03T00:05'), now)).toBe(
-    'Sunday, Jan 3'
+    'Sunday, Jan 3, 2027'
   );
   expect(format.dateWithYear(now)).toBe('Dec 31, 2026');
 });

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'Nov',
       'Dez',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Züge, die vor dem {date} gestartet sind, können fehlen.',
+    end: 'Es können Züge fehlen: Der Fahrplan ist nur bis zum {date} vollständig.',
   },
 };

@@ -6,6 +6,7 @@ export const home: Messages['home'] = {
     none: 'Gerade fährt kein Zug',
     open: 'Karte öffnen',
     scheduled: 'Laut Fahrplan. Karte öffnen',
+    noneKnown: 'Keine fahrenden Züge bekannt',
   },
   routes: {
     heading: 'Gespeicherte Strecken',

@@ -99,5 +99,10 @@ export const common = {
       'Nov',
       'Dec',
     ],
+    inYear: '{date}, {year}',
+  },
+  incomplete: {
+    start: 'Trains that set out before {date} may be missing.',
+    end: 'Trains may be missing: the timetable is complete only up to {date}.',
   },
 } as const;

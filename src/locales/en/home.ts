@@ -5,6 +5,7 @@ export const home = {
     open: 'Open the map',
     /** In place of `open` where there is no live data. */
     scheduled: 'As scheduled. Open the map',
+    noneKnown: 'No running trains are known',
   },
   routes: {
     heading: 'Saved routes',

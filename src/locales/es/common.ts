@@ -105,5 +105,10 @@ export const common: Messages['common'] = {
       'nov',
       'dic',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Pueden faltar trenes que salieron antes del {date}.',
+    end: 'Pueden faltar trenes: el horario solo está completo hasta el {date}.',
   },
 };

@@ -9,6 +9,7 @@ export const home: Messages['home'] = {
     none: 'Ahora no circula ningún tren',
     open: 'Abrir el mapa',
     scheduled: 'Según el horario. Abrir el mapa',
+    noneKnown: 'No constan trenes en circulación',
   },
   routes: {
     heading: 'Rutas guardadas',

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       '11.',
       '12.',
     ],
+    inYear: '{date}{year}',
+  },
+  incomplete: {
+    start: 'Ennen {date} lähteneitä junia voi puuttua.',
+    end: 'Junia voi puuttua: aikataulu on kattava vain {date} asti.',
   },
 };

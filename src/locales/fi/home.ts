@@ -6,6 +6,7 @@ export const home: Messages['home'] = {
     none: 'Junia ei ole nyt kulussa',
     open: 'Avaa kartta',
     scheduled: 'Aikataulun mukaan. Avaa kartta',
+    noneKnown: 'Kulussa olevia junia ei ole tiedossa',
   },
   routes: {
     heading: 'Tallennetut reitit',

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov.',
       'déc.',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Des trains partis avant le {date} peuvent manquer.',
+    end: 'Des trains peuvent manquer : les horaires ne sont complets que jusqu’au {date}.',
   },
 };

@@ -9,6 +9,7 @@ export const home: Messages['home'] = {
     none: 'Aucun train ne circule actuellement',
     open: 'Ouvrir la carte',
     scheduled: 'Selon les horaires. Ouvrir la carte',
+    noneKnown: 'Aucun train en circulation connu',
   },
   routes: {
     heading: 'Trajets enregistrés',

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov',
       'dic',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Potrebbero mancare treni partiti prima del giorno {date}.',
+    end: 'Potrebbero mancare treni: l’orario è completo solo fino al giorno {date}.',
   },
 };

@@ -9,6 +9,7 @@ export const home: Messages['home'] = {
     none: 'Nessun treno in viaggio ora',
     open: 'Apri la mappa',
     scheduled: 'Secondo l’orario. Apri la mappa',
+    noneKnown: 'Non risultano treni in viaggio',
   },
   routes: {
     heading: 'Tratte salvate',

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov',
       'des',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Tog som startet før {date}, kan mangle.',
+    end: 'Tog kan mangle: rutetabellen er bare fullstendig til og med {date}.',
   },
 };

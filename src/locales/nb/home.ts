@@ -6,6 +6,7 @@ export const home: Messages['home'] = {
     none: 'Ingen tog er underveis nå',
     open: 'Åpne kartet',
     scheduled: 'Ifølge rutetabellen. Åpne kartet',
+    noneKnown: 'Ingen kjente tog underveis',
   },
   routes: {
     heading: 'Lagrede strekninger',

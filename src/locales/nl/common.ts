@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov',
       'dec',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Treinen die vóór {date} zijn vertrokken, kunnen ontbreken.',
+    end: 'Er kunnen treinen ontbreken: de dienstregeling is slechts volledig tot en met {date}.',
   },
 };

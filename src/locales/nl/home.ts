@@ -9,6 +9,7 @@ export const home: Messages['home'] = {
     none: 'Er rijden nu geen treinen',
     open: 'Kaart openen',
     scheduled: 'Volgens dienstregeling. Kaart openen',
+    noneKnown: 'Geen rijdende treinen bekend',
   },
   routes: {
     heading: 'Opgeslagen trajecten',

@@ -114,5 +114,10 @@ export const common: Messages['common'] = {
       'lis',
       'gru',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Może brakować pociągów, które wyruszyły przed {date}.',
+    end: 'Może brakować pociągów: rozkład jest pełny tylko do {date}.',
   },
 };

@@ -11,6 +11,7 @@ export const home: Messages['home'] = {
     none: 'Teraz nie jedzie żaden pociąg',
     open: 'Otwórz mapę',
     scheduled: 'Według rozkładu. Otwórz mapę',
+    noneKnown: 'Brak danych o pociągach w trasie',
   },
   routes: {
     heading: 'Zapisane trasy',

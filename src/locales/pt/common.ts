@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov',
       'dez',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Podem faltar comboios que partiram antes de {date}.',
+    end: 'Podem faltar comboios: o horário só está completo até {date}.',
   },
 };

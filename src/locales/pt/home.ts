@@ -9,6 +9,7 @@ export const home: Messages['home'] = {
     none: 'Não há comboios em circulação',
     open: 'Abrir o mapa',
     scheduled: 'Segundo o horário. Abrir o mapa',
+    noneKnown: 'Não constam comboios em circulação',
   },
   routes: {
     heading: 'Percursos guardados',

@@ -104,5 +104,10 @@ export const common: Messages['common'] = {
       'nov',
       'dec',
     ],
+    inYear: '{date} {year}',
+  },
+  incomplete: {
+    start: 'Tåg som startade före {date} kan saknas.',
+    end: 'Tåg kan saknas: tidtabellen är bara fullständig till och med {date}.',
   },
 };

@@ -6,6 +6,7 @@ export const home: Messages['home'] = {
     none: 'Inga tåg går just nu',
     open: 'Öppna kartan',
     scheduled: 'Enligt tidtabell. Öppna kartan',
+    noneKnown: 'Inga kända tåg i trafik',
   },
   routes: {
     heading: 'Sparade sträckor',

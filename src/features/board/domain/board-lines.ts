@@ -1,6 +1,9 @@
 import {
   coverageAt,
   type Day,
+  type IncompleteEdge,
+  incompleteEnd,
+  incompleteStart,
   localDay,
   type Timetable,
 } from '@/features/timetable/domain';
@@ -17,6 +20,8 @@ export type BoardLine = { readonly key: string } & (
   | { readonly type: 'row'; readonly row: BoardRow }
   /** The day that was asked for has no more trains, but a later one has. */
   | { readonly type: 'quiet' }
+  /** Trains may be missing among the rows that follow. */
+  | { readonly type: 'incomplete'; readonly edge: IncompleteEdge }
   | { readonly type: 'gap'; readonly gap: Gap }
 );
 
@@ -47,7 +52,17 @@ export function boardLines(
     headed = day;
   };
   const dayOf = (row: BoardRow): Day => localDay(station, expectedAt(row));
+  const start = incompleteStart(timetable, station);
+  const end = incompleteEnd(timetable);
+  let warned: IncompleteEdge | undefined;
+  const warnAt = (time: number): void => {
+    const edge = time >= end.at ? end : time < start.at ? start : undefined;
+    if (!edge || edge === warned) return;
+    lines.push({ type: 'incomplete', key: `incomplete:${lines.length}`, edge });
+    warned = edge;
+  };
   const add = (row: BoardRow): void => {
+    warnAt(expectedAt(row));
     head(dayOf(row));
     lines.push({ type: 'row', key: row.key, row });
   };
@@ -55,12 +70,21 @@ export function boardLines(
   board.earlier.forEach(add);
   const gap = gapOf(timetable, board, at, now);
   const asked = localDay(station, at);
+  if (!gap || gap === 'noTrains') warnAt(at);
   if (gap) {
     lines.push({ type: 'gap', key: 'gap', gap });
-  } else if (dayOf(board.upcoming[0]!) > asked) {
+  } else if (
+    at >= start.at &&
+    at < end.at &&
+    dayOf(board.upcoming[0]!) > asked
+  ) {
     head(asked);
     lines.push({ type: 'quiet', key: 'quiet' });
   }
   board.upcoming.forEach(add);
+  // The station's trains may stop where the calendars thin out.
+  if (!board.hasLater && at < end.at && end.day < timetable.lastDay) {
+    warnAt(end.at);
+  }
   return lines;
 }

@@ -248,6 +248,28 @@ describe('the list', () => {
     ]);
   });
 
+  test('warns where long runs from outside the calendar would be', async () => {
+    const snapshot = await snapshotOf({
+      services: { june: { from: '2026-06-01', to: '2026-06-30' } },
+      trips: [
+        { calls: 'A 08:00, B 12:00', service: 'june' },
+        { calls: 'A 20:00, B 34:00', service: 'june' },
+      ],
+    });
+    const first = june1('09:00');
+    const [last, next] = [first + 29 * DAY, first + 30 * DAY];
+    const linesAt = (at) =>
+      open(snapshot, 'B', at, { kind: 'arrivals', after: 3 }).lines.join(' ');
+    expect(linesAt(first)).toBe(
+      'incomplete 2026-06-01 12:00 2026-06-02 10:00 12:00'
+    );
+    expect(linesAt(first + DAY)).not.toContain('incomplete');
+    expect(linesAt(last)).toBe(
+      '2026-06-30 10:00 12:00 incomplete 2026-07-01 10:00'
+    );
+    expect(linesAt(next)).toBe('incomplete 2026-07-01 10:00');
+  });
+
   test('has a different reason for each kind of gap', async () => {
     const snapshot = await snapshotOf(weekly);
     const [now, july] = [june1('09:00'), june1('09:00') + 40 * DAY];

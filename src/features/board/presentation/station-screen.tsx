@@ -6,22 +6,32 @@ import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { mapPath, runPath } from '@/features/timetable/domain';
+import { type BoardStart, mapPath, runPath } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-look';
 
+import { readStart } from '../domain/read-start';
 import { BoardPanel } from './board-panel';
 
 export function StationScreen(): ReactNode {
   const t = useT();
-  const { market, id = '' } = useLinkParams();
+  const { market, id = '', kind, at } = useLinkParams();
   return (
     <MarketGate market={market} title={t('board.title')}>
-      <StationPage key={id} id={id} />
+      <StationPage
+        key={`${id}:${kind}:${at}`}
+        id={id}
+        start={readStart(kind, at)}
+      />
     </MarketGate>
   );
 }
 
-function StationPage({ id }: { readonly id: string }): ReactNode {
+interface PageProps {
+  readonly id: string;
+  readonly start?: BoardStart;
+}
+
+function StationPage({ id, start }: PageProps): ReactNode {
   const t = useT();
   const { code } = useMarket();
   const station = useSnapshot().timetable.findStation(id);
@@ -29,6 +39,7 @@ function StationPage({ id }: { readonly id: string }): ReactNode {
     <Page title={station?.name ?? t('board.unknown.title')}>
       <BoardPanel
         stationId={id}
+        start={start}
         onBack={goBack}
         onOpenRun={(run) => router.push(runPath(code, run))}
         trailing={

@@ -62,6 +62,12 @@ export {
 } from './schedule';
 export { instantOf, localDay, offsetAt, wallClock } from './zone';
 export { zoneLabel } from './zone-label';
-export { mapPath, runPath, stationPath, withQuery } from './paths';
+export {
+  type BoardStart,
+  mapPath,
+  runPath,
+  stationPath,
+  withQuery,
+} from './paths';
 export { networkLines, type NetworkLines } from './track/network';
 export { HEADER } from './packed/format';

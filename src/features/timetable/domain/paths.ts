@@ -1,4 +1,5 @@
 import type { MarketCode } from './markets/market';
+import type { BoardKind } from './runs/station-calls';
 import type { RunName } from './runs/trains';
 
 /**
@@ -22,13 +23,19 @@ export function runPath(
   return withQuery('/train', { market, id: trainId, date: serviceDate });
 }
 
-/** "/station?market=US&id=NYP"; "…&at=1770832800" opens it at that epoch. */
+/** What a board opens at, in place of the next departures. */
+export interface BoardStart {
+  readonly kind: BoardKind;
+  readonly at: number;
+}
+
+/** "/station?market=US&id=NYP", or "…&kind=arrivals&at=1770832800". */
 export function stationPath(
   market: MarketCode,
   stationId: string,
-  at?: number
+  start?: BoardStart
 ): `/station?${string}` {
-  const time = at === undefined ? undefined : { at: `${at}` };
+  const time = start && { kind: start.kind, at: `${start.at}` };
   return withQuery('/station', { market, id: stationId, ...time });
 }
 

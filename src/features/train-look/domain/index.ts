@@ -11,3 +11,4 @@ export {
   wordCountdown,
   wordTime,
 } from './word-time';
+export { wordIncomplete } from './word-incomplete';

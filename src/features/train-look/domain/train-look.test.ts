@@ -120,13 +120,19 @@ describe('the timeline', () => {
         arrival: { clock: '23:50', dayMark: '' },
         time: { clock: '00:15', dayMark: '+1' },
         notes: ['Platform 2', 'Stops for 25 min'],
-        newDay: 'Tue, Jun 2',
+        newDay: null,
+        board: { kind: 'departures', at: june1('23:50') + 25 * 60 },
         ride: '1 h 45 min',
         clockShift: 'Clocks go back 1 h to CT',
         spoken:
           'C, arrives 23:50, departs 00:15 on Tuesday, Platform 2, Clocks go back 1 h to CT',
       },
-      { time: { clock: '01:00' }, notes: ['Drop-off only'], newDay: null },
+      {
+        time: { clock: '01:00' },
+        notes: ['Drop-off only'],
+        board: { kind: 'arrivals' },
+        newDay: 'Tue, Jun 2',
+      },
       { time: { clock: '01:00', dayMark: '+2' }, notes: [], ride: null },
     ]);
   });

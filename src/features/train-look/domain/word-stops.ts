@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@/core/clock';
 import type { Locale } from '@/core/i18n/locale';
 import {
+  type BoardStart,
   type Day,
   localDay,
   offsetAt,
@@ -29,7 +30,9 @@ export interface StopWords {
   readonly time: TimeWords;
   /** Platform, length of the stop, boarding rules. */
   readonly notes: readonly string[];
-  /** The date, at the first stop of a new day. */
+  /** The board that starts with this train. */
+  readonly board: BoardStart;
+  /** The date, at the first stop that is reached on a new day. */
   readonly newDay: string | null;
   /** The ride to the next stop; null at the last. */
   readonly ride: string | null;
@@ -83,7 +86,13 @@ function wordClockShift(
   });
 }
 
-const dayOf = (call: Call): Day => localDay(call.station, expectedAt(call));
+/** A stop that spans midnight belongs to the day of its arrival. */
+const dayOf = ({ arrival, main }: Shown): Day =>
+  localDay(main.station, expectedAt(arrival ?? main));
+
+/** The start of the minute in which a board expects the call. */
+const listedAt = ({ time, delaySec }: Call): number =>
+  Math.floor((time + (delaySec ?? 0)) / MINUTE) * MINUTE;
 
 /**
  * A timeline's stops. The first shows its departure, the last its arrival.
@@ -136,7 +145,8 @@ export function wordStops(
       ((!stop.canBoard && t('train.stops.setDownOnly')) ||
         (!stop.canAlight && t('train.stops.pickUpOnly')));
     const clockShift = reached ? wordClockShift(locale, main, reached) : null;
-    const isNewDay = index > 0 && dayOf(main) !== dayOf(shown[index - 1]!.main);
+    const day = dayOf(shown[index]!);
+    const isNewDay = index > 0 && day !== dayOf(shown[index - 1]!);
     return {
       station: stop.station,
       arrival,
@@ -151,7 +161,11 @@ export function wordStops(
       ].filter((note): note is string => Boolean(note)),
       ride: ride > 0 ? format.duration(ride * MINUTE) : null,
       clockShift,
-      newDay: isNewDay ? format.date(dayOf(main) * DAY) : null,
+      board: {
+        kind: leaves && stop.canBoard ? 'departures' : 'arrivals',
+        at: listedAt(stop.canBoard ? main : (calls.arrival ?? main)),
+      },
+      newDay: isNewDay ? format.date(day * DAY) : null,
       spoken: sentence(
         stop.station.name,
         arrival && t('train.stops.arrives', { time: arrival.spoken }),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Glyph, Tag, Text, TimelineDot, TimelineStop } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { radius, space, themedStyles, useColors } from '@/core/theme';
+import type { BoardStart, Station } from '@/features/timetable/domain';
 
 import type { StopWords } from '../domain/word-stops';
 import { sentence } from '../domain/word-time';
@@ -20,11 +21,21 @@ interface Props {
   readonly showsRide: boolean;
   readonly color: string;
   readonly clockWidth: number;
-  readonly onOpen?: (stationId: string) => void;
+  readonly onOpen?: (station: Station, board: BoardStart) => void;
 }
 
 export const StopRow = memo(function StopRow({
-  words: { station, arrival, time, notes, newDay, ride, clockShift, spoken },
+  words: {
+    station,
+    arrival,
+    time,
+    board,
+    notes,
+    newDay,
+    ride,
+    clockShift,
+    spoken,
+  },
   place,
   isFirst,
   isLast,
@@ -45,7 +56,7 @@ export const StopRow = memo(function StopRow({
     <TimelineStop
       testID="stop"
       aria-label={sentence(marker, spoken)}
-      onPress={onOpen && (() => onOpen(station.id))}
+      onPress={onOpen && (() => onOpen(station, board))}
       isLast={isLast}
       lineColor={ink}
       style={marker ? styles.marked : undefined}

@@ -3,7 +3,12 @@ import { View } from 'react-native';
 
 import { Icon, Text, TimelineStop } from '@/core/components';
 import { useLocale } from '@/core/i18n';
-import type { Day, StopTime } from '@/features/timetable/domain';
+import type {
+  BoardStart,
+  Day,
+  Station,
+  StopTime,
+} from '@/features/timetable/domain';
 
 import { wordStops } from '../domain/word-stops';
 import { useClockWidth } from './call-time';
@@ -16,7 +21,7 @@ interface Props {
   readonly baseDay?: Day;
   /** The stop that the train stands at or comes to next. */
   readonly current?: { readonly stop: number; readonly isAtStop: boolean };
-  readonly onOpenStation?: (id: string) => void;
+  readonly onOpenStation?: (station: Station, board: BoardStart) => void;
 }
 
 /** Fewer passed stops than this are not worth a tap to unfold. */

@@ -24,12 +24,13 @@ export interface Frame {
 /** In degrees: keeps a train that goes nowhere from filling the box. */
 const LEAST_EXTENT = 0.01;
 
-/** Centres the lines in a box, `margin` clear of its edges. */
+/** Centres the lines in a box, `margin` clear of its edges and its `footer`. */
 export function fitFrame(
   lines: readonly Coordinates[],
   width: number,
   height: number,
-  margin: number
+  margin: number,
+  footer = 0
 ): Frame {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const line of lines) {
@@ -43,10 +44,11 @@ export function fitFrame(
   const [bottom, top] = [northing(south), northing(north)];
   const scale = Math.min(
     Math.max(width - 2 * margin, 1) / Math.max(east - west, LEAST_EXTENT),
-    Math.max(height - 2 * margin, 1) / Math.max(top - bottom, LEAST_EXTENT)
+    Math.max(height - footer - 2 * margin, 1) /
+      Math.max(top - bottom, LEAST_EXTENT)
   );
   const left = (west + east - width / scale) / 2;
-  const upper = (bottom + top + height / scale) / 2;
+  const upper = (bottom + top + (height - footer) / scale) / 2;
   return {
     project: (lon, lat) => ({
       x: (lon - left) * scale,

@@ -34,6 +34,8 @@ export interface MiniMapDrawing {
 
 /** Room for a name above or below an end. */
 const MARGIN = 32;
+/** Room along the bottom edge for the legend of a dashed track. */
+const LEGEND_HEIGHT = 18;
 /** The direction in which the track leaves an end is read this far along. */
 const LEAD_SHARE = 0.15;
 
@@ -51,7 +53,8 @@ export function drawMiniMap(
     shapes.map(({ points }) => points),
     width,
     height,
-    MARGIN
+    MARGIN,
+    linesOf(true).length > 0 ? LEGEND_HEIGHT : 0
   );
   const ruler = rulerOf(timetable, trainRun);
   const pointAt = (metres: number): Point => {

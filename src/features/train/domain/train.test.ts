@@ -147,7 +147,23 @@ test('the mini-map follows the track, and dashes a guessed hop', async () => {
   expect(
     drawMiniMap(timetable, trainRun, shapesOf(timetable, trainRun), box)
   ).toMatchObject({
-    exact: 'M32 150L232 150L232 50',
-    approximate: 'M232 50L432 50',
+    exact: 'M32 141L232 141L232 41',
+    approximate: 'M232 41L432 41',
   });
+});
+
+test('the mini-map leaves room for its legend under the lowest name', async () => {
+  const snapshot = await snapshotOf({
+    trips: [{ calls: 'A 10:00, B 11:00' }],
+    stops: { B: { lat: 1, lon: 1 } },
+  });
+  const { timetable } = snapshot;
+  const trainRun = runOf(snapshot, '101');
+  const shapes = shapesOf(timetable, trainRun);
+  const { ends } = drawMiniMap(timetable, trainRun, shapes, {
+    width: 288,
+    height: 168,
+  });
+  expect(ends[0].isAbove).toBe(false);
+  expect(168 - ends[0].y).toBeCloseTo(50);
 });

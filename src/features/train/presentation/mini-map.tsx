@@ -155,6 +155,7 @@ function Drawing({
         <Text
           variant="caption"
           tone="muted"
+          numberOfLines={1}
           allowFontScaling={false}
           style={styles.legend}
         >
@@ -190,5 +191,10 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.card,
   },
-  legend: { position: 'absolute', left: space.md, bottom: space.hair },
+  legend: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.hair,
+  },
 }));

@@ -6,11 +6,11 @@ import { TrainPanel } from './train-panel';
 
 jest.mock('@/features/follow', () => ({ FollowControls: () => null }));
 
-async function showSeven(fontScale) {
+async function showSeven(fontScale, serviceDate = TODAY) {
   const onOpenStation = jest.fn();
   await showOnPhone(
     <TrainPanel
-      run={{ trainId: '7', serviceDate: TODAY }}
+      run={{ trainId: '7', serviceDate }}
       onOpenStation={onOpenStation}
       onOpenRun={jest.fn()}
       onBack={jest.fn()}
@@ -27,7 +27,18 @@ test('says where the train is scheduled, and a stop opens its board', async () =
   );
   expect(screen.getAllByTestId('stop')).toHaveLength(4);
   fireEvent.press(screen.getByLabelText(/^Next stop, Birch.*arrives 12:30/));
-  expect(onOpenStation).toHaveBeenCalledWith('B');
+  expect(onOpenStation).toHaveBeenCalledWith('B', undefined);
+});
+
+test('a stop of a future run opens that day’s board, with the train on it', async () => {
+  const onOpenStation = await showSeven(1, '2027-01-15');
+  fireEvent.press(screen.getByLabelText(/^Birch/));
+  fireEvent.press(screen.getByLabelText(/^Dogwood/));
+  const at = (time) => Date.parse(`2027-01-15T${time}-05:00`) / 1000;
+  expect(onOpenStation.mock.calls).toEqual([
+    ['B', { kind: 'departures', at: at('12:40') }],
+    ['D', { kind: 'arrivals', at: at('15:00') }],
+  ]);
 });
 
 test('large text puts the times above the names, and spares the title', async () => {

@@ -20,7 +20,9 @@ export function TrainScreen(): ReactNode {
           <TrainDetails
             trainRun={trainRun}
             onBack={goBack}
-            onOpenStation={(id) => router.push(stationPath(code, id))}
+            onOpenStation={(id, start) =>
+              router.push(stationPath(code, id, start))
+            }
             onOpenRun={(run) => router.push(runPath(code, run))}
             onSwitchRun={switchLinkedRun}
             trailing={

@@ -12,6 +12,7 @@ import {
   type Station,
   wallClock,
 } from '@/features/timetable/domain';
+import { IncompleteNotice } from '@/features/train-look';
 
 import { buildBoard } from '../../domain/board';
 import { type BoardLine, boardLines } from '../../domain/board-lines';
@@ -66,6 +67,8 @@ export function BoardList({
     />
   );
 
+  const firstHeading = lines.findIndex(({ type }) => type !== 'incomplete');
+
   function renderLine(line: BoardLine, index: number): ReactNode {
     switch (line.type) {
       case 'day':
@@ -80,7 +83,7 @@ export function BoardList({
             >
               {format.dayHeading(line.day * DAY, wallClock(station, now))}
             </Text>
-            {index === 0 && earlier}
+            {index === firstHeading && earlier}
           </View>
         );
       case 'row':
@@ -93,10 +96,12 @@ export function BoardList({
             {t(`board.quietDay.${kind}`)}
           </Text>
         );
+      case 'incomplete':
+        return <IncompleteNotice edge={line.edge} />;
       case 'gap':
         return (
           <GapNotice gap={line.gap} kind={kind} onNow={onNow}>
-            {index === 0 && earlier}
+            {index === firstHeading && earlier}
           </GapNotice>
         );
     }

@@ -32,6 +32,7 @@ const KINDS = ['departures', 'arrivals'] as const;
 
 export function StationBoard({
   station,
+  start,
   onOpenRun,
   onBack,
   trailing,
@@ -40,8 +41,16 @@ export function StationBoard({
   const { t, format } = useLocale();
   // A train stays listed throughout the minute in which it leaves.
   const now = Math.floor(useNow(MINUTE) / MINUTE) * MINUTE;
-  const [kind, setKind] = useState<BoardKind>('departures');
-  const [picked, setPicked] = useState<number | null>(null);
+  const [kind, setKind] = useState<BoardKind>(start?.kind ?? 'departures');
+  const [picked, setPicked] = useState(
+    start ? wallClock(station, start.at) : null
+  );
+  // Each pick starts the list afresh, also one of the time already shown.
+  const [picks, setPicks] = useState(0);
+  const pick = (wall: number | null): void => {
+    setPicked(wall);
+    setPicks(picks + 1);
+  };
   const at = picked === null ? now : instantOf(station, picked);
   const zone = zoneLabel(station, at);
   const isAbroad = differsFromDevice(station, at);
@@ -84,20 +93,20 @@ export function StationBoard({
         <DateTimeField
           value={picked}
           now={wallClock(station, now)}
-          onChange={setPicked}
+          onChange={pick}
           hint={t('board.pickerHint', { station: shortName(station), zone })}
           style={styles.picker}
         />
       </View>
       <BoardList
-        key={`${kind}:${picked}`}
+        key={`${kind}:${picks}`}
         station={station}
         kind={kind}
         at={at}
         now={now}
         showsNotices={!besideMap}
         onOpenRun={onOpenRun}
-        onNow={picked === null ? undefined : () => setPicked(null)}
+        onNow={picked === null ? undefined : () => pick(null)}
       />
     </>
   );

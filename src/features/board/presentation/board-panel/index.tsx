@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import type { RunName } from '@/features/timetable/domain';
+import type { BoardStart, RunName } from '@/features/timetable/domain';
 import { NotFound } from '@/features/train-look';
 
 import { StationBoard } from './_station-board';
 
 export interface BoardPanelProps {
   readonly stationId: string;
+  readonly start?: BoardStart;
   readonly onOpenRun: (run: RunName) => void;
   readonly onBack: () => void;
   /** A button at the end of the title block. */

@@ -16,7 +16,7 @@ import { useLocale } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { coverageAt, localDay, wallClock } from '@/features/timetable/domain';
-import { TrainGlyph } from '@/features/train-look';
+import { IncompleteNotice, TrainGlyph } from '@/features/train-look';
 import { sentence } from '@/features/train-look/domain';
 
 import type { Connection } from '../../domain/connection';
@@ -25,6 +25,7 @@ import {
   findConnections,
   SEARCH_DAYS,
 } from '../../domain/find-connections';
+import { incompleteEdgeOfSearch } from '../../domain/incomplete-search';
 import { detailsPath } from '../../domain/paths';
 import { wordConnection } from '../../domain/word-connection';
 import { TimeSpan } from '../time-span';
@@ -79,21 +80,28 @@ function OptionRow({ connection, now }: RowProps): ReactNode {
   );
 }
 
-function NoOptions({ at, arriveBy }: ConnectionQuery): ReactNode {
+type Props = ConnectionQuery & { readonly now: number };
+
+function NoOptions({ now, ...query }: Props): ReactNode {
   const { t, format } = useLocale();
   const { timetable } = useSnapshot();
+  const { at, arriveBy } = query;
+  const hasEnded = coverageAt(timetable, Math.min(at, now)) === 'ended';
   return coverageAt(timetable, at) === 'current' ? (
-    <EmptyState
-      icon="route"
-      title={t('connections.none.title')}
-      message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
-        days: SEARCH_DAYS,
-      })}
-    />
+    <>
+      <IncompleteNotice edge={incompleteEdgeOfSearch(timetable, query, [])} />
+      <EmptyState
+        icon="route"
+        title={t('connections.none.title')}
+        message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
+          days: SEARCH_DAYS,
+        })}
+      />
+    </>
   ) : (
     <EmptyState
       icon="calendar"
-      title={t('connections.none.outside')}
+      title={t(hasEnded ? 'board.ended.title' : 'connections.none.outside')}
       message={t('connections.none.span', {
         first: format.dateWithYear(timetable.firstDay * DAY),
         last: format.dateWithYear(timetable.lastDay * DAY),
@@ -102,18 +110,19 @@ function NoOptions({ at, arriveBy }: ConnectionQuery): ReactNode {
   );
 }
 
-export function Options({
-  now,
-  ...query
-}: ConnectionQuery & { readonly now: number }): ReactNode {
+export function Options(props: Props): ReactNode {
   const { format } = useLocale();
   const snapshot = useSnapshot();
-  const { from, to, at, arriveBy } = query;
-  const options = useMemo(
-    () => findConnections(snapshot, { from, to, at, arriveBy }).unwrapOr([]),
-    [snapshot, from, to, at, arriveBy]
-  );
-  if (!options[0]) return <NoOptions {...query} />;
+  const { from, to, at, arriveBy, now } = props;
+  const { options, edge } = useMemo(() => {
+    const query = { from, to, at, arriveBy };
+    const found = findConnections(snapshot, query).unwrapOr([]);
+    return {
+      options: found,
+      edge: incompleteEdgeOfSearch(snapshot.timetable, query, found),
+    };
+  }, [snapshot, from, to, at, arriveBy]);
+  if (!options[0]) return <NoOptions {...props} />;
 
   const days: Connection[][] = [];
   for (const option of options) {
@@ -125,6 +134,7 @@ export function Options({
   }
   return (
     <View>
+      <IncompleteNotice edge={edge} />
       <ZoneNote connection={options[0]} />
       {days.map((day) => (
         <Fragment key={day[0]!.id}>

@@ -3,31 +3,49 @@ import { type ReactNode, useMemo } from 'react';
 
 import { MINUTE } from '@/core/clock';
 import { Glyph, Row } from '@/core/components';
-import { useT } from '@/core/i18n';
+import { useLocale } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
-import { positionsAt } from '@/features/timetable/domain';
+import {
+  coverageAt,
+  incompleteEdgeIn,
+  positionsAt,
+} from '@/features/timetable/domain';
+import { wordIncomplete } from '@/features/train-look/domain';
 
 /** Counts as the map does: each of a train's coupled sections. */
 export function RunningRow(): ReactNode {
-  const t = useT();
+  const locale = useLocale();
+  const { t } = locale;
   const snapshot = useSnapshot();
   const now = useNow(MINUTE);
   const count = useMemo(
     () => positionsAt(snapshot, now, { betweenLegs: true }).length,
     [snapshot, now]
   );
+  const coverage = coverageAt(snapshot.timetable, now);
+  const edge =
+    coverage === 'current' &&
+    incompleteEdgeIn(snapshot.timetable, { from: now });
+  const counted =
+    count > 0
+      ? t('home.running.count', { count })
+      : t(edge ? 'home.running.noneKnown' : 'home.running.none');
   return (
     <Row
       leading={<Glyph icon="map" />}
       title={
-        count === 0
-          ? t('home.running.none')
-          : t('home.running.count', { count })
+        coverage === 'current' ? counted : t(`map.empty.${coverage}.title`)
       }
-      subtitle={t(
-        snapshot.live ? 'home.running.open' : 'home.running.scheduled'
-      )}
+      subtitle={
+        edge
+          ? wordIncomplete(locale, edge)
+          : t(
+              snapshot.live || coverage !== 'current'
+                ? 'home.running.open'
+                : 'home.running.scheduled'
+            )
+      }
       onPress={() => router.navigate('/map')}
     />
   );

@@ -7,6 +7,7 @@ import {
   type Connection,
   type ConnectionWords,
   findConnections,
+  incompleteEdgeOfSearch,
   type SavedRoute,
   SEARCH_DAYS,
   wordConnection,
@@ -17,6 +18,7 @@ import {
   type Station,
   wallClock,
 } from '@/features/timetable/domain';
+import { wordIncomplete } from '@/features/train-look/domain';
 
 const DEPARTURES = 3;
 
@@ -32,7 +34,7 @@ interface Outlook {
   readonly from?: Station;
   readonly to?: Station;
   readonly departures?: readonly Departure[];
-  /** Why there are no departures. */
+  /** Why there are no departures, or some may be missing. */
   readonly note?: string;
 }
 
@@ -55,24 +57,21 @@ export function useOutlook(route: SavedRoute): Outlook {
       return { from, to, note: t('home.routes.gone', { station }) };
     }
     const at = now - (now % MINUTE);
-    const departures = findConnections(snapshot, {
-      from,
-      to,
-      at,
-      count: DEPARTURES,
-    })
-      .unwrapOr([])
+    const query = { from, to, at, count: DEPARTURES };
+    const found = findConnections(snapshot, query).unwrapOr([]);
+    const departures = found
       .sort((a, b) => a.dep - b.dep)
       .map((connection) => ({
         connection,
         day: format.day(wallClock(from, connection.dep), wallClock(from, now)),
         words: wordConnection(locale, snapshot, connection),
       }));
-    if (departures.length > 0) return { from, to, departures };
-    const note =
-      coverageAt(snapshot.timetable, now) === 'current'
-        ? t('home.routes.noDepartures', { days: SEARCH_DAYS })
-        : t('connections.none.outside');
-    return { from, to, note };
+    const coverage = coverageAt(snapshot.timetable, now);
+    const edge = incompleteEdgeOfSearch(snapshot.timetable, query, found);
+    const noting = (note?: string): Outlook => ({ from, to, departures, note });
+    if (coverage !== 'current') return noting(t(`map.empty.${coverage}.title`));
+    if (edge) return noting(wordIncomplete(locale, edge));
+    if (found.length > 0) return noting();
+    return noting(t('home.routes.noDepartures', { days: SEARCH_DAYS }));
   }, [locale, isActive, snapshot, now, route]);
 }

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
+import { MINUTE } from '@/core/clock';
 import { Banner, Button, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { FollowControls } from '@/features/follow';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import {
+  type BoardStart,
+  localDay,
   progressOf,
   type RunName,
+  type Station,
   type TrainRun,
 } from '@/features/timetable/domain';
 import { servedStops, shortName } from '@/features/train-look/domain';
@@ -23,7 +27,8 @@ import { Stops } from './_stops';
 export interface TrainDetailsProps {
   readonly trainRun: TrainRun;
   readonly onBack: () => void;
-  readonly onOpenStation: (id: string) => void;
+  /** With `start` for a stop that the train makes on another day than today. */
+  readonly onOpenStation: (id: string, start?: BoardStart) => void;
   readonly onOpenRun: (run: RunName) => void;
   readonly onSwitchRun: (run: RunName) => void;
   /** A button at the end of the title block. */
@@ -50,6 +55,14 @@ export function TrainDetails({
   const progress = progressOf(useSnapshot(), trainRun, now);
   const running = progress.state === 'running' ? progress : undefined;
   const served = servedStops(trainRun);
+  const minute = now - (now % MINUTE);
+  const openStop = useCallback(
+    (station: Station, board: BoardStart) => {
+      const isToday = localDay(station, board.at) === localDay(station, minute);
+      onOpenStation(station.id, isToday ? undefined : board);
+    },
+    [minute, onOpenStation]
+  );
   return (
     <>
       <TitleBlock
@@ -68,12 +81,14 @@ export function TrainDetails({
           <MiniMap trainRun={trainRun} position={running?.position} />
         )}
         <FollowControls run={trainRun}>
-          <Button
-            icon="cube"
-            label={t('train.view3d')}
-            onPress={() => router.push(view3dPath(code, trainRun))}
-            style={GROWS}
-          />
+          {!trainRun.cancelled && (
+            <Button
+              icon="cube"
+              label={t('train.view3d')}
+              onPress={() => router.push(view3dPath(code, trainRun))}
+              style={GROWS}
+            />
+          )}
         </FollowControls>
         <DayStepper trainRun={trainRun} now={now} onSwitchRun={onSwitchRun} />
         <RelatedTrains trainRun={trainRun} onOpenRun={onOpenRun} />
@@ -85,7 +100,7 @@ export function TrainDetails({
               ? { stop: trainRun.stops.indexOf(served[0]!), isAtStop: false }
               : running
           }
-          onOpenStation={onOpenStation}
+          onOpenStation={openStop}
         />
         {trainRun.corrections.map((correction) => (
           <Banner key={correction} text={t(`train.corrected.${correction}`)} />

@@ -6,6 +6,7 @@ import { goBack } from '@/core/shell';
 import type { TrainRun } from '@/features/timetable/domain';
 
 import { LinkedRun } from '../linked-run';
+import { CancelledView } from './_cancelled-view';
 import { FlatView } from './_flat-view';
 
 export function View3dScreen(): ReactNode {
@@ -18,6 +19,7 @@ function GuardedView({ trainRun }: { readonly trainRun: TrainRun }): ReactNode {
   const t = useT();
   // `lazy` remembers a failed load, so each visit makes its own.
   const [SpatialView] = useState(() => lazy(() => import('./_spatial-view')));
+  if (trainRun.cancelled) return <CancelledView trainRun={trainRun} />;
   const loading = (
     <Page title={t('three.title')}>
       <TitleBlock title={trainRun.train.fullName} onBack={goBack} />

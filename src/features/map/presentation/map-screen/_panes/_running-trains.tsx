@@ -4,7 +4,12 @@ import { EmptyState, List, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useLocationAccess, UseLocationRow } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
-import { coverageAt, type RunName } from '@/features/timetable/domain';
+import {
+  coverageAt,
+  incompleteEdgeIn,
+  type RunName,
+} from '@/features/timetable/domain';
+import { IncompleteNotice } from '@/features/train-look';
 
 import type { Dot } from '../../../domain/dots';
 import { DotRow } from './_dot-row';
@@ -28,6 +33,7 @@ export const RunningTrains = memo(function RunningTrains({
   const count = dots.reduce((sum, dot) => sum + dot.length, 0);
   const coverage = coverageAt(timetable, now);
   const isKnown = count > 0 || coverage === 'current';
+  const edge = isKnown ? incompleteEdgeIn(timetable, { from: now }) : null;
   return (
     <>
       <TitleBlock
@@ -53,16 +59,21 @@ export const RunningTrains = memo(function RunningTrains({
           />
         )}
         ListHeaderComponent={
-          access && access !== 'granted' ? (
-            <UseLocationRow onGranted={onLocated} />
-          ) : null
+          <>
+            <IncompleteNotice edge={edge} />
+            {access && access !== 'granted' ? (
+              <UseLocationRow onGranted={onLocated} />
+            ) : null}
+          </>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={isKnown ? 'train' : 'calendar'}
-            title={t(`map.empty.${coverage}.title`)}
-            message={t(`map.empty.${coverage}.message`)}
-          />
+          edge ? null : (
+            <EmptyState
+              icon={isKnown ? 'train' : 'calendar'}
+              title={t(`map.empty.${coverage}.title`)}
+              message={t(`map.empty.${coverage}.message`)}
+            />
+          )
         }
       />
     </>
