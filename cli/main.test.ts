@@ -177,6 +177,17 @@ it('prints a table without a feed’s control characters', async () => {
   expect(out).not.toContain('\u001b');
 });
 
+it.each([
+  ['board --station B', '2027-12-31', 'is complete only up to'],
+  ['connections --from A --to B', '2027-12-31', 'is complete only up to'],
+  ['positions --json', '2028-01-01', 'ended on'],
+])('%s warns of missing trains on %s', async (command, date, cause) => {
+  const { err } = await run(`${command} --feed feed.zip --at ${date}T17:00Z`);
+  expect(err).toBe(
+    `The timetable ${cause} 2027-12-31. Trains may be missing.\n`
+  );
+});
+
 it('says that the timetable has ended, not that there are no trains', async () => {
   const { out } = await run('positions --feed feed.zip --at 2030-01-01T00:00Z');
   expect(out).toBe('The timetable ended on 2027-12-31.\n');

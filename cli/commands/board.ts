@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '@/core/clock';
 import {
   callsAt,
   formatDay,
+  incompleteEdgeIn,
   trainOf,
   trainRunOf,
   zoneLabel,
@@ -13,6 +14,7 @@ import {
   requireStation,
   whyEmpty,
 } from '../query/open-query';
+import { remarkIncomplete } from '../query/remark-incomplete';
 import {
   localDate,
   localTime,
@@ -56,6 +58,9 @@ export async function board(options: BoardOptions): Promise<void> {
   );
   const { id, name, tz } = station;
   const label = zoneLabel(station, now);
+  const span = { station, from: now, until: until - 1 };
+  const edge = incompleteEdgeIn(snapshot.timetable, span);
+  remarkIncomplete(query, edge, !options.json && rows.length === 0);
   if (options.json) {
     return printJson({ station: { id, name, tz, zoneLabel: label }, rows });
   }

@@ -4,6 +4,7 @@ import {
   changeOf,
   type Connection,
   findConnections,
+  incompleteEdgeOfSearch,
   SEARCH_DAYS,
 } from '@/features/connections/domain';
 import { type Station, zoneLabel } from '@/features/timetable/domain';
@@ -14,6 +15,7 @@ import {
   requireStation,
   whyEmpty,
 } from '../query/open-query';
+import { remarkIncomplete } from '../query/remark-incomplete';
 import {
   localDate,
   localTime,
@@ -56,9 +58,11 @@ export async function connections(options: ConnectionsOptions): Promise<void> {
   const { t, format } = createLocale('en', false);
   const from = requireStation(snapshot.timetable, options.from);
   const to = requireStation(snapshot.timetable, options.to);
-  const { arriveBy } = options;
-  const found = findConnections(snapshot, { from, to, at, arriveBy });
+  const search = { from, to, at, arriveBy: options.arriveBy };
+  const found = findConnections(snapshot, search);
   if (found.isErr()) throw new Error(t(`connections.${found.error}`));
+  const edge = incompleteEdgeOfSearch(snapshot.timetable, search, found.value);
+  remarkIncomplete(query, edge, !options.json && found.value.length === 0);
   if (options.json) return printJson(found.value.map(toJson));
 
   printLine(`${from.name} to ${to.name}`);

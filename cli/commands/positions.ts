@@ -1,12 +1,14 @@
 import {
   formatDay,
   gatherDots,
+  incompleteEdgeIn,
   positionsAt,
   stationAt,
   trainOf,
 } from '@/features/timetable/domain';
 
 import { openQuery, type QueryOptions, whyEmpty } from '../query/open-query';
+import { remarkIncomplete } from '../query/remark-incomplete';
 import { printJson, printTable } from '../terminal';
 
 export async function positions(options: QueryOptions): Promise<void> {
@@ -29,6 +31,8 @@ export async function positions(options: QueryOptions): Promise<void> {
       };
     })
   );
+  const edge = incompleteEdgeIn(timetable, { from: now });
+  remarkIncomplete(query, edge, !options.json && runs.length === 0);
   if (options.json) return printJson(runs);
   if (runs.length === 0) {
     return console.log(whyEmpty(query, 'No train is under way.'));
