@@ -13,6 +13,7 @@ export { LoadingBar } from './loading-bar';
 export { Page } from './page';
 export { Press } from './press';
 export { acceptTap } from './press/double-tap';
+export { DoubleTapGuard } from './press/double-tap-guard';
 export { tapOf } from './press/tap-of';
 export { RenderGuard } from './render-guard';
 export { RoundButton } from './round-button';

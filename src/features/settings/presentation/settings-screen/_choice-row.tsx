@@ -2,7 +2,14 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
-import { Glyph, Icon, type IconName, Row, Text } from '@/core/components';
+import {
+  DoubleTapGuard,
+  Glyph,
+  Icon,
+  type IconName,
+  Row,
+  Text,
+} from '@/core/components';
 import { nameDialogAround } from '@/core/shell';
 import {
   radius,
@@ -53,39 +60,41 @@ export function ChoiceRow<T extends string>({
         chevron={false}
         onPress={() => dropdown.current?.open()}
       />
-      <Dropdown
-        ref={dropdown}
-        data={choices}
-        labelField="label"
-        valueField="value"
-        value={value}
-        onChange={(choice: Choice<T>) => onChange(choice.value)}
-        autoScroll={false}
-        dropdownPosition="bottom"
-        maxHeight={LIST_HEIGHT}
-        activeColor={colors.wash.primary}
-        flatListProps={{
-          role: 'radiogroup',
-          accessibilityLabel: title,
-          initialNumToRender: choices.length,
-        }}
-        style={styles.anchor}
-        containerStyle={styles.list}
-        renderItem={(choice: Choice<T>, isChosen = false) => (
-          <View
-            ref={(view) => nameDialogAround(view, title)}
-            accessible
-            role="radio"
-            aria-checked={isChosen}
-            style={styles.choice}
-          >
-            <Text strong={isChosen} style={styles.label}>
-              {choice.label}
-            </Text>
-            {isChosen && <Icon name="check" tone="primary" />}
-          </View>
-        )}
-      />
+      <DoubleTapGuard>
+        <Dropdown
+          ref={dropdown}
+          data={choices}
+          labelField="label"
+          valueField="value"
+          value={value}
+          onChange={(choice: Choice<T>) => onChange(choice.value)}
+          autoScroll={false}
+          dropdownPosition="bottom"
+          maxHeight={LIST_HEIGHT}
+          activeColor={colors.wash.primary}
+          flatListProps={{
+            role: 'radiogroup',
+            accessibilityLabel: title,
+            initialNumToRender: choices.length,
+          }}
+          style={styles.anchor}
+          containerStyle={styles.list}
+          renderItem={(choice: Choice<T>, isChosen = false) => (
+            <View
+              ref={(view) => nameDialogAround(view, title)}
+              accessible
+              role="radio"
+              aria-checked={isChosen}
+              style={styles.choice}
+            >
+              <Text strong={isChosen} style={styles.label}>
+                {choice.label}
+              </Text>
+              {isChosen && <Icon name="check" tone="primary" />}
+            </View>
+          )}
+        />
+      </DoubleTapGuard>
     </View>
   );
 }
