@@ -4,7 +4,12 @@ import { createLocale } from '@/core/i18n/locale';
 import type { Language } from '@/locales';
 
 import { beFeed, beLive, MORNING, usFeed } from './board-feeds';
-import { expect, expectNothingClipped, test } from './support';
+import {
+  expect,
+  expectNothingClipped,
+  loseWebGlContext,
+  test,
+} from './support';
 
 /** A folder for a picture of each screen, when they are wanted. */
 const SHOTS = process.env.E2E_SHOTS;
@@ -152,7 +157,7 @@ for (const language of TOURED) {
     await check('3d', t('three.hint'));
     app.expectError(/3D rendering failed|WebGL/);
     await expect(page.getByText(t('three.heading.e'))).toBeVisible();
-    await page.locator('canvas').dispatchEvent('webglcontextlost');
+    await loseWebGlContext(page);
     await check('3d-fallback', t('three.unavailable'));
 
     await page.goto('/');

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { buildFeed } from '../test/feed-builder';
-import { expect, expectAccessible, test, watchRequests } from './support';
+import {
+  expect,
+  expectAccessible,
+  loseWebGlContext,
+  test,
+  watchRequests,
+} from './support';
 
 // The track runs east and then north, so never along the straight line.
 const FEED = buildFeed({
@@ -83,14 +89,7 @@ test('a lost context shows the 2D map', async ({ app, page }) => {
   app.expectError(RENDER_ERRORS);
   await app.open(`/train-3d${RUN}`, { at });
   await expect(page.getByText('Heading east')).toBeVisible();
-  await page
-    .locator('canvas')
-    .evaluate((canvas: HTMLCanvasElement) =>
-      canvas
-        .getContext('webgl2')!
-        .getExtension('WEBGL_lose_context')!
-        .loseContext()
-    );
+  await loseWebGlContext(page);
   await expectFlatMap(page);
 });
 

@@ -41,3 +41,4 @@ export const test = base.extend<{ app: App }>({
   ],
 });
 export { watchRequests } from './requests';
+export { loseWebGlContext } from './webgl';
