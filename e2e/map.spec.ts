@@ -11,6 +11,7 @@ import {
 } from './support';
 import type { App } from './support/app';
 import { MapDriver } from './support/map';
+import { doubleClick, middleOf, restingTop } from './support/pointer';
 
 const FEED = buildFeed(MAP_FEED);
 const at = (time: string) => `${TODAY}T${time}-05:00`;
@@ -64,7 +65,7 @@ test('shows the trains on the network, and more as it is zoomed in', async ({
 
   await map.lookAt(PLACES.B, 8.9);
   expect(await map.drawn('stations')).toEqual([]);
-  await map.lookAt(PLACES.B, 9);
+  await map.lookAt(PLACES.B, 9.1);
   await expect
     .poll(() => map.values('station-names', 'name'))
     .toEqual(['Birch, NE']);
@@ -136,10 +137,16 @@ test('follows a train each second, clear of the sheet, until the user pans', asy
   // Well within the 15 seconds of the slow pace.
   const soon = { timeout: 8000 };
 
-  await map.lookAt(MEETING, 10);
+  // Each turn of the wheel stays, and the train is still followed.
+  for (let zoom = await map.zoom(); zoom < 9; zoom += 0.9) {
+    await map.wheel(0.9, await map.pointOf(MEETING));
+    expect(await map.zoom()).toBeCloseTo(zoom + 0.9, 1);
+  }
+  const zoom = await map.zoom();
   await app.setTime(at('12:02:00'));
   await expect.poll(() => xOf(2), soon).toBeCloseTo(195, 0);
   expect((await map.pointOf(along(2))).y).toBeLessThan(sheetTop - 100);
+  expect(await map.zoom()).toBe(zoom);
 
   await map.pan(60);
   const panned = await xOf(2);
@@ -152,6 +159,151 @@ test('follows a train each second, clear of the sheet, until the user pans', asy
   await button(page, 'Keep the train in view').click();
   await expect.poll(() => xOf(3)).toBeCloseTo(195, 0);
   await expect(button(page, 'Keep the train in view')).toBeHidden();
+});
+
+for (const [input, move] of Object.entries({
+  'one turn of the wheel': (map: MapDriver) => map.wheel(0.5),
+  'a pan': (map: MapDriver) => map.pan(100),
+})) {
+  test(`after ${input} the map stays, while a train runs and when it arrives`, async ({
+    page,
+    app,
+  }) => {
+    const map = await openMap(page, app, `/map?train=40&date=${TODAY}`);
+    const opened = await map.camera();
+    await move(map);
+    await map.rest();
+    expect(await map.camera()).not.toEqual(opened);
+    const zoom = await map.zoom();
+
+    await app.passTimeTo(at('12:30:00'));
+    await expect
+      .poll(async () => (await map.drawn('dot-glow'))[0]?.lon)
+      .toBeCloseTo(-88.5, 1);
+    await map.rest();
+    const camera = await map.camera();
+    expect(camera.zoom).toBe(zoom);
+
+    await app.passTimeTo(at('13:01:00'));
+    await expect.poll(() => map.held('dots', 'label')).not.toContain('40');
+    await map.rest();
+    expect(await map.camera()).toEqual(camera);
+  });
+}
+
+test('Back finds a board as it was left, at the same height', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', FEED);
+  await app.open('/map?station=C', { at: NOON });
+  const arrivals = page.getByRole('tab', { name: 'Arrivals' });
+  await arrivals.click();
+  await button(page, /Now/).click();
+  await button(page, /Jan 15/).click();
+  await button(page, 'Done').click();
+  const day = page.getByRole('heading', { name: /Jan(uary)? 15/ });
+  await expect(day).toBeVisible();
+  const middle = await restingTop(title(page));
+  await button(page, 'Expand the panel').click();
+  await expect.poll(() => restingTop(title(page))).toBeLessThan(middle - 100);
+  const high = await restingTop(title(page));
+
+  const row = page.getByTestId('board-row').nth(3);
+  const unscrolled = await restingTop(row);
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 300);
+  await expect.poll(() => restingTop(row)).toBe(unscrolled - 300);
+
+  for (const back of [
+    () => button(page, 'Back').click(),
+    () => page.goBack(),
+  ]) {
+    await row.click({ position: { x: 150, y: 20 } });
+    await expect(title(page)).toHaveText(/^Plains/);
+    await expect.poll(() => restingTop(title(page))).toBeGreaterThan(middle);
+    await back();
+    await expect(arrivals).toHaveAttribute('aria-selected', 'true');
+    await expect(day).toBeAttached();
+    await expect.poll(() => restingTop(title(page))).toBe(high);
+    expect(await restingTop(row)).toBe(unscrolled - 300);
+  }
+});
+
+test('a double tap is one action, and a stepper takes each tap', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app);
+  await map.tap(BEND);
+  await expect.poll(() => map.drawn('dot-glow')).not.toEqual([]);
+  const zoom = await map.zoom();
+  const follow = await middleOf(button(page, /^Follow/));
+  await button(page, 'Back').click();
+  await expect.poll(() => map.zoom()).toBeLessThan(zoom);
+
+  // The second half waits until the first has put something else in its way.
+  const isOpen = () => expect(button(page, /^Follow/)).toBeVisible();
+  await doubleClick(page, await map.pointOf(BEND), isOpen);
+  await expect.poll(() => map.drawn('dot-glow')).not.toEqual([]);
+  await map.rest();
+  expect(await map.zoom()).toBe(zoom);
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveText('6 trains');
+
+  await doubleClick(page, follow, isOpen);
+  await doubleClick(page, await middleOf(button(page, 'Next run')), () =>
+    expect(page).toHaveURL(/date=2027-01-06/)
+  );
+  await expect(page).toHaveURL(/date=2027-01-07/);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(
+    page.getByText('Save a route from connection search')
+  ).toBeVisible();
+  await expect(button(page, /Slow 5/)).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const isSignedIn = () => expect(button(page, 'Sign out')).toBeEnabled();
+  await doubleClick(page, await middleOf(button(page, 'Sign in')), isSignedIn);
+  await page.reload();
+  await isSignedIn();
+
+  const polish = page.getByRole('radio', { name: 'Polski' });
+  await doubleClick(page, await middleOf(button(page, /^Language/)), () =>
+    expect(polish).toBeVisible()
+  );
+  await polish.click();
+  await expect(page.getByRole('tab', { name: 'Ustawienia' })).toBeVisible();
+});
+
+test.describe('on the smallest phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('three banners hide nothing, and nothing hides them', async ({
+    page,
+    app,
+  }) => {
+    await openMap(page, app);
+    await app.serveFeed('US', 'offline');
+    // After the timetable's end, which brings the third banner.
+    await app.open('/map?station=C', { at: '2028-01-06T12:00:00Z' });
+    const notices = page.getByTestId('map-notices');
+    await expect(notices.getByRole('status')).toHaveCount(3);
+    const map = new MapDriver(page);
+    await expect.poll(() => map.values('marks', 'station')).toEqual(['C']);
+    const { y, height } = (await notices.boundingBox())!;
+    const buttons = await restingTop(button(page, 'Credits'));
+    const station = await map.pointOf(PLACES.C);
+    expect(station.y).toBeGreaterThan(y + height + 24);
+    expect(station.y).toBeLessThan(buttons - 24);
+    await expectNothingClipped(page);
+
+    await button(page, 'Expand the panel').click();
+    await expect.poll(() => restingTop(title(page))).toBeLessThan(buttons);
+    expect(
+      await restingTop(button(page, 'Collapse the panel'))
+    ).toBeGreaterThan(y + height);
+  });
 });
 
 test('with reduced motion the camera jumps', async ({ page, app }) => {
@@ -170,7 +322,7 @@ test('rests on another tab, and is right at once on return', async ({
   const map = await openMap(page, app);
   await button(page, /^Slow 5, Tuesday/).click();
   await expect(title(page)).toHaveText('Slow 5');
-  await map.lookAt(BEND, 9);
+  await map.lookAt(BEND, 9.1);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await app.setTime(at('14:00:00'));
   await page.waitForTimeout(2500);

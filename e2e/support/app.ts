@@ -38,6 +38,12 @@ export class App {
     await this.page.clock.setFixedTime(at);
   }
 
+  /** Lets time pass, without waiting for the app's next tick. */
+  async passTimeTo(at: string) {
+    await this.setTime(at);
+    await this.page.clock.fastForward('00:15');
+  }
+
   /** Puts JSON into storage before a launch, unless the key is taken. */
   async store(key: string, value: unknown) {
     await this.page.addInitScript(

@@ -13,6 +13,12 @@ export class MapDriver {
     return this.page.getByTestId('map');
   }
 
+  /** A point of the map that no banner, button or panel covers. */
+  private get spot() {
+    const { width, height } = this.page.viewportSize()!;
+    return { x: width / 2, y: Math.round(height / 4) };
+  }
+
   /** The properties of what a layer shows, with each point's place. */
   drawn(layer: string) {
     return this.holder.evaluate(
@@ -66,6 +72,13 @@ export class MapDriver {
     return this.holder.evaluate(({ map }: Holder) => map.getZoom());
   }
 
+  camera() {
+    return this.holder.evaluate(({ map }: Holder) => ({
+      ...map.getCenter(),
+      zoom: map.getZoom(),
+    }));
+  }
+
   /** The distinct zoom levels that the camera passes meanwhile. */
   async zoomsDuring(work: () => Promise<void>) {
     const seen = await this.holder.evaluateHandle(({ map }: Holder) => {
@@ -88,18 +101,33 @@ export class MapDriver {
     );
   }
 
-  /** Moves the map as a gesture would, with a place above the sheet. */
-  async lookAt({ lat, lon }: LatLon, zoom: number) {
-    await this.holder.evaluate(
-      ({ map }: Holder, to) => {
-        map.easeTo(
-          { ...to, offset: [0, -170], duration: 0 },
-          { originalEvent: new Event('wheel') }
-        );
-      },
-      { center: { lat, lon }, zoom }
-    );
+  /** Brings a place above the sheet by keys, wheel and drag, at about a zoom. */
+  async lookAt(place: LatLon, zoom: number) {
+    const canvas = this.holder.locator('canvas');
+    let levels = zoom - (await this.zoom());
+    while (Math.abs(levels) > 0.05) {
+      const key = levels > 0 ? 'Equal' : 'Minus';
+      const keys = Math.abs(levels) >= 2 ? `Shift+${key}` : key;
+      if (Math.abs(levels) < 1) await this.wheel(levels);
+      else await this.moved(() => canvas.press(keys));
+      levels = zoom - (await this.zoom());
+    }
+    const { x, y } = await this.pointOf(place);
+    const [right, down] = [this.spot.x - x, this.spot.y - y];
+    // A shorter drag would be a click.
+    if (Math.hypot(right, down) > 8) await this.pan(right, down);
     await this.rest();
+  }
+
+  /** One turn of the wheel, which zooms by a level at most. */
+  async wheel(levels: number, { x, y } = this.spot) {
+    // The inverse of the library's curve from a wheel's travel to a scale.
+    const scale = 2 ** Math.min(Math.abs(levels), 0.99);
+    const travel = Math.round(450 * Math.log(2 / scale - 1));
+    await this.page.mouse.move(x, y);
+    await this.moved(() =>
+      this.page.mouse.wheel(0, Math.sign(levels) * travel)
+    );
   }
 
   async tap(place: LatLon, missBy = 0) {
@@ -107,12 +135,27 @@ export class MapDriver {
     await this.page.mouse.click(x + missBy, y);
   }
 
-  async pan(byX: number) {
+  async pan(right: number, down = 0) {
     const { mouse } = this.page;
-    await mouse.move(100, 120);
+    const { x, y } = this.spot;
+    await mouse.move(x, y);
     await mouse.down();
-    await mouse.move(100 + byX, 120, { steps: 4 });
-    await mouse.up();
-    await this.rest();
+    await this.moved(async () => {
+      await mouse.move(x + right, y + down, { steps: 2 });
+      // A mouse that stops before it lets go does not fling the map.
+      await this.page.waitForTimeout(200);
+      await mouse.up();
+      // The library learns of a release outside the map at the next move.
+      await mouse.move(x, y);
+    });
+  }
+
+  /** Waits for the end of the move that an input sets off. */
+  private async moved(input: () => Promise<void>) {
+    const move = await this.holder.evaluateHandle(({ map }: Holder) => ({
+      ended: map.once('moveend'),
+    }));
+    await input();
+    await move.evaluate(async ({ ended }) => void (await ended));
   }
 }

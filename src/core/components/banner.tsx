@@ -17,7 +17,7 @@ interface Props {
   readonly text: string;
   readonly icon?: IconName;
   readonly tone?: Tone;
-  /** Frosted and only as wide as its text, for use over the map. */
+  /** Frosted and only as large as its text, for use over the map. */
   readonly floating?: boolean;
   readonly action?: Action;
 }
@@ -41,7 +41,7 @@ export function Banner({
       <Text
         variant="note"
         tone={tone === 'muted' ? 'text' : tone}
-        style={styles.text}
+        style={[styles.text, floating && styles.slim]}
       >
         {text}
       </Text>
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  slim: { paddingVertical: space.hair },
 });

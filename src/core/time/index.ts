@@ -1,3 +1,3 @@
 export { deviceWallClock } from './device-wall-clock';
-export { useIsActive, useIsForeground } from './use-is-active';
+export { CoveredContext, useIsActive, useIsForeground } from './use-is-active';
 export { ClockProvider, useClock, useNow } from './use-now';

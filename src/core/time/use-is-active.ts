@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function subscribe(onChange: () => void): () => void {
@@ -13,8 +13,12 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribe, isForeground);
 }
 
+/** True in a part of a screen that stays mounted behind another. */
+export const CoveredContext = createContext(false);
+
 /** Whether this screen is the one in front, in an app that is in front. */
 export function useIsActive(): boolean {
   const isFocused = useIsFocused();
-  return useIsForeground() && isFocused;
+  const isCovered = useContext(CoveredContext);
+  return useIsForeground() && isFocused && !isCovered;
 }

@@ -42,7 +42,8 @@ export function Content({ onReach, ...rest }: ContentProps): ReactNode {
     const limit = fold.current?.getBoundingClientRect().bottom ?? Infinity;
     if (
       currentTarget.contains(target) &&
-      target.matches(':focus-visible') &&
+      // A whole pane takes the focus only to be announced.
+      target.matches(':focus-visible:not([tabindex="-1"])') &&
       target.getBoundingClientRect().bottom > limit
     ) {
       onReach();

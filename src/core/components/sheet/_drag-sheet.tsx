@@ -22,15 +22,13 @@ import { Frost } from '../frost';
 import { Press } from '../press';
 import { InSheetContext } from '../scrolling';
 import { Content } from './_content';
+import { FLOATING_HEIGHT, sheetHeights } from './_heights';
 import { SHEET_LEVELS, type SheetProps } from './sheet-props';
-
-/** Room for the grip and a title block. */
-const LOW_HEIGHT = 108;
-const MIDDLE_SHARE = { usual: 0.48, tall: 0.64 } as const;
 
 export function DragSheet({
   level,
-  tall,
+  tall = false,
+  headroom = 0,
   onLevelChange,
   onCoverChange,
   floating,
@@ -40,24 +38,20 @@ export function DragSheet({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
-  const share = tall ? MIDDLE_SHARE.tall : MIDDLE_SHARE.usual;
   const heights = useMemo(
-    () => [
-      LOW_HEIGHT,
-      Math.max(LOW_HEIGHT + 1, Math.round(room * share)),
-      Math.max(LOW_HEIGHT + 2, room - top - space.md),
-    ],
-    [room, share, top]
+    () => sheetHeights({ height: room, top: top + headroom, tall }),
+    [room, top, headroom, tall]
   );
   const index = SHEET_LEVELS.indexOf(level);
-  const bottom = heights[index]!;
+  // Past the middle height, the sheet is being read and not what lies behind.
+  const bottom = Math.min(heights[index]!, heights[1]) + FLOATING_HEIGHT;
   useEffect(() => {
     if (room > 0) onCoverChange({ bottom, left: 0 });
   }, [onCoverChange, room, bottom]);
 
   // Past the middle height the buttons stay behind, and the sheet covers them.
   const edge = useSharedValue(0);
-  const highest = room - heights[1]!;
+  const highest = room - heights[1];
   const riding = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(edge.get(), highest) }],
   }));
@@ -123,7 +117,7 @@ const useStyles = themedStyles((colors) => ({
   stage: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   floating: {
     position: 'absolute',
-    top: -size.target - space.md,
+    top: -FLOATING_HEIGHT,
     right: space.md,
     flexDirection: 'row',
     gap: space.sm,

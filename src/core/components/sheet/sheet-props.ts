@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 export const SHEET_LEVELS = ['low', 'middle', 'high'] as const;
 export type SheetLevel = (typeof SHEET_LEVELS)[number];
 
-/** How far the sheet reaches into its parent from each edge, in points. */
+/** How far the sheet and its buttons reach in from each edge, in points. */
 export interface SheetCover {
   readonly bottom: number;
   readonly left: number;
@@ -13,6 +13,8 @@ export interface SheetProps {
   readonly level: SheetLevel;
   /** Raises the middle height, for content that matters more than the map. */
   readonly tall?: boolean;
+  /** Points under the status bar that the sheet and its buttons leave clear. */
+  readonly headroom?: number;
   readonly onLevelChange: (level: SheetLevel) => void;
   /** Called as a move begins. Keep it stable, as a state setter is. */
   readonly onCoverChange: (cover: SheetCover) => void;

@@ -9,7 +9,7 @@ import { List, Sheet, Text } from '..';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
-async function showSheet(width, tall = false) {
+async function showSheet(width, tall = false, headroom = 0) {
   const size = { width, height: 800, scale: 1, fontScale: 1 };
   act(() => Dimensions.set({ window: size }));
   const onCoverChange = jest.fn();
@@ -19,6 +19,7 @@ async function showSheet(width, tall = false) {
       <Sheet
         level={level}
         tall={tall}
+        headroom={headroom}
         onLevelChange={setLevel}
         onCoverChange={onCoverChange}
       >
@@ -41,9 +42,8 @@ test('ticks at each height, and reports how much it covers', async () => {
   fireEvent.press(screen.getByLabelText('Expand the panel'));
   fireEvent.press(screen.getByLabelText('Collapse the panel'));
   expect(onCoverChange.mock.calls.map(([cover]) => cover.bottom)).toEqual([
-    middle,
-    high,
-    low,
+    middle + 56,
+    low + 56,
   ]);
   expect(selectionAsync).toHaveBeenCalledTimes(2);
 });
@@ -52,7 +52,14 @@ test('a tall sheet takes most of the height at its middle', async () => {
   const onCoverChange = await showSheet(390, true);
   const sheet = screen.UNSAFE_getByType(BottomSheet);
   fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 700 } } });
-  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 448, left: 0 });
+  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 448 + 56, left: 0 });
+});
+
+test('leaves its headroom clear, and at the middle a view under it', async () => {
+  await showSheet(320, true, 100);
+  const sheet = screen.UNSAFE_getByType(BottomSheet);
+  fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 510 } } });
+  expect(sheet.props.snapPoints).toEqual([108, 298, 402]);
 });
 
 test('is a side panel from 900 wide', async () => {

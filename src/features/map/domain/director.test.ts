@@ -58,6 +58,48 @@ test('zooming in on a train keeps following it, at the new zoom', () => {
   expect(focus().lat).toBeCloseTo(40.05);
 });
 
+test.each([{ lon: -75.1 }, { zoom: 10.5 }])(
+  'a map moved by %j stays when its train arrives',
+  (change) => {
+    const { director, move, land, gesture } = setUp();
+    director.visit(TRAIN);
+    land();
+    gesture(change);
+    const last = move();
+    director.revise(MARKET);
+    director.setFrame({ ...FRAME, bottom: 108 });
+    expect(move()).toBe(last);
+    expect(director.getState().canResume).toBe(false);
+  }
+);
+
+test('a train that sets out is followed, or only offered after a pan', () => {
+  const { director, move, gesture, focus } = setUp();
+  gesture({ lon: -80 });
+  director.visit(MARKET);
+  director.revise(TRAIN);
+  expect(focus().lon).toBeCloseTo(-75);
+
+  director.visit(MARKET);
+  gesture({ lon: -80 });
+  const last = move();
+  director.revise(TRAIN);
+  expect(move()).toBe(last);
+  expect(director.getState().canResume).toBe(true);
+});
+
+test('does not follow while the map is held', () => {
+  const { director, land, focus } = setUp();
+  director.visit(TRAIN);
+  land();
+  director.onHold(true);
+  director.track(FURTHER);
+  expect(focus().lat).toBeCloseTo(40);
+  director.onHold(false);
+  director.track(FURTHER);
+  expect(focus().lat).toBeCloseTo(40.05);
+});
+
 test('keeps the train clear of a sheet that moves', () => {
   const { director, move, land, focus } = setUp();
   director.visit(TRAIN);

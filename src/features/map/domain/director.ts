@@ -45,6 +45,8 @@ export interface Director extends StoreApi<DirectorState> {
   readonly showOverview: (aim: Aim) => void;
   /** Aims at what was opened, or stays put if that has no place. */
   readonly visit: (aim: Aim | null) => void;
+  /** What is open has changed by itself. A map that the user has moved stays. */
+  readonly revise: (aim: Aim | null) => void;
   /** Goes back to what was shown before the first visit. */
   readonly leave: () => void;
   /** The chosen train's place at this tick. */
@@ -52,6 +54,7 @@ export interface Director extends StoreApi<DirectorState> {
   readonly resume: () => void;
   readonly zoomBy: (levels: number) => void;
   readonly setFrame: (frame: Frame) => void;
+  readonly onHold: (isHeld: boolean) => void;
   readonly onGesture: () => void;
   readonly onCameraChange: (camera: Camera) => void;
   readonly onRest: (camera: Camera) => void;
@@ -84,6 +87,9 @@ export function createDirector(
   let overview: Aim | null = null;
   let isAimed = true;
   let isMoving = false;
+  let isHeld = false;
+  /** The user has panned or zoomed since the last visit. */
+  let isAdjusted = false;
   let gesture: { readonly zoom: number; readonly wasAimed: boolean } | null =
     null;
 
@@ -139,7 +145,14 @@ export function createDirector(
     },
     visit(next) {
       overview ??= isAimed ? aim : here(camera.zoom);
+      isAdjusted = false;
       aimAt(next ?? here(camera.zoom), FLIGHT_MS);
+    },
+    revise(next) {
+      aim = next ?? here(camera.zoom);
+      if (!isAdjusted) return aimAt(aim, FLIGHT_MS);
+      isAimed = false;
+      prepareFor(camera);
     },
     leave() {
       if (overview) aimAt(overview, FLIGHT_MS);
@@ -148,13 +161,14 @@ export function createDirector(
     track(place) {
       if (aim.kind !== 'train') return;
       aim = { ...aim, place };
-      if (isAimed && !isMoving) aimAt(aim, NUDGE_MS);
+      if (isAimed && !isMoving && !isHeld) aimAt(aim, NUDGE_MS);
     },
     resume() {
       if (aim.kind !== 'train') return;
       aimAt({ ...aim, zoom: camera.zoom }, FLIGHT_MS);
     },
     zoomBy(levels) {
+      isAdjusted = true;
       // From where it is heading, so that quick presses add up.
       const from = isMoving && !gesture ? store.getState().move.to : camera;
       const { zoom } = cameraOn(from, from.zoom + levels, frame);
@@ -168,7 +182,11 @@ export function createDirector(
       if (isAimed) aimAt(aim, isMoving ? FLIGHT_MS : NUDGE_MS);
       else prepareFor(camera);
     },
+    onHold(next) {
+      isHeld = next;
+    },
     onGesture() {
+      isAdjusted = true;
       gesture ??= { zoom: camera.zoom, wasAimed: isAimed };
       isAimed = false;
     },

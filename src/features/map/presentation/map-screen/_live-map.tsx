@@ -49,12 +49,14 @@ export const LiveMap = memo(function LiveMap({
   useEffect(() => director.setFrame(frame), [director, frame]);
   useAim(director, selection, scene.chosenPlace);
 
-  function tap(at: Camera, namedStation?: string): void {
-    if (!snapshot) return;
+  function tap(at: Camera, namedStation?: string): boolean {
+    if (!snapshot) return false;
     const stations = scene.stationsAt(at.zoom);
     const meant = selectionAt(snapshot.timetable, at, scene.dots, stations);
     if (meant.kind !== 'none') onSelect(meant);
     else if (namedStation) onSelect({ kind: 'station', id: namedStation });
+    else return false;
+    return true;
   }
 
   const { top, bottom, left } = frame;
@@ -79,6 +81,7 @@ export const LiveMap = memo(function LiveMap({
             label={t('map.label')}
             sources={scene.sources}
             move={move}
+            onHold={director.onHold}
             onGesture={director.onGesture}
             onCameraChange={director.onCameraChange}
             onRest={director.onRest}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import type { LatLon } from '@/core/geo';
 import { useClock } from '@/core/time';
@@ -31,20 +31,25 @@ export function useAim(
 
   const isRunning = trainPlace !== null;
   const nearTo = selection.kind === 'nearby' ? user : undefined;
+  const visited = useRef<{ selection: Selection; nearTo?: LatLon }>(null);
   // New live data is no reason to turn, so the snapshot is read and not watched.
   useEffect(() => {
+    const last = visited.current;
+    visited.current = null;
     if (selection.kind === 'none') return director.leave();
     const state = timetables.getState();
     if (state.status !== 'ready') return;
-    director.visit(
-      aimFor(selection, {
-        snapshot: state.snapshot,
-        user: nearTo,
-        now: clock(),
-        camera: director.camera(),
-        frame: director.frame(),
-      })
-    );
+    const aim = aimFor(selection, {
+      snapshot: state.snapshot,
+      user: nearTo,
+      now: clock(),
+      camera: director.camera(),
+      frame: director.frame(),
+    });
+    visited.current = { selection, nearTo };
+    const isSame = last?.selection === selection && last.nearTo === nearTo;
+    if (isSame) director.revise(aim);
+    else director.visit(aim);
   }, [director, timetables, clock, selection, isReady, isRunning, nearTo]);
 
   useEffect(() => {

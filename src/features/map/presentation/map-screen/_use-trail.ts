@@ -25,6 +25,10 @@ const NO_QUERY = Object.fromEntries(
 
 export interface Trail {
   readonly selection: Selection;
+  /** Names the present step among all that there have been. */
+  readonly key: string;
+  /** Each step's query, up to the present one; none for another market's. */
+  readonly queries: readonly (Query | undefined)[];
   readonly open: (selection: Selection) => void;
   /** Opens something in the place of what is open, with no step for Back. */
   readonly swap: (selection: Selection) => void;
@@ -41,13 +45,21 @@ export function useTrail(): Trail {
   const { state, navigation } = Navigator.useContext();
   const { code } = useMarket();
   const setPreferences = useSetPreferences();
-  const { name, params } = state.routes[state.index]!;
+  const { key, name, params } = state.routes[state.index]!;
   const query = params as Query | undefined;
   const linked = MARKET_CODES.find((known) => known === query?.market);
   const isOurs = !query?.market || linked === code;
   const selection = useMemo(
     () => (query && isOurs ? fromQuery(query) : NOTHING),
     [query, isOurs]
+  );
+  const queries = useMemo(
+    () =>
+      state.routes.slice(0, state.index + 1).map((route) => {
+        const query = route.params as Query | undefined;
+        return (query?.market || code) === code ? query : undefined;
+      }),
+    [state, code]
   );
 
   const latest = useRef({ selection, state, navigation, name, setPreferences });
@@ -88,7 +100,7 @@ export function useTrail(): Trail {
   }, [close]);
 
   return useMemo(
-    () => ({ selection, open, swap, back, close }),
-    [selection, open, swap, back, close]
+    () => ({ selection, key, queries, open, swap, back, close }),
+    [selection, key, queries, open, swap, back, close]
   );
 }

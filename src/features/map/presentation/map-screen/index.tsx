@@ -1,6 +1,5 @@
 import { Navigator } from 'expo-router';
 import {
-  memo,
   type ReactNode,
   useDeferredValue,
   useEffect,
@@ -11,22 +10,21 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Sheet, type SheetCover, type SheetLevel } from '@/core/components';
+import { Sheet, type SheetCover } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { usePageTitle } from '@/core/shell';
-import { size, space } from '@/core/theme';
-import { TimetableNotices, useMarket } from '@/features/timetable';
+import { size } from '@/core/theme';
+import { useMarket } from '@/features/timetable';
 
 import type { Frame } from '../../domain/camera';
 import { createDirector, type Director } from '../../domain/director';
 import { prepareMapView } from '../map-view';
 import { Controls } from './_controls';
 import { LiveMap } from './_live-map';
+import { Notices } from './_notices';
 import { Panes } from './_panes';
+import { useSheetLevel } from './_use-sheet-level';
 import { useTrail } from './_use-trail';
-
-/** Past this share of the height, the sheet is being read and not the map. */
-const MOST_COVER = 0.65;
 
 /** The Map tab's layout: one map, under a stack of what has been opened. */
 export function MapScreen(): ReactNode {
@@ -48,18 +46,13 @@ function Stage(): ReactNode {
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [cover, setCover] = useState<SheetCover | null>(null);
-  const [level, setLevel] = useState<SheetLevel>('middle');
-
-  const [shown, setShown] = useState(selection);
-  if (shown !== selection) {
-    setShown(selection);
-    if (selection.kind !== 'none') setLevel('middle');
-  }
+  const [level, setLevel] = useSheetLevel(trail);
+  const [noticesHeight, setNoticesHeight] = useState(0);
 
   // A board is painted first, and then the sheet makes room for it.
   const isTall = useDeferredValue(selection.kind === 'station');
 
-  const top = insets.top + size.target;
+  const top = insets.top + Math.max(noticesHeight, size.target);
   const frame = useMemo(
     () =>
       area &&
@@ -67,8 +60,7 @@ function Stage(): ReactNode {
         width: area.width,
         height: area.height,
         top,
-        bottom: Math.min(cover.bottom, area.height * MOST_COVER),
-        left: cover.left,
+        ...cover,
       },
     [area, cover, top]
   );
@@ -94,10 +86,15 @@ function Stage(): ReactNode {
           onSelect={trail.open}
         />
       )}
-      <Notices top={insets.top + space.md} left={cover?.left ?? 0} />
+      <Notices
+        top={insets.top}
+        left={cover?.left ?? 0}
+        onHeightChange={setNoticesHeight}
+      />
       <Sheet
         level={level}
         tall={isTall}
+        headroom={noticesHeight}
         onLevelChange={setLevel}
         onCoverChange={setCover}
         floating={
@@ -116,17 +113,6 @@ function Stage(): ReactNode {
   );
 }
 
-const Notices = memo(function Notices(corner: {
-  readonly top: number;
-  readonly left: number;
-}): ReactNode {
-  return (
-    <View style={[styles.notices, corner]}>
-      <TimetableNotices positions floating />
-    </View>
-  );
-});
-
 /** Made once the screen has been measured, aimed at the market. */
 function useDirector(frame: Frame | null): Director | null {
   const { bounds } = useMarket();
@@ -140,12 +126,4 @@ function useDirector(frame: Frame | null): Director | null {
   return director;
 }
 
-const styles = StyleSheet.create({
-  stage: { flex: 1 },
-  notices: {
-    position: 'absolute',
-    right: 0,
-    paddingHorizontal: space.lg,
-    pointerEvents: 'box-none',
-  },
-});
+const styles = StyleSheet.create({ stage: { flex: 1 } });

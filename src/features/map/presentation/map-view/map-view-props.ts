@@ -34,11 +34,16 @@ export interface MapViewProps {
   /** Where the map starts; each new object is then carried out once. */
   readonly move: Move;
   readonly onCameraChange: (camera: Camera) => void;
+  /** In a browser, a move now would cancel the gesture that is about to begin. */
+  readonly onHold: (isHeld: boolean) => void;
   /** The user has begun to move the map; `onRest` follows. */
   readonly onGesture: () => void;
   readonly onRest: (camera: Camera) => void;
-  /** The place tapped, with the zoom; and the station whose name was hit. */
-  readonly onTap: (tap: Camera, namedStation?: string) => void;
+  /**
+   * The place tapped, with the zoom; and the station whose name was hit.
+   * Returns whether that opened something.
+   */
+  readonly onTap: (tap: Camera, namedStation?: string) => boolean;
   /** The dots are on screen, so heavier sources may follow. */
   readonly onDrawn: () => void;
   readonly onFailure: () => void;

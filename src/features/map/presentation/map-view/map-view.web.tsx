@@ -14,6 +14,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FIRST_LABEL_LAYER, type MapScheme } from '../../basemap';
 import type { Camera } from '../../domain/camera';
 import { ZOOM } from '../../domain/zooms';
+import { watchGestures, watchTaps } from './browser-input';
 import { layersFor, NAME_LAYERS } from './layers';
 import {
   isLineSource,
@@ -85,23 +86,13 @@ function createMap(
     }
   });
 
-  const at = ({ lat, lng } = map.getCenter()): Camera => ({
-    lat,
-    lon: lng,
-    zoom: map.getZoom(),
-  });
   const drawing = map.on('render', () => {
     if (!map.getSource('dots') || !map.isSourceLoaded('dots')) return;
     drawing.unsubscribe();
     props().onDrawn();
   });
-  map.on('movestart', (event) => event.originalEvent && props().onGesture());
-  map.on('move', () => props().onCameraChange(at()));
-  map.on('moveend', () => props().onRest(at()));
-  map.on('click', ({ lngLat, point }) => {
-    const [named] = map.queryRenderedFeatures(point, { layers: NAME_LAYERS });
-    props().onTap(at(lngLat), named?.properties.station);
-  });
+  watchGestures(map, props);
+  watchTaps(map, props);
   const { style } = map.getCanvas();
   map.on('mouseenter', PRESSABLE_LAYERS, () => (style.cursor = 'pointer'));
   map.on('mouseleave', PRESSABLE_LAYERS, () => (style.cursor = ''));

@@ -1,23 +1,27 @@
-import { memo, type ReactNode, useCallback } from 'react';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
 import { BoardPanel } from '@/features/board';
 import type { RunName } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
+import { fromQuery, type Query } from '../../../domain/selection';
 import type { Trail } from '../_use-trail';
 import { Choice } from './_choice';
 import { Nearby } from './_nearby';
 
-interface Props {
-  readonly trail: Trail;
+interface Props extends Pick<Trail, 'open' | 'swap' | 'back'> {
+  readonly query: Query;
   readonly onOpenRun: (run: RunName) => void;
 }
 
 export const Opened = memo(function Opened({
-  trail,
+  query,
+  open,
+  swap,
+  back,
   onOpenRun,
 }: Props): ReactNode {
-  const { selection, open, swap, back } = trail;
+  const selection = useMemo(() => fromQuery(query), [query]);
   const openStation = useCallback(
     (id: string) => open({ kind: 'station', id }),
     [open]

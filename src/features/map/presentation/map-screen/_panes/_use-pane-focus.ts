@@ -1,14 +1,18 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
-import type { Selection } from '../../../domain/selection';
-
-/** Takes a screen reader to what was opened, as the row that it was on is gone. */
-export function usePaneFocus(selection: Selection): RefObject<View | null> {
+/** Takes a screen reader to a pane that appears, as the row that it was on is gone. */
+export function usePaneFocus(
+  isShown: boolean,
+  autoFocus: boolean
+): RefObject<View | null> {
   const pane = useRef<View>(null);
+  const takesFocus = useRef(autoFocus);
   useEffect(() => {
-    if (!pane.current) return;
-    AccessibilityInfo.sendAccessibilityEvent(pane.current, 'focus');
-  }, [selection]);
+    if (!isShown) takesFocus.current = true;
+    else if (takesFocus.current && pane.current) {
+      AccessibilityInfo.sendAccessibilityEvent(pane.current, 'focus');
+    }
+  }, [isShown]);
   return pane;
 }

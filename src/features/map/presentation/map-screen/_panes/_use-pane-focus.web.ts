@@ -1,21 +1,23 @@
 import { type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
-import type { Selection } from '../../../domain/selection';
-
 const IN_PLACE = { preventScroll: true };
 
-/** Takes the focus to what was opened, and back to the row that opened it. */
-export function usePaneFocus(selection: Selection): RefObject<View | null> {
-  const pane = useRef<View>(null);
-  const opener = useRef<HTMLElement | null>(null);
-  const isOpen = selection.kind !== 'none';
+/** Takes the focus to a pane that appears, and on return to the row that had it. */
+export function usePaneFocus(
+  isShown: boolean,
+  autoFocus: boolean
+): RefObject<View | null> {
+  const pane = useRef<View & HTMLElement>(null);
+  const returnTo = useRef<HTMLElement | null>(null);
   useLayoutEffect(() => {
-    if (isOpen) opener.current = document.activeElement as HTMLElement | null;
-  }, [isOpen]);
+    if (isShown) return;
+    const focused = document.activeElement as HTMLElement | null;
+    returnTo.current = pane.current?.contains(focused) ? focused : pane.current;
+  }, [isShown]);
   useEffect(() => {
-    const opened = pane.current as HTMLElement | null;
-    (opened ?? opener.current)?.focus(IN_PLACE);
-  }, [selection]);
+    if (!isShown) return;
+    (returnTo.current ?? (autoFocus ? pane.current : null))?.focus(IN_PLACE);
+  }, [isShown, autoFocus]);
   return pane;
 }

@@ -1,21 +1,16 @@
-import {
-  Activity,
-  memo,
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useState,
-} from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/core/theme';
 import { TimetableGate } from '@/features/timetable';
 import type { RunName } from '@/features/timetable/domain';
 
 import type { Trail } from '../_use-trail';
 import { Opened } from './_opened';
+import { Pane } from './_pane';
 import { RunningTrains } from './_running-trains';
-import { usePaneFocus } from './_use-pane-focus';
+
+/** Steps further back than this are let go, and open afresh. */
+const KEPT_STEPS = 6;
 
 /** The sheet's content: what is open, or else the running trains. */
 export const Panes = memo(function Panes({
@@ -23,11 +18,9 @@ export const Panes = memo(function Panes({
 }: {
   readonly trail: Trail;
 }): ReactNode {
-  const { selection, open } = trail;
+  const { selection, queries, open, swap, back } = trail;
   const isOpen = selection.kind !== 'none';
-  // Putting the list to rest takes longer than showing what was opened.
-  const isListResting = useDeferredValue(isOpen) && isOpen;
-  const pane = usePaneFocus(selection);
+  const last = queries.length - 1;
   // A link that opens a train need not wait for a list that it hides.
   const [hasList, setHasList] = useState(!isOpen);
   if (!isOpen && !hasList) setHasList(true);
@@ -40,24 +33,30 @@ export const Panes = memo(function Panes({
 
   return (
     <TimetableGate>
-      {hasList && (
-        // Hidden, it stops ticking and keeps its place for the way back.
-        <Activity mode={isListResting ? 'hidden' : 'visible'}>
-          <View style={[styles.pane, isOpen && styles.gone]}>
+      <View style={styles.panes}>
+        {hasList && (
+          <Pane isShown={!isOpen}>
             <RunningTrains onOpenRun={openRun} onLocated={openNearby} />
-          </View>
-        </Activity>
-      )}
-      {isOpen && (
-        <View ref={pane} collapsable={false} tabIndex={-1} style={styles.pane}>
-          <Opened trail={trail} onOpenRun={openRun} />
-        </View>
-      )}
+          </Pane>
+        )}
+        {queries.map(
+          (query, step) =>
+            query &&
+            last - step < KEPT_STEPS && (
+              <Pane key={step} autoFocus isShown={isOpen && step === last}>
+                <Opened
+                  query={query}
+                  open={open}
+                  swap={swap}
+                  back={back}
+                  onOpenRun={openRun}
+                />
+              </Pane>
+            )
+        )}
+      </View>
     </TimetableGate>
   );
 });
 
-const styles = StyleSheet.create({
-  pane: { flex: 1, gap: space.md },
-  gone: { display: 'none' },
-});
+const styles = StyleSheet.create({ panes: { flex: 1 } });

@@ -1,0 +1,43 @@
+import { useCallback, useState } from 'react';
+
+import type { SheetLevel } from '@/core/components';
+
+import { type Selection, toQuery } from '../../domain/selection';
+import type { Trail } from './_use-trail';
+
+interface Step {
+  readonly id: string;
+  readonly selection: Selection;
+  readonly level: SheetLevel;
+}
+
+const isOtherDay = (from: Selection, to: Selection): boolean =>
+  from.kind === 'train' &&
+  to.kind === 'train' &&
+  from.name.trainId === to.name.trainId &&
+  from.name.serviceDate !== to.name.serviceDate;
+
+/** Only what is newly opened moves the sheet, to share the screen with the map. */
+const firstLevel = (from: Step, to: Selection): SheetLevel =>
+  to.kind === 'none' || isOtherDay(from.selection, to) ? from.level : 'middle';
+
+/** The sheet's height, which each step keeps for the way back. */
+export function useSheetLevel({
+  key,
+  selection,
+}: Trail): [SheetLevel, (level: SheetLevel) => void] {
+  // A link can give a step that is already there another query.
+  const id = JSON.stringify([key, toQuery(selection)]);
+  const [step, setStep] = useState<Step>({ id, selection, level: 'middle' });
+  const [left, setLeft] = useState<Readonly<Record<string, SheetLevel>>>({});
+  if (step.id !== id) {
+    setLeft({ ...left, [step.id]: step.level });
+    setStep({ id, selection, level: left[id] ?? firstLevel(step, selection) });
+  }
+  const setLevel = useCallback(
+    (level: SheetLevel) =>
+      setStep((now) => (now.level === level ? now : { ...now, level })),
+    []
+  );
+  return [step.level, setLevel];
+}
