@@ -6,6 +6,7 @@ import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 import { createHttpGet } from '@/core/http/axios-get';
 import { MARKETS } from '@/features/timetable/domain';
 import { SAMPLE_FEED_ID } from '@/features/timetable/domain/import/import-request';
+import { failedFeedsOf } from '@/features/timetable/domain/supply/failed-feeds';
 import { createLocalLock } from '@/features/timetable/domain/supply/file-store';
 import { createTimetableLibrary } from '@/features/timetable/domain/supply/library';
 import { packLines } from '@/features/timetable/domain/track/rail-lines';
@@ -99,3 +100,40 @@ export const quietJob = (job = {}) => ({
   confirm: async () => true,
   ...job,
 });
+
+export const UNREADABLE = buildFeed({
+  trips: [{ calls: 'A 11:00, B 13:00' }],
+  tables: { 'stops.txt': null },
+});
+
+/** A feed far from that of `feedNamed`, known by the name of its station X. */
+export const secondFeed = (name: string) =>
+  buildFeed({
+    stops: { X: { km: 500, name }, Y: { km: 510 } },
+    trips: [{ number: '9', calls: 'X 10:00, Y 10:10' }],
+  });
+
+/** Portugal, with its two feeds at `<url>/cp` and `<url>/fertagus`. */
+export const marketAt = (url: string) => ({
+  ...MARKETS.PT,
+  feeds: MARKETS.PT.feeds.map((feed) => ({
+    ...feed,
+    urls: [`${url}/${feed.id}`],
+  })),
+});
+
+/** Of an update of that market: its stations A and X and failed feeds, or why it failed. */
+export const outcomeOf = (result) =>
+  result.match(
+    ({ held }) => ({
+      stations: Object.fromEntries(
+        held
+          .at(-1)
+          .timetable.servedStations()
+          .filter(({ id }) => /[AX]$/.test(id))
+          .map(({ id, name }) => [id, name])
+      ),
+      ...failedFeedsOf(MARKETS.PT, held.at(-1).entry),
+    }),
+    ({ code }) => code
+  );

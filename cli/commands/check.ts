@@ -22,7 +22,7 @@ export async function check(options: QueryOptions): Promise<void> {
   const summary = {
     stations: timetable.servedStations().length,
     trains: timetable.trainCount,
-    firstDay: formatDay(timetable.firstDay),
+    firstDay: formatDay(timetable.firstFullDay),
     lastDay: formatDay(timetable.lastDay),
     skipped,
     hops,

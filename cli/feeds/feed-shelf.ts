@@ -12,16 +12,23 @@ import { createHttpGet } from '@/core/http/axios-get';
 import type { HttpGet } from '@/core/http/http';
 import type { FeedFailure } from '@/features/timetable/domain/feed-failure';
 import { FeedRefusal } from '@/features/timetable/domain/feed-failure';
+import type { FeedNotes } from '@/features/timetable/domain/feed-notes';
+import { readSchedule } from '@/features/timetable/domain/import';
 import type {
   FeedSource,
   LiveSource,
   Market,
 } from '@/features/timetable/domain/markets/market';
-import type { FeedDownload } from '@/features/timetable/domain/supply/download-feed';
+import type {
+  Edition,
+  FeedDownload,
+} from '@/features/timetable/domain/supply/download-feed';
 import { downloadFeed } from '@/features/timetable/domain/supply/download-feed';
 import { downloadLive } from '@/features/timetable/domain/supply/download-live';
 import { toFailure } from '@/features/timetable/domain/supply/to-failure';
+import { tryEachFeed } from '@/features/timetable/domain/supply/try-each-feed';
 
+import { importZips } from './import-zips';
 import { replaceFile } from './replace-file';
 
 /** Under a day, so that the app's daily refresh always finds news. */
@@ -50,6 +57,24 @@ export interface ShelvedZip {
   readonly path: string;
 }
 
+/** A market's zips in the order of its feeds. */
+export interface MarketZips {
+  /** A feed that failed is here as its last good copy, if there is one. */
+  readonly zips: readonly ShelvedZip[];
+  /** By feed id. */
+  readonly failures: ReadonlyMap<string, FeedFailure>;
+}
+
+/** Sorts the feeds that failed into those with a copy and those without. */
+export function notesOn({ zips, failures }: MarketZips): FeedNotes {
+  const hasZip = (id: string): boolean => zips.some((zip) => zip.id === id);
+  const failed = [...failures.keys()];
+  return {
+    missingFeeds: failed.filter((id) => !hasZip(id)),
+    outdatedFeeds: failed.filter(hasZip),
+  };
+}
+
 export type FetchOptions = Pick<
   FeedDownload,
   'signal' | 'onProgress' | 'consent'
@@ -59,12 +84,12 @@ export type FetchOptions = Pick<
 export interface FeedShelf {
   /** Where files made from the zips may be kept. */
   readonly cacheDir: string;
-  /** The market's zips in the order of its feeds, brought up to date. */
+  /** Brings the market's zips up to date. Fails only if all its feeds do. */
   readonly fetchZips: (
     market: Market,
     options?: FetchOptions
-  ) => ResultAsync<ShelvedZip[], FeedFailure>;
-  /** The zips as last fetched, or null if one is missing. */
+  ) => ResultAsync<MarketZips, FeedFailure>;
+  /** The zips as last fetched, or null if there are none. */
   readonly keptZips: (market: Market) => ShelvedZip[] | null;
   /** The path of the market's live data, no older than its quota demands. */
   readonly fetchLive: (market: Market) => ResultAsync<string, FeedFailure>;
@@ -90,7 +115,10 @@ export function folderShelf(folder: string, cacheDir: string): FeedShelf {
   return {
     cacheDir,
     fetchZips: ({ code }) =>
-      find(`${code}.zip`).map((path) => [{ id: code, path }]),
+      find(`${code}.zip`).map((path) => ({
+        zips: [{ id: code, path }],
+        failures: new Map(),
+      })),
     keptZips: ({ code }) =>
       ifPresent([{ id: code, path: join(folder, `${code}.zip`) }]),
     fetchLive: ({ code }) => find(`${code}.pb`),
@@ -106,29 +134,48 @@ export function publisherShelf(
     id,
     path: join(cacheDir, `${code}.${id}.zip`),
   });
+  const keptZips: FeedShelf['keptZips'] = (market) =>
+    ifPresent(market.feeds.map((source) => zipOf(market, source)));
   const isWithin = (seconds: number, since: number): boolean =>
     Math.abs(clock() - since) < seconds;
 
+  /** By path, the edition that the import refused, so that it is fetched once. */
+  const refused = new Map<string, { edition: Edition; error: unknown }>();
+
   async function refreshZip(
-    path: string,
+    market: Market,
     source: FeedSource,
     options: FetchOptions
   ): Promise<void> {
+    const { path } = zipOf(market, source);
     const note = existsSync(path) ? await readNote(path) : null;
     if (note && isWithin(FRESH_SEC, note.checkedAt)) return;
     const known = note?.edition ?? null;
-    const edition = await replaceFile(path, (file) =>
-      downloadFeed({
+    const edition = await replaceFile(path, async (file, draft) => {
+      const refusal = refused.get(path);
+      const fetched = await downloadFeed({
         ...options,
         get,
         source,
-        known,
+        known: refusal?.edition ?? known,
         sink: {
           begin: () => file.truncate(0),
           write: (piece) => file.appendFile(piece),
         },
-      })
-    );
+      });
+      if (!fetched && refusal) throw refusal.error;
+      refused.delete(path);
+      // Only a download that would replace another is worth the wait.
+      if (fetched && existsSync(path)) {
+        await importZips(readSchedule, [{ id: source.id, path: draft }], {
+          market: market.code,
+        }).catch((error: unknown) => {
+          refused.set(path, { edition: fetched, error });
+          throw error;
+        });
+      }
+      return fetched;
+    });
     const next: Note = {
       version: NOTE_VERSION,
       checkedAt: clock(),
@@ -159,13 +206,12 @@ export function publisherShelf(
   return {
     cacheDir,
     fetchZips: ResultAsync.fromThrowable(async (market, options = {}) => {
-      for (const source of market.feeds) {
-        await refreshZip(zipOf(market, source).path, source, options);
-      }
-      return market.feeds.map((source) => zipOf(market, source));
+      const failures = await tryEachFeed(market.feeds, (source) =>
+        refreshZip(market, source, options)
+      );
+      return { zips: keptZips(market)!, failures };
     }, toFailure),
-    keptZips: (market) =>
-      ifPresent(market.feeds.map((source) => zipOf(market, source))),
+    keptZips,
     fetchLive: ResultAsync.fromThrowable(async ({ code, realtime }) => {
       if (!realtime)
         throw new FeedRefusal('refused', `${code} has no realtime`);
@@ -176,8 +222,10 @@ export function publisherShelf(
   };
 }
 
-const ifPresent = (zips: ShelvedZip[]): ShelvedZip[] | null =>
-  zips.every(({ path }) => existsSync(path)) ? zips : null;
+function ifPresent(zips: ShelvedZip[]): ShelvedZip[] | null {
+  const present = zips.filter(({ path }) => existsSync(path));
+  return present.length > 0 ? present : null;
+}
 
 /** A note that cannot be read only costs a download. */
 function readNote(zipPath: string): Promise<Note | null> {

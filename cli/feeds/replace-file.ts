@@ -30,7 +30,7 @@ async function removeOrphans(path: string): Promise<void> {
  */
 export async function replaceFile<T>(
   path: string,
-  fill: (file: FileHandle) => Promise<T>
+  fill: (file: FileHandle, draft: string) => Promise<T>
 ): Promise<T> {
   await mkdir(dirname(path), { recursive: true });
   await removeOrphans(path);
@@ -40,7 +40,7 @@ export async function replaceFile<T>(
     // Made on this thread, or it could appear after a signal has removed it.
     writeFileSync(draft, '', { flag: 'wx' });
     const file = await open(draft, constants.O_WRONLY | constants.O_APPEND);
-    const result = await fill(file).finally(() => file.close());
+    const result = await fill(file, draft).finally(() => file.close());
     if (result !== null) await rename(draft, path);
     return result;
   } finally {

@@ -119,7 +119,7 @@ export function requireStation(timetable: Timetable, id: string): Station {
 export function whyEmpty({ snapshot, now }: Query, usual: string): string {
   const { timetable } = snapshot;
   return {
-    notStarted: `The timetable starts on ${formatDay(timetable.firstDay)}.`,
+    notStarted: `The timetable starts on ${formatDay(timetable.firstFullDay)}.`,
     current: usual,
     ended: `The timetable ended on ${formatDay(timetable.lastDay)}.`,
   }[coverageAt(timetable, now)];

@@ -15,17 +15,20 @@ import { DAY } from '@/core/clock';
 import { createHttpGet } from '@/core/http/axios-get';
 import { MARKETS } from '@/features/timetable/domain';
 
-import { buildFeed } from '../../test/feed-builder';
 import { file, hangUp, setUpPublisher, status } from '../../test/publisher';
 import {
   feedNamed,
   launchLibrary,
+  marketAt,
   memoryFiles,
   nameOf,
   NOW,
+  outcomeOf,
   padded,
   quietJob,
   SAMPLE,
+  secondFeed,
+  UNREADABLE,
 } from '../../test/supply-rig';
 import { folderShelf, publisherShelf } from '../feeds/feed-shelf';
 import { addStandIn } from './stand-in';
@@ -67,7 +70,7 @@ const fromPublishers = () =>
 function start({ shelf = fromPublishers(), ids = ['a'], sample = null } = {}) {
   const server = createWebServer(join(folder, 'web'));
   addStandIn(server, {
-    markets: [marketOf('US'), marketOf('FI', ids)],
+    markets: [marketOf('US'), marketOf('FI', ids), marketAt(publisher.url)],
     shelf,
     sample: Promise.resolve(sample),
     log: () => undefined,
@@ -180,15 +183,41 @@ describe('the stand-in', () => {
   });
 
   test('gives several feeds as one zip that the app reads', async () => {
-    const second = buildFeed({
-      stops: { X: { km: 500 }, Y: { km: 510 } },
-      trips: [{ number: '9', calls: 'X 10:00, Y 10:10' }],
-    });
-    publisher.routes = { '/a': file(OLD), '/b': file(second) };
+    publisher.routes = { '/a': file(OLD), '/b': file(secondFeed('X')) };
     const app = await appOf(start({ ids: ['a', 'b'] }));
     expect(await app.update()).toBeNull();
     expect((await app.timetable()).servedStations()).toHaveLength(4);
   });
+
+  test.each([
+    ['unreachable', hangUp],
+    ['refused by the import', file(UNREADABLE)],
+  ])(
+    'serves the other feeds, and the last good copy of one that is %s',
+    async (_, failing) => {
+      const feedBase = `${await start().origin}/feeds`;
+      async function newcomerGets(cp, name) {
+        now += DAY;
+        publisher.routes = { '/cp': cp, '/fertagus': file(secondFeed(name)) };
+        const library = launchLibrary({ files: memoryFiles(), feedBase });
+        return outcomeOf(await library.supplyOf('PT').update(quietJob()));
+      }
+      expect(await newcomerGets(failing, 'One')).toEqual({
+        stations: { 'fertagus:X': 'One' },
+        missing: ['CP'],
+        outdated: [],
+      });
+      await newcomerGets(file(OLD), 'One');
+      for (const name of ['Two', 'Three']) {
+        expect(await newcomerGets(failing, name)).toEqual({
+          stations: { A: 'Old', 'fertagus:X': name },
+          missing: [],
+          outdated: ['CP'],
+        });
+      }
+      expect((await newcomerGets(file(OLD), 'Three')).outdated).toEqual([]);
+    }
+  );
 
   test('starts a large download only when the app’s user agrees', async () => {
     const large = padded(OLD, 50_000_001);

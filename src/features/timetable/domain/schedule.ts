@@ -1,4 +1,5 @@
 import type { Day } from './days';
+import type { FeedNotes } from './feed-notes';
 import type { HopCounts, Track } from './track/track';
 
 /** Bits of a call's flags. A passing point has the first two. */
@@ -105,7 +106,7 @@ export type MisplacedStop = Pick<
   'id' | 'name' | 'lat' | 'lon'
 >;
 
-export interface FeedReport {
+export interface FeedReport extends FeedNotes {
   /** Rows left out, by reason. */
   readonly skipped: Readonly<Record<string, number>>;
   readonly hops: HopCounts;

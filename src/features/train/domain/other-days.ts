@@ -89,7 +89,7 @@ export function wordRunningDays(
 ): string | null {
   const { t } = locale;
   const last = Math.min(run.day + SAMPLE_DAYS - 1, timetable.lastDay);
-  const first = Math.max(last - SAMPLE_DAYS + 1, timetable.firstDay);
+  const first = Math.max(last - SAMPLE_DAYS + 1, timetable.firstFullDay);
   const weeks = Math.floor((last - first + 1) / 7);
   if (weeks === 0) return null;
 

@@ -17,9 +17,9 @@ interface Props {
 
 export function GapNotice({ gap, kind, onNow, children }: Props): ReactNode {
   const { t, format } = useLocale();
-  const { firstDay, lastDay } = useSnapshot().timetable;
+  const { firstFullDay, lastDay } = useSnapshot().timetable;
   const date = format.dateWithYear(
-    (gap === 'before' ? firstDay : lastDay) * DAY
+    (gap === 'before' ? firstFullDay : lastDay) * DAY
   );
   return (
     <EmptyState

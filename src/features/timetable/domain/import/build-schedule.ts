@@ -1,6 +1,4 @@
-import { FeedRefusal } from '../feed-failure';
-import { MARKETS } from '../markets/markets';
-import { PLAIN_PROFILE, PROFILES } from '../markets/profiles';
+import { PROFILES } from '../markets/profiles';
 import { CORRECTIONS, type Schedule } from '../schedule';
 import { layTrack } from '../track/lay-track';
 import { correctClockChanges } from './amtrak-clock-changes';
@@ -8,7 +6,7 @@ import { correctAmtrak } from './amtrak-corrections';
 import { assemble, type TrackLayer } from './assemble';
 import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
-import { visitFeeds } from './files/find-feeds';
+import { feedStartsOf, keepEarlierRuns } from './earlier-runs';
 import { portableUnpacker } from './files/unpacker';
 import type { ImportRequest } from './import-request';
 import { joinStations } from './join-stations';
@@ -16,49 +14,8 @@ import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';
 import { moveMisplacedStops } from './misplaced-stops';
 import { compareText } from './paced';
-import { type Feed, readFeed } from './read-feed';
+import { noTrains, readMarket } from './read-market';
 import type { Reading } from './reading';
-
-interface SourcedFeed extends Feed {
-  readonly prefix: string;
-}
-
-/** Every feed in the files, with the market's first source first. */
-async function readFeeds(
-  { files, market }: ImportRequest,
-  reading: Reading
-): Promise<SourcedFeed[]> {
-  const profile = market ? PROFILES[market] : PLAIN_PROFILE;
-  const sourceIds = market ? MARKETS[market].feeds.map(({ id }) => id) : [];
-  const feeds: (Feed & { source: string })[] = [];
-  for (const file of files) {
-    await visitFeeds(file.bytes, {
-      reading,
-      ignoredZips: profile.ignoredZips,
-      visit: async (tables, trail) => {
-        const path = [file.id, ...trail];
-        const source =
-          path.find((part) => sourceIds.includes(part)) ??
-          (market ? file.id : (trail[0] ?? file.id));
-        const feed = await readFeed(tables, path.join('/'), profile);
-        feeds.push({ ...feed, source });
-      },
-    });
-  }
-  feeds.sort(
-    (a, b) => sourceIds.indexOf(a.source) - sourceIds.indexOf(b.source)
-  );
-  return feeds.map((feed) => ({
-    ...feed,
-    prefix: feed.source === feeds[0]!.source ? '' : `${feed.source}:`,
-  }));
-}
-
-function noTrains(skipped: ReadonlyMap<string, number>): FeedRefusal {
-  const [worst] = [...skipped].sort((a, b) => b[1] - a[1]);
-  const hint = worst ? ` (${worst[1]} rows skipped for ${worst[0]})` : '';
-  return new FeedRefusal('noTrains', `the feed has no trains${hint}`);
-}
 
 /** The steps of an import, in order. Throws a `FeedRefusal`. */
 export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
@@ -74,12 +31,13 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
       onProgress?.('reading', Math.min(1, (bytesRead += bytes) / totalBytes)),
   };
 
-  const feeds = await readFeeds(request, reading);
+  const { feeds, notes } = await readMarket(request, reading);
   const { firstDay, byFeed } = await dateTrips(feeds, pacer);
   await joinStations(
     byFeed.map((trips, i) => ({ prefix: feeds[i]!.prefix, trips })),
     pacer
   );
+  const feedStarts = await feedStartsOf(byFeed, firstDay, pacer);
   const published = byFeed.flat();
   if (published.length === 0) throw noTrains(skipped);
   const { profile, mirror, isSample } = feeds[0]!;
@@ -110,9 +68,10 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
     ? { ...assembled, trips: await correctClockChanges(assembled, pacer) }
     : assembled;
   onProgress?.('track', 1);
-  return {
+  const own: Schedule = {
     ...schedule,
     report: {
+      ...notes,
       skipped: Object.fromEntries(
         [...skipped].sort((a, b) => compareText(a[0], b[0]))
       ),
@@ -125,4 +84,5 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
       isSample: feeds.some((feed) => feed.isSample),
     },
   };
+  return keepEarlierRuns(own, feedStarts, request);
 }

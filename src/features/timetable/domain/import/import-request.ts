@@ -1,6 +1,7 @@
 import type { Pacer } from '@/core/pacer';
 
 import type { MarketCode } from '../markets/market';
+import type { Timetable } from '../packed/timetable';
 import type { RailLoader } from '../track/track-request';
 import type { Unpacker } from './files/unpacker';
 
@@ -16,6 +17,25 @@ export interface FeedFile {
   readonly bytes: ByteSource;
 }
 
+/** Lets a market of several feeds be read although some of them fail. */
+export interface Fallback {
+  /** Ids of the feeds that could not be downloaded, and so have no file. */
+  readonly absent?: readonly string[];
+  /** Earlier downloads, newest first, to take a feed's last good copy from. */
+  readonly files?: readonly FeedFile[];
+  readonly onUse?: (file: FeedFile) => void;
+  readonly onRefusal?: (id: string, cause: string) => void;
+}
+
+/** What an update replaces. Its runs that are under way are kept. */
+export interface Replaced {
+  readonly now: number;
+  /** The timetable that would be in force without the update. */
+  readonly timetableAt: (instant: number) => Timetable | undefined;
+  /** Gets the kept runs, if there are any, as the pieces of a mirror zip. */
+  readonly onKept?: (zip: Iterable<Uint8Array>) => void;
+}
+
 export type ImportStage = 'reading' | 'track' | 'packing';
 
 export interface ImportRequest {
@@ -28,6 +48,8 @@ export interface ImportRequest {
   readonly market: MarketCode | null;
   readonly loadRail: RailLoader;
   readonly pacer: Pacer;
+  readonly fallback?: Fallback;
+  readonly replaces?: Replaced;
   /** A faster one than the portable, where the platform has it. */
   readonly unpacker?: Unpacker;
   /** `share` runs from 0 to 1 within each stage. */

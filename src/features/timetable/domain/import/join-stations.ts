@@ -117,6 +117,9 @@ export async function joinStations(
       const twin = twinOf(known, earlier);
       if (twin) {
         twins.set(station, twin);
+        // The id that it has while the twin's feed is missing finds it too.
+        if (prefix)
+          station.stops = [...station.stops, { id: prefix + id, platform: '' }];
       } else {
         station.id = prefix + id;
         while (takenIds.has(station.id)) station.id += '+';

@@ -29,6 +29,8 @@ type Headers = Readonly<Record<string, string>>;
 export interface FeedSource {
   /** Unique in its market, and safe in a file name. */
   readonly id: string;
+  /** Tells it from the market's other feeds, where the credit does not. */
+  readonly name?: string;
   /** The address, then fallbacks to try in turn. */
   readonly urls: readonly string[];
   readonly headers?: Headers;

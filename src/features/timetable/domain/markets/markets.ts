@@ -16,24 +16,27 @@ const OVAPI_HEADERS = { 'User-Agent': CLIENT };
 const PFAEDLED =
   'https://github.com/catenarytransit/pfaedled-gtfs-actions/releases/download/latest';
 
-const gtfsDe = (id: string): FeedSource => ({
+const gtfsDe = (id: string, name: string): FeedSource => ({
   id,
+  name,
   urls: [`https://download.gtfs.de/germany/${id}_free/latest.zip`],
   credit: 'gtfs.de, with data from DELFI e.V.',
   licence: CC_BY,
   homepage: 'https://gtfs.de',
 });
 
-const renfe = (id: string, path: string): FeedSource => ({
+const renfe = (id: string, name: string, path: string): FeedSource => ({
   id,
+  name,
   urls: [`https://ssl.renfe.com/${path}`],
   credit: 'Renfe',
   licence: CC_BY,
   homepage: 'https://data.renfe.com',
 });
 
-const entur = (id: string): FeedSource => ({
+const entur = (id: string, name: string): FeedSource => ({
   id,
+  name,
   urls: [
     `https://storage.googleapis.com/marduk-production/outbound/gtfs/rb_${id}-aggregated-gtfs.zip`,
   ],
@@ -128,7 +131,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     defaultTz: 'Europe/Berlin',
     bounds: [5.9, 47.3, 15, 55],
     distanceTracking: true,
-    feeds: [gtfsDe('fv'), gtfsDe('rv')],
+    feeds: [gtfsDe('fv', 'ICE/IC/EC'), gtfsDe('rv', 'RE/RB/S-Bahn')],
     realtime: null,
   },
   NL: {
@@ -185,8 +188,16 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     bounds: [-9.3, 36, 3.3, 43.8],
     distanceTracking: true,
     feeds: [
-      renfe('long-distance', 'gtransit/Fichero_AV_LD/google_transit.zip'),
-      renfe('cercanias', 'ftransit/Fichero_CER_FOMENTO/fomento_transit.zip'),
+      renfe(
+        'long-distance',
+        'Renfe AVE/LD/MD',
+        'gtransit/Fichero_AV_LD/google_transit.zip'
+      ),
+      renfe(
+        'cercanias',
+        'Renfe Cercanías',
+        'ftransit/Fichero_CER_FOMENTO/fomento_transit.zip'
+      ),
     ],
     realtime: {
       urls: [
@@ -283,7 +294,12 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     defaultTz: 'Europe/Oslo',
     bounds: [4.9, 57.9, 18.2, 68.6],
     distanceTracking: true,
-    feeds: ['vyg', 'sjn', 'goa', 'flt'].map(entur),
+    feeds: [
+      entur('vyg', 'Vy'),
+      entur('sjn', 'SJ Norge'),
+      entur('goa', 'Go-Ahead'),
+      entur('flt', 'Flytoget'),
+    ],
     realtime: {
       urls: ['VYG', 'BNR', 'GOA', 'FLT'].map(
         (source) =>
@@ -319,6 +335,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     feeds: [
       {
         id: 'trenitalia',
+        name: 'Trenitalia',
         urls: [
           'https://raw.githubusercontent.com/deryclem/trenitalia-gtfs/main/gtfs-trenitalia.zip',
           `${PFAEDLED}/trenitalia_gtfs.zip`,
@@ -329,6 +346,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       },
       {
         id: 'trenord',
+        name: 'Trenord',
         urls: [
           'https://www.dati.lombardia.it/download/3z4k-mxz9/application%2Fzip',
         ],
@@ -338,6 +356,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       },
       {
         id: 'italo',
+        name: 'Italo',
         urls: [
           'https://raw.githubusercontent.com/deryclem/italo-gtfs/main/gtfs-italo.zip',
         ],
@@ -400,6 +419,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     feeds: [
       {
         id: 'cp',
+        name: 'CP',
         urls: ['https://publico.cp.pt/gtfs/gtfs.zip'],
         credit: 'CP - Comboios de Portugal',
         licence: null,
@@ -444,6 +464,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
     feeds: [
       {
         id: 'qld',
+        name: 'Translink',
         urls: ['https://gtfsrt.api.translink.com.au/GTFS/SEQ_GTFS.zip'],
         credit: 'Translink, Queensland Government',
         licence: CC_BY,
@@ -451,6 +472,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       },
       {
         id: 'vic',
+        name: 'Transport Victoria',
         urls: [
           'https://opendata.transport.vic.gov.au/dataset/3f4e292e-7f8a-4ffe-831f-1953be0fe448/resource/fb152201-859f-4882-9206-b768060b50ad/download/gtfs.zip',
         ],

@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate, type ZipPassThrough } from 'fflate';
 import Papa from 'papaparse';
 
 import { escapeCell } from './escape-cell';
@@ -31,7 +31,8 @@ function* csvPieces(table: Table): Generator<Uint8Array> {
 
 /** A zip of the files, in pieces, so that no table is ever whole in memory. */
 export function* zipPieces(
-  files: Readonly<Record<string, Table | Uint8Array>>
+  files: Readonly<Record<string, Table | Uint8Array>>,
+  Member: new (name: string) => ZipDeflate | ZipPassThrough = ZipDeflate
 ): Generator<Uint8Array> {
   const ready: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
@@ -39,7 +40,7 @@ export function* zipPieces(
     ready.push(piece);
   });
   for (const [name, content] of Object.entries(files)) {
-    const member = new ZipDeflate(name);
+    const member = new Member(name);
     member.mtime = MODIFIED;
     zip.add(member);
     const isBinary = ArrayBuffer.isView(content);

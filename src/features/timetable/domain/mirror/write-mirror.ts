@@ -1,3 +1,6 @@
+import { ZipPassThrough } from 'fflate';
+
+import { noteFiles } from '../feed-notes';
 import { ListPool, remember } from '../import/collections';
 import { SAMPLE_FEED_ID } from '../import/import-request';
 import type { Market } from '../markets/market';
@@ -155,11 +158,10 @@ function writable(trip: ScheduleTrip): ScheduleTrip {
   return { ...trip, times, corrections };
 }
 
-/** The pieces of a GTFS zip from which the import reads the same schedule. */
-export function writeMirror(
+function mirrorFiles(
   published: Schedule,
   market: Market
-): Iterable<Uint8Array> {
+): Record<string, Table | Uint8Array> {
   const schedule = inOneZone({
     ...published,
     trips: published.trips.map(writable),
@@ -167,10 +169,27 @@ export function writeMirror(
   const unique = uniqueIds();
   const tripIds = schedule.trips.map((trip) => unique(trip.sourceIds[0]!));
   const stops = stopTables(schedule);
-  return zipPieces({
+  return {
     ...creditTables(schedule, market),
+    ...noteFiles(schedule.report),
     ...stops.tables,
     ...tripFiles(schedule, tripIds),
     'stop_times.txt': callRows(schedule, tripIds, stops),
-  });
+  };
+}
+
+/** The pieces of a GTFS zip from which the import reads the same schedule. */
+export const writeMirror = (
+  schedule: Schedule,
+  market: Market
+): Iterable<Uint8Array> => zipPieces(mirrorFiles(schedule, market));
+
+/** For the import alone, which needs neither shapes.txt nor compression. */
+export function writeQuickMirror(
+  schedule: Schedule,
+  market: Market
+): Iterable<Uint8Array> {
+  const files = mirrorFiles(schedule, market);
+  delete files['shapes.txt'];
+  return zipPieces(files, ZipPassThrough);
 }

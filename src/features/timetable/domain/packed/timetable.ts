@@ -167,9 +167,14 @@ export class Timetable {
     ];
   }
 
-  /** When the first service date begins. */
+  /** Days before this have only the runs kept from an older timetable. */
+  get firstFullDay(): Day {
+    return this.firstDay + (this.report.earlierDays ?? 0);
+  }
+
+  /** When the first full day begins. */
   get startsAt(): number {
-    return this.dayStart(0, this.firstDay);
+    return this.dayStart(0, this.firstFullDay);
   }
 
   /** When the last service date ends; night trains may still be under way. */

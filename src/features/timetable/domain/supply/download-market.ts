@@ -5,15 +5,23 @@ import {
   downloadFeed,
   type SizeConsent,
 } from './download-feed';
-import { zipSourcesOf } from './feed-addresses';
+import { type ZipSource, zipSourcesOf } from './feed-addresses';
 import { createPartSink, type KeptZip } from './kept-zip';
 import type { MarketCache } from './market-cache';
 import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';
+import { tryEachFeed } from './try-each-feed';
+
+export interface MarketDownload {
+  /** In the order of the feeds; none for one that has never arrived. */
+  readonly zips: readonly KeptZip[];
+  /** Ids of the feeds whose download failed. */
+  readonly unreached: readonly string[];
+}
 
 /**
  * Brings `zips`, the market's zips by id, up to date one by one, so that what
- * arrived before a failure need not be fetched again. Resolves to them in order.
+ * arrived before a failure need not be fetched again. Throws if all of them fail.
  */
 export async function downloadMarket(
   { files, get, feedBase, yieldThread }: SupplyDeps,
@@ -21,7 +29,7 @@ export async function downloadMarket(
   cache: MarketCache,
   zips: Map<string, KeptZip>,
   job: Job
-): Promise<KeptZip[]> {
+): Promise<MarketDownload> {
   const sources = zipSourcesOf(market, feedBase);
   // Pieces that have piled up arrive as microtasks, which let nothing else run.
   const pacer = createSlicePacer(yieldThread, job.signal);
@@ -35,7 +43,7 @@ export async function downloadMarket(
     },
   };
 
-  for (const [done, source] of sources.entries()) {
+  async function refresh(source: ZipSource, done: number): Promise<void> {
     const { id } = source;
     const stem = await cache.newName('zip');
     const sink = createPartSink(files, stem, pacer);
@@ -58,5 +66,10 @@ export async function downloadMarket(
       spent += size;
     }
   }
-  return sources.map(({ id }) => zips.get(id)!);
+
+  const failures = await tryEachFeed(sources, refresh);
+  return {
+    zips: sources.flatMap(({ id }) => zips.get(id) ?? []),
+    unreached: [...failures.keys()],
+  };
 }

@@ -1,6 +1,5 @@
 import { DAY } from '@/core/clock';
 
-import { buildFeed } from '../../../../../test/feed-builder';
 import {
   file,
   hangUp,
@@ -18,16 +17,14 @@ import {
   padded,
   quietJob,
   SAMPLE,
+  secondFeed,
+  UNREADABLE,
 } from '../../../../../test/supply-rig';
 import { MARKETS } from '../markets/markets';
 
 const publisher = setUpPublisher();
 const OLD = feedNamed('Old');
 const NEW = feedNamed('New');
-const NO_STOPS = buildFeed({
-  trips: [{ calls: 'A 11:00, B 13:00' }],
-  tables: { 'stops.txt': null },
-});
 
 let disk;
 let now;
@@ -94,7 +91,7 @@ describe('the cache', () => {
     ['refused', status(503)],
     ['cutOff', file(NEW, { cutAfter: 20 })],
     ['notZip', Buffer.from('<html></html>')],
-    ['missingTable', NO_STOPS],
+    ['missingTable', UNREADABLE],
     ['refused', SAMPLE],
   ])('survives a download that fails as %s', async (code, answer) => {
     await update(OLD);
@@ -105,8 +102,8 @@ describe('the cache', () => {
   test('neither fetches nor reads a refused feed twice', async () => {
     const library = launch();
     const onProgress = jest.fn();
-    await update(NO_STOPS, library);
-    expect(await update(NO_STOPS, library, quietJob({ onProgress }))).toBe(
+    await update(UNREADABLE, library);
+    expect(await update(UNREADABLE, library, quietJob({ onProgress }))).toBe(
       'missingTable'
     );
     expect(onProgress).not.toHaveBeenCalled();
@@ -238,17 +235,14 @@ describe('a market with several feeds', () => {
     const timetable = await library.readCached('FI');
     return timetable.servedStations().map(({ name }) => name);
   };
-  const SECOND = buildFeed({
-    stops: { X: { km: 500 }, Y: { km: 510 } },
-    trips: [{ number: '9', calls: 'X 10:00, Y 10:10' }],
-  });
+  const SECOND = secondFeed('X');
 
-  test('is whole or absent, and fetches only what it lacks', async () => {
+  test('loads those that arrive, then fetches only what it lacks', async () => {
     const library = twoFeeds();
     const onProgress = jest.fn();
     publisher.routes = { '/a': file(OLD), '/b': status(500) };
-    expect(await update(hangUp, library)).toBe('refused');
-    expect(await library.readCached('FI')).toBeNull();
+    expect(await update(hangUp, library)).toBeNull();
+    expect(await names(library)).toEqual(['Old', 'B']);
     publisher.routes['/b'] = file(SECOND);
     await update(hangUp, library, quietJob({ onProgress }));
     expect(await names(library)).toEqual(expect.arrayContaining(['Old', 'X']));

@@ -7,10 +7,24 @@ import { readSealedJson, writeSealedJson } from './sealed-file';
 /** Starts every file's name, so that no version touches another's files. */
 export const CACHE_VERSION = 'v1';
 
-/** One download and the timetable made from it. */
-export interface CacheEntry {
-  readonly downloadedAt: number;
+/** Version 1 has no number, and none of the optional fields. */
+const INDEX_VERSION = 2;
+
+/** All that is needed to pack a timetable again. */
+export interface EntrySources {
+  /** The newest download of each feed, also of one that the import refused. */
   readonly zips: readonly KeptZip[];
+  /** Earlier downloads that stand in for refused or absent feeds. */
+  readonly lastGood?: readonly KeptZip[];
+  /** The runs kept from the timetable before, as a mirror zip. */
+  readonly earlierRuns?: KeptZip;
+}
+
+/** One download and the timetable made from it. */
+export interface CacheEntry extends EntrySources {
+  readonly downloadedAt: number;
+  /** Ids of the feeds that the last check could not download. */
+  readonly unreached?: readonly string[];
   /** The name of the packed timetable's file. */
   readonly packed: string;
   /** Names the import's rules at the time of packing. */
@@ -35,6 +49,9 @@ export interface MarketCache {
   readonly sweep: (spared: readonly KeptZip[]) => Promise<void>;
   readonly withLock: <T>(work: () => Promise<T>) => Promise<T>;
 }
+
+const zipsOf = ({ zips, lastGood, earlierRuns }: EntrySources): KeptZip[] =>
+  zips.concat(lastGood ?? [], earlierRuns ?? []);
 
 /** Files are named `<version>.<market>.<serial>.<kind>[.<part>]`. */
 export function openMarketCache(
@@ -68,7 +85,8 @@ export function openMarketCache(
     withLock: (work) => files.withLock(prefix, work),
     readIndex: async () =>
       (await findIndex(await listNewestFirst()))?.index ?? null,
-    async commit(index) {
+    async commit(content) {
+      const index = { version: INDEX_VERSION, ...content };
       const stem = await newName('index');
       await writeSealedJson(files, `${stem}.0`, index);
       // A spare, so that damage to one small file cannot orphan the large ones.
@@ -78,7 +96,7 @@ export function openMarketCache(
       const names = await listNewestFirst();
       const found = await findIndex(names);
       const entries = found?.index.entries ?? [];
-      const zips = [...spared, ...entries.flatMap((entry) => entry.zips)];
+      const zips = [...spared, ...entries.flatMap(zipsOf)];
       const used = new Set([
         ...entries.map((entry) => entry.packed),
         ...zips.flatMap(partNames),

@@ -1,28 +1,87 @@
 import { FeedRefusal } from '../feed-failure';
-import type { MarketCode } from '../markets/market';
-import { type KeptZip, openKeptZip } from './kept-zip';
+import type { FeedFile, Replaced } from '../import/import-request';
+import type { Market } from '../markets/market';
+import type { Edition } from './download-feed';
+import { createPartSink, type KeptZip, openKeptZip } from './kept-zip';
+import type { EntrySources, MarketCache } from './market-cache';
 import { createSlicePacer } from './slice-pacer';
 import type { Job, SupplyDeps } from './supply-deps';
+
+export interface PackInput extends Pick<EntrySources, 'zips' | 'lastGood'> {
+  readonly downloadedAt: number;
+  readonly timetableAt?: Replaced['timetableAt'];
+}
+
+export interface Packed {
+  readonly bytes: Uint8Array;
+  /** Of the input's `lastGood`, only those that were needed. */
+  readonly sources: EntrySources;
+}
+
+const NOT_DOWNLOADED: Edition = { url: '', etag: null, modified: null };
+
+/** The feeds without a zip. One that is named after the market stands for all. */
+function absentFrom(zips: readonly KeptZip[], market: Market): string[] {
+  return market.feeds
+    .map(({ id }) => id)
+    .filter((id) => !zips.some((zip) => [id, market.code].includes(zip.id)));
+}
 
 /** Imports the zips in short slices, and throws the import's failure. */
 export async function packZips(
   { files, loadRail, yieldThread }: SupplyDeps,
-  market: MarketCode,
-  zips: readonly KeptZip[],
+  market: Market,
+  cache: MarketCache,
+  { zips, lastGood = [], downloadedAt, timetableAt }: PackInput,
   { signal, onProgress }: Job
-): Promise<Uint8Array> {
+): Promise<Packed> {
   onProgress('reading', 0);
   // Loaded only now, which keeps the parsers and zone data out of start-up.
   const { importTimetable } = await import('../import').catch(() => {
     throw new FeedRefusal('unreachable', 'The importer could not be loaded');
   });
-  const packed = await importTimetable({
-    files: zips.map((zip) => ({ id: zip.id, bytes: openKeptZip(files, zip) })),
-    market,
-    loadRail,
-    pacer: createSlicePacer(yieldThread, signal),
-    onProgress,
+  const pacer = createSlicePacer(yieldThread, signal);
+  const open = (zip: KeptZip): FeedFile => ({
+    id: zip.id,
+    bytes: openKeptZip(files, zip),
   });
-  if (packed.isOk()) return packed.value;
-  throw new FeedRefusal(packed.error.code, packed.error.detail);
+  const copies = lastGood.map(open);
+  const used = new Set<FeedFile>();
+  let runsZip: Iterable<Uint8Array> | undefined;
+  const packed = await importTimetable({
+    files: zips.map(open),
+    market: market.code,
+    loadRail,
+    pacer,
+    onProgress,
+    fallback: {
+      absent: absentFrom(zips, market),
+      files: copies,
+      onUse: (file) => used.add(file),
+    },
+    replaces: timetableAt && {
+      now: downloadedAt,
+      timetableAt,
+      onKept: (zip) => (runsZip = zip),
+    },
+  });
+  if (packed.isErr()) {
+    throw new FeedRefusal(packed.error.code, packed.error.detail);
+  }
+
+  async function keep(pieces: Iterable<Uint8Array>): Promise<KeptZip> {
+    const stem = await cache.newName('zip');
+    const sink = createPartSink(files, stem, pacer);
+    for (const piece of pieces) await sink.write(piece);
+    const size = await sink.end();
+    return { id: market.code, edition: NOT_DOWNLOADED, stem, size };
+  }
+  return {
+    bytes: packed.value,
+    sources: {
+      zips,
+      lastGood: lastGood.filter((_, i) => used.has(copies[i]!)),
+      earlierRuns: runsZip && (await keep(runsZip)),
+    },
+  };
 }

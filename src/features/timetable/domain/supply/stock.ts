@@ -4,10 +4,10 @@ import { openTimetable, type Timetable } from '../packed/timetable';
 import { downloadMarket } from './download-market';
 import type { KeptZip } from './kept-zip';
 import { type CacheEntry, openMarketCache } from './market-cache';
-import { packZips } from './pack-zips';
+import { type PackInput, packZips } from './pack-zips';
 import { readSealed, writeSealed } from './sealed-file';
 import { createSlicePacer } from './slice-pacer';
-import { stillNeeded } from './succession';
+import { inForce, stillNeeded } from './succession';
 import type { Job, SupplyDeps } from './supply-deps';
 import { isOffline, toFailure } from './to-failure';
 
@@ -73,16 +73,16 @@ export function createStockKeeper(
   }
 
   async function build(
-    zips: readonly KeptZip[],
-    downloadedAt: number,
+    input: PackInput,
     job: Job
   ): Promise<Held & { readonly save: () => Promise<void> }> {
-    const bytes = await packZips(deps, market.code, zips, job);
+    const { bytes, sources } = await packZips(deps, market, cache, input, job);
+    const { downloadedAt } = input;
     const timetable = openTimetable(bytes)!;
     const packed = await cache.newName('packed');
     const { report } = timetable;
     return {
-      entry: { downloadedAt, zips, packed, revision, report },
+      entry: { ...sources, downloadedAt, packed, revision, report },
       timetable,
       save: () =>
         writeSealed(files, packed, bytes, createSlicePacer(deps.yieldThread)),
@@ -99,15 +99,32 @@ export function createStockKeeper(
     return cache.withLock(() => sweep().then(work).finally(sweep));
   }
 
+  /** A timetable that has the runs which the entry kept from its forerunner. */
+  async function withEarlierRuns(
+    { entry: { earlierRuns, downloadedAt }, timetable }: Loaded,
+    job: Job
+  ): Promise<Timetable | null> {
+    if (!earlierRuns) return null;
+    return (
+      timetable ??
+      build({ zips: [earlierRuns], downloadedAt }, job).then(
+        (built) => built.timetable,
+        () => null
+      )
+    );
+  }
+
   async function rebuild(job: Job): Promise<Stock> {
     const [checkedAt, all] = await load();
     for (const [i, loaded] of all.entries()) {
       if (isSound(loaded)) continue;
-      const { zips, downloadedAt } = loaded.entry;
       try {
-        const { save, ...rebuilt } = await build(zips, downloadedAt, job);
+        const own = await withEarlierRuns(loaded, job);
+        const timetableAt = own ? () => own : shownOf(all.slice(0, i));
+        const input = { ...loaded.entry, timetableAt };
+        const { save, ...rebuilt } = await build(input, job);
         // Shown even if a full disk keeps it from being saved.
-        all[i] = rebuilt;
+        all[i] = noting(rebuilt, loaded.entry.unreached);
         await save();
         await commit(checkedAt, all);
       } catch (error) {
@@ -124,13 +141,25 @@ export function createStockKeeper(
     const newest = all.at(-1);
     const atHand = reuse && newest && isSound(newest) ? newest.entry.zips : [];
     for (const zip of atHand) if (!drafts.has(zip.id)) drafts.set(zip.id, zip);
-    const zips = await downloadMarket(deps, market, cache, drafts, job);
+    const { zips, unreached } = await downloadMarket(
+      deps,
+      market,
+      cache,
+      drafts,
+      job
+    );
     const key = keyOf(zips);
     if (key === verdict?.key) throw verdict.error;
 
     let next = all;
     if (key !== keyOf(atHand)) {
-      const { save, ...fresh } = await build(zips, clock(), job).catch(
+      const input: PackInput = {
+        zips,
+        lastGood: downloadsOf(all),
+        downloadedAt: clock(),
+        timetableAt: shownOf(all),
+      };
+      const { save, ...fresh } = await build(input, job).catch(
         (error: unknown) => {
           if (isAboutContent(error)) verdict = { key, error };
           throw error;
@@ -144,6 +173,7 @@ export function createStockKeeper(
       await save();
       next = stillNeeded([...all.filter(isHeld), fresh], clock());
     }
+    next = [...next.slice(0, -1), noting(next.at(-1)!, unreached)];
     const checkedAt = clock();
     await commit(checkedAt, next);
     forgetDrafts();
@@ -177,6 +207,22 @@ export function createStockKeeper(
 }
 
 const keyOf = (zips: readonly KeptZip[]): string => JSON.stringify(zips);
+
+const shownOf =
+  (all: readonly Loaded[]) =>
+  (instant: number): Timetable | undefined =>
+    inForce(all.filter(isHeld), instant)?.timetable;
+
+/** Newest first. */
+const downloadsOf = (all: readonly Loaded[]): KeptZip[] =>
+  [...all]
+    .reverse()
+    .flatMap(({ entry }) => entry.zips.concat(entry.lastGood ?? []));
+
+const noting = (loaded: Loaded, unreached?: readonly string[]): Loaded => ({
+  ...loaded,
+  entry: { ...loaded.entry, unreached },
+});
 
 const isReal = ({ entry }: Loaded): boolean => !entry.report.isSample;
 
