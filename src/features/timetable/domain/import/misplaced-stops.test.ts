@@ -8,6 +8,7 @@ const LINE = {
   D: { lat: 41.3, lon: -75 },
 };
 const CALLS = 'A 10:00, B 10:10, C 10:20, D 10:30';
+const UNKNOWN = { lat: 0, lon: 0 };
 const open = (stops, calls = CALLS) =>
   importFixture({
     zone: 'Etc/UTC',
@@ -36,6 +37,9 @@ it.each([
     'two lost signs in a row',
     { B: { lat: 41.1, lon: 75 }, C: { lat: 41.2, lon: 75 } },
   ],
+  ['0, 0', { B: UNKNOWN }],
+  ['0, 0 twice', { B: UNKNOWN, C: UNKNOWN }],
+  ['0, 0 at both ends', { A: UNKNOWN, D: UNKNOWN }],
 ])('keeps the train between its sound stops despite %s', async (_, stops) => {
   const snapshot = planned(await open(stops));
   for (const minute of ['05', '15', '25']) {

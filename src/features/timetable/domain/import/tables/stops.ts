@@ -194,7 +194,10 @@ export async function readStops(
   const zones = new Map<string, string | null>();
   await eachPaced(children, pacer, ([top, below]) => {
     const family = [top, ...below.sort(byStopId)];
-    const place = family.find(hasPlace);
+    // At 0, 0 it keeps its calls, and is moved to its line later.
+    const place =
+      family.find(hasPlace) ??
+      family.find((row) => latOf(row) === 0 && lonOf(row) === 0);
     if (!place) {
       return tables.faults.add('stops.txt', badPosition(top), below.length);
     }
