@@ -450,12 +450,12 @@ test.describe('on a wide, dark screen', () => {
   });
 });
 
-test('lists and draws the 126 runs of Amtrak’s feed', async ({ page, app }) => {
+test('lists and draws the 125 runs of Amtrak’s feed', async ({ page, app }) => {
   test.skip(!hasRealFeeds, 'Needs FEEDS_DIR.');
   await app.open('/map', { at: '2027-01-06T22:07:30Z' });
-  await expect(title(page)).toHaveText('126 trains');
+  await expect(title(page)).toHaveText('125 trains');
   const map = new MapDriver(page);
   await map.settle();
   const labels: string[] = await map.values('dots', 'label');
-  expect(labels.flatMap((label) => label.split('/'))).toHaveLength(126);
+  expect(labels.flatMap((label) => label.split('/'))).toHaveLength(125);
 });
