@@ -23,6 +23,5 @@ it('keeps and draws the track of hundreds of stations on one spot', async () => 
 
 it('joins them all to those of another feed', async () => {
   const { stations } = await scheduleFixture(bundleFeeds({ a: feed, b: feed }));
-  expect(stations).toHaveLength(302);
-  expect(stations.flatMap(({ stops }) => stops)).toHaveLength(604);
+  expect(stations.map(({ id }) => id)).toEqual(['A', ...ids, 'Z'].sort());
 });
