@@ -3,10 +3,15 @@ import type { FileHandle } from 'node:fs/promises';
 
 import { Zip, ZipPassThrough } from 'fflate';
 
-/** Writes the files into an uncompressed zip, a piece at a time. */
+/** A file on disk, or bytes, and its name in the zip. */
+type Member = { readonly name: string } & (
+  { readonly path: string } | { readonly bytes: Uint8Array }
+);
+
+/** Writes the members into an uncompressed zip, a piece at a time. */
 export async function writeStoredZip(
   file: FileHandle,
-  members: readonly { readonly name: string; readonly path: string }[]
+  members: readonly Member[]
 ): Promise<void> {
   const pending: Uint8Array[] = [];
   const flush = async (): Promise<void> => {
@@ -16,10 +21,12 @@ export async function writeStoredZip(
     if (error) throw error;
     pending.push(piece);
   });
-  for (const { name, path } of members) {
-    const member = new ZipPassThrough(name);
+  for (const source of members) {
+    const member = new ZipPassThrough(source.name);
+    const pieces =
+      'path' in source ? createReadStream(source.path) : [source.bytes];
     zip.add(member);
-    for await (const piece of createReadStream(path)) {
+    for await (const piece of pieces) {
       member.push(piece);
       await flush();
     }

@@ -3,6 +3,7 @@ import { open, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { NOTES_FILE } from '@/features/timetable/domain/feed-notes';
 import { TRACK_FILE } from '@/features/timetable/domain/mirror/mirror-format';
 
 import { writeStoredZip } from '../feeds/stored-zip';
@@ -10,6 +11,7 @@ import { byteSourceOf, openByteSource, type OpenSource } from './import-files';
 
 const MAIN_TABLE = /^(agency|stops|routes|trips|stop_times)\.(txt|csv)/i;
 const ANY_TABLE = /\.(txt|csv)$/i;
+const MIRROR_FILES = [TRACK_FILE, NOTES_FILE];
 const HIDDEN = /^(\.|__MACOSX$)/;
 
 /** A zip without the zip64 extension holds little more. */
@@ -30,7 +32,7 @@ async function findTables(folder: string): Promise<Table[]> {
     const path = join(folder, name);
     if (HIDDEN.test(name)) continue;
     if (entry.isDirectory()) subfolders.push(path);
-    else if (ANY_TABLE.test(name) || name === TRACK_FILE) {
+    else if (ANY_TABLE.test(name) || MIRROR_FILES.includes(name)) {
       const stats = await stat(path);
       if (!stats.isFile()) throw new Error(`${path} is not a file.`);
       tables.push({ name, path, size: stats.size });
