@@ -42,4 +42,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Der geladene Fahrplan enthält keine Züge.',
     tooLarge: 'Der Fahrplan ist zu groß für diese App.',
   },
+  failed: {
+    cancelled: 'Noch kein Fahrplan',
+    storage: 'Nicht genug Speicherplatz',
+    download: 'Download fehlgeschlagen',
+    content: 'Dieser Fahrplan ist nicht nutzbar',
+  },
 };

@@ -41,4 +41,10 @@ export const timetable = {
     noTrains: 'The downloaded timetable has no trains.',
     tooLarge: 'The timetable is too large for this app.',
   },
+  failed: {
+    cancelled: 'No timetable yet',
+    storage: 'Not enough storage',
+    download: 'The download failed',
+    content: 'This timetable cannot be used',
+  },
 } as const;

@@ -43,4 +43,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'El horario descargado no tiene trenes.',
     tooLarge: 'El horario es demasiado grande para esta app.',
   },
+  failed: {
+    cancelled: 'Aún no hay horario',
+    storage: 'No hay espacio suficiente',
+    download: 'La descarga ha fallado',
+    content: 'Este horario no se puede usar',
+  },
 };

@@ -42,4 +42,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Ladatussa aikataulussa ei ole junia.',
     tooLarge: 'Aikataulu on liian suuri tälle sovellukselle.',
   },
+  failed: {
+    cancelled: 'Ei vielä aikataulua',
+    storage: 'Tallennustila ei riitä',
+    download: 'Lataus epäonnistui',
+    content: 'Tätä aikataulua ei voi käyttää',
+  },
 };

@@ -43,4 +43,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Les horaires téléchargés ne contiennent aucun train.',
     tooLarge: 'Les horaires sont trop volumineux pour cette app.',
   },
+  failed: {
+    cancelled: 'Pas encore d’horaires',
+    storage: 'Espace de stockage insuffisant',
+    download: 'Le téléchargement a échoué',
+    content: 'Ces horaires sont inutilisables',
+  },
 };

@@ -43,4 +43,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'L’orario scaricato non contiene treni.',
     tooLarge: 'L’orario è troppo grande per questa app.',
   },
+  failed: {
+    cancelled: 'Ancora nessun orario',
+    storage: 'Spazio insufficiente',
+    download: 'Download non riuscito',
+    content: 'Questo orario non è utilizzabile',
+  },
 };

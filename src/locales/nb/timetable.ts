@@ -42,4 +42,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Den nedlastede rutetabellen har ingen tog.',
     tooLarge: 'Rutetabellen er for stor for denne appen.',
   },
+  failed: {
+    cancelled: 'Ingen rutetabell ennå',
+    storage: 'Ikke nok lagringsplass',
+    download: 'Nedlastingen mislyktes',
+    content: 'Denne rutetabellen kan ikke brukes',
+  },
 };

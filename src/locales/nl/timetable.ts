@@ -43,4 +43,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'De gedownloade dienstregeling bevat geen treinen.',
     tooLarge: 'De dienstregeling is te groot voor deze app.',
   },
+  failed: {
+    cancelled: 'Nog geen dienstregeling',
+    storage: 'Onvoldoende opslagruimte',
+    download: 'Downloaden mislukt',
+    content: 'Deze dienstregeling is onbruikbaar',
+  },
 };

@@ -42,4 +42,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Pobrany rozkład nie zawiera pociągów.',
     tooLarge: 'Rozkład jest za duży dla tej aplikacji.',
   },
+  failed: {
+    cancelled: 'Nie ma jeszcze rozkładu',
+    storage: 'Za mało miejsca',
+    download: 'Pobieranie nie powiodło się',
+    content: 'Nie można użyć tego rozkładu',
+  },
 };

@@ -43,4 +43,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'O horário transferido não tem comboios.',
     tooLarge: 'O horário é demasiado grande para esta app.',
   },
+  failed: {
+    cancelled: 'Ainda sem horário',
+    storage: 'Espaço insuficiente',
+    download: 'A transferência falhou',
+    content: 'Este horário não pode ser usado',
+  },
 };

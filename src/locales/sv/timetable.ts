@@ -42,4 +42,10 @@ export const timetable: Messages['timetable'] = {
     noTrains: 'Den hämtade tidtabellen har inga tåg.',
     tooLarge: 'Tidtabellen är för stor för appen.',
   },
+  failed: {
+    cancelled: 'Ingen tidtabell ännu',
+    storage: 'Utrymmet räcker inte',
+    download: 'Hämtningen misslyckades',
+    content: 'Tidtabellen går inte att använda',
+  },
 };

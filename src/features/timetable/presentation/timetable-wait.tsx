@@ -3,11 +3,21 @@ import type { ReactNode } from 'react';
 import { Button, EmptyState, LoadingBar, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 
+import type { FeedFailure } from '../domain';
 import { MEGABYTE } from '../domain/supply/bytes';
 import { isOffline } from '../domain/supply/to-failure';
 import { useTimetableState, useTimetableStore } from './use-timetable';
 
 const STEPS = ['downloading', 'reading', 'track', 'packing'] as const;
+
+type FailureKind = 'offline' | 'cancelled' | 'storage' | 'download' | 'content';
+
+function kindOf(failure: FeedFailure): FailureKind {
+  const { code } = failure;
+  if (isOffline(failure)) return 'offline';
+  if (code === 'cancelled' || code === 'storage') return code;
+  return code === 'refused' || code === 'cutOff' ? 'download' : 'content';
+}
 
 /** The progress, question or failure that stands before a first timetable. */
 export function TimetableWait(): ReactNode {
@@ -34,11 +44,14 @@ export function TimetableWait(): ReactNode {
 
   if (state.status === 'failed') {
     const { failure } = state;
-    const isPlain = isOffline(failure) || failure.code === 'cancelled';
+    const kind = kindOf(failure);
+    const isPlain = kind === 'offline' || kind === 'cancelled';
     return (
       <EmptyState
-        icon={isPlain ? 'offline' : 'warning'}
-        title={t('timetable.missing')}
+        icon={kind === 'offline' ? 'offline' : isPlain ? 'download' : 'warning'}
+        title={t(
+          kind === 'offline' ? 'timetable.missing' : `timetable.failed.${kind}`
+        )}
         message={t(`timetable.failures.${failure.code}`)}
         action={{ label: t('common.retry'), onPress: retry }}
       >
