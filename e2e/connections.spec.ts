@@ -206,7 +206,7 @@ test('routes of a gone station and of another market are kept', async ({
   await expect(option(page)).toContainText('Direct');
   await button(page, /^Back$/).click();
   await expect(page.getByTestId('saved-route')).toHaveText([
-    /Today/,
-    /Opens the timetable of Canada/,
+    /Old Halt is no longer in the timetable/,
+    /Opens the timetable of Portugal/,
   ]);
 });

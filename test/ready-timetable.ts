@@ -26,6 +26,7 @@ export function readyTimetableStore(snapshot, code = 'US') {
       summaries: async () => ({}),
     },
     select: jest.fn(),
+    visit: jest.fn(() => () => undefined),
     retry: jest.fn(),
     accept: jest.fn(),
     cancel: jest.fn(),

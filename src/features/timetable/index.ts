@@ -8,7 +8,9 @@ export {
   createTimetableStore,
   type TimetableStore,
 } from './presentation/timetable-store';
+export { useLinkedMarket } from './presentation/use-linked-market';
 export {
+  SnapshotProvider,
   TimetableProvider,
   useIsRefreshing,
   useMarket,

@@ -29,6 +29,8 @@ export interface TimetableStore extends Omit<
   readonly library: TimetableLibrary;
   /** Drops the market in memory and loads this one. Nothing loads before it. */
   readonly select: (code: MarketCode) => void;
+  /** Shows this market in place of the selected one. Returns how to end that. */
+  readonly visit: (code: MarketCode) => () => void;
   /** Asks the server for a newer timetable now. */
   readonly retry: () => void;
   /** Agrees to the large download that is being asked about. */
@@ -54,27 +56,39 @@ export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
     share: null,
   }));
   let session: Session | undefined;
+  let selected: MarketCode | undefined;
+  let visited: { readonly code: MarketCode } | undefined;
 
   function show(state: TimetableState): void {
     if (!shallow(state, store.getState())) setState(state, true);
   }
-  function stop(): void {
+  function switchMarket(): void {
+    const code = selected && (visited?.code ?? selected);
+    if (session?.code === code) return;
     session?.end();
-    session = undefined;
+    session = code && startSession(deps, code, show);
+  }
+  function select(code: MarketCode | undefined): void {
+    selected = code;
+    switchMarket();
   }
 
   return {
     ...store,
     library: deps.library,
-    select(code) {
-      if (session?.code === code) return;
-      stop();
-      session = startSession(deps, code, show);
+    select,
+    visit(code) {
+      const visit = (visited = { code });
+      switchMarket();
+      return () => {
+        if (visited === visit) visited = undefined;
+        switchMarket();
+      };
     },
     retry: () => session?.refresher.retry(),
     accept: () => session?.refresher.accept(),
     cancel: () => session?.refresher.cancel(),
-    stop,
+    stop: () => select(undefined),
   };
 }
 

@@ -1,16 +1,17 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Page, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
-import { usePreferences, useSetPreferences } from '@/features/preferences';
+import { usePreferences } from '@/features/preferences';
 import {
+  SnapshotProvider,
   TimetableGate,
+  useLinkedMarket,
   useMarket,
   useSnapshotIfReady,
 } from '@/features/timetable';
-import { MARKET_CODES } from '@/features/timetable/domain';
+import type { MarketCode, Snapshot } from '@/features/timetable/domain';
 
 import { NotFound } from './not-found';
 
@@ -22,27 +23,31 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** Switches to a link's market, and shows `children` only in its timetable. */
+/**
+ * The market's snapshot. While another market is in front, its timetable stays,
+ * so that Back finds the screen as it was left.
+ */
+function useMarketSnapshot(code: MarketCode | undefined): Snapshot | null {
+  const shown = useSnapshotIfReady();
+  const own = useMarket().code === code ? shown : null;
+  const [kept, setKept] = useState<{ code?: MarketCode; snapshot: Snapshot }>();
+  if (own && own.timetable !== kept?.snapshot.timetable) {
+    setKept({ code, snapshot: { ...own, live: null } });
+  }
+  return own ?? (kept && kept.code === code ? kept.snapshot : null);
+}
+
+/** Shows `children` in a link's market, once its timetable is there. */
 export function MarketGate({ market, title, children }: Props): ReactNode {
   const t = useT();
   const { marketCode } = usePreferences();
-  const setPreferences = useSetPreferences();
-  const isFocused = useIsFocused();
+  const linked = useLinkedMarket(market);
+  const wanted = market ? linked : marketCode;
   const active = useMarket().code;
-  const isReady = useSnapshotIfReady() !== null;
-  const wanted = market
-    ? MARKET_CODES.find((code) => code === market.toUpperCase())
-    : marketCode;
+  const snapshot = useMarketSnapshot(wanted);
 
-  const mustSwitch = isFocused && wanted !== undefined && wanted !== marketCode;
-  useEffect(() => {
-    if (mustSwitch) setPreferences({ marketCode: wanted });
-    // Once per switch: a change that cannot be saved must not be tried forever.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [mustSwitch, wanted]);
-
-  if (wanted === active && isReady) {
-    return <TimetableGate>{children}</TimetableGate>;
+  if (snapshot) {
+    return <SnapshotProvider value={snapshot}>{children}</SnapshotProvider>;
   }
   return (
     <Page title={title}>

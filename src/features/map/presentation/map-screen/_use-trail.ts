@@ -1,9 +1,8 @@
 import { Navigator, router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { useSetPreferences } from '@/features/preferences';
-import { useMarket } from '@/features/timetable';
-import { MARKET_CODES } from '@/features/timetable/domain';
+import { usePreferences } from '@/features/preferences';
+import { useLinkedMarket, useMarket } from '@/features/timetable';
 
 import {
   fromQuery,
@@ -44,10 +43,10 @@ export interface Trail {
 export function useTrail(): Trail {
   const { state, navigation } = Navigator.useContext();
   const { code } = useMarket();
-  const setPreferences = useSetPreferences();
+  const { marketCode } = usePreferences();
   const { key, name, params } = state.routes[state.index]!;
   const query = params as Query | undefined;
-  const linked = MARKET_CODES.find((known) => known === query?.market);
+  const linked = useLinkedMarket(query?.market);
   const isOurs = !query?.market || linked === code;
   const selection = useMemo(
     () => (query && isOurs ? fromQuery(query) : NOTHING),
@@ -62,9 +61,9 @@ export function useTrail(): Trail {
     [state, code]
   );
 
-  const latest = useRef({ selection, state, navigation, name, setPreferences });
+  const latest = useRef({ selection, state, navigation, name });
   useEffect(() => {
-    latest.current = { selection, state, navigation, name, setPreferences };
+    latest.current = { selection, state, navigation, name };
   });
 
   const close = useCallback(() => {
@@ -72,15 +71,13 @@ export function useTrail(): Trail {
     navigation.reset({ index: 0, routes: [{ name, params: NO_QUERY }] });
   }, []);
 
-  // A new link brings its market; a new market leaves the old one's links.
-  const last = useRef<Query>(undefined);
+  // Choosing a new market leaves the old one's links.
+  const chosen = useRef(marketCode);
   useEffect(() => {
-    const isNewLink = last.current !== query;
-    last.current = query;
-    if (!linked || linked === code) return;
-    if (isNewLink) latest.current.setPreferences({ marketCode: linked });
-    else close();
-  }, [query, linked, code, close]);
+    if (chosen.current === marketCode) return;
+    chosen.current = marketCode;
+    if (linked) close();
+  }, [marketCode, linked, close]);
 
   const go = useCallback(
     (step: 'push' | 'replace', next: Selection) => {

@@ -160,7 +160,7 @@ test('on Android the camera’s own flight is not taken for a pan', async () => 
 });
 
 test('what is open outlives a new timetable, but not a new market', async () => {
-  const { timetables } = await showMap(
+  const { timetables, preferences } = await showMap(
     '/map?market=US&train=40&date=2027-01-06'
   );
   jest.useRealTimers();
@@ -173,7 +173,10 @@ test('what is open outlives a new timetable, but not a new market', async () => 
   expect(screen.getByRole('heading', { name: 'River 40' })).toBeTruthy();
   expect(valuesOf('dots', 'rank')).toEqual([2, 0]);
 
-  await act(async () => timetables.setState({ market: MARKETS.PT }));
+  await act(async () => {
+    timetables.setState({ market: MARKETS.PT });
+    await preferences.update((prefs) => ({ ...prefs, marketCode: 'PT' }));
+  });
   expect(screen.getByRole('heading', { name: '2 trains' })).toBeTruthy();
   expect(native.moves.at(-1).center[0]).toBeCloseTo(-8, 0);
 });
