@@ -32,7 +32,7 @@ test('check 1: offline after a first sync, the map shows US dots', async ({
 }) => {
   await sync(page, app);
   await app.serveFeed('US', 'offline');
-  await app.open('/', { at: NEXT_DAY });
+  await app.open('/');
   await page.getByRole('tab', { name: 'Map' }).click();
   const map = new MapDriver(page);
   await map.settle();
@@ -51,9 +51,15 @@ test('with no cache and no connection it says so, and Retry mends it', async ({
   await shows(page, 'Connect to load timetables');
   await shows(page, 'could not be reached');
   await expectAccessible(page);
-  await app.serveFeed('US', feedOf('Morning'));
-  await page.getByRole('button', { name: 'Retry' }).click();
-  await shows(page, 'Morning 50');
+  for (const [answer, title] of [
+    [404, 'The download failed'],
+    [Buffer.from('<html>'), 'This timetable cannot be used'],
+    [feedOf('Morning'), 'Morning 50'],
+  ] as const) {
+    await app.serveFeed('US', answer);
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await shows(page, title);
+  }
 });
 
 test('a wrong download keeps the cache and says why', async ({ page, app }) => {
@@ -128,6 +134,7 @@ test('a large download is asked about first, and can be cancelled', async ({
   await page.getByRole('button', { name: 'Download' }).click();
   await shows(page, 'Downloading the timetable');
   await page.getByRole('button', { name: 'Cancel' }).click();
+  await shows(page, 'No timetable yet');
   await shows(page, 'The download was cancelled.');
 });
 
@@ -141,4 +148,30 @@ test('the sample is labelled, and a real feed replaces it', async ({
   await shows(page, /Sandpiper \d+/);
   await sync(page, app);
   await expect(page.getByText('Sample timetable')).toHaveCount(0);
+});
+
+test('a link into another market leaves the chosen market as it was', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', feedOf('Morning'));
+  await app.serveFeed('PT', feedOf('Evening'));
+  await app.open(BOARD, { at: AT, prefs: { marketCode: 'PT' } });
+  await shows(page, 'Morning 50');
+  await page.getByRole('button', { name: 'Show on map' }).click();
+  await expect(page).toHaveURL(/map\?market=US/);
+  await shows(page, 'Morning 50');
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page
+    .getByTestId('station-row')
+    .filter({ visible: true })
+    .first()
+    .click();
+  await expect(page).toHaveURL(/station\?market=PT/);
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await shows(page, 'Morning 50');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await shows(page, /Evening/);
 });

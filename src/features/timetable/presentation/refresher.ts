@@ -104,8 +104,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     if (earlier === 0) deps.onFailure(failure);
   }
 
-  /** Resolves to the cache if it can stand without asking the server. */
-  async function openCache(job: Job): Promise<Stock | null> {
+  async function openCache(job: Job): Promise<void> {
     let stock = await supply.open();
     if (!job.signal.aborted) change({ stock });
     if (stock.needsRebuild && !job.signal.aborted) {
@@ -113,21 +112,31 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       if (!job.signal.aborted) change({ stock });
     }
     opened ||= !job.signal.aborted;
-    const isEnough =
-      stock.held.length > 0 && !stock.needsRebuild && periodOf(stock) === DAY;
-    return isEnough ? stock : null;
   }
 
-  async function run(): Promise<void> {
+  /** Whether the cache can stand without a look for a newer timetable. */
+  function isCurrent(stock: Stock): boolean {
+    const age = clock() - stock.checkedAt;
+    const isEnough =
+      stock.held.length > 0 && !stock.needsRebuild && periodOf(stock) === DAY;
+    return isEnough && age >= -MINUTE && age < DAY;
+  }
+
+  async function run(isAskedFor = false): Promise<void> {
     if (running) return;
     running = new AbortController();
     const job = jobOf(running);
-    const cached = opened ? null : await openCache(job);
+    if (!opened) await openCache(job);
     if (job.signal.aborted) return;
-    if (cached) return settle(cached);
-    job.onProgress('downloading', null);
-    const updated = await supply.update(job);
-    if (!job.signal.aborted) updated.match(settle, fail);
+    const { stock } = state;
+    // A device can have a network and still not reach the server.
+    const onlyProbes = !isAskedFor && isCurrent(stock);
+    if (onlyProbes) change({ transfer: null });
+    else job.onProgress('downloading', null);
+    const checked = await (onlyProbes
+      ? supply.probe(stock, job).map(() => stock)
+      : supply.update(job));
+    if (!job.signal.aborted) checked.match(settle, fail);
   }
 
   return {
@@ -136,7 +145,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     run,
     retry() {
       failures = 0;
-      run();
+      run(true);
     },
     onReconnect() {
       if (state.failure && isOffline(state.failure))

@@ -33,6 +33,8 @@ export interface FeedSource {
   readonly name?: string;
   /** The address, then fallbacks to try in turn. */
   readonly urls: readonly string[];
+  /** Where the address has a quota, the one that is asked at each launch. */
+  readonly quotaFreeUrl?: string;
   readonly headers?: Headers;
   /** The credit line that the publisher asks for. */
   readonly credit: string;

@@ -7,6 +7,8 @@ const IRISH_KEY = process.env.EXPO_PUBLIC_NTA_KEY;
 const CLIENT = 'train-timetable-map';
 const CC_BY = 'CC BY 4.0';
 
+const BELGIAN_MIRROR =
+  'https://gtfs.flatturtle.cloud/sncb-nmbs/_latest/sncb-nmbs-gtfs.zip';
 const BELGIAN_HOST = `https://api-management-${BELGIAN_KEY ? 'opendata' : 'discovery'}-production.azure-api.net`;
 const BELGIAN_HEADERS = BELGIAN_KEY
   ? { 'bmc-partner-key': BELGIAN_KEY }
@@ -109,8 +111,9 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         urls: [
           'https://api-management-discovery-production.azure-api.net/api/gtfs/feed/nmbssncb/static',
           'https://opendata-discovery-gtfs-static.api.production.belgianmobility.io/api/gtfs/feed/nmbssncb/static',
-          'https://gtfs.flatturtle.cloud/sncb-nmbs/_latest/sncb-nmbs-gtfs.zip',
+          BELGIAN_MIRROR,
         ],
+        quotaFreeUrl: BELGIAN_MIRROR,
         credit: 'Source: NMBS-SNCB - Open Data',
         licence: CC_BY,
         homepage: 'https://data.belgianmobility.io',

@@ -193,7 +193,7 @@ const rangeFrom = (start: number): HttpHeaders => ({
   'Accept-Encoding': 'identity',
 });
 
-function unlessStill({ etag, modified }: Edition): HttpHeaders {
+export function unlessStill({ etag, modified }: Edition): HttpHeaders {
   if (etag) return { 'If-None-Match': etag };
   return modified ? { 'If-Modified-Since': modified } : {};
 }

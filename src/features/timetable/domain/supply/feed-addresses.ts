@@ -1,6 +1,9 @@
 import type { FeedSource, LiveSource, Market } from '../markets/market';
 
-export type ZipSource = Pick<FeedSource, 'id' | 'urls' | 'headers'>;
+export type ZipSource = Pick<
+  FeedSource,
+  'id' | 'urls' | 'quotaFreeUrl' | 'headers'
+>;
 
 // A base takes the publishers' place, and gets none of the headers that are
 // meant for them, since those may hold keys.

@@ -10,6 +10,7 @@ import type { FeedReport } from '../schedule';
 import { liveSourceOf } from './feed-addresses';
 import { createLiveKeeper } from './live-keeper';
 import { openMarketCache } from './market-cache';
+import { probeServer } from './probe-server';
 import { createStockKeeper, type Stock } from './stock';
 import { inForce } from './succession';
 import type { Job, SupplyDeps } from './supply-deps';
@@ -35,6 +36,8 @@ export interface MarketSupply {
   readonly open: () => Promise<Stock>;
   readonly rebuild: (job: Job) => ResultAsync<Stock, FeedFailure>;
   readonly update: (job: Job) => ResultAsync<Stock, FeedFailure>;
+  /** Fails if the server cannot be reached. Downloads nothing. */
+  readonly probe: (stock: Stock, job: Job) => ResultAsync<void, FeedFailure>;
   readonly pollLive: (timetable: Timetable) => Promise<LivePoll>;
 }
 
@@ -69,6 +72,11 @@ function createSupply(deps: SupplyDeps, market: Market): MarketSupply {
     open: () => stock.open().catch(() => EMPTY_STOCK),
     rebuild: ResultAsync.fromThrowable(stock.rebuild, toFailure),
     update: ResultAsync.fromThrowable(stock.update, toFailure),
+    probe: ResultAsync.fromThrowable(
+      ({ held }, { signal }) =>
+        probeServer(deps, market, held.at(-1)?.entry.zips ?? [], signal),
+      toFailure
+    ),
     async pollLive(timetable) {
       if (!newestMessage) return { ...NO_LIVE, nextCallAt: Infinity };
       const { bytes, fetchedAt, nextCallAt } = await newestMessage();

@@ -1,0 +1,46 @@
+import type { HttpRequest } from '@/core/http/http';
+
+import type { Market } from '../markets/market';
+import { refusalOf, unlessStill } from './download-feed';
+import { type ZipSource, zipSourcesOf } from './feed-addresses';
+import type { KeptZip } from './kept-zip';
+import type { SupplyDeps } from './supply-deps';
+import { isOffline, toFailure } from './to-failure';
+
+/** The address that gave the zip, after any that spares its quota. */
+function probesOf(source: ZipSource, zips: readonly KeptZip[]): HttpRequest[] {
+  const { id, urls, quotaFreeUrl } = source;
+  const edition = zips.find((zip) => zip.id === id)?.edition;
+  const used = urls.find((url) => url === edition?.url) ?? urls[0]!;
+  const headers = {
+    ...source.headers,
+    ...(edition && unlessStill(edition)),
+    Range: 'bytes=0-0',
+  };
+  return [quotaFreeUrl ?? [], used].flat().map((url) => ({ url, headers }));
+}
+
+/**
+ * Throws if none of the servers that gave `zips` can be reached. Where all is
+ * well it makes one conditional request, and downloads nothing.
+ */
+export async function probeServer(
+  { get, feedBase }: SupplyDeps,
+  market: Market,
+  zips: readonly KeptZip[],
+  signal: AbortSignal
+): Promise<void> {
+  const errors: unknown[] = [];
+  const sources = zipSourcesOf(market, feedBase);
+  for (const probe of sources.flatMap((source) => probesOf(source, zips))) {
+    try {
+      return await get({ ...probe, signal }, async (reply) => {
+        const refusal = refusalOf(reply);
+        if (isOffline(toFailure(refusal))) throw refusal;
+      });
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  throw errors[0];
+}
