@@ -54,12 +54,14 @@ export function Overlay({ trainRun, heading, onZoom }: Props): ReactNode {
             kind="frost"
             icon="plus"
             label={t('three.zoomIn')}
+            repeats
             onPress={() => onZoom(ZOOM_STEP)}
           />
           <RoundButton
             kind="frost"
             icon="minus"
             label={t('three.zoomOut')}
+            repeats
             onPress={() => onZoom(1 / ZOOM_STEP)}
           />
         </View>
