@@ -106,6 +106,11 @@ describe('tables as spreadsheets save them', () => {
       cells(/day$|_type$|_sequence$|_secs$/, (n) => `${n},0`),
     ],
     ['decimal commas', cells(/_(lat|lon)$/, (n) => n.replace('.', ','))],
+    ['train numbers as 101,0', cells(/^trip_short_name$/, (n) => `${n},0`)],
+    [
+      'train numbers as 1.01E+02',
+      cells(/^trip_short_name$/, (n) => `${n / 100}E+02`),
+    ],
     ['ISO dates', dates('$1-$2-$3')],
     ['dates at midnight', dates('$1-$2-$3 00:00:00')],
     ['dates as instants', dates('$1-$2-$3T00:00:00.000Z')],

@@ -15,7 +15,7 @@ import {
   knownZone,
   parseCount,
   parseDecimal,
-  withoutPoint,
+  plainLabel,
 } from './values';
 
 const stopSchema = z.object({
@@ -26,7 +26,7 @@ const stopSchema = z.object({
   stop_lon: z.string(),
   stop_timezone: z.string(),
   parent_station: z.string(),
-  platform_code: displayText.transform(withoutPoint),
+  platform_code: displayText.transform(plainLabel),
   source_stop_id: z.string(),
 });
 

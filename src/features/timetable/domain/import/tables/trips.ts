@@ -5,7 +5,7 @@ import { LIMITS, refuseOver } from '../limits';
 import { badValue, isGarbled } from '../row-faults';
 import { type Column, twinFinder, unmatchedId } from './rewritten-ids';
 import type { TrainRoute } from './routes';
-import { oneLine, withoutPoint } from './values';
+import { oneLine, plainLabel } from './values';
 
 export interface TripRow {
   readonly id: string;
@@ -60,7 +60,7 @@ export async function readTrips(
       const label: Field = (column) => {
         const text = field(column);
         if (isGarbled(text)) garbled = { [column]: text };
-        return withoutPoint(text);
+        return plainLabel(text);
       };
       const found = route && profile.nameTrain(label, route);
       if (!found) return;

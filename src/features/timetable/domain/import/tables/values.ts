@@ -122,8 +122,18 @@ export const knownZone = (name: string): string | null =>
 export const oneLine = (text: string): string =>
   text.replace(/[\s\0]+/g, ' ').trim();
 
-/** "4001" from "4001.0", as a column with blanks comes out of a data frame. */
-export const withoutPoint = (text: string): string =>
-  text.endsWith('.0') ? text.slice(0, -2) : text;
+const SAVED_LABEL = /^(\d+),0$|^(\d)[.,](\d+)E\+(\d+)$/;
+
+/**
+ * A train's or platform's number as it was before it was saved as a decimal:
+ * "4001" from "4001.0", "4001,0" or "4.001E+03", but not from a rounded form.
+ */
+export function plainLabel(text: string): string {
+  if (text.endsWith('.0')) return text.slice(0, -2);
+  const match = SAVED_LABEL.exec(text);
+  if (!match) return text;
+  const [, whole, first, rest = '', power] = match;
+  return whole ?? (rest.length === Number(power) ? first + rest : text);
+}
 
 export const displayText = z.string().transform(oneLine);
