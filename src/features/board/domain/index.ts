@@ -1,1 +1,2 @@
 export { type BoardQuery, buildBoard } from './board';
+export { readStart } from './read-start';

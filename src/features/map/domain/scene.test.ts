@@ -221,6 +221,7 @@ test.each([
   { kind: 'none' },
   { kind: 'nearby' },
   { kind: 'station', id: 'a&b,c' },
+  { kind: 'station', id: 'A', start: { kind: 'arrivals', at: 1802181600 } },
   { kind: 'train', name: run('106~88') },
   { kind: 'choice', trains: [run('1'), run('2')], stations: ['A'] },
 ])('a selection survives its link: $kind', (selection) => {

@@ -1,13 +1,18 @@
 import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
-import type { RunName } from '@/features/timetable/domain';
+import { readStart } from '@/features/board/domain';
+import type { BoardStart, RunName } from '@/features/timetable/domain';
 
 /** What is open in the map's sheet. Names, since a timetable can be replaced. */
 export type Selection =
   | { readonly kind: 'none' | 'nearby' }
   | { readonly kind: 'train'; readonly name: RunName }
-  | { readonly kind: 'station'; readonly id: string }
+  | {
+      readonly kind: 'station';
+      readonly id: string;
+      readonly start?: BoardStart;
+    }
   | {
       readonly kind: 'choice';
       readonly trains: readonly RunName[];
@@ -58,7 +63,8 @@ export function fromQuery(query: Query): Selection {
   };
   if (name.trainId) return { kind: 'train', name };
   const id = firstOf(query.station);
-  return id ? { kind: 'station', id } : { kind: 'none' };
+  const start = readStart(firstOf(query.kind), firstOf(query.at));
+  return id ? { kind: 'station', id, start } : { kind: 'none' };
 }
 
 export function toQuery(selection: Selection): Query {
@@ -67,8 +73,10 @@ export function toQuery(selection: Selection): Query {
       return {};
     case 'nearby':
       return { nearby: '1' };
-    case 'station':
-      return { station: selection.id };
+    case 'station': {
+      const { id, start } = selection;
+      return { station: id, ...(start && { ...start, at: `${start.at}` }) };
+    }
     case 'train':
       return {
         train: selection.name.trainId,

@@ -77,6 +77,18 @@ test('a station lacks trains until the first day’s long runs reach it', async 
   expect(sideAt('12-26T02:00')).toBe('end');
 });
 
+test('nothing is missing at the start once an update has kept the long runs', async () => {
+  const feed = (from) => ({
+    services: { whole: { ...WHOLE, from } },
+    trips: [{ calls: 'A 10:00, B 58:00', service: 'whole' }],
+  });
+  const older = await importFixture(feed('2026-06-01'));
+  const now = epochOf('2026-06-15T08:00-04:00');
+  const replaces = { now, timetableAt: () => older };
+  const updated = await importFixture(feed('2026-06-15'), { replaces });
+  expect(incompleteEdgeIn(updated, { from: now })).toBeNull();
+});
+
 describeRealFeeds('on the real feeds', () => {
   test.each([
     ['US', '2026-02-09', '2027-02-08'],

@@ -48,13 +48,16 @@ function latestCallAt({ columns }: Timetable, { index }: Station): number {
 
 /**
  * Lasts while a run from before the first complete day could still call at
- * `station`, or without one, anywhere.
+ * `station`, or without one, anywhere; unless an update has kept those runs.
  */
 export function incompleteStart(
   timetable: Timetable,
   station?: Station
 ): IncompleteEdge {
-  const day = timetable.firstDay + thinDaysOf(timetable)[0];
+  const { firstDay, firstFullDay, startsAt } = timetable;
+  const day = firstFullDay + thinDaysOf(timetable)[0];
+  const hasEarlierRuns = firstDay < day && day === firstFullDay;
+  if (hasEarlierRuns) return { side: 'start', day, at: startsAt };
   const latest = station
     ? latestCallAt(timetable, station)
     : timetable.columns.header[HEADER.latest]!;

@@ -70,7 +70,8 @@ function leadingThinDays(days: readonly DayCount[], quietest: number): number {
  * than usual: there, only some of the publisher's services are valid.
  */
 export function countThinDays(timetable: Timetable): readonly [number, number] {
-  const counts = runsPerDay(timetable);
+  const { firstDay, firstFullDay } = timetable;
+  const counts = runsPerDay(timetable).slice(firstFullDay - firstDay);
   const usual = Array.from({ length: WEEK }, (_, weekday) =>
     usualRuns(counts.filter((_, day) => day % WEEK === weekday))
   );

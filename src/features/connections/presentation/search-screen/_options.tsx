@@ -103,7 +103,7 @@ function NoOptions({ now, ...query }: Props): ReactNode {
       icon="calendar"
       title={t(hasEnded ? 'board.ended.title' : 'connections.none.outside')}
       message={t('connections.none.span', {
-        first: format.dateWithYear(timetable.firstDay * DAY),
+        first: format.dateWithYear(timetable.firstFullDay * DAY),
         last: format.dateWithYear(timetable.lastDay * DAY),
       })}
     />

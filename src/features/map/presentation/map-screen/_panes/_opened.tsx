@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
 import { BoardPanel } from '@/features/board';
-import type { RunName } from '@/features/timetable/domain';
+import type { BoardStart, RunName } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
 import { fromQuery, type Query } from '../../../domain/selection';
@@ -23,7 +23,7 @@ export const Opened = memo(function Opened({
 }: Props): ReactNode {
   const selection = useMemo(() => fromQuery(query), [query]);
   const openStation = useCallback(
-    (id: string) => open({ kind: 'station', id }),
+    (id: string, start?: BoardStart) => open({ kind: 'station', id, start }),
     [open]
   );
   const shared = { onBack: back, onOpenRun };
@@ -45,6 +45,7 @@ export const Opened = memo(function Opened({
           key={selection.id}
           besideMap
           stationId={selection.id}
+          start={selection.start}
         />
       );
     case 'choice':
