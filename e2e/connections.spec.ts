@@ -115,7 +115,9 @@ test('it says why there is nothing to show', async ({ page, app }) => {
   await expect(page.getByText('No matches in Canada')).toBeVisible();
 
   await app.open('/connections?from=A&to=B', { at: '2028-06-01T12:00Z' });
-  await expect(page.getByText('No timetable for this date')).toBeVisible();
+  await expect(
+    page.getByText('The timetable has ended').filter({ visible: true })
+  ).toBeVisible();
   await page.goto('/connection?id=nonsense');
   await expect(page.getByText('Connection not found')).toBeVisible();
 });
