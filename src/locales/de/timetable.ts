@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Echtzeitdaten sind aktuell',
     liveAge: 'Echtzeitdaten von vor {age}',
     liveUnavailable: 'Keine Echtzeitdaten verfügbar',
+    missingFeeds: 'Es fehlen Züge: Laden von {feeds} fehlgeschlagen',
+    outdatedFeeds:
+      '{feeds} nicht aktualisiert – der letzte Fahrplan wird angezeigt',
   },
   failures: {
     unreachable: 'Der Fahrplanserver ist nicht erreichbar.',

@@ -25,6 +25,8 @@ export const timetable = {
     live: 'Live data is up to date',
     liveAge: 'Live data from {age} ago',
     liveUnavailable: 'Live data unavailable',
+    missingFeeds: 'Trains missing: {feeds} could not be loaded',
+    outdatedFeeds: 'Could not update {feeds} – showing the last timetable',
   },
   failures: {
     unreachable: 'The timetable’s server could not be reached.',

@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Datos en tiempo real actualizados',
     liveAge: 'Datos en tiempo real de hace {age}',
     liveUnavailable: 'Tiempo real no disponible',
+    missingFeeds: 'Faltan trenes: no se pudo cargar {feeds}',
+    outdatedFeeds:
+      'No se pudo actualizar {feeds}: se muestra el último horario',
   },
   failures: {
     unreachable: 'No se ha podido conectar con el servidor del horario.',

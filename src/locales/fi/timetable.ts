@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Reaaliaikatiedot ovat ajan tasalla',
     liveAge: 'Reaaliaikatiedot päivitetty {age} sitten',
     liveUnavailable: 'Reaaliaikatietoja ei saatavilla',
+    missingFeeds: 'Junia puuttuu. Lataus epäonnistui: {feeds}',
+    outdatedFeeds:
+      'Päivitys epäonnistui: {feeds} – näytetään viimeisin aikataulu',
   },
   failures: {
     unreachable: 'Aikataulupalvelimeen ei saatu yhteyttä.',

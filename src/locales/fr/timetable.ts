@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Données en temps réel à jour',
     liveAge: 'Temps réel actualisé il y a {age}',
     liveUnavailable: 'Temps réel indisponible',
+    missingFeeds: 'Trains manquants : impossible de charger {feeds}',
+    outdatedFeeds:
+      'Impossible de mettre à jour {feeds} – derniers horaires affichés',
   },
   failures: {
     unreachable: 'Le serveur des horaires est injoignable.',

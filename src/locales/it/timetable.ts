@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Dati in tempo reale aggiornati',
     liveAge: 'Dati in tempo reale di {age} fa',
     liveUnavailable: 'Dati in tempo reale non disponibili',
+    missingFeeds: 'Mancano dei treni: impossibile caricare {feeds}',
+    outdatedFeeds:
+      'Impossibile aggiornare {feeds} – è mostrato l’ultimo orario',
   },
   failures: {
     unreachable: 'Impossibile raggiungere il server dell’orario.',

@@ -27,6 +27,8 @@ export const timetable: Messages['timetable'] = {
     live: 'Sanntidsdata er oppdatert',
     liveAge: 'Sanntidsdata oppdatert for {age} siden',
     liveUnavailable: 'Sanntidsdata er utilgjengelige',
+    missingFeeds: 'Tog mangler: kunne ikke laste inn {feeds}',
+    outdatedFeeds: 'Kunne ikke oppdatere {feeds} – viser siste rutetabell',
   },
   failures: {
     unreachable: 'Fikk ikke kontakt med serveren for rutetabellen.',

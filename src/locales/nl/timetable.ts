@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Livegegevens zijn actueel',
     liveAge: 'Livegegevens van {age} geleden',
     liveUnavailable: 'Livegegevens niet beschikbaar',
+    missingFeeds: 'Er ontbreken treinen: laden van {feeds} is mislukt',
+    outdatedFeeds:
+      '{feeds} niet bijgewerkt – de laatste dienstregeling wordt getoond',
   },
   failures: {
     unreachable: 'De server van de dienstregeling was niet bereikbaar.',

@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Dane na żywo są aktualne',
     liveAge: 'Dane na żywo sprzed {age}',
     liveUnavailable: 'Dane na żywo niedostępne',
+    missingFeeds: 'Brakuje pociągów: nie udało się wczytać {feeds}',
+    outdatedFeeds:
+      'Nie udało się zaktualizować {feeds} – widoczny jest ostatni rozkład',
   },
   failures: {
     unreachable: 'Brak połączenia z serwerem rozkładu.',

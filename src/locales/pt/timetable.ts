@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Dados em tempo real atualizados',
     liveAge: 'Dados em tempo real de há {age}',
     liveUnavailable: 'Tempo real indisponível',
+    missingFeeds: 'Faltam comboios: não foi possível carregar {feeds}',
+    outdatedFeeds:
+      'Não foi possível atualizar {feeds} – é mostrado o último horário',
   },
   failures: {
     unreachable: 'Não foi possível contactar o servidor do horário.',

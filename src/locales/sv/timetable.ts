@@ -27,6 +27,9 @@ export const timetable: Messages['timetable'] = {
     live: 'Realtidsdata är aktuella',
     liveAge: 'Realtidsdata uppdaterades för {age} sedan',
     liveUnavailable: 'Realtidsdata saknas',
+    missingFeeds: 'Tåg saknas: det gick inte att läsa in {feeds}',
+    outdatedFeeds:
+      'Det gick inte att uppdatera {feeds} – visar senaste tidtabellen',
   },
   failures: {
     unreachable: 'Tidtabellens server gick inte att nå.',

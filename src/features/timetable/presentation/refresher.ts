@@ -2,6 +2,7 @@ import { backOffSec } from '@/core/back-off';
 import { type Clock, DAY, MINUTE } from '@/core/clock';
 
 import type { FeedFailure } from '../domain/feed-failure';
+import { hasFailedFeeds } from '../domain/supply/failed-feeds';
 import { EMPTY_STOCK, type MarketSupply } from '../domain/supply/library';
 import type { Stock } from '../domain/supply/stock';
 import type { Job } from '../domain/supply/supply-deps';
@@ -10,6 +11,9 @@ import type { Transfer } from './timetable-state';
 
 /** While the sample is on show, a real feed is looked for this often. */
 const SAMPLE_CHECK_SEC = 2 * MINUTE;
+
+/** While one of a market's feeds fails. Each check asks the others too. */
+const FAILED_FEED_CHECK_SEC = 2 * MINUTE;
 
 /** Progress within a stage is passed on this often, to spare renders. */
 const PROGRESS_MS = 200;
@@ -80,8 +84,11 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       }),
   });
 
-  const periodOf = ({ held }: Stock): number =>
-    held.at(-1)?.entry.report.isSample ? SAMPLE_CHECK_SEC : DAY;
+  function periodOf({ held }: Stock): number {
+    const entry = held.at(-1)?.entry;
+    if (entry?.report.isSample) return SAMPLE_CHECK_SEC;
+    return entry && hasFailedFeeds(entry) ? FAILED_FEED_CHECK_SEC : DAY;
+  }
 
   function dueAt(): number {
     if (running) return Infinity;

@@ -38,6 +38,18 @@ test.each([
       CALCULATED,
     ],
   ],
+  [
+    { code: 'IT', absent: ['trenord', 'italo'] },
+    [
+      'Trains missing: Trenord and Italo could not be loaded',
+      'Retry',
+      CALCULATED,
+    ],
+  ],
+  [
+    { code: 'PT', state: { unreached: ['fertagus'] } },
+    ['Could not update Fertagus – showing the last timetable', CALCULATED],
+  ],
   [{ code: 'FR', state: { awaitsLive: true } }, [CALCULATED]],
   [{ code: 'FR' }, [CALCULATED, 'Live data unavailable']],
   [{ code: 'FR', live: { timestamp: NOW - 119 } }, ['Live data is up to date']],
@@ -61,10 +73,13 @@ test.each([
 ])('with %j the map says %j', async (given, texts) => {
   const { code = 'US', live = null, at = AT, state, isSample } = given;
   jest.useRealTimers();
-  const timetable = await importFixture({
-    trips: [{ calls: 'A 10:00, B 11:00' }],
-    tables: isSample && { 'feed_info.txt': [{ feed_id: SAMPLE_FEED_ID }] },
-  });
+  const timetable = await importFixture(
+    {
+      trips: [{ calls: 'A 10:00, B 11:00' }],
+      tables: isSample && { 'feed_info.txt': [{ feed_id: SAMPLE_FEED_ID }] },
+    },
+    { fallback: { absent: given.absent } }
+  );
   const store = readyTimetableStore({ timetable, live }, code);
   store.setState({ downloadedAt: NOW, ...state });
   await renderScreen(

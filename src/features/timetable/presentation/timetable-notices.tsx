@@ -9,6 +9,7 @@ import { deviceWallClock, useNow } from '@/core/time';
 
 import { coverageAt, isUpToDate, type Market } from '../domain';
 import { MEGABYTE } from '../domain/supply/bytes';
+import { failedFeedNotices } from './failed-feed-notices';
 import type { Ready } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
 import { useTimetableState, useTimetableStore } from './use-timetable';
@@ -41,6 +42,7 @@ export function TimetableNotices({ positions, floating }: Props): ReactNode {
       tone: 'warning',
     },
     coverage: coverageNotice(locale, state, now),
+    ...failedFeedNotices(locale, state, store.retry),
     refresh: refreshNotice(locale, state, store),
     positions: positions &&
       !snapshot.live && {
@@ -69,7 +71,7 @@ function coverageNotice(
 ): Notice | undefined {
   const coverage = coverageAt(timetable, now);
   if (coverage === 'current') return undefined;
-  const day = coverage === 'ended' ? timetable.lastDay : timetable.firstDay;
+  const day = coverage === 'ended' ? timetable.lastDay : timetable.firstFullDay;
   const date = format.dateWithYear(day * DAY);
   return {
     text: t(`timetable.notices.${coverage}`, { date }),

@@ -26,6 +26,8 @@ export interface Ready {
   readonly isBehind: boolean;
   /** Whether the device or the last refresh found no connection. */
   readonly isOffline: boolean;
+  /** Ids of the feeds that the last refresh missed while it got others. */
+  readonly unreached?: readonly string[];
   /** True until the first look for live data has ended. */
   readonly awaitsLive: boolean;
 }

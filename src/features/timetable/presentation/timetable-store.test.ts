@@ -13,6 +13,7 @@ import {
   feedNamed,
   lateBy,
   launchLibrary,
+  marketAt,
   memoryFiles,
   nameOf,
   NOW,
@@ -350,4 +351,15 @@ describe('live data', () => {
     expect(delay(await app.pass(900))).toBe(300);
     expect((await app.pass(1)).snapshot.live).toBeNull();
   });
+});
+
+test('a market with a missing feed shows the others, and soon asks again', async () => {
+  publisher.routes = { '/cp': hangUp, '/fertagus': OLD };
+  const markets = { ...MARKETS, PT: marketAt(publisher.url) };
+  const app = launch('PT', { feedBase: null, markets });
+  const missing = (state) => state.snapshot.timetable.report.missingFeeds;
+  const state = await app.settled();
+  expect([missing(state), state.isOffline]).toEqual([['cp'], false]);
+  publisher.routes['/cp'] = NEW;
+  expect(missing(await app.pass(120))).toBeUndefined();
 });

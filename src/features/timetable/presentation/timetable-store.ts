@@ -124,13 +124,14 @@ function startSession(
   let ended = false;
 
   function describe(): TimetableState {
-    const { transfer, failure } = refresher.getState();
+    const { stock, transfer, failure } = refresher.getState();
     if (!shown) return { market, ...transfer! };
     return {
       market,
       status: 'ready',
       snapshot: shown.poller.snapshot(),
       downloadedAt: shown.held.entry.downloadedAt,
+      unreached: stock.held.at(-1)?.entry.unreached,
       refresh: transfer,
       isBehind: failure !== null,
       isOffline:

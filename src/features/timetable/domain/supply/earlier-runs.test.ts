@@ -9,6 +9,7 @@ import {
   quietJob,
 } from '../../../../../test/supply-rig';
 import { findRun, formatDay, linkedRuns, nameOfRun, positionsAt } from '..';
+import { incompleteStart } from '../coverage';
 import { SAMPLE_FEED_ID } from '../import/import-request';
 
 const publisher = setUpPublisher();
@@ -67,6 +68,7 @@ describe('an update in mid-run', () => {
       { local: '2026-06-15T10:00' },
     ]);
     expect(findRun(timetable, before[0])).toBeDefined();
+    expect(incompleteStart(timetable).at).toBe(epoch(june(15, '00:00')));
     expect(timetable.stationCount).toBe(3);
     expect(formatDay(timetable.firstFullDay)).toBe('2026-06-15');
   });

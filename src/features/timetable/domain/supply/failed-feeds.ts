@@ -25,3 +25,8 @@ export function failedFeedsOf(
     ),
   };
 }
+
+export const hasFailedFeeds = ({ report, unreached }: CacheEntry): boolean =>
+  [report.missingFeeds, report.outdatedFeeds, unreached].some(
+    (ids) => ids?.length
+  );
