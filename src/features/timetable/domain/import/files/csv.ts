@@ -74,7 +74,7 @@ export class RowSplitter {
     refuseLongRow(this.table, this.unfinished.length);
     let lines = text.slice(0, end);
     const hasQuotes = lines.includes('"');
-    if (hasQuotes && /[ \t]"/.test(lines)) {
+    if (hasQuotes && (lines.includes(' "') || lines.includes('\t"'))) {
       lines = lines.replace(this.paddedQuote, '$1$2');
     }
     const { data, errors }: Parsed = this.parser.parse(lines, 0, true);

@@ -19,6 +19,18 @@ const COLUMNS = [
 /** A larger table is thinned as it is read; ÖBB's has over 600 MB. */
 const UNTHINNED_BYTES = 32 * 1024 * 1024;
 
+/** The last place for the point of "-122.5"; a later one sets off thousands. */
+const LAST_POINT = 4;
+
+/** `parseFloat` is much faster, but stops at a comma or a second point. */
+function parseDegrees(text: string): number {
+  const value = parseFloat(text);
+  const isWhole = value === Math.floor(value);
+  return isWhole || text.includes('.', LAST_POINT + 1)
+    ? parseDecimal(text)
+    : value;
+}
+
 /** A train can do without its shape, so only ambiguous points refuse a feed. */
 function addBadPoint(tables: FeedTables, fault: RowFault): void {
   if (fault.kind === 'ambiguous') tables.faults.add(TABLE, fault);
@@ -52,8 +64,8 @@ async function scanPoints(
       }
       if (!points) return passed.add(lastId);
       railRows++;
-      const lat = parseDecimal(cells[latColumn] ?? '');
-      const lon = parseDecimal(cells[lonColumn] ?? '');
+      const lat = parseDegrees(cells[latColumn] ?? '');
+      const lon = parseDegrees(cells[lonColumn] ?? '');
       const sequence = parseCount(cell(cells, sequenceColumn));
       if (
         sequence >= 0 &&
