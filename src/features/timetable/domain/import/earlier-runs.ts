@@ -11,9 +11,9 @@ import { writeQuickMirror } from '../mirror/write-mirror';
 import type { Timetable } from '../packed/timetable';
 import { legsOf, linkedRuns } from '../runs/links';
 import { endOf, type Run } from '../runs/run';
-import type { Schedule } from '../schedule';
+import type { Schedule, ScheduleTrip } from '../schedule';
 import { appendRuns, emptied } from './append-runs';
-import { firstDayIn } from './day-sets';
+import { firstDayIn, hasDay } from './day-sets';
 import type { DraftTrip } from './draft';
 import type { ImportRequest } from './import-request';
 import { dayStartIn, findTwins } from './match-editions';
@@ -24,6 +24,9 @@ const LONGEST_DELAY = 3 * HOUR;
 
 /** A followed train stays on Home this long after it has arrived. */
 const KEPT_AFTER_ARRIVAL = DAY;
+
+/** A first day with less than this share of its trains is not a whole one. */
+const WHOLE_DAY_SHARE = 0.75;
 
 /** By a train's full name, the first day of the feed that lists it. */
 export type FeedStarts = ReadonlyMap<string, Day>;
@@ -48,18 +51,36 @@ export async function feedStartsOf(
   return starts;
 }
 
+/**
+ * The numbers of the first day's trains, if it has far fewer than a week later.
+ * Amtrak starts a third of its services a day after the others.
+ */
+function trainsOfThinFirstDay({ trips }: Schedule): Set<string> | null {
+  const on = (day: number): ScheduleTrip[] =>
+    trips.filter(({ days }) => hasDay(days, day));
+  const first = on(0);
+  return first.length < on(7).length * WHOLE_DAY_SHARE
+    ? new Set(first.map(({ number }) => number))
+    : null;
+}
+
 /** The runs that last until `since`, of days that their new feed lacks. */
 async function runsLeftOut(
   older: Timetable,
   since: number,
-  { firstDay }: Schedule,
+  schedule: Schedule,
   feedStarts: FeedStarts,
   pacer: Pacer
 ): Promise<Run[]> {
+  const { firstDay } = schedule;
+  const listed = trainsOfThinFirstDay(schedule);
   const runs: Run[] = [];
   const [first] = older.serviceDays(since - DAY, since);
   await eachPaced(older.columns.tripFullName, pacer, (name, trip) => {
-    const start = feedStarts.get(older.text(name)) ?? firstDay;
+    const number = older.text(older.columns.tripNumber[trip]!);
+    const isLacking = listed && number && !listed.has(number);
+    const start =
+      feedStarts.get(older.text(name)) ?? (isLacking ? firstDay + 1 : firstDay);
     for (let day = first; day < start && day <= older.lastDay; day++) {
       if (!older.runsOn(trip, day)) continue;
       const run = { trip, day };

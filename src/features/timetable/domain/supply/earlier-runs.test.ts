@@ -123,6 +123,18 @@ describe('an update in mid-run', () => {
     expect(await leftOn(june(15))).toEqual([]);
   });
 
+  test('keeps a run that a thin first day lacks, and repeats none that it has', async () => {
+    const other = (time) => ({ number: '6', calls: `A ${time}, B 40:00` });
+    await update(june(10), edition(10, [LONG, other('10:00')]));
+    const services = {
+      s: { from: '2026-06-14', to: '2026-06-30' },
+      later: { from: '2026-06-15', to: '2026-06-30' },
+    };
+    const trips = [{ ...LONG, service: 'later' }, other('10:30')];
+    await update(june(15), edition(14, trips, { services }));
+    expect(await leftOn(june(15))).toEqual([12, 13, 14, 14]);
+  });
+
   test('finds stations that have been numbered anew', async () => {
     await update(june(10), edition(10));
     const stops = { C: { name: 'B', km: 10 }, B: { name: 'A', km: 0 } };
