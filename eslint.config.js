@@ -7,7 +7,7 @@ const globals = require('globals');
 const FEATURES = [
   'timetable',
   'preferences',
-  'train-look',
+  'train-ui',
   'location',
   'ads',
   'account',
@@ -114,7 +114,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**'],
+    files: ['src/**', 'packages/{timetable,feeds}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],

@@ -1,6 +1,7 @@
 const moduleNameMapper = {
   '^@/assets/(.*)$': '<rootDir>/assets/$1',
   '^@/(.*)$': '<rootDir>/src/$1',
+  '^@train-timetable-map/(.*)$': '<rootDir>/packages/$1/src',
 };
 
 /** Packages that ship only as ES modules or untranspiled React Native code. */
@@ -31,7 +32,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,cli,tools,test}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,packages,tools,test}/**/*.test.ts'],
       transform: { '\\.[jt]s$': '<rootDir>/test/esbuild-transform.js' },
       moduleNameMapper,
       transformIgnorePatterns,
@@ -42,7 +43,9 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       // Babel leaves `import()` to Metro, and Jest cannot run it.
-      transform: { 'pack-zips\\.ts$': '<rootDir>/test/esbuild-transform.js' },
+      transform: {
+        'load-importer\\.ts$': '<rootDir>/test/esbuild-transform.js',
+      },
       setupFiles: ['<rootDir>/test/phone-setup.js'],
       moduleNameMapper,
       transformIgnorePatterns,

@@ -6,7 +6,7 @@ const { pathToFileURL } = require('node:url');
 const root = path.dirname(require.resolve('../package.json'));
 
 // An installed package has no source, only the bundle made when it was packed.
-const bundle = existsSync(path.join(root, 'cli'))
+const bundle = existsSync(path.join(root, 'packages'))
   ? require('../scripts/bundle-cli').currentBundle()
   : path.join(root, 'dist', 'cli');
 

@@ -1,4 +1,4 @@
-import { buildSampleFeed } from '../cli/sample/sample-feed';
+import { buildSampleFeed } from '../packages/cli/src/sample/sample-feed';
 import { buildFeed } from '../test/feed-builder';
 import { expect, expectAccessible, test } from './support';
 import { MapDriver } from './support/map';

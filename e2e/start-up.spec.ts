@@ -16,7 +16,7 @@ test('a cached launch to a board loads no importer, map library or 3D view', asy
   await app.serveFeed('US', FEED);
   await app.open('/station?market=US&id=A', { at: '2026-06-10T14:30:00Z' });
   await expect(row).toBeVisible();
-  expect(scripts.splice(0)).toEqual(['entry', 'index']);
+  expect(scripts.splice(0)).toEqual(['entry', 'importer']);
 
   await page.reload();
   await expect(row).toBeVisible();

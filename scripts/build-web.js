@@ -6,6 +6,7 @@ const { fingerprint, ROOT, runExpo } = require('./checkout');
 
 const INPUTS = [
   'src',
+  'packages',
   'assets',
   'public',
   'app.config.ts',

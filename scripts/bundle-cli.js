@@ -5,7 +5,7 @@ const path = require('node:path');
 const { fingerprint, ROOT } = require('./checkout');
 
 const BUNDLES = path.join(ROOT, 'dist', 'cli-cache');
-const INPUTS = ['cli', 'src', 'package.json', 'package-lock.json'];
+const INPUTS = ['packages', 'src', 'package.json', 'package-lock.json'];
 
 /** A command that is still running may yet load a chunk of an older bundle. */
 const KEEP_MS = 86_400_000;
@@ -20,7 +20,7 @@ const __dirname = __pathOf(new URL('.', import.meta.url));`;
 function bundleInto(outdir) {
   require('esbuild').buildSync({
     absWorkingDir: ROOT,
-    entryPoints: ['cli/main.ts'],
+    entryPoints: ['packages/cli/src/main.ts'],
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,

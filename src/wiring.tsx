@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type Clock, systemClock } from '@train-timetable-map/timetable';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect } from 'react';
 
-import { type Clock, systemClock } from '@/core/clock';
 import { deviceLocale, type Locale } from '@/core/i18n';
 import { ClockProvider } from '@/core/time';
 import { createToasts, type Toasts, ToastsProvider } from '@/core/toast';
@@ -39,8 +39,8 @@ import {
   type PreferencesStore,
 } from '@/features/preferences';
 import {
-  createDeviceLibrary,
-  createDevicePresence,
+  createAppStatus,
+  createDeviceRepository,
   createTimetableStore,
   TimetableProvider,
   type TimetableStore,
@@ -66,9 +66,14 @@ function buildServices(): Services {
   const locale = (): Locale =>
     deviceLocale(preferences.getState().data.language);
 
-  const library = createDeviceLibrary(clock);
-  const presence = createDevicePresence();
-  const timetable = createTimetableStore({ library, presence, clock, toasts });
+  const repository = createDeviceRepository(clock);
+  const appStatus = createAppStatus();
+  const timetable = createTimetableStore({
+    repository,
+    appStatus,
+    clock,
+    toasts,
+  });
 
   const registryUrl = process.env.EXPO_PUBLIC_REGISTRY_URL;
   const account = createAccount({
@@ -91,12 +96,15 @@ function buildServices(): Services {
     shownSnapshot(code) {
       const state = timetable.getState();
       const isShown = state.status === 'ready' && state.market.code === code;
-      return isShown && presence.isForeground() ? state.snapshot : null;
+      return isShown && appStatus.isForeground() ? state.snapshot : null;
     },
     async fetchSnapshot(code) {
-      const cached = await library.readCached(code);
+      const cached = await repository.readCached(code);
       if (!cached) return null;
-      return { timetable: cached, live: await library.readLive(code, cached) };
+      return {
+        timetable: cached,
+        live: await repository.readLive(code, cached),
+      };
     },
   });
 

@@ -1,16 +1,17 @@
 /** Connections by trying everything, to hold the real search against. */
-import { DAY, MINUTE } from '@/core/clock';
-import type { Connection } from '@/features/connections/domain';
 import {
   callCountOf,
+  type Connection,
+  DAY,
   linkedRuns,
+  MINUTE,
   type Run,
   type Snapshot,
   type Station,
   stopsOf,
   type StopTime,
   updateOf,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
 
 interface Ride {
   from: Station;

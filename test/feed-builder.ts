@@ -11,22 +11,22 @@
  * A space in a stop's id is `%20`. By default a trip runs every day of 2026
  * and 2027 in America/New_York.
  */
+import {
+  type ByteSource,
+  type ImportRequest,
+  type MarketCode,
+  METRES_PER_DEGREE,
+  openTimetable,
+  unpaced,
+} from '@train-timetable-map/timetable';
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { METRES_PER_DEGREE } from '@/core/geo';
-import { unpaced } from '@/core/pacer';
 import {
   importTimetable,
   readSchedule,
-} from '@/features/timetable/domain/import';
-import type {
-  ByteSource,
-  ImportRequest,
-} from '@/features/timetable/domain/import/import-request';
-import type { MarketCode } from '@/features/timetable/domain/markets/market';
-import { openTimetable } from '@/features/timetable/domain/packed/timetable';
-import { packLines } from '@/features/timetable/domain/track/rail-lines';
+} from '../packages/timetable/src/importer';
+import { packLines } from '../packages/timetable/src/track/rail-lines';
 
 export type Row = Record<string, string | number | undefined>;
 

@@ -1,6 +1,6 @@
-import { MARKETS } from '@/features/timetable/domain';
-import { writeMirror } from '@/features/timetable/domain/mirror/write-mirror';
+import { MARKETS } from '@train-timetable-map/timetable';
 
+import { writeMirror } from '../packages/timetable/src/importer';
 import {
   type FeedSpec,
   type FixtureOptions,

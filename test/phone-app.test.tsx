@@ -3,10 +3,10 @@
 import './phone-system';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MARKETS } from '@train-timetable-map/timetable';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { createDeviceLibrary } from '@/features/timetable';
-import { MARKETS } from '@/features/timetable/domain';
+import { createDeviceRepository } from '@/features/timetable';
 
 import { atKm, buildFeed } from './feed-builder';
 
@@ -45,6 +45,6 @@ test('a first launch fetches Amtrak’s feed, and shows its board and dots', asy
     },
   ]);
 
-  const nextLaunch = createDeviceLibrary(() => Date.now() / 1000);
+  const nextLaunch = createDeviceRepository(() => Date.now() / 1000);
   expect((await nextLaunch.readCached('US')).trainCount).toBe(2);
 });

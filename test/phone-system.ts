@@ -36,7 +36,7 @@ jest.mock('expo', () => {
   };
 });
 jest.mock('@maplibre/maplibre-react-native', () =>
-  jest.requireActual('./maplibre-stand-in')
+  jest.requireActual('./maplibre-mock')
 );
 jest.mock('expo-background-task', () => ({
   registerTaskAsync() {},

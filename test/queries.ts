@@ -8,7 +8,7 @@ import {
   type Timetable,
   trainOf,
   wallClock,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
 
 import { epochOf } from './live-builder';
 

@@ -1,6 +1,5 @@
+import { MARKETS } from '@train-timetable-map/timetable';
 import { createStore } from 'zustand/vanilla';
-
-import { MARKETS } from '@/features/timetable/domain';
 
 /**
  * A value for `TimetableProvider` that holds `snapshot` and loads nothing.
@@ -20,7 +19,7 @@ export function readyTimetableStore(snapshot, code = 'US') {
   const inMarket = (asked, value) => (asked === code ? value : null);
   return {
     ...store,
-    library: {
+    repository: {
       readCached: async (asked) => inMarket(asked, snapshot.timetable),
       readLive: async (asked) => inMarket(asked, snapshot.live),
       summaries: async () => ({}),

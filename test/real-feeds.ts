@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import type { MarketCode } from '@/features/timetable/domain/markets/market';
+import type { MarketCode } from '@train-timetable-map/timetable';
 
-import { loadBundledRail } from '../cli/query/import-files';
+import { loadBundledRail } from '../packages/cli/src/query/import-files';
 import { type FixtureOptions, importFixture } from './feed-builder';
 
 export const hasRealFeeds = Boolean(process.env.FEEDS_DIR);

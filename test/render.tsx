@@ -1,8 +1,8 @@
+import { systemClock } from '@train-timetable-map/timetable';
 import { Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType, ReactNode } from 'react';
 
-import { systemClock } from '@/core/clock';
 import { ToastView } from '@/core/shell/toast-view';
 import { ClockProvider } from '@/core/time';
 import { ToastsProvider } from '@/core/toast';

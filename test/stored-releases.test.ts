@@ -10,6 +10,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { findRun, trainRunOf } from '@train-timetable-map/timetable';
 import Database from 'libsql';
 
 import { createLocale } from '@/core/i18n/locale';
@@ -17,13 +18,18 @@ import { createAccount } from '@/features/account/domain';
 import { createSavedRoutes } from '@/features/connections/presentation/saved-routes-store';
 import { createFollows } from '@/features/follow/domain/follows';
 import { createPreferences } from '@/features/preferences/domain';
-import { findRun, trainRunOf } from '@/features/timetable/domain';
 
-import { openDeviceStore } from '../cli/registry/device-store';
 import { version } from '../package.json';
+import { openDeviceStore } from '../packages/cli/src/registry/device-store';
 import { importFixture } from './feed-builder';
 import { memorySaving, memoryStorage } from './memory-storage';
-import { epoch, launchLibrary, memoryFiles, NOW, quietJob } from './supply-rig';
+import {
+  epoch,
+  launchRepository,
+  memoryFiles,
+  NOW,
+  quietJob,
+} from './repository-fixture';
 
 describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
   const pathOf = (...path) => join(__dirname, `stored-${release}`, ...path);
@@ -43,7 +49,7 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
     );
 
   const launchOffline = (disk) =>
-    launchLibrary({
+    launchRepository({
       files: memoryFiles(disk),
       feedBase: 'unused',
       get: () => Promise.reject(new Error('offline')),
@@ -98,13 +104,13 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
 
   test('the cache opens offline with its delays, and is packed again once', async () => {
     const disk = diskOf();
-    const library = launchOffline(disk);
-    expect((await library.supplyOf('BE').open()).needsRebuild).toBe(true);
-    expectWhole(await library.readCached('BE'));
-    await library.supplyOf('BE').rebuild(quietJob());
+    const repository = launchOffline(disk);
+    expect((await repository.forMarket('BE').open()).needsRebuild).toBe(true);
+    expectWhole(await repository.readCached('BE'));
+    await repository.forMarket('BE').rebuild(quietJob());
 
     const next = launchOffline(disk);
-    const { held, needsRebuild } = await next.supplyOf('BE').open();
+    const { held, needsRebuild } = await next.forMarket('BE').open();
     const [{ entry, timetable }] = held;
     expect([needsRebuild, entry.downloadedAt]).toEqual([false, NOW]);
     expectWhole(timetable);
@@ -113,13 +119,13 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
   });
 
   test('follows keep their runs and reminders, and repeat no alert', async () => {
-    const library = launchOffline(diskOf());
+    const repository = launchOffline(diskOf());
     const [{ timetable }] = (
-      await library.supplyOf('BE').rebuild(quietJob())
+      await repository.forMarket('BE').rebuild(quietJob())
     )._unsafeUnwrap().held;
     const snapshot = {
       timetable,
-      live: await library.readLive('BE', timetable),
+      live: await repository.readLive('BE', timetable),
     };
     const posted = new Map();
     const follows = createFollows({

@@ -14,8 +14,7 @@ import type { GeometryCollection } from 'topojson-specification';
 import {
   type Gazetteer,
   UNITS_PER_DEGREE,
-} from '@/features/timetable/domain/station-names/gazetteer-format';
-
+} from '../packages/timetable/src/places/gazetteer-format';
 import { boundsOf } from './basemap/coverage';
 import { readNaturalEarth } from './sources/natural-earth';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { MarketCode } from '@train-timetable-map/timetable';
 
 import type { Prefs } from '@/features/preferences/domain';
-import type { MarketCode } from '@/features/timetable/domain';
 
 interface Opening {
   /** An ISO instant, at which the clock stands while timers keep running. */

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import type { LatLon } from '@train-timetable-map/timetable';
 import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
-
-import type { LatLon } from '@/core/geo';
 
 type Holder = HTMLElement & { map: MapLibreMap };
 

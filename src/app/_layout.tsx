@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/core/shell/app-shell';
-import { FollowKeeper } from '@/features/follow';
+import { FollowSync } from '@/features/follow';
 import { Wiring } from '@/wiring';
 
 export { AppCrash as ErrorBoundary } from '@/core/shell/crash-screen';
@@ -13,7 +13,7 @@ export default function RootLayout(): ReactNode {
   return (
     <Wiring>
       <AppShell>
-        <FollowKeeper />
+        <FollowSync />
       </AppShell>
     </Wiring>
   );

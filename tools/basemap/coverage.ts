@@ -1,6 +1,5 @@
+import type { Bounds } from '@train-timetable-map/timetable';
 import type { Geometry, Position } from 'geojson';
-
-import type { Bounds } from '@/core/geo';
 
 /** Where the markets are. Elsewhere the map has only outlines and big cities. */
 const DETAILED: readonly Bounds[] = [

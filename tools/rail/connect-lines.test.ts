@@ -1,8 +1,8 @@
-import { unpaced } from '@/core/pacer';
-import { layTrack } from '@/features/timetable/domain/track/lay-track';
-import { packLines } from '@/features/timetable/domain/track/rail-lines';
+import { unpaced } from '@train-timetable-map/timetable';
 
-import { coordsOf, path, places, requestOf } from '../../test/track-sketch';
+import { layTrack } from '../../packages/timetable/src/track/lay-track';
+import { packLines } from '../../packages/timetable/src/track/rail-lines';
+import { coordsOf, path, places, requestOf } from '../../test/track-fixtures';
 import { connectLines } from './connect-lines';
 
 test.each([

@@ -1,15 +1,16 @@
 import Flatbush from 'flatbush';
 
-import type { Coords, Spot } from '@/features/timetable/domain/track/polyline';
 import {
   boxAround,
   boxOf,
+  type Coords,
   cut,
   lastSpot,
   metresApart,
+  type Spot,
   spotAt,
-} from '@/features/timetable/domain/track/polyline';
-import { approaches } from '@/features/timetable/domain/track/proximity';
+} from '../../packages/timetable/src/track/polyline';
+import { approaches } from '../../packages/timetable/src/track/proximity';
 
 /** A loose end is joined to the nearest other line within this many metres. */
 const SNAP = 1500;

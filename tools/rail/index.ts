@@ -1,14 +1,15 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Bounds } from '@/core/geo';
-import { linesOf } from '@/features/timetable/domain/track/geojson-lines';
-import type { Coords } from '@/features/timetable/domain/track/polyline';
-import { boxOf } from '@/features/timetable/domain/track/polyline';
-import { packLines } from '@/features/timetable/domain/track/rail-lines';
-import { MICRODEGREES } from '@/features/timetable/domain/track/track';
-import type { RailRegion } from '@/features/timetable/domain/track/track-request';
+import type { Bounds, RailRegion } from '@train-timetable-map/timetable';
 
+import { linesOf } from '../../packages/timetable/src/track/geojson-lines';
+import {
+  boxOf,
+  type Coords,
+} from '../../packages/timetable/src/track/polyline';
+import { packLines } from '../../packages/timetable/src/track/rail-lines';
+import { MICRODEGREES } from '../../packages/timetable/src/track/track';
 import { connectLines } from './connect-lines';
 
 /** Each reaches as far as its markets' international trains run. */

@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 
+import {
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@train-timetable-map/timetable';
 import type {
   GeometryCollection,
   MultiPolygon,
   Polygon,
   Position,
 } from 'geojson';
-
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/core/geo';
 
 /** The package simplifies inland water so far that less is a stray triangle. */
 const SMALLEST_KM2 = { river: 1.5, lake: 3 };

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, type Tone, useColors } from '../theme';
+import { BlurPanel } from './blur-panel';
 import { Button } from './button';
-import { Frost } from './frost';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 import { Text } from './text';
@@ -31,7 +31,7 @@ export function Banner({
   action,
 }: Props): ReactNode {
   const wash = { backgroundColor: useColors().wash[tone] };
-  const Ground = floating ? Frost : View;
+  const Ground = floating ? BlurPanel : View;
   return (
     <Ground
       role="status"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inkOn, radius, size, type Tone, useColors } from '../theme';
+import { radius, size, textColorOn, type Tone, useColors } from '../theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 
@@ -33,7 +33,7 @@ export function Glyph({
       <Icon
         name={icon}
         size={size[`icon${step}`]}
-        color={color ? inkOn(color, 'icon') : colors.ink[tone]}
+        color={color ? textColorOn(color, 'icon') : colors.ink[tone]}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radius, size, themedStyles, type Tone } from '../theme';
-import { Frost } from './frost';
+import { BlurPanel } from './blur-panel';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 import { Press } from './press';
@@ -27,7 +27,7 @@ export function RoundButton({
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
-  const Face = kind === 'frost' ? Frost : View;
+  const Face = kind === 'frost' ? BlurPanel : View;
   return (
     <Press {...rest} aria-label={label} style={[styles.press, style]}>
       <Face style={[styles.face, kind === 'quiet' && styles.quiet]}>

@@ -33,7 +33,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const inks = useInks();
+  const layerColors = useInks();
   const isHeading =
     useContext(InHeadingContext) ||
     variant === 'display' ||
@@ -44,7 +44,7 @@ export function Text({
       {...rest}
       style={[
         styles[variant],
-        inks[tone],
+        layerColors[tone],
         strong && styles.strong,
         tabular && styles.tabular,
         struck && styles.struck,

@@ -1,6 +1,7 @@
+import { DAY, HOUR, MINUTE } from '@train-timetable-map/timetable';
+
 import { type Language, MESSAGES } from '@/locales';
 
-import { DAY, HOUR, MINUTE } from '../clock';
 import type { Translate } from './translator';
 
 /**

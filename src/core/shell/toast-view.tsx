@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button, Frost, Icon, RoundButton, Text } from '../components';
+import { BlurPanel, Button, Icon, RoundButton, Text } from '../components';
 import { useT } from '../i18n';
 import { duration, size, space } from '../theme';
 import { useToasts } from '../toast';
@@ -31,7 +31,7 @@ export function ToastView(): ReactNode {
   const { action, tone } = toast;
   return (
     <View style={[styles.stage, { bottom: bottom + ABOVE_TABS }]}>
-      <Frost role="alert" style={styles.toast}>
+      <BlurPanel role="alert" style={styles.toast}>
         {tone === 'success' ? (
           <Icon name="check" tone="primary" />
         ) : (
@@ -57,7 +57,7 @@ export function ToastView(): ReactNode {
           label={t('common.close')}
           onPress={() => toasts.dismiss(toast)}
         />
-      </Frost>
+      </BlurPanel>
     </View>
   );
 }

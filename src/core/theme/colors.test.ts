@@ -1,5 +1,5 @@
 import { COLORS } from './colors';
-import { contrast, inkOn } from './contrast';
+import { contrast, textColorOn } from './contrast';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
 
@@ -41,6 +41,6 @@ test.each(Object.entries(COLORS))(
 test.each(['#FFFF00', '#777777', '#0772FF', '#102040'])(
   'ink reads on %s',
   (fill) => {
-    expect(contrast(inkOn(fill), fill)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(textColorOn(fill), fill)).toBeGreaterThanOrEqual(4.5);
   }
 );

@@ -19,6 +19,9 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
 /** White where it reads on the "#RRGGBB" fill, else black. */
-export function inkOn(fill: string, use: keyof typeof LEAST = 'text'): string {
+export function textColorOn(
+  fill: string,
+  use: keyof typeof LEAST = 'text'
+): string {
   return contrast(fill, WHITE) >= LEAST[use] ? WHITE : BLACK;
 }

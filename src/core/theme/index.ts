@@ -1,5 +1,5 @@
 export type { Colors, Scheme, Tone } from './colors';
-export { inkOn } from './contrast';
+export { textColorOn } from './contrast';
 export * from './tokens';
 export {
   themedStyles,

@@ -1,4 +1,4 @@
-import { MINUTE } from '../clock';
+import { MINUTE } from '@train-timetable-map/timetable';
 
 /** What the device's own clock read at that instant, in wall-clock seconds. */
 export function deviceWallClock(epoch: number): number {

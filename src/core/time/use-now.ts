@@ -1,6 +1,6 @@
+import type { Clock } from '@train-timetable-map/timetable';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import type { Clock } from '../clock';
 import { createService } from '../service';
 import { useIsActive } from './use-is-active';
 

@@ -1,7 +1,7 @@
 import type { ResultAsync } from 'neverthrow';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 
-import { RenderGuard } from '@/core/components';
+import { ErrorBoundary } from '@/core/components';
 import { createService } from '@/core/service';
 
 /** The only screens that may show ads. */
@@ -39,9 +39,9 @@ export function AdSlot({
 
   return (
     loaded && (
-      <RenderGuard fallback={null}>
+      <ErrorBoundary fallback={null}>
         <loaded.Ad onFailure={() => setLoaded(null)} />
-      </RenderGuard>
+      </ErrorBoundary>
     )
   );
 }

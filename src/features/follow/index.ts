@@ -2,7 +2,7 @@ export { defineBackgroundCheck } from './data/background-check';
 export { createNotifier } from './data/notifier';
 export { createFollows, type Follows } from './domain/follows';
 export { FollowControls } from './presentation/follow-controls';
-export { FollowKeeper } from './presentation/follow-keeper';
+export { FollowSync } from './presentation/follow-sync';
 export { FollowedTrains } from './presentation/followed-trains';
 export { NotificationsHint } from './presentation/notifications-hint';
 export { NotificationsRow } from './presentation/notifications-row';

@@ -1,6 +1,5 @@
-export { createDeviceLibrary } from './data/device-library';
-export { createDevicePresence } from './data/device-presence';
-export type { CacheSummary, TimetableLibrary } from './domain/supply/library';
+export { createDeviceRepository } from './data/device-repository';
+export { createAppStatus } from './data/app-status';
 export { TimetableGate } from './presentation/timetable-gate';
 export { TimetableNotices } from './presentation/timetable-notices';
 export type { TimetableState } from './presentation/timetable-state';

@@ -1,10 +1,10 @@
+import { DAY } from '@train-timetable-map/timetable';
 import { createContext, type ReactNode, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 // The package's entry would add its agenda and timeline to the bundle.
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { DAY } from '../../clock';
 import { firstWeekday, useFormat, useT } from '../../i18n';
 import { radius, size, space, themedStyles, useColors } from '../../theme';
 import { Press } from '../press';

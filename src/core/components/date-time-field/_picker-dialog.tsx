@@ -1,7 +1,7 @@
+import { DAY } from '@train-timetable-map/timetable';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY } from '../../clock';
 import { useFormat, useT } from '../../i18n';
 import { space } from '../../theme';
 import { Dialog } from '../dialog';

@@ -1,4 +1,5 @@
-import { DAY, HOUR, MINUTE } from '../../clock';
+import { DAY, HOUR, MINUTE } from '@train-timetable-map/timetable';
+
 import { twoDigits } from '../../i18n/formats';
 
 /** A time of day as it is typed. */

@@ -18,7 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '../../i18n';
 import { radius, size, space, themedStyles } from '../../theme';
-import { Frost } from '../frost';
+import { BlurPanel } from '../blur-panel';
 import { Press } from '../press';
 import { InSheetContext } from '../scrolling';
 import { Content } from './_content';
@@ -110,7 +110,7 @@ export function DragSheet({
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <Frost style={[style, useStyles().background]} />;
+  return <BlurPanel style={[style, useStyles().background]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

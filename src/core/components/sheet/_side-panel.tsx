@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '../../theme';
-import { Frost } from '../frost';
+import { BlurPanel } from '../blur-panel';
 import type { SheetProps } from './sheet-props';
 
 export function SidePanel({
@@ -17,7 +17,9 @@ export function SidePanel({
   }, [onCoverChange, left]);
   return (
     <>
-      <Frost style={[styles.panel, { top, left, bottom }]}>{children}</Frost>
+      <BlurPanel style={[styles.panel, { top, left, bottom }]}>
+        {children}
+      </BlurPanel>
       <View style={[styles.floating, { right, bottom }]}>{floating}</View>
     </>
   );

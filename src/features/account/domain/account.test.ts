@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import Database from 'libsql';
 
-import { openDeviceStore } from '../../../../cli/registry/device-store';
-import { createRegistryServer } from '../../../../cli/registry/registry-server';
+import { openDeviceStore } from '../../../../packages/cli/src/registry/device-store';
+import { createRegistryServer } from '../../../../packages/cli/src/registry/registry-server';
 import { memorySaving, memoryStorage } from '../../../../test/memory-storage';
 import { createHttpRegistry } from '../data/http-registry';
 import { createLocalAuth } from '../data/local-auth';

@@ -1,7 +1,7 @@
+import { backOffSec } from '@train-timetable-map/feeds';
 import { ResultAsync } from 'neverthrow';
 import * as z from 'zod';
 
-import { backOffSec } from '@/core/back-off';
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
 
 import { deviceSchema } from './device';

@@ -1,4 +1,7 @@
 import {
+  type Board,
+  type BoardQuery,
+  type BoardRow,
   coverageAt,
   type Day,
   type IncompleteEdge,
@@ -6,11 +9,9 @@ import {
   incompleteStart,
   localDay,
   type Timetable,
-} from '@/features/timetable/domain';
-import { expectedAt } from '@/features/train-look/domain';
+} from '@train-timetable-map/timetable';
 
-import type { Board, BoardQuery } from './board';
-import type { BoardRow } from './board-row';
+import { expectedAt } from '@/features/train-ui/domain';
 
 /** Why there are no rows where some were asked for. */
 export type Gap = 'noTrains' | 'before' | 'beyond' | 'ended';

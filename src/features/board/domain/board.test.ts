@@ -1,7 +1,12 @@
+import {
+  buildBoard,
+  callsAt,
+  DAY,
+  formatDay,
+  gatherRows,
+  HOUR,
+} from '@train-timetable-map/timetable';
 import fc from 'fast-check';
-
-import { DAY, HOUR } from '@/core/clock';
-import { callsAt, formatDay, gatherRows } from '@/features/timetable/domain';
 
 import { epochOf } from '../../../../test/live-builder';
 import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
@@ -11,17 +16,16 @@ import {
   snapshotOf,
   stayingAboard,
   updateFor,
-} from '../../../../test/worded-runs';
-import { buildBoard } from './board';
+} from '../../../../test/run-fixtures';
 import { boardLines } from './board-lines';
-import { wordRow } from './word-row';
+import { formatRow } from './format-row';
 
 function open(snapshot, id: string, at: number, options: any = {}) {
   const { kind = 'departures', before = 0, after = 2, now = at } = options;
   const station = snapshot.timetable.findStation(id);
   const query = { station, kind, at, before, after };
   const board = buildBoard(snapshot, query);
-  const word = (row) => wordRow(english, row, kind, now);
+  const word = (row) => formatRow(english, row, kind, now);
   return {
     ...board,
     rows: board.upcoming.map(word),

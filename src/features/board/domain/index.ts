@@ -1,2 +1,1 @@
-export { type BoardQuery, buildBoard } from './board';
 export { readStart } from './read-start';

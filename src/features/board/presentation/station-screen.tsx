@@ -7,7 +7,7 @@ import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { type BoardStart, mapPath, runPath } from '@/features/timetable/domain';
-import { MarketGate } from '@/features/train-look';
+import { MarketGate } from '@/features/train-ui';
 
 import { readStart } from '../domain/read-start';
 import { BoardPanel } from './board-panel';

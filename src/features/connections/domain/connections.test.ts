@@ -1,13 +1,19 @@
+import {
+  changeOf,
+  findConnection,
+  findConnections,
+  readLiveData,
+  ridesOf,
+  type Snapshot,
+} from '@train-timetable-map/timetable';
+
 import { createLocale } from '@/core/i18n/locale';
-import { readLiveData, type Snapshot } from '@/features/timetable/domain';
 
 import { type FeedSpec, importFixture } from '../../../../test/feed-builder';
 import { buildLive, epochOf } from '../../../../test/live-builder';
 import { planned } from '../../../../test/queries';
-import { changeOf, findConnections, wordConnection } from '.';
-import { findConnection } from './find-connection';
-import { ridesOf } from './rides';
-import { wordTrouble } from './word-connection';
+import { formatConnection } from '.';
+import { formatDisruption } from './format-connection';
 
 const MORNING = '2026-06-01T06:00-04:00';
 const locale = createLocale('en', false);
@@ -166,7 +172,7 @@ test('a change on the night that the clocks go back counts real minutes', async 
   });
   const found = first(snapshot, 'AC', '2026-11-01T00:00-04:00');
   expect(changeOf(found)!.waitSec).toBe(600);
-  expect(wordConnection(locale, snapshot, found)).toMatchObject({
+  expect(formatConnection(locale, snapshot, found)).toMatchObject({
     departure: { clock: '01:00', pass: 'Before the clock change' },
     arrival: { clock: '02:00' },
     summary: '2 h · 1 change',
@@ -177,13 +183,13 @@ test('times are each station’s own, with a day mark', async () => {
   const snapshot = await feed(['A 22:00, B 52:00'], {
     stops: { B: { tz: 'America/Denver' } },
   });
-  expect(wordConnection(locale, snapshot, first(snapshot, 'AB'))).toMatchObject(
-    {
-      departure: { clock: '22:00', dayMark: '' },
-      arrival: { clock: '02:00', dayMark: '+2' },
-      summary: '30 h · Direct',
-    }
-  );
+  expect(
+    formatConnection(locale, snapshot, first(snapshot, 'AB'))
+  ).toMatchObject({
+    departure: { clock: '22:00', dayMark: '' },
+    arrival: { clock: '02:00', dayMark: '+2' },
+    summary: '30 h · Direct',
+  });
 });
 
 describe('staying aboard', () => {
@@ -245,8 +251,8 @@ describe('with live data', () => {
     const late = withLive(snapshot, 't1', { delay: 360 });
     expect(trains(late, 'AC', '2026-06-01T09:05-04:00')).toEqual(['101+103']);
     const opened = findConnection(late, first(snapshot, 'AC').id)!;
-    expect(wordTrouble(locale, late, opened)).toMatch(/less than 10 min/);
-    expect(wordConnection(locale, late, opened).departure).toMatchObject({
+    expect(formatDisruption(locale, late, opened)).toMatch(/less than 10 min/);
+    expect(formatConnection(locale, late, opened).departure).toMatchObject({
       clock: '09:06',
       planned: '09:00',
     });
@@ -262,7 +268,7 @@ describe('with live data', () => {
     );
     expect(trains(cancelled, 'AC')).toEqual(['101+103']);
     const opened = findConnection(cancelled, first(snapshot, 'AC').id)!;
-    expect(wordTrouble(locale, cancelled, opened)).toMatch(/cancelled/);
+    expect(formatDisruption(locale, cancelled, opened)).toMatch(/cancelled/);
     const skipping = withLive(snapshot, 't1', {
       stopTimeUpdate: [{ stopSequence: 2, scheduleRelationship: 'SKIPPED' }],
     });

@@ -1,6 +1,7 @@
-import { type MarketCode, withQuery } from '@/features/timetable/domain';
+import type { Connection, MarketCode } from '@train-timetable-map/timetable';
 
-import type { Connection } from './connection';
+import { withQuery } from '@/features/timetable/domain';
+
 import type { Direction } from './saved-routes';
 
 /** "/connections?market=US&from=BOS&to=DEN". */

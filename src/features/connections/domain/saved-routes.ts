@@ -1,7 +1,7 @@
+import { MARKET_CODES } from '@train-timetable-map/timetable';
 import * as z from 'zod';
 
 import type { StoredFormat } from '@/core/storage/stored-format';
-import { MARKET_CODES } from '@/features/timetable/domain';
 
 const savedRoute = z.object({
   id: z.string(),

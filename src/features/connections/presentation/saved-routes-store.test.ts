@@ -1,4 +1,4 @@
-import type { Station } from '@/features/timetable/domain';
+import type { Station } from '@train-timetable-map/timetable';
 
 import { memorySaving } from '../../../../test/memory-storage';
 import { createSavedRoutes } from './saved-routes-store';

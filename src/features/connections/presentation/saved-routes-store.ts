@@ -1,6 +1,10 @@
-import type { Clock } from '@/core/clock';
+import type {
+  Clock,
+  MarketCode,
+  Station,
+} from '@train-timetable-map/timetable';
+
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
-import type { MarketCode, Station } from '@/features/timetable/domain';
 
 import {
   SAVED_ROUTES_FORMAT,

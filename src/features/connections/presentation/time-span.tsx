@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components';
 import { space } from '@/core/theme';
-import { ClockFace, StatusTag } from '@/features/train-look';
+import { ClockFace, StatusTag } from '@/features/train-ui';
 
-import type { ConnectionWords } from '../domain/word-connection';
+import type { ConnectionTexts } from '../domain/format-connection';
 
 /** "10:00 – 13:05 +1", with the departure's delay. */
 export function TimeSpan({
   words: { departure, arrival },
 }: {
-  readonly words: ConnectionWords;
+  readonly words: ConnectionTexts;
 }): ReactNode {
   return (
     <View style={styles.span}>

@@ -1,11 +1,9 @@
+import { type Connection, zoneLabel } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { zoneLabel } from '@/features/timetable/domain';
-import { differsFromDevice, shortName } from '@/features/train-look/domain';
-
-import type { Connection } from '../domain/connection';
+import { differsFromDevice, shortName } from '@/features/train-ui/domain';
 
 /** Names the zones, unless both ends show what the device's clock does. */
 export function ZoneNote({

@@ -1,6 +1,3 @@
-import * as z from 'zod';
-
-import type { StoredFormat } from '@/core/storage';
 import {
   findRun,
   isSameRun,
@@ -9,7 +6,10 @@ import {
   type Snapshot,
   type TrainRun,
   wallClock,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
+import * as z from 'zod';
+
+import type { StoredFormat } from '@/core/storage';
 
 /** What the timetable last said, for when its market is not the one loaded. */
 const outlineSchema = z.object({
@@ -43,7 +43,7 @@ const dataSchema = z.object({
   lastTap: z.string().nullable(),
 });
 
-export type Outline = z.infer<typeof outlineSchema>;
+export type RunSummary = z.infer<typeof outlineSchema>;
 export type FollowedTrain = z.infer<typeof followSchema>;
 export type FollowData = z.infer<typeof dataSchema>;
 
@@ -54,7 +54,7 @@ export const FOLLOWS_FORMAT: StoredFormat<FollowData> = {
 };
 
 /** Null for a train that makes no stop to get on or off at. */
-export function outlineOf(run: TrainRun): Outline | null {
+export function summaryOf(run: TrainRun): RunSummary | null {
   const [first, last] = [run.stops[0], run.stops.at(-1)];
   if (!first?.dep || !last?.arr) return null;
   return {

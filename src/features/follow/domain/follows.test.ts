@@ -1,5 +1,10 @@
+import {
+  findRun,
+  readLiveData,
+  trainRunOf,
+} from '@train-timetable-map/timetable';
+
 import { createLocale } from '@/core/i18n/locale';
-import { findRun, readLiveData, trainRunOf } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../test/feed-builder';
 import { buildLive, epochOf } from '../../../../test/live-builder';

@@ -1,18 +1,22 @@
+import type { MarketCode, TrainRun } from '@train-timetable-map/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
-import type { MarketCode, TrainRun } from '@/features/timetable/domain';
 
+import {
+  createFollowChecker,
+  editFollow,
+  type FollowCheckerDeps,
+} from './check-follows';
 import {
   type FollowData,
   type FollowedTrain,
   FOLLOWS_FORMAT,
-  outlineOf,
+  summaryOf,
 } from './followed-train';
 import { pathOfPayload, type Permission } from './notifier';
-import { createReview, editFollow, type ReviewDeps } from './review';
 
-export interface FollowsDeps extends Saving, ReviewDeps {
+export interface FollowsDeps extends Saving, FollowCheckerDeps {
   /** Settles once `audience` tells the stored truth. */
   readonly ready: Promise<unknown>;
 }
@@ -53,7 +57,7 @@ export function createFollows(deps: FollowsDeps): Follows {
   const { update, ...store } = saved;
   const permission = createStore<Permission>(() => 'undetermined');
   const needsExactAlarms = createStore<boolean>(() => false);
-  const review = createReview(saved, deps);
+  const review = createFollowChecker(saved, deps);
 
   /** Runs the task's calls one after another, once all stored data is in. */
   function inTurn(task: () => Promise<void>): () => Promise<void> {
@@ -111,7 +115,7 @@ export function createFollows(deps: FollowsDeps): Follows {
     refresh,
     allow: () => ask().then(refresh),
     async follow(marketCode, run) {
-      const outline = outlineOf(run);
+      const outline = summaryOf(run);
       if (!outline) return;
       const { trainId, serviceDate } = run;
       const id = `${marketCode}/${trainId}/${serviceDate}`;

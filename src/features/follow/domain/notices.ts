@@ -1,11 +1,12 @@
-import { MINUTE } from '@/core/clock';
-import type { Locale } from '@/core/i18n/locale';
 import {
+  MINUTE,
   progressOf,
   type Snapshot,
   type TrainRun,
   wallClock,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
+
+import type { Locale } from '@/core/i18n/locale';
 
 import type { FollowedTrain } from './followed-train';
 import type { Notice } from './notifier';

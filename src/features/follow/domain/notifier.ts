@@ -1,6 +1,7 @@
+import { MARKET_CODES } from '@train-timetable-map/timetable';
 import * as z from 'zod';
 
-import { MARKET_CODES, runPath } from '@/features/timetable/domain';
+import { runPath } from '@/features/timetable/domain';
 
 const payloadSchema = z.object({
   marketCode: z.enum(MARKET_CODES),

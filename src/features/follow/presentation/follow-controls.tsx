@@ -1,8 +1,12 @@
+import {
+  MINUTE,
+  progressOf,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MINUTE } from '@/core/clock';
 import { Button, RoundButton, Text } from '@/core/components';
 import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
@@ -10,16 +14,15 @@ import { useNow } from '@/core/time';
 import { useAccountId } from '@/features/account';
 import { usePreferences } from '@/features/preferences';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { progressOf, type TrainRun } from '@/features/timetable/domain';
 
-import { followOf, isBellOn, type Outline } from '../domain/followed-train';
+import { followOf, isBellOn, type RunSummary } from '../domain/followed-train';
 import { reminderTime } from '../domain/notices';
 import { NotificationsHint } from './notifications-hint';
 import { useFollowedTrains, useFollows, usePermission } from './use-follows';
 
 function wordReminder(
   { t, format }: Locale,
-  outline: Outline,
+  outline: RunSummary,
   now: number
 ): string {
   if (reminderTime(outline) <= now) return t('follow.tooLate');

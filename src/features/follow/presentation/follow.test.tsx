@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  findRun,
+  systemClock,
+  trainRunOf,
+} from '@train-timetable-map/timetable';
 import { impactAsync } from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { systemClock } from '@/core/clock';
 import { createLocale } from '@/core/i18n/locale';
 import {
   AccountProvider,
@@ -11,7 +15,6 @@ import {
   createLocalAuth,
 } from '@/features/account';
 import { TimetableGate, TimetableProvider } from '@/features/timetable';
-import { findRun, trainRunOf } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../test/feed-builder';
 import { memorySaving } from '../../../../test/memory-storage';
@@ -21,8 +24,8 @@ import {
   createFollows,
   createNotifier,
   FollowControls,
-  FollowKeeper,
   FollowsProvider,
+  FollowSync,
 } from '..';
 
 jest.mock('expo-haptics', () => ({
@@ -82,7 +85,7 @@ async function launch({ answer = true, saving = memorySaving() } = {}) {
           <AccountProvider value={account}>
             <FollowsProvider value={follows}>
               {children}
-              <FollowKeeper />
+              <FollowSync />
             </FollowsProvider>
           </AccountProvider>
         </TimetableProvider>

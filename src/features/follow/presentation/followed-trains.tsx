@@ -1,8 +1,8 @@
+import { MINUTE, namedRun } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MINUTE } from '@/core/clock';
 import {
   Divider,
   Glyph,
@@ -15,16 +15,16 @@ import { useLocale, useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
-import { namedRun, runPath } from '@/features/timetable/domain';
-import { StatusTag, TrainGlyph } from '@/features/train-look';
+import { runPath } from '@/features/timetable/domain';
+import { StatusTag, TrainGlyph } from '@/features/train-ui';
 import {
   callOf,
+  formatProgress,
+  formatTime,
   sentence,
-  wordProgress,
-  wordTime,
-} from '@/features/train-look/domain';
+} from '@/features/train-ui/domain';
 
-import { type FollowedTrain } from '../domain/followed-train';
+import type { FollowedTrain } from '../domain/followed-train';
 import { useFollowedTrains, useFollows } from './use-follows';
 
 function FollowedRow({
@@ -51,9 +51,9 @@ function FollowedRow({
   if (!run && !isRunning) status = t('train.otherDay.title');
   if (snapshot && !run) status = t('follow.notRunning');
   const hasProgress = run && (now >= departs || run.cancelled);
-  if (hasProgress) status = wordProgress(locale, snapshot, run, now);
+  if (hasProgress) status = formatProgress(locale, snapshot, run, now);
   const first = hasProgress ? undefined : run?.stops[0];
-  const leaving = first && wordTime(locale, callOf(first, 'dep'));
+  const leaving = first && formatTime(locale, callOf(first, 'dep'));
 
   return (
     <View style={styles.line}>

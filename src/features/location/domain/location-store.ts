@@ -1,6 +1,5 @@
+import type { LatLon } from '@train-timetable-map/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import type { LatLon } from '@/core/geo';
 
 import type { LocationAccess, Locator } from './locator';
 

@@ -1,6 +1,5 @@
+import type { LatLon } from '@train-timetable-map/timetable';
 import type { ResultAsync } from 'neverthrow';
-
-import type { LatLon } from '@/core/geo';
 
 /** `blocked` can be lifted only in the system's or the browser's settings. */
 export type LocationAccess = 'askable' | 'granted' | 'blocked';

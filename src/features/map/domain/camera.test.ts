@@ -1,6 +1,5 @@
+import { MARKETS } from '@train-timetable-map/timetable';
 import fc from 'fast-check';
-
-import { MARKETS } from '@/features/timetable/domain';
 
 import { cameraOn, cameraOver, focusOf, offsetOf } from './camera';
 

@@ -5,7 +5,7 @@ import {
   METRES_PER_DEGREE,
   northing,
   RADIANS_PER_DEGREE,
-} from '@/core/geo';
+} from '@train-timetable-map/timetable';
 
 import { ZOOM } from './zooms';
 

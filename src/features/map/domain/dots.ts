@@ -11,8 +11,9 @@ import {
   type Timetable,
   trainOf,
   wallClock,
-} from '@/features/timetable/domain';
-import { routeColor, sectionsNumber } from '@/features/train-look/domain';
+} from '@train-timetable-map/timetable';
+
+import { routeColor, sectionsNumber } from '@/features/train-ui/domain';
 
 import { collection, pointFeature } from './geojson-text';
 
@@ -23,14 +24,14 @@ export const dotsAt = (snapshot: Snapshot, now: number): Dot[] =>
   gatherDots(snapshot, positionsAt(snapshot, now, { betweenLegs: true }));
 
 /** The wall clock at which a train leaves its first station. */
-export function setsOutAt(timetable: Timetable, run: Run): number {
+export function firstDepartureClock(timetable: Timetable, run: Run): number {
   const first = legsOf(timetable, run)[0]!;
   const origin = stationAt(timetable, first.trip, 0);
   return wallClock(origin, plannedAt(timetable, first, 1));
 }
 
 /** The dots that share a number with a run of another service date. */
-export function namesakesAmong(
+export function dotsSharingNumber(
   timetable: Timetable,
   dots: readonly Dot[]
 ): Set<Dot> {
@@ -65,16 +66,19 @@ export const RANK = { faded: 0, plain: 1, chosen: 2 } as const;
  * Gives the dots as GeoJSON text, with the chosen one standing out. With null,
  * the chosen train is not under way, and all of them fade.
  */
-export type DotPainter = (dots: readonly Dot[], chosen?: Dot | null) => string;
+export type DotSerializer = (
+  dots: readonly Dot[],
+  chosen?: Dot | null
+) => string;
 
 /**
  * Runs at each tick, so it keeps the properties that do not change as text.
  * `weekday` names a wall-clock day, to tell namesakes apart.
  */
-export function createDotPainter(
+export function createDotSerializer(
   timetable: Timetable,
   weekday: (wall: number) => string
-): DotPainter {
+): DotSerializer {
   const heads = new Map<number | string, string>();
 
   function headOf(dot: Dot, hasNamesake: boolean): string {
@@ -88,7 +92,7 @@ export function createDotPainter(
       const train = trains[0]!;
       const numbers = sectionsNumber(trains) || train.routeName;
       const label = hasNamesake
-        ? `${numbers} · ${weekday(setsOutAt(timetable, run))}`
+        ? `${numbers} · ${weekday(firstDepartureClock(timetable, run))}`
         : numbers;
       head = `{"label":${JSON.stringify(label)},"colour":"${routeColor(train)}","trip":${run.trip}`;
       heads.set(key, head);
@@ -97,7 +101,7 @@ export function createDotPainter(
   }
 
   return (dots, chosen) => {
-    const namesakes = namesakesAmong(timetable, dots);
+    const namesakes = dotsSharingNumber(timetable, dots);
     const others = chosen === undefined ? RANK.plain : RANK.faded;
     const features = new Array<string>(dots.length);
     for (let i = 0; i < dots.length; i++) {

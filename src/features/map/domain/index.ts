@@ -1,1 +1,1 @@
-export { createDotPainter, dotsAt } from './dots';
+export { createDotSerializer, dotsAt } from './dots';

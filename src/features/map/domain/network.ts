@@ -1,5 +1,8 @@
-import type { Bounds } from '@/core/geo';
-import { networkLines, type Timetable } from '@/features/timetable/domain';
+import {
+  type Bounds,
+  networkLines,
+  type Timetable,
+} from '@train-timetable-map/timetable';
 
 import {
   boundsInView,

@@ -4,8 +4,9 @@ import {
   shapesOf,
   type Timetable,
   type TrainRun,
-} from '@/features/timetable/domain';
-import { routeColor } from '@/features/train-look/domain';
+} from '@train-timetable-map/timetable';
+
+import { routeColor } from '@/features/train-ui/domain';
 
 import { collection, type Line, linesFeature, lineText } from './geojson-text';
 

@@ -1,8 +1,9 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
 import { readStart } from '@/features/board/domain';
-import type { BoardStart, RunName } from '@/features/timetable/domain';
+import type { BoardStart } from '@/features/timetable/domain';
 
 /** What is open in the map's sheet. Names, since a timetable can be replaced. */
 export type Selection =

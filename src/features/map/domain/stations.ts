@@ -1,11 +1,14 @@
-import { type Bounds, type LatLon, metresBetween } from '@/core/geo';
-import type {
-  Progress,
-  Station,
-  Timetable,
-  TrainRun,
-} from '@/features/timetable/domain';
-import { routeColor, shortName } from '@/features/train-look/domain';
+import {
+  type Bounds,
+  type LatLon,
+  metresBetween,
+  type Progress,
+  type Station,
+  type Timetable,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
+
+import { routeColor, shortName } from '@/features/train-ui/domain';
 
 import { collection, pointFeature } from './geojson-text';
 

@@ -2,7 +2,7 @@ import {
   nameOfRun,
   type Station,
   type Timetable,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
 
 import { type Camera, offsetOf } from './camera';
 import type { Dot } from './dots';

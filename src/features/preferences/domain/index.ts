@@ -1,7 +1,7 @@
+import { MARKET_CODES } from '@train-timetable-map/timetable';
 import * as z from 'zod';
 
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
-import { MARKET_CODES } from '@/features/timetable/domain';
 import { LANGUAGES } from '@/locales';
 
 const schema = z

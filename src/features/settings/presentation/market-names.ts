@@ -1,5 +1,6 @@
+import { MARKET_CODES, type MarketCode } from '@train-timetable-map/timetable';
+
 import type { Locale } from '@/core/i18n';
-import { MARKET_CODES, type MarketCode } from '@/features/timetable/domain';
 
 /** Every market by its translated name, in that language's order. */
 export function namedMarkets({

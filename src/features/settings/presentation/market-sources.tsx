@@ -1,3 +1,5 @@
+import type { CacheSummary } from '@train-timetable-map/feeds';
+import { type MarketCode, MARKETS } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,8 +8,6 @@ import { useLocale } from '@/core/i18n';
 import { useOpenLink } from '@/core/shell';
 import { size, space } from '@/core/theme';
 import { deviceWallClock } from '@/core/time';
-import type { CacheSummary } from '@/features/timetable';
-import { type MarketCode, MARKETS } from '@/features/timetable/domain';
 
 import type { Downloads } from './use-downloads';
 

@@ -1,8 +1,9 @@
+import type { CacheSummary } from '@train-timetable-map/feeds';
+import type { MarketCode } from '@train-timetable-map/timetable';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { type CacheSummary, useTimetableStore } from '@/features/timetable';
-import type { MarketCode } from '@/features/timetable/domain';
+import { useTimetableStore } from '@/features/timetable';
 
 export type Downloads = Partial<Record<MarketCode, CacheSummary>>;
 
@@ -15,7 +16,7 @@ export function useDownloads(): Downloads | null {
   const [downloads, setDownloads] = useState<Downloads | null>(null);
   useEffect(() => {
     let isWanted = true;
-    void store.library.summaries().then((found) => {
+    void store.repository.summaries().then((found) => {
       if (isWanted) setDownloads(found);
     });
     return () => {

@@ -1,9 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro's asset ids */
+import { toFailure } from '@train-timetable-map/feeds';
+import {
+  FeedError,
+  type RailLoader,
+  type RailRegion,
+} from '@train-timetable-map/timetable';
 import { Asset } from 'expo-asset';
 
-import { FeedRefusal } from '../domain/feed-failure';
-import { toFailure } from '../domain/supply/to-failure';
-import type { RailLoader, RailRegion } from '../domain/track/track-request';
 import { readAsset } from './read-asset';
 
 const MODULES: Readonly<Record<RailRegion, () => number>> = {
@@ -15,5 +18,5 @@ const MODULES: Readonly<Record<RailRegion, () => number>> = {
 export const loadBundledRail: RailLoader = (region) =>
   readAsset(Asset.fromModule(MODULES[region]())).catch((error: unknown) => {
     const { code, detail } = toFailure(error);
-    throw new FeedRefusal(code, detail);
+    throw new FeedError(code, detail);
   });

@@ -1,6 +1,4 @@
-import { createHttpGet } from '@/core/http/axios-get';
-
-import type { FeedHost } from '../domain/supply/supply-deps';
+import { createHttpGet, type FeedHost } from '@train-timetable-map/feeds';
 
 /** Phones fetch from the publishers unless the build names a static host. */
 export const createFeedHost = (): FeedHost => ({

@@ -1,6 +1,4 @@
-import { createHttpGet } from '@/core/http/axios-get';
-
-import type { FeedHost } from '../domain/supply/supply-deps';
+import { createHttpGet, type FeedHost } from '@train-timetable-map/feeds';
 
 /** Browsers may not read the publishers' files, so there is always a base. */
 export function createFeedHost(): FeedHost {

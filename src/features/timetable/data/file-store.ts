@@ -1,11 +1,10 @@
+import { createLocalLock, type FileStore } from '@train-timetable-map/feeds';
 import { File } from 'expo-file-system';
 
 import {
   createCacheFolder,
   openCacheFolder,
 } from '@/core/storage/cache-folder';
-
-import { createLocalLock, type FileStore } from '../domain/supply/file-store';
 
 export function createFileStore(): FileStore {
   const folder = openCacheFolder('timetables');

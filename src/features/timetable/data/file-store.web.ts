@@ -1,6 +1,5 @@
+import { createLocalLock, type FileStore } from '@train-timetable-map/feeds';
 import { createStore, del, get, keys, set } from 'idb-keyval';
-
-import { createLocalLock, type FileStore } from '../domain/supply/file-store';
 
 export function createFileStore(): FileStore {
   const store = createStore('timetables', 'files');

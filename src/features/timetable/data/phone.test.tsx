@@ -3,8 +3,11 @@ import { File, Paths } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
-import { readSealedJson, writeSealedJson } from '../domain/supply/sealed-file';
-import { createDevicePresence } from './device-presence';
+import {
+  readChecksummedJson,
+  writeChecksummedJson,
+} from '../../../../packages/feeds/src/cache/checksummed-file';
+import { createAppStatus } from './app-status';
 import { createFileStore } from './file-store';
 import { readAsset } from './read-asset';
 
@@ -19,16 +22,16 @@ describe('the file store', () => {
   test('writes, lists, reads and removes, across launches', async () => {
     expect(await createFileStore().list()).toEqual([]);
     expect(await createFileStore().read('v1.US.1.index.0')).toBeNull();
-    await writeSealedJson(
+    await writeChecksummedJson(
       createFileStore(),
       'v1.US.1.index.0',
       'a longer text'
     );
-    await writeSealedJson(createFileStore(), 'v1.US.1.index.0', 'Łódź');
+    await writeChecksummedJson(createFileStore(), 'v1.US.1.index.0', 'Łódź');
 
     const files = createFileStore();
     expect(await files.list()).toEqual(['v1.US.1.index.0']);
-    expect(await readSealedJson(files, 'v1.US.1.index.0')).toBe('Łódź');
+    expect(await readChecksummedJson(files, 'v1.US.1.index.0')).toBe('Łódź');
     await files.remove('v1.US.1.index.0');
     await files.remove('v1.US.1.index.0');
     expect(await files.list()).toEqual([]);
@@ -55,20 +58,20 @@ test('an asset is read from its local copy', async () => {
 });
 
 test('presence follows the network and the app’s state', async () => {
-  const presence = createDevicePresence();
+  const appStatus = createAppStatus();
   const stop = await new Promise<() => void>((resolve) => {
-    const end = presence.subscribe(() => resolve(end));
+    const end = appStatus.subscribe(() => resolve(end));
   });
-  expect(presence.isOnline()).toBe(false);
+  expect(appStatus.isOnline()).toBe(false);
   jest.mocked(addNetworkStateListener).mock.calls[0][0]({ isConnected: true });
-  expect(presence.isOnline()).toBe(true);
+  expect(appStatus.isOnline()).toBe(true);
   jest.mocked(addNetworkStateListener).mock.calls[0][0]({
     type: 'UNKNOWN',
     isConnected: false,
     isInternetReachable: true,
   });
-  expect(presence.isOnline()).toBe(true);
+  expect(appStatus.isOnline()).toBe(true);
   AppState.currentState = 'background';
-  expect(presence.isForeground()).toBe(false);
+  expect(appStatus.isForeground()).toBe(false);
   stop();
 });

@@ -1,6 +1,5 @@
+import { HttpError } from '@train-timetable-map/feeds';
 import type { Asset } from 'expo-asset';
-
-import { HttpError } from '@/core/http/http';
 
 export async function readAsset({ uri, name }: Asset): Promise<Uint8Array> {
   try {

@@ -1,6 +1,8 @@
-import type { MarketCode } from './markets/market';
-import type { BoardKind } from './runs/station-calls';
-import type { RunName } from './runs/trains';
+import type {
+  BoardKind,
+  MarketCode,
+  RunName,
+} from '@train-timetable-map/timetable';
 
 /**
  * The app's links. Ids come from feeds and may hold any character, so they go

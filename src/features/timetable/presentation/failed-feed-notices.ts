@@ -1,10 +1,10 @@
+import { failedFeedsOf } from '@train-timetable-map/feeds';
+import type { Market } from '@train-timetable-map/timetable';
 import type { ComponentProps } from 'react';
 
 import type { Banner } from '@/core/components';
 import type { Locale } from '@/core/i18n';
 
-import type { Market } from '../domain';
-import { failedFeedsOf } from '../domain/supply/failed-feeds';
 import type { Ready } from './timetable-state';
 
 /** Names the market's feeds that failed while the others loaded. */

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_FEED_ID } from '@train-timetable-map/timetable';
 
 import { importFixture } from '../../../../test/feed-builder';
 import { readyTimetableStore } from '../../../../test/ready-timetable';
 import { renderScreen } from '../../../../test/render';
-import { SAMPLE_FEED_ID } from '../domain/import/import-request';
 import { TimetableNotices } from './timetable-notices';
 import { TimetableProvider } from './use-timetable';
 

@@ -1,14 +1,19 @@
+import { MEGABYTE } from '@train-timetable-map/feeds';
+import {
+  coverageAt,
+  DAY,
+  isUpToDate,
+  type Market,
+  MINUTE,
+} from '@train-timetable-map/timetable';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY, MINUTE } from '@/core/clock';
 import { Banner, LoadingBar } from '@/core/components';
 import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { deviceWallClock, useNow } from '@/core/time';
 
-import { coverageAt, isUpToDate, type Market } from '../domain';
-import { MEGABYTE } from '../domain/supply/bytes';
 import { failedFeedNotices } from './failed-feed-notices';
 import type { Ready } from './timetable-state';
 import type { TimetableStore } from './timetable-store';

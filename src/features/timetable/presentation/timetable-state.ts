@@ -1,13 +1,15 @@
-import type { Snapshot } from '../domain';
-import type { FeedFailure } from '../domain/feed-failure';
-import type { Market } from '../domain/markets/market';
-import type { SupplyStage } from '../domain/supply/supply-deps';
+import type { UpdateStage } from '@train-timetable-map/feeds';
+import type {
+  FeedFailure,
+  Market,
+  Snapshot,
+} from '@train-timetable-map/timetable';
 
 /** Where the work of getting a timetable stands. */
 export type Transfer =
   | {
       readonly status: 'loading';
-      readonly stage: SupplyStage;
+      readonly stage: UpdateStage;
       /** From 0 to 1 within the stage, or null if unknown. */
       readonly share: number | null;
       /** Whether the user has been asked about this download, and agreed. */

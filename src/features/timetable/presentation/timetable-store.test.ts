@@ -1,5 +1,5 @@
-import { DAY } from '@/core/clock';
-import { createHttpGet } from '@/core/http/axios-get';
+import { createHttpGet } from '@train-timetable-map/feeds';
+import { DAY, MARKETS } from '@train-timetable-map/timetable';
 
 import {
   file,
@@ -12,14 +12,13 @@ import {
   epoch,
   feedNamed,
   lateBy,
-  launchLibrary,
+  launchRepository,
   marketAt,
   memoryFiles,
   nameOf,
   NOW,
   SAMPLE,
-} from '../../../../test/supply-rig';
-import { MARKETS } from '../domain';
+} from '../../../../test/repository-fixture';
 import { createTimetableStore } from './timetable-store';
 
 const publisher = setUpPublisher();
@@ -56,19 +55,19 @@ function launch(code = 'FI', deps = {}) {
   const device = { front: true, online: true };
   const toasts = { show: jest.fn() };
   let notify;
-  const presence = {
+  const appStatus = {
     isForeground: () => device.front,
     isOnline: () => device.online,
     subscribe: (listener) => ((notify = listener), () => undefined),
   };
-  const library = launchLibrary({
+  const repository = launchRepository({
     files: memoryFiles(disk),
     feedBase: publisher.url,
     clock,
     get,
     ...deps,
   });
-  const store = createTimetableStore({ library, presence, clock, toasts });
+  const store = createTimetableStore({ repository, appStatus, clock, toasts });
   const states = [];
   store.subscribe((state) => states.push(state));
   stores.push(store);

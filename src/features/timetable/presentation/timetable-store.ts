@@ -1,23 +1,26 @@
+import {
+  type AppStatus,
+  type CachedTimetable,
+  createLivePoller,
+  createRefresher,
+  createTimer,
+  type FeedRepository,
+  isOffline,
+  type LivePoller,
+  type Refresher,
+  selectTimetable,
+} from '@train-timetable-map/feeds';
+import type { Clock, MarketCode } from '@train-timetable-map/timetable';
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/core/clock';
 import type { Toasts } from '@/core/toast/toasts';
 
-import type { MarketCode } from '../domain/markets/market';
-import type { TimetableLibrary } from '../domain/supply/library';
-import type { Presence } from '../domain/supply/presence';
-import type { Held } from '../domain/supply/stock';
-import { inForce } from '../domain/supply/succession';
-import { isOffline } from '../domain/supply/to-failure';
-import { createAlarm } from './alarm';
-import { createLivePoller, type LivePoller } from './live-poller';
-import { createRefresher, type Refresher } from './refresher';
 import type { TimetableState } from './timetable-state';
 
 export interface TimetableStoreDeps {
-  readonly library: TimetableLibrary;
-  readonly presence: Presence;
+  readonly repository: FeedRepository;
+  readonly appStatus: AppStatus;
   readonly clock: Clock;
   readonly toasts: Pick<Toasts, 'show'>;
 }
@@ -26,7 +29,7 @@ export interface TimetableStore extends Omit<
   StoreApi<TimetableState>,
   'setState'
 > {
-  readonly library: TimetableLibrary;
+  readonly repository: FeedRepository;
   /** Drops the market in memory and loads this one. Nothing loads before it. */
   readonly select: (code: MarketCode) => void;
   /** Shows this market in place of the selected one. Returns how to end that. */
@@ -50,7 +53,7 @@ interface Session {
 
 export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
   const { setState, ...store } = createStore<TimetableState>(() => ({
-    market: deps.library.supplyOf('US').market,
+    market: deps.repository.forMarket('US').market,
     status: 'loading',
     stage: 'opening',
     share: null,
@@ -75,7 +78,7 @@ export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
 
   return {
     ...store,
-    library: deps.library,
+    repository: deps.repository,
     select,
     visit(code) {
       const visit = (visited = { code });
@@ -93,19 +96,21 @@ export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
 }
 
 /** Reading the cache again gives new objects for the same timetable. */
-const isSame = ({ entry: a }: Held, { entry: b }: Held): boolean =>
-  a.packed === b.packed && a.downloadedAt === b.downloadedAt;
+const isSame = (
+  { entry: a }: CachedTimetable,
+  { entry: b }: CachedTimetable
+): boolean => a.packed === b.packed && a.downloadedAt === b.downloadedAt;
 
 function startSession(
-  { library, presence, clock, toasts }: TimetableStoreDeps,
+  { repository, appStatus, clock, toasts }: TimetableStoreDeps,
   code: MarketCode,
   show: (state: TimetableState) => void
 ): Session {
-  const supply = library.supplyOf(code);
-  const { market } = supply;
-  const alarm = createAlarm(clock, review);
+  const marketRepository = repository.forMarket(code);
+  const { market } = marketRepository;
+  const alarm = createTimer(clock, review);
   const refresher = createRefresher({
-    supply,
+    marketRepository,
     clock,
     onChange: review,
     onFailure(failure) {
@@ -120,22 +125,23 @@ function startSession(
       });
     },
   });
-  let shown: { readonly held: Held; readonly poller: LivePoller } | undefined;
+  let shown:
+    { readonly held: CachedTimetable; readonly poller: LivePoller } | undefined;
   let ended = false;
 
   function describe(): TimetableState {
-    const { stock, transfer, failure } = refresher.getState();
+    const { cachedTimetables, transfer, failure } = refresher.getState();
     if (!shown) return { market, ...transfer! };
     return {
       market,
       status: 'ready',
       snapshot: shown.poller.snapshot(),
       downloadedAt: shown.held.entry.downloadedAt,
-      unreached: stock.held.at(-1)?.entry.unreached,
+      unreached: cachedTimetables.held.at(-1)?.entry.unreached,
       refresh: transfer,
       isBehind: failure !== null,
       isOffline:
-        !presence.isOnline() || (failure !== null && isOffline(failure)),
+        !appStatus.isOnline() || (failure !== null && isOffline(failure)),
       awaitsLive: shown.poller.awaitsLive(),
     };
   }
@@ -144,30 +150,35 @@ function startSession(
   function review(): void {
     if (ended) return;
     const now = clock();
-    const { stock } = refresher.getState();
-    const held = inForce(stock.held, now);
+    const { cachedTimetables } = refresher.getState();
+    const held = selectTimetable(cachedTimetables.held, now);
     if (held && !(shown && isSame(held, shown.held))) {
-      const poller = createLivePoller(supply, held.timetable, clock, review);
+      const poller = createLivePoller(
+        marketRepository,
+        held.timetable,
+        clock,
+        review
+      );
       shown = { held, poller };
     }
     show(describe());
-    if (ended || !presence.isForeground()) return alarm.clear();
+    if (ended || !appStatus.isForeground()) return alarm.clear();
     if (now >= refresher.dueAt()) refresher.run();
     alarm.set(
       Math.min(
         refresher.dueAt(),
         shown?.poller.tend() ?? Infinity,
-        ...stock.held
+        ...cachedTimetables.held
           .map(({ timetable }) => timetable.startsAt)
           .filter((start) => start > now)
       )
     );
   }
 
-  let wasOnline = presence.isOnline();
-  const unsubscribe = presence.subscribe(() => {
-    if (presence.isOnline() && !wasOnline) refresher.onReconnect();
-    wasOnline = presence.isOnline();
+  let wasOnline = appStatus.isOnline();
+  const unsubscribe = appStatus.subscribe(() => {
+    if (appStatus.isOnline() && !wasOnline) refresher.onReconnect();
+    wasOnline = appStatus.isOnline();
     review();
   });
   review();

@@ -1,11 +1,10 @@
+import { isOffline, MEGABYTE } from '@train-timetable-map/feeds';
+import type { FeedFailure } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState, LoadingBar, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 
-import type { FeedFailure } from '../domain';
-import { MEGABYTE } from '../domain/supply/bytes';
-import { isOffline } from '../domain/supply/to-failure';
 import { useTimetableState, useTimetableStore } from './use-timetable';
 
 const STEPS = ['downloading', 'reading', 'track', 'packing'] as const;

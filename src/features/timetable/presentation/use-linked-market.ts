@@ -1,7 +1,7 @@
+import { MARKET_CODES, type MarketCode } from '@train-timetable-map/timetable';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { MARKET_CODES, type MarketCode } from '../domain';
 import { useTimetableStore } from './use-timetable';
 
 /**

@@ -1,9 +1,8 @@
+import type { Market, Snapshot } from '@train-timetable-map/timetable';
 import { useStore } from 'zustand';
 
 import { createService } from '@/core/service';
 
-import type { Snapshot } from '../domain';
-import type { Market } from '../domain/markets/market';
 import type { TimetableState } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
 

@@ -4,7 +4,7 @@ import {
   METRES_PER_DEGREE,
   northing,
   RADIANS_PER_DEGREE,
-} from '@/core/geo';
+} from '@train-timetable-map/timetable';
 
 type Coordinates = readonly (readonly [number, number])[];
 

@@ -6,7 +6,7 @@ import {
   type Station,
   type Timetable,
   type TrainRun,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
 
 import { fitFrame, type Frame, pathOf, type Point } from './mini-map-frame';
 

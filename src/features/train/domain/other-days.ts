@@ -1,6 +1,5 @@
-import { DAY } from '@/core/clock';
-import type { Locale } from '@/core/i18n/locale';
 import {
+  DAY,
   type Day,
   localDay,
   parseDay,
@@ -11,7 +10,9 @@ import {
   type Timetable,
   tripsOfTrains,
   weekdayOf,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
+
+import type { Locale } from '@/core/i18n/locale';
 
 /** How many service dates the running days are read from. */
 const SAMPLE_DAYS = 28;
@@ -82,7 +83,7 @@ function wordWeekdays({ t, format }: Locale, days: readonly number[]): string {
  * The weekdays on which the train leaves, over the four weeks from this run.
  * Null if the timetable is too short to tell.
  */
-export function wordRunningDays(
+export function formatRunningDays(
   locale: Locale,
   timetable: Timetable,
   run: Run

@@ -1,8 +1,6 @@
-import {
-  type MarketCode,
-  type RunName,
-  runPath,
-} from '@/features/timetable/domain';
+import type { MarketCode, RunName } from '@train-timetable-map/timetable';
+
+import { runPath } from '@/features/timetable/domain';
 
 /** The 3D view takes the same query as the train's page. */
 export function view3dPath(

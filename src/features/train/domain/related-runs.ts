@@ -8,7 +8,7 @@ import {
   type Station,
   type TrainRun,
   trainRunOf,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
 
 export interface RelatedRun {
   /** Coupled to it, or reached by staying aboard after it or before it. */

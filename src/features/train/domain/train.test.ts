@@ -1,4 +1,4 @@
-import { formatDay, MARKETS, shapesOf } from '@/features/timetable/domain';
+import { formatDay, MARKETS, shapesOf } from '@train-timetable-map/timetable';
 
 import { atKm } from '../../../../test/feed-builder';
 import {
@@ -8,11 +8,11 @@ import {
   snapshotOf,
   stayingAboard,
   updateFor,
-} from '../../../../test/worded-runs';
+} from '../../../../test/run-fixtures';
+import { formatStatus } from './format-status';
 import { drawMiniMap } from './mini-map';
-import { adjacentRun, substituteRun, wordRunningDays } from './other-days';
+import { adjacentRun, formatRunningDays, substituteRun } from './other-days';
 import { relatedRuns } from './related-runs';
-import { wordStatus } from './word-status';
 
 const YEAR = { from: '2026-01-01', to: '2026-12-31' };
 
@@ -24,7 +24,7 @@ describe('running days', () => {
       stops,
     });
     const { run } = runOf(snapshot, '101').legs[0];
-    return wordRunningDays(english, snapshot.timetable, run);
+    return formatRunningDays(english, snapshot.timetable, run);
   }
 
   test.each([
@@ -93,7 +93,7 @@ describe('the status', () => {
     stops: { B: { km: 60 } },
   };
   const statusAt = (snapshot, market, time) =>
-    wordStatus(
+    formatStatus(
       english,
       snapshot,
       MARKETS[market],

@@ -1,3 +1,4 @@
+import type { RunName, TrainRun } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -5,8 +6,7 @@ import { Page } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
-import type { RunName, TrainRun } from '@/features/timetable/domain';
-import { MarketGate } from '@/features/train-look';
+import { MarketGate } from '@/features/train-ui';
 
 import { MissingRun, useTrainRun } from './named-run';
 

@@ -1,3 +1,8 @@
+import {
+  type Position,
+  shapesOf,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -12,12 +17,7 @@ import {
   useColors,
 } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
-import {
-  type Position,
-  shapesOf,
-  type TrainRun,
-} from '@/features/timetable/domain';
-import { routeColor, shortName } from '@/features/train-look/domain';
+import { routeColor, shortName } from '@/features/train-ui/domain';
 
 import { type Box, drawMiniMap, travelledPath } from '../domain/mini-map';
 

@@ -1,19 +1,19 @@
-import { type ReactNode, useMemo } from 'react';
-
-import { DAY } from '@/core/clock';
-import { TitleBlock } from '@/core/components';
-import { useLocale } from '@/core/i18n';
-import { useClock } from '@/core/time';
-import { useSnapshot } from '@/features/timetable';
 import {
+  DAY,
   namedRun,
   nameOfRun,
   parseDay,
   type RunName,
   trainOf,
   type TrainRun,
-} from '@/features/timetable/domain';
-import { NotFound } from '@/features/train-look';
+} from '@train-timetable-map/timetable';
+import { type ReactNode, useMemo } from 'react';
+
+import { TitleBlock } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { useClock } from '@/core/time';
+import { useSnapshot } from '@/features/timetable';
+import { NotFound } from '@/features/train-ui';
 
 import { leavingDay, substituteRun } from '../domain/other-days';
 

@@ -1,6 +1,5 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
-
-import type { RunName } from '@/features/timetable/domain';
 
 import { MissingRun, useTrainRun } from './named-run';
 import { TrainDetails, type TrainDetailsProps } from './train-details';

@@ -1,20 +1,20 @@
+import {
+  type BoardKind,
+  buildBoard,
+  DAY,
+  type RunName,
+  type Station,
+  wallClock,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY } from '@/core/clock';
 import { Button, List, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
-import {
-  type BoardKind,
-  type RunName,
-  type Station,
-  wallClock,
-} from '@/features/timetable/domain';
-import { IncompleteNotice } from '@/features/train-look';
+import { IncompleteNotice } from '@/features/train-ui';
 
-import { buildBoard } from '../../domain/board';
 import { type BoardLine, boardLines } from '../../domain/board-lines';
 import { GapNotice } from './_gap-notice';
 import { TrainRow } from './_train-row';

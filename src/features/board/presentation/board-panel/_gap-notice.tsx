@@ -1,10 +1,9 @@
+import { type BoardKind, DAY } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
-import { DAY } from '@/core/clock';
 import { EmptyState } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import type { BoardKind } from '@/features/timetable/domain';
 
 import type { Gap } from '../../domain/board-lines';
 

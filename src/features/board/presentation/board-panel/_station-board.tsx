@@ -1,7 +1,14 @@
+import {
+  type BoardKind,
+  instantOf,
+  MINUTE,
+  type Station,
+  wallClock,
+  zoneLabel,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MINUTE } from '@/core/clock';
 import {
   DateTimeField,
   Segments,
@@ -12,17 +19,10 @@ import {
 import { useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
-import {
-  type BoardKind,
-  instantOf,
-  type Station,
-  wallClock,
-  zoneLabel,
-} from '@/features/timetable/domain';
-import { differsFromDevice, shortName } from '@/features/train-look/domain';
+import { differsFromDevice, shortName } from '@/features/train-ui/domain';
 
+import type { BoardPanelProps } from '.';
 import { BoardList } from './_board-list';
-import type { BoardPanelProps } from './index';
 
 interface Props extends Omit<BoardPanelProps, 'stationId'> {
   readonly station: Station;

@@ -1,3 +1,8 @@
+import type {
+  BoardKind,
+  BoardRow,
+  RunName,
+} from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,17 +15,15 @@ import {
   themedStyles,
   useHasLargeText,
 } from '@/core/theme';
-import type { BoardKind, RunName } from '@/features/timetable/domain';
 import {
   ClockFace,
   StatusTag,
   TrainGlyph,
   useClockWidth,
-} from '@/features/train-look';
-import { expectedAt } from '@/features/train-look/domain';
+} from '@/features/train-ui';
+import { expectedAt } from '@/features/train-ui/domain';
 
-import type { BoardRow } from '../../domain/board-row';
-import { wordRow } from '../../domain/word-row';
+import { formatRow } from '../../domain/format-row';
 
 interface Props {
   readonly row: BoardRow;
@@ -39,7 +42,7 @@ export const TrainRow = memo(function TrainRow({
   const styles = useStyles();
   const isStacked = useHasLargeText();
   const clockWidth = useClockWidth(false);
-  const words = wordRow(locale, row, kind, now);
+  const words = formatRow(locale, row, kind, now);
   const first = row.sections[0]!;
   const isPast = expectedAt(row) < now;
   const isOff = isPast || Boolean(row.withdrawn);

@@ -1,10 +1,11 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import type { BoardStart, RunName } from '@/features/timetable/domain';
-import { NotFound } from '@/features/train-look';
+import type { BoardStart } from '@/features/timetable/domain';
+import { NotFound } from '@/features/train-ui';
 
 import { StationBoard } from './_station-board';
 

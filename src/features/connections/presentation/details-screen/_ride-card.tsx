@@ -1,3 +1,4 @@
+import type { Day, Ride } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +7,9 @@ import { Button, Card, Divider, Row } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
-import { type Day, runPath } from '@/features/timetable/domain';
-import { StopTimeline, TrainGlyph } from '@/features/train-look';
-import { routeColor, shortName } from '@/features/train-look/domain';
-
-import type { Ride } from '../../domain/rides';
+import { runPath } from '@/features/timetable/domain';
+import { StopTimeline, TrainGlyph } from '@/features/train-ui';
+import { routeColor, shortName } from '@/features/train-ui/domain';
 
 interface Props {
   readonly ride: Ride;

@@ -1,3 +1,11 @@
+import {
+  changeOf,
+  type Connection,
+  findConnection,
+  localDay,
+  ridesOf,
+  wallClock,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode, useMemo } from 'react';
 
@@ -14,14 +22,13 @@ import { useLocale, useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
-import { localDay, wallClock } from '@/features/timetable/domain';
-import { MarketGate } from '@/features/train-look';
-import { shortName } from '@/features/train-look/domain';
+import { MarketGate } from '@/features/train-ui';
+import { shortName } from '@/features/train-ui/domain';
 
-import { changeOf, type Connection } from '../../domain/connection';
-import { findConnection } from '../../domain/find-connection';
-import { ridesOf } from '../../domain/rides';
-import { wordConnection, wordTrouble } from '../../domain/word-connection';
+import {
+  formatConnection,
+  formatDisruption,
+} from '../../domain/format-connection';
 import { ZoneNote } from '../zone-note';
 import { RideCard } from './_ride-card';
 
@@ -76,8 +83,8 @@ function Details({
   );
   const { legs, dep } = connection;
   const [from, to] = [legs[0]!.from, legs.at(-1)!.to];
-  const { summary } = wordConnection(locale, snapshot, connection);
-  const trouble = wordTrouble(locale, snapshot, connection);
+  const { summary } = formatConnection(locale, snapshot, connection);
+  const trouble = formatDisruption(locale, snapshot, connection);
   const change = changeOf(connection);
   return (
     <>

@@ -1,8 +1,18 @@
+import {
+  type Connection,
+  type ConnectionQuery,
+  coverageAt,
+  DAY,
+  findConnections,
+  incompleteEdgeOfSearch,
+  localDay,
+  SEARCH_DAYS,
+  wallClock,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY } from '@/core/clock';
 import {
   Card,
   Divider,
@@ -15,19 +25,11 @@ import {
 import { useLocale } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { coverageAt, localDay, wallClock } from '@/features/timetable/domain';
-import { IncompleteNotice, TrainGlyph } from '@/features/train-look';
-import { sentence } from '@/features/train-look/domain';
+import { IncompleteNotice, TrainGlyph } from '@/features/train-ui';
+import { sentence } from '@/features/train-ui/domain';
 
-import type { Connection } from '../../domain/connection';
-import {
-  type ConnectionQuery,
-  findConnections,
-  SEARCH_DAYS,
-} from '../../domain/find-connections';
-import { incompleteEdgeOfSearch } from '../../domain/incomplete-search';
+import { formatConnection } from '../../domain/format-connection';
 import { detailsPath } from '../../domain/paths';
-import { wordConnection } from '../../domain/word-connection';
 import { TimeSpan } from '../time-span';
 import { ZoneNote } from '../zone-note';
 
@@ -39,7 +41,7 @@ interface RowProps {
 function OptionRow({ connection, now }: RowProps): ReactNode {
   const locale = useLocale();
   const { code } = useMarket();
-  const words = wordConnection(locale, useSnapshot(), connection);
+  const words = formatConnection(locale, useSnapshot(), connection);
   const departed = connection.dep < now && locale.t('connections.departed');
   const notes = [
     words.change,

@@ -1,9 +1,9 @@
+import type { Station } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useMarket } from '@/features/timetable';
-import type { Station } from '@/features/timetable/domain';
 
 import { findRoute } from '../../domain/saved-routes';
 import { useSavedRoutes, useSavedRoutesStore } from '../use-saved-routes';

@@ -1,3 +1,8 @@
+import {
+  isSearchable,
+  searchStations,
+  type Station,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -5,10 +10,8 @@ import { Card, RoundButton, Text, TextField } from '@/core/components';
 import { AboveKeyboard } from '@/core/components/above-keyboard';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { isSearchable, searchStations } from '@/features/search/domain';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import type { Station } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-look';
+import { StationRow } from '@/features/train-ui';
 
 type Side = 'from' | 'to';
 

@@ -1,7 +1,12 @@
+import {
+  instantOf,
+  MINUTE,
+  wallClock,
+  zoneLabel,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { MINUTE } from '@/core/clock';
 import {
   DateTimeField,
   EmptyState,
@@ -15,9 +20,8 @@ import { goBack } from '@/core/shell';
 import { useNow } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
-import { instantOf, wallClock, zoneLabel } from '@/features/timetable/domain';
-import { MarketGate } from '@/features/train-look';
-import { shortName } from '@/features/train-look/domain';
+import { MarketGate } from '@/features/train-ui';
+import { shortName } from '@/features/train-ui/domain';
 
 import { Options } from './_options';
 import { SaveStar } from './_save-star';

@@ -7,15 +7,15 @@ import { useT } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
 import { TimeSpan, ZoneNote } from '@/features/connections';
 import { type SavedRoute, searchPath } from '@/features/connections/domain';
-import { sentence } from '@/features/train-look/domain';
+import { sentence } from '@/features/train-ui/domain';
 
 import { RouteDialog } from './_route-dialog';
-import { useOutlook } from './_use-outlook';
+import { useNextConnections } from './_use-next-connections';
 
 export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
   const t = useT();
   const [isEditing, setEditing] = useState(false);
-  const { from, to, departures = [], note } = useOutlook(route);
+  const { from, to, departures = [], note } = useNextConnections(route);
   const ends = {
     from: from?.name ?? route.fromName,
     to: to?.name ?? route.toName,

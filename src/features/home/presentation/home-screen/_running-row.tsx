@@ -1,17 +1,17 @@
+import {
+  coverageAt,
+  incompleteEdgeIn,
+  MINUTE,
+  positionsAt,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
-import { MINUTE } from '@/core/clock';
 import { Glyph, Row } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
-import {
-  coverageAt,
-  incompleteEdgeIn,
-  positionsAt,
-} from '@/features/timetable/domain';
-import { wordIncomplete } from '@/features/train-look/domain';
+import { formatIncomplete } from '@/features/train-ui/domain';
 
 /** Counts as the map does: each of a train's coupled sections. */
 export function RunningRow(): ReactNode {
@@ -39,7 +39,7 @@ export function RunningRow(): ReactNode {
       }
       subtitle={
         edge
-          ? wordIncomplete(locale, edge)
+          ? formatIncomplete(locale, edge)
           : t(
               snapshot.live || coverage !== 'current'
                 ? 'home.running.open'

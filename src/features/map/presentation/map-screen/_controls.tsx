@@ -7,19 +7,19 @@ import { useHasSidePanel } from '@/core/theme';
 import { useLocationAccess, useLocationStore } from '@/features/location';
 import { useMarket } from '@/features/timetable';
 
-import type { Director } from '../../domain/director';
+import type { CameraController } from '../../domain/camera-controller';
 import { Credits } from './_credits';
-import type { Trail } from './_use-trail';
+import type { SelectionHistory } from './_use-selection-history';
 
 interface Props {
-  readonly director: Director;
-  readonly onOpen: Trail['open'];
-  readonly onClose: Trail['close'];
+  readonly cameraController: CameraController;
+  readonly onOpen: SelectionHistory['open'];
+  readonly onClose: SelectionHistory['close'];
 }
 
 /** The buttons that float over the map. */
 export const Controls = memo(function Controls({
-  director,
+  cameraController,
   onOpen,
   onClose,
 }: Props): ReactNode {
@@ -28,7 +28,7 @@ export const Controls = memo(function Controls({
   const { locate } = useLocationStore();
   const access = useLocationAccess();
   const isWide = useHasSidePanel();
-  const canResume = useStore(director, (state) => state.canResume);
+  const canResume = useStore(cameraController, (state) => state.canResume);
   const [showsCredits, setShowsCredits] = useState(false);
   return (
     <>
@@ -38,7 +38,7 @@ export const Controls = memo(function Controls({
           icon="train"
           tone="accent"
           label={t('map.controls.resume')}
-          onPress={director.resume}
+          onPress={cameraController.resume}
         />
       )}
       {isWide && (
@@ -48,14 +48,14 @@ export const Controls = memo(function Controls({
             icon="minus"
             label={t('map.controls.zoomOut')}
             repeats
-            onPress={() => director.zoomBy(-1)}
+            onPress={() => cameraController.zoomBy(-1)}
           />
           <RoundButton
             kind="frost"
             icon="plus"
             label={t('map.controls.zoomIn')}
             repeats
-            onPress={() => director.zoomBy(1)}
+            onPress={() => cameraController.zoomBy(1)}
           />
         </>
       )}
@@ -65,7 +65,7 @@ export const Controls = memo(function Controls({
         label={t('map.controls.whole')}
         onPress={() => {
           onClose();
-          director.showOverview({ kind: 'area', bounds });
+          cameraController.showOverview({ kind: 'area', bounds });
         }}
       />
       {access === 'granted' && (

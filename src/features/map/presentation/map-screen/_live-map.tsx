@@ -8,22 +8,22 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { EmptyState, RenderGuard } from '@/core/components';
+import { EmptyState, ErrorBoundary } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useScheme } from '@/core/theme';
 import { useSnapshotIfReady } from '@/features/timetable';
 
 import { BASEMAP_PALETTES } from '../../basemap/palette';
 import type { Camera, Frame } from '../../domain/camera';
-import type { Director } from '../../domain/director';
+import type { CameraController } from '../../domain/camera-controller';
 import type { Selection } from '../../domain/selection';
 import { selectionAt } from '../../domain/tap';
 import { MapView } from '../map-view';
-import { useAim } from './_use-aim';
-import { useScene } from './_use-scene';
+import { useCameraTarget } from './_use-camera-target';
+import { useMapSources } from './_use-map-sources';
 
 interface Props {
-  readonly director: Director;
+  readonly cameraController: CameraController;
   readonly frame: Frame;
   readonly selection: Selection;
   readonly onSelect: (selection: Selection) => void;
@@ -31,7 +31,7 @@ interface Props {
 
 /** All that renders at a tick. */
 export const LiveMap = memo(function LiveMap({
-  director,
+  cameraController,
   frame,
   selection: opened,
   onSelect,
@@ -39,15 +39,15 @@ export const LiveMap = memo(function LiveMap({
   const t = useT();
   const scheme = useScheme();
   const snapshot = useSnapshotIfReady();
-  const move = useStore(director, (state) => state.move);
+  const move = useStore(cameraController, (state) => state.move);
   const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>(
     'loading'
   );
   // The sheet answers a tap first, and the map follows.
   const selection = useDeferredValue(opened);
-  const scene = useScene(director, selection, status === 'drawn');
-  useEffect(() => director.setFrame(frame), [director, frame]);
-  useAim(director, selection, scene.chosenPlace);
+  const scene = useMapSources(cameraController, selection, status === 'drawn');
+  useEffect(() => cameraController.setFrame(frame), [cameraController, frame]);
+  useCameraTarget(cameraController, selection, scene.chosenPlace);
 
   function tap(at: Camera, namedStation?: string): boolean {
     if (!snapshot) return false;
@@ -75,21 +75,21 @@ export const LiveMap = memo(function LiveMap({
       {status === 'failed' ? (
         failure
       ) : (
-        <RenderGuard fallback={failure}>
+        <ErrorBoundary fallback={failure}>
           <MapView
             scheme={scheme}
             label={t('map.label')}
             sources={scene.sources}
             move={move}
-            onHold={director.onHold}
-            onGesture={director.onGesture}
-            onCameraChange={director.onCameraChange}
-            onRest={director.onRest}
+            onHold={cameraController.onHold}
+            onGesture={cameraController.onGesture}
+            onCameraChange={cameraController.onCameraChange}
+            onRest={cameraController.onRest}
             onTap={tap}
             onDrawn={() => setStatus('drawn')}
             onFailure={() => setStatus('failed')}
           />
-        </RenderGuard>
+        </ErrorBoundary>
       )}
     </View>
   );

@@ -1,12 +1,12 @@
-import { useMemo } from 'react';
-
-import { useSnapshotIfReady } from '@/features/timetable';
 import {
   namedRun,
   type Position,
   progressOf,
   type Station,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
+import { useMemo } from 'react';
+
+import { useSnapshotIfReady } from '@/features/timetable';
 
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { pieceInUse, pieceText, routeOf, routeText } from '../../domain/route';

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import type { SheetLevel } from '@/core/components';
 
 import { type Selection, toQuery } from '../../domain/selection';
-import type { Trail } from './_use-trail';
+import type { SelectionHistory } from './_use-selection-history';
 
 interface Step {
   readonly id: string;
@@ -25,7 +25,7 @@ const firstLevel = (from: Step, to: Selection): SheetLevel =>
 export function useSheetLevel({
   key,
   selection,
-}: Trail): [SheetLevel, (level: SheetLevel) => void] {
+}: SelectionHistory): [SheetLevel, (level: SheetLevel) => void] {
   // A link can give a step that is already there another query.
   const id = JSON.stringify([key, toQuery(selection)]);
   const [step, setStep] = useState<Step>({ id, selection, level: 'middle' });

@@ -1,4 +1,5 @@
-import type { LatLon } from '@/core/geo';
+import type { LatLon } from '@train-timetable-map/timetable';
+
 import { useFix } from '@/features/location';
 
 export function useUserPlace(): LatLon | undefined {

@@ -17,14 +17,17 @@ import { size } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
 
 import type { Frame } from '../../domain/camera';
-import { createDirector, type Director } from '../../domain/director';
+import {
+  type CameraController,
+  createCameraController,
+} from '../../domain/camera-controller';
 import { prepareMapView } from '../map-view';
 import { Controls } from './_controls';
 import { LiveMap } from './_live-map';
 import { Notices } from './_notices';
 import { Panes } from './_panes';
+import { useSelectionHistory } from './_use-selection-history';
 import { useSheetLevel } from './_use-sheet-level';
-import { useTrail } from './_use-trail';
 
 /** The Map tab's layout: one map, under a stack of what has been opened. */
 export function MapScreen(): ReactNode {
@@ -40,13 +43,13 @@ export function MapScreen(): ReactNode {
 export const MapStep = (): ReactNode => null;
 
 function Stage(): ReactNode {
-  const trail = useTrail();
-  const { selection } = trail;
+  const selectionHistory = useSelectionHistory();
+  const { selection } = selectionHistory;
   usePageTitle(useT()('common.tabs.map'));
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [cover, setCover] = useState<SheetCover | null>(null);
-  const [level, setLevel] = useSheetLevel(trail);
+  const [level, setLevel] = useSheetLevel(selectionHistory);
   const [noticesHeight, setNoticesHeight] = useState(0);
 
   // A board is painted first, and then the sheet makes room for it.
@@ -64,7 +67,7 @@ function Stage(): ReactNode {
       },
     [area, cover, top]
   );
-  const director = useDirector(frame);
+  const cameraController = useDirector(frame);
 
   return (
     <View
@@ -78,12 +81,12 @@ function Stage(): ReactNode {
       }}
     >
       <Navigator.Slot />
-      {director && frame && (
+      {cameraController && frame && (
         <LiveMap
-          director={director}
+          cameraController={cameraController}
           frame={frame}
           selection={selection}
-          onSelect={trail.open}
+          onSelect={selectionHistory.open}
         />
       )}
       <Notices
@@ -98,32 +101,34 @@ function Stage(): ReactNode {
         onLevelChange={setLevel}
         onCoverChange={setCover}
         floating={
-          director && (
+          cameraController && (
             <Controls
-              director={director}
-              onOpen={trail.open}
-              onClose={trail.close}
+              cameraController={cameraController}
+              onOpen={selectionHistory.open}
+              onClose={selectionHistory.close}
             />
           )
         }
       >
-        <Panes trail={trail} />
+        <Panes selectionHistory={selectionHistory} />
       </Sheet>
     </View>
   );
 }
 
 /** Made once the screen has been measured, aimed at the market. */
-function useDirector(frame: Frame | null): Director | null {
+function useDirector(frame: Frame | null): CameraController | null {
   const { bounds } = useMarket();
   const isMotionReduced = useReducedMotion();
-  const [director, setDirector] = useState<Director | null>(null);
-  if (frame && !director) {
+  const [cameraController, setDirector] = useState<CameraController | null>(
+    null
+  );
+  if (frame && !cameraController) {
     setDirector(
-      createDirector({ kind: 'area', bounds }, frame, isMotionReduced)
+      createCameraController({ kind: 'area', bounds }, frame, isMotionReduced)
     );
   }
-  return director;
+  return cameraController;
 }
 
 const styles = StyleSheet.create({ stage: { flex: 1 } });

@@ -1,22 +1,22 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MARKETS } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { okAsync } from 'neverthrow';
 import { AppState, Platform, Text } from 'react-native';
 
 import { createLocationStore, LocationProvider } from '@/features/location';
 import { TimetableProvider } from '@/features/timetable';
-import { MARKETS } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../../test/feed-builder';
 import { BEND, MAP_FEED, NOON, PLACES } from '../../../../../test/map-feed';
-import { native } from '../../../../../test/maplibre-stand-in';
+import { native } from '../../../../../test/maplibre-mock';
 import { readyTimetableStore } from '../../../../../test/ready-timetable';
 import { renderScreen } from '../../../../../test/render';
 import { MapScreen, MapStep } from '.';
 
 jest.mock('@maplibre/maplibre-react-native', () =>
-  jest.requireActual('../../../../../test/maplibre-stand-in')
+  jest.requireActual('../../../../../test/maplibre-mock')
 );
 jest.mock('../../basemap/open-basemap', () => ({
   openBasemap: () =>

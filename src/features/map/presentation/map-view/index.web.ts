@@ -1,1 +1,1 @@
-export { MapView, prepareMapView } from './fetched-map-view';
+export { MapView, prepareMapView } from './lazy-map-view';

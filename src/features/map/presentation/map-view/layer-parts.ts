@@ -6,7 +6,7 @@ import type {
 } from 'maplibre-gl';
 
 import { MAP_FONTS } from '../../basemap/basemap-files';
-import type { Inks } from './inks';
+import type { LayerColors } from './layer-colors';
 
 export type Layer =
   | Omit<CircleLayerSpecification, 'source'>
@@ -34,7 +34,7 @@ export const fromZoom = (zoom: number): Expression => ['>=', ['zoom'], zoom];
 
 export function label(
   id: string,
-  inks: Inks,
+  layerColors: LayerColors,
   halo: string,
   { layout, paint, ...rest }: Partial<SymbolLayerSpecification>
 ): Layer {
@@ -54,7 +54,7 @@ export function label(
       ...layout,
     },
     paint: {
-      'text-color': inks.label,
+      'text-color': layerColors.label,
       'text-halo-color': halo,
       'text-halo-width': 1.6,
       ...paint,

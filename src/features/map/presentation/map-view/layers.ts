@@ -6,7 +6,7 @@ import type {
 import { BASEMAP_PALETTES, type MapScheme } from '../../basemap/palette';
 import { byZoom } from '../../basemap/style-parts';
 import { ZOOM } from '../../domain/zooms';
-import { INKS, type Inks } from './inks';
+import { LAYER_COLORS, type LayerColors } from './layer-colors';
 import {
   CORNERS,
   disc,
@@ -47,63 +47,65 @@ const lines = (
   },
 ];
 
-const railPaint = (inks: Inks): LineLayerSpecification['paint'] => ({
-  'line-color': inks.rail,
+const railPaint = (
+  layerColors: LayerColors
+): LineLayerSpecification['paint'] => ({
+  'line-color': layerColors.rail,
   'line-width': byZoom([2, 0.7], [6, 1.3], [10, 2], [14, 3]),
 });
 
-const routeInk = (inks: Inks): Expression => [
+const routeInk = (layerColors: LayerColors): Expression => [
   'case',
   is('behind'),
-  inks.travelled,
+  layerColors.travelled,
   ['get', 'colour'],
 ];
 
-const route = (id: string, inks: Inks): Layer[] => [
+const route = (id: string, layerColors: LayerColors): Layer[] => [
   {
     id: `${id}-edge`,
     type: 'line',
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': inks.routeEdge,
+      'line-color': layerColors.routeEdge,
       'line-width': byZoom([3, 5.5], [12, 9]),
     },
   },
   ...lines(id, {
-    'line-color': routeInk(inks),
+    'line-color': routeInk(layerColors),
     'line-width': byZoom([3, 3.2], [12, 6]),
   }),
 ];
 
 /** What the app draws over the basemap, by source. Later layers lie on top. */
 export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
-  const inks = INKS[scheme];
+  const layerColors = LAYER_COLORS[scheme];
   const { land } = BASEMAP_PALETTES[scheme];
   const ring = (colour: string | Expression, width: Value) =>
     ({
-      'circle-color': inks.station,
+      'circle-color': layerColors.station,
       'circle-stroke-color': colour,
       'circle-stroke-width': width,
     }) as const;
   const stopSize = (size: number): Value => ['case', is('end'), 4.5, size];
   return {
-    network: lines('network', railPaint(inks), { maxzoom: ZOOM.detail }),
-    detail: lines('detail', railPaint(inks), { minzoom: ZOOM.detail }),
-    route: route('route', inks),
-    piece: route('piece', inks),
+    network: lines('network', railPaint(layerColors), { maxzoom: ZOOM.detail }),
+    detail: lines('detail', railPaint(layerColors), { minzoom: ZOOM.detail }),
+    route: route('route', layerColors),
+    piece: route('piece', layerColors),
     stations: [
-      disc('stations', byZoom([9, 3.5], [13, 6]), ring(inks.label, 2), {
+      disc('stations', byZoom([9, 3.5], [13, 6]), ring(layerColors.label, 2), {
         minzoom: ZOOM.stations,
       }),
-      label('station-names', inks, land, { minzoom: ZOOM.stations }),
+      label('station-names', layerColors, land, { minzoom: ZOOM.stations }),
     ],
     stops: [
       disc(
         'stops',
         byZoom([3, stopSize(1.6)], [9, 4.5], [13, 6]),
-        ring(routeInk(inks), byZoom([3, 1.3], [9, 2.5]))
+        ring(routeInk(layerColors), byZoom([3, 1.3], [9, 2.5]))
       ),
-      label('stop-names', inks, land, {
+      label('stop-names', layerColors, land, {
         maxzoom: ZOOM.stations,
         filter: ['any', is('end'), fromZoom(ZOOM.stops)],
         layout: {
@@ -117,16 +119,26 @@ export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
     ],
     marks: [
       disc('mark-glow', 20, {
-        'circle-color': inks.mark,
+        'circle-color': layerColors.mark,
         'circle-opacity': 0.18,
       }),
       disc('marks', 6.5, {
-        'circle-color': ['case', is('user'), inks.mark, inks.station],
-        'circle-stroke-color': ['case', is('user'), inks.dotEdge, inks.mark],
+        'circle-color': [
+          'case',
+          is('user'),
+          layerColors.mark,
+          layerColors.station,
+        ],
+        'circle-stroke-color': [
+          'case',
+          is('user'),
+          layerColors.dotEdge,
+          layerColors.mark,
+        ],
         'circle-stroke-width': 3,
       }),
     ],
-    dots: dots(inks),
-    numbers: numbers(inks, land),
+    dots: dots(layerColors),
+    numbers: numbers(layerColors, land),
   };
 }

@@ -1,6 +1,6 @@
 import type { MapScheme } from '../../basemap/palette';
 import type { Camera } from '../../domain/camera';
-import type { Move } from '../../domain/director';
+import type { CameraMove } from '../../domain/camera-controller';
 
 /** These run under the basemap's place names. */
 const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
@@ -32,7 +32,7 @@ export interface MapViewProps {
   /** GeoJSON text. Only a source whose text has changed is sent again. */
   readonly sources: Readonly<Record<SourceId, string>>;
   /** Where the map starts; each new object is then carried out once. */
-  readonly move: Move;
+  readonly move: CameraMove;
   readonly onCameraChange: (camera: Camera) => void;
   /** In a browser, a move now would cancel the gesture that is about to begin. */
   readonly onHold: (isHeld: boolean) => void;

@@ -3,7 +3,7 @@ import type { ExpressionSpecification as Expression } from 'maplibre-gl';
 import { byZoom } from '../../basemap/style-parts';
 import { RANK } from '../../domain/dots';
 import { ZOOM } from '../../domain/zooms';
-import type { Inks } from './inks';
+import type { LayerColors } from './layer-colors';
 import {
   disc,
   fromZoom,
@@ -51,7 +51,7 @@ const DOT_ROOM: Layer = {
 /** Dots that differ in this are drawn apart, each with its own outline. */
 const DOT_PLANES = 8;
 
-export const dots = (inks: Inks): Layer[] => [
+export const dots = (layerColors: LayerColors): Layer[] => [
   disc(
     'dot-glow',
     24,
@@ -79,7 +79,7 @@ export const dots = (inks: Inks): Layer[] => [
     paint: {
       'icon-color': ['get', 'colour'],
       'icon-opacity': ['case', IS_FADED, 0.55, 1],
-      'icon-halo-color': inks.dotEdge,
+      'icon-halo-color': layerColors.dotEdge,
       'icon-halo-width': byZoom([2, 1], [5, 1.5], [10, 2]),
     },
   },
@@ -96,9 +96,9 @@ const RUNS_ACROSS: Expression = [
 const IS_NUMBERED: Expression = ['any', not(IS_FADED), fromZoom(ZOOM.stations)];
 
 /** A number tries first to stand clear of its train's track. */
-export function numbers(inks: Inks, halo: string): Layer[] {
+export function numbers(layerColors: LayerColors, halo: string): Layer[] {
   const placed = (id: string, test: Expression, anchors: Anchors): Layer =>
-    label(id, inks, halo, {
+    label(id, layerColors, halo, {
       minzoom: ZOOM.numbers,
       filter: ['all', IS_NUMBERED, test],
       layout: {
@@ -109,7 +109,12 @@ export function numbers(inks: Inks, halo: string): Layer[] {
         'symbol-sort-key': ['-', RANK.chosen, ['get', 'rank']],
       },
       paint: {
-        'text-color': ['case', IS_FADED, inks.fadedLabel, inks.label],
+        'text-color': [
+          'case',
+          IS_FADED,
+          layerColors.fadedLabel,
+          layerColors.label,
+        ],
       },
     });
   return [

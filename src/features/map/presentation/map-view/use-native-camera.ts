@@ -8,7 +8,7 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { Camera } from '../../domain/camera';
-import type { Move } from '../../domain/director';
+import type { CameraMove } from '../../domain/camera-controller';
 import type { MapViewProps } from './map-view-props';
 
 type Stop = Pick<ViewState, 'center' | 'zoom'>;
@@ -46,7 +46,7 @@ export function useNativeCamera(
   isLoaded: boolean
 ): NativeCamera {
   const [resting, setResting] = useState(move.to);
-  const carriedOut = useRef<Move | null>(null);
+  const carriedOut = useRef<CameraMove | null>(null);
   const isTouchedSinceMove = useRef(false);
   const stall = useRef<ReturnType<typeof setTimeout>>(undefined);
 

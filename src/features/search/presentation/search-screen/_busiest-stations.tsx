@@ -5,7 +5,7 @@ import { Divider, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { stationPath } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-look';
+import { StationRow } from '@/features/train-ui';
 
 const SHOWN = 5;
 

@@ -1,15 +1,20 @@
+import {
+  MINUTE,
+  SEARCH_KINDS,
+  searchBy,
+  type SearchKind,
+  type Snapshot,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { MINUTE } from '@/core/clock';
 import { Divider, EmptyState, List } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useMarket } from '@/features/timetable';
-import { type Snapshot, stationPath } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-look';
+import { stationPath } from '@/features/timetable/domain';
+import { StationRow } from '@/features/train-ui';
 
-import { SEARCH_KINDS, searchBy, type SearchKind } from '../../domain/search';
 import { TrainRow } from './_train-row';
 
 const PAGE = 40;

@@ -1,25 +1,24 @@
+import {
+  currentOrNextRun,
+  type Snapshot,
+  type TrainHit,
+  trainRunOf,
+  wallClock,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { Row, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useMarket } from '@/features/timetable';
-import {
-  currentOrNextRun,
-  runPath,
-  type Snapshot,
-  trainRunOf,
-  wallClock,
-} from '@/features/timetable/domain';
-import { TrainGlyph } from '@/features/train-look';
+import { runPath } from '@/features/timetable/domain';
+import { TrainGlyph } from '@/features/train-ui';
 import {
   callOf,
   expectedAt,
   sentence,
   shortName,
-} from '@/features/train-look/domain';
-
-import type { TrainHit } from '../../domain';
+} from '@/features/train-ui/domain';
 
 interface Props {
   readonly snapshot: Snapshot;

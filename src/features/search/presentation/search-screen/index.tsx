@@ -1,3 +1,8 @@
+import {
+  isSearchable,
+  SEARCH_KINDS,
+  type SearchKind,
+} from '@train-timetable-map/timetable';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -21,8 +26,6 @@ import {
   useSnapshotIfReady,
 } from '@/features/timetable';
 
-import { isSearchable } from '../../domain/match';
-import { SEARCH_KINDS, type SearchKind } from '../../domain/search';
 import { FindConnectionRow } from '../find-connection-row';
 import { BusiestStations } from './_busiest-stations';
 import { Hits } from './_hits';

@@ -1,22 +1,22 @@
-import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-
-import { DAY } from '@/core/clock';
-import { RoundButton, Text } from '@/core/components';
-import { useLocale } from '@/core/i18n';
-import { radius, size, space, themedStyles } from '@/core/theme';
-import { useSnapshot } from '@/features/timetable';
 import {
+  DAY,
   nameOfRun,
   type RunName,
   type TrainRun,
   wallClock,
-} from '@/features/timetable/domain';
+} from '@train-timetable-map/timetable';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { RoundButton, Text } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { radius, size, space, themedStyles } from '@/core/theme';
+import { useSnapshot } from '@/features/timetable';
 
 import {
   adjacentRun,
+  formatRunningDays,
   leavingDay,
-  wordRunningDays,
 } from '../../domain/other-days';
 
 interface Props {
@@ -34,7 +34,7 @@ export function DayStepper({ trainRun, now, onSwitchRun }: Props): ReactNode {
   const { run } = trainRun.legs[0]!;
   const { days, ...others } = useMemo(
     () => ({
-      days: wordRunningDays(locale, timetable, run),
+      days: formatRunningDays(locale, timetable, run),
       previous: adjacentRun(timetable, run, -1),
       next: adjacentRun(timetable, run, 1),
     }),

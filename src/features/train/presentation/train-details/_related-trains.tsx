@@ -1,3 +1,4 @@
+import type { RunName, TrainRun } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,9 +6,8 @@ import { Icon, Press, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
-import type { RunName, TrainRun } from '@/features/timetable/domain';
-import { TrainGlyph } from '@/features/train-look';
-import { sentence, shortName } from '@/features/train-look/domain';
+import { TrainGlyph } from '@/features/train-ui';
+import { sentence, shortName } from '@/features/train-ui/domain';
 
 import { relatedRuns } from '../../domain/related-runs';
 

@@ -1,3 +1,4 @@
+import type { TrainRun } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,11 +6,10 @@ import { Tag, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { radius, space, themedStyles } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import type { TrainRun } from '@/features/timetable/domain';
-import { StatusTag, TrainGlyph } from '@/features/train-look';
-import { routeColor } from '@/features/train-look/domain';
+import { StatusTag, TrainGlyph } from '@/features/train-ui';
+import { routeColor } from '@/features/train-ui/domain';
 
-import { wordStatus } from '../../domain/word-status';
+import { formatStatus } from '../../domain/format-status';
 
 interface Props {
   readonly trainRun: TrainRun;
@@ -21,7 +21,7 @@ export function StatusCard({ trainRun, now }: Props): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
   const { headline, next, countdown, lacksLive, share, distances, spoken } =
-    wordStatus(locale, useSnapshot(), useMarket(), trainRun, now);
+    formatStatus(locale, useSnapshot(), useMarket(), trainRun, now);
   const { train, cancelled } = trainRun;
   return (
     <View

@@ -1,17 +1,17 @@
+import { type TrainRun, zoneLabel } from '@train-timetable-map/timetable';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { type TrainRun, zoneLabel } from '@/features/timetable/domain';
-import { StopTimeline } from '@/features/train-look';
+import { StopTimeline } from '@/features/train-ui';
 import {
   callOf,
   differsFromDevice,
   distinct,
   routeColor,
-} from '@/features/train-look/domain';
+} from '@/features/train-ui/domain';
 
 interface Props extends Pick<
   ComponentProps<typeof StopTimeline>,

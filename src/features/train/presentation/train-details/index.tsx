@@ -1,21 +1,21 @@
+import {
+  localDay,
+  MINUTE,
+  progressOf,
+  type RunName,
+  type Station,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
-import { MINUTE } from '@/core/clock';
 import { Banner, Button, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { FollowControls } from '@/features/follow';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
-import {
-  type BoardStart,
-  localDay,
-  progressOf,
-  type RunName,
-  type Station,
-  type TrainRun,
-} from '@/features/timetable/domain';
-import { servedStops, shortName } from '@/features/train-look/domain';
+import type { BoardStart } from '@/features/timetable/domain';
+import { servedStops, shortName } from '@/features/train-ui/domain';
 
 import { view3dPath } from '../../domain/paths';
 import { MiniMap } from '../mini-map';

@@ -1,3 +1,4 @@
+import type { TrainRun } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -5,7 +6,7 @@ import { EmptyState, Page, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useMarket } from '@/features/timetable';
-import { runPath, type TrainRun } from '@/features/timetable/domain';
+import { runPath } from '@/features/timetable/domain';
 
 interface Props {
   readonly trainRun: TrainRun;

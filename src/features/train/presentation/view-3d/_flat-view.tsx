@@ -1,3 +1,4 @@
+import { progressOf, type TrainRun } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,8 +9,7 @@ import { goBack } from '@/core/shell';
 import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
-import { progressOf, type TrainRun } from '@/features/timetable/domain';
-import { wordProgress } from '@/features/train-look/domain';
+import { formatProgress } from '@/features/train-ui/domain';
 
 import { MiniMap } from '../mini-map';
 
@@ -30,7 +30,7 @@ export function FlatView({
     <Page title={locale.t('three.title')}>
       <TitleBlock
         title={trainRun.train.fullName}
-        subtitle={wordProgress(locale, snapshot, trainRun, now)}
+        subtitle={formatProgress(locale, snapshot, trainRun, now)}
         onBack={goBack}
       />
       <Banner

@@ -1,15 +1,15 @@
+import type { TrainRun } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Frost, RoundButton, Text, TitleBlock } from '@/core/components';
+import { BlurPanel, RoundButton, Text, TitleBlock } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { size, space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
-import type { TrainRun } from '@/features/timetable/domain';
-import { wordProgress } from '@/features/train-look/domain';
+import { formatProgress } from '@/features/train-ui/domain';
 
 import type { CompassPoint } from './compass';
 
@@ -31,24 +31,24 @@ export function Overlay({ trainRun, heading, onZoom }: Props): ReactNode {
   return (
     <View style={[styles.overlay, useSafeAreaInsets()]}>
       <View style={styles.top}>
-        <Frost>
+        <BlurPanel>
           <TitleBlock
             title={trainRun.train.fullName}
-            subtitle={wordProgress(locale, snapshot, trainRun, now)}
+            subtitle={formatProgress(locale, snapshot, trainRun, now)}
             onBack={goBack}
           />
-        </Frost>
+        </BlurPanel>
         <TimetableNotices positions floating />
       </View>
       <View style={styles.bottom}>
-        <Frost style={styles.caption}>
+        <BlurPanel style={styles.caption}>
           {heading && (
             <Text variant="headline">{t(`three.heading.${heading}`)}</Text>
           )}
           <Text variant="note" tone="muted">
             {t('three.hint')}
           </Text>
-        </Frost>
+        </BlurPanel>
         <View style={styles.buttons}>
           <RoundButton
             kind="frost"

@@ -1,3 +1,8 @@
+import {
+  progressOf,
+  rulerOf,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,15 +13,10 @@ import { usePageTitle } from '@/core/shell';
 import { useScheme } from '@/core/theme';
 import { useClock, useIsActive } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
-import {
-  progressOf,
-  rulerOf,
-  type TrainRun,
-} from '@/features/timetable/domain';
-import { routeColor } from '@/features/train-look/domain';
+import { routeColor } from '@/features/train-ui/domain';
 
 import { Overlay } from './_overlay';
-import { Stage } from './_stage';
+import { SceneCanvas } from './_scene-canvas';
 import type { CompassPoint } from './compass';
 import { GlCanvas } from './gl-canvas';
 import { dragged, FIRST_ORBIT, zoomed } from './scene/orbit';
@@ -85,7 +85,7 @@ export default function SpatialView({
           style={styles.fill}
         >
           <GlCanvas isRunning={useIsActive()} onZoom={zoom}>
-            <Stage
+            <SceneCanvas
               plan={plan}
               orbit={orbit}
               readMetres={readMetres}

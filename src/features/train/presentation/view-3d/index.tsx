@@ -1,9 +1,9 @@
+import type { TrainRun } from '@train-timetable-map/timetable';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 
-import { LoadingBar, Page, RenderGuard, TitleBlock } from '@/core/components';
+import { ErrorBoundary, LoadingBar, Page, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
-import type { TrainRun } from '@/features/timetable/domain';
 
 import { LinkedRun } from '../linked-run';
 import { CancelledView } from './_cancelled-view';
@@ -27,10 +27,10 @@ function GuardedView({ trainRun }: { readonly trainRun: TrainRun }): ReactNode {
     </Page>
   );
   return (
-    <RenderGuard fallback={<FlatView trainRun={trainRun} />}>
+    <ErrorBoundary fallback={<FlatView trainRun={trainRun} />}>
       <Suspense fallback={loading}>
         <SpatialView trainRun={trainRun} />
       </Suspense>
-    </RenderGuard>
+    </ErrorBoundary>
   );
 }

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { findRun, trainRunOf } from '@train-timetable-map/timetable';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import { RenderGuard, Text } from '@/core/components';
+import { ErrorBoundary, Text } from '@/core/components';
 import { TimetableGate, TimetableProvider } from '@/features/timetable';
-import { findRun, trainRunOf } from '@/features/timetable/domain';
 
 import { importFixture } from '../../../../../test/feed-builder';
 import { readyTimetableStore } from '../../../../../test/ready-timetable';
@@ -43,9 +43,9 @@ beforeEach(async () => {
   await renderScreen(
     <TimetableProvider value={readyTimetableStore(snapshot)}>
       <TimetableGate>
-        <RenderGuard fallback={<Text>Fallback</Text>}>
+        <ErrorBoundary fallback={<Text>Fallback</Text>}>
           <SpatialView trainRun={trainRunOf(snapshot, run)} />
-        </RenderGuard>
+        </ErrorBoundary>
       </TimetableGate>
     </TimetableProvider>,
     { at: '2026-02-11T15:05:00Z' }

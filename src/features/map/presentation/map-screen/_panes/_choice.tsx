@@ -1,12 +1,12 @@
+import { findRun, type RunName } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import { findRun, type RunName } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-look';
-import { distinct } from '@/features/train-look/domain';
+import { StationRow } from '@/features/train-ui';
+import { distinct } from '@/features/train-ui/domain';
 
 import { dotWith } from '../../../domain/dots';
 import type { Selection } from '../../../domain/selection';

@@ -1,13 +1,13 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 
 import { Row, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import type { RunName } from '@/features/timetable/domain';
-import { StatusTag, TrainGlyph } from '@/features/train-look';
+import { StatusTag, TrainGlyph } from '@/features/train-ui';
 
 import type { Dot } from '../../../domain/dots';
-import { wordDot } from '../../../domain/word-dot';
+import { formatDot } from '../../../domain/format-dot';
 
 interface Props {
   readonly dot: Dot;
@@ -22,7 +22,7 @@ export const DotRow = memo(function DotRow({
   now,
   onOpen,
 }: Props): ReactNode {
-  const words = wordDot(useLocale(), useSnapshot(), dot, hasNamesake, now);
+  const words = formatDot(useLocale(), useSnapshot(), dot, hasNamesake, now);
   return (
     <Row
       testID="train-row"

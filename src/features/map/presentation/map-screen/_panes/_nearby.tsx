@@ -1,8 +1,8 @@
+import type { LatLon } from '@train-timetable-map/timetable';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, LoadingBar, Scroll, TitleBlock } from '@/core/components';
-import type { LatLon } from '@/core/geo';
 import { useLocale, useT } from '@/core/i18n';
 import {
   useFix,
@@ -11,7 +11,7 @@ import {
   useLocationStore,
 } from '@/features/location';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { StationRow } from '@/features/train-look';
+import { StationRow } from '@/features/train-ui';
 
 import { nearestStations } from '../../../domain/stations';
 

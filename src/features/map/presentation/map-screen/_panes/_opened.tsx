@@ -1,15 +1,16 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
 import { BoardPanel } from '@/features/board';
-import type { BoardStart, RunName } from '@/features/timetable/domain';
+import type { BoardStart } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
 import { fromQuery, type Query } from '../../../domain/selection';
-import type { Trail } from '../_use-trail';
+import type { SelectionHistory } from '../_use-selection-history';
 import { Choice } from './_choice';
 import { Nearby } from './_nearby';
 
-interface Props extends Pick<Trail, 'open' | 'swap' | 'back'> {
+interface Props extends Pick<SelectionHistory, 'open' | 'swap' | 'back'> {
   readonly query: Query;
   readonly onOpenRun: (run: RunName) => void;
 }

@@ -1,15 +1,15 @@
+import {
+  coverageAt,
+  incompleteEdgeIn,
+  type RunName,
+} from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 
 import { EmptyState, List, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useLocationAccess, UseLocationRow } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
-import {
-  coverageAt,
-  incompleteEdgeIn,
-  type RunName,
-} from '@/features/timetable/domain';
-import { IncompleteNotice } from '@/features/train-look';
+import { IncompleteNotice } from '@/features/train-ui';
 
 import type { Dot } from '../../../domain/dots';
 import { DotRow } from './_dot-row';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
 
-import { type Dot, dotsAt, namesakesAmong } from '../../../domain/dots';
+import { type Dot, dotsAt, dotsSharingNumber } from '../../../domain/dots';
 import { SLOW_TICK } from '../../../domain/zooms';
 
 interface Dots {
@@ -18,6 +18,10 @@ export function useDots(): Dots {
   const now = useNow(SLOW_TICK);
   return useMemo(() => {
     const dots = dotsAt(snapshot, now);
-    return { dots, namesakes: namesakesAmong(snapshot.timetable, dots), now };
+    return {
+      dots,
+      namesakes: dotsSharingNumber(snapshot.timetable, dots),
+      now,
+    };
   }, [snapshot, now]);
 }

@@ -1,10 +1,10 @@
+import type { RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimetableGate } from '@/features/timetable';
-import type { RunName } from '@/features/timetable/domain';
 
-import type { Trail } from '../_use-trail';
+import type { SelectionHistory } from '../_use-selection-history';
 import { Opened } from './_opened';
 import { Pane } from './_pane';
 import { RunningTrains } from './_running-trains';
@@ -14,11 +14,11 @@ const KEPT_STEPS = 6;
 
 /** The sheet's content: what is open, or else the running trains. */
 export const Panes = memo(function Panes({
-  trail,
+  selectionHistory,
 }: {
-  readonly trail: Trail;
+  readonly selectionHistory: SelectionHistory;
 }): ReactNode {
-  const { selection, queries, open, swap, back } = trail;
+  const { selection, queries, open, swap, back } = selectionHistory;
   const isOpen = selection.kind !== 'none';
   const last = queries.length - 1;
   // A link that opens a train need not wait for a list that it hides.

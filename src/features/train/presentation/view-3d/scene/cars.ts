@@ -9,10 +9,10 @@ import {
   SphereGeometry,
 } from 'three';
 
+import { loftGeometry, type Point } from './loft-geometry';
 import { matte, painted } from './meshes';
 import type { ScenePalette } from './palette';
-import { GAUGE, RAIL_TOP } from './permanent-way';
-import { type Point, skin } from './skin';
+import { GAUGE, RAIL_TOP } from './track-mesh';
 
 /** From one car's middle to the next, and between a car's bogies, in metres. */
 export const CAR_PITCH = 20.6;
@@ -102,7 +102,7 @@ function body(hasCab: boolean, livery: string, palette: ScenePalette): Mesh {
     const [, , band] = PROFILE[Math.min(point, bothSides.length - 2 - point)]!;
     return new Color(colorOf(sections[ring]![3], band));
   };
-  return new Mesh(skin(rings, paint), painted());
+  return new Mesh(loftGeometry(rings, paint), painted());
 }
 
 function runningGear(palette: ScenePalette): Mesh[] {

@@ -18,8 +18,8 @@ import {
 
 import { matte, place } from './meshes';
 import type { ScenePalette } from './palette';
-import { marks } from './permanent-way';
-import { shifted, type Stretch } from './stretch';
+import { type SceneTrack, shifted } from './scene-track';
+import { marks } from './track-mesh';
 
 /** In metres. Haze hides the ends of the stretch. */
 export const HAZE = { near: 140, far: 620 };
@@ -34,7 +34,7 @@ function scatter(seed: number): number {
 }
 
 /** Trees beside the track, which show that the train moves. */
-export function buildTrees(stretch: Stretch, palette: ScenePalette): Mesh[] {
+export function buildTrees(stretch: SceneTrack, palette: ScenePalette): Mesh[] {
   const places = marks(stretch.start, stretch.end, TREES.pitch);
   const crowns = new InstancedMesh(
     new IcosahedronGeometry(1.9).scale(1, 1.25, 1).translate(0, 3.7, 0),

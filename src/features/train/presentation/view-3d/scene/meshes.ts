@@ -6,7 +6,7 @@ import {
   type Object3D,
 } from 'three';
 
-import type { Pose } from './stretch';
+import type { Pose } from './scene-track';
 
 /** Flat shading needs no normals, which saves computing them on the phone. */
 export const matte = (color: string): MeshLambertMaterial =>

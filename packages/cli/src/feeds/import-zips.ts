@@ -1,0 +1,38 @@
+import {
+  FeedError,
+  type FeedFailure,
+  type ImportRequest,
+  unpaced,
+} from '@train-timetable-map/timetable';
+import type { ResultAsync } from 'neverthrow';
+
+import {
+  loadBundledRail,
+  nodeUnpacker,
+  openByteSource,
+} from '../query/import-files';
+import type { ZipOnDisk } from './feed-cache';
+
+/** Runs one of the import's entries on zips on disk, and throws its failure. */
+export async function importZips<T>(
+  run: (request: ImportRequest) => ResultAsync<T, FeedFailure>,
+  zips: readonly ZipOnDisk[],
+  request: Pick<ImportRequest, 'market'> & Partial<ImportRequest>
+): Promise<T> {
+  const files = await Promise.all(
+    zips.map(async ({ id, path }) => ({
+      id,
+      bytes: await openByteSource(path),
+    }))
+  );
+  const result = await run({
+    loadRail: loadBundledRail,
+    pacer: unpaced,
+    unpacker: nodeUnpacker,
+    ...request,
+    files,
+  });
+  await Promise.all(files.map(({ bytes }) => bytes.close()));
+  if (result.isOk()) return result.value;
+  throw new FeedError(result.error.code, result.error.detail);
+}

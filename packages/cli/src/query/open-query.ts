@@ -1,0 +1,128 @@
+import { MAX_LIVE_BYTES } from '@train-timetable-map/feeds';
+import {
+  coverageAt,
+  formatDay,
+  isUpToDate,
+  type LiveData,
+  liveExpiresAt,
+  loadImporter,
+  type MarketCode,
+  MARKETS,
+  MINUTE,
+  openTimetable,
+  readLiveData,
+  type Snapshot,
+  type Station,
+  systemClock,
+  type Timetable,
+  unpaced,
+} from '@train-timetable-map/timetable';
+
+import { remark } from '../terminal';
+import {
+  loadBundledRail,
+  nodeUnpacker,
+  readRailFile,
+  readUpTo,
+} from './import-files';
+import { openFeed } from './open-feed';
+
+/** The options that every query command takes. */
+export interface QueryOptions {
+  readonly feed: string;
+  readonly market?: MarketCode;
+  readonly realtime?: string;
+  readonly rail?: string;
+  readonly at?: number;
+  readonly json?: boolean;
+}
+
+export interface Query {
+  readonly snapshot: Snapshot;
+  readonly now: number;
+}
+
+async function importFeed(options: QueryOptions): Promise<Timetable> {
+  const { importTimetable } = await loadImporter();
+  const { feed, market = null, rail } = options;
+  const loadRail = rail ? await readRailFile(rail) : loadBundledRail;
+  const bytes = await openFeed(feed);
+  const packed = await importTimetable({
+    files: [{ id: market ?? 'feed', bytes }],
+    market,
+    loadRail,
+    pacer: unpaced,
+    unpacker: nodeUnpacker,
+  });
+  await bytes.close();
+  if (packed.isErr()) throw new Error(`${feed}: ${packed.error.detail}`);
+  return openTimetable(packed.value)!;
+}
+
+/** A run that is given twice is read well enough, and nothing is lost. */
+const HARMLESS_SKIP = /: duplicate run$/;
+
+function remarkOnUnreadableRows({ report }: Timetable): void {
+  const faults = Object.entries(report.skipped)
+    .filter(([reason]) => !HARMLESS_SKIP.test(reason))
+    .map(([reason, count]) => `${reason} (${count})`);
+  if (faults.length === 0) return;
+  remark(
+    `Some rows of the feed could not be read, so the answer may be wrong. ${faults.join('; ')}`
+  );
+}
+
+async function readLive(
+  timetable: Timetable,
+  { realtime, market }: QueryOptions,
+  now: number
+): Promise<LiveData | null> {
+  if (!realtime) return null;
+  if (market === 'US') {
+    remark('US times come from the timetable alone; --realtime is not used.');
+    return null;
+  }
+  const message = await readUpTo(MAX_LIVE_BYTES, realtime);
+  const live = readLiveData(timetable, message, now);
+  if (live.isErr()) {
+    if (live.error === 'damaged') {
+      throw new Error(`${realtime} is not a whole GTFS-Realtime message.`);
+    }
+    remark('Live data is unavailable: hardly any update matches this feed.');
+    return null;
+  }
+  if (isUpToDate(live.value, now)) return live.value;
+  const { timestamp } = live.value;
+  const intervalSec = (market && MARKETS[market].realtime?.intervalSec) ?? 0;
+  const isUsed = now <= liveExpiresAt(live.value, timestamp, intervalSec);
+  const age = `${Math.round((now - timestamp) / MINUTE)} minutes old`;
+  remark(`Live data is ${age}${isUsed ? '' : ', and not used'}.`);
+  return isUsed ? live.value : null;
+}
+
+/** Imports the feed as the app would. Throws an error that names the cause. */
+export async function openQuery(options: QueryOptions): Promise<Query> {
+  const now = options.at ?? Math.floor(systemClock());
+  const timetable = await importFeed(options);
+  remarkOnUnreadableRows(timetable);
+  const live = await readLive(timetable, options, now);
+  return { snapshot: { timetable, live }, now };
+}
+
+export function requireStation(timetable: Timetable, id: string): Station {
+  const station = timetable.findStation(id);
+  if (station) return station;
+  throw new Error(
+    `No train calls at a station with the id "${id}". Find ids with "search --by station".`
+  );
+}
+
+/** Why a query found nothing: the timetable's span if that is it, or `usual`. */
+export function whyEmpty({ snapshot, now }: Query, usual: string): string {
+  const { timetable } = snapshot;
+  return {
+    notStarted: `The timetable starts on ${formatDay(timetable.firstFullDay)}.`,
+    current: usual,
+    ended: `The timetable ended on ${formatDay(timetable.lastDay)}.`,
+  }[coverageAt(timetable, now)];
+}

@@ -1,0 +1,129 @@
+import { createHash } from 'node:crypto';
+import { basename, dirname, join } from 'node:path';
+
+import {
+  AGREED_HEADER,
+  type DownloadProgress,
+  formatProgress,
+  isOffline,
+  PENDING_STATUS,
+  PROGRESS_HEADER,
+  toFailure,
+} from '@train-timetable-map/feeds';
+import type { FeedFailure, Market } from '@train-timetable-map/timetable';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { okAsync, ResultAsync } from 'neverthrow';
+
+import { bundleZips } from '../feeds/bundle-zips';
+import type { FeedCache, FetchOptions, MarketZips } from '../feeds/feed-cache';
+import {
+  type Located,
+  longestWait,
+  NO_PROGRESS,
+  type SharedDownload,
+  startSharedDownload,
+} from './shared-download';
+
+export interface FeedProxy {
+  readonly markets: readonly Market[];
+  readonly feedCache: FeedCache;
+  /** The sample's zip if it takes the place of the US feed, else null. */
+  readonly sample: Promise<Uint8Array | null>;
+  readonly log: (line: string) => void;
+}
+
+type FeedRequest = FastifyRequest<{ Params: { '*': string } }>;
+
+const sendPending = (
+  reply: FastifyReply,
+  progress: DownloadProgress
+): FastifyReply =>
+  reply
+    .code(PENDING_STATUS)
+    .header(PROGRESS_HEADER, formatProgress(progress))
+    .send('The feed is being fetched from its publisher. Ask again.');
+
+/** Serves `/feeds/<CODE>.zip` and `/feeds/<CODE>.pb`, and nothing else there. */
+export function addFeedProxy(
+  server: FastifyInstance,
+  { markets, feedCache, sample, log }: FeedProxy
+): void {
+  const sharedDownloads = new Map<string, SharedDownload>();
+
+  /** Requests that overlap share one visit to the publisher. */
+  function errandFor(
+    name: string,
+    fetch: (options: FetchOptions) => PromiseLike<Located>
+  ): SharedDownload {
+    const sharedDownload =
+      sharedDownloads.get(name) ?? startSharedDownload(fetch);
+    if (!sharedDownloads.has(name))
+      sharedDownload.done.then(() => sharedDownloads.delete(name));
+    sharedDownloads.set(name, sharedDownload);
+    return sharedDownload;
+  }
+
+  function asOneZip(
+    { code, feeds }: Market,
+    fetched: MarketZips
+  ): ResultAsync<string, FeedFailure> {
+    for (const [id, { detail }] of fetched.failures) {
+      const isKept = fetched.zips.some((zip) => zip.id === id);
+      const instead = isKept ? 'the last download' : 'the other feeds';
+      log(`${code} (${id}): ${detail}; serving ${instead}.`);
+    }
+    const first = fetched.zips[0]!;
+    if (feeds.length === 1 || first.id === code) return okAsync(first.path);
+    const path = join(feedCache.cacheDir, `${code}.zip`);
+    return ResultAsync.fromPromise(bundleZips(fetched, path), toFailure).map(
+      () => path
+    );
+  }
+
+  async function locateZip(
+    market: Market,
+    { headers }: FeedRequest
+  ): Promise<Located | DownloadProgress> {
+    const fresh = await errandFor(`${market.code}.zip`, (options) =>
+      feedCache
+        .fetchZips(market, options)
+        .andThen((zips) => asOneZip(market, zips))
+    ).wait(AGREED_HEADER in headers);
+    if ('received' in fresh || fresh.isOk()) return fresh;
+    // An app with a timetable hears of the failure; one without gets our last.
+    const kept = !('if-none-match' in headers) && feedCache.keptZips(market);
+    if (!kept) return fresh;
+    const failures = new Map(market.feeds.map(({ id }) => [id, fresh.error]));
+    return asOneZip(market, { zips: kept, failures });
+  }
+
+  server.get('/feeds/*', async (request: FeedRequest, reply) => {
+    const name = request.params['*'];
+    const market = markets.find(
+      ({ code, realtime }) =>
+        name === `${code}.zip` || (realtime && name === `${code}.pb`)
+    );
+    reply.header('Cache-Control', 'no-store');
+    if (!market) return reply.code(404).send('There is no such feed.');
+    const sampleZip =
+      name === 'US.zip' && (await Promise.race([sample, longestWait()]));
+    if (sampleZip === undefined) return sendPending(reply, NO_PROGRESS);
+    if (sampleZip) {
+      const hash = createHash('sha256').update(sampleZip).digest('base64url');
+      return reply
+        .type('application/zip')
+        .header('ETag', `"${hash}"`)
+        .send(sampleZip);
+    }
+    const located = name.endsWith('.zip')
+      ? await locateZip(market, request)
+      : await errandFor(name, () => feedCache.fetchLive(market)).done;
+    if ('received' in located) return sendPending(reply, located);
+    if (located.isErr()) {
+      log(`${name}: ${located.error.detail}`);
+      const status = isOffline(located.error) ? 504 : 502;
+      return reply.code(status).send(located.error.detail);
+    }
+    return reply.sendFile(basename(located.value), dirname(located.value));
+  });
+}

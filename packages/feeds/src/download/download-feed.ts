@@ -1,0 +1,226 @@
+import { FeedError, type FeedSource } from '@train-timetable-map/timetable';
+
+import { MEGABYTE } from '../common/bytes';
+import type { HttpGet, HttpHeaders, HttpReply } from '../http/http';
+import { AGREED_HEADER, pendingOf } from './pending-reply';
+import { toFailure } from './to-failure';
+import { watchZipEnds } from './zip-ends';
+
+export const RANGE_BYTES = 4 * MEGABYTE;
+export const ASK_ABOVE_BYTES = 50 * MEGABYTE;
+export const MAX_DOWNLOAD_BYTES = 1500 * MEGABYTE;
+
+/** How often in a row a download may pick up after a break. */
+const MAX_BREAKS = 3;
+
+/**
+ * Statuses by which servers turn down a Range header. Digitraffic's 406 asks
+ * for gzip, which every platform accepts by itself once there is no range.
+ */
+const RANGE_REFUSALS = [400, 406, 416, 501];
+
+/** Tells one version of a file at one address from the next. */
+export interface Edition {
+  readonly url: string;
+  readonly etag: string | null;
+  readonly modified: string | null;
+}
+
+export interface FeedSink {
+  /** Called before the first byte, and again if the download starts over. */
+  readonly begin: () => Promise<void>;
+  readonly write: (piece: Uint8Array) => Promise<void>;
+}
+
+export interface SizeConsent {
+  readonly covers: (bytes: number) => boolean;
+  /** Resolves once `bytes` are covered; rejects if the user declines. */
+  readonly ask: (bytes: number) => Promise<void>;
+}
+
+export interface FeedDownload {
+  readonly get: HttpGet;
+  readonly source: Pick<FeedSource, 'urls' | 'headers'>;
+  /** The edition at hand, which is not downloaded again. */
+  readonly known: Edition | null;
+  readonly sink: FeedSink;
+  readonly consent?: SizeConsent;
+  readonly signal?: AbortSignal;
+  readonly onProgress?: (received: number, total: number | null) => void;
+}
+
+type Outcome =
+  | { readonly kind: 'complete'; readonly edition: Edition }
+  | { readonly kind: 'needsConsent'; readonly bytes: number }
+  | { readonly kind: 'unchanged' | 'changedMidway' | 'rangesUnusable' };
+
+/**
+ * Streams a zip into the sink from the first address that gives one. Resolves
+ * to null if it is the known edition. Throws the first address's failure.
+ */
+export async function downloadFeed(job: FeedDownload): Promise<Edition | null> {
+  const errors: unknown[] = [];
+  for (const url of job.source.urls) {
+    try {
+      return await downloadFrom(url, job);
+    } catch (error) {
+      const { code } = toFailure(error);
+      if (code === 'cancelled' || code === 'storage') throw error;
+      errors.push(error);
+    }
+  }
+  throw errors[0];
+}
+
+async function downloadFrom(
+  url: string,
+  job: FeedDownload
+): Promise<Edition | null> {
+  for (let inRanges = true; ;) {
+    const outcome = await transfer(url, job, inRanges);
+    if (outcome.kind === 'complete') return outcome.edition;
+    if (outcome.kind === 'unchanged') return null;
+    if (outcome.kind === 'needsConsent') await job.consent?.ask(outcome.bytes);
+    // One request cannot mix two editions, so it serves for both other cases.
+    else inRanges = false;
+  }
+}
+
+/** One pass over the file, from its first byte. */
+async function transfer(
+  url: string,
+  { get, source, known, sink, consent, signal, onProgress }: FeedDownload,
+  inRanges: boolean
+): Promise<Outcome> {
+  const ends = watchZipEnds();
+  const held = known?.url === url ? known : null;
+  let edition: Edition | null = null;
+  let total: number | null = null;
+  let received = 0;
+  let resumable = false;
+  let agreedBytes = 0;
+
+  const checkSize = (bytes: number): Outcome | null => {
+    if (bytes > MAX_DOWNLOAD_BYTES) {
+      const limit = MAX_DOWNLOAD_BYTES / MEGABYTE;
+      throw new FeedError('tooLarge', `The download is over ${limit} MB`);
+    }
+    return !consent || consent.covers(bytes)
+      ? null
+      : { kind: 'needsConsent', bytes };
+  };
+
+  /** Resolves to null if another request is to follow. */
+  const read = async (reply: HttpReply): Promise<Outcome | null> => {
+    const { status } = reply;
+    if (status === 304 && held) return { kind: 'unchanged' };
+    const pending = pendingOf(reply);
+    if (pending) {
+      onProgress?.(pending.received, pending.total);
+      agreedBytes = Math.max(pending.received, pending.total ?? 0);
+      return checkSize(agreedBytes);
+    }
+    if (inRanges && RANGE_REFUSALS.includes(status)) {
+      return { kind: 'rangesUnusable' };
+    }
+    if (status !== 200 && !(status === 206 && inRanges))
+      throw feedErrorOf(reply);
+    const seen = editionOf(url, reply);
+    const size = status === 206 ? totalOf(reply, received) : lengthOf(reply);
+    if (edition) {
+      if (status !== 206 || size !== total || !isSame(edition, seen)) {
+        return { kind: 'changedMidway' };
+      }
+    } else {
+      if (held && isSame(held, seen)) return { kind: 'unchanged' };
+      resumable = status === 206;
+      if (resumable && (size === null || !isNamed(seen))) {
+        return { kind: 'rangesUnusable' };
+      }
+      const objection = checkSize(size ?? 0);
+      if (objection) return objection;
+      edition = seen;
+      total = size;
+      await sink.begin();
+    }
+    const start = received;
+    for (let piece; (piece = await reply.next());) {
+      const objection = checkSize(received + piece.length);
+      if (objection) return objection;
+      ends.see(piece);
+      await sink.write(piece);
+      received += piece.length;
+      onProgress?.(received, total);
+    }
+    if (resumable && received < total!) {
+      return received > start ? null : { kind: 'rangesUnusable' };
+    }
+    ends.finish();
+    return { kind: 'complete', edition };
+  };
+
+  for (let breaks = 0, brokeAt = 0; ;) {
+    const headers = {
+      ...source.headers,
+      ...(inRanges && rangeFrom(received)),
+      ...(held && !edition && unlessStill(held)),
+      ...(agreedBytes > ASK_ABOVE_BYTES && { [AGREED_HEADER]: 'yes' }),
+    };
+    try {
+      const outcome = await get({ url, headers, signal }, read);
+      if (outcome) return outcome;
+    } catch (error) {
+      // A phone that sleeps or changes networks breaks a long download often.
+      const { code } = toFailure(error);
+      const hasAdvanced = received - brokeAt >= RANGE_BYTES;
+      const isBreak = code === 'cutOff' || (code === 'timedOut' && hasAdvanced);
+      breaks = hasAdvanced ? 1 : breaks + 1;
+      brokeAt = received;
+      if (!isBreak || !resumable || breaks > MAX_BREAKS) throw error;
+    }
+  }
+}
+
+/** A gateway, such as the stand-in, answers 504 if it reaches no publisher. */
+export const feedErrorOf = ({ status }: HttpReply): FeedError =>
+  new FeedError(
+    status === 504 ? 'unreachable' : 'refused',
+    `The server answered with status ${status}`
+  );
+
+const rangeFrom = (start: number): HttpHeaders => ({
+  Range: `bytes=${start}-${start + RANGE_BYTES - 1}`,
+  'Accept-Encoding': 'identity',
+});
+
+export function unlessStill({ etag, modified }: Edition): HttpHeaders {
+  if (etag) return { 'If-None-Match': etag };
+  return modified ? { 'If-Modified-Since': modified } : {};
+}
+
+const editionOf = (url: string, reply: HttpReply): Edition => ({
+  url,
+  etag: reply.header('etag'),
+  modified: reply.header('last-modified'),
+});
+
+const isNamed = ({ etag, modified }: Edition): boolean =>
+  etag !== null || modified !== null;
+
+const isSame = (a: Edition, b: Edition): boolean =>
+  isNamed(a) && a.etag === b.etag && a.modified === b.modified;
+
+const lengthOf = (reply: HttpReply): number | null =>
+  Number(reply.header('content-length')) || null;
+
+/** The file's size, if the reply is a plain range that begins at `start`. */
+function totalOf(reply: HttpReply, start: number): number | null {
+  const range = /^bytes (\d+)-\d+\/(\d+)$/.exec(
+    reply.header('content-range') ?? ''
+  );
+  const isPlain =
+    (reply.header('content-encoding') ?? 'identity') === 'identity';
+  return range && isPlain && Number(range[1]) === start
+    ? Number(range[2])
+    : null;
+}

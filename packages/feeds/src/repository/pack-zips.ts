@@ -1,0 +1,95 @@
+import {
+  FeedError,
+  type FeedFile,
+  loadImporter,
+  type Market,
+  type Replaced,
+} from '@train-timetable-map/timetable';
+
+import {
+  type CachedZip,
+  createPartSink,
+  openCachedZip,
+} from '../cache/cached-zip';
+import type { EntrySources, MarketCache } from '../cache/market-cache';
+import { createSlicePacer } from '../common/slice-pacer';
+import type { Edition } from '../download/download-feed';
+import type { Job, RepositoryDeps } from './repository-deps';
+
+export interface PackInput extends Pick<EntrySources, 'zips' | 'lastGood'> {
+  readonly downloadedAt: number;
+  readonly timetableAt?: Replaced['timetableAt'];
+}
+
+export interface Packed {
+  readonly bytes: Uint8Array;
+  /** Of the input's `lastGood`, only those that were needed. */
+  readonly sources: EntrySources;
+}
+
+const NOT_DOWNLOADED: Edition = { url: '', etag: null, modified: null };
+
+/** The feeds without a zip. One that is named after the market stands for all. */
+function absentFrom(zips: readonly CachedZip[], market: Market): string[] {
+  return market.feeds
+    .map(({ id }) => id)
+    .filter((id) => !zips.some((zip) => [id, market.code].includes(zip.id)));
+}
+
+/** Imports the zips in short slices, and throws the import's failure. */
+export async function packZips(
+  { files, loadRail, yieldThread }: RepositoryDeps,
+  market: Market,
+  cache: MarketCache,
+  { zips, lastGood = [], downloadedAt, timetableAt }: PackInput,
+  { signal, onProgress }: Job
+): Promise<Packed> {
+  onProgress('reading', 0);
+  const { importTimetable } = await loadImporter().catch(() => {
+    throw new FeedError('unreachable', 'The importer could not be loaded');
+  });
+  const pacer = createSlicePacer(yieldThread, signal);
+  const open = (zip: CachedZip): FeedFile => ({
+    id: zip.id,
+    bytes: openCachedZip(files, zip),
+  });
+  const copies = lastGood.map(open);
+  const used = new Set<FeedFile>();
+  let runsZip: Iterable<Uint8Array> | undefined;
+  const packed = await importTimetable({
+    files: zips.map(open),
+    market: market.code,
+    loadRail,
+    pacer,
+    onProgress,
+    fallback: {
+      absent: absentFrom(zips, market),
+      files: copies,
+      onUse: (file) => used.add(file),
+    },
+    replaces: timetableAt && {
+      now: downloadedAt,
+      timetableAt,
+      onKept: (zip) => (runsZip = zip),
+    },
+  });
+  if (packed.isErr()) {
+    throw new FeedError(packed.error.code, packed.error.detail);
+  }
+
+  async function keep(pieces: Iterable<Uint8Array>): Promise<CachedZip> {
+    const stem = await cache.newName('zip');
+    const sink = createPartSink(files, stem, pacer);
+    for (const piece of pieces) await sink.write(piece);
+    const size = await sink.end();
+    return { id: market.code, edition: NOT_DOWNLOADED, stem, size };
+  }
+  return {
+    bytes: packed.value,
+    sources: {
+      zips,
+      lastGood: lastGood.filter((_, i) => used.has(copies[i]!)),
+      earlierRuns: runsZip && (await keep(runsZip)),
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type {
+  Clock,
+  Market,
+  MarketCode,
+  RailLoader,
+} from '@train-timetable-map/timetable';
+
+import type { FileStore } from '../cache/file-store';
+import type { HttpGet } from '../http/http';
+
+export interface FeedHost {
+  /** Where `<CODE>.zip` and `<CODE>.pb` are; null for the publishers. */
+  readonly feedBase: string | null;
+  readonly get: HttpGet;
+}
+
+export interface RepositoryDeps extends FeedHost {
+  readonly markets: Readonly<Record<MarketCode, Market>>;
+  readonly files: FileStore;
+  readonly clock: Clock;
+  readonly loadRail: RailLoader;
+  /** Lets the interface run, and resolves as soon after as it can. */
+  readonly yieldThread: () => Promise<void>;
+  /** A timetable packed under another revision is rebuilt from its download. */
+  readonly revision: string;
+}
+
+export type UpdateStage =
+  'opening' | 'downloading' | 'reading' | 'track' | 'packing';
+
+/** How the caller follows and steers a long piece of work. */
+export interface Job {
+  readonly signal: AbortSignal;
+  /** `share` runs from 0 to 1 within a stage, or is null if unknown. */
+  readonly onProgress: (stage: UpdateStage, share: number | null) => void;
+  /** Asks whether to go on with a large download of at least `bytes`. */
+  readonly confirm: (bytes: number) => Promise<boolean>;
+}

@@ -1,0 +1,62 @@
+import type { RunUpdate } from '../realtime/live-data';
+import type { Day } from '../time/days';
+import type { Station, Timetable } from './timetable';
+
+/**
+ * One trip on one service date. It holds only for the timetable it came from:
+ * keep a `RunName` across updates.
+ */
+export interface Run {
+  readonly trip: number;
+  readonly day: Day;
+}
+
+/** Where the trip's calls begin in the `call` sections. */
+export function firstCallOf({ columns }: Timetable, trip: number): number {
+  return columns.patternCalls[columns.tripPattern[trip]!]!;
+}
+
+export function callCountOf({ columns }: Timetable, trip: number): number {
+  const pattern = columns.tripPattern[trip]!;
+  return columns.patternCalls[pattern + 1]! - columns.patternCalls[pattern]!;
+}
+
+export function stationAt(
+  timetable: Timetable,
+  trip: number,
+  call: number
+): Station {
+  const { callStation } = timetable.columns;
+  return timetable.station(callStation[firstCallOf(timetable, trip) + call]!);
+}
+
+/** The planned time at `2 * call` (arrival) or `2 * call + 1` (departure). */
+export function plannedAt(
+  timetable: Timetable,
+  { trip, day }: Run,
+  slot: number
+): number {
+  const { times, tripTimes } = timetable.columns;
+  return timetable.startOf(trip, day) + times[tripTimes[trip]! + slot]!;
+}
+
+/** The planned last arrival. */
+export function endOf(timetable: Timetable, { trip, day }: Run): number {
+  return timetable.startOf(trip, day) + timetable.columns.tripDuration[trip]!;
+}
+
+export const isSameRun = (a: Run, b: Run): boolean =>
+  a.trip === b.trip && a.day === b.day;
+
+/** The platform of a call, as realtime has it or else as planned. */
+export function platformAt(
+  timetable: Timetable,
+  trip: number,
+  call: number,
+  update: RunUpdate | undefined
+): string | null {
+  const { labelPlatform, tripLabels } = timetable.columns;
+  const text =
+    update?.platforms.get(call) ?? labelPlatform[tripLabels[trip]! + call]!;
+  return text ? timetable.text(text) : null;
+}

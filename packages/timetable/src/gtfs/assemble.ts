@@ -1,0 +1,191 @@
+import { ListPool, remember, rememberPairs } from '../common/collections';
+import { compareText, eachPaced, sortPaced } from '../common/paced';
+import type { Pacer } from '../common/pacer';
+import type {
+  DaySet,
+  DraftShape,
+  DraftStation,
+  DraftTrip,
+} from '../schedule/draft';
+import type {
+  Schedule,
+  SchedulePattern,
+  ScheduleStation,
+  ScheduleTrip,
+  TripLink,
+} from '../schedule/schedule';
+import { firstDayIn, lastDayIn, slide } from '../time/day-sets';
+import type { Day } from '../time/days';
+import { type HopCounts, hopLength, type Track } from '../track/track';
+import type { Itinerary, LaidTrack } from '../track/track-request';
+import { BLANK } from './tables/values';
+
+/** An itinerary's indexes are into these stations and shapes. */
+export type TrackLayer = (
+  stations: readonly DraftStation[],
+  itineraries: readonly Itinerary[],
+  shapes: readonly DraftShape[]
+) => Promise<LaidTrack>;
+
+export type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
+
+interface Places {
+  readonly stations: readonly DraftStation[];
+  readonly shapes: readonly DraftShape[];
+}
+
+async function placesOf(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Places> {
+  const stations = new Set<DraftStation>();
+  const shapes = new Set<DraftShape>();
+  const seen = new Set<readonly DraftStation[]>();
+  await eachPaced(trips, pacer, ({ course, source }) => {
+    if (!seen.has(course.stations)) {
+      seen.add(course.stations);
+      for (const station of course.stations) stations.add(station);
+    }
+    if (source.shape) shapes.add(source.shape);
+  });
+  return {
+    stations: await sortPaced([...stations], pacer, (a, b) =>
+      compareText(a.id, b.id)
+    ),
+    shapes: await sortPaced([...shapes], pacer, (a, b) =>
+      compareText(a.key, b.key)
+    ),
+  };
+}
+
+const indexesOf = <T>(items: readonly T[]): Map<T | undefined, number> => {
+  const indexes = new Map<T | undefined, number>();
+  for (let i = 0; i < items.length; i++) indexes.set(items[i], i);
+  return indexes;
+};
+
+/** Spreads the time between two timed calls over the distance between them. */
+function fillBlankTimes(
+  blanked: readonly number[],
+  hops: ArrayLike<number>,
+  track: Track
+): readonly number[] {
+  if (!blanked.includes(BLANK)) return blanked;
+  const times = blanked.slice();
+  const metres = [0];
+  let from = 0;
+  for (let to = 1; to <= hops.length; to++) {
+    metres.push(metres[to - 1]! + hopLength(track, hops[to - 1]!));
+    if (times[to * 2]! < 0) continue;
+    const start = times[from * 2 + 1]!;
+    const length = metres[to]! - metres[from]!;
+    for (let call = from + 1; call < to; call++) {
+      const share = length > 0 ? (metres[call]! - metres[from]!) / length : 0;
+      const time = start + Math.round(share * (times[to * 2]! - start));
+      times[call * 2] = times[call * 2 + 1] = time;
+    }
+    from = to;
+  }
+  return times;
+}
+
+function finishLinks(
+  { links }: DraftTrip,
+  tripIndexes: ReadonlyMap<DraftTrip | undefined, number>
+): TripLink[] {
+  if (links.length === 0) return [];
+  const distinct = new Map<string, TripLink>();
+  for (const { trip: next, dayShift } of links) {
+    const trip = tripIndexes.get(next)!;
+    distinct.set(`${trip} ${dayShift}`, { trip, dayShift });
+  }
+  return [...distinct.values()].sort(
+    (a, b) => a.trip - b.trip || a.dayShift - b.dayShift
+  );
+}
+
+const finishStation = (station: DraftStation): ScheduleStation => ({
+  ...station,
+  aliases: [...new Set(station.aliases)]
+    .filter((alias) => alias !== '' && alias !== station.name)
+    .sort(),
+});
+
+/** Numbers everything, lays the track, and trims the calendar to the trips. */
+export async function assemble(
+  drafts: readonly DraftTrip[],
+  calendarStart: Day,
+  layTrack: TrackLayer,
+  pacer: Pacer
+): Promise<Assembled> {
+  const { stations, shapes } = await placesOf(drafts, pacer);
+  const stationIndexes = indexesOf(stations);
+  const shapeIndexes = indexesOf(shapes);
+  // Each is the shape, then the stations.
+  const itineraryKeys = new ListPool();
+  const itineraryOf: number[] = [];
+  let first = Infinity;
+  let last = 0;
+  const itineraryOfCalls = rememberPairs(
+    (calls: readonly DraftStation[], shape: DraftShape | undefined) => {
+      const key = [shapeIndexes.get(shape) ?? -1];
+      for (const station of calls) key.push(stationIndexes.get(station)!);
+      return itineraryKeys.add(key);
+    }
+  );
+  await eachPaced(drafts, pacer, ({ course, source, days }) => {
+    itineraryOf.push(itineraryOfCalls(course.stations, source.shape));
+    first = Math.min(first, firstDayIn(days));
+    last = Math.max(last, lastDayIn(days));
+  });
+  const itineraries = itineraryKeys.lists.map((key) => ({
+    shape: key[0]!,
+    stations: key.slice(1),
+  }));
+  const laid = await layTrack(stations, itineraries, shapes);
+
+  const tripIndexes = indexesOf(drafts);
+  const trimmed = new Map<DaySet, DaySet>();
+  const trim = (days: DaySet): DaySet =>
+    slide(days, first, ((last - first) >> 3) + 1);
+  const patternKeys = new ListPool();
+  const patterns: SchedulePattern[] = [];
+  const patternOf = rememberPairs(
+    (itinerary: number, flags: readonly number[]) => {
+      const calls = itineraries[itinerary]!.stations;
+      const hops = laid.hops[itinerary]!;
+      const pattern = patternKeys.add(calls.concat(flags, hops));
+      patterns[pattern] ??= { stations: calls, flags, hops };
+      return pattern;
+    }
+  );
+  const trips: ScheduleTrip[] = [];
+  await eachPaced(drafts, pacer, (draft, index) => {
+    const { course, source } = draft;
+    const pattern = patternOf(itineraryOf[index]!, course.flags);
+    const { hops } = patterns[pattern]!;
+    trips.push({
+      pattern,
+      labels: course.labels,
+      zone: source.zone,
+      days: remember(trimmed, draft.days, trim),
+      times: fillBlankTimes(course.times, hops, laid.track),
+      sourceIds: draft.ids,
+      number: source.name.number,
+      routeName: source.name.routeName,
+      fullName: source.name.fullName,
+      colour: source.colour,
+      corrections: course.corrections,
+      links: finishLinks(draft, tripIndexes),
+    });
+  });
+  return {
+    firstDay: calendarStart + first,
+    dayCount: last - first + 1,
+    stations: stations.map(finishStation),
+    patterns,
+    trips,
+    track: laid.track,
+    hops: laid.counts,
+  };
+}

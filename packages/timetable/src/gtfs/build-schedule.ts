@@ -1,0 +1,88 @@
+import { compareText } from '../common/paced';
+import { correctClockChanges } from '../profiles/amtrak/clock-changes';
+import { correctAmtrak } from '../profiles/amtrak/corrections';
+import { PROFILES } from '../profiles/profiles';
+import { CORRECTIONS, type Schedule } from '../schedule/schedule';
+import { layTrack } from '../track/lay-track';
+import { assemble, type TrackLayer } from './assemble';
+import { dateTrips } from './date-trips';
+import { dropDuplicateRuns } from './duplicates';
+import { feedStartsOf, keepEarlierRuns } from './earlier-runs';
+import { portableUnpacker } from './files/unpacker';
+import type { ImportContext } from './import-context';
+import type { ImportRequest } from './import-request';
+import { joinStations } from './join-stations';
+import { linkTrips } from './links';
+import { mergeTrips } from './merge-trips';
+import { moveMisplacedStops } from './misplaced-stops';
+import { noTrains, readMarket } from './read-market';
+
+/** The steps of an import, in order. Throws a `FeedError`. */
+export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
+  const { pacer, loadRail, onProgress } = request;
+  const skipped = new Map<string, number>();
+  const totalBytes = request.files.reduce((n, file) => n + file.bytes.size, 0);
+  let bytesRead = 0;
+  const reading: ImportContext = {
+    pacer,
+    unpacker: request.unpacker ?? portableUnpacker,
+    skip: (reason) => void skipped.set(reason, (skipped.get(reason) ?? 0) + 1),
+    advance: (bytes) =>
+      onProgress?.('reading', Math.min(1, (bytesRead += bytes) / totalBytes)),
+  };
+
+  const { feeds, notes } = await readMarket(request, reading);
+  const { firstDay, byFeed } = await dateTrips(feeds, pacer);
+  await joinStations(
+    byFeed.map((trips, i) => ({ prefix: feeds[i]!.prefix, trips })),
+    pacer
+  );
+  const feedStarts = await feedStartsOf(byFeed, firstDay, pacer);
+  const published = byFeed.flat();
+  if (published.length === 0) throw noTrains(skipped);
+  const { profile, mirror, isSample } = feeds[0]!;
+  const misplacedStops = await moveMisplacedStops(published, pacer);
+  // By the market, since a mirror may be older than some of the corrections.
+  const isAmtrak =
+    !isSample && request.market && PROFILES[request.market].hasAmtrakFaults;
+  if (isAmtrak) await correctAmtrak(published, firstDay, pacer);
+  await linkTrips(published, profile.cutsTrains ?? false, pacer);
+  const trips = await dropDuplicateRuns(
+    await mergeTrips(published, pacer),
+    reading
+  );
+
+  onProgress?.('track', 0);
+  const layAnew: TrackLayer = (stations, itineraries, shapes) =>
+    layTrack(
+      { stations, itineraries, shapes: shapes.map((s) => s.coords), loadRail },
+      pacer
+    );
+  const { hops, ...assembled } = await assemble(
+    trips,
+    firstDay,
+    (feeds.length === 1 && mirror?.layTrack) || layAnew,
+    pacer
+  );
+  const schedule = isAmtrak
+    ? { ...assembled, trips: await correctClockChanges(assembled, pacer) }
+    : assembled;
+  onProgress?.('track', 1);
+  const own: Schedule = {
+    ...schedule,
+    report: {
+      ...notes,
+      skipped: Object.fromEntries(
+        [...skipped].sort((a, b) => compareText(a[0], b[0]))
+      ),
+      hops,
+      corrections: CORRECTIONS.filter((correction) =>
+        schedule.trips.some((trip) => trip.corrections.includes(correction))
+      ),
+      ...(misplacedStops.length > 0 && { misplacedStops }),
+      attributions: [...new Set(feeds.flatMap((f) => f.attributions))].sort(),
+      isSample: feeds.some((feed) => feed.isSample),
+    },
+  };
+  return keepEarlierRuns(own, feedStarts, request);
+}

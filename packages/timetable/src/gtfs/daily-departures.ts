@@ -1,0 +1,30 @@
+import { DAY } from '../common/clock';
+import { departureOf, type TripCalls } from '../schedule/draft';
+
+const timeOfDay = (time: number): number => ((time % DAY) + DAY) % DAY;
+
+/** Trips in the order in which they leave on any day, whatever their calendars. */
+export class DailyDepartures<Trip extends { readonly course: TripCalls }> {
+  private readonly trips: readonly Trip[];
+  private readonly times: readonly number[];
+
+  constructor(trips: readonly Trip[]) {
+    const timeOf = ({ course }: Trip): number => timeOfDay(departureOf(course));
+    this.trips = [...trips].sort((a, b) => timeOf(a) - timeOf(b));
+    this.times = this.trips.map(timeOf);
+  }
+
+  /** The first `count` that leave at `time` or later, going on past midnight. */
+  from(time: number, count: number): Trip[] {
+    const { trips, times } = this;
+    const earliest = timeOfDay(time);
+    let first = 0;
+    for (let end = times.length; first < end;) {
+      const middle = (first + end) >> 1;
+      if (times[middle]! < earliest) first = middle + 1;
+      else end = middle;
+    }
+    const today = trips.slice(first, first + count);
+    return today.concat(trips.slice(0, Math.min(first, count - today.length)));
+  }
+}

@@ -1,0 +1,133 @@
+import { addTo, remember, rememberPairs } from '../common/collections';
+import { eachPaced } from '../common/paced';
+import type { Pacer } from '../common/pacer';
+import type { DaySet, DraftTrip, FeedTrip, TripCalls } from '../schedule/draft';
+import type { CallLabels } from '../schedule/schedule';
+import { isWithin, overlap, within, without } from '../time/day-sets';
+import type { Day } from '../time/days';
+import { buildCalendar, type Calendar } from './calendar';
+import type { Feed } from './read-feed';
+
+interface Part {
+  days: DaySet;
+  /** By call; null where the overrides contradict each other. */
+  readonly platforms: (string | null | undefined)[];
+}
+
+interface Override {
+  readonly call: number;
+  readonly platform: string;
+}
+
+const NO_LINKS = [] as const;
+
+/** A trip's overrides, by the days on which they apply. */
+function overridesOf(
+  { course, overrides = [] }: FeedTrip,
+  { services, stops }: Feed,
+  calendar: Calendar
+): Map<DaySet, Override[]> {
+  const byDays = new Map<DaySet, Override[]>();
+  const sequences = course.labels.sequences as readonly number[];
+  for (let row = 0; row < overrides.length; row += 3) {
+    const call = sequences.indexOf(overrides[row]!);
+    const service = services[overrides[row + 1]!];
+    const stop = stops[overrides[row + 2]!];
+    const days = service && calendar.days.get(service);
+    if (days && stop && stop.station === course.stations[call]) {
+      addTo(byDays, days, { call, platform: stop.platform });
+    }
+  }
+  return byDays;
+}
+
+/** Divides a trip's days into parts that each have one platform at each call. */
+function partsOf(
+  days: DaySet,
+  calls: number,
+  byDays: ReadonlyMap<DaySet, readonly Override[]>
+): Part[] {
+  const parts: Part[] = [{ days, platforms: new Array(calls).fill(undefined) }];
+  byDays.forEach((overrides, applies) => {
+    for (let i = parts.length - 1; i >= 0; i--) {
+      const part = parts[i]!;
+      if (part.days !== applies) {
+        if (!overlap(part.days, applies)) continue;
+        if (!isWithin(part.days, applies)) {
+          const rest = without(part.days, applies);
+          parts.push({ days: rest, platforms: part.platforms.slice() });
+          part.days = within(part.days, applies);
+        }
+      }
+      for (const { call, platform } of overrides) {
+        const known = part.platforms[call];
+        part.platforms[call] =
+          known === undefined || known === platform ? platform : null;
+      }
+    }
+  });
+  return parts;
+}
+
+/** Gives a course a part's platforms. Equal labels and courses stay one object. */
+function platformSetter(): (course: TripCalls, part: Part) => TripCalls {
+  const variants = new Map<CallLabels, Map<string, CallLabels>>();
+  const withLabels = rememberPairs((labels: CallLabels, course: TripCalls) => ({
+    ...course,
+    labels,
+  }));
+  return (course, part) => {
+    const own = course.labels;
+    const platforms = own.platforms.map(
+      (usual, i) => part.platforms[i] || usual
+    );
+    const labels = remember(
+      remember(variants, own, () => new Map()),
+      platforms.join('\0'),
+      () => ({ ...own, platforms })
+    );
+    return withLabels(labels, course);
+  };
+}
+
+async function dateFeed(
+  feed: Feed,
+  calendar: Calendar,
+  pacer: Pacer
+): Promise<DraftTrip[]> {
+  const trips: DraftTrip[] = [];
+  const withPlatforms = platformSetter();
+  const add = (source: FeedTrip, course: TripCalls, days: DaySet): void =>
+    void trips.push({ source, ids: source.ids, course, days, links: NO_LINKS });
+  await eachPaced(feed.trips, pacer, (source) => {
+    const { course } = source;
+    const days = calendar.days.get(source.service);
+    if (!days) return;
+    if (!source.overrides) return add(source, course, days);
+    const overrides = overridesOf(source, feed, calendar);
+    for (const part of partsOf(days, course.stations.length, overrides)) {
+      add(source, withPlatforms(course, part), part.days);
+    }
+  });
+  return trips;
+}
+
+export interface DatedTrips {
+  /** The day that bit 0 of every set stands for. */
+  readonly firstDay: Day;
+  /** For each feed, its trips that run on some day. */
+  readonly byFeed: readonly DraftTrip[][];
+}
+
+export async function dateTrips(
+  feeds: readonly Feed[],
+  pacer: Pacer
+): Promise<DatedTrips> {
+  const calendar = await buildCalendar(
+    feeds.flatMap((feed) => feed.services),
+    pacer
+  );
+  const byFeed: DraftTrip[][] = [];
+  for (const feed of feeds) byFeed.push(await dateFeed(feed, calendar, pacer));
+  return { firstDay: calendar.firstDay, byFeed };
+}

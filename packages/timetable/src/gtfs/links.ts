@@ -1,0 +1,250 @@
+/** Finds the trips that a passenger can stay aboard between. */
+import { DAY, HOUR } from '../common/clock';
+import { addTo, remember } from '../common/collections';
+import { metresBetween } from '../common/geo';
+import { compareText, eachPaced } from '../common/paced';
+import type { Pacer } from '../common/pacer';
+import {
+  arrivalOf,
+  type DaySet,
+  departureOf,
+  type DraftTrip,
+  type FeedTrip,
+  lastStationOf,
+  type TripCalls,
+  type TripTransfers,
+} from '../schedule/draft';
+import { addDays, overlap, slide, within } from '../time/day-sets';
+import { DailyDepartures } from './daily-departures';
+import { LIMITS, refuseOver } from './limits';
+
+/** A train that stands longer is put away, not waiting with its passengers. */
+const LONGEST_STAND = 2 * HOUR;
+
+/** A declared link may join two stops that the feed does not call one station. */
+const NEAR_METRES = 1000;
+
+/** Among how many trips of its block or number a trip's successor is sought. */
+const LOOKAHEAD = 500;
+
+/** For each trip, the trips that it goes on as, with their day shifts. */
+type Links = Map<DraftTrip, Map<DraftTrip, number>>;
+
+/** One departure of a published trip, divided where its platforms differ by day. */
+interface Run {
+  readonly course: TripCalls;
+  readonly parts: DraftTrip[];
+}
+
+/** The fewest days by which `to` must be moved to leave after `from` arrives. */
+const dayShiftOf = (from: TripCalls, to: TripCalls): number =>
+  Math.ceil((arrivalOf(from) - departureOf(to)) / DAY) || 0;
+
+function link(
+  links: Links,
+  trip: DraftTrip,
+  next: DraftTrip,
+  dayShift: number
+): void {
+  const target = next.source.transfers;
+  const isForbidden =
+    target && trip.source.transfers?.onward.get(target) === false;
+  if (
+    trip !== next &&
+    !isForbidden &&
+    overlap(trip.days, slide(next.days, dayShift))
+  ) {
+    const onward = remember(links, trip, () => new Map());
+    if (!onward.has(next)) onward.set(next, dayShift);
+  }
+}
+
+const standBetween = (
+  from: TripCalls,
+  to: TripCalls,
+  dayShift = dayShiftOf(from, to)
+): number => departureOf(to) + dayShift * DAY - arrivalOf(from);
+
+function continues(from: TripCalls, to: TripCalls): boolean {
+  const stand = standBetween(from, to, 0);
+  return (
+    lastStationOf(from) === to.stations[0] &&
+    stand >= 0 &&
+    stand <= LONGEST_STAND
+  );
+}
+
+/** Whether it leaves the way it came, to a station it has called at or passed. */
+function turnsBack(from: TripCalls, to: TripCalls): boolean {
+  const here = lastStationOf(from);
+  const before = from.stations[from.stations.length - 2]!;
+  const after = to.stations[1]!;
+  if (before === after) return true;
+  const isRetraced =
+    to.stations.includes(before) ||
+    from.stations.includes(after) ||
+    lastStationOf(to) === from.stations[0];
+  // A ring line calls at the same stations again, but goes straight on.
+  const isAcute =
+    metresBetween(before, after) ** 2 <
+    metresBetween(before, here) ** 2 + metresBetween(here, after) ** 2;
+  return isRetraced && isAcute;
+}
+
+/** The runs of each published trip that transfers.txt names. */
+async function declaredRuns(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Map<TripTransfers, Run[]>> {
+  const parts = new Map<FeedTrip, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    if (trip.source.transfers) addTo(parts, trip.source, trip);
+  });
+  const runs = new Map<TripTransfers, Run[]>();
+  await eachPaced(parts, pacer, ([{ transfers }, own]) =>
+    addTo(runs, transfers!, { course: own[0]!.course, parts: own })
+  );
+  return runs;
+}
+
+/** Of trips that repeat, a departure takes over the last arrival before it. */
+function pairRuns(
+  arriving: readonly Run[],
+  leaving: DailyDepartures<Run>,
+  longestStand: number
+): Iterable<{ from: Run; to: Run }> {
+  const pairs = new Map<Run, { from: Run; to: Run; stand: number }>();
+  for (const from of arriving) {
+    const to = leaving.from(arrivalOf(from.course), 1)[0]!;
+    const stand = standBetween(from.course, to.course);
+    if (stand <= (pairs.get(to)?.stand ?? longestStand))
+      pairs.set(to, { from, to, stand });
+  }
+  return pairs.values();
+}
+
+async function linkDeclared(
+  links: Links,
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<void> {
+  const runs = await declaredRuns(trips, pacer);
+  const sorted = new Map<Run[], DailyDepartures<Run>>();
+  let count = 0;
+  await eachPaced(runs, pacer, ([{ onward }, arriving]) => {
+    for (const [target, staysAboard] of onward) {
+      const leaving = runs.get(target);
+      if (!staysAboard || !leaving) continue;
+      const gap = metresBetween(
+        lastStationOf(arriving[0]!.course),
+        leaving[0]!.course.stations[0]!
+      );
+      if (gap > NEAR_METRES) continue;
+      count += arriving.length;
+      refuseOver(LIMITS.trainTrips, count, 'runs linked in transfers.txt');
+      const repeats = arriving.length > 1 || leaving.length > 1;
+      for (const { from, to } of pairRuns(
+        arriving,
+        remember(sorted, leaving, () => new DailyDepartures(leaving)),
+        repeats ? LONGEST_STAND : DAY
+      )) {
+        const dayShift = dayShiftOf(from.course, to.course);
+        for (const trip of from.parts) {
+          for (const next of to.parts) link(links, trip, next, dayShift);
+        }
+      }
+    }
+  });
+}
+
+/** Links each trip to those that follow it directly on every day they share. */
+async function linkBlock(
+  links: Links,
+  block: DraftTrip[],
+  pacer: Pacer
+): Promise<void> {
+  block.sort(
+    (a, b) =>
+      departureOf(a.course) - departureOf(b.course) ||
+      arrivalOf(a.course) - arrivalOf(b.course) ||
+      compareText(a.ids[0]!, b.ids[0]!)
+  );
+  for (let i = 0; i < block.length - 1; i++) {
+    const trip = block[i]!;
+    const latest = arrivalOf(trip.course) + LONGEST_STAND;
+    const followed: DaySet = new Uint8Array(trip.days.length);
+    for (const next of block.slice(i + 1, i + 1 + LOOKAHEAD)) {
+      if (departureOf(next.course) > latest) break;
+      if (departureOf(next.course) < arrivalOf(trip.course)) continue;
+      if (!overlap(trip.days, next.days)) continue;
+      const shared = within(trip.days, next.days);
+      if (
+        !overlap(shared, followed) &&
+        continues(trip.course, next.course) &&
+        !turnsBack(trip.course, next.course)
+      ) {
+        link(links, trip, next, 0);
+      }
+      addDays(followed, shared);
+    }
+    if (pacer.isDue()) await pacer.rest();
+  }
+}
+
+/** Links the legs of a train that its feed cuts into several trips. */
+async function linkLegs(
+  links: Links,
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<void> {
+  const starts = new Map<string, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    const { number } = trip.source.name;
+    if (number) addTo(starts, `${number} ${trip.course.stations[0]!.id}`, trip);
+  });
+  const sorted = new Map<DraftTrip[], DailyDepartures<DraftTrip>>();
+  await eachPaced(trips, pacer, (trip) => {
+    const { course, source } = trip;
+    const leaving = starts.get(
+      `${source.name.number} ${lastStationOf(course).id}`
+    );
+    if (!leaving) return;
+    const departures = remember(
+      sorted,
+      leaving,
+      () => new DailyDepartures(leaving)
+    );
+    const firstRuns = new Map<string, FeedTrip>();
+    for (const next of departures.from(arrivalOf(course), LOOKAHEAD)) {
+      if (standBetween(course, next.course) > LONGEST_STAND) break;
+      // Of a leg that repeats, only the next run carries this train on.
+      const first = remember(firstRuns, next.ids[0]!, () => next.source);
+      if (
+        first === next.source &&
+        lastStationOf(next.course) !== course.stations[0]
+      ) {
+        link(links, trip, next, dayShiftOf(course, next.course));
+      }
+    }
+  });
+}
+
+export async function linkTrips(
+  trips: readonly DraftTrip[],
+  cutsTrains: boolean,
+  pacer: Pacer
+): Promise<void> {
+  const links: Links = new Map();
+  await linkDeclared(links, trips, pacer);
+  const blocks = new Map<string, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    if (trip.source.block) addTo(blocks, trip.source.block, trip);
+  });
+  for (const block of blocks.values()) {
+    if (block.length > 1) await linkBlock(links, block, pacer);
+  }
+  if (cutsTrains) await linkLegs(links, trips, pacer);
+  await eachPaced(links, pacer, ([from, onward]) => {
+    from.links = Array.from(onward, ([trip, dayShift]) => ({ trip, dayShift }));
+  });
+}

@@ -1,0 +1,83 @@
+import { addTo, ListPool } from '../common/collections';
+import { compareText, eachPaced, sortPaced } from '../common/paced';
+import type { Pacer } from '../common/pacer';
+import { departureOf, type DraftTrip } from '../schedule/draft';
+import { addDays, firstDayIn } from '../time/day-sets';
+
+/** Numbers values by identity. */
+function numbering(): (value: unknown) => number {
+  const numbers = new Map<unknown, number>();
+  return (value) => {
+    let number = numbers.get(value);
+    if (number === undefined) numbers.set(value, (number = numbers.size));
+    return number;
+  };
+}
+
+/** Groups the trips that differ only in days and id, and link to the like. */
+async function groupEquals(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Iterable<DraftTrip[]>> {
+  const numberOf = numbering();
+  const kinds = new ListPool();
+  const kindOf = ({ course, source }: DraftTrip): number =>
+    kinds.add([
+      numberOf(course),
+      numberOf(source.name),
+      numberOf(source.shape),
+      numberOf(source.zone),
+      numberOf(source.colour),
+    ]);
+
+  const ties = new Map<DraftTrip, string[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    for (const { trip: next, dayShift } of trip.links) {
+      addTo(ties, trip, `to ${kindOf(next)} ${dayShift}`);
+      addTo(ties, next, `from ${kindOf(trip)} ${dayShift}`);
+    }
+  });
+  const groups = new Map<number | string, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) => {
+    const tied = ties.get(trip);
+    const kind = kindOf(trip);
+    addTo(groups, tied ? `${kind} ${[...new Set(tied)].sort()}` : kind, trip);
+  });
+  return groups.values();
+}
+
+const canonically = (a: DraftTrip, b: DraftTrip): number =>
+  departureOf(a.course) - departureOf(b.course) ||
+  compareText(a.ids[0]!, b.ids[0]!) ||
+  compareText(a.course.stations[0]!.id, b.course.stations[0]!.id) ||
+  firstDayIn(a.days) - firstDayIn(b.days);
+
+/** One trip for each group of equals, in an order that the rows' cannot sway. */
+export async function mergeTrips(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<DraftTrip[]> {
+  const merged: DraftTrip[] = [];
+  const mergedInto = new Map<DraftTrip, DraftTrip>();
+  await eachPaced(await groupEquals(trips, pacer), pacer, (group) => {
+    const trip = group[0]!;
+    merged.push(trip);
+    if (group.length === 1) return;
+    const days = trip.days.slice();
+    for (const equal of group) {
+      addDays(days, equal.days);
+      mergedInto.set(equal, trip);
+    }
+    trip.days = days;
+    trip.ids = [...new Set(group.flatMap((equal) => equal.ids))].sort();
+    trip.links = group.flatMap((equal) => equal.links);
+  });
+  await eachPaced(merged, pacer, (trip) => {
+    if (trip.links.length === 0) return;
+    trip.links = trip.links.map((link) => ({
+      ...link,
+      trip: mergedInto.get(link.trip) ?? link.trip,
+    }));
+  });
+  return sortPaced(merged, pacer, canonically);
+}

@@ -1,0 +1,33 @@
+/** What a mirrored zip holds beyond ordinary GTFS; docs/phones.md lists it. */
+import type { Format } from '../common/sections';
+import { TRACK_LAYOUT } from '../track/track';
+
+/** The value of `mirror_format` in feed_info.txt. */
+export const MIRROR_FORMAT = '2';
+
+/** The format before it, which differs only in that no cell is escaped. */
+export const UNESCAPED_MIRROR_FORMAT = '1';
+
+export const ORIGINS_TABLE = 'source_trips.txt';
+
+export const TRACK_FILE = 'track.bin';
+
+const LAYOUT = {
+  ...TRACK_LAYOUT,
+  /** Per shape, whose id is its index, and one more: its first `shapeHop`. */
+  shapeHops: Uint32Array,
+  /** The `HopRef`s of each shape in turn. */
+  shapeHop: Uint32Array,
+  /** The `HopCounts`, in the order of `HOP_SOURCES`. */
+  hopCounts: Uint32Array,
+} as const;
+
+/**
+ * The laid track. shapes.txt has the same lines, but cannot say which hops are
+ * only approximate, and fitting it again would cost a phone most of its import.
+ */
+export const TRACK_FORMAT: Format<typeof LAYOUT> = {
+  magic: 0x4b52544d,
+  version: 1,
+  layout: LAYOUT,
+};

@@ -1,0 +1,162 @@
+import { ListPool, TextPool } from '../../common/collections';
+import { eachPaced } from '../../common/paced';
+import { NO_DROP_OFF, NO_PICKUP } from '../../schedule/schedule';
+import { cell, type Cells, columnReader } from '../files/csv';
+import type { FeedTables } from '../files/feed-tables';
+import { LIMITS, refuseOver } from '../limits';
+import { badValue, type RowFault } from '../row-faults';
+import { PassedIds } from './rewritten-ids';
+import { TRIP_IDS, type TripRow } from './trips';
+import {
+  EXPECTED,
+  isDatedTime,
+  MALFORMED,
+  parseCount,
+  parseTime,
+} from './values';
+
+/** A call list holds `CALL_WIDTH` numbers for each row, at these offsets. */
+export const SEQUENCE = 0;
+export const STOP = 1;
+export const ARRIVAL = 2;
+export const DEPARTURE = 3;
+export const FLAGS = 4;
+export const PLATFORM = 5;
+export const CALL_WIDTH = 6;
+
+export interface StopTimes {
+  /** Each trip's rows in the file's order. Equal lists are one object. */
+  readonly calls: ReadonlyMap<TripRow, readonly number[]>;
+  /** What a call's `PLATFORM` indexes. */
+  readonly platforms: readonly string[];
+}
+
+const REQUIRED = [
+  'trip_id',
+  'arrival_time',
+  'departure_time',
+  'stop_id',
+  'stop_sequence',
+];
+
+/** Where there are both, `track` is a track beside the platform. */
+const PLATFORM_COLUMNS = ['platform_code', 'platform', 'track'];
+
+const TABLE = 'stop_times.txt';
+const NOT_AVAILABLE = 1;
+
+/** How databases and data frames write an empty cell. */
+const NO_VALUE = /^(null|none|nan|n\/?a|\\N)$/i;
+
+/** `flag` if the pickup or drop-off type forbids it; else 0 or MALFORMED. */
+function parseBoarding(text: string, flag: number): number {
+  const type = parseCount(text);
+  if (type === MALFORMED && !NO_VALUE.test(text)) return MALFORMED;
+  return type === NOT_AVAILABLE ? flag : 0;
+}
+
+const badTime = (column: string, text: string): RowFault =>
+  badValue(column, text, EXPECTED.time, 'bad time');
+const badCount = (column: string, text: string): RowFault =>
+  badValue(column, text, EXPECTED.count);
+
+/**
+ * A trip's rows nearly always come together, and many trips have the same
+ * rows, so each run of rows is pooled as it ends and few are kept.
+ */
+export async function readStopTimes(
+  tables: FeedTables,
+  trips: ReadonlyMap<string, TripRow>,
+  stopIds: TextPool
+): Promise<StopTimes> {
+  const { faults, reading } = tables;
+  const passed = new PassedIds(tables, [TABLE, 'trip_id'], () => trips.keys());
+  const platforms = new TextPool();
+  const pool = new ListPool();
+  const calls = new Map<TripRow, readonly number[]>();
+  const scattered = new Map<TripRow, number[]>();
+  const longest = LIMITS.callsPerTrip * CALL_WIDTH;
+  let trip: TripRow | undefined;
+  let rows: number[] = [];
+  let rowCount = 0;
+  let earliest = { time: LIMITS.latestTime, text: '' };
+
+  const keep = (owner: TripRow, list: number[]): void => {
+    calls.set(owner, pool.lists[pool.add(list)]!);
+  };
+  const turnTo = (next: TripRow | undefined): void => {
+    if (trip && !scattered.has(trip)) keep(trip, rows);
+    trip = next;
+    if (!next) return;
+    refuseOver(LIMITS.trainCalls, rowCount, 'stop times of trains');
+    const earlier = calls.get(next);
+    rows = earlier ? (scattered.get(next) ?? earlier.slice()) : [];
+    if (earlier) scattered.set(next, rows);
+  };
+
+  await tables.scan(TABLE, REQUIRED, (columnOf) => {
+    const tripColumn = columnOf('trip_id');
+    const flagOf = (name: string, flag: number): ((cells: Cells) => number) =>
+      columnReader(columnOf(name), (type) => parseBoarding(type, flag));
+    const sequenceColumn = columnOf('stop_sequence');
+    const arrivalColumn = columnOf('arrival_time');
+    const departureColumn = columnOf('departure_time');
+    const stopColumn = columnOf('stop_id');
+    const pickupOf = flagOf('pickup_type', NO_PICKUP);
+    const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF);
+    const platformOf = columnReader(
+      PLATFORM_COLUMNS.map(columnOf).find((at) => at >= 0) ?? -1,
+      (platform) => platforms.add(platform)
+    );
+    const report = (cells: Cells, column: string, faultOf = badCount): void =>
+      faults.add(TABLE, faultOf(column, cell(cells, columnOf(column))));
+    let lastId: string | undefined;
+    return (cells) => {
+      if (cells[tripColumn] !== lastId) {
+        lastId = cells[tripColumn];
+        turnTo(trips.get(cell(cells, tripColumn)));
+      }
+      if (!trip) return passed.add(lastId);
+      rowCount++;
+      const sequence = parseCount(cell(cells, sequenceColumn));
+      if (sequence < 0) return report(cells, 'stop_sequence');
+      const arrival = parseTime(cell(cells, arrivalColumn));
+      const departure =
+        cells[departureColumn] === cells[arrivalColumn]
+          ? arrival
+          : parseTime(cell(cells, departureColumn));
+      if (arrival === MALFORMED) return report(cells, 'arrival_time', badTime);
+      if (departure === MALFORMED) {
+        return report(cells, 'departure_time', badTime);
+      }
+      if (departure < earliest.time && departure >= 0) {
+        earliest = { time: departure, text: cell(cells, departureColumn) };
+      }
+      const pickup = pickupOf(cells);
+      const dropOff = dropOffOf(cells);
+      if (pickup < 0) report(cells, 'pickup_type');
+      else if (dropOff < 0) report(cells, 'drop_off_type');
+      rows.push(
+        sequence,
+        stopIds.add(cell(cells, stopColumn)),
+        arrival < 0 ? departure : arrival,
+        departure < 0 ? arrival : departure,
+        (pickup < 0 ? 0 : pickup) | (dropOff < 0 ? 0 : dropOff),
+        platformOf(cells)
+      );
+      if (rows.length > longest) {
+        refuseOver(LIMITS.callsPerTrip, Infinity, `calls in trip ${trip.id}`);
+      }
+    };
+  });
+  turnTo(undefined);
+  faults.countRows(TABLE, rowCount);
+  if (isDatedTime(earliest.text)) {
+    faults.add(TABLE, badTime('departure_time', earliest.text), rowCount);
+  }
+  await passed.report([TRIP_IDS]);
+  await eachPaced(scattered, reading.pacer, ([owner, list]) =>
+    keep(owner, list)
+  );
+  return { calls, platforms: platforms.texts };
+}

@@ -1,0 +1,236 @@
+import * as z from 'zod';
+
+import { addTo, remember } from '../../common/collections';
+import { compareText, eachPaced } from '../../common/paced';
+import type { Profile } from '../../profiles/profile';
+import type { DraftStation } from '../../schedule/draft';
+import type { StationStop } from '../../schedule/schedule';
+import type { FeedTables } from '../files/feed-tables';
+import { badValue, type RowFault } from '../row-faults';
+import { readTwins, unknownId } from './rewritten-ids';
+import { readTranslations } from './translations';
+import {
+  displayText,
+  EXPECTED,
+  knownZone,
+  parseCount,
+  parseDecimal,
+  plainLabel,
+} from './values';
+
+const stopSchema = z.object({
+  stop_id: z.string().min(1),
+  stop_code: z.string(),
+  stop_name: displayText,
+  stop_lat: z.string(),
+  stop_lon: z.string(),
+  stop_timezone: z.string(),
+  parent_station: z.string(),
+  platform_code: displayText.transform(plainLabel),
+  source_stop_id: z.string(),
+});
+
+type StopRow = z.output<typeof stopSchema>;
+type StopRows = ReadonlyMap<string, StopRow>;
+
+export interface Stop extends StationStop {
+  readonly station: DraftStation;
+}
+
+export interface Stops {
+  /** For each stop id its stop; undefined if it is unknown or has no place. */
+  readonly stops: (Stop | undefined)[];
+  /** By the index of each id that the table lacks, the fault of a call there. */
+  readonly unknown: ReadonlyMap<number, RowFault>;
+}
+
+function degrees(text: string, most: number): number {
+  const value = parseDecimal(text);
+  return Math.abs(value) <= most ? value : NaN;
+}
+const latOf = (row: StopRow): number => degrees(row.stop_lat, 90);
+const lonOf = (row: StopRow): number => degrees(row.stop_lon, 180);
+
+function badPosition(row: StopRow): RowFault {
+  const column = latOf(row) ? 'stop_lon' : 'stop_lat';
+  return badValue(column, row[column], EXPECTED.degrees, 'bad position');
+}
+
+const stopOf = (row: StopRow): StationStop => ({
+  id: row.source_stop_id || row.stop_id,
+  platform: row.platform_code,
+});
+
+const byStopId = (a: StopRow, b: StopRow): number =>
+  compareText(a.stop_id, b.stop_id);
+
+/** A boarding area lies in a platform, and that in a station. */
+const LEVELS = 3;
+
+/**
+ * The stops called at, their parents and those parents' other platforms, in a
+ * pass for each level.
+ */
+async function readRows(
+  tables: FeedTables,
+  stopIds: readonly string[]
+): Promise<StopRows> {
+  const rows = new Map<string, StopRow>();
+  let wanted = new Set(stopIds);
+  for (let level = 0; level < LEVELS && wanted.size > 0; level++) {
+    const found = await tables.records('stops.txt', {
+      id: 'stop_id',
+      required: ['stop_id', 'stop_lat', 'stop_lon'],
+      schema: stopSchema,
+      isWanted: (field) =>
+        wanted.has(field('stop_id')) ||
+        (wanted.has(field('parent_station')) &&
+          parseCount(field('location_type') || '0') === 0 &&
+          !rows.has(field('stop_id'))),
+    });
+    for (const [id, row] of found) rows.set(id, row);
+    wanted = new Set();
+    for (const { parent_station: parent } of found.values()) {
+      if (parent && !rows.has(parent)) wanted.add(parent);
+    }
+  }
+  return rows;
+}
+
+function outermost(row: StopRow, rows: StopRows): StopRow {
+  let top = row;
+  for (let level = 1; level < LEVELS; level++) {
+    top = rows.get(top.parent_station) ?? top;
+  }
+  return top;
+}
+
+/** Gives the function that finds the row of a stop's station. */
+function stationFinder(
+  rows: StopRows,
+  { codeNamesStation }: Profile
+): (row: StopRow) => StopRow {
+  if (!codeNamesStation) return (row) => outermost(row, rows);
+  const byCode = new Map<string, StopRow>();
+  for (const row of [...rows.values()].sort(byStopId)) {
+    const top = outermost(row, rows);
+    if (top.stop_code) remember(byCode, top.stop_code, () => top);
+  }
+  return (row) => {
+    const top = outermost(row, rows);
+    return byCode.get(top.stop_code) ?? top;
+  };
+}
+
+/** Adds its code to each name that several stations have. */
+function tellApart(stations: Iterable<DraftStation>): void {
+  const byName = new Map<string, DraftStation[]>();
+  for (const station of stations) addTo(byName, station.name, station);
+  for (const namesakes of byName.values()) {
+    if (namesakes.length === 1) continue;
+    for (const station of namesakes) station.name += ` (${station.code})`;
+  }
+}
+
+/** Feeds write 0, 0 for an unknown place; only a feed near there means it. */
+function placeTest(rows: StopRows): (row: StopRow) => boolean {
+  const offOrigin = (row: StopRow): number =>
+    Math.abs(latOf(row)) + Math.abs(lonOf(row));
+  const isNearOrigin = [...rows.values()].some(
+    (row) => offOrigin(row) > 0 && offOrigin(row) < 30
+  );
+  return (row) => offOrigin(row) > 0 || (offOrigin(row) === 0 && isNearOrigin);
+}
+
+/** Reports the rows' texts and parents, and gives `Stops.unknown`. */
+async function checkRows(
+  tables: FeedTables,
+  rows: StopRows,
+  stopIds: readonly string[]
+): Promise<Stops['unknown']> {
+  const { faults } = tables;
+  const parents = [...rows.values()].map((row) => row.parent_station);
+  const twinOf = await readTwins(
+    tables,
+    ['stops.txt', 'stop_id'],
+    [...stopIds, ...parents].filter((id) => id && !rows.has(id))
+  );
+  faults.countRows('stops.txt', rows.size);
+  await eachPaced(rows.values(), tables.reading.pacer, (row) => {
+    const { stop_name, stop_code, platform_code, parent_station: parent } = row;
+    faults.checkTexts('stops.txt', { stop_name, stop_code, platform_code });
+    const twin = parent && !rows.has(parent) && twinOf(parent);
+    if (!twin) return;
+    faults.add(
+      'stops.txt',
+      unknownId('parent_station', parent, 'stop_id', twin)
+    );
+  });
+  const unknown = new Map<number, RowFault>();
+  stopIds.forEach((id, index) => {
+    if (rows.has(id)) return;
+    unknown.set(index, unknownId('stop_id', id, 'stops.txt', twinOf(id)));
+  });
+  return unknown;
+}
+
+export async function readStops(
+  tables: FeedTables,
+  stopIds: readonly string[],
+  profile: Profile
+): Promise<Stops> {
+  const { skip, pacer } = tables.reading;
+  const rows = await readRows(tables, stopIds);
+  const unknown = await checkRows(tables, rows, stopIds);
+  const { byId, byName } = await readTranslations(tables, rows);
+  const hasPlace = placeTest(rows);
+  const stationRowOf = stationFinder(rows, profile);
+
+  const children = new Map<StopRow, StopRow[]>();
+  await eachPaced(rows.values(), pacer, (row) =>
+    addTo(children, stationRowOf(row), row)
+  );
+  const stations = new Map<StopRow, DraftStation>();
+  const zones = new Map<string, string | null>();
+  await eachPaced(children, pacer, ([top, below]) => {
+    const family = [top, ...below.sort(byStopId)];
+    // At 0, 0 it keeps its calls, and is moved to its line later.
+    const place =
+      family.find(hasPlace) ??
+      family.find((row) => latOf(row) === 0 && lonOf(row) === 0);
+    if (!place) {
+      return tables.faults.add('stops.txt', badPosition(top), below.length);
+    }
+    const tz = remember(zones, top.stop_timezone, knownZone);
+    if (top.stop_timezone && !tz) skip('stops.txt: bad stop_timezone');
+    const published = {
+      id: top.stop_id,
+      name: family.find((row) => row.stop_name)?.stop_name ?? top.stop_id,
+      code: family.find((row) => row.stop_code)?.stop_code ?? '',
+      lat: latOf(place),
+      lon: lonOf(place),
+    };
+    const { name, code, aliases } = profile.labelStation(published);
+    stations.set(top, {
+      ...published,
+      name,
+      code,
+      tz: tz ?? '',
+      stops: below.map(stopOf),
+      aliases: [
+        ...aliases,
+        ...(byName.get(published.name) ?? []),
+        ...family.flatMap((row) => byId.get(row.stop_id) ?? []),
+      ],
+    });
+  });
+
+  if (profile.codeTellsApart) tellApart(stations.values());
+
+  const stops = stopIds.map((id) => {
+    const row = rows.get(id);
+    const station = row && stations.get(stationRowOf(row));
+    return station && { ...stopOf(row), station };
+  });
+  return { stops, unknown };
+}

@@ -1,0 +1,5 @@
+// What needs the parsers or the zone database. `loadImporter` gives it.
+export { importTimetable, readSchedule } from './gtfs/import-timetable';
+export { writeMirror } from './mirror/write-mirror';
+export { PROFILES } from './profiles/profiles';
+export { packRailLines } from './track/rail-lines';

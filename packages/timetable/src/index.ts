@@ -1,0 +1,127 @@
+export { impossibleHops } from './audit/impossible-hops';
+export { suspectZones } from './audit/suspect-zones';
+export { type Clock, DAY, HOUR, MINUTE, systemClock } from './common/clock';
+export {
+  FeedError,
+  type FeedFailure,
+  type FeedFailureCode,
+} from './common/feed-failure';
+export {
+  type Bounds,
+  latitudeAt,
+  type LatLon,
+  METRES_PER_DEGREE,
+  metresBetween,
+  northing,
+  RADIANS_PER_DEGREE,
+} from './common/geo';
+export { type Pacer, unpaced } from './common/pacer';
+export { joinArrays } from './common/typed-arrays';
+export { HEADER } from './format/format';
+export {
+  callCountOf,
+  firstCallOf,
+  isSameRun,
+  plannedAt,
+  type Run,
+  stationAt,
+} from './format/run';
+export { openTimetable, type Station, Timetable } from './format/timetable';
+export { unicodeEscape } from './gtfs/files/escape-cell';
+export type { Unpacker } from './gtfs/files/unpacker';
+export {
+  type ByteSource,
+  type FeedFile,
+  type ImportRequest,
+  type Replaced,
+  SAMPLE_FEED_ID,
+} from './gtfs/import-request';
+export { TRACK_FILE } from './gtfs/mirror-format';
+export {
+  type FeedSource,
+  type LiveSource,
+  type Market,
+  MARKET_CODES,
+  type MarketCode,
+} from './markets/market';
+export { MARKETS } from './markets/markets';
+export { loadImporter } from './load-importer';
+export { formatGtfsTime } from './time/gtfs-time';
+export { type Board, type BoardQuery, buildBoard } from './queries/board';
+export type { BoardRow } from './queries/board-row';
+export { compareNumbers, type RunCall } from './queries/coupling';
+export {
+  coverageAt,
+  type IncompleteEdge,
+  incompleteEdgeIn,
+  incompleteEnd,
+  incompleteStart,
+} from './queries/coverage';
+export { legsOf, linkedRuns } from './queries/links';
+export { type OnwardStop, onwardStops } from './queries/onward-stops';
+export { gatherDots, type Position, positionsAt } from './queries/positions';
+export { type Progress, progressOf } from './queries/progress';
+export { rulerOf, type Shape, shapesOf } from './queries/shape';
+export {
+  type BoardKind,
+  callsAt,
+  gatherRows,
+  type StationCall,
+} from './queries/station-calls';
+export {
+  namedRun,
+  stopsOf,
+  type StopTime,
+  type TrainRun,
+  trainRunOf,
+} from './queries/train-run';
+export {
+  currentOrNextRun,
+  findRun,
+  nameOfRun,
+  type RunName,
+  runsOnDay,
+  type Train,
+  trainOf,
+  tripsOfTrains,
+} from './queries/trains';
+export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';
+export {
+  delayAt,
+  type LiveData,
+  type RunUpdate,
+  type Snapshot,
+  updateOf,
+} from './realtime/live-data';
+export { readLiveData } from './realtime/read-live-data';
+export { decodeTripUpdates } from './realtime/trip-updates';
+export {
+  changeOf,
+  type Connection,
+  type ConnectionLeg,
+  SHORTEST_CHANGE,
+} from './routing/connection';
+export { findConnection } from './routing/connection-by-id';
+export {
+  type ConnectionQuery,
+  findConnections,
+  SEARCH_DAYS,
+} from './routing/find-connections';
+export { incompleteEdgeOfSearch } from './routing/incomplete-search';
+export { type Ride, ridesOf } from './routing/rides';
+export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';
+export {
+  type Correction,
+  type FeedReport,
+  NO_DROP_OFF,
+  NO_PICKUP,
+} from './schedule/schedule';
+export { isSearchable } from './search/match';
+export { SEARCH_KINDS, searchBy, type SearchKind } from './search/search';
+export { searchStations } from './search/stations';
+export { searchTrains, type TrainHit } from './search/trains';
+export { type Day, formatDay, parseDay, weekdayOf } from './time/days';
+export { instantOf, localDay, offsetAt, wallClock } from './time/zone';
+export { zoneLabel } from './time/zone-label';
+export { networkLines, type NetworkLines } from './track/network';
+export type { RailLoader, RailRegion } from './track/track-request';

@@ -1,0 +1,97 @@
+import table from '@/assets/map/gazetteer.json';
+
+import {
+  type LatLon,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '../common/geo';
+import { type Gazetteer, UNITS_PER_DEGREE } from './gazetteer-format';
+
+export interface Town {
+  readonly name: string;
+  readonly state: string;
+  readonly metres: number;
+}
+
+const { outlines, towns }: Gazetteer = table;
+const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+/** How far the coarse coasts of the outlines may cut off land. */
+const COAST_UNITS = 0.3 * UNITS_PER_DEGREE;
+
+function firstTownNorthOf(lat: number): number {
+  let low = 0;
+  let high = towns.lats.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (towns.lats[middle]! < lat) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The listed towns within `radius` metres, nearest first. */
+export function townsAround({ lat, lon }: LatLon, radius: number): Town[] {
+  const { names, states, lons, lats } = towns;
+  const x = lon * UNITS_PER_DEGREE;
+  const y = lat * UNITS_PER_DEGREE;
+  const reach = radius / METRES_PER_UNIT;
+  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
+  const found: Town[] = [];
+  const end = firstTownNorthOf(y + reach);
+  for (let i = firstTownNorthOf(y - reach); i < end; i++) {
+    const east = (lons[i]! - x) * narrowing;
+    if (east > reach || east < -reach) continue;
+    const metres = Math.hypot(east, lats[i]! - y) * METRES_PER_UNIT;
+    if (metres > radius) continue;
+    found.push({
+      name: names[i]!,
+      state: states.slice(2 * i, 2 * i + 2),
+      metres,
+    });
+  }
+  return found.sort((a, b) => a.metres - b.metres);
+}
+
+function encloses(ring: readonly number[], x: number, y: number): boolean {
+  let inside = false;
+  for (let i = 2; i < ring.length; i += 2) {
+    const y0 = ring[i - 1]!;
+    const y1 = ring[i + 1]!;
+    if (y0 > y === y1 > y) continue;
+    const x0 = ring[i - 2]!;
+    if (x < x0 + ((y - y0) / (y1 - y0)) * (ring[i]! - x0)) inside = !inside;
+  }
+  return inside;
+}
+
+function squaredGap(ring: readonly number[], x: number, y: number): number {
+  let least = Infinity;
+  for (let i = 2; i < ring.length; i += 2) {
+    const east = x - ring[i - 2]!;
+    const north = y - ring[i - 1]!;
+    const dx = ring[i]! - ring[i - 2]!;
+    const dy = ring[i + 1]! - ring[i - 1]!;
+    const along = (east * dx + north * dy) / (dx * dx + dy * dy || 1);
+    const t = Math.max(0, Math.min(1, along));
+    least = Math.min(least, (east - t * dx) ** 2 + (north - t * dy) ** 2);
+  }
+  return least;
+}
+
+/** Right to about 2 km at a border. Just off a coast, the nearest state. */
+export function stateAt({ lat, lon }: LatLon): string | undefined {
+  const x = lon * UNITS_PER_DEGREE;
+  const y = lat * UNITS_PER_DEGREE;
+  const near: Gazetteer['outlines'][number][] = [];
+  for (const outline of outlines) {
+    const { box } = outline;
+    if (x < box[0]! - COAST_UNITS || x > box[2]! + COAST_UNITS) continue;
+    if (y < box[1]! - COAST_UNITS || y > box[3]! + COAST_UNITS) continue;
+    if (encloses(outline.ring, x, y)) return outline.state;
+    near.push(outline);
+  }
+  return near
+    .map(({ state, ring }) => ({ state, gap: squaredGap(ring, x, y) }))
+    .filter(({ gap }) => gap <= COAST_UNITS ** 2)
+    .sort((a, b) => a.gap - b.gap)[0]?.state;
+}

@@ -1,0 +1,91 @@
+import { MINUTE } from '../common/clock';
+import type { Station } from '../format/timetable';
+import type { Snapshot } from '../realtime/live-data';
+import { legsOf } from './links';
+import { type OnwardStop, onwardStops } from './onward-stops';
+import type { BoardKind, StationCall } from './station-calls';
+import { nameOfRun, type RunName, type Train, trainOf } from './trains';
+
+const VIA_COUNT = 3;
+const DOUBLING_WAIT = 3 * MINUTE;
+const LONG_WAIT = 15 * MINUTE;
+
+/** One run in a row; a train that splits or joins has several. */
+export interface Section {
+  readonly name: RunName;
+  readonly train: Train;
+  /** Its destination, or on the arrivals board its origin. */
+  readonly end: Station;
+}
+
+export interface BoardRow extends Pick<
+  StationCall,
+  'time' | 'delaySec' | 'estimated' | 'withdrawn'
+> {
+  readonly station: Station;
+  readonly key: string;
+  readonly platform: string | null;
+  readonly sections: readonly Section[];
+  /** A few stops that all sections make on the way, in travelling order. */
+  readonly via: readonly Station[];
+}
+
+/** A train stands longer where it matters more, which its traffic can hide. */
+const weightOf = ({ station, wait }: OnwardStop): number =>
+  station.traffic * (1 + Math.min(wait, LONG_WAIT) / DOUBLING_WAIT);
+
+/** The weightiest stop of each third, so that they span the whole way. */
+function pickVia(stops: readonly OnwardStop[]): Station[] {
+  const parts = Math.min(VIA_COUNT, stops.length);
+  const picked: Station[] = [];
+  let most = 0;
+  for (let i = 0; i < stops.length; i++) {
+    const part = Math.floor((i * parts) / stops.length);
+    const weight = weightOf(stops[i]!);
+    if (part === picked.length || weight > most) {
+      picked[part] = stops[i]!.station;
+      most = weight;
+    }
+  }
+  return picked;
+}
+
+/** The row for calls that `gatherRows` put together. */
+export function boardRow(
+  snapshot: Snapshot,
+  station: Station,
+  kind: BoardKind,
+  calls: readonly StationCall[]
+): BoardRow {
+  const { timetable } = snapshot;
+  const sections: Section[] = [];
+  let shared: OnwardStop[] | undefined;
+  for (const call of calls) {
+    const legs = legsOf(timetable, call.run);
+    const { end = station, between } = onwardStops(snapshot, legs, call, kind);
+    sections.push({
+      name: nameOfRun(timetable, legs[0]!),
+      train: trainOf(timetable, call.run.trip),
+      end,
+    });
+    const before = shared;
+    shared = before
+      ? between.filter((stop) =>
+          before.some((other) => other.station === stop.station)
+        )
+      : between;
+  }
+  const { run, call, time, delaySec, estimated, withdrawn } = calls[0]!;
+  const via = pickVia(shared!);
+  return {
+    key: `${run.trip}:${run.day}:${call}`,
+    station,
+    time,
+    delaySec,
+    estimated,
+    withdrawn,
+    platform: calls.find(({ platform }) => platform)?.platform ?? null,
+    sections,
+    via: kind === 'departures' ? via : via.reverse(),
+  };
+}

@@ -1,0 +1,72 @@
+import { callCountOf, firstCallOf, isSameRun, type Run } from '../format/run';
+import type { Station } from '../format/timetable';
+import { type Snapshot, updateOf } from '../realtime/live-data';
+import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
+import type { BoardKind, StationCall } from './station-calls';
+
+export interface OnwardStop {
+  readonly station: Station;
+  /** Seconds for which the train is planned to stand there. */
+  readonly wait: number;
+}
+
+/** Where a departure goes on to, or where an arrival has come from. */
+export interface OnwardStops {
+  /** The farthest stop; undefined if the train only passes the rest. */
+  readonly end: Station | undefined;
+  /** The stops before it that this call's passengers can use, nearest first. */
+  readonly between: OnwardStop[];
+}
+
+function walk(
+  snapshot: Snapshot,
+  legs: readonly Run[],
+  from: StationCall,
+  step: 1 | -1,
+  withSkipped: boolean
+): OnwardStops {
+  const { timetable } = snapshot;
+  const { callFlags, callStation, times, tripTimes } = timetable.columns;
+  const barred = step > 0 ? NO_DROP_OFF : NO_PICKUP;
+  const between: OnwardStop[] = [];
+  let end: OnwardStop | undefined;
+  let isEndUsable = false;
+  const own = legs.findIndex((leg) => isSameRun(leg, from.run));
+  for (let leg = own; leg >= 0 && leg < legs.length; leg += step) {
+    const { trip, day } = legs[leg]!;
+    const update = withSkipped ? undefined : updateOf(snapshot, trip, day);
+    if (update?.cancelled) continue;
+    const first = firstCallOf(timetable, trip);
+    const count = callCountOf(timetable, trip);
+    // A further leg begins at the stop where the one before it ends.
+    const start = leg === own ? from.call : step > 0 ? 0 : count - 1;
+    for (let call = start + step; call >= 0 && call < count; call += step) {
+      const flags = callFlags[first + call]!;
+      if ((flags & PASSING_POINT) === PASSING_POINT) continue;
+      if (update?.skipped[call]) continue;
+      if (isEndUsable) between.push(end!);
+      const slot = tripTimes[trip]! + call * 2;
+      end = {
+        station: timetable.station(callStation[first + call]!),
+        wait: times[slot + 1]! - times[slot]!,
+      };
+      isEndUsable = (flags & barred) === 0;
+    }
+  }
+  return { end: end?.station, between };
+}
+
+/**
+ * Follows a call's train through its `legs`. Stops that it skips today are left
+ * out, unless it skips this one too, or all of them.
+ */
+export function onwardStops(
+  snapshot: Snapshot,
+  legs: readonly Run[],
+  call: StationCall,
+  kind: BoardKind
+): OnwardStops {
+  const step = kind === 'departures' ? 1 : -1;
+  const made = walk(snapshot, legs, call, step, call.withdrawn !== null);
+  return made.end ? made : walk(snapshot, legs, call, step, true);
+}

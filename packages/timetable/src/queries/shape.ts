@@ -1,0 +1,74 @@
+import { callCountOf, firstCallOf } from '../format/run';
+import type { Timetable } from '../format/timetable';
+import {
+  type HopRef,
+  isApproximate,
+  pointOnHop,
+  type TrackPoint,
+  walkHop,
+} from '../track/track';
+import type { TrainRun } from './train-run';
+
+/** A stretch of a train's track that is all real, or all a straight guess. */
+export interface Shape {
+  /** Longitude and latitude, as GeoJSON has them. */
+  readonly points: readonly [number, number][];
+  /** Metres from the train's start to each point. */
+  readonly cumDist: readonly number[];
+  readonly approximate: boolean;
+}
+
+interface PlacedHop {
+  readonly ref: HopRef;
+  readonly start: number;
+  readonly end: number;
+}
+
+function hopsOf(timetable: Timetable, { legs }: TrainRun): PlacedHop[] {
+  const { callHop, callMetres } = timetable.columns;
+  return legs.flatMap(({ run, startDist }) =>
+    Array.from({ length: callCountOf(timetable, run.trip) - 1 }, (_, call) => {
+      const at = firstCallOf(timetable, run.trip) + call;
+      return {
+        ref: callHop[at]!,
+        start: startDist + callMetres[at]!,
+        end: startDist + callMetres[at + 1]!,
+      };
+    })
+  );
+}
+
+/** The train's track in order, in as few stretches as it has. */
+export function shapesOf(timetable: Timetable, trainRun: TrainRun): Shape[] {
+  const shapes: {
+    points: [number, number][];
+    cumDist: number[];
+    approximate: boolean;
+  }[] = [];
+  for (const { ref, start } of hopsOf(timetable, trainRun)) {
+    const approximate = isApproximate(timetable.columns, ref);
+    if (shapes.at(-1)?.approximate !== approximate) {
+      shapes.push({ points: [], cumDist: [], approximate });
+    }
+    const { points, cumDist } = shapes.at(-1)!;
+    walkHop(timetable.columns, ref, (lat, lon, metres) => {
+      points.push([lon, lat]);
+      cumDist.push(start + metres);
+    });
+  }
+  return shapes;
+}
+
+/** Gives the place so many metres from the train's start, clamped to its ends. */
+export function rulerOf(
+  timetable: Timetable,
+  trainRun: TrainRun
+): (metres: number) => TrackPoint {
+  const hops = hopsOf(timetable, trainRun);
+  return (metres) => {
+    const { ref, start, end } =
+      hops.find((h) => metres < h.end) ?? hops.at(-1)!;
+    const along = Math.min(Math.max(metres, start), end) - start;
+    return pointOnHop(timetable.columns, ref, along);
+  };
+}

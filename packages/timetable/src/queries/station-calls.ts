@@ -1,0 +1,102 @@
+import { platformAt } from '../format/run';
+import type { Station } from '../format/timetable';
+import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
+import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
+import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
+
+export type BoardKind = 'departures' | 'arrivals';
+
+/** One run's departure from a station, or its arrival there. */
+export interface StationCall extends RunCall {
+  /** As planned. */
+  readonly time: number;
+  /** Null unless realtime says; never a guess of "on time". */
+  readonly delaySec: number | null;
+  readonly platform: string | null;
+  /** The feed left the time blank, and it comes from the distance. */
+  readonly estimated: boolean;
+  /** The whole run is cancelled, or it does not make this call today. */
+  readonly withdrawn: 'cancelled' | 'skipped' | null;
+}
+
+export interface CallQuery {
+  readonly station: Station;
+  readonly kind: BoardKind;
+  readonly from: number;
+  readonly until: number;
+}
+
+/** The calls expected in [from, until), by planned time, then number. */
+export function callsAt(
+  snapshot: Snapshot,
+  { station, kind, from, until }: CallQuery
+): StationCall[] {
+  const { timetable, live } = snapshot;
+  const { columns } = timetable;
+  const { patternCalls, patternTrips, stationCalls, times, tripTimes } =
+    columns;
+  const leaves = kind === 'departures';
+  const earliest = from - (live?.mostDelay ?? 0);
+  const latest = until - (live?.leastDelay ?? 0);
+  const [firstDay, lastDay] = timetable.serviceDays(earliest, latest);
+  const found: StationCall[] = [];
+  const end = stationCalls[station.index + 1]!;
+  for (let entry = stationCalls[station.index]!; entry < end; entry++) {
+    const at = columns.stationCall[entry]!;
+    const pattern = columns.callPattern[at]!;
+    const flags = columns.callFlags[at]!;
+    const call = at - patternCalls[pattern]!;
+    if (flags & (leaves ? NO_PICKUP : NO_DROP_OFF)) continue;
+    if (leaves ? at + 1 === patternCalls[pattern + 1] : call === 0) continue;
+    const slot = call * 2 + (leaves ? 1 : 0);
+    const tripsEnd = patternTrips[pattern + 1]!;
+    for (let trip = patternTrips[pattern]!; trip < tripsEnd; trip++) {
+      for (let day = firstDay; day <= lastDay; day++) {
+        if (!timetable.runsOn(trip, day)) continue;
+        const time =
+          timetable.startOf(trip, day) + times[tripTimes[trip]! + slot]!;
+        if (time < earliest || time >= latest) continue;
+        const update = updateOf(snapshot, trip, day);
+        const isSkipped =
+          update !== undefined &&
+          (update.skipped[call] ||
+            (leaves ? call >= update.lastCall : call <= update.firstCall));
+        const delaySec = isSkipped ? null : delayAt(update, slot);
+        const expected = time + (delaySec ?? 0);
+        if (expected < from || expected >= until) continue;
+        found.push({
+          run: { trip, day },
+          call,
+          time,
+          delaySec,
+          platform: platformAt(timetable, trip, call, update),
+          estimated: (flags & ESTIMATED_TIME) !== 0,
+          withdrawn: update?.cancelled
+            ? 'cancelled'
+            : isSkipped
+              ? 'skipped'
+              : null,
+        });
+      }
+    }
+  }
+  return found.sort(
+    (a, b) => a.time - b.time || compareNumbers(timetable, a.run, b.run)
+  );
+}
+
+/** Gathers a board's calls into rows: coupled sections share one. */
+export function gatherRows(
+  { timetable }: Snapshot,
+  calls: readonly StationCall[],
+  kind: BoardKind
+): StationCall[][] {
+  return gather(
+    calls,
+    ({ time }) => time,
+    (a, b) =>
+      a.withdrawn === b.withdrawn &&
+      a.delaySec === b.delaySec &&
+      areCoupled(timetable, a, b, kind === 'departures' ? 0 : -1)
+  );
+}

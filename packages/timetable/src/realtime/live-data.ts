@@ -1,0 +1,58 @@
+import type { Timetable } from '../format/timetable';
+import type { Day } from '../time/days';
+
+/** What realtime says of one run. */
+export interface RunUpdate {
+  readonly trip: number;
+  readonly day: Day;
+  readonly cancelled: boolean;
+  /** Arrival and departure delay of each call in turn; NaN where unknown. */
+  readonly delays: readonly number[];
+  readonly skipped: readonly boolean[];
+  /** The calls whose platform has changed, with the new one as a text. */
+  readonly platforms: ReadonlyMap<number, number>;
+  /** The first and last call that it still makes. */
+  readonly firstCall: number;
+  readonly lastCall: number;
+  /** The times that place it, laid out like `times`; never decreasing. */
+  readonly times: readonly number[];
+}
+
+export interface LiveData {
+  /** When the publisher made it. */
+  readonly timestamp: number;
+  /** By `runKey`. */
+  readonly runs: ReadonlyMap<number, RunUpdate>;
+  /** No run is earlier or later than these; they enclose zero. */
+  readonly leastDelay: number;
+  readonly mostDelay: number;
+  /** How many trip updates it had, and how many of them found their run. */
+  readonly updates: number;
+  readonly matched: number;
+}
+
+/** What every query reads: a timetable, and the live data matched to it. */
+export interface Snapshot {
+  readonly timetable: Timetable;
+  readonly live: LiveData | null;
+}
+
+export const runKey = (timetable: Timetable, trip: number, day: Day): number =>
+  (day - timetable.firstDay) * timetable.tripCount + trip;
+
+export function updateOf(
+  { timetable, live }: Snapshot,
+  trip: number,
+  day: Day
+): RunUpdate | undefined {
+  return live?.runs.get(runKey(timetable, trip, day));
+}
+
+/** The delay at `2 * call` (arrival) or `2 * call + 1` (departure). */
+export function delayAt(
+  update: RunUpdate | undefined,
+  slot: number
+): number | null {
+  const delay = update?.delays[slot] ?? NaN;
+  return Number.isNaN(delay) ? null : delay;
+}

@@ -1,0 +1,141 @@
+import { DAY, HOUR } from '../common/clock';
+import { callCountOf, firstCallOf, type Run } from '../format/run';
+import type { Timetable } from '../format/timetable';
+import { PASSING_POINT } from '../schedule/schedule';
+import type { RunUpdate } from './live-data';
+import { matchCall, stopNamed } from './match-call';
+import {
+  STOP_NO_DATA,
+  STOP_SKIPPED,
+  type StopEvent,
+  type StopUpdate,
+  TRIP_DIVERTED,
+  TRIP_WITHDRAWN,
+  type TripUpdate,
+} from './trip-updates';
+
+/** A delay outside these is a publisher's mistake, and counts as not given. */
+const LEAST_DELAY = -3 * HOUR;
+const LARGEST_DELAY = 2 * DAY;
+
+function plausible(delay = NaN): number | undefined {
+  return delay >= LEAST_DELAY && delay <= LARGEST_DELAY ? delay : undefined;
+}
+
+function delayOf(
+  event: StopEvent | undefined,
+  planned: number
+): number | undefined {
+  const fromTime = event?.time === undefined ? undefined : event.time - planned;
+  return plausible(fromTime) ?? plausible(event?.delay);
+}
+
+function updatesByCall(
+  timetable: Timetable,
+  trip: number,
+  { stops, relationship }: TripUpdate
+): Map<number, StopUpdate> {
+  const byCall = new Map<number, StopUpdate>();
+  let from = 0;
+  for (const stop of stops) {
+    // A diverted train numbers its stops anew.
+    const isRenumbered = relationship === TRIP_DIVERTED && stop.stopId;
+    const named = isRenumbered ? { stopId: stop.stopId } : stop;
+    const call = matchCall(timetable, trip, named, from);
+    if (call < 0) continue;
+    byCall.set(call, stop);
+    from = call + 1;
+  }
+  return byCall;
+}
+
+/** The calls that the update moves to another platform of their station. */
+function movedPlatforms(
+  timetable: Timetable,
+  trip: number,
+  stops: ReadonlyMap<number, StopUpdate>
+): Map<number, number> {
+  const { callStation, labelStop, tripLabels } = timetable.columns;
+  const { stopId, stopPlatform, stopStation } = timetable.columns;
+  const moved = new Map<number, number>();
+  stops.forEach((update, call) => {
+    const stop = stopNamed(timetable, update.assignedStopId ?? update.stopId);
+    if (
+      stopPlatform[stop] &&
+      stopId[stop] !== labelStop[tripLabels[trip]! + call] &&
+      stopStation[stop] === callStation[firstCallOf(timetable, trip) + call]
+    ) {
+      moved.set(call, stopPlatform[stop]);
+    }
+  });
+  return moved;
+}
+
+/**
+ * The times that place the train. An unknown delay shifts nothing, unless the
+ * train cannot be there by then; then it keeps the delay that it had.
+ */
+function shiftedTimes(planned: Int32Array, delays: number[]): number[] {
+  let previous = -Infinity;
+  let lastDelay = 0;
+  return delays.map((delay, slot) => {
+    const time = planned[slot]!;
+    if (!Number.isNaN(delay)) lastDelay = delay;
+    else if (time > previous) lastDelay = 0;
+    return (previous = Math.max(previous, time + lastDelay));
+  });
+}
+
+/** Applies a trip update by the GTFS-Realtime rules of propagation. */
+export function updateRun(
+  timetable: Timetable,
+  { trip, day }: Run,
+  update: TripUpdate
+): RunUpdate {
+  const { callFlags, times, tripTimes } = timetable.columns;
+  const count = callCountOf(timetable, trip);
+  const planned = times.subarray(tripTimes[trip], tripTimes[trip]! + count * 2);
+  const start = timetable.startOf(trip, day);
+  const stops = updatesByCall(timetable, trip, update);
+  const delays: number[] = [];
+  const skipped: boolean[] = [];
+  let delay = plausible(update.delay) ?? NaN;
+  for (let call = 0; call < count; call++) {
+    const stop = stops.get(call);
+    const [arr, dep] = [planned[call * 2]!, planned[call * 2 + 1]!];
+    const isSkipped = stop?.relationship === STOP_SKIPPED;
+    if (stop?.relationship === STOP_NO_DATA) delay = NaN;
+    const events = isSkipped || stop?.relationship === STOP_NO_DATA ? {} : stop;
+    const given = delayOf(events?.arrival, start + arr);
+    const arrival = given ?? delay;
+    delay = delayOf(events?.departure, start + dep) ?? arrival;
+    // A delay carried from earlier stops cannot make it arrive after it leaves.
+    delays.push(given ?? Math.min(arrival, delay + dep - arr), delay);
+    skipped.push(isSkipped);
+  }
+
+  // A train that skips its first or last stops starts later or ends earlier.
+  const flags = callFlags.subarray(firstCallOf(timetable, trip));
+  const isMissed = (call: number): boolean =>
+    skipped[call] === true || (flags[call]! & PASSING_POINT) === PASSING_POINT;
+  let firstCall = 0;
+  let lastCall = count - 1;
+  if (skipped[lastCall]) while (lastCall > 0 && isMissed(lastCall)) lastCall--;
+  if (skipped[0])
+    while (firstCall < lastCall && isMissed(firstCall)) firstCall++;
+
+  const cancelled =
+    TRIP_WITHDRAWN.includes(update.relationship ?? 0) || firstCall >= lastCall;
+  if (cancelled) delays.fill(NaN);
+  return {
+    trip,
+    day,
+    cancelled,
+    delays,
+    skipped,
+    platforms: movedPlatforms(timetable, trip, stops),
+    firstCall: cancelled ? 0 : firstCall,
+    lastCall: cancelled ? count - 1 : lastCall,
+    times: shiftedTimes(planned, delays),
+  };
+}

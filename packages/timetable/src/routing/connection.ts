@@ -1,0 +1,108 @@
+import { DAY, MINUTE } from '../common/clock';
+import { plannedAt, type Run, stationAt } from '../format/run';
+import type { Station } from '../format/timetable';
+import {
+  nameOfRun,
+  type RunName,
+  type Train,
+  trainOf,
+} from '../queries/trains';
+import { type Snapshot, updateOf } from '../realtime/live-data';
+
+export const SHORTEST_CHANGE = 10 * MINUTE;
+export const LONGEST_CHANGE = DAY;
+
+/** The part of one run that a traveller rides. */
+export interface RunSegment {
+  readonly run: Run;
+  readonly fromCall: number;
+  readonly toCall: number;
+  /** The stretch before it leads into it without a change. */
+  readonly staysAboard: boolean;
+}
+
+export interface ConnectionLeg extends RunSegment, RunName {
+  readonly train: Train;
+  readonly from: Station;
+  readonly to: Station;
+  /** As expected: with the delay, where realtime gives one. */
+  readonly dep: number;
+  readonly arr: number;
+  readonly plannedDep: number;
+  readonly plannedArr: number;
+}
+
+export interface Connection {
+  /** Names its legs, so `findConnection` can rebuild it from a later snapshot. */
+  readonly id: string;
+  /** One for each run, so there can be more legs than changes and one. */
+  readonly legs: readonly ConnectionLeg[];
+  readonly dep: number;
+  readonly arr: number;
+  readonly durationMin: number;
+  readonly changes: number;
+}
+
+/** Where the traveller leaves one train for another. */
+export interface Change {
+  readonly station: Station;
+  readonly waitSec: number;
+}
+
+function legOf(snapshot: Snapshot, stretch: RunSegment): ConnectionLeg {
+  const { timetable } = snapshot;
+  const { run, fromCall, toCall } = stretch;
+  const update = updateOf(snapshot, run.trip, run.day);
+  const start = timetable.startOf(run.trip, run.day);
+  const plannedDep = plannedAt(timetable, run, fromCall * 2 + 1);
+  const plannedArr = plannedAt(timetable, run, toCall * 2);
+  const { trainId, serviceDate } = nameOfRun(timetable, run);
+  return {
+    run,
+    fromCall,
+    toCall,
+    staysAboard: stretch.staysAboard,
+    trainId,
+    serviceDate,
+    train: trainOf(timetable, run.trip),
+    from: stationAt(timetable, run.trip, fromCall),
+    to: stationAt(timetable, run.trip, toCall),
+    dep: update ? start + update.times[fromCall * 2 + 1]! : plannedDep,
+    arr: update ? start + update.times[toCall * 2]! : plannedArr,
+    plannedDep,
+    plannedArr,
+  };
+}
+
+export function connectionOf(
+  snapshot: Snapshot,
+  stretches: readonly RunSegment[]
+): Connection {
+  const legs = stretches.map((stretch) => legOf(snapshot, stretch));
+  const { dep } = legs[0]!;
+  const { arr } = legs.at(-1)!;
+  return {
+    id: JSON.stringify(
+      legs.map((leg) => [
+        leg.trainId,
+        leg.serviceDate,
+        leg.from.id,
+        leg.fromCall,
+        leg.to.id,
+        leg.toCall,
+        leg.staysAboard,
+      ])
+    ),
+    legs,
+    dep,
+    arr,
+    durationMin: Math.round((arr - dep) / MINUTE),
+    changes: legs.filter((leg) => !leg.staysAboard).length - 1,
+  };
+}
+
+export function changeOf({ legs }: Connection): Change | undefined {
+  const index = legs.findIndex((leg, i) => i > 0 && !leg.staysAboard);
+  const leg = legs[index];
+  return leg && { station: leg.from, waitSec: leg.dep - legs[index - 1]!.arr };
+}

@@ -1,0 +1,77 @@
+/** The feeds' trains between reading and the finished `Schedule`. */
+import type { Service } from '../gtfs/tables/services';
+import type { TrainName } from '../profiles/profile';
+import type { CallLabels, Correction, ScheduleStation } from './schedule';
+
+export type DraftStation = {
+  -readonly [Key in keyof ScheduleStation]: ScheduleStation[Key];
+};
+
+/** A trip's checked calls. Trips with equal calls share one. */
+export interface TripCalls {
+  readonly stations: DraftStation[];
+  readonly flags: readonly number[];
+  /** Arrival and departure of each call; `BLANK` where they are estimated. */
+  readonly times: readonly number[];
+  readonly labels: CallLabels;
+  readonly corrections: readonly Correction[];
+}
+
+export interface DraftShape {
+  /** Orders shapes the same way whatever the order of the rows. */
+  readonly key: string;
+  readonly coords: Int32Array;
+}
+
+/** One trip as published, or one run of a trip that repeats. */
+export interface FeedTrip {
+  readonly ids: readonly string[];
+  readonly name: TrainName;
+  readonly colour: string;
+  readonly zone: string;
+  readonly course: TripCalls;
+  readonly shape: DraftShape | undefined;
+  readonly service: Service;
+  /** Unique across feeds, or empty. */
+  readonly block: string;
+  /** Sequence, service and stop of each platform that holds on some days. */
+  readonly overrides: readonly number[] | undefined;
+  readonly transfers: TripTransfers | undefined;
+}
+
+/** What transfers.txt says of a published trip. All its runs share one. */
+export interface TripTransfers {
+  /** True for the trips to stay aboard into, false where that is forbidden. */
+  readonly onward: Map<TripTransfers, boolean>;
+}
+
+/** Bit `n & 7` of byte `n >> 3` stands for day `n` of the calendar. */
+export type DaySet = Uint8Array;
+
+export interface DraftLink {
+  readonly trip: DraftTrip;
+  readonly dayShift: number;
+}
+
+export interface DraftTrip {
+  readonly source: FeedTrip;
+  ids: readonly string[];
+  course: TripCalls;
+  /** Shared between trips: replace it, never write to it. */
+  days: DaySet;
+  links: readonly DraftLink[];
+}
+
+export const departureOf = ({ times }: TripCalls): number => times[1]!;
+export const arrivalOf = ({ times }: TripCalls): number =>
+  times[times.length - 2]!;
+export const lastStationOf = ({ stations }: TripCalls): DraftStation =>
+  stations[stations.length - 1]!;
+
+/** The same calls, `seconds` later. */
+export const shifted = (course: TripCalls, seconds: number): TripCalls => ({
+  ...course,
+  times: course.times.map((time) =>
+    time < 0 ? time : Math.max(0, time + seconds)
+  ),
+});

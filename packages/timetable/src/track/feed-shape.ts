@@ -1,0 +1,121 @@
+import { remember } from '../common/collections';
+import { type HopPath, OWN_SHAPE, type TrackStation } from './hop-path';
+import {
+  type Box,
+  boxAround,
+  boxOf,
+  compareLists,
+  type Coords,
+  cut,
+  lengthOf,
+  metresAt,
+} from './polyline';
+import { type Approach, approaches } from './proximity';
+
+/** A stop this near fits a shape. */
+const REACH = 2000;
+/** Segments under one bounding box. */
+const BLOCK = 64;
+/** Bounds the work on a shape that scribbles around a station. */
+const MAX_PASSES = 32;
+
+/** A leg leaps if its segments are this many times the shape's usual length. */
+const LEAP = 20;
+
+/** A place on a shape at which a train could call at a station. */
+export interface StopOnShape extends Approach {
+  readonly metres: number;
+}
+
+const overlaps = (a: Box, b: Box): boolean =>
+  a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
+
+export const reachOf = (place: TrackStation): Box =>
+  boxAround(place.spot, REACH);
+
+/** Most shapes repeat the stretches of others, which then become one leg. */
+export class HopPathPool {
+  private readonly byEnds = new Map<number, HopPath[]>();
+
+  share(coords: Coords, isLeap: boolean): HopPath {
+    const key = (coords[0]! + 31 * coords[coords.length - 1]!) & 0x3fffffff;
+    const alike = remember(this.byEnds, key, () => []);
+    let leg = alike.find(
+      (other) =>
+        other.isLeap === isLeap && compareLists(other.coords, coords) === 0
+    );
+    if (!leg) alike.push((leg = { origin: OWN_SHAPE, coords, isLeap }));
+    return leg;
+  }
+}
+
+/** A feed's shape, measured and indexed. */
+export class FeedShape {
+  private readonly blocks: Box[] = [];
+  /** To the start of each block, and last to the shape's end. */
+  private readonly metres = [0];
+  private readonly box: Box;
+  private readonly passes = new Map<TrackStation, readonly StopOnShape[]>();
+  private readonly legs = new Map<StopOnShape, Map<StopOnShape, HopPath>>();
+
+  constructor(
+    readonly coords: Coords,
+    private readonly pool: HopPathPool
+  ) {
+    const corners: number[] = [];
+    for (let i = 0, total = 0; i < coords.length - 2; i += BLOCK * 2) {
+      const block = coords.subarray(i, i + BLOCK * 2 + 2);
+      const box = boxOf(block);
+      this.blocks.push(box);
+      this.metres.push((total += lengthOf(block)));
+      corners.push(box[1], box[0], box[3], box[2]);
+    }
+    this.box = boxOf(new Int32Array(corners));
+  }
+
+  /** In the shape's order. `around` saves work when asking many shapes. */
+  passesOf(
+    place: TrackStation,
+    around = reachOf(place)
+  ): readonly StopOnShape[] {
+    if (!overlaps(this.box, around)) return [];
+    return remember(this.passes, place, () => this.find(place, around));
+  }
+
+  legBetween(from: StopOnShape, to: StopOnShape): HopPath {
+    const legs = remember(this.legs, from, () => new Map());
+    return remember(legs, to, () => {
+      const usual =
+        this.metres[this.blocks.length]! / (this.coords.length / 2 - 1);
+      const own = (to.metres - from.metres) / (to.at - from.at);
+      const coords = cut(this.coords, from.at, to.at);
+      return this.pool.share(coords, own > usual * LEAP);
+    });
+  }
+
+  private metresAt(at: number): number {
+    const block = Math.floor(at / BLOCK);
+    const rest = this.coords.subarray(block * BLOCK * 2);
+    return this.metres[block]! + metresAt(rest, at - block * BLOCK);
+  }
+
+  private find(place: TrackStation, around: Box): StopOnShape[] {
+    const { blocks, coords } = this;
+    const found: StopOnShape[] = [];
+    for (let block = 0; block < blocks.length; block++) {
+      if (!overlaps(blocks[block]!, around)) continue;
+      const first = block * BLOCK;
+      while (blocks[block + 1] && overlaps(blocks[block + 1]!, around)) block++;
+      const last = Math.min((block + 1) * BLOCK, coords.length / 2 - 1);
+      for (const near of approaches(coords, place.spot, REACH, first, last)) {
+        const { at, offset } = near;
+        found.push({ at, offset, metres: this.metresAt(at) });
+      }
+    }
+    if (found.length <= MAX_PASSES) return found;
+    return found
+      .sort((a, b) => a.offset - b.offset || a.at - b.at)
+      .slice(0, MAX_PASSES)
+      .sort((a, b) => a.at - b.at);
+  }
+}

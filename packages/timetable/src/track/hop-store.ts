@@ -1,0 +1,161 @@
+import { remember } from '../common/collections';
+import { joinArrays } from '../common/typed-arrays';
+import {
+  type HopPath,
+  OTHER_SHAPE,
+  pairKey,
+  RAIL_LINES,
+  type TrackStation,
+} from './hop-path';
+import {
+  type Box,
+  boxOf,
+  compareLists,
+  type Coords,
+  lastSpot,
+  lengthOf,
+  measure,
+  metresApart,
+  reversed,
+  spotAt,
+  startsOf,
+} from './polyline';
+import { follow } from './proximity';
+import { type Simplified, simplify } from './simplify';
+import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from './track';
+
+const TOLERANCE = 4;
+/** A leg that stays this near a stored hop is that hop. */
+const SAME_HOP = 5.5;
+/** A leg is compared with no more lines than this; past them it is stored again. */
+const MOST_COMPARED = 64;
+
+export interface StoredHop extends Simplified {
+  readonly index: number;
+  /** It runs from the place with the lower id. */
+  readonly from: TrackStation;
+  readonly to: TrackStation;
+  /** An index into `HOP_SOURCES`. */
+  readonly source: number;
+  readonly metres: Float64Array;
+  readonly box: Box;
+  /** The lines it stands for, as most come again point for point. */
+  readonly originals: Coords[];
+}
+
+const sourceOf = ({ origin }: HopPath): number =>
+  HOP_SOURCES.indexOf(
+    origin <= OTHER_SHAPE
+      ? 'shape'
+      : origin === RAIL_LINES
+        ? 'routed'
+        : 'approximate'
+  );
+
+/** Whether the line is this hop. If so, the hop remembers it. */
+function absorbs(coords: Coords, hop: StoredHop): boolean {
+  if (hop.originals.some((line) => compareLists(line, coords) === 0)) {
+    return true;
+  }
+  const stored = hop.coords;
+  if (
+    // A stub at a station is too short to compare, but its heading matters.
+    hop.metres[hop.metres.length - 1]! < SAME_HOP ||
+    metresApart(spotAt(coords, 0), spotAt(stored, 0)) > SAME_HOP ||
+    metresApart(lastSpot(coords), lastSpot(stored)) > SAME_HOP
+  ) {
+    return false;
+  }
+  const same =
+    follow(coords, stored, SAME_HOP).points * 2 === coords.length &&
+    follow(stored, coords, SAME_HOP).points * 2 === stored.length;
+  if (same && hop.originals.length < MOST_COMPARED) hop.originals.push(coords);
+  return same;
+}
+
+/** Keeps each distinct track between two stations once. */
+export class HopStore {
+  readonly hops: StoredHop[] = [];
+  private readonly pairs = new Map<number, StoredHop[]>();
+  private readonly known = new Map<HopPath, { key: number; ref: HopRef }>();
+
+  add(from: TrackStation, to: TrackStation, leg: HopPath): HopRef {
+    const key = pairKey(from, to);
+    const known = this.known.get(leg);
+    if (known?.key === key) return known.ref;
+    const ref =
+      from.id > to.id
+        ? this.intern(to, from, reversed(leg.coords), sourceOf(leg)) + 1
+        : this.intern(from, to, leg.coords, sourceOf(leg));
+    this.known.set(leg, { key, ref });
+    return ref;
+  }
+
+  /** A pair of stations counts under the least exact of its hops. */
+  counts(): HopCounts {
+    const counts = { shape: 0, routed: 0, approximate: 0 };
+    for (const hops of this.pairs.values()) {
+      if (hops[0]!.from === hops[0]!.to) continue;
+      counts[HOP_SOURCES[Math.max(...hops.map((hop) => hop.source))]!]++;
+    }
+    return counts;
+  }
+
+  toTrack(hopDrawn: Uint8Array): Track {
+    const { hops } = this;
+    const starts = startsOf(hops.map((hop) => hop.metres.length));
+    const pointMetres = new Float32Array(starts[hops.length]!);
+    const pointSignificance = new Uint16Array(pointMetres.length);
+    for (const { index, metres, significance } of hops) {
+      pointMetres.set(metres, starts[index]);
+      pointSignificance.set(significance, starts[index]);
+    }
+    return {
+      hopPoints: Uint32Array.from(starts),
+      hopSource: Uint8Array.from(hops, (hop) => hop.source),
+      hopDrawn,
+      hopBoxes: joinArrays(
+        Int32Array,
+        hops.map((hop) => hop.box)
+      ),
+      pointCoords: joinArrays(
+        Int32Array,
+        hops.map((hop) => hop.coords)
+      ),
+      pointMetres,
+      pointSignificance,
+    };
+  }
+
+  private intern(
+    from: TrackStation,
+    to: TrackStation,
+    line: Coords,
+    source: number
+  ): HopRef {
+    const variants = remember(this.pairs, pairKey(from, to), () => []);
+    const same = variants
+      .slice(-MOST_COMPARED)
+      .find((hop) => hop.source === source && absorbs(line, hop));
+    if (same) return same.index * 2;
+    const simplified = simplify(line, TOLERANCE);
+    // A tiny loop would be left without a length or a heading.
+    const isPoint =
+      simplified.coords.length === 4 && lengthOf(simplified.coords) === 0;
+    const { coords, significance } = isPoint ? simplify(line, 0) : simplified;
+    const hop: StoredHop = {
+      index: this.hops.length,
+      from,
+      to,
+      source,
+      coords,
+      significance,
+      metres: measure(coords),
+      box: boxOf(coords),
+      originals: [line],
+    };
+    variants.push(hop);
+    this.hops.push(hop);
+    return hop.index * 2;
+  }
+}

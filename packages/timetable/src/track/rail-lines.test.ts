@@ -1,0 +1,44 @@
+import { path, railOf } from '../../../../test/track-fixtures';
+import { readSections } from '../common/sections';
+import { RAIL_FORMAT } from './rail-format';
+import { packRailLines } from './rail-lines';
+
+const edgeKms = (bytes: Uint8Array) =>
+  Array.from(readSections(RAIL_FORMAT, bytes).edgeMetres, (metres) =>
+    Math.round(metres / 1000)
+  ).sort((a, b) => a - b);
+
+test.each([
+  ['joins lines end to end', ['0,0 1,0', '3,0 1,0'], [3]],
+  ['splits at a shared point', ['0,0 1,0 3,0', '1,0 1,4'], [1, 2, 4]],
+  ['leaves a bridge alone', ['0,0 2,0', '1,-2 1,2'], [2, 4]],
+  ['keeps a repeated line once', ['0,0 0,0 2,0', '2,0 0,0'], [2]],
+  ['keeps a ring', ['0,0 1,0 1,1 0,1 0,0'], [4]],
+  ['keeps a balloon loop', ['-2,0 0,0 1,0 1,1 0,1 0,0'], [2, 4]],
+  ['accepts no lines at all', [], []],
+])('%s', (_, lines, kms) => {
+  expect(edgeKms(railOf(lines.map(path)))).toEqual(kms);
+});
+
+test('reads lines among other features', () => {
+  const line = { type: 'LineString', coordinates: path('0,0,12 1,0,15') };
+  const features = [
+    null,
+    { type: 'Point', coordinates: [0, 0] },
+    { type: 'GeometryCollection', geometries: [line] },
+  ].map((geometry) => ({ type: 'Feature', geometry }));
+  const bytes = packRailLines({ type: 'FeatureCollection', features });
+  expect(edgeKms(bytes)).toEqual([111]);
+});
+
+test.each([
+  [null, 'no GeoJSON type'],
+  [[1, 2], 'no GeoJSON type'],
+  [{ type: 'FeatureCollection' }, '"features" is not a list'],
+  [{ type: 'Point', coordinates: [0, 0] }, 'no LineString'],
+  [{ type: 'LineString', coordinates: [0, 0] }, '"coordinates" is not a list'],
+  [{ type: 'LineString', coordinates: path('5e5,6e6 0,0') }, 'in degrees'],
+  [{ type: 'LineString', coordinates: [['4', '50']] }, 'in degrees'],
+])('refuses %j', (geojson, cause) => {
+  expect(() => packRailLines(geojson)).toThrow(cause);
+});

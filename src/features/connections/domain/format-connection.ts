@@ -1,0 +1,118 @@
+import {
+  changeOf,
+  type Connection,
+  type ConnectionLeg,
+  delayAt,
+  localDay,
+  MINUTE,
+  SHORTEST_CHANGE,
+  type Snapshot,
+  type Train,
+  updateOf,
+} from '@train-timetable-map/timetable';
+
+import type { Locale } from '@/core/i18n/locale';
+import {
+  type Call,
+  expectedAt,
+  formatTime,
+  sentence,
+  shortName,
+  type TimeTexts,
+} from '@/features/train-ui/domain';
+
+export interface ConnectionTexts {
+  readonly departure: TimeTexts;
+  /** Its day mark counts from the departure. */
+  readonly arrival: TimeTexts;
+  /** A train that the feed cuts in legs is here once. */
+  readonly trains: readonly Train[];
+  /** "5 h 10 min · 1 change". */
+  readonly summary: string;
+  /** "40 min to change at Chicago". */
+  readonly change: string | null;
+  readonly spoken: string;
+}
+
+function callOfLeg(
+  snapshot: Snapshot,
+  leg: ConnectionLeg,
+  side: 'dep' | 'arr'
+): Call {
+  const update = updateOf(snapshot, leg.run.trip, leg.run.day);
+  const [station, time, expected, slot] =
+    side === 'dep'
+      ? [leg.from, leg.plannedDep, leg.dep, leg.fromCall * 2 + 1]
+      : [leg.to, leg.plannedArr, leg.arr, leg.toCall * 2];
+  return { station, time, delaySec: expected - time || delayAt(update, slot) };
+}
+
+export function formatConnection(
+  locale: Locale,
+  snapshot: Snapshot,
+  connection: Connection
+): ConnectionTexts {
+  const { t, format } = locale;
+  const { legs, changes } = connection;
+  const leaves = callOfLeg(snapshot, legs[0]!, 'dep');
+  const arrives = callOfLeg(snapshot, legs.at(-1)!, 'arr');
+  const departure = formatTime(locale, leaves);
+  const day = localDay(leaves.station, expectedAt(leaves));
+  const arrival = formatTime(locale, arrives, day);
+  // Between the minutes that are shown, so that the figures add up.
+  const minuteOf = (call: Call): number =>
+    Math.floor(expectedAt(call) / MINUTE);
+  const seconds = (minuteOf(arrives) - minuteOf(leaves)) * MINUTE;
+  const trains = legs
+    .filter(
+      ({ train, staysAboard }, i) =>
+        !staysAboard || train.fullName !== legs[i - 1]!.train.fullName
+    )
+    .map(({ train }) => train);
+  const count =
+    changes === 0
+      ? t('connections.direct')
+      : t('connections.changes', { count: changes });
+  const change = changeOf(connection);
+  const wordChange = (duration: (seconds: number) => string): string | null =>
+    change
+      ? t('connections.changeAt', {
+          duration: duration(Math.max(0, change.waitSec)),
+          station: shortName(change.station),
+        })
+      : null;
+  return {
+    departure,
+    arrival,
+    trains,
+    summary: `${format.duration(seconds)} · ${count}`,
+    change: wordChange(format.duration),
+    spoken: sentence(
+      t('train.stops.departs', { time: departure.spoken }),
+      t('train.stops.arrives', { time: arrival.spoken }),
+      format.spokenDuration(seconds),
+      count,
+      format.list(trains.map(({ fullName }) => fullName)),
+      wordChange(format.spokenDuration)
+    ),
+  };
+}
+
+/** What live data has done to a connection since it was found, if anything. */
+export function formatDisruption(
+  { t, format }: Locale,
+  snapshot: Snapshot,
+  connection: Connection
+): string | null {
+  const isWithdrawn = connection.legs.some(({ run, fromCall, toCall }) => {
+    const update = updateOf(snapshot, run.trip, run.day);
+    return (
+      update?.cancelled || update?.skipped[fromCall] || update?.skipped[toCall]
+    );
+  });
+  if (isWithdrawn) return t('connections.details.withdrawn');
+  const duration = format.duration(SHORTEST_CHANGE);
+  return (changeOf(connection)?.waitSec ?? Infinity) < SHORTEST_CHANGE
+    ? t('connections.details.missed', { duration })
+    : null;
+}

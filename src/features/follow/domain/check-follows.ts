@@ -1,0 +1,171 @@
+import {
+  canRaiseAlert,
+  type Clock,
+  DAY,
+  HOUR,
+  type MarketCode,
+  MARKETS,
+  namedRun,
+  type Snapshot,
+} from '@train-timetable-map/timetable';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Locale } from '@/core/i18n/locale';
+import type { SavedStore } from '@/core/storage';
+
+import {
+  type FollowData,
+  type FollowedTrain,
+  isBellOn,
+  summaryOf,
+} from './followed-train';
+import { type Alert, alertOf, reminderOf, reminderTime } from './notices';
+import type { Notifier } from './notifier';
+import { createReminderSchedule } from './reminders';
+
+/** Delays are watched from this long before departure to this long after arrival. */
+const WATCH_MARGIN = 3 * HOUR;
+
+/** A follow stays on Home this long after its train has arrived. */
+const KEPT_AFTER_ARRIVAL = DAY;
+
+/** Stale live data raises no alert. */
+function isFresh({ live }: Snapshot, market: MarketCode, now: number): boolean {
+  if (!live || !MARKETS[market].realtime) return false;
+  return canRaiseAlert(live, now);
+}
+
+/** What decides, at this moment, who is told and in which words. */
+export interface Audience {
+  readonly accountId: string | null;
+  readonly notificationsOn: boolean;
+  readonly locale: Locale;
+}
+
+export interface FollowCheckerDeps {
+  readonly clock: Clock;
+  readonly notifier: Notifier;
+  readonly audience: () => Audience;
+  /** The market's snapshot if it is the one on screen. */
+  readonly shownSnapshot: (market: MarketCode) => Snapshot | null;
+  /** Opens a market's cache, and fetches its live data if the quota allows. */
+  readonly fetchSnapshot: (market: MarketCode) => Promise<Snapshot | null>;
+}
+
+export interface FollowChecker {
+  /**
+   * Makes the scheduled notifications agree with the follows as they stand,
+   * and says whether a reminder is still to come.
+   */
+  readonly schedule: () => Promise<boolean>;
+  /** Holds the follows against timetables and live data, and gives alerts. */
+  readonly inspect: () => Promise<void>;
+}
+
+export function editFollow(
+  id: string,
+  edit: (follow: FollowedTrain) => FollowedTrain
+): (data: FollowData) => FollowData {
+  return (data) => ({
+    ...data,
+    follows: data.follows.map((f) => (f.id === id ? edit(f) : f)),
+  });
+}
+
+export function createFollowChecker(
+  store: SavedStore<FollowData>,
+  deps: FollowCheckerDeps
+): FollowChecker {
+  const { clock, notifier } = deps;
+  const setReminders = createReminderSchedule(notifier);
+  const all = (): FollowedTrain[] => store.getState().data.follows;
+
+  function isAudible(follow: FollowedTrain): boolean {
+    const { accountId, notificationsOn } = deps.audience();
+    return notificationsOn && isBellOn(follow, accountId);
+  }
+  const canBeLate = (follow: FollowedTrain): boolean =>
+    isAudible(follow) &&
+    MARKETS[follow.marketCode].realtime !== null &&
+    clock() < follow.outline.arrives + WATCH_MARGIN;
+
+  async function giveOnce(id: string, { kind, word }: Alert): Promise<void> {
+    // The stored list decides, since a background check or another tab may
+    // have given the alert.
+    let isOurs = false;
+    const claim = editFollow(id, (follow) => {
+      isOurs = isAudible(follow) && !follow.alerted.includes(kind);
+      return isOurs
+        ? { ...follow, alerted: [...follow.alerted, kind] }
+        : follow;
+    });
+    await store.update(claim);
+    if (isOurs) await notifier.post(word(deps.audience().locale), null);
+  }
+
+  async function inspectOne(
+    follow: FollowedTrain,
+    snapshot: Snapshot
+  ): Promise<void> {
+    const run = namedRun(snapshot, follow);
+    const outline = (run && summaryOf(run)) ?? {
+      ...follow.outline,
+      isRunning: false,
+    };
+    // Only live data can take a cancellation back.
+    if (!snapshot.live && follow.alerted.includes('cancelled')) {
+      outline.isRunning &&= follow.outline.isRunning;
+    }
+    if (!shallow(outline, follow.outline)) {
+      await store.update(editFollow(follow.id, (f) => ({ ...f, outline })));
+    }
+    const now = clock();
+    if (!run || !isFresh(snapshot, follow.marketCode, now)) return;
+    const alert = alertOf({ ...follow, outline }, { snapshot, now }, run);
+    if (!alert || follow.alerted.includes(alert.kind) || !isAudible(follow))
+      return;
+    if ((await notifier.permission()) === 'granted') {
+      await giveOnce(follow.id, alert);
+    }
+  }
+
+  return {
+    async schedule() {
+      const isAllowed = (await notifier.permission()) === 'granted';
+      const follows = isAllowed ? all().filter(isAudible) : [];
+      const now = clock();
+      const reminders = follows
+        .filter(({ outline }) => outline.isRunning && now < outline.departs)
+        .map((follow) => ({
+          notice: reminderOf(follow, deps.audience().locale),
+          instant: reminderTime(follow.outline),
+        }));
+      await setReminders(reminders, now);
+      await notifier.setBackgroundChecks(follows.some(canBeLate));
+      return reminders.some(({ instant }) => instant > now);
+    },
+
+    async inspect() {
+      const isKept = ({ outline }: FollowedTrain): boolean =>
+        clock() < outline.arrives + KEPT_AFTER_ARRIVAL;
+      if (!all().every(isKept)) {
+        await store.update((d) => ({
+          ...d,
+          follows: d.follows.filter(isKept),
+        }));
+      }
+      for (const market of new Set(all().map((f) => f.marketCode))) {
+        const own = (): FollowedTrain[] =>
+          all().filter((follow) => follow.marketCode === market);
+        const isWatched = own().some(
+          (f) => canBeLate(f) && clock() > f.outline.departs - WATCH_MARGIN
+        );
+        const snapshot =
+          deps.shownSnapshot(market) ??
+          (isWatched ? await deps.fetchSnapshot(market) : null);
+        if (!snapshot) continue;
+        for (const follow of own()) await inspectOne(follow, snapshot);
+      }
+    },
+  };
+}

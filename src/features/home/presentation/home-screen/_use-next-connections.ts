@@ -1,0 +1,82 @@
+import {
+  type Connection,
+  coverageAt,
+  findConnections,
+  incompleteEdgeOfSearch,
+  MINUTE,
+  SEARCH_DAYS,
+  type Station,
+  wallClock,
+} from '@train-timetable-map/timetable';
+import { useMemo } from 'react';
+
+import { useLocale } from '@/core/i18n';
+import { useNow } from '@/core/time';
+import {
+  type ConnectionTexts,
+  formatConnection,
+  type SavedRoute,
+} from '@/features/connections/domain';
+import { useMarket, useSnapshotIfReady } from '@/features/timetable';
+import { formatIncomplete } from '@/features/train-ui/domain';
+
+const DEPARTURES = 3;
+
+interface Departure {
+  readonly connection: Connection;
+  /** "Today", "Tomorrow" or a date. */
+  readonly day: string;
+  readonly words: ConnectionTexts;
+}
+
+/** What Home can say of a saved route now. */
+interface NextConnections {
+  readonly from?: Station;
+  readonly to?: Station;
+  readonly departures?: readonly Departure[];
+  /** Why there are no departures, or some may be missing. */
+  readonly note?: string;
+}
+
+export function useNextConnections(route: SavedRoute): NextConnections {
+  const locale = useLocale();
+  const isActive = useMarket().code === route.marketCode;
+  const snapshot = useSnapshotIfReady();
+  const now = useNow(MINUTE);
+  return useMemo(() => {
+    const { t, format } = locale;
+    if (!isActive) {
+      const market = t(`settings.markets.${route.marketCode}`);
+      return { note: t('home.routes.elsewhere', { market }) };
+    }
+    if (!snapshot) return {};
+    const from = snapshot.timetable.findStation(route.fromStationId);
+    const to = snapshot.timetable.findStation(route.toStationId);
+    if (!from || !to) {
+      const station = from ? route.toName : route.fromName;
+      return { from, to, note: t('home.routes.gone', { station }) };
+    }
+    const at = now - (now % MINUTE);
+    const query = { from, to, at, count: DEPARTURES };
+    const found = findConnections(snapshot, query).unwrapOr([]);
+    const departures = found
+      .sort((a, b) => a.dep - b.dep)
+      .map((connection) => ({
+        connection,
+        day: format.day(wallClock(from, connection.dep), wallClock(from, now)),
+        words: formatConnection(locale, snapshot, connection),
+      }));
+    const coverage = coverageAt(snapshot.timetable, now);
+    const edge = incompleteEdgeOfSearch(snapshot.timetable, query, found);
+    const noting = (note?: string): NextConnections => ({
+      from,
+      to,
+      departures,
+      note,
+    });
+    if (coverage !== 'current') return noting(t(`map.empty.${coverage}.title`));
+    if (edge) return noting(formatIncomplete(locale, edge));
+    if (found.length > 0) return noting();
+    return noting(t('home.routes.noDepartures', { days: SEARCH_DAYS }));
+  }, [locale, isActive, snapshot, now, route]);
+}

@@ -1,0 +1,142 @@
+import type { LatLon, Station } from '@train-timetable-map/timetable';
+import { useDeferredValue, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useFormat } from '@/core/i18n';
+import { useColors } from '@/core/theme';
+import { useNow } from '@/core/time';
+import { useMarket, useSnapshotIfReady } from '@/features/timetable';
+
+import type { CameraController } from '../../domain/camera-controller';
+import {
+  createDotSerializer,
+  type Dot,
+  dotsAt,
+  dotWith,
+} from '../../domain/dots';
+import { NO_FEATURES } from '../../domain/geojson-text';
+import { networkText, WHOLE_NETWORK } from '../../domain/network';
+import type { Selection } from '../../domain/selection';
+import {
+  marksText,
+  nearestStations,
+  pinsText,
+  stationsIn,
+  stationsText,
+} from '../../domain/stations';
+import { ZOOM } from '../../domain/zooms';
+import type { MapViewProps } from '../map-view/map-view-props';
+import { useChosenTrain } from './_use-chosen-train';
+import { useUserPlace } from './_use-user-place';
+
+interface Scene {
+  readonly sources: MapViewProps['sources'];
+  readonly dots: readonly Dot[];
+  /** The stations that can be tapped at a zoom level. */
+  readonly stationsAt: (zoom: number) => readonly Station[];
+  readonly chosenPlace: LatLon | null;
+}
+
+/** What the map draws. Each text is made again only when its inputs change. */
+export function useMapSources(
+  cameraController: CameraController,
+  selection: Selection,
+  hasDrawnDots: boolean
+): Scene {
+  const snapshot = useSnapshotIfReady();
+  const timetable = snapshot?.timetable;
+  const now = useNow(useStore(cameraController, (state) => state.tickPeriod));
+  const showsNumbers = useStore(
+    cameraController,
+    (state) => state.showsNumbers
+  );
+  const { weekdayShort } = useFormat();
+  const { accent } = useColors();
+  const user = useUserPlace();
+  const network = useNetwork(cameraController, hasDrawnDots);
+  const chosen = useChosenTrain(selection, now);
+
+  const dots = useMemo(
+    () => (snapshot ? dotsAt(snapshot, now) : []),
+    [snapshot, now]
+  );
+  const paint = useMemo(
+    () => timetable && createDotSerializer(timetable, weekdayShort),
+    [timetable, weekdayShort]
+  );
+  const chosenRun =
+    chosen.position?.run ?? (chosen.stations.length > 0 ? null : undefined);
+  const dotsText = useMemo(
+    () => paint?.(dots, chosenRun && dotWith(dots, chosenRun)) ?? NO_FEATURES,
+    [paint, dots, chosenRun]
+  );
+
+  const nearest = useMemo(
+    () =>
+      timetable && user && selection.kind === 'nearby'
+        ? nearestStations(timetable, user).map(({ station }) => station)
+        : null,
+    [timetable, user, selection]
+  );
+  const station =
+    selection.kind === 'station'
+      ? timetable?.findStation(selection.id)
+      : undefined;
+
+  return {
+    dots,
+    chosenPlace: chosen.position,
+    stationsAt(zoom) {
+      if (zoom >= ZOOM.stations) return network.stations;
+      return nearest ?? (zoom >= ZOOM.stops ? chosen.stations : []);
+    },
+    sources: {
+      ...network.sources,
+      ...chosen.sources,
+      ...(nearest && { stops: pinsText(nearest, accent) }),
+      marks: marksText(station, user),
+      dots: dotsText,
+      numbers: showsNumbers ? dotsText : NO_FEATURES,
+    },
+  };
+}
+
+interface Network {
+  readonly sources: Record<'network' | 'detail' | 'stations', string>;
+  readonly stations: readonly Station[];
+}
+
+/** The lines and stations, which wait for the dots and yield to a tap. */
+function useNetwork(
+  cameraController: CameraController,
+  hasDrawnDots: boolean
+): Network {
+  const current = useSnapshotIfReady()?.timetable;
+  const deferred = useDeferredValue(hasDrawnDots ? current : undefined);
+  const timetable = deferred === current ? current : undefined;
+  const patch = useDeferredValue(
+    useStore(cameraController, (state) => state.patch)
+  );
+  const [, south, , north] = useMarket().bounds;
+  const lat = (south + north) / 2;
+
+  const network = useMemo(
+    () => timetable && networkText(timetable, WHOLE_NETWORK, lat),
+    [timetable, lat]
+  );
+  const near = useMemo(() => {
+    if (!timetable || !patch) return undefined;
+    const stations = stationsIn(timetable, patch.bounds);
+    const detail = networkText(timetable, patch, lat);
+    return { stations, detail, text: stationsText(stations) };
+  }, [timetable, patch, lat]);
+
+  return {
+    stations: near?.stations ?? [],
+    sources: {
+      network: network ?? NO_FEATURES,
+      detail: near?.detail ?? NO_FEATURES,
+      stations: near?.text ?? NO_FEATURES,
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { Navigator, router } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+
+import { usePreferences } from '@/features/preferences';
+import { useLinkedMarket, useMarket } from '@/features/timetable';
+
+import {
+  fromQuery,
+  isSameSelection,
+  type Query,
+  type Selection,
+  toQuery,
+} from '../../domain/selection';
+
+const NOTHING: Selection = { kind: 'none' };
+
+/** Spelled out, or a reset takes back the query that first opened the tab. */
+const NO_QUERY = Object.fromEntries(
+  ['market', 'train', 'date', 'station', 'choice', 'nearby'].map((name) => [
+    name,
+    undefined,
+  ])
+);
+
+export interface SelectionHistory {
+  readonly selection: Selection;
+  /** Names the present step among all that there have been. */
+  readonly key: string;
+  /** Each step's query, up to the present one; none for another market's. */
+  readonly queries: readonly (Query | undefined)[];
+  readonly open: (selection: Selection) => void;
+  /** Opens something in the place of what is open, with no step for Back. */
+  readonly swap: (selection: Selection) => void;
+  readonly back: () => void;
+  /** Straight to the list of trains, past all that was opened. */
+  readonly close: () => void;
+}
+
+/**
+ * What was opened is the Map tab's own stack of routes. So each step has a
+ * link, and Android's Back and the browser's need no code here.
+ */
+export function useSelectionHistory(): SelectionHistory {
+  const { state, navigation } = Navigator.useContext();
+  const { code } = useMarket();
+  const { marketCode } = usePreferences();
+  const { key, name, params } = state.routes[state.index]!;
+  const query = params as Query | undefined;
+  const linked = useLinkedMarket(query?.market);
+  const isOurs = !query?.market || linked === code;
+  const selection = useMemo(
+    () => (query && isOurs ? fromQuery(query) : NOTHING),
+    [query, isOurs]
+  );
+  const queries = useMemo(
+    () =>
+      state.routes.slice(0, state.index + 1).map((route) => {
+        const query = route.params as Query | undefined;
+        return (query?.market || code) === code ? query : undefined;
+      }),
+    [state, code]
+  );
+
+  const latest = useRef({ selection, state, navigation, name });
+  useEffect(() => {
+    latest.current = { selection, state, navigation, name };
+  });
+
+  const close = useCallback(() => {
+    const { navigation, name } = latest.current;
+    navigation.reset({ index: 0, routes: [{ name, params: NO_QUERY }] });
+  }, []);
+
+  // Choosing a new market leaves the old one's links.
+  const chosen = useRef(marketCode);
+  useEffect(() => {
+    if (chosen.current === marketCode) return;
+    chosen.current = marketCode;
+    if (linked) close();
+  }, [marketCode, linked, close]);
+
+  const go = useCallback(
+    (step: 'push' | 'replace', next: Selection) => {
+      if (isSameSelection(next, latest.current.selection)) return;
+      const params = { market: code, ...toQuery(next) };
+      router[step]({ pathname: '/map', params });
+    },
+    [code]
+  );
+  const open = useCallback((next: Selection) => go('push', next), [go]);
+  const swap = useCallback((next: Selection) => go('replace', next), [go]);
+
+  const back = useCallback(() => {
+    const { state, navigation } = latest.current;
+    if (state.index > 0) navigation.goBack();
+    else close();
+  }, [close]);
+
+  return useMemo(
+    () => ({ selection, key, queries, open, swap, back, close }),
+    [selection, key, queries, open, swap, back, close]
+  );
+}

@@ -1,0 +1,35 @@
+import type { AppStatus } from '@train-timetable-map/feeds';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from 'expo-network';
+import { AppState } from 'react-native';
+
+export function createAppStatus(): AppStatus {
+  let isOnline = true;
+  return {
+    isForeground: () => AppState.currentState !== 'background',
+    isOnline: () => isOnline,
+    subscribe(onChange) {
+      const learn = (state: NetworkState): void => {
+        // Android calls a kind of link that it has no name for "not connected".
+        isOnline = state.isConnected !== false || !!state.isInternetReachable;
+        onChange();
+      };
+      const ask = (): void => {
+        getNetworkStateAsync().then(learn, () => learn({}));
+      };
+      const subscriptions = [
+        addNetworkStateListener(learn),
+        // A suspended app hears of no change in the network.
+        AppState.addEventListener('change', () => {
+          onChange();
+          ask();
+        }),
+      ];
+      ask();
+      return () => subscriptions.forEach((each) => each.remove());
+    },
+  };
+}

@@ -1,8 +1,0 @@
-/** Whether the app is in front, and whether the device has a connection. */
-export interface Presence {
-  readonly isForeground: () => boolean;
-  /** True unless the device knows that it has none. */
-  readonly isOnline: () => boolean;
-  /** Returns the function that ends the subscription. */
-  readonly subscribe: (onChange: () => void) => () => void;
-}

@@ -1,0 +1,14 @@
+export { distinct, sectionsName, sectionsNumber, shortName } from './names';
+export { routeColor } from './route-color';
+export { focusOf, formatProgress, servedStops } from './format-progress';
+export {
+  type Call,
+  callOf,
+  differsFromDevice,
+  expectedAt,
+  formatCountdown,
+  formatTime,
+  sentence,
+  type TimeTexts,
+} from './format-time';
+export { formatIncomplete } from './format-incomplete';

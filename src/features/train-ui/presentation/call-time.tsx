@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import { Tag, Text } from '@/core/components';
+import { useFormat } from '@/core/i18n';
+import { type Tone, useTextScale } from '@/core/theme';
+
+import type { Status, TimeTexts } from '../domain/format-time';
+
+const TONES: Readonly<Record<Status['kind'], Tone>> = {
+  onTime: 'primary',
+  early: 'accent',
+  late: 'warning',
+  withdrawn: 'danger',
+};
+
+/** The widths of "~00:00", and of what may follow it, at normal text size. */
+const WIDTH = { digits: 56, half: 18, dayMark: 14 } as const;
+
+/** The width that keeps a column of `ClockFace`s in line. */
+export function useClockWidth(hasDayMarks: boolean): number {
+  const { hour12 } = useFormat();
+  const scale = useTextScale();
+  return (
+    (WIDTH.digits +
+      (hour12 ? WIDTH.half : 0) +
+      (hasDayMarks ? WIDTH.dayMark : 0)) *
+    scale
+  );
+}
+
+interface FaceProps {
+  readonly words: TimeTexts;
+  /** Grey, for a time that is past or of second rank. */
+  readonly quiet?: boolean;
+}
+
+/** The expected time with its day mark, over the planned one if that differs. */
+export function ClockFace({ words, quiet }: FaceProps): ReactNode {
+  const { parts, dayMark, planned, status } = words;
+  const isWithdrawn = status?.kind === 'withdrawn';
+  const tone =
+    quiet || isWithdrawn
+      ? 'muted'
+      : status && planned
+        ? TONES[status.kind]
+        : 'text';
+  return (
+    <>
+      <Text
+        variant={quiet ? 'body' : 'headline'}
+        tone={tone}
+        tabular
+        struck={isWithdrawn}
+      >
+        {parts[0]}
+        {parts[1] ? (
+          <Text variant="caption" tone={tone}>{` ${parts[1]}`}</Text>
+        ) : null}
+        {dayMark ? (
+          <Text variant="caption" tone="accent" strong>{` ${dayMark}`}</Text>
+        ) : null}
+      </Text>
+      {planned ? (
+        <Text variant="note" tone="muted" tabular struck>
+          {planned}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** "+5 min", "On time" or "Cancelled"; nothing without live data. */
+export function StatusTag({
+  words: { status },
+}: Pick<FaceProps, 'words'>): ReactNode {
+  return status && <Tag label={status.text} tone={TONES[status.kind]} />;
+}

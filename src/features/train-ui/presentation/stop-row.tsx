@@ -1,0 +1,146 @@
+import type { Station } from '@train-timetable-map/timetable';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Glyph, Tag, Text, TimelineDot, TimelineStop } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { radius, space, themedStyles, useColors } from '@/core/theme';
+import type { BoardStart } from '@/features/timetable/domain';
+
+import type { StopTexts } from '../domain/format-stops';
+import { sentence } from '../domain/format-time';
+import { ClockFace, StatusTag } from './call-time';
+
+/** Where a stop lies, seen from the train. */
+export type Place = 'passed' | 'first' | 'current' | 'next' | 'ahead';
+
+interface Props {
+  readonly words: StopTexts;
+  readonly place: Place;
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly showsRide: boolean;
+  readonly color: string;
+  readonly clockWidth: number;
+  readonly onOpen?: (station: Station, board: BoardStart) => void;
+}
+
+export const StopRow = memo(function StopRow({
+  words: {
+    station,
+    arrival,
+    time,
+    board,
+    notes,
+    newDay,
+    ride,
+    clockShift,
+    spoken,
+  },
+  place,
+  isFirst,
+  isLast,
+  showsRide,
+  color,
+  clockWidth,
+  onOpen,
+}: Props): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { outline } = useColors();
+  const isPassed = place === 'passed';
+  const isSkipped = time.status?.kind === 'withdrawn';
+  const marker =
+    isPassed || place === 'ahead' ? null : t(`train.stops.${place}`);
+  const ink = isPassed ? outline : color;
+  return (
+    <TimelineStop
+      testID="stop"
+      aria-label={sentence(marker, spoken)}
+      onPress={onOpen && (() => onOpen(station, board))}
+      isLast={isLast}
+      lineColor={ink}
+      style={marker ? styles.marked : undefined}
+      leading={
+        <View style={{ width: clockWidth }}>
+          {arrival && <ClockFace words={arrival} quiet />}
+          <ClockFace words={time} quiet={isPassed} />
+        </View>
+      }
+      mark={
+        marker ? (
+          <Glyph icon="train" color={color} small />
+        ) : isFirst || isLast ? (
+          <Glyph icon="pin" color={ink} small />
+        ) : (
+          <TimelineDot color={isSkipped ? outline : ink} filled={isPassed} />
+        )
+      }
+      onward={
+        showsRide &&
+        (ride || clockShift) && (
+          <View style={styles.facts}>
+            {ride ? (
+              <Text variant="note" tone="muted" tabular>
+                {ride}
+              </Text>
+            ) : null}
+            {clockShift ? <Tag label={clockShift} tone="accent" /> : null}
+          </View>
+        )
+      }
+    >
+      <View style={[styles.facts, styles.ends]}>
+        <Text
+          variant={isPassed || isSkipped ? 'body' : 'headline'}
+          tone={isPassed || isSkipped ? 'muted' : 'text'}
+          struck={isSkipped}
+          style={styles.shrinks}
+        >
+          {station.name}
+        </Text>
+        <StatusTag words={time} />
+      </View>
+      {(marker || newDay || notes.length > 0) && (
+        <View style={[styles.facts, styles.notes]}>
+          {marker ? (
+            <Text variant="note" strong>
+              {marker}
+            </Text>
+          ) : null}
+          {newDay ? (
+            <Text variant="note" tone="accent" strong>
+              {newDay}
+            </Text>
+          ) : null}
+          {notes.length > 0 && (
+            <Text variant="note" tone="muted" style={styles.shrinks}>
+              {notes.join(' · ')}
+            </Text>
+          )}
+        </View>
+      )}
+    </TimelineStop>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  marked: {
+    marginHorizontal: -space.sm,
+    marginBottom: space.xs,
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.block,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  ends: { justifyContent: 'space-between' },
+  notes: { paddingTop: space.hair },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,0 +1,93 @@
+import type { Day, Station, StopTime } from '@train-timetable-map/timetable';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text, TimelineStop } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import type { BoardStart } from '@/features/timetable/domain';
+
+import { formatStops } from '../domain/format-stops';
+import { useClockWidth } from './call-time';
+import { type Place, StopRow } from './stop-row';
+
+interface Props {
+  readonly stops: readonly StopTime[];
+  readonly color: string;
+  /** Day marks count from it; by default from the first departure's date. */
+  readonly baseDay?: Day;
+  /** The stop that the train stands at or comes to next. */
+  readonly current?: { readonly stop: number; readonly isAtStop: boolean };
+  readonly onOpenStation?: (station: Station, board: BoardStart) => void;
+}
+
+/** Fewer passed stops than this are not worth a tap to unfold. */
+const LEAST_FOLDED = 3;
+
+/** The rest lie below the fold, and follow at once. */
+const FIRST_PAINT_STOPS = 4;
+
+/** Stops long passed are folded away, which keeps the next one in view. */
+export function StopTimeline({
+  stops,
+  color,
+  baseDay,
+  current,
+  onOpenStation,
+}: Props): ReactNode {
+  const locale = useLocale();
+  const currentStop = current?.stop;
+  const words = useMemo(
+    () => formatStops(locale, stops, baseDay, currentStop),
+    [locale, stops, baseDay, currentStop]
+  );
+  const limit = useDeferredValue(Infinity, FIRST_PAINT_STOPS);
+  const clockWidth = useClockWidth(words.some(({ time }) => time.dayMark));
+  // Fixed at opening, so that no stop vanishes under the reader's eyes.
+  const [folded, setFolded] = useState(() => {
+    const count = (currentStop ?? 0) - 2;
+    return count >= LEAST_FOLDED ? count : 0;
+  });
+
+  function placeOf(index: number): Place {
+    if (!current || index > current.stop) return 'ahead';
+    if (index < current.stop) return 'passed';
+    if (current.isAtStop) return 'current';
+    return index === 0 ? 'first' : 'next';
+  }
+
+  return (
+    <View>
+      {words.map((stop, index) => {
+        if (index > 1 && index <= folded) return null;
+        if (index >= folded + limit) return null;
+        if (index === 1 && folded > 0) {
+          return (
+            <TimelineStop
+              key="folded"
+              leading={<View style={{ width: clockWidth }} />}
+              mark={<Icon name="chevronDown" tone="accent" />}
+              onPress={() => setFolded(0)}
+            >
+              <Text variant="detail" tone="accent" strong>
+                {locale.t('train.stops.showEarlier', { count: folded })}
+              </Text>
+            </TimelineStop>
+          );
+        }
+        return (
+          <StopRow
+            key={index}
+            words={stop}
+            place={placeOf(index)}
+            isFirst={index === 0}
+            isLast={index === words.length - 1}
+            showsRide={index > 0 || folded === 0}
+            color={color}
+            clockWidth={clockWidth}
+            onOpen={onOpenStation}
+          />
+        );
+      })}
+    </View>
+  );
+}
