@@ -1,6 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   ASK_ABOVE_BYTES,
   type DownloadProgress,
@@ -36,7 +33,12 @@ export function startSharedDownload(
   fetch: (options: FetchOptions) => PromiseLike<Located>
 ): SharedDownload {
   const interest = new AbortController();
-  const watchdog = setTimeout(() => interest.abort(), ABANDONED_MS).unref();
+  const watchdog = (
+    setTimeout(
+      () => interest.abort(),
+      ABANDONED_MS
+    ) as unknown as NodeJS.Timeout
+  ).unref();
   let progress = NO_PROGRESS;
   let hasConsent = false;
   let resume = (): void => undefined;

@@ -1,5 +1,5 @@
 import { scheduleFixture } from '../../../../test/feed-builder';
-import { formatGtfsTime } from '../mirror/gtfs-zip';
+import { formatGtfsTime } from '../time/gtfs-time';
 
 const every = (trip_id, minutes, start_time, end_time) => ({
   trip_id,
