@@ -51,7 +51,7 @@ test('check 11: the model follows the track, and a render error shows the 2D map
   app,
   page,
 }) => {
-  const chunks = watchRequests(page, /spatial-view/);
+  const chunks = watchRequests(page, /scene-view/);
   await app.open(`/train${RUN}`, { at });
   const open = page.getByRole('button', { name: '3D view' });
   await expect(open).toBeVisible();
@@ -107,8 +107,8 @@ test('3D code that fails to load shows the 2D map, and loads the next time', asy
   app,
   page,
 }) => {
-  app.expectError(/spatial-view/);
-  await page.route(/spatial-view/, (route) => route.abort(), { times: 1 });
+  app.expectError(/scene-view/);
+  await page.route(/scene-view/, (route) => route.abort(), { times: 1 });
   await app.open(`/train${RUN}`, { at });
   await page.getByRole('button', { name: '3D view' }).click();
   await expectFlatMap(page);

@@ -88,7 +88,7 @@ function buildServices(): Services {
     clock,
     notifier: createNotifier(() => locale().t('follow.heading')),
     ready: Promise.all([preferences.loaded, account.loaded]),
-    audience: () => ({
+    recipient: () => ({
       accountId: account.getState().data.accountId,
       notificationsOn: preferences.getState().data.notificationsOn,
       locale: locale(),

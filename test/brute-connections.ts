@@ -1,4 +1,4 @@
-/** Connections by trying everything, to hold the real search against. */
+/** Connections by trying everything, to compare the real search with. */
 import {
   callCountOf,
   type Connection,

@@ -1,9 +1,9 @@
 /**
- * Stands in for @maplibre/maplibre-react-native, which needs a phone. Each part
+ * Mocks @maplibre/maplibre-react-native, which needs a phone. Each part
  * renders a view that carries its props, so tests can read the same sources
  * and layers that the phone is given:
  *
- *   jest.mock('@maplibre/maplibre-react-native', () => require('…/maplibre-stand-in'));
+ *   jest.mock('@maplibre/maplibre-react-native', () => require('…/maplibre-mock'));
  */
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';

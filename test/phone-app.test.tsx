@@ -1,5 +1,5 @@
 // The whole app as a phone runs it: the real routes, wiring, download, import
-// and cache, over stand-ins for the native modules.
+// and cache, over mocks for the native modules.
 import './phone-system';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';

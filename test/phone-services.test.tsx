@@ -1,6 +1,6 @@
 // Notifications, location, files and the keyboard through the app's own wiring,
 // on a phone that holds what release 1.1.0 stored and reaches no publisher.
-// eslint-disable-next-line simple-import-sort/imports -- the stand-ins come first
+// eslint-disable-next-line simple-import-sort/imports -- the mocks come first
 import { changeSystemSettings, system } from './phone-system';
 
 import { readdirSync, readFileSync } from 'node:fs';

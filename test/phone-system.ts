@@ -1,4 +1,4 @@
-// Stand-ins for the native modules under the app's own wiring. Import it first.
+// Mocks of the native modules under the app's own wiring. Import it first.
 import './render';
 
 import { act } from '@testing-library/react-native';

@@ -132,7 +132,7 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
       ...saving(),
       clock: () => NOW,
       ready: Promise.resolve(),
-      audience: () => ({
+      recipient: () => ({
         accountId: 'local',
         notificationsOn: true,
         locale: createLocale('en', false),

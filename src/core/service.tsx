@@ -1,20 +1,20 @@
 import { createContext, type Provider, useContext } from 'react';
 
 /**
- * A slot for something that the wiring builds:
+ * A React context for something that the wiring builds:
  * `const [RoutesProvider, useRoutes] = createService<Routes>('routes')`.
  */
 export function createService<T>(
   name: string
 ): readonly [Provider<T | null>, () => T] {
-  const Slot = createContext<T | null>(null);
-  Slot.displayName = name;
+  const Context = createContext<T | null>(null);
+  Context.displayName = name;
 
   function useService(): T {
-    const service = useContext(Slot);
+    const service = useContext(Context);
     if (service === null) throw new Error(`Nothing provides "${name}".`);
     return service;
   }
 
-  return [Slot.Provider, useService];
+  return [Context.Provider, useService];
 }

@@ -17,12 +17,12 @@ interface Props {
   readonly text: string;
   readonly icon?: IconName;
   readonly tone?: Tone;
-  /** Frosted and only as large as its text, for use over the map. */
+  /** Blurred and only as large as its text, for use over the map. */
   readonly floating?: boolean;
   readonly action?: Action;
 }
 
-/** A standing notice. What passes by itself is a toast. */
+/** A notice that stays. One that disappears by itself is a toast. */
 export function Banner({
   text,
   icon = 'info',
@@ -30,12 +30,12 @@ export function Banner({
   floating,
   action,
 }: Props): ReactNode {
-  const wash = { backgroundColor: useColors().wash[tone] };
-  const Ground = floating ? BlurPanel : View;
+  const tinted = { backgroundColor: useColors().tint[tone] };
+  const Panel = floating ? BlurPanel : View;
   return (
-    <Ground
+    <Panel
       role="status"
-      style={[styles.banner, floating ? styles.floating : wash]}
+      style={[styles.banner, floating ? styles.floating : tinted]}
     >
       <Icon name={icon} size={size.iconSmall} tone={tone} />
       <Text
@@ -46,7 +46,7 @@ export function Banner({
         {text}
       </Text>
       {action && <Button kind="link" {...action} />}
-    </Ground>
+    </Panel>
   );
 }
 

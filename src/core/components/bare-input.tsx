@@ -13,7 +13,7 @@ export function BareInput({ style, ...rest }: InputProps): ReactNode {
       autoComplete="off"
       maxFontSizeMultiplier={2}
       keyboardAppearance={useScheme()}
-      placeholderTextColor={useColors().ink.muted}
+      placeholderTextColor={useColors().foreground.muted}
       {...rest}
       style={[useStyles().input, style]}
     />
@@ -26,7 +26,7 @@ const useStyles = themedStyles((colors) => ({
     minWidth: 0,
     minHeight: size.target,
     padding: 0,
-    color: colors.ink.text,
+    color: colors.foreground.text,
     // No line height: iOS would set the text off centre.
     fontFamily: typeScale.body.fontFamily,
     fontSize: typeScale.body.fontSize,

@@ -6,7 +6,7 @@ import { radius, themedStyles, useScheme } from '../theme';
 
 const BLUR = 70;
 
-/** A frosted panel that floats over the map. */
+/** A panel that floats over the map and blurs it. */
 export function BlurPanel({ style, children, ...rest }: ViewProps): ReactNode {
   const styles = useStyles();
   return (
@@ -33,5 +33,5 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
     zIndex: Platform.OS === 'web' ? -1 : 0,
   },
-  tint: { backgroundColor: colors.frost },
+  tint: { backgroundColor: colors.blurTint },
 }));

@@ -24,9 +24,9 @@ export function Button({
   const colors = useColors();
   const [backgroundColor, color] = {
     primary: [colors.primary, colors.onPrimary],
-    quiet: [colors.block, colors.ink.text],
-    danger: [colors.wash.danger, colors.ink.danger],
-    link: [undefined, colors.ink.accent],
+    quiet: [colors.block, colors.foreground.text],
+    danger: [colors.tint.danger, colors.foreground.danger],
+    link: [undefined, colors.foreground.accent],
   }[kind];
   return (
     <Press

@@ -45,7 +45,7 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <SafeAreaView style={styles.stage}>
+        <SafeAreaView style={styles.overlay}>
           <View style={styles.card}>
             <View style={styles.head}>
               <Text
@@ -93,7 +93,7 @@ export function Dialog({
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: {
+  overlay: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space, type Tone } from '../theme';
 import type { Action } from './banner';
 import { Button } from './button';
-import { Glyph } from './glyph';
+import { IconBadge } from './icon-badge';
 import type { IconName } from './icon-paths';
 import { Text } from './text';
 
@@ -28,8 +28,8 @@ export function EmptyState({
 }: Props): ReactNode {
   return (
     <View style={styles.state}>
-      <Glyph icon={icon} tone={tone} />
-      <View role="status" style={styles.words}>
+      <IconBadge icon={icon} tone={tone} />
+      <View role="status" style={styles.texts}>
         <Text variant="headline" centered>
           {title}
         </Text>
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
     paddingHorizontal: space.lg,
   },
-  words: { alignSelf: 'stretch', gap: space.xs },
+  texts: { alignSelf: 'stretch', gap: space.xs },
 });

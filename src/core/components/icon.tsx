@@ -22,25 +22,25 @@ export function Icon({
   filled,
 }: Props): ReactNode {
   const colors = useColors();
-  const ink = color ?? colors.ink[tone];
+  const stroke = color ?? colors.foreground[tone];
   return (
     <Svg
       width={size}
       height={size}
       viewBox="0 0 24 24"
-      style={RIGID}
+      style={NO_SHRINK}
       aria-hidden
     >
       <Path
         d={ICON_PATHS[name]}
-        stroke={ink}
+        stroke={stroke}
         strokeWidth={2}
         strokeLinecap="round"
         strokeLinejoin="round"
-        fill={filled ? ink : 'none'}
+        fill={filled ? stroke : 'none'}
       />
     </Svg>
   );
 }
 
-const RIGID = { flexShrink: 0 };
+const NO_SHRINK = { flexShrink: 0 };

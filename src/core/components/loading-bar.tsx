@@ -52,11 +52,11 @@ function Shimmer(): ReactNode {
     );
     return () => cancelAnimation(phase);
   }, [phase]);
-  const sweep = useAnimatedStyle(() => ({
+  const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: `${phase.get() * 100}%` }],
   }));
   return (
-    <Animated.View style={[styles.half, sweep]}>
+    <Animated.View style={[styles.half, slide]}>
       <LinearGradient
         colors={[primary, accent]}
         start={[0, 0]}

@@ -42,7 +42,7 @@ export function Page({ title, scrolls, children }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.ground },
+  page: { flex: 1, backgroundColor: colors.background },
   whole: { flex: 1, marginHorizontal: 0 },
   column: {
     alignSelf: 'center',

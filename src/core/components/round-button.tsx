@@ -11,8 +11,8 @@ interface Props extends Omit<ComponentProps<typeof Press>, 'children'> {
   readonly icon: IconName;
   /** Spoken, not shown. */
   readonly label: string;
-  /** `frost` floats over the map. */
-  readonly kind?: 'quiet' | 'frost' | 'bare';
+  /** `blur` floats over the map. */
+  readonly kind?: 'quiet' | 'blur' | 'bare';
   readonly tone?: Tone;
   readonly filled?: boolean;
 }
@@ -27,19 +27,19 @@ export function RoundButton({
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
-  const Face = kind === 'frost' ? BlurPanel : View;
+  const Circle = kind === 'blur' ? BlurPanel : View;
   return (
     <Press {...rest} aria-label={label} style={[styles.press, style]}>
-      <Face style={[styles.face, kind === 'quiet' && styles.quiet]}>
+      <Circle style={[styles.circle, kind === 'quiet' && styles.quiet]}>
         <Icon name={icon} tone={tone} filled={filled} />
-      </Face>
+      </Circle>
     </Press>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   press: { width: size.target, borderRadius: radius.round },
-  face: {
+  circle: {
     width: size.target,
     height: size.target,
     borderRadius: radius.round,

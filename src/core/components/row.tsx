@@ -7,7 +7,7 @@ import { Press } from './press';
 import { Text } from './text';
 
 interface Props extends Omit<ComponentProps<typeof Press>, 'children'> {
-  /** Usually a `Glyph`. */
+  /** Usually a `IconBadge`. */
   readonly leading?: ReactNode;
   readonly title: string;
   /** After the title and a dot. */

@@ -34,7 +34,7 @@ function useScrollProps(given: ScrollViewProps): ScrollViewProps {
     keyboardShouldPersistTaps: 'handled',
     // iOS only. On Android the page makes room.
     automaticallyAdjustKeyboardInsets: true,
-    style: StyleSheet.flatten([styles.bleed, given.style]),
+    style: StyleSheet.flatten([styles.edgeToEdge, given.style]),
     contentContainerStyle: StyleSheet.flatten([
       styles.content,
       { paddingBottom },
@@ -44,7 +44,7 @@ function useScrollProps(given: ScrollViewProps): ScrollViewProps {
 }
 
 /** On a whole screen. The first paint has no more, and the rest follow. */
-const ROWS_IN_SIGHT = 6;
+const VISIBLE_ROWS = 6;
 
 /** A virtualised list for a page or the sheet. */
 export function List<T>(
@@ -56,8 +56,8 @@ export function List<T>(
     : FlatList;
   return (
     <Rows
-      initialNumToRender={isInSheet ? ROWS_IN_SIGHT / 2 : ROWS_IN_SIGHT}
-      maxToRenderPerBatch={ROWS_IN_SIGHT}
+      initialNumToRender={isInSheet ? VISIBLE_ROWS / 2 : VISIBLE_ROWS}
+      maxToRenderPerBatch={VISIBLE_ROWS}
       windowSize={5}
       {...props}
       {...useScrollProps(props)}
@@ -92,7 +92,7 @@ export function Scroll(props: ScrollViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bleed: { flex: 1, marginHorizontal: -space.lg },
+  edgeToEdge: { flex: 1, marginHorizontal: -space.lg },
   content: { paddingHorizontal: space.lg },
   gaps: { gap: space.md },
 });

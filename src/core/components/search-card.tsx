@@ -27,7 +27,7 @@ export function SearchCard({ label, loading, ...rest }: FieldProps): ReactNode {
   const [isFocused, focusHandlers] = useFocus(rest);
   return (
     <View style={[styles.card, isFocused && styles.focused]}>
-      <Lead loading={loading} />
+      <SearchIcon loading={loading} />
       <BareInput
         role="searchbox"
         aria-label={label}
@@ -59,7 +59,7 @@ export function SearchCardButton({
   const styles = useStyles();
   return (
     <Press aria-label={label} onPress={onPress} style={styles.card}>
-      <Lead loading={loading} />
+      <SearchIcon loading={loading} />
       <Text tone="muted" style={styles.prompt}>
         {label}
       </Text>
@@ -67,7 +67,7 @@ export function SearchCardButton({
   );
 }
 
-function Lead({ loading }: Pick<Common, 'loading'>): ReactNode {
+function SearchIcon({ loading }: Pick<Common, 'loading'>): ReactNode {
   const styles = useStyles();
   return (
     <>

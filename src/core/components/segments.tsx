@@ -32,7 +32,7 @@ export function Segments<T>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.face, isChosen && styles.chosen]}>
+            <View style={[styles.pill, isChosen && styles.chosen]}>
               <Text
                 variant="detail"
                 tone={isChosen ? 'text' : 'muted'}
@@ -61,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.hair,
     borderRadius: radius.control,
   },
-  face: {
+  pill: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.sm,

@@ -9,10 +9,10 @@ interface Props {
   readonly tone?: Tone;
 }
 
-/** A short fact on a pale ground, such as "ET" or "+1". */
+/** A short fact on a pale background, such as "ET" or "+1". */
 export function Tag({ label, tone = 'muted' }: Props): ReactNode {
   return (
-    <View style={[styles.tag, { backgroundColor: useColors().wash[tone] }]}>
+    <View style={[styles.tag, { backgroundColor: useColors().tint[tone] }]}>
       <Text variant="caption" tone={tone} strong>
         {label}
       </Text>

@@ -65,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accent,
     boxShadow: `0 0 0 1px ${colors.accent}`,
   },
-  wrong: { borderColor: colors.ink.danger },
+  wrong: { borderColor: colors.foreground.danger },
 }));

@@ -33,7 +33,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const layerColors = useInks();
+  const toneStyles = useToneStyles();
   const isHeading =
     useContext(InHeadingContext) ||
     variant === 'display' ||
@@ -44,7 +44,7 @@ export function Text({
       {...rest}
       style={[
         styles[variant],
-        layerColors[tone],
+        toneStyles[tone],
         strong && styles.strong,
         tabular && styles.tabular,
         struck && styles.struck,
@@ -55,13 +55,13 @@ export function Text({
   );
 }
 
-const useInks = themedStyles(({ ink }) => ({
-  text: { color: ink.text },
-  muted: { color: ink.muted },
-  primary: { color: ink.primary },
-  accent: { color: ink.accent },
-  warning: { color: ink.warning },
-  danger: { color: ink.danger },
+const useToneStyles = themedStyles(({ foreground }) => ({
+  text: { color: foreground.text },
+  muted: { color: foreground.muted },
+  primary: { color: foreground.primary },
+  accent: { color: foreground.accent },
+  warning: { color: foreground.warning },
+  danger: { color: foreground.danger },
 }));
 
 const styles = StyleSheet.create({

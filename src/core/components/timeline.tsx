@@ -8,7 +8,7 @@ import { Press } from './press';
 interface Props extends Omit<ComponentProps<typeof Press>, 'children'> {
   /** Left of the line, or above large text. Give it one width in all stops. */
   readonly leading?: ReactNode;
-  /** On the line: a small `Glyph` or a `TimelineDot`. */
+  /** On the line: a small `IconBadge` or a `TimelineDot`. */
   readonly mark: ReactNode;
   readonly children: ReactNode;
   /** Beside the dots that lead on, such as the minutes to the next stop. */
@@ -61,7 +61,7 @@ export function TimelineStop({
           </View>
         )}
       </View>
-      <View style={[styles.beside, styles.words]}>
+      <View style={[styles.beside, styles.texts]}>
         <View>
           {isStacked && leading}
           {children}
@@ -99,16 +99,16 @@ export function TimelineDot({
 
 const styles = StyleSheet.create({
   stop: { flexDirection: 'row', gap: space.md, minHeight: size.target },
-  rail: { minWidth: size.glyphSmall },
+  rail: { minWidth: size.badgeSmall },
   mark: {
-    minHeight: size.glyphSmall,
+    minHeight: size.badgeSmall,
     alignItems: 'center',
     justifyContent: 'center',
   },
   line: { flex: 1, marginVertical: space.hair },
   // Level with the middle of the mark.
   beside: { paddingVertical: DOT },
-  words: { flex: 1, gap: space.sm, paddingBottom: space.md },
+  texts: { flex: 1, gap: space.sm, paddingBottom: space.md },
   dot: {
     width: size.iconSmall,
     height: size.iconSmall,

@@ -31,7 +31,7 @@ export function AppShell({
   readonly children?: ReactNode;
 }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const backgroundColor = COLORS[scheme].ground;
+  const backgroundColor = COLORS[scheme].background;
   const animation = useReducedMotion() ? 'none' : 'default';
   const [hasFonts, fontFailure] = useFonts(FONTS);
   useDocumentLanguage();

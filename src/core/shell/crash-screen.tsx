@@ -7,27 +7,27 @@ import { deviceLocale, type Translate, useT } from '../i18n';
 import { themedStyles } from '../theme';
 import { goBack } from './navigation';
 
-/** Stands in for one screen, while the rest of the app carries on. */
+/** Replaces one crashed screen, while the rest of the app carries on. */
 export function ScreenCrash({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useT();
   return (
     <Page title={t('common.crash.title')} scrolls>
       <TitleBlock title={t('common.appName')} onBack={goBack} />
-      <Apology t={t} retry={retry} />
+      <CrashMessage t={t} retry={retry} />
     </Page>
   );
 }
 
-/** Stands in for the whole app, so it leans on none of its services. */
+/** Replaces the whole app, so it uses none of its services. */
 export function AppCrash({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <View style={useStyles().screen}>
-      <Apology t={deviceLocale(null).t} retry={retry} />
+      <CrashMessage t={deviceLocale(null).t} retry={retry} />
     </View>
   );
 }
 
-function Apology({
+function CrashMessage({
   t,
   retry,
 }: {
@@ -46,5 +46,9 @@ function Apology({
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.ground },
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
 }));

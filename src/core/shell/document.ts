@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-/** A phone has no document; the web twin keeps the browser's up to date. */
+/** A phone has no document; the web version keeps the browser's up to date. */
 export function usePageTitle(_title: string): void {}
 
 export function useDocumentLanguage(): void {}

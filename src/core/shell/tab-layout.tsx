@@ -80,7 +80,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  scene: { backgroundColor: colors.ground },
+  scene: { backgroundColor: colors.background },
   bar: {
     alignItems: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -101,5 +101,5 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.round,
   },
-  current: { backgroundColor: colors.wash.primary },
+  current: { backgroundColor: colors.tint.primary },
 }));

@@ -30,7 +30,7 @@ export function ToastView(): ReactNode {
   if (!toast) return null;
   const { action, tone } = toast;
   return (
-    <View style={[styles.stage, { bottom: bottom + ABOVE_TABS }]}>
+    <View style={[styles.overlay, { bottom: bottom + ABOVE_TABS }]}>
       <BlurPanel role="alert" style={styles.toast}>
         {tone === 'success' ? (
           <Icon name="check" tone="primary" />
@@ -63,7 +63,7 @@ export function ToastView(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  overlay: {
     position: 'absolute',
     left: 0,
     right: 0,

@@ -42,7 +42,7 @@ export function createSavedStore<T>(
   let known: string | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function keepAside(text: string): Promise<void> {
+  async function backUpUnreadable(text: string): Promise<void> {
     for (let copy = 1; ; copy++) {
       const key = `${format.key}.unreadable.${copy}`;
       const kept = await storage.getItem(key);
@@ -63,7 +63,7 @@ export function createSavedStore<T>(
       const data = unsaved.reduce((old, change) => change(old), stored.value);
       setState({ data });
     } else {
-      await keepAside(text);
+      await backUpUnreadable(text);
     }
     known = text;
   }

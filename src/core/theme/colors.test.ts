@@ -17,29 +17,39 @@ test('contrast follows WCAG', () => {
 });
 
 test.each(Object.entries(COLORS))(
-  '%s text reads on every ground',
+  '%s text reads on every background',
   (_, colors) => {
-    // Frost is judged over a mid grey, darker than any light map and vice versa.
-    const plain = [colors.ground, colors.card, over(colors.frost, '#808080')];
-    const grounds = [
-      ...plain,
-      ...plain.slice(0, 2).map((ground) => over(colors.block, ground)),
+    // The blur tint is tested over a mid grey, darker than any light map and vice versa.
+    const plain = [
+      colors.background,
+      colors.card,
+      over(colors.blurTint, '#808080'),
     ];
-    const pairs = Object.entries(colors.ink).flatMap(([tone, ink]) =>
-      [...grounds, colors.wash[tone]].map((ground) => [ink, ground])
+    const backgrounds = [
+      ...plain,
+      ...plain.slice(0, 2).map((background) => over(colors.block, background)),
+    ];
+    const pairs = Object.entries(colors.foreground).flatMap(
+      ([tone, foreground]) =>
+        [...backgrounds, colors.tint[tone]].map((background) => [
+          foreground,
+          background,
+        ])
     );
     pairs.push(
       [colors.onPrimary, colors.primary],
-      [colors.ink.text, colors.raised]
+      [colors.foreground.text, colors.raised]
     );
     expect(
-      pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)
+      pairs.filter(
+        ([foreground, background]) => contrast(foreground, background) < 4.5
+      )
     ).toEqual([]);
   }
 );
 
 test.each(['#FFFF00', '#777777', '#0772FF', '#102040'])(
-  'ink reads on %s',
+  'text reads on %s',
   (fill) => {
     expect(contrast(textColorOn(fill), fill)).toBeGreaterThanOrEqual(4.5);
   }

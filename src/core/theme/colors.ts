@@ -1,19 +1,19 @@
 export type Scheme = 'light' | 'dark';
 
-/** Colours for text and icons. Each reads at 4.5:1 on every ground. */
+/** Colours for text and icons. Each reads at 4.5:1 on every background. */
 export type Tone =
   'text' | 'muted' | 'primary' | 'accent' | 'warning' | 'danger';
 
 export interface Colors {
-  readonly ink: Readonly<Record<Tone, string>>;
-  /** A pale ground for each tone, on which its ink reads. */
-  readonly wash: Readonly<Record<Tone, string>>;
-  readonly ground: string;
+  readonly foreground: Readonly<Record<Tone, string>>;
+  /** A pale background for each tone, on which its foreground reads. */
+  readonly tint: Readonly<Record<Tone, string>>;
+  readonly background: string;
   readonly card: string;
   /** The chosen segment, lifted off a block. */
   readonly raised: string;
   /** Over a blur, and dense enough to do without one. */
-  readonly frost: string;
+  readonly blurTint: string;
   /** The translucent grey of title blocks, tracks and quiet buttons. */
   readonly block: string;
   readonly hairline: string;
@@ -21,7 +21,7 @@ export interface Colors {
   readonly outline: string;
   readonly scrim: string;
   readonly shadow: string;
-  /** Fills. For text, use `ink`. */
+  /** Fills. For text, use `foreground`. */
   readonly primary: string;
   readonly onPrimary: string;
   readonly accent: string;
@@ -38,7 +38,7 @@ const BRAND = {
 export const COLORS: Readonly<Record<Scheme, Colors>> = {
   light: {
     ...BRAND,
-    ink: {
+    foreground: {
       text: '#131614',
       muted: '#565B5E',
       primary: '#15662C',
@@ -46,7 +46,7 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       warning: '#7E4900',
       danger: '#AE1F17',
     },
-    wash: {
+    tint: {
       text: '#ECEBE5',
       muted: '#ECEBE5',
       primary: '#DCF2DF',
@@ -54,10 +54,10 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       warning: '#FCEBC8',
       danger: '#FBE2DF',
     },
-    ground: '#F8F7F2',
+    background: '#F8F7F2',
     card: '#FFFFFF',
     raised: '#FFFFFF',
-    frost: 'rgba(252, 251, 247, 0.8)',
+    blurTint: 'rgba(252, 251, 247, 0.8)',
     block: 'rgba(40, 38, 20, 0.07)',
     hairline: 'rgba(40, 38, 20, 0.12)',
     outline: '#8A8D8B',
@@ -66,7 +66,7 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
   },
   dark: {
     ...BRAND,
-    ink: {
+    foreground: {
       text: '#F2F4F1',
       muted: '#ADB4B6',
       primary: '#74DA8B',
@@ -74,7 +74,7 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       warning: '#F5C164',
       danger: '#FF968C',
     },
-    wash: {
+    tint: {
       text: '#272C2F',
       muted: '#272C2F',
       primary: '#183522',
@@ -82,10 +82,10 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       warning: '#3A2D12',
       danger: '#42201D',
     },
-    ground: '#121517',
+    background: '#121517',
     card: '#1E2225',
     raised: '#3D4347',
-    frost: 'rgba(24, 28, 31, 0.84)',
+    blurTint: 'rgba(24, 28, 31, 0.84)',
     block: 'rgba(255, 255, 255, 0.08)',
     hairline: 'rgba(255, 255, 255, 0.13)',
     outline: '#777F83',

@@ -19,9 +19,9 @@ export const radius = {
 export const size = {
   /** The least width and height of anything that can be pressed. */
   target: 44,
-  glyph: 40,
-  glyphSmall: 28,
-  glyphTiny: 20,
+  badge: 40,
+  badgeSmall: 28,
+  badgeTiny: 20,
   icon: 22,
   iconMedium: 18,
   iconSmall: 16,
@@ -36,8 +36,6 @@ export const size = {
 
 /** In milliseconds. */
 export const duration = {
-  quick: 150,
-  settle: 300,
   shimmer: 1200,
   toast: 5000,
   toastWithAction: 10_000,

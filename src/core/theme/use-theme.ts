@@ -17,7 +17,7 @@ export const useHasSidePanel = (): boolean =>
 export const useTextScale = (): number =>
   Math.min(useWindowDimensions().fontScale, textGrowth.most);
 
-/** Then a time goes above its words, to leave them room. */
+/** Then a time goes above its text, to leave that room. */
 export const useHasLargeText = (): boolean =>
   useTextScale() >= textGrowth.large;
 

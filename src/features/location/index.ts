@@ -3,7 +3,7 @@ export {
   createLocationStore,
   type LocationStore,
 } from './domain/location-store';
-export { UseLocationRow } from './presentation/location-row';
+export { LocationPermissionRow } from './presentation/location-permission-row';
 export {
   LocationProvider,
   useFix,

@@ -6,8 +6,8 @@ import { renderScreen } from '../../../test/render';
 import {
   createLocationStore,
   deviceLocator,
+  LocationPermissionRow,
   LocationProvider,
-  UseLocationRow,
 } from '.';
 
 jest.mock('expo-location', () => ({
@@ -36,7 +36,7 @@ test('the row asks only when pressed, and after a final no opens the settings', 
   const onGranted = jest.fn();
   await renderScreen(
     <LocationProvider value={await storeWith('undetermined')}>
-      <UseLocationRow onGranted={onGranted} />
+      <LocationPermissionRow onGranted={onGranted} />
     </LocationProvider>
   );
   const press = () =>

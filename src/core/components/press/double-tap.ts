@@ -10,7 +10,7 @@ export interface Tap {
 const DOUBLE_TAP_MS = 400;
 
 /** How far apart the two halves of a double tap land, in points. */
-const DOUBLE_TAP_REACH = 24;
+const DOUBLE_TAP_RADIUS = 24;
 
 /** Shared by all controls, as a first tap often puts another under the finger. */
 let last: { readonly tap: Tap; readonly repeats: boolean } | null = null;
@@ -21,7 +21,7 @@ function isSecondHalf({ x, y, timeMs, count }: Tap): boolean {
   return (
     last !== null &&
     timeMs - last.tap.timeMs < DOUBLE_TAP_MS &&
-    Math.hypot(x - last.tap.x, y - last.tap.y) < DOUBLE_TAP_REACH
+    Math.hypot(x - last.tap.x, y - last.tap.y) < DOUBLE_TAP_RADIUS
   );
 }
 

@@ -13,7 +13,7 @@ import type { ContentProps } from './_content';
 const CLIPPING_LAYERS = 2;
 
 /** Lets the mouse wheel and the keyboard reach what lies below the fold. */
-export function Content({ onReach, ...rest }: ContentProps): ReactNode {
+export function Content({ onExpand, ...rest }: ContentProps): ReactNode {
   const box = useRef<HTMLDivElement>(null);
   const fold = useRef<HTMLElement>(null);
 
@@ -35,7 +35,7 @@ export function Content({ onReach, ...rest }: ContentProps): ReactNode {
 
   // React passes on the events of dialogs too, which lie outside the sheet.
   function onWheel({ currentTarget, target, deltaY }: WheelEvent): void {
-    if (deltaY > 0 && currentTarget.contains(target as Node)) onReach();
+    if (deltaY > 0 && currentTarget.contains(target as Node)) onExpand();
   }
 
   function onFocus({ currentTarget, target }: FocusEvent): void {
@@ -46,7 +46,7 @@ export function Content({ onReach, ...rest }: ContentProps): ReactNode {
       target.matches(':focus-visible:not([tabindex="-1"])') &&
       target.getBoundingClientRect().bottom > limit
     ) {
-      onReach();
+      onExpand();
     }
   }
 

@@ -30,7 +30,7 @@ export function DragSheet({
   tall = false,
   headroom = 0,
   onLevelChange,
-  onCoverChange,
+  onInsetsChange,
   floating,
   children,
 }: SheetProps): ReactNode {
@@ -46,18 +46,18 @@ export function DragSheet({
   // Past the middle height, the sheet is being read and not what lies behind.
   const bottom = Math.min(heights[index]!, heights[1]) + FLOATING_HEIGHT;
   useEffect(() => {
-    if (room > 0) onCoverChange({ bottom, left: 0 });
-  }, [onCoverChange, room, bottom]);
+    if (room > 0) onInsetsChange({ bottom, left: 0 });
+  }, [onInsetsChange, room, bottom]);
 
   // Past the middle height the buttons stay behind, and the sheet covers them.
   const edge = useSharedValue(0);
   const highest = room - heights[1];
-  const riding = useAnimatedStyle(() => ({
+  const followsSheet = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(edge.get(), highest) }],
   }));
 
   // With a new `onChange`, the library renders every list in the sheet again.
-  const settle = useCallback(
+  const snapTo = useCallback(
     (at: number): void => {
       const next = SHEET_LEVELS[at];
       if (!next || next === level) return;
@@ -69,12 +69,12 @@ export function DragSheet({
 
   return (
     <View
-      style={styles.stage}
+      style={styles.overlay}
       // A hidden tab measures zero, and the sheet should stay where it is.
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || room)}
     >
       {level !== 'high' && (
-        <Animated.View style={[styles.floating, riding]}>
+        <Animated.View style={[styles.floating, followsSheet]}>
           {floating}
         </Animated.View>
       )}
@@ -82,7 +82,7 @@ export function DragSheet({
         animatedPosition={edge}
         index={index}
         snapPoints={heights}
-        onChange={settle}
+        onChange={snapTo}
         enableDynamicSizing={false}
         animateOnMount={false}
         backgroundComponent={Background}
@@ -96,12 +96,12 @@ export function DragSheet({
           aria-label={t(
             level === 'high' ? 'common.sheet.collapse' : 'common.sheet.expand'
           )}
-          onPress={() => settle((index + 1) % SHEET_LEVELS.length)}
+          onPress={() => snapTo((index + 1) % SHEET_LEVELS.length)}
           style={styles.handle}
         >
           <View style={styles.grip} />
         </Press>
-        <Content style={styles.content} onReach={() => onLevelChange('high')}>
+        <Content style={styles.content} onExpand={() => onLevelChange('high')}>
           <InSheetContext value>{children}</InSheetContext>
         </Content>
       </BottomSheet>
@@ -114,7 +114,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   floating: {
     position: 'absolute',
     top: -FLOATING_HEIGHT,
@@ -140,7 +140,7 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: -size.target / 2,
   },
   grip: {
-    width: size.glyph,
+    width: size.badge,
     height: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.outline,

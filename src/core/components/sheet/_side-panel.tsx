@@ -7,14 +7,14 @@ import { BlurPanel } from '../blur-panel';
 import type { SheetProps } from './sheet-props';
 
 export function SidePanel({
-  onCoverChange,
+  onInsetsChange,
   floating,
   children,
 }: SheetProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   useEffect(() => {
-    onCoverChange({ bottom: 0, left: left + space.lg + size.card });
-  }, [onCoverChange, left]);
+    onInsetsChange({ bottom: 0, left: left + space.lg + size.card });
+  }, [onInsetsChange, left]);
   return (
     <>
       <BlurPanel style={[styles.panel, { top, left, bottom }]}>

@@ -4,7 +4,7 @@ export const SHEET_LEVELS = ['low', 'middle', 'high'] as const;
 export type SheetLevel = (typeof SHEET_LEVELS)[number];
 
 /** How far the sheet and its buttons reach in from each edge, in points. */
-export interface SheetCover {
+export interface SheetInsets {
   readonly bottom: number;
   readonly left: number;
 }
@@ -17,8 +17,8 @@ export interface SheetProps {
   readonly headroom?: number;
   readonly onLevelChange: (level: SheetLevel) => void;
   /** Called as a move begins. Keep it stable, as a state setter is. */
-  readonly onCoverChange: (cover: SheetCover) => void;
-  /** A row of buttons that rides on the top edge, or in the far corner. */
+  readonly onInsetsChange: (cover: SheetInsets) => void;
+  /** A row of buttons on the top edge, or in the far corner. */
   readonly floating?: ReactNode;
   readonly children: ReactNode;
 }

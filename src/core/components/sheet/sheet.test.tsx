@@ -12,7 +12,7 @@ jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 async function showSheet(width, tall = false, headroom = 0) {
   const size = { width, height: 800, scale: 1, fontScale: 1 };
   act(() => Dimensions.set({ window: size }));
-  const onCoverChange = jest.fn();
+  const onInsetsChange = jest.fn();
   function Screen() {
     const [level, setLevel] = useState('middle');
     return (
@@ -21,7 +21,7 @@ async function showSheet(width, tall = false, headroom = 0) {
         tall={tall}
         headroom={headroom}
         onLevelChange={setLevel}
-        onCoverChange={onCoverChange}
+        onInsetsChange={onInsetsChange}
       >
         <List data={['Alder']} renderItem={({ item }) => <Text>{item}</Text>} />
       </Sheet>
@@ -29,11 +29,11 @@ async function showSheet(width, tall = false, headroom = 0) {
   }
   await renderScreen(<Screen />);
   expect(screen.getByText('Alder')).toBeOnTheScreen();
-  return onCoverChange;
+  return onInsetsChange;
 }
 
 test('ticks at each height, and reports how much it covers', async () => {
-  const onCoverChange = await showSheet(390);
+  const onInsetsChange = await showSheet(390);
   const sheet = screen.UNSAFE_getByType(BottomSheet);
   fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 700 } } });
   const [low, middle, high] = sheet.props.snapPoints;
@@ -41,7 +41,7 @@ test('ticks at each height, and reports how much it covers', async () => {
 
   fireEvent.press(screen.getByLabelText('Expand the panel'));
   fireEvent.press(screen.getByLabelText('Collapse the panel'));
-  expect(onCoverChange.mock.calls.map(([cover]) => cover.bottom)).toEqual([
+  expect(onInsetsChange.mock.calls.map(([cover]) => cover.bottom)).toEqual([
     middle + 56,
     low + 56,
   ]);
@@ -49,10 +49,13 @@ test('ticks at each height, and reports how much it covers', async () => {
 });
 
 test('a tall sheet takes most of the height at its middle', async () => {
-  const onCoverChange = await showSheet(390, true);
+  const onInsetsChange = await showSheet(390, true);
   const sheet = screen.UNSAFE_getByType(BottomSheet);
   fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 700 } } });
-  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 448 + 56, left: 0 });
+  expect(onInsetsChange).toHaveBeenLastCalledWith({
+    bottom: 448 + 56,
+    left: 0,
+  });
 });
 
 test('leaves its headroom clear, and at the middle a view under it', async () => {
@@ -63,7 +66,7 @@ test('leaves its headroom clear, and at the middle a view under it', async () =>
 });
 
 test('is a side panel from 900 wide', async () => {
-  const onCoverChange = await showSheet(900);
-  expect(onCoverChange).toHaveBeenLastCalledWith({ bottom: 0, left: 416 });
+  const onInsetsChange = await showSheet(900);
+  expect(onInsetsChange).toHaveBeenLastCalledWith({ bottom: 0, left: 416 });
   expect(screen.queryByLabelText('Expand the panel')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Row } from '../row';
-import { SwitchFace } from './_switch-face';
+import { SwitchIndicator } from './_switch-indicator';
 
 interface Props extends Pick<
   ComponentProps<typeof Row>,
@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, onChange, ...rest }: Props): ReactNode {
       role="switch"
       aria-checked={isOn}
       chevron={false}
-      trailing={<SwitchFace isOn={isOn} />}
+      trailing={<SwitchIndicator isOn={isOn} />}
       onPress={() => onChange(!isOn)}
     />
   );

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { DeviceRegistry } from '../domain/ports';
+import type { DeviceRegistry } from '../domain/services';
 
 const TIMEOUT_MS = 15_000;
 

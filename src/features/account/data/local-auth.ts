@@ -1,4 +1,4 @@
-import type { AuthService } from '../domain/ports';
+import type { AuthService } from '../domain/services';
 
 const LOCAL_ACCOUNT_ID = 'local-account';
 

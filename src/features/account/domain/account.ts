@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
 
 import { deviceSchema } from './device';
-import type { AuthService, DeviceRegistry, RegistryCall } from './ports';
+import type { AuthService, DeviceRegistry, RegistryCall } from './services';
 
 const schema = z.object({
   accountId: z.string().nullable(),
@@ -99,7 +99,7 @@ export function createAccount(deps: AccountDeps): Account {
     async signOut() {
       await update(signedOut);
       void flush();
-      // The device has forgotten the account, even if the service is away.
+      // The device has forgotten the account, even if the service is unreachable.
       await auth.signOut().catch(() => undefined);
     },
     flush,

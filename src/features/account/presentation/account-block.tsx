@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Glyph, Row, Text } from '@/core/components';
+import { Button, IconBadge, Row, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useToasts } from '@/core/toast';
@@ -28,7 +28,7 @@ export function AccountBlock(): ReactNode {
     <>
       <Row
         leading={
-          <Glyph icon="person" tone={isSignedIn ? 'primary' : 'muted'} />
+          <IconBadge icon="person" tone={isSignedIn ? 'primary' : 'muted'} />
         }
         title={t(isSignedIn ? 'account.local' : 'account.signedOut')}
         trailing={

@@ -74,7 +74,9 @@ export function formatConnection(
       ? t('connections.direct')
       : t('connections.changes', { count: changes });
   const change = changeOf(connection);
-  const wordChange = (duration: (seconds: number) => string): string | null =>
+  const formatChange = (
+    duration: (seconds: number) => string
+  ): string | null =>
     change
       ? t('connections.changeAt', {
           duration: duration(Math.max(0, change.waitSec)),
@@ -86,14 +88,14 @@ export function formatConnection(
     arrival,
     trains,
     summary: `${format.duration(seconds)} · ${count}`,
-    change: wordChange(format.duration),
+    change: formatChange(format.duration),
     spoken: sentence(
       t('train.stops.departs', { time: departure.spoken }),
       t('train.stops.arrives', { time: arrival.spoken }),
       format.spokenDuration(seconds),
       count,
       format.list(trains.map(({ fullName }) => fullName)),
-      wordChange(format.spokenDuration)
+      formatChange(format.spokenDuration)
     ),
   };
 }

@@ -3,26 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components';
 import { space } from '@/core/theme';
-import { ClockFace, StatusTag } from '@/features/train-ui';
+import { CallTime, StatusTag } from '@/features/train-ui';
 
 import type { ConnectionTexts } from '../domain/format-connection';
 
 /** "10:00 – 13:05 +1", with the departure's delay. */
 export function TimeSpan({
-  words: { departure, arrival },
+  texts: { departure, arrival },
 }: {
-  readonly words: ConnectionTexts;
+  readonly texts: ConnectionTexts;
 }): ReactNode {
   return (
     <View style={styles.span}>
       <View>
-        <ClockFace words={departure} />
+        <CallTime texts={departure} />
       </View>
       <Text tone="muted">–</Text>
       <View>
-        <ClockFace words={arrival} />
+        <CallTime texts={arrival} />
       </View>
-      <StatusTag words={departure} />
+      <StatusTag texts={departure} />
     </View>
   );
 }

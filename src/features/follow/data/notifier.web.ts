@@ -1,4 +1,9 @@
-import type { Notice, Notifier, Permission, Tap } from '../domain/notifier';
+import type {
+  LocalNotification,
+  NotificationTap,
+  Notifier,
+  Permission,
+} from '../domain/notifier';
 
 /** Timers drift while a computer sleeps, so a long wait is taken in steps. */
 const LONGEST_WAIT_MS = 60_000;
@@ -11,19 +16,19 @@ const toPermission = (state: NotificationPermission): Permission =>
 /** The browser's notifications, which come only while the page is open. */
 export function createNotifier(): Notifier {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
-  const listeners = new Set<(tap: Tap) => void>();
+  const listeners = new Set<(tap: NotificationTap) => void>();
 
   function cancel(id: string): void {
     clearTimeout(timers.get(id));
     timers.delete(id);
   }
-  function post(notice: Notice, instant: number | null): void {
-    const { id, title, body, payload } = notice;
+  function post(notification: LocalNotification, instant: number | null): void {
+    const { id, title, body, payload } = notification;
     cancel(id);
     const wait = (instant ?? 0) * 1000 - Date.now();
     if (wait > 0) {
       const step = Math.min(wait, LONGEST_WAIT_MS);
-      timers.set(id, setTimeout(post, step, notice, instant));
+      timers.set(id, setTimeout(post, step, notification, instant));
       return;
     }
     const shown = new Notification(title, { body, tag: id, data: payload });
@@ -44,7 +49,7 @@ export function createNotifier(): Notifier {
     hasExactAlarms: () => true,
     askExactAlarms: () => undefined,
     scheduledIds: async () => Array.from(timers.keys()),
-    post: async (notice, instant) => post(notice, instant),
+    post: async (notification, instant) => post(notification, instant),
     cancel: async (id) => cancel(id),
     onTap(listener) {
       listeners.add(listener);

@@ -16,10 +16,15 @@ import type { SavedStore } from '@/core/storage';
 import {
   type FollowData,
   type FollowedTrain,
-  isBellOn,
+  isNotifying,
   summaryOf,
 } from './followed-train';
-import { type Alert, alertOf, reminderOf, reminderTime } from './notices';
+import {
+  type Alert,
+  alertOf,
+  formatReminder,
+  reminderTime,
+} from './format-notifications';
 import type { Notifier } from './notifier';
 import { createReminderSchedule } from './reminders';
 
@@ -35,8 +40,8 @@ function isFresh({ live }: Snapshot, market: MarketCode, now: number): boolean {
   return canRaiseAlert(live, now);
 }
 
-/** What decides, at this moment, who is told and in which words. */
-export interface Audience {
+/** What decides, at this moment, who is notified and in which language. */
+export interface Recipient {
   readonly accountId: string | null;
   readonly notificationsOn: boolean;
   readonly locale: Locale;
@@ -45,7 +50,7 @@ export interface Audience {
 export interface FollowCheckerDeps {
   readonly clock: Clock;
   readonly notifier: Notifier;
-  readonly audience: () => Audience;
+  readonly recipient: () => Recipient;
   /** The market's snapshot if it is the one on screen. */
   readonly shownSnapshot: (market: MarketCode) => Snapshot | null;
   /** Opens a market's cache, and fetches its live data if the quota allows. */
@@ -58,8 +63,8 @@ export interface FollowChecker {
    * and says whether a reminder is still to come.
    */
   readonly schedule: () => Promise<boolean>;
-  /** Holds the follows against timetables and live data, and gives alerts. */
-  readonly inspect: () => Promise<void>;
+  /** Compares the follows with timetables and live data, and gives alerts. */
+  readonly check: () => Promise<void>;
 }
 
 export function editFollow(
@@ -80,30 +85,34 @@ export function createFollowChecker(
   const setReminders = createReminderSchedule(notifier);
   const all = (): FollowedTrain[] => store.getState().data.follows;
 
-  function isAudible(follow: FollowedTrain): boolean {
-    const { accountId, notificationsOn } = deps.audience();
-    return notificationsOn && isBellOn(follow, accountId);
+  function shouldNotify(follow: FollowedTrain): boolean {
+    const { accountId, notificationsOn } = deps.recipient();
+    return notificationsOn && isNotifying(follow, accountId);
   }
   const canBeLate = (follow: FollowedTrain): boolean =>
-    isAudible(follow) &&
+    shouldNotify(follow) &&
     MARKETS[follow.marketCode].realtime !== null &&
     clock() < follow.outline.arrives + WATCH_MARGIN;
 
-  async function giveOnce(id: string, { kind, word }: Alert): Promise<void> {
+  async function alertOnce(
+    id: string,
+    { kind, toNotification }: Alert
+  ): Promise<void> {
     // The stored list decides, since a background check or another tab may
     // have given the alert.
     let isOurs = false;
     const claim = editFollow(id, (follow) => {
-      isOurs = isAudible(follow) && !follow.alerted.includes(kind);
+      isOurs = shouldNotify(follow) && !follow.alerted.includes(kind);
       return isOurs
         ? { ...follow, alerted: [...follow.alerted, kind] }
         : follow;
     });
     await store.update(claim);
-    if (isOurs) await notifier.post(word(deps.audience().locale), null);
+    if (isOurs)
+      await notifier.post(toNotification(deps.recipient().locale), null);
   }
 
-  async function inspectOne(
+  async function checkOne(
     follow: FollowedTrain,
     snapshot: Snapshot
   ): Promise<void> {
@@ -122,22 +131,22 @@ export function createFollowChecker(
     const now = clock();
     if (!run || !isFresh(snapshot, follow.marketCode, now)) return;
     const alert = alertOf({ ...follow, outline }, { snapshot, now }, run);
-    if (!alert || follow.alerted.includes(alert.kind) || !isAudible(follow))
+    if (!alert || follow.alerted.includes(alert.kind) || !shouldNotify(follow))
       return;
     if ((await notifier.permission()) === 'granted') {
-      await giveOnce(follow.id, alert);
+      await alertOnce(follow.id, alert);
     }
   }
 
   return {
     async schedule() {
       const isAllowed = (await notifier.permission()) === 'granted';
-      const follows = isAllowed ? all().filter(isAudible) : [];
+      const follows = isAllowed ? all().filter(shouldNotify) : [];
       const now = clock();
       const reminders = follows
         .filter(({ outline }) => outline.isRunning && now < outline.departs)
         .map((follow) => ({
-          notice: reminderOf(follow, deps.audience().locale),
+          notification: formatReminder(follow, deps.recipient().locale),
           instant: reminderTime(follow.outline),
         }));
       await setReminders(reminders, now);
@@ -145,7 +154,7 @@ export function createFollowChecker(
       return reminders.some(({ instant }) => instant > now);
     },
 
-    async inspect() {
+    async check() {
       const isKept = ({ outline }: FollowedTrain): boolean =>
         clock() < outline.arrives + KEPT_AFTER_ARRIVAL;
       if (!all().every(isKept)) {
@@ -164,7 +173,7 @@ export function createFollowChecker(
           deps.shownSnapshot(market) ??
           (isWatched ? await deps.fetchSnapshot(market) : null);
         if (!snapshot) continue;
-        for (const follow of own()) await inspectOne(follow, snapshot);
+        for (const follow of own()) await checkOne(follow, snapshot);
       }
     },
   };

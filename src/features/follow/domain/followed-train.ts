@@ -12,7 +12,7 @@ import * as z from 'zod';
 import type { StoredFormat } from '@/core/storage';
 
 /** What the timetable last said, for when its market is not the one loaded. */
-const outlineSchema = z.object({
+const runSummarySchema = z.object({
   fullName: z.string(),
   origin: z.string(),
   destination: z.string(),
@@ -34,7 +34,7 @@ const followSchema = z.object({
   accountId: z.string().nullable(),
   /** The alerts that have been given, each of which comes once. */
   alerted: z.array(z.enum(['delay', 'cancelled'])),
-  outline: outlineSchema,
+  outline: runSummarySchema,
 });
 
 const dataSchema = z.object({
@@ -43,7 +43,7 @@ const dataSchema = z.object({
   lastTap: z.string().nullable(),
 });
 
-export type RunSummary = z.infer<typeof outlineSchema>;
+export type RunSummary = z.infer<typeof runSummarySchema>;
 export type FollowedTrain = z.infer<typeof followSchema>;
 export type FollowData = z.infer<typeof dataSchema>;
 
@@ -81,7 +81,7 @@ export function followOf(
   });
 }
 
-export const isBellOn = (
+export const isNotifying = (
   follow: FollowedTrain,
   accountId: string | null
 ): boolean => follow.notify && (follow.accountId ?? accountId) === accountId;

@@ -22,7 +22,7 @@ async function phone() {
     now: epochOf(at('08:00')),
     permission: 'undetermined',
     answer: 'granted',
-    audience: {
+    recipient: {
       accountId: null,
       notificationsOn: true,
       locale: createLocale('en', false),
@@ -40,7 +40,7 @@ async function phone() {
       ...memorySaving(storage),
       clock: () => state.now,
       ready: Promise.resolve(),
-      audience: () => state.audience,
+      recipient: () => state.recipient,
       shownSnapshot: () => (state.isShown ? state.snapshot : null),
       fetchSnapshot: async () => state.snapshot,
       notifier: {
@@ -48,10 +48,13 @@ async function phone() {
         askPermission: async () => (state.permission = state.answer),
         hasExactAlarms: () => true,
         scheduledIds: async () => [...state.scheduled.keys()],
-        post: async (notice, instant) =>
+        post: async (notification, instant) =>
           instant === null
-            ? state.shown.push(notice.body)
-            : state.scheduled.set(notice.id, { ...notice, instant }),
+            ? state.shown.push(notification.body)
+            : state.scheduled.set(notification.id, {
+                ...notification,
+                instant,
+              }),
         cancel: async (id) => state.scheduled.delete(id),
         onTap: (listener) => (state.tap = listener),
         setBackgroundChecks: async (wanted) => (state.isChecking = wanted),
@@ -128,7 +131,7 @@ it('cancels and restores with the switch', async () => {
   const device = await phone();
   await device.follow();
   for (const notificationsOn of [false, true]) {
-    device.audience.notificationsOn = notificationsOn;
+    device.recipient.notificationsOn = notificationsOn;
     await device.app.reschedule();
     expect(device.reminders()).toHaveLength(Number(notificationsOn));
   }
@@ -136,10 +139,10 @@ it('cancels and restores with the switch', async () => {
 
 it('check 9: sign-out cancels the account’s notifications, and keeps the follow', async () => {
   const device = await phone();
-  device.audience.accountId = 'me';
+  device.recipient.accountId = 'me';
   await device.follow('BE');
   expect(device.reminders()).toHaveLength(1);
-  device.audience.accountId = null;
+  device.recipient.accountId = null;
   device.hear('08:00', { delay: 900 });
   await device.app.refresh();
   expect([device.reminders(), device.shown]).toEqual([[], []]);
@@ -205,10 +208,10 @@ it('keeps a cancelled train’s reminder off until live data takes it back', asy
 
 it('asks for permission when the switch is turned on after following', async () => {
   const device = await phone();
-  device.audience.notificationsOn = false;
+  device.recipient.notificationsOn = false;
   await device.follow();
   expect(device.permission).toBe('undetermined');
-  device.audience.notificationsOn = true;
+  device.recipient.notificationsOn = true;
   await device.app.allow();
   expect(device.reminders()).toHaveLength(1);
 });
@@ -216,7 +219,7 @@ it('asks for permission when the switch is turned on after following', async () 
 it('words a waiting reminder anew in the chosen language', async () => {
   const device = await phone();
   await device.follow();
-  device.audience.locale = createLocale('fi', false);
+  device.recipient.locale = createLocale('fi', false);
   await device.app.reschedule();
   expect(device.reminders()).toMatchObject([
     { body: 'Lähtee aikataulun mukaan klo 10:00 asemalta A asemalle C.' },

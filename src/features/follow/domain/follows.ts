@@ -17,7 +17,7 @@ import {
 import { pathOfPayload, type Permission } from './notifier';
 
 export interface FollowsDeps extends Saving, FollowCheckerDeps {
-  /** Settles once `audience` tells the stored truth. */
+  /** Settles once `recipient` gives the stored values. */
   readonly ready: Promise<unknown>;
 }
 
@@ -30,10 +30,10 @@ export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
   readonly follow: (market: MarketCode, run: TrainRun) => Promise<void>;
   /** Offers to undo it. */
   readonly unfollow: (id: string) => Promise<void>;
-  readonly setBell: (id: string, isOn: boolean) => Promise<void>;
+  readonly setNotify: (id: string, isOn: boolean) => Promise<void>;
   /** Asks for permission if it can still be asked for. Call from a press. */
   readonly allow: () => Promise<void>;
-  /** Call when the audience changes. Waits for no network. */
+  /** Call when the recipient changes. Waits for no network. */
   readonly reschedule: () => Promise<void>;
   /** Call when a timetable or its live data changes, or time has passed. */
   readonly refresh: () => Promise<void>;
@@ -57,24 +57,24 @@ export function createFollows(deps: FollowsDeps): Follows {
   const { update, ...store } = saved;
   const permission = createStore<Permission>(() => 'undetermined');
   const needsExactAlarms = createStore<boolean>(() => false);
-  const review = createFollowChecker(saved, deps);
+  const checker = createFollowChecker(saved, deps);
 
   /** Runs the task's calls one after another, once all stored data is in. */
-  function inTurn(task: () => Promise<void>): () => Promise<void> {
+  function serialized(task: () => Promise<void>): () => Promise<void> {
     let last: Promise<unknown> = Promise.all([store.loaded, deps.ready]);
     return () =>
       (last = last
         .then(task)
         .catch(() => toasts.show({ text: (t) => t('follow.failed') })));
   }
-  const reschedule = inTurn(async () => {
+  const reschedule = serialized(async () => {
     permission.setState(await notifier.permission());
-    const hasReminders = await review.schedule();
+    const hasReminders = await checker.schedule();
     needsExactAlarms.setState(hasReminders && !notifier.hasExactAlarms());
   });
-  const refresh = inTurn(async () => {
+  const refresh = serialized(async () => {
     await reschedule();
-    await review.inspect();
+    await checker.check();
     await reschedule();
   });
 
@@ -88,10 +88,13 @@ export function createFollows(deps: FollowsDeps): Follows {
     await reschedule();
   }
   /** Browsers ask for permission only straight after a press. */
-  async function ringFor(
+  async function changeAndAskPermission(
     edit: (data: FollowData) => FollowData
   ): Promise<void> {
-    await Promise.all([deps.audience().notificationsOn && ask(), update(edit)]);
+    await Promise.all([
+      deps.recipient().notificationsOn && ask(),
+      update(edit),
+    ]);
     await refresh();
   }
   function offerUndo(removed: FollowedTrain): void {
@@ -119,8 +122,8 @@ export function createFollows(deps: FollowsDeps): Follows {
       if (!outline) return;
       const { trainId, serviceDate } = run;
       const id = `${marketCode}/${trainId}/${serviceDate}`;
-      const { accountId } = deps.audience();
-      await ringFor(
+      const { accountId } = deps.recipient();
+      await changeAndAskPermission(
         putFollow({
           id,
           marketCode,
@@ -139,10 +142,10 @@ export function createFollows(deps: FollowsDeps): Follows {
       if (removed && isSaved) offerUndo(removed);
       await reschedule();
     },
-    setBell(id, notify) {
-      const { accountId } = deps.audience();
+    setNotify(id, notify) {
+      const { accountId } = deps.recipient();
       const edit = editFollow(id, (f) => ({ ...f, notify, accountId }));
-      return notify ? ringFor(edit) : change(edit);
+      return notify ? changeAndAskPermission(edit) : change(edit);
     },
     onOpen: (open) =>
       notifier.onTap(async ({ key, payload }) => {

@@ -17,15 +17,15 @@ export function pathOfPayload(payload: unknown): `/train?${string}` | null {
   return data ? runPath(data.marketCode, data) : null;
 }
 
-export interface Notice {
-  /** A notice takes the place of any with the same id. */
+export interface LocalNotification {
+  /** A notification replaces any with the same id. */
   readonly id: string;
   readonly title: string;
   readonly body: string;
   readonly payload: Payload;
 }
 
-export interface Tap {
+export interface NotificationTap {
   /** The same for the same tap, however often the system reports it. */
   readonly key: string;
   readonly payload: unknown;
@@ -45,10 +45,13 @@ export interface Notifier {
   readonly askExactAlarms: () => void;
   readonly scheduledIds: () => Promise<string[]>;
   /** At `instant`, or with null at once. */
-  readonly post: (notice: Notice, instant: number | null) => Promise<void>;
+  readonly post: (
+    notification: LocalNotification,
+    instant: number | null
+  ) => Promise<void>;
   readonly cancel: (id: string) => Promise<void>;
   /** Also reports the tap that started the app. Returns how to stop. */
-  readonly onTap: (listener: (tap: Tap) => void) => () => void;
+  readonly onTap: (listener: (tap: NotificationTap) => void) => () => void;
   /** Whether the system should wake the closed app to look for delays. */
   readonly setBackgroundChecks: (areWanted: boolean) => Promise<void>;
 }

@@ -1,10 +1,10 @@
-import type { Notice, Notifier } from './notifier';
+import type { LocalNotification, Notifier } from './notifier';
 
 /** iOS keeps 64 scheduled notifications; later ones get their turn. */
 const MOST_SCHEDULED = 60;
 
 export interface Reminder {
-  readonly notice: Notice;
+  readonly notification: LocalNotification;
   readonly instant: number;
 }
 
@@ -19,25 +19,25 @@ export function createReminderSchedule(
       .slice(0, MOST_SCHEDULED);
     const scheduled = await notifier.scheduledIds();
     for (const id of scheduled) {
-      if (!soonest.some(({ notice }) => notice.id === id)) {
+      if (!soonest.some(({ notification }) => notification.id === id)) {
         await notifier.cancel(id);
       }
     }
     // An alarm that was set as inexact stays so until it is set again.
     const isExact = notifier.hasExactAlarms();
     for (const reminder of soonest) {
-      const { notice, instant } = reminder;
+      const { notification, instant } = reminder;
       const text = JSON.stringify([reminder, isExact]);
-      const isScheduled = scheduled.includes(notice.id);
-      if (isScheduled && posted.get(notice.id) === text) continue;
+      const isScheduled = scheduled.includes(notification.id);
+      if (isScheduled && posted.get(notification.id) === text) continue;
       if (instant > now) {
-        await notifier.post(notice, instant);
+        await notifier.post(notification, instant);
       } else if (isScheduled) {
         // It is overdue, or the train now leaves earlier: say so at once.
-        await notifier.cancel(notice.id);
-        await notifier.post(notice, null);
+        await notifier.cancel(notification.id);
+        await notifier.post(notification, null);
       }
-      posted.set(notice.id, text);
+      posted.set(notification.id, text);
     }
   };
 }

@@ -15,12 +15,16 @@ import { useAccountId } from '@/features/account';
 import { usePreferences } from '@/features/preferences';
 import { useMarket, useSnapshot } from '@/features/timetable';
 
-import { followOf, isBellOn, type RunSummary } from '../domain/followed-train';
-import { reminderTime } from '../domain/notices';
+import {
+  followOf,
+  isNotifying,
+  type RunSummary,
+} from '../domain/followed-train';
+import { reminderTime } from '../domain/format-notifications';
 import { NotificationsHint } from './notifications-hint';
 import { useFollowedTrains, useFollows, usePermission } from './use-follows';
 
-function wordReminder(
+function formatReminderHint(
   { t, format }: Locale,
   outline: RunSummary,
   now: number
@@ -54,8 +58,8 @@ export function FollowControls({ run, children }: Props): ReactNode {
   const isDenied = permission === 'denied';
   const follow = followOf(useFollowedTrains(), { market, snapshot }, run);
   // An unanswered prompt leaves the bell off, and pressing it asks again.
-  const mayRing = notificationsOn ? permission === 'granted' : !isDenied;
-  const isRinging = !!follow && mayRing && isBellOn(follow, accountId);
+  const mayNotify = notificationsOn ? permission === 'granted' : !isDenied;
+  const notifies = !!follow && mayNotify && isNotifying(follow, accountId);
   const isOver = progressOf(snapshot, run, now).state === 'finished';
 
   function toggle(): void {
@@ -78,21 +82,21 @@ export function FollowControls({ run, children }: Props): ReactNode {
         {follow && (
           <RoundButton
             role="switch"
-            aria-checked={isRinging}
-            icon={isRinging ? 'bell' : 'bellOff'}
-            tone={isRinging ? 'primary' : 'muted'}
+            aria-checked={notifies}
+            icon={notifies ? 'bell' : 'bellOff'}
+            tone={notifies ? 'primary' : 'muted'}
             label={t('follow.bell')}
             disabled={isDenied}
-            onPress={() => follows.setBell(follow.id, !isRinging)}
+            onPress={() => follows.setNotify(follow.id, !notifies)}
           />
         )}
         {children}
       </View>
       {follow && <NotificationsHint />}
-      {isRinging && follow.outline.isRunning && !isOver && (
+      {notifies && follow.outline.isRunning && !isOver && (
         <Text variant="note" tone="muted" aria-live="polite">
           {notificationsOn
-            ? wordReminder(locale, follow.outline, now)
+            ? formatReminderHint(locale, follow.outline, now)
             : t('follow.switchedOff')}
         </Text>
       )}

@@ -68,7 +68,7 @@ async function launch({ answer = true, saving = memorySaving() } = {}) {
     clock: systemClock,
     notifier: createNotifier(() => 'Followed trains'),
     ready: account.loaded,
-    audience: () => ({ accountId: null, notificationsOn: true, locale }),
+    recipient: () => ({ accountId: null, notificationsOn: true, locale }),
     shownSnapshot: () => snapshot,
   });
   const timetables = readyTimetableStore(snapshot);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Divider,
-  Glyph,
+  IconBadge,
   RoundButton,
   Row,
   Section,
@@ -16,7 +16,7 @@ import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 import { runPath } from '@/features/timetable/domain';
-import { StatusTag, TrainGlyph } from '@/features/train-ui';
+import { StatusTag, TrainBadge } from '@/features/train-ui';
 import {
   callOf,
   formatProgress,
@@ -61,9 +61,9 @@ function FollowedRow({
         style={styles.row}
         leading={
           run ? (
-            <TrainGlyph train={run.train} />
+            <TrainBadge train={run.train} />
           ) : (
-            <Glyph icon="train" tone="muted" />
+            <IconBadge icon="train" tone="muted" />
           )
         }
         title={fullName}
@@ -82,7 +82,7 @@ function FollowedRow({
         </Text>
         {leaving?.status && (
           <View style={styles.tag}>
-            <StatusTag words={leaving} />
+            <StatusTag texts={leaving} />
           </View>
         )}
       </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Glyph, SwitchRow } from '@/core/components';
+import { IconBadge, SwitchRow } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { usePreferences, useSetPreferences } from '@/features/preferences';
 
@@ -18,7 +18,7 @@ export function NotificationsRow(): ReactNode {
   }
   return (
     <SwitchRow
-      leading={<Glyph icon="bell" tone="warning" />}
+      leading={<IconBadge icon="bell" tone="warning" />}
       title={t('settings.notifications')}
       subtitle={t('settings.notificationsDetail')}
       isOn={usePreferences().notificationsOn}

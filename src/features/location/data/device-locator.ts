@@ -10,7 +10,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { LocationAccess, Locator } from '../domain/locator';
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /** Without `maximumAge`, a browser may answer with a fix of any age. */
 const FIX_OPTIONS = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
@@ -28,9 +28,9 @@ function toAccess(answer: LocationPermissionResponse): LocationAccess {
 const unavailable = (): LocationAccess => 'blocked';
 
 /** The system can wait for a fix without end, as in a tunnel. */
-function inTime<T>(work: Promise<T>): Promise<T> {
+function withTimeout<T>(work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('No fix.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('No fix.')), TIMEOUT_MS);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -50,7 +50,7 @@ export const deviceLocator: Locator = {
     requestForegroundPermissionsAsync().then(toAccess, unavailable),
   findPlace: () =>
     ResultAsync.fromPromise(
-      inTime(getCurrentPositionAsync(FIX_OPTIONS)),
+      withTimeout(getCurrentPositionAsync(FIX_OPTIONS)),
       (cause) => cause
     ).map(({ coords }) => ({ lat: coords.latitude, lon: coords.longitude })),
   openSettings: isBrowser ? null : () => void Linking.openSettings(),

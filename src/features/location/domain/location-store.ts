@@ -10,7 +10,7 @@ export type Fix =
 export interface LocationState {
   /** Null until the system has answered. */
   readonly access: LocationAccess | null;
-  /** Held in memory only: it is never stored or sent. */
+  /** Kept in memory only: it is never stored or sent. */
   readonly fix: Fix;
 }
 

@@ -1,4 +1,4 @@
-import { focusOf } from './camera';
+import { visibleCentreOf } from './camera';
 import { createCameraController } from './camera-controller';
 
 const FRAME = { width: 390, height: 780, top: 44, bottom: 374, left: 0 };
@@ -6,7 +6,7 @@ const MARKET = { kind: 'area', bounds: [-125, 25, -67, 49] };
 const TRAIN = { kind: 'train', place: { lat: 40, lon: -75 }, zoom: 10 };
 const FURTHER = { lat: 40.05, lon: -75 };
 
-/** A director with a map that carries out its moves when told to. */
+/** A controller with a map that carries out its moves when told to. */
 function setUp(isMotionReduced = false) {
   const cameraController = createCameraController(
     MARKET,
@@ -21,7 +21,7 @@ function setUp(isMotionReduced = false) {
     cameraController.onCameraChange(camera);
     cameraController.onRest(camera);
   };
-  const focus = () => focusOf(move().to, cameraController.frame());
+  const focus = () => visibleCentreOf(move().to, cameraController.frame());
   return { cameraController, move, land, gesture, focus };
 }
 
@@ -92,14 +92,14 @@ test('a train that sets out is followed, or only offered after a pan', () => {
   expect(cameraController.getState().canResume).toBe(true);
 });
 
-test('does not follow while the map is held', () => {
+test('does not follow while the map is pressed', () => {
   const { cameraController, land, focus } = setUp();
   cameraController.visit(TRAIN);
   land();
-  cameraController.onHold(true);
+  cameraController.onPressChange(true);
   cameraController.track(FURTHER);
   expect(focus().lat).toBeCloseTo(40);
-  cameraController.onHold(false);
+  cameraController.onPressChange(false);
   cameraController.track(FURTHER);
   expect(focus().lat).toBeCloseTo(40.05);
 });

@@ -5,10 +5,10 @@ import {
   type Camera,
   cameraOn,
   cameraOver,
-  focusOf,
   type Frame,
   isInView,
   offsetOf,
+  visibleCentreOf,
 } from './camera';
 import { type Patch, patchFor } from './network';
 import { tickPeriod, ZOOM } from './zooms';
@@ -40,12 +40,12 @@ export interface CameraState {
 export interface CameraController extends StoreApi<CameraState> {
   readonly camera: () => Camera;
   readonly frame: () => Frame;
-  /** Aims at something, and forgets the way back. */
-  readonly showOverview: (cameraTarget: CameraTarget) => void;
-  /** Aims at what was opened, or stays put if that has no place. */
-  readonly visit: (cameraTarget: CameraTarget | null) => void;
+  /** Shows a target, and forgets the view to return to. */
+  readonly showOverview: (target: CameraTarget) => void;
+  /** Shows what was opened, or stays put if that has no place. */
+  readonly visit: (target: CameraTarget | null) => void;
   /** What is open has changed by itself. A map that the user has moved stays. */
-  readonly revise: (cameraTarget: CameraTarget | null) => void;
+  readonly revise: (target: CameraTarget | null) => void;
   /** Goes back to what was shown before the first visit. */
   readonly leave: () => void;
   /** The chosen train's place at this tick. */
@@ -53,14 +53,14 @@ export interface CameraController extends StoreApi<CameraState> {
   readonly resume: () => void;
   readonly zoomBy: (levels: number) => void;
   readonly setFrame: (frame: Frame) => void;
-  readonly onHold: (isHeld: boolean) => void;
+  readonly onPressChange: (isPressed: boolean) => void;
   readonly onGesture: () => void;
   readonly onCameraChange: (camera: Camera) => void;
   readonly onRest: (camera: Camera) => void;
 }
 
 const FLIGHT_MS = 900;
-const NUDGE_MS = 300;
+const SHORT_MOVE_MS = 300;
 
 /** A shift of fewer points than this is not worth animating. */
 const SLIGHT = 2;
@@ -68,28 +68,28 @@ const SLIGHT = 2;
 /** A gesture that changes the zoom by less than this is a pan. */
 const LEAST_ZOOM_CHANGE = 0.05;
 
-function cameraFor(cameraTarget: CameraTarget, frame: Frame): Camera {
-  return cameraTarget.kind === 'area'
-    ? cameraOver(cameraTarget.bounds, frame, ZOOM.town, cameraTarget.margin)
-    : cameraOn(cameraTarget.place, cameraTarget.zoom, frame);
+function cameraFor(target: CameraTarget, frame: Frame): Camera {
+  return target.kind === 'area'
+    ? cameraOver(target.bounds, frame, ZOOM.town, target.margin)
+    : cameraOn(target.place, target.zoom, frame);
 }
 
 /** Decides where the camera goes, and what each zoom level needs drawn. */
 export function createCameraController(
-  firstAim: CameraTarget,
+  firstTarget: CameraTarget,
   firstFrame: Frame,
   isMotionReduced: boolean
 ): CameraController {
-  let cameraTarget = firstAim;
+  let target = firstTarget;
   let frame = firstFrame;
-  let camera = cameraFor(cameraTarget, frame);
+  let camera = cameraFor(target, frame);
   let overview: CameraTarget | null = null;
-  let isAimed = true;
+  let isOnTarget = true;
   let isMoving = false;
-  let isHeld = false;
+  let isPressed = false;
   /** The user has panned or zoomed since the last visit. */
   let isAdjusted = false;
-  let gesture: { readonly zoom: number; readonly wasAimed: boolean } | null =
+  let gesture: { readonly zoom: number; readonly wasOnTarget: boolean } | null =
     null;
 
   const needsOf = (view: Camera, patch: Patch | null) =>
@@ -97,7 +97,7 @@ export function createCameraController(
       tickPeriod: tickPeriod(view.zoom),
       showsNumbers: view.zoom >= ZOOM.numbers - 0.5,
       patch: patchFor(view, frame, patch),
-      canResume: !isAimed && cameraTarget.kind === 'train',
+      canResume: !isOnTarget && target.kind === 'train',
     }) as const;
 
   const store = createStore<CameraState>(() => ({
@@ -121,16 +121,16 @@ export function createCameraController(
     }));
   }
 
-  function aimAt(next: CameraTarget, durationMs: number): void {
-    cameraTarget = next;
-    isAimed = true;
+  function setTarget(next: CameraTarget, durationMs: number): void {
+    target = next;
+    isOnTarget = true;
     gesture = null;
-    moveTo(cameraFor(cameraTarget, frame), durationMs);
+    moveTo(cameraFor(target, frame), durationMs);
   }
 
   const here = (zoom: number): CameraTarget => ({
     kind: 'place',
-    place: focusOf(camera, frame),
+    place: visibleCentreOf(camera, frame),
     zoom,
   });
 
@@ -140,54 +140,59 @@ export function createCameraController(
     frame: () => frame,
     showOverview(next) {
       overview = null;
-      aimAt(next, FLIGHT_MS);
+      setTarget(next, FLIGHT_MS);
     },
     visit(next) {
-      overview ??= isAimed ? cameraTarget : here(camera.zoom);
+      overview ??= isOnTarget ? target : here(camera.zoom);
       isAdjusted = false;
-      aimAt(next ?? here(camera.zoom), FLIGHT_MS);
+      setTarget(next ?? here(camera.zoom), FLIGHT_MS);
     },
     revise(next) {
-      cameraTarget = next ?? here(camera.zoom);
-      if (!isAdjusted) return aimAt(cameraTarget, FLIGHT_MS);
-      isAimed = false;
+      target = next ?? here(camera.zoom);
+      if (!isAdjusted) return setTarget(target, FLIGHT_MS);
+      isOnTarget = false;
       prepareFor(camera);
     },
     leave() {
-      if (overview) aimAt(overview, FLIGHT_MS);
+      if (overview) setTarget(overview, FLIGHT_MS);
       overview = null;
     },
     track(place) {
-      if (cameraTarget.kind !== 'train') return;
-      cameraTarget = { ...cameraTarget, place };
-      if (isAimed && !isMoving && !isHeld) aimAt(cameraTarget, NUDGE_MS);
+      if (target.kind !== 'train') return;
+      target = { ...target, place };
+      if (isOnTarget && !isMoving && !isPressed)
+        setTarget(target, SHORT_MOVE_MS);
     },
     resume() {
-      if (cameraTarget.kind !== 'train') return;
-      aimAt({ ...cameraTarget, zoom: camera.zoom }, FLIGHT_MS);
+      if (target.kind !== 'train') return;
+      setTarget({ ...target, zoom: camera.zoom }, FLIGHT_MS);
     },
     zoomBy(levels) {
       isAdjusted = true;
       // From where it is heading, so that quick presses add up.
       const from = isMoving && !gesture ? store.getState().move.to : camera;
       const { zoom } = cameraOn(from, from.zoom + levels, frame);
-      if (cameraTarget.kind !== 'train') aimAt(here(zoom), NUDGE_MS);
-      else if (isAimed) aimAt({ ...cameraTarget, zoom }, NUDGE_MS);
-      else moveTo(cameraOn(focusOf(camera, frame), zoom, frame), NUDGE_MS);
+      if (target.kind !== 'train') setTarget(here(zoom), SHORT_MOVE_MS);
+      else if (isOnTarget) setTarget({ ...target, zoom }, SHORT_MOVE_MS);
+      else
+        moveTo(
+          cameraOn(visibleCentreOf(camera, frame), zoom, frame),
+          SHORT_MOVE_MS
+        );
     },
     setFrame(next) {
       if (next === frame) return;
       frame = next;
-      if (isAimed) aimAt(cameraTarget, isMoving ? FLIGHT_MS : NUDGE_MS);
+      if (isOnTarget) setTarget(target, isMoving ? FLIGHT_MS : SHORT_MOVE_MS);
       else prepareFor(camera);
     },
-    onHold(next) {
-      isHeld = next;
+    onPressChange(next) {
+      isPressed = next;
     },
     onGesture() {
       isAdjusted = true;
-      gesture ??= { zoom: camera.zoom, wasAimed: isAimed };
-      isAimed = false;
+      gesture ??= { zoom: camera.zoom, wasOnTarget: isOnTarget };
+      isOnTarget = false;
     },
     onCameraChange(next) {
       camera = next;
@@ -203,12 +208,12 @@ export function createCameraController(
       // Zooming in on a train is no wish to leave it.
       const isZoom = Math.abs(camera.zoom - ended.zoom) >= LEAST_ZOOM_CHANGE;
       if (
-        ended.wasAimed &&
+        ended.wasOnTarget &&
         isZoom &&
-        cameraTarget.kind === 'train' &&
-        isInView(cameraTarget.place, camera, frame)
+        target.kind === 'train' &&
+        isInView(target.place, camera, frame)
       ) {
-        aimAt({ ...cameraTarget, zoom: camera.zoom }, NUDGE_MS);
+        setTarget({ ...target, zoom: camera.zoom }, SHORT_MOVE_MS);
       } else {
         prepareFor(camera);
       }

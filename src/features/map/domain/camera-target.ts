@@ -10,9 +10,9 @@ import {
   boundsAround,
   type Camera,
   cameraOver,
-  focusOf,
   type Frame,
   isInView,
+  visibleCentreOf,
 } from './camera';
 import type { CameraTarget } from './camera-controller';
 import type { Selection } from './selection';
@@ -32,14 +32,14 @@ function placeOf(
 const LABEL_MARGIN = 48;
 
 /** The nearest stations that the camera shows with the user's place. */
-const STATIONS_IN_SIGHT = 2;
+const STATIONS_SHOWN = 2;
 
 const over = (places: readonly LatLon[]): CameraTarget | null =>
   places.length === 0
     ? null
     : { kind: 'area', bounds: boundsAround(places), margin: LABEL_MARGIN };
 
-interface Scene {
+interface MapContext {
   readonly snapshot: Snapshot;
   readonly now: number;
   readonly camera: Camera;
@@ -47,8 +47,11 @@ interface Scene {
   readonly user?: LatLon;
 }
 
-function aimAtTrain(trainRun: TrainRun, scene: Scene): CameraTarget | null {
-  const { snapshot, now, camera, frame } = scene;
+function trainTarget(
+  trainRun: TrainRun,
+  context: MapContext
+): CameraTarget | null {
+  const { snapshot, now, camera, frame } = context;
   const stations = trainRun.stops.map(({ station }) => station);
   const [place] = placeOf(snapshot, trainRun, now);
   if (!place) return over(stations);
@@ -62,16 +65,16 @@ function aimAtTrain(trainRun: TrainRun, scene: Scene): CameraTarget | null {
 /** Where the camera goes for a selection; null if it has no place. */
 export function cameraTargetFor(
   selection: Selection,
-  scene: Scene
+  context: MapContext
 ): CameraTarget | null {
-  const { snapshot, now, camera, frame, user } = scene;
+  const { snapshot, now, camera, frame, user } = context;
   const { timetable } = snapshot;
   switch (selection.kind) {
     case 'none':
       return null;
     case 'train': {
       const trainRun = namedRun(snapshot, selection.name);
-      return trainRun ? aimAtTrain(trainRun, scene) : null;
+      return trainRun ? trainTarget(trainRun, context) : null;
     }
     case 'station': {
       const place = timetable.findStation(selection.id);
@@ -97,14 +100,18 @@ export function cameraTargetFor(
         closest,
         LABEL_MARGIN
       );
-      return { kind: 'place', place: focusOf(fit, frame), zoom: fit.zoom };
+      return {
+        kind: 'place',
+        place: visibleCentreOf(fit, frame),
+        zoom: fit.zoom,
+      };
     }
     case 'nearby':
       if (!user) return null;
       return over([
         user,
         ...nearestStations(timetable, user)
-          .slice(0, STATIONS_IN_SIGHT)
+          .slice(0, STATIONS_SHOWN)
           .map(({ station }) => station),
       ]);
   }

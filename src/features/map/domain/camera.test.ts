@@ -1,7 +1,7 @@
 import { MARKETS } from '@train-timetable-map/timetable';
 import fc from 'fast-check';
 
-import { cameraOn, cameraOver, focusOf, offsetOf } from './camera';
+import { cameraOn, cameraOver, offsetOf, visibleCentreOf } from './camera';
 
 const PHONE = { width: 390, height: 780, top: 44, bottom: 374, left: 0 };
 const DESK = { width: 1280, height: 740, top: 44, bottom: 0, left: 416 };
@@ -33,7 +33,7 @@ test('puts a place in the middle of what the panels leave clear', () => {
         const [x, y] = pointOf(place, camera, frame);
         expect(x).toBeCloseTo((frame.left + frame.width) / 2, 2);
         expect(y).toBeCloseTo((frame.top + frame.height - frame.bottom) / 2, 2);
-        expect(focusOf(camera, frame).lat).toBeCloseTo(place.lat, 6);
+        expect(visibleCentreOf(camera, frame).lat).toBeCloseTo(place.lat, 6);
       }
     ),
     { seed: 1 }

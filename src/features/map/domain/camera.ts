@@ -64,7 +64,7 @@ export function cameraOn(place: LatLon, zoom: number, frame: Frame): Camera {
 }
 
 /** The place in the middle of what the panels leave clear. */
-export const focusOf = (camera: Camera, frame: Frame): LatLon =>
+export const visibleCentreOf = (camera: Camera, frame: Frame): LatLon =>
   placeAt(camera, frame.left / 2, (frame.top - frame.bottom) / 2);
 
 /** Fits bounds into what the panels leave clear, no nearer than `closest`. */

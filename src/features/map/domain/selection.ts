@@ -20,7 +20,9 @@ export type Selection =
       readonly stations: readonly string[];
     };
 
-export type Query = Readonly<Record<string, string | string[] | undefined>>;
+export type SelectionQuery = Readonly<
+  Record<string, string | string[] | undefined>
+>;
 
 /** One thing opens at once; several are offered as a choice. */
 export function selectionOf(
@@ -50,10 +52,11 @@ const readChoice = fromThrowable((text: string) => {
   return selectionOf(trains, stations);
 });
 
-const firstOf = (value: Query[string]): string => [value].flat()[0] ?? '';
+const firstOf = (value: SelectionQuery[string]): string =>
+  [value].flat()[0] ?? '';
 
 /** Reads the links of `mapPath` and of `toQuery`. */
-export function fromQuery(query: Query): Selection {
+export function fromQuery(query: SelectionQuery): Selection {
   if (query.nearby) return { kind: 'nearby' };
   if (query.choice) {
     return readChoice(firstOf(query.choice)).unwrapOr({ kind: 'none' });
@@ -68,7 +71,7 @@ export function fromQuery(query: Query): Selection {
   return id ? { kind: 'station', id, start } : { kind: 'none' };
 }
 
-export function toQuery(selection: Selection): Query {
+export function toQuery(selection: Selection): SelectionQuery {
   switch (selection.kind) {
     case 'none':
       return {};

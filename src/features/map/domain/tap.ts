@@ -9,10 +9,10 @@ import type { Dot } from './dots';
 import { LONGEST_CHOICE, type Selection, selectionOf } from './selection';
 
 /** How far a tap may miss, in points: half of a thumb-sized target, and more. */
-const REACH = 26;
+const TAP_RADIUS = 26;
 
 /** Things less than this much further off than the nearest are as likely meant. */
-const DOUBT = 7;
+const TIE_MARGIN = 7;
 
 /** What a tap means, given the dots and the stations that are drawn. */
 export function selectionAt(
@@ -23,10 +23,10 @@ export function selectionAt(
 ): Selection {
   const hits = [...dots.map((dot) => dot[0]!), ...stations]
     .map((thing) => ({ thing, miss: Math.hypot(...offsetOf(thing, tap)) }))
-    .filter(({ miss }) => miss <= REACH)
+    .filter(({ miss }) => miss <= TAP_RADIUS)
     .sort((a, b) => a.miss - b.miss);
   const meant = hits
-    .filter(({ miss }) => miss <= hits[0]!.miss + DOUBT)
+    .filter(({ miss }) => miss <= hits[0]!.miss + TIE_MARGIN)
     .slice(0, LONGEST_CHOICE)
     .map(({ thing }) => thing);
   return selectionOf(

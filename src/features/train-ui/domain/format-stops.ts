@@ -49,7 +49,7 @@ function departureDay(stops: readonly StopTime[]): Day {
   return localDay(station, time);
 }
 
-interface Shown {
+interface ShownCalls {
   readonly arrival: Call | null;
   readonly main: Call;
   /** Whether `main` is the departure. */
@@ -62,7 +62,7 @@ function callsShown(
   isFirst: boolean,
   isLast: boolean,
   longStop: number
-): Shown {
+): ShownCalls {
   const [arrival, departure] = [callOf(stop, 'arr'), callOf(stop, 'dep')];
   if (isFirst) return { arrival: null, main: departure, leaves: true };
   if (isLast) return { arrival: null, main: arrival, leaves: false };
@@ -73,7 +73,7 @@ function callsShown(
   return { arrival: null, main: leaves ? departure : arrival, leaves };
 }
 
-function wordClockShift(
+function formatClockShift(
   { t, format }: Locale,
   from: Call,
   to: Call
@@ -89,7 +89,7 @@ function wordClockShift(
 }
 
 /** A stop that spans midnight belongs to the day of its arrival. */
-const dayOf = ({ arrival, main }: Shown): Day =>
+const dayOf = ({ arrival, main }: ShownCalls): Day =>
   localDay(main.station, expectedAt(arrival ?? main));
 
 /** The start of the minute in which a board expects the call. */
@@ -108,7 +108,7 @@ export function formatStops(
 ): StopTexts[] {
   const { t, format } = locale;
   const isCancelled = stops.every(({ skipped }) => skipped);
-  const word = (call: Call): TimeTexts =>
+  const formatCall = (call: Call): TimeTexts =>
     formatTime(
       locale,
       isCancelled ? { ...call, withdrawn: 'cancelled' } : call,
@@ -131,8 +131,8 @@ export function formatStops(
       : shown.find((_, i) => i > index && !stops[i]!.skipped);
     const reached = next && (next.arrival ?? next.main);
     const isBetween = index > 0 && index < stops.length - 1;
-    const arrival = calls.arrival && word(calls.arrival);
-    const time = word(main);
+    const arrival = calls.arrival && formatCall(calls.arrival);
+    const time = formatCall(main);
     const wait = calls.arrival
       ? expectedAt(main) - expectedAt(calls.arrival)
       : 0;
@@ -146,7 +146,7 @@ export function formatStops(
       isBetween &&
       ((!stop.canBoard && t('train.stops.setDownOnly')) ||
         (!stop.canAlight && t('train.stops.pickUpOnly')));
-    const clockShift = reached ? wordClockShift(locale, main, reached) : null;
+    const clockShift = reached ? formatClockShift(locale, main, reached) : null;
     const day = dayOf(shown[index]!);
     const isNewDay = index > 0 && day !== dayOf(shown[index - 1]!);
     return {

@@ -102,12 +102,12 @@ test.each([
     trips: [{ calls: 'A 10:00, B 11:00' }],
   });
   const station = timetable.findStation('A')!;
-  const words = formatTime(english, {
+  const texts = formatTime(english, {
     station,
     time: june1('10:00'),
     delaySec,
   });
-  expect([words.clock, words.status?.text]).toEqual([clock, status]);
+  expect([texts.clock, texts.status?.text]).toEqual([clock, status]);
 });
 
 describe('the timeline', () => {
@@ -170,15 +170,15 @@ describe('the timeline', () => {
       { trips: [{ calls: 'A 10:00, B 10:10, C 10:20, D 10:30, E 10:40' }] },
       [updateFor('t1', { B: 300, C: 'SKIPPED', E: 'NO_DATA' })]
     );
-    const words = formatStops(english, runOf(snapshot, '101').stops);
-    expect(words.map(({ time }) => time.status?.text)).toEqual([
+    const texts = formatStops(english, runOf(snapshot, '101').stops);
+    expect(texts.map(({ time }) => time.status?.text)).toEqual([
       undefined,
       '+5 min',
       'Does not stop',
       '+5 min',
       undefined,
     ]);
-    expect(words.map(({ ride }) => ride)).toEqual([
+    expect(texts.map(({ ride }) => ride)).toEqual([
       '15 min',
       '20 min',
       null,

@@ -23,7 +23,9 @@ const PALETTE = {
 const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
 
 /** Amtrak's routes, so that no two that share track are alike; and InterCity. */
-const CHOSEN: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
+const ROUTES_BY_COLOR: Readonly<
+  Record<keyof typeof PALETTE, readonly string[]>
+> = {
   blue: [
     'Amtrak Mardi Gras Service',
     'Empire Builder',
@@ -77,7 +79,7 @@ const CHOSEN: Readonly<Record<keyof typeof PALETTE, readonly string[]>> = {
 };
 
 const BY_ROUTE = new Map(
-  Object.entries(CHOSEN).flatMap(([name, routes]) =>
+  Object.entries(ROUTES_BY_COLOR).flatMap(([name, routes]) =>
     routes.map((route) => [route, PALETTE[name as keyof typeof PALETTE]])
   )
 );
@@ -89,7 +91,7 @@ const LIGHTEST = 0.26;
 const GAMMA = 2.2;
 
 /** The feed's "RRGGBB", lightened or darkened into the band. */
-function toned(hex: string): string {
+function withMapContrast(hex: string): string {
   const light = [0, 2, 4].map(
     (at) => (parseInt(hex.slice(at, at + 2), 16) / 255) ** GAMMA
   );
@@ -106,7 +108,7 @@ function toned(hex: string): string {
   return `#${rgb.toString(16).slice(1).toUpperCase()}`;
 }
 
-function hashed(name: string): string {
+function colorByHash(name: string): string {
   let index = 0;
   for (let i = 0; i < name.length; i++) {
     index = (index * 7 + name.charCodeAt(i)) % ROUTE_COLORS.length;
@@ -120,6 +122,6 @@ export function routeColor({
   colour,
 }: Pick<Train, 'routeName' | 'colour'>): string {
   return colour
-    ? toned(colour)
-    : (BY_ROUTE.get(routeName) ?? hashed(routeName));
+    ? withMapContrast(colour)
+    : (BY_ROUTE.get(routeName) ?? colorByHash(routeName));
 }

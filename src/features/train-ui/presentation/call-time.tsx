@@ -16,8 +16,8 @@ const TONES: Readonly<Record<Status['kind'], Tone>> = {
 /** The widths of "~00:00", and of what may follow it, at normal text size. */
 const WIDTH = { digits: 56, half: 18, dayMark: 14 } as const;
 
-/** The width that keeps a column of `ClockFace`s in line. */
-export function useClockWidth(hasDayMarks: boolean): number {
+/** The width that keeps a column of `CallTime`s in line. */
+export function useTimeColumnWidth(hasDayMarks: boolean): number {
   const { hour12 } = useFormat();
   const scale = useTextScale();
   return (
@@ -28,15 +28,15 @@ export function useClockWidth(hasDayMarks: boolean): number {
   );
 }
 
-interface FaceProps {
-  readonly words: TimeTexts;
+interface Props {
+  readonly texts: TimeTexts;
   /** Grey, for a time that is past or of second rank. */
   readonly quiet?: boolean;
 }
 
 /** The expected time with its day mark, over the planned one if that differs. */
-export function ClockFace({ words, quiet }: FaceProps): ReactNode {
-  const { parts, dayMark, planned, status } = words;
+export function CallTime({ texts, quiet }: Props): ReactNode {
+  const { parts, dayMark, planned, status } = texts;
   const isWithdrawn = status?.kind === 'withdrawn';
   const tone =
     quiet || isWithdrawn
@@ -71,7 +71,7 @@ export function ClockFace({ words, quiet }: FaceProps): ReactNode {
 
 /** "+5 min", "On time" or "Cancelled"; nothing without live data. */
 export function StatusTag({
-  words: { status },
-}: Pick<FaceProps, 'words'>): ReactNode {
+  texts: { status },
+}: Pick<Props, 'texts'>): ReactNode {
   return status && <Tag label={status.text} tone={TONES[status.kind]} />;
 }

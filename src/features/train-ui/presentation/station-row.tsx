@@ -1,7 +1,7 @@
 import type { Station } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
-import { Glyph, Row } from '@/core/components';
+import { IconBadge, Row } from '@/core/components';
 
 import { sentence } from '../domain/format-time';
 
@@ -22,7 +22,7 @@ export function StationRow({
   return (
     <Row
       testID="station-row"
-      leading={<Glyph icon="pin" tone="accent" small={small} />}
+      leading={<IconBadge icon="pin" tone="accent" small={small} />}
       title={station.name}
       detail={station.code}
       subtitle={subtitle}

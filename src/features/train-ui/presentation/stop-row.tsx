@@ -2,31 +2,37 @@ import type { Station } from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Glyph, Tag, Text, TimelineDot, TimelineStop } from '@/core/components';
+import {
+  IconBadge,
+  Tag,
+  Text,
+  TimelineDot,
+  TimelineStop,
+} from '@/core/components';
 import { useT } from '@/core/i18n';
 import { radius, space, themedStyles, useColors } from '@/core/theme';
 import type { BoardStart } from '@/features/timetable/domain';
 
 import type { StopTexts } from '../domain/format-stops';
 import { sentence } from '../domain/format-time';
-import { ClockFace, StatusTag } from './call-time';
+import { CallTime, StatusTag } from './call-time';
 
 /** Where a stop lies, seen from the train. */
-export type Place = 'passed' | 'first' | 'current' | 'next' | 'ahead';
+export type StopState = 'passed' | 'first' | 'current' | 'next' | 'ahead';
 
 interface Props {
-  readonly words: StopTexts;
-  readonly place: Place;
+  readonly texts: StopTexts;
+  readonly state: StopState;
   readonly isFirst: boolean;
   readonly isLast: boolean;
   readonly showsRide: boolean;
   readonly color: string;
-  readonly clockWidth: number;
+  readonly timeColumnWidth: number;
   readonly onOpen?: (station: Station, board: BoardStart) => void;
 }
 
 export const StopRow = memo(function StopRow({
-  words: {
+  texts: {
     station,
     arrival,
     time,
@@ -37,43 +43,46 @@ export const StopRow = memo(function StopRow({
     clockShift,
     spoken,
   },
-  place,
+  state,
   isFirst,
   isLast,
   showsRide,
   color,
-  clockWidth,
+  timeColumnWidth,
   onOpen,
 }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { outline } = useColors();
-  const isPassed = place === 'passed';
+  const isPassed = state === 'passed';
   const isSkipped = time.status?.kind === 'withdrawn';
   const marker =
-    isPassed || place === 'ahead' ? null : t(`train.stops.${place}`);
-  const ink = isPassed ? outline : color;
+    isPassed || state === 'ahead' ? null : t(`train.stops.${state}`);
+  const markColor = isPassed ? outline : color;
   return (
     <TimelineStop
       testID="stop"
       aria-label={sentence(marker, spoken)}
       onPress={onOpen && (() => onOpen(station, board))}
       isLast={isLast}
-      lineColor={ink}
+      lineColor={markColor}
       style={marker ? styles.marked : undefined}
       leading={
-        <View style={{ width: clockWidth }}>
-          {arrival && <ClockFace words={arrival} quiet />}
-          <ClockFace words={time} quiet={isPassed} />
+        <View style={{ width: timeColumnWidth }}>
+          {arrival && <CallTime texts={arrival} quiet />}
+          <CallTime texts={time} quiet={isPassed} />
         </View>
       }
       mark={
         marker ? (
-          <Glyph icon="train" color={color} small />
+          <IconBadge icon="train" color={color} small />
         ) : isFirst || isLast ? (
-          <Glyph icon="pin" color={ink} small />
+          <IconBadge icon="pin" color={markColor} small />
         ) : (
-          <TimelineDot color={isSkipped ? outline : ink} filled={isPassed} />
+          <TimelineDot
+            color={isSkipped ? outline : markColor}
+            filled={isPassed}
+          />
         )
       }
       onward={
@@ -99,7 +108,7 @@ export const StopRow = memo(function StopRow({
         >
           {station.name}
         </Text>
-        <StatusTag words={time} />
+        <StatusTag texts={time} />
       </View>
       {(marker || newDay || notes.length > 0) && (
         <View style={[styles.facts, styles.notes]}>

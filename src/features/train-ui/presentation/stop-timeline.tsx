@@ -7,8 +7,8 @@ import { useLocale } from '@/core/i18n';
 import type { BoardStart } from '@/features/timetable/domain';
 
 import { formatStops } from '../domain/format-stops';
-import { useClockWidth } from './call-time';
-import { type Place, StopRow } from './stop-row';
+import { useTimeColumnWidth } from './call-time';
+import { StopRow, type StopState } from './stop-row';
 
 interface Props {
   readonly stops: readonly StopTime[];
@@ -36,19 +36,21 @@ export function StopTimeline({
 }: Props): ReactNode {
   const locale = useLocale();
   const currentStop = current?.stop;
-  const words = useMemo(
+  const texts = useMemo(
     () => formatStops(locale, stops, baseDay, currentStop),
     [locale, stops, baseDay, currentStop]
   );
   const limit = useDeferredValue(Infinity, FIRST_PAINT_STOPS);
-  const clockWidth = useClockWidth(words.some(({ time }) => time.dayMark));
+  const timeColumnWidth = useTimeColumnWidth(
+    texts.some(({ time }) => time.dayMark)
+  );
   // Fixed at opening, so that no stop vanishes under the reader's eyes.
   const [folded, setFolded] = useState(() => {
     const count = (currentStop ?? 0) - 2;
     return count >= LEAST_FOLDED ? count : 0;
   });
 
-  function placeOf(index: number): Place {
+  function stateOf(index: number): StopState {
     if (!current || index > current.stop) return 'ahead';
     if (index < current.stop) return 'passed';
     if (current.isAtStop) return 'current';
@@ -57,14 +59,14 @@ export function StopTimeline({
 
   return (
     <View>
-      {words.map((stop, index) => {
+      {texts.map((stop, index) => {
         if (index > 1 && index <= folded) return null;
         if (index >= folded + limit) return null;
         if (index === 1 && folded > 0) {
           return (
             <TimelineStop
               key="folded"
-              leading={<View style={{ width: clockWidth }} />}
+              leading={<View style={{ width: timeColumnWidth }} />}
               mark={<Icon name="chevronDown" tone="accent" />}
               onPress={() => setFolded(0)}
             >
@@ -77,13 +79,13 @@ export function StopTimeline({
         return (
           <StopRow
             key={index}
-            words={stop}
-            place={placeOf(index)}
+            texts={stop}
+            state={stateOf(index)}
             isFirst={index === 0}
-            isLast={index === words.length - 1}
+            isLast={index === texts.length - 1}
             showsRide={index > 0 || folded === 0}
             color={color}
-            clockWidth={clockWidth}
+            timeColumnWidth={timeColumnWidth}
             onOpen={onOpenStation}
           />
         );

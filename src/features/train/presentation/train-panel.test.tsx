@@ -43,9 +43,9 @@ test('a stop of a future run opens that day’s board, with the train on it', as
 
 test('large text puts the times above the names, and spares the title', async () => {
   await showSeven(2);
-  const [, words] = screen.getAllByTestId('stop')[0].children;
-  expect(within(words).getByText(/^11:30/)).toBeOnTheScreen();
-  expect(within(words).getByText('Alder')).toBeOnTheScreen();
+  const [, texts] = screen.getAllByTestId('stop')[0].children;
+  expect(within(texts).getByText(/^11:30/)).toBeOnTheScreen();
+  expect(within(texts).getByText('Alder')).toBeOnTheScreen();
   expect(screen.getByText('Alder to Dogwood')).toHaveProp(
     'maxFontSizeMultiplier',
     1.4

@@ -16,10 +16,10 @@ import {
   useHasLargeText,
 } from '@/core/theme';
 import {
-  ClockFace,
+  CallTime,
   StatusTag,
-  TrainGlyph,
-  useClockWidth,
+  TrainBadge,
+  useTimeColumnWidth,
 } from '@/features/train-ui';
 import { expectedAt } from '@/features/train-ui/domain';
 
@@ -41,8 +41,8 @@ export const TrainRow = memo(function TrainRow({
   const locale = useLocale();
   const styles = useStyles();
   const isStacked = useHasLargeText();
-  const clockWidth = useClockWidth(false);
-  const words = formatRow(locale, row, kind, now);
+  const timeColumnWidth = useTimeColumnWidth(false);
+  const texts = formatRow(locale, row, kind, now);
   const first = row.sections[0]!;
   const isPast = expectedAt(row) < now;
   const isOff = isPast || Boolean(row.withdrawn);
@@ -50,16 +50,16 @@ export const TrainRow = memo(function TrainRow({
     <View style={styles.frame}>
       <Press
         testID="board-row"
-        aria-label={words.spoken}
+        aria-label={texts.spoken}
         onPress={() => onOpen(first.name)}
         style={styles.row}
       >
         <View style={[styles.main, isStacked && styles.stacked]}>
-          <View style={!isStacked && { width: clockWidth }}>
-            <ClockFace words={words.time} quiet={isPast} />
-            {words.countdown ? (
+          <View style={!isStacked && { width: timeColumnWidth }}>
+            <CallTime texts={texts.time} quiet={isPast} />
+            {texts.countdown ? (
               <Text variant="note" tone="primary" strong>
-                {words.countdown}
+                {texts.countdown}
               </Text>
             ) : null}
           </View>
@@ -68,29 +68,29 @@ export const TrainRow = memo(function TrainRow({
               variant={isOff ? 'body' : 'headline'}
               tone={isOff ? 'muted' : 'text'}
             >
-              {words.place}
+              {texts.place}
             </Text>
             <View style={styles.wraps}>
               <View style={styles.train}>
-                <TrainGlyph train={first.train} tiny />
+                <TrainBadge train={first.train} tiny />
                 <Text
                   variant="detail"
                   tone={isOff ? 'muted' : 'text'}
                   style={styles.shrinks}
                 >
-                  {words.name}
+                  {texts.name}
                 </Text>
               </View>
-              <StatusTag words={words.time} />
+              <StatusTag texts={texts.time} />
             </View>
-            {words.time.pass ? (
+            {texts.time.pass ? (
               <Text variant="note" tone="warning" strong>
-                {words.time.pass}
+                {texts.time.pass}
               </Text>
             ) : null}
-            {words.via ? (
+            {texts.via ? (
               <Text variant="note" tone="muted">
-                {words.via}
+                {texts.via}
               </Text>
             ) : null}
           </View>
@@ -107,15 +107,15 @@ export const TrainRow = memo(function TrainRow({
         ) : null}
         <Icon name="chevronRight" size={size.iconSmall} tone="muted" />
       </Press>
-      {words.sections.length > 0 && (
+      {texts.sections.length > 0 && (
         <View
           style={[
             styles.wraps,
             styles.sections,
-            !isStacked && { marginLeft: clockWidth + space.sm },
+            !isStacked && { marginLeft: timeColumnWidth + space.sm },
           ]}
         >
-          {words.sections.map(({ text, spoken }, index) => (
+          {texts.sections.map(({ text, spoken }, index) => (
             <Press
               key={index}
               aria-label={spoken}
@@ -161,7 +161,7 @@ const useStyles = themedStyles((colors) => ({
   },
   platform: {
     alignItems: 'center',
-    minWidth: size.glyph,
+    minWidth: size.badge,
     maxWidth: '25%',
     padding: space.xs,
     borderRadius: radius.control,
@@ -174,6 +174,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs + space.hair,
     borderRadius: radius.panel,
     overflow: 'hidden',
-    backgroundColor: colors.wash.accent,
+    backgroundColor: colors.tint.accent,
   },
 }));

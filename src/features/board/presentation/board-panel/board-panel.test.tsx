@@ -38,7 +38,7 @@ test('a departed row rolls off by itself', async () => {
 test.each([
   [1, 'row'],
   [2, 'column'],
-])('at text size %d the time and the words form a %s', async (scale, flow) => {
+])('at text size %d the time and the text form a %s', async (scale, flow) => {
   await showBirch(scale);
   const [main] = firstRow().children;
   expect(main.children[0]).toHaveStyle({ flexDirection: flow });

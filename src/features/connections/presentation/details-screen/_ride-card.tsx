@@ -8,7 +8,7 @@ import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
 import { runPath } from '@/features/timetable/domain';
-import { StopTimeline, TrainGlyph } from '@/features/train-ui';
+import { StopTimeline, TrainBadge } from '@/features/train-ui';
 import { routeColor, shortName } from '@/features/train-ui/domain';
 
 interface Props {
@@ -32,7 +32,7 @@ export function RideCard({
   return (
     <Card testID="ride">
       <Row
-        leading={<TrainGlyph train={train} />}
+        leading={<TrainBadge train={train} />}
         title={train.fullName}
         subtitle={
           terminus &&

@@ -12,7 +12,7 @@ import { Fragment, type ReactNode, useMemo } from 'react';
 import {
   Banner,
   EmptyState,
-  Glyph,
+  IconBadge,
   Page,
   Row,
   Scroll,
@@ -84,7 +84,7 @@ function Details({
   const { legs, dep } = connection;
   const [from, to] = [legs[0]!.from, legs.at(-1)!.to];
   const { summary } = formatConnection(locale, snapshot, connection);
-  const trouble = formatDisruption(locale, snapshot, connection);
+  const disruption = formatDisruption(locale, snapshot, connection);
   const change = changeOf(connection);
   return (
     <>
@@ -95,15 +95,15 @@ function Details({
       />
       <Scroll>
         <TimetableNotices />
-        {trouble ? (
-          <Banner icon="warning" tone="danger" text={trouble} />
+        {disruption ? (
+          <Banner icon="warning" tone="danger" text={disruption} />
         ) : null}
         <ZoneNote connection={connection} />
         {rides.map((ride, index) => (
           <Fragment key={index}>
             {ride.staysAboard && (
               <Row
-                leading={<Glyph icon="check" />}
+                leading={<IconBadge icon="check" />}
                 title={t('connections.details.stayAboard')}
                 subtitle={t('connections.details.continuesAs', {
                   train: ride.trainRun.train.fullName,
@@ -113,7 +113,7 @@ function Details({
             {index > 0 && !ride.staysAboard && change && (
               <Row
                 testID="change"
-                leading={<Glyph icon="swap" tone="accent" />}
+                leading={<IconBadge icon="swap" tone="accent" />}
                 title={t('connections.details.change', {
                   station: change.station.name,
                 })}

@@ -25,7 +25,7 @@ import {
 import { useLocale } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { IncompleteNotice, TrainGlyph } from '@/features/train-ui';
+import { IncompleteNotice, TrainBadge } from '@/features/train-ui';
 import { sentence } from '@/features/train-ui/domain';
 
 import { formatConnection } from '../../domain/format-connection';
@@ -41,31 +41,31 @@ interface RowProps {
 function OptionRow({ connection, now }: RowProps): ReactNode {
   const locale = useLocale();
   const { code } = useMarket();
-  const words = formatConnection(locale, useSnapshot(), connection);
+  const texts = formatConnection(locale, useSnapshot(), connection);
   const departed = connection.dep < now && locale.t('connections.departed');
   const notes = [
-    words.change,
-    words.departure.pass,
-    words.arrival.pass,
+    texts.change,
+    texts.departure.pass,
+    texts.arrival.pass,
     departed,
   ];
   return (
     <Press
       testID="option"
-      aria-label={sentence(words.spoken, departed)}
+      aria-label={sentence(texts.spoken, departed)}
       onPress={() => router.push(detailsPath(code, connection))}
       style={styles.row}
     >
       <View style={styles.lines}>
         <View style={styles.head}>
-          <TimeSpan words={words} />
+          <TimeSpan texts={texts} />
           <Text variant="detail" tone="muted" tabular>
-            {words.summary}
+            {texts.summary}
           </Text>
         </View>
-        {words.trains.map((train, index) => (
+        {texts.trains.map((train, index) => (
           <View key={index} style={styles.train}>
-            <TrainGlyph train={train} small />
+            <TrainBadge train={train} small />
             <Text variant="detail" style={styles.lines}>
               {train.fullName}
             </Text>

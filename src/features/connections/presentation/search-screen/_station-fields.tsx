@@ -6,8 +6,13 @@ import {
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { Card, RoundButton, Text, TextField } from '@/core/components';
-import { AboveKeyboard } from '@/core/components/above-keyboard';
+import {
+  AboveKeyboard,
+  Card,
+  RoundButton,
+  Text,
+  TextField,
+} from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';

@@ -29,7 +29,7 @@ export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
           route.label,
           spoken,
           note,
-          ...departures.map(({ day, words }) => sentence(day, words.spoken))
+          ...departures.map(({ day, texts }) => sentence(day, texts.spoken))
         )}
         onPress={() => router.push(searchPath(route))}
         onLongPress={() => setEditing(true)}
@@ -43,9 +43,9 @@ export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
             </Text>
           ) : null}
         </View>
-        {departures.map(({ connection, day, words }) => (
+        {departures.map(({ connection, day, texts }) => (
           <View key={connection.id} testID="departure" style={styles.departure}>
-            <TimeSpan words={words} />
+            <TimeSpan texts={texts} />
             <Text variant="detail" tone="muted">
               {day}
             </Text>

@@ -7,7 +7,7 @@ import {
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
-import { Glyph, Row } from '@/core/components';
+import { IconBadge, Row } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
@@ -33,7 +33,7 @@ export function RunningRow(): ReactNode {
       : t(edge ? 'home.running.noneKnown' : 'home.running.none');
   return (
     <Row
-      leading={<Glyph icon="map" />}
+      leading={<IconBadge icon="map" />}
       title={
         coverage === 'current' ? counted : t(`map.empty.${coverage}.title`)
       }

@@ -26,7 +26,7 @@ interface Departure {
   readonly connection: Connection;
   /** "Today", "Tomorrow" or a date. */
   readonly day: string;
-  readonly words: ConnectionTexts;
+  readonly texts: ConnectionTexts;
 }
 
 /** What Home can say of a saved route now. */
@@ -64,7 +64,7 @@ export function useNextConnections(route: SavedRoute): NextConnections {
       .map((connection) => ({
         connection,
         day: format.day(wallClock(from, connection.dep), wallClock(from, now)),
-        words: formatConnection(locale, snapshot, connection),
+        texts: formatConnection(locale, snapshot, connection),
       }));
     const coverage = coverageAt(snapshot.timetable, now);
     const edge = incompleteEdgeOfSearch(snapshot.timetable, query, found);

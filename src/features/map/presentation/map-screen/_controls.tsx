@@ -34,7 +34,7 @@ export const Controls = memo(function Controls({
     <>
       {canResume && (
         <RoundButton
-          kind="frost"
+          kind="blur"
           icon="train"
           tone="accent"
           label={t('map.controls.resume')}
@@ -44,14 +44,14 @@ export const Controls = memo(function Controls({
       {isWide && (
         <>
           <RoundButton
-            kind="frost"
+            kind="blur"
             icon="minus"
             label={t('map.controls.zoomOut')}
             repeats
             onPress={() => cameraController.zoomBy(-1)}
           />
           <RoundButton
-            kind="frost"
+            kind="blur"
             icon="plus"
             label={t('map.controls.zoomIn')}
             repeats
@@ -60,7 +60,7 @@ export const Controls = memo(function Controls({
         </>
       )}
       <RoundButton
-        kind="frost"
+        kind="blur"
         icon="globe"
         label={t('map.controls.whole')}
         onPress={() => {
@@ -70,7 +70,7 @@ export const Controls = memo(function Controls({
       />
       {access === 'granted' && (
         <RoundButton
-          kind="frost"
+          kind="blur"
           icon="locate"
           label={t('map.controls.myLocation')}
           onPress={() => {
@@ -80,7 +80,7 @@ export const Controls = memo(function Controls({
         />
       )}
       <RoundButton
-        kind="frost"
+        kind="blur"
         icon="info"
         label={t('map.credits.title')}
         onPress={() => setShowsCredits(true)}

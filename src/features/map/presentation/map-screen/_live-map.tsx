@@ -45,14 +45,18 @@ export const LiveMap = memo(function LiveMap({
   );
   // The sheet answers a tap first, and the map follows.
   const selection = useDeferredValue(opened);
-  const scene = useMapSources(cameraController, selection, status === 'drawn');
+  const content = useMapSources(
+    cameraController,
+    selection,
+    status === 'drawn'
+  );
   useEffect(() => cameraController.setFrame(frame), [cameraController, frame]);
-  useCameraTarget(cameraController, selection, scene.chosenPlace);
+  useCameraTarget(cameraController, selection, content.chosenPlace);
 
   function tap(at: Camera, namedStation?: string): boolean {
     if (!snapshot) return false;
-    const stations = scene.stationsAt(at.zoom);
-    const meant = selectionAt(snapshot.timetable, at, scene.dots, stations);
+    const stations = content.stationsAt(at.zoom);
+    const meant = selectionAt(snapshot.timetable, at, content.dots, stations);
     if (meant.kind !== 'none') onSelect(meant);
     else if (namedStation) onSelect({ kind: 'station', id: namedStation });
     else return false;
@@ -79,9 +83,9 @@ export const LiveMap = memo(function LiveMap({
           <MapView
             scheme={scheme}
             label={t('map.label')}
-            sources={scene.sources}
+            sources={content.sources}
             move={move}
-            onHold={cameraController.onHold}
+            onPressChange={cameraController.onPressChange}
             onGesture={cameraController.onGesture}
             onCameraChange={cameraController.onCameraChange}
             onRest={cameraController.onRest}

@@ -29,7 +29,7 @@ import type { MapViewProps } from '../map-view/map-view-props';
 import { useChosenTrain } from './_use-chosen-train';
 import { useUserPlace } from './_use-user-place';
 
-interface Scene {
+interface MapContent {
   readonly sources: MapViewProps['sources'];
   readonly dots: readonly Dot[];
   /** The stations that can be tapped at a zoom level. */
@@ -42,7 +42,7 @@ export function useMapSources(
   cameraController: CameraController,
   selection: Selection,
   hasDrawnDots: boolean
-): Scene {
+): MapContent {
   const snapshot = useSnapshotIfReady();
   const timetable = snapshot?.timetable;
   const now = useNow(useStore(cameraController, (state) => state.tickPeriod));
@@ -60,15 +60,17 @@ export function useMapSources(
     () => (snapshot ? dotsAt(snapshot, now) : []),
     [snapshot, now]
   );
-  const paint = useMemo(
+  const serializeDots = useMemo(
     () => timetable && createDotSerializer(timetable, weekdayShort),
     [timetable, weekdayShort]
   );
   const chosenRun =
     chosen.position?.run ?? (chosen.stations.length > 0 ? null : undefined);
   const dotsText = useMemo(
-    () => paint?.(dots, chosenRun && dotWith(dots, chosenRun)) ?? NO_FEATURES,
-    [paint, dots, chosenRun]
+    () =>
+      serializeDots?.(dots, chosenRun && dotWith(dots, chosenRun)) ??
+      NO_FEATURES,
+    [serializeDots, dots, chosenRun]
   );
 
   const nearest = useMemo(

@@ -7,8 +7,8 @@ import { useLinkedMarket, useMarket } from '@/features/timetable';
 import {
   fromQuery,
   isSameSelection,
-  type Query,
   type Selection,
+  type SelectionQuery,
   toQuery,
 } from '../../domain/selection';
 
@@ -27,7 +27,7 @@ export interface SelectionHistory {
   /** Names the present step among all that there have been. */
   readonly key: string;
   /** Each step's query, up to the present one; none for another market's. */
-  readonly queries: readonly (Query | undefined)[];
+  readonly queries: readonly (SelectionQuery | undefined)[];
   readonly open: (selection: Selection) => void;
   /** Opens something in the place of what is open, with no step for Back. */
   readonly swap: (selection: Selection) => void;
@@ -45,7 +45,7 @@ export function useSelectionHistory(): SelectionHistory {
   const { code } = useMarket();
   const { marketCode } = usePreferences();
   const { key, name, params } = state.routes[state.index]!;
-  const query = params as Query | undefined;
+  const query = params as SelectionQuery | undefined;
   const linked = useLinkedMarket(query?.market);
   const isOurs = !query?.market || linked === code;
   const selection = useMemo(
@@ -55,7 +55,7 @@ export function useSelectionHistory(): SelectionHistory {
   const queries = useMemo(
     () =>
       state.routes.slice(0, state.index + 1).map((route) => {
-        const query = route.params as Query | undefined;
+        const query = route.params as SelectionQuery | undefined;
         return (query?.market || code) === code ? query : undefined;
       }),
     [state, code]

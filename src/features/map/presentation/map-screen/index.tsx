@@ -10,7 +10,7 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Sheet, type SheetCover } from '@/core/components';
+import { Sheet, type SheetInsets } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { usePageTitle } from '@/core/shell';
 import { size } from '@/core/theme';
@@ -34,7 +34,7 @@ export function MapScreen(): ReactNode {
   useEffect(prepareMapView, []);
   return (
     <Navigator>
-      <Stage />
+      <MapWithSheet />
     </Navigator>
   );
 }
@@ -42,13 +42,13 @@ export function MapScreen(): ReactNode {
 /** A step of the stack draws nothing: its query is all that there is to it. */
 export const MapStep = (): ReactNode => null;
 
-function Stage(): ReactNode {
+function MapWithSheet(): ReactNode {
   const selectionHistory = useSelectionHistory();
   const { selection } = selectionHistory;
   usePageTitle(useT()('common.tabs.map'));
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const [cover, setCover] = useState<SheetCover | null>(null);
+  const [cover, setCover] = useState<SheetInsets | null>(null);
   const [level, setLevel] = useSheetLevel(selectionHistory);
   const [noticesHeight, setNoticesHeight] = useState(0);
 
@@ -67,12 +67,12 @@ function Stage(): ReactNode {
       },
     [area, cover, top]
   );
-  const cameraController = useDirector(frame);
+  const cameraController = useCameraController(frame);
 
   return (
     <View
       testID="map-screen"
-      style={styles.stage}
+      style={styles.screen}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab measures zero.
         const isNew =
@@ -99,7 +99,7 @@ function Stage(): ReactNode {
         tall={isTall}
         headroom={noticesHeight}
         onLevelChange={setLevel}
-        onCoverChange={setCover}
+        onInsetsChange={setCover}
         floating={
           cameraController && (
             <Controls
@@ -116,19 +116,18 @@ function Stage(): ReactNode {
   );
 }
 
-/** Made once the screen has been measured, aimed at the market. */
-function useDirector(frame: Frame | null): CameraController | null {
+/** Made once the screen has been measured, showing the whole market. */
+function useCameraController(frame: Frame | null): CameraController | null {
   const { bounds } = useMarket();
   const isMotionReduced = useReducedMotion();
-  const [cameraController, setDirector] = useState<CameraController | null>(
-    null
-  );
+  const [cameraController, setCameraController] =
+    useState<CameraController | null>(null);
   if (frame && !cameraController) {
-    setDirector(
+    setCameraController(
       createCameraController({ kind: 'area', bounds }, frame, isMotionReduced)
     );
   }
   return cameraController;
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

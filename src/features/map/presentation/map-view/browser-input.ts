@@ -31,9 +31,9 @@ export function watchGestures(
   map.on('moveend', () => props().onRest(cameraOf(map)));
 
   let wheelPause: ReturnType<typeof setTimeout> | undefined;
-  function hold(isHeld: boolean): void {
+  function hold(isPressed: boolean): void {
     clearTimeout(wheelPause);
-    props().onHold(isHeld);
+    props().onPressChange(isPressed);
   }
   const canvas = map.getCanvas();
   canvas.addEventListener('pointerdown', () => hold(true));

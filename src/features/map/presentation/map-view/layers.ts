@@ -54,7 +54,7 @@ const railPaint = (
   'line-width': byZoom([2, 0.7], [6, 1.3], [10, 2], [14, 3]),
 });
 
-const routeInk = (layerColors: LayerColors): Expression => [
+const routeLineColor = (layerColors: LayerColors): Expression => [
   'case',
   is('behind'),
   layerColors.travelled,
@@ -72,7 +72,7 @@ const route = (id: string, layerColors: LayerColors): Layer[] => [
     },
   },
   ...lines(id, {
-    'line-color': routeInk(layerColors),
+    'line-color': routeLineColor(layerColors),
     'line-width': byZoom([3, 3.2], [12, 6]),
   }),
 ];
@@ -103,7 +103,7 @@ export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
       disc(
         'stops',
         byZoom([3, stopSize(1.6)], [9, 4.5], [13, 6]),
-        ring(routeInk(layerColors), byZoom([3, 1.3], [9, 2.5]))
+        ring(routeLineColor(layerColors), byZoom([3, 1.3], [9, 2.5]))
       ),
       label('stop-names', layerColors, land, {
         maxzoom: ZOOM.stations,

@@ -35,7 +35,7 @@ export interface MapViewProps {
   readonly move: CameraMove;
   readonly onCameraChange: (camera: Camera) => void;
   /** In a browser, a move now would cancel the gesture that is about to begin. */
-  readonly onHold: (isHeld: boolean) => void;
+  readonly onPressChange: (isPressed: boolean) => void;
   /** The user has begun to move the map; `onRest` follows. */
   readonly onGesture: () => void;
   readonly onRest: (camera: Camera) => void;

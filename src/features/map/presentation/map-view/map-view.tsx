@@ -103,7 +103,7 @@ const Source = memo(function Source({
   return (
     <GeoJSONSource id={id} data={text}>
       {layers.map((layer) => (
-        <SteadyLayer
+        <MemoLayer
           key={layer.id}
           layer={layer as LayerProps}
           source={id}
@@ -114,16 +114,16 @@ const Source = memo(function Source({
   );
 });
 
-interface SteadyLayerProps {
+interface MemoLayerProps {
   readonly layer: LayerProps;
   readonly source: string;
   readonly beforeId?: string;
 }
 
 /** `Layer` converts its whole style each time that its source renders. */
-const SteadyLayer = memo(function SteadyLayer({
+const MemoLayer = memo(function MemoLayer({
   layer,
   ...rest
-}: SteadyLayerProps): ReactNode {
+}: MemoLayerProps): ReactNode {
   return <Layer {...layer} {...rest} />;
 });

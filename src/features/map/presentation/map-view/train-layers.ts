@@ -35,7 +35,7 @@ function dotSize(share: number): Expression {
  * Keeps labels off the dots. The dot itself would claim far too much, with
  * its margin and its turned corners. The phone's map skips a wholly clear layer.
  */
-const DOT_ROOM: Layer = {
+const DOT_COLLISION_BOX: Layer = {
   id: 'dot-room',
   type: 'symbol',
   layout: {
@@ -58,7 +58,7 @@ export const dots = (layerColors: LayerColors): Layer[] => [
     { 'circle-color': ['get', 'colour'], 'circle-opacity': 0.22 },
     { filter: IS_CHOSEN }
   ),
-  DOT_ROOM,
+  DOT_COLLISION_BOX,
   {
     id: 'dots',
     type: 'symbol',

@@ -12,7 +12,7 @@ import { Row, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useMarket } from '@/features/timetable';
 import { runPath } from '@/features/timetable/domain';
-import { TrainGlyph } from '@/features/train-ui';
+import { TrainBadge } from '@/features/train-ui';
 import {
   callOf,
   expectedAt,
@@ -54,7 +54,7 @@ export const TrainRow = memo(function TrainRow({
   return (
     <Row
       testID="train-hit"
-      leading={<TrainGlyph train={run.train} />}
+      leading={<TrainBadge train={run.train} />}
       title={run.train.fullName}
       subtitle={journey}
       aria-label={sentence(run.train.fullName, journey, status)}

@@ -4,8 +4,8 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import {
   DoubleTapGuard,
-  Glyph,
   Icon,
+  IconBadge,
   type IconName,
   Row,
   Text,
@@ -51,7 +51,7 @@ export function ChoiceRow<T extends string>({
   return (
     <View>
       <Row
-        leading={<Glyph icon={icon} tone={tone} />}
+        leading={<IconBadge icon={icon} tone={tone} />}
         title={title}
         subtitle={choices.find((choice) => choice.value === value)?.label}
         trailing={
@@ -71,7 +71,7 @@ export function ChoiceRow<T extends string>({
           autoScroll={false}
           dropdownPosition="bottom"
           maxHeight={LIST_HEIGHT}
-          activeColor={colors.wash.primary}
+          activeColor={colors.tint.primary}
           flatListProps={{
             role: 'radiogroup',
             accessibilityLabel: title,

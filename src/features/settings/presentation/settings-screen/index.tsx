@@ -16,7 +16,7 @@ import {
 import { useLocale } from '@/core/i18n';
 import { AccountBlock } from '@/features/account';
 import { NotificationsHint, NotificationsRow } from '@/features/follow';
-import { UseLocationRow } from '@/features/location';
+import { LocationPermissionRow } from '@/features/location';
 import { usePreferences, useSetPreferences } from '@/features/preferences';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales';
 
@@ -70,7 +70,7 @@ export function SettingsScreen(): ReactNode {
       <Card>
         <NotificationsRow />
         <Divider />
-        <UseLocationRow />
+        <LocationPermissionRow />
       </Card>
       <NotificationsHint />
       <Section title={t('settings.account')}>

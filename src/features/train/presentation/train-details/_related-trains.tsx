@@ -6,7 +6,7 @@ import { Icon, Press, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
-import { TrainGlyph } from '@/features/train-ui';
+import { TrainBadge } from '@/features/train-ui';
 import { sentence, shortName } from '@/features/train-ui/domain';
 
 import { relatedRuns } from '../../domain/related-runs';
@@ -44,7 +44,7 @@ export function RelatedTrains({ trainRun, onOpenRun }: Props): ReactNode {
             onPress={() => onOpenRun({ trainId, serviceDate })}
             style={styles.row}
           >
-            <TrainGlyph train={train} small />
+            <TrainBadge train={train} small />
             <View style={styles.lines}>
               <Text variant="detail" strong>
                 {title}

@@ -6,7 +6,7 @@ import { Tag, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { radius, space, themedStyles } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { StatusTag, TrainGlyph } from '@/features/train-ui';
+import { StatusTag, TrainBadge } from '@/features/train-ui';
 import { routeColor } from '@/features/train-ui/domain';
 
 import { formatStatus } from '../../domain/format-status';
@@ -32,7 +32,7 @@ export function StatusCard({ trainRun, now }: Props): ReactNode {
       style={styles.card}
     >
       <View style={styles.row}>
-        <TrainGlyph train={train} />
+        <TrainBadge train={train} />
         <View style={styles.lines}>
           <Text variant="headline" tone={cancelled ? 'danger' : 'text'}>
             {headline}
@@ -47,7 +47,7 @@ export function StatusCard({ trainRun, now }: Props): ReactNode {
                   {countdown}
                 </Text>
               ) : null}
-              <StatusTag words={next.time} />
+              <StatusTag texts={next.time} />
               {lacksLive && (
                 <Tag label={locale.t('train.progress.noLiveData')} />
               )}

@@ -51,14 +51,14 @@ export function Overlay({ trainRun, heading, onZoom }: Props): ReactNode {
         </BlurPanel>
         <View style={styles.buttons}>
           <RoundButton
-            kind="frost"
+            kind="blur"
             icon="plus"
             label={t('three.zoomIn')}
             repeats
             onPress={() => onZoom(ZOOM_STEP)}
           />
           <RoundButton
-            kind="frost"
+            kind="blur"
             icon="minus"
             label={t('three.zoomOut')}
             repeats

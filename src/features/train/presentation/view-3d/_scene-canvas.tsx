@@ -7,7 +7,7 @@ import type { Orbit } from './scene/orbit';
 import { createTrainScene, type TrainSceneOptions } from './scene/train-scene';
 
 interface Props {
-  readonly plan: TrainSceneOptions;
+  readonly options: TrainSceneOptions;
   readonly orbit: StoreApi<Orbit>;
   /** How far along the line the train is at this moment. */
   readonly readMetres: () => number;
@@ -19,16 +19,16 @@ const OWN_RENDER = 1;
 /** A standing train is drawn only this often, which spares the battery. */
 const IDLE_REDRAW_SEC = 1;
 
-/** Draws each frame, and throws to the nearest guard once it cannot. */
+/** Draws each frame, and throws to the nearest error boundary once it cannot. */
 export function SceneCanvas({
-  plan,
+  options,
   orbit,
   readMetres,
   onHeading,
 }: Props): null {
   const renderer = useThree(({ gl }) => gl);
   const [failure, setFailure] = useState<{ cause: unknown }>();
-  const trainScene = useMemo(() => createTrainScene(plan), [plan]);
+  const trainScene = useMemo(() => createTrainScene(options), [options]);
   useEffect(() => trainScene.dispose, [trainScene]);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { goBack } from '@/core/shell';
 
 import { LinkedRun } from '../linked-run';
 import { CancelledView } from './_cancelled-view';
-import { FlatView } from './_flat-view';
+import { FallbackMap } from './_fallback-map';
 
 export function View3dScreen(): ReactNode {
   return (
@@ -18,7 +18,7 @@ export function View3dScreen(): ReactNode {
 function GuardedView({ trainRun }: { readonly trainRun: TrainRun }): ReactNode {
   const t = useT();
   // `lazy` remembers a failed load, so each visit makes its own.
-  const [SpatialView] = useState(() => lazy(() => import('./_spatial-view')));
+  const [SceneView] = useState(() => lazy(() => import('./_scene-view')));
   if (trainRun.cancelled) return <CancelledView trainRun={trainRun} />;
   const loading = (
     <Page title={t('three.title')}>
@@ -27,9 +27,9 @@ function GuardedView({ trainRun }: { readonly trainRun: TrainRun }): ReactNode {
     </Page>
   );
   return (
-    <ErrorBoundary fallback={<FlatView trainRun={trainRun} />}>
+    <ErrorBoundary fallback={<FallbackMap trainRun={trainRun} />}>
       <Suspense fallback={loading}>
-        <SpatialView trainRun={trainRun} />
+        <SceneView trainRun={trainRun} />
       </Suspense>
     </ErrorBoundary>
   );

@@ -12,7 +12,7 @@ import { TimetableGate, TimetableProvider } from '@/features/timetable';
 import { importFixture } from '../../../../../test/feed-builder';
 import { readyTimetableStore } from '../../../../../test/ready-timetable';
 import { renderScreen } from '../../../../../test/render';
-import SpatialView from './_spatial-view';
+import SceneView from './_scene-view';
 
 // Jest has no GL, so the phone's canvas gives way to one that runs on demand.
 const mockGl = {
@@ -44,7 +44,7 @@ beforeEach(async () => {
     <TimetableProvider value={readyTimetableStore(snapshot)}>
       <TimetableGate>
         <ErrorBoundary fallback={<Text>Fallback</Text>}>
-          <SpatialView trainRun={trainRunOf(snapshot, run)} />
+          <SceneView trainRun={trainRunOf(snapshot, run)} />
         </ErrorBoundary>
       </TimetableGate>
     </TimetableProvider>,
@@ -82,7 +82,7 @@ test('a drag turns the camera and a pinch brings it closer', () => {
   expect(draw().z).toBeCloseTo(turned.z / 1.5);
 });
 
-test('a throw while drawing reaches the guard', () => {
+test('a throw while drawing reaches the error boundary', () => {
   const report = jest.spyOn(console, 'error').mockImplementation(() => {});
   mockGl.render.mockImplementation(() => {
     throw new Error('GL');

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { Row, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
-import { StatusTag, TrainGlyph } from '@/features/train-ui';
+import { StatusTag, TrainBadge } from '@/features/train-ui';
 
 import type { Dot } from '../../../domain/dots';
 import { formatDot } from '../../../domain/format-dot';
@@ -22,20 +22,20 @@ export const DotRow = memo(function DotRow({
   now,
   onOpen,
 }: Props): ReactNode {
-  const words = formatDot(useLocale(), useSnapshot(), dot, hasNamesake, now);
+  const texts = formatDot(useLocale(), useSnapshot(), dot, hasNamesake, now);
   return (
     <Row
       testID="train-row"
-      aria-label={words.spoken}
-      leading={<TrainGlyph train={words.train} />}
-      title={words.name}
-      detail={words.day ?? undefined}
-      subtitle={words.journey}
-      trailing={<StatusTag words={words.next} />}
-      onPress={() => onOpen(words.run)}
+      aria-label={texts.spoken}
+      leading={<TrainBadge train={texts.train} />}
+      title={texts.name}
+      detail={texts.day ?? undefined}
+      subtitle={texts.journey}
+      trailing={<StatusTag texts={texts.next} />}
+      onPress={() => onOpen(texts.run)}
     >
       <Text variant="note" tone="muted">
-        {words.progress}
+        {texts.progress}
       </Text>
     </Row>
   );

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { EmptyState, LoadingBar, Scroll, TitleBlock } from '@/core/components';
 import { useLocale, useT } from '@/core/i18n';
 import {
+  LocationPermissionRow,
   useFix,
   useLocationAccess,
-  UseLocationRow,
   useLocationStore,
 } from '@/features/location';
 import { useMarket, useSnapshot } from '@/features/timetable';
@@ -31,7 +31,7 @@ export function Nearby({ onBack, onOpenStation }: Props): ReactNode {
   }, [access, lacksFix, locate]);
 
   function content(): ReactNode {
-    if (access && access !== 'granted') return <UseLocationRow />;
+    if (access && access !== 'granted') return <LocationPermissionRow />;
     if (fix.status === 'found') {
       return <Stations place={fix.place} onOpen={onOpenStation} />;
     }

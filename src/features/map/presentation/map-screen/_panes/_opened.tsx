@@ -5,17 +5,17 @@ import { BoardPanel } from '@/features/board';
 import type { BoardStart } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
-import { fromQuery, type Query } from '../../../domain/selection';
+import { fromQuery, type SelectionQuery } from '../../../domain/selection';
 import type { SelectionHistory } from '../_use-selection-history';
 import { Choice } from './_choice';
 import { Nearby } from './_nearby';
 
 interface Props extends Pick<SelectionHistory, 'open' | 'swap' | 'back'> {
-  readonly query: Query;
+  readonly query: SelectionQuery;
   readonly onOpenRun: (run: RunName) => void;
 }
 
-export const Opened = memo(function Opened({
+export const SelectionDetails = memo(function SelectionDetails({
   query,
   open,
   swap,

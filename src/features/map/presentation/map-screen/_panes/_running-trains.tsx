@@ -7,7 +7,7 @@ import { memo, type ReactNode } from 'react';
 
 import { EmptyState, List, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { useLocationAccess, UseLocationRow } from '@/features/location';
+import { LocationPermissionRow, useLocationAccess } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
 
@@ -62,7 +62,7 @@ export const RunningTrains = memo(function RunningTrains({
           <>
             <IncompleteNotice edge={edge} />
             {access && access !== 'granted' ? (
-              <UseLocationRow onGranted={onLocated} />
+              <LocationPermissionRow onGranted={onLocated} />
             ) : null}
           </>
         }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimetableGate } from '@/features/timetable';
 
 import type { SelectionHistory } from '../_use-selection-history';
-import { Opened } from './_opened';
+import { SelectionDetails } from './_opened';
 import { Pane } from './_pane';
 import { RunningTrains } from './_running-trains';
 
@@ -44,7 +44,7 @@ export const Panes = memo(function Panes({
             query &&
             last - step < KEPT_STEPS && (
               <Pane key={step} autoFocus isShown={isOpen && step === last}>
-                <Opened
+                <SelectionDetails
                   query={query}
                   open={open}
                   swap={swap}

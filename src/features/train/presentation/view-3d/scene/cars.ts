@@ -9,8 +9,8 @@ import {
   SphereGeometry,
 } from 'three';
 
-import { loftGeometry, type Point } from './loft-geometry';
-import { matte, painted } from './meshes';
+import { loftGeometry, type Vertex } from './loft-geometry';
+import { matteMaterial, vertexColorMaterial } from './meshes';
 import type { ScenePalette } from './palette';
 import { GAUGE, RAIL_TOP } from './track-mesh';
 
@@ -92,7 +92,7 @@ function body(hasCab: boolean, livery: string, palette: ScenePalette): Mesh {
   };
   const bothSides = [...PROFILE, ...[...PROFILE].reverse()];
   const rings = sections.map(([z, width, height]) =>
-    bothSides.map(([x, y], i): Point => [
+    bothSides.map(([x, y], i): Vertex => [
       (i < PROFILE.length ? x : -x) * width,
       FLOOR + y * height,
       z,
@@ -102,11 +102,11 @@ function body(hasCab: boolean, livery: string, palette: ScenePalette): Mesh {
     const [, , band] = PROFILE[Math.min(point, bothSides.length - 2 - point)]!;
     return new Color(colorOf(sections[ring]![3], band));
   };
-  return new Mesh(loftGeometry(rings, paint), painted());
+  return new Mesh(loftGeometry(rings, paint), vertexColorMaterial());
 }
 
 function runningGear(palette: ScenePalette): Mesh[] {
-  const material = matte(palette.gear);
+  const material = matteMaterial(palette.gear);
   return [-BOGIE_SPAN / 2, BOGIE_SPAN / 2].flatMap((z) => [
     new Mesh(
       new BoxGeometry(2.2, 0.36, 3.4).translate(0, FLOOR - 0.12, z),

@@ -16,55 +16,62 @@ import {
   SphereGeometry,
 } from 'three';
 
-import { matte, place } from './meshes';
+import { matteMaterial, place } from './meshes';
 import type { ScenePalette } from './palette';
 import { type SceneTrack, shifted } from './scene-track';
-import { marks } from './track-mesh';
+import { multiplesBetween } from './track-mesh';
 
-/** In metres. Haze hides the ends of the stretch. */
-export const HAZE = { near: 140, far: 620 };
+/** In metres. Fog hides the ends of the drawn track. */
+export const FOG = { near: 140, far: 620 };
 export const SKY_RADIUS = 1500;
 const TREES = { pitch: 6, nearest: 16, farthest: 240 };
 const WHITE = '#FFFFFF';
 
 /** A fixed number in [0, 1) for each input, so a tree stays where it was. */
-function scatter(seed: number): number {
+function seededRandom(seed: number): number {
   const wave = Math.sin(seed * 12.9898) * 43758.5453;
   return wave - Math.floor(wave);
 }
 
 /** Trees beside the track, which show that the train moves. */
-export function buildTrees(stretch: SceneTrack, palette: ScenePalette): Mesh[] {
-  const places = marks(stretch.start, stretch.end, TREES.pitch);
+export function buildTrees(
+  sceneTrack: SceneTrack,
+  palette: ScenePalette
+): Mesh[] {
+  const places = multiplesBetween(
+    sceneTrack.start,
+    sceneTrack.end,
+    TREES.pitch
+  );
   const crowns = new InstancedMesh(
     new IcosahedronGeometry(1.9).scale(1, 1.25, 1).translate(0, 3.7, 0),
-    matte(WHITE),
+    matteMaterial(WHITE),
     places.length
   );
   const trunks = new InstancedMesh(
     new CylinderGeometry(0.2, 0.28, 2, 5).translate(0, 1, 0),
-    matte(palette.trunk),
+    matteMaterial(palette.trunk),
     places.length
   );
   const greens = palette.trees.map((green) => new Color(green));
   const tree = new Object3D();
   places.forEach((metres, index) => {
-    const side = scatter(metres) < 0.5 ? -1 : 1;
+    const side = seededRandom(metres) < 0.5 ? -1 : 1;
     const away = MathUtils.lerp(
       TREES.nearest,
       TREES.farthest,
-      scatter(metres + 1) ** 1.6
+      seededRandom(metres + 1) ** 1.6
     );
-    place(tree, shifted(stretch.poseAt(metres), 0, side * away));
+    place(tree, shifted(sceneTrack.poseAt(metres), 0, side * away));
     tree.rotation.y = metres;
     tree.scale.setScalar(
-      0.6 + scatter(metres + 2) * 0.5 + away / TREES.farthest
+      0.6 + seededRandom(metres + 2) * 0.5 + away / TREES.farthest
     );
     tree.updateMatrix();
     crowns.setMatrixAt(index, tree.matrix);
     crowns.setColorAt(
       index,
-      greens[Math.floor(scatter(metres + 3) * greens.length)]!
+      greens[Math.floor(seededRandom(metres + 3) * greens.length)]!
     );
     trunks.setMatrixAt(index, tree.matrix);
   });

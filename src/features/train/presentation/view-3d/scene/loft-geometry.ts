@@ -1,6 +1,6 @@
 import { BufferAttribute, BufferGeometry, type Color } from 'three';
 
-export type Point = readonly [x: number, y: number, z: number];
+export type Vertex = readonly [x: number, y: number, z: number];
 
 /** The corners of two triangles, as offsets of ring and point. */
 const QUAD = [
@@ -17,7 +17,7 @@ const QUAD = [
  * `paint` colours the facet that follows each point of each ring.
  */
 export function loftGeometry(
-  rings: readonly (readonly Point[])[],
+  rings: readonly (readonly Vertex[])[],
   paint: (ring: number, point: number) => Color
 ): BufferGeometry {
   const across = rings[0]!.length - 1;

@@ -9,11 +9,11 @@ import {
 import type { Pose } from './scene-track';
 
 /** Flat shading needs no normals, which saves computing them on the phone. */
-export const matte = (color: string): MeshLambertMaterial =>
+export const matteMaterial = (color: string): MeshLambertMaterial =>
   new MeshLambertMaterial({ color, flatShading: true });
 
-/** For a `skin`, which brings its own colours. */
-export const painted = (): MeshLambertMaterial =>
+/** For a `loftGeometry`, which brings its own colours. */
+export const vertexColorMaterial = (): MeshLambertMaterial =>
   new MeshLambertMaterial({
     vertexColors: true,
     flatShading: true,
@@ -27,7 +27,7 @@ export function place(object: Object3D, { x, z, heading }: Pose): void {
 }
 
 /** Frees what the GPU holds for an object and all below it. */
-export function release(object: Object3D): void {
+export function disposeMeshes(object: Object3D): void {
   object.traverse((part) => {
     if (!(part instanceof Mesh)) return;
     part.geometry.dispose();

@@ -10,7 +10,7 @@ export interface Bearing extends LatLon {
 }
 
 /** A train's whole track, measured in metres from its start. */
-export interface Line {
+export interface RunPath {
   readonly length: number;
   readonly pointAt: (metres: number) => Bearing;
 }
@@ -31,7 +31,7 @@ export interface SceneTrack {
   /** The pose of something `span` long whose ends stand on the track. */
   readonly poseAt: (metres: number, span?: number) => Pose;
   /** Whether it still serves a train that has come so far along the line. */
-  readonly holds: (metres: number) => boolean;
+  readonly covers: (metres: number) => boolean;
 }
 
 export const STEP = 8;
@@ -61,7 +61,7 @@ export function shifted(
  * the line's ends and past a place where the train reverses, so that the cars
  * never fold onto each other.
  */
-export function sceneTrackAround(line: Line, centre: number): SceneTrack {
+export function sceneTrackAround(line: RunPath, centre: number): SceneTrack {
   const origin = line.pointAt(centre);
   const narrowing = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const exactAt = (metres: number): Pose => {
@@ -129,7 +129,7 @@ export function sceneTrackAround(line: Line, centre: number): SceneTrack {
     start: first + 2 * STEP,
     end: first + (points.length - 3) * STEP,
     poseAt,
-    holds(metres) {
+    covers(metres) {
       if (Math.abs(metres - centre) > RENEW_AFTER) return false;
       const drawn = poseAt(metres);
       const exact = exactAt(metres);

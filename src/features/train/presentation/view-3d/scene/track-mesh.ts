@@ -1,7 +1,7 @@
 import { BoxGeometry, Color, InstancedMesh, Mesh, Object3D } from 'three';
 
-import { loftGeometry, type Point } from './loft-geometry';
-import { matte, painted, place } from './meshes';
+import { loftGeometry, type Vertex } from './loft-geometry';
+import { matteMaterial, place, vertexColorMaterial } from './meshes';
 import type { ScenePalette } from './palette';
 import { type Pose, type SceneTrack, shifted, STEP } from './scene-track';
 
@@ -42,34 +42,38 @@ const PLATFORM_PROFILE: Profile = [
 ];
 
 /** The multiples of `pitch` from `start` to `end`. */
-export function marks(start: number, end: number, pitch: number): number[] {
+export function multiplesBetween(
+  start: number,
+  end: number,
+  pitch: number
+): number[] {
   const first = Math.ceil(start / pitch);
   const length = Math.floor(end / pitch) - first + 1;
   return Array.from({ length }, (_, index) => (first + index) * pitch);
 }
 
-function ringAt(pose: Pose, profile: Profile, rise = 1): Point[] {
+function ringAt(pose: Pose, profile: Profile, rise = 1): Vertex[] {
   return profile.map(([right, y]) => {
     const { x, z } = shifted(pose, 0, right);
     return [x, y * rise, z];
   });
 }
 
-function sweep(
-  rings: Point[][],
+function profileMesh(
+  rings: Vertex[][],
   profile: Profile,
   palette: ScenePalette
 ): Mesh {
   const colors = profile.map(([, , name]) => new Color(palette[name]));
   return new Mesh(
     loftGeometry(rings, (_, point) => colors[point]!),
-    painted()
+    vertexColorMaterial()
   );
 }
 
-function sleepers(stretch: SceneTrack, palette: ScenePalette): Mesh {
-  const middle = (stretch.start + stretch.end) / 2;
-  const places = marks(
+function sleepers(sceneTrack: SceneTrack, palette: ScenePalette): Mesh {
+  const middle = (sceneTrack.start + sceneTrack.end) / 2;
+  const places = multiplesBetween(
     middle - SLEEPER.reach,
     middle + SLEEPER.reach,
     SLEEPER.pitch
@@ -79,10 +83,14 @@ function sleepers(stretch: SceneTrack, palette: ScenePalette): Mesh {
     BED_TOP + 0.04,
     0
   );
-  const mesh = new InstancedMesh(shape, matte(palette.sleeper), places.length);
+  const mesh = new InstancedMesh(
+    shape,
+    matteMaterial(palette.sleeper),
+    places.length
+  );
   const one = new Object3D();
   places.forEach((metres, index) => {
-    place(one, stretch.poseAt(metres));
+    place(one, sceneTrack.poseAt(metres));
     one.updateMatrix();
     mesh.setMatrixAt(index, one.matrix);
   });
@@ -91,12 +99,12 @@ function sleepers(stretch: SceneTrack, palette: ScenePalette): Mesh {
 
 /** Ballast, sleepers and rails, and a platform at each of the `stops` in reach. */
 export function buildTrackMesh(
-  stretch: SceneTrack,
+  sceneTrack: SceneTrack,
   stops: readonly number[],
   palette: ScenePalette
 ): Mesh[] {
-  const { start, end, poseAt } = stretch;
-  const track = marks(start, end, STEP).map((metres) =>
+  const { start, end, poseAt } = sceneTrack;
+  const track = multiplesBetween(start, end, STEP).map((metres) =>
     ringAt(poseAt(metres), TRACK_PROFILE)
   );
   const platforms = stops
@@ -105,7 +113,7 @@ export function buildTrackMesh(
     )
     .map((stop) =>
       // The first and last cross-sections lie flat, which makes the ramps.
-      marks(stop - PLATFORM.behind, stop + PLATFORM.ahead, STEP).map(
+      multiplesBetween(stop - PLATFORM.behind, stop + PLATFORM.ahead, STEP).map(
         (metres, i, all) =>
           ringAt(
             poseAt(metres),
@@ -115,8 +123,8 @@ export function buildTrackMesh(
       )
     );
   return [
-    sweep(track, TRACK_PROFILE, palette),
-    sleepers(stretch, palette),
-    ...platforms.map((rings) => sweep(rings, PLATFORM_PROFILE, palette)),
+    profileMesh(track, TRACK_PROFILE, palette),
+    sleepers(sceneTrack, palette),
+    ...platforms.map((rings) => profileMesh(rings, PLATFORM_PROFILE, palette)),
   ];
 }

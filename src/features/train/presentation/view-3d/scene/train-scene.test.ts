@@ -4,11 +4,11 @@ import { InstancedMesh, Mesh, Vector3 } from 'three';
 import { CAR_PITCH } from './cars';
 import { dragged, FIRST_ORBIT, zoomed } from './orbit';
 import { SCENE_PALETTES } from './palette';
-import { type Line, sceneTrackAround } from './scene-track';
+import { type RunPath, sceneTrackAround } from './scene-track';
 import { createTrainScene } from './train-scene';
 
 /** A line at 60° north, from metres east and north and a heading. */
-function lineOf(length: number, at: (metres: number) => number[]): Line {
+function lineOf(length: number, at: (metres: number) => number[]): RunPath {
   return {
     length,
     pointAt(metres) {
@@ -40,7 +40,7 @@ const outAndBack = lineOf(2000, (metres) =>
   metres < 1000 ? [metres, 0, 90] : [2000 - metres, 0, 270]
 );
 
-function dioramaAt(line: Line, metres: number) {
+function sceneAt(line: RunPath, metres: number) {
   const trainScene = createTrainScene({
     line,
     stops: [0, line.length],
@@ -63,7 +63,7 @@ function expectCoupled({ cars }) {
 test.each([10, 90, 200, 315])(
   'check 11: the model stands at the position, heading %d°',
   (heading) => {
-    const trainScene = dioramaAt(straight(heading), 1234);
+    const trainScene = sceneAt(straight(heading), 1234);
     const [front, second] = trainScene.cars;
     expect(front.position.length()).toBeLessThan(0.05);
     expect(trainScene.heading()).toBeCloseTo(heading, 1);
@@ -76,7 +76,7 @@ test.each([10, 90, 200, 315])(
 );
 
 test('each car follows the curve', () => {
-  const trainScene = dioramaAt(rightTurn, (RADIUS * Math.PI) / 2);
+  const trainScene = sceneAt(rightTurn, (RADIUS * Math.PI) / 2);
   const centre = new Vector3(0, 0, RADIUS);
   trainScene.cars.forEach((car, index) => {
     expect(car.position.distanceTo(centre)).toBeCloseTo(RADIUS, 0);
@@ -93,22 +93,22 @@ test.each([
   ['leaving a reversal', 1030, 270],
   ['at the end', 2000, 270],
 ])('the cars stay in a row %s', (_, metres, heading) => {
-  const trainScene = dioramaAt(outAndBack, Math.max(0, metres - 50));
+  const trainScene = sceneAt(outAndBack, Math.max(0, metres - 50));
   trainScene.arrange(metres, FIRST_ORBIT, 1);
   expectCoupled(trainScene);
   expect(trainScene.heading()).toBeCloseTo(heading, 1);
 });
 
-test('a stretch is renewed well before its end comes into sight', () => {
-  const stretch = sceneTrackAround(straight(0), 1000);
-  expect(stretch.holds(1190)).toBe(true);
-  expect(stretch.holds(1210)).toBe(false);
-  expect(stretch.poseAt(1100).z).toBeCloseTo(-100);
-  expect(stretch.end).toBeGreaterThan(1700);
+test('the drawn track is renewed well before its end comes into sight', () => {
+  const sceneTrack = sceneTrackAround(straight(0), 1000);
+  expect(sceneTrack.covers(1190)).toBe(true);
+  expect(sceneTrack.covers(1210)).toBe(false);
+  expect(sceneTrack.poseAt(1100).z).toBeCloseTo(-100);
+  expect(sceneTrack.end).toBeGreaterThan(1700);
 });
 
 test('a long ride frees the scenery that it leaves behind', () => {
-  const trainScene = dioramaAt(straight(90), 1000);
+  const trainScene = sceneAt(straight(90), 1000);
   const count = trainScene.scene.children.length;
   const freed = jest.fn();
   let instanced = 0;
@@ -125,7 +125,7 @@ test('a long ride frees the scenery that it leaves behind', () => {
 });
 
 test('a line of no length still gives finite shapes', () => {
-  const trainScene = dioramaAt(
+  const trainScene = sceneAt(
     lineOf(0, () => [0, 0, 0]),
     0
   );
@@ -139,7 +139,7 @@ test('a line of no length still gives finite shapes', () => {
 });
 
 test('the camera stays above the ground and outside the train', () => {
-  const trainScene = dioramaAt(straight(0), 1000);
+  const trainScene = sceneAt(straight(0), 1000);
   const orbit = zoomed(dragged(FIRST_ORBIT, 100, -1e4), 1e4);
   trainScene.arrange(1000, orbit, 1);
   expect(trainScene.camera.position.y).toBeGreaterThan(2);

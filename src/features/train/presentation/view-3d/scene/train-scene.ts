@@ -2,12 +2,12 @@ import { RADIANS_PER_DEGREE } from '@train-timetable-map/timetable';
 import { Fog, Group, PerspectiveCamera, Scene } from 'three';
 
 import { BOGIE_SPAN, buildCars, CAR_PITCH } from './cars';
-import { buildBackdrop, buildTrees, HAZE, SKY_RADIUS } from './landscape';
-import { place, release } from './meshes';
+import { buildBackdrop, buildTrees, FOG, SKY_RADIUS } from './landscape';
+import { disposeMeshes, place } from './meshes';
 import type { Orbit } from './orbit';
 import type { ScenePalette } from './palette';
 import {
-  type Line,
+  type RunPath,
   type SceneTrack,
   sceneTrackAround,
   shifted,
@@ -15,7 +15,7 @@ import {
 import { buildTrackMesh } from './track-mesh';
 
 export interface TrainSceneOptions {
-  readonly line: Line;
+  readonly line: RunPath;
   /** Metres along the line to each stop. */
   readonly stops: readonly number[];
   readonly livery: string;
@@ -27,7 +27,7 @@ export interface TrainScene {
   readonly camera: PerspectiveCamera;
   /** Front car first. */
   readonly cars: readonly Group[];
-  /** Puts the front car's middle so far along the line, and aims the camera. */
+  /** Puts the front car's middle so far along the line, and places the camera. */
   readonly arrange: (metres: number, orbit: Orbit, aspect: number) => void;
   /** Where the front car points, in degrees clockwise from north. */
   readonly heading: () => number;
@@ -47,36 +47,36 @@ export function createTrainScene({
 }: TrainSceneOptions): TrainScene {
   const cars = buildCars(livery, palette);
   const scene = new Scene().add(buildBackdrop(palette), ...cars);
-  scene.fog = new Fog(palette.horizon, HAZE.near, HAZE.far);
+  scene.fog = new Fog(palette.horizon, FOG.near, FOG.far);
   const camera = new PerspectiveCamera(undefined, undefined, 2, 2 * SKY_RADIUS);
-  let laid: { stretch: SceneTrack; scenery: Group } | undefined;
-  let outworn: Group | undefined;
+  let current: { sceneTrack: SceneTrack; scenery: Group } | undefined;
+  let previousScenery: Group | undefined;
 
-  function stretchFor(metres: number): SceneTrack {
+  function sceneTrackFor(metres: number): SceneTrack {
     // A frame late, so that its shaders stay in use and are not compiled anew.
-    if (outworn) release(outworn);
-    outworn = undefined;
-    if (laid?.stretch.holds(metres)) return laid.stretch;
-    outworn = laid?.scenery.removeFromParent();
-    const stretch = sceneTrackAround(line, metres);
+    if (previousScenery) disposeMeshes(previousScenery);
+    previousScenery = undefined;
+    if (current?.sceneTrack.covers(metres)) return current.sceneTrack;
+    previousScenery = current?.scenery.removeFromParent();
+    const sceneTrack = sceneTrackAround(line, metres);
     const scenery = new Group().add(
-      ...buildTrackMesh(stretch, stops, palette),
-      ...buildTrees(stretch, palette)
+      ...buildTrackMesh(sceneTrack, stops, palette),
+      ...buildTrees(sceneTrack, palette)
     );
     scene.add(scenery);
-    laid = { stretch, scenery };
-    return stretch;
+    current = { sceneTrack, scenery };
+    return sceneTrack;
   }
 
-  function cameraTarget(
-    stretch: SceneTrack,
+  function placeCamera(
+    sceneTrack: SceneTrack,
     metres: number,
     orbit: Orbit,
     aspect: number
   ): void {
-    const focus = stretch.poseAt(metres - FOCUS.behind);
+    const focus = sceneTrack.poseAt(metres - FOCUS.behind);
     // The whole train's direction, which turns more calmly than one car's.
-    const { heading } = stretch.poseAt(metres, cars.length * CAR_PITCH);
+    const { heading } = sceneTrack.poseAt(metres, cars.length * CAR_PITCH);
     const eye = shifted(
       { ...focus, heading: heading + orbit.around },
       orbit.metres * Math.cos(orbit.above)
@@ -99,16 +99,16 @@ export function createTrainScene({
     camera,
     cars,
     arrange(metres, orbit, aspect) {
-      const stretch = stretchFor(metres);
+      const sceneTrack = sceneTrackFor(metres);
       cars.forEach((car, index) =>
-        place(car, stretch.poseAt(metres - index * CAR_PITCH, BOGIE_SPAN))
+        place(car, sceneTrack.poseAt(metres - index * CAR_PITCH, BOGIE_SPAN))
       );
-      cameraTarget(stretch, metres, orbit, aspect);
+      placeCamera(sceneTrack, metres, orbit, aspect);
     },
     heading: () => (360 - cars[0]!.rotation.y / RADIANS_PER_DEGREE) % 360,
     dispose() {
-      release(scene);
-      if (outworn) release(outworn);
+      disposeMeshes(scene);
+      if (previousScenery) disposeMeshes(previousScenery);
     },
   };
 }

@@ -15,8 +15,8 @@ import { MiniMap } from '../mini-map';
 
 const REFRESH_SEC = 15;
 
-/** The 2D map that stands in when 3D cannot be drawn. */
-export function FlatView({
+/** The 2D map shown when 3D cannot be drawn. */
+export function FallbackMap({
   trainRun,
 }: {
   readonly trainRun: TrainRun;

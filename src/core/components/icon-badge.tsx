@@ -7,7 +7,7 @@ import type { IconName } from './icon-paths';
 
 interface Props {
   readonly icon: IconName;
-  /** A pale disc with the tone's ink. */
+  /** A pale disc with an icon in that tone. */
   readonly tone?: Tone;
   /** A solid "#RRGGBB" disc, such as a route's, in place of the tone. */
   readonly color?: string;
@@ -16,8 +16,8 @@ interface Props {
   readonly tiny?: boolean;
 }
 
-/** The coloured disc that leads a row. */
-export function Glyph({
+/** An icon on a coloured disc, as at the start of a row. */
+export function IconBadge({
   icon,
   tone = 'primary',
   color,
@@ -26,14 +26,14 @@ export function Glyph({
 }: Props): ReactNode {
   const colors = useColors();
   const step = tiny ? 'Tiny' : small ? 'Small' : '';
-  const width = size[`glyph${step}`];
-  const backgroundColor = color ?? colors.wash[tone];
+  const width = size[`badge${step}`];
+  const backgroundColor = color ?? colors.tint[tone];
   return (
     <View style={[styles.disc, { width, height: width, backgroundColor }]}>
       <Icon
         name={icon}
         size={size[`icon${step}`]}
-        color={color ? textColorOn(color, 'icon') : colors.ink[tone]}
+        color={color ? textColorOn(color, 'icon') : colors.foreground[tone]}
       />
     </View>
   );

@@ -23,7 +23,7 @@ import { dragged, FIRST_ORBIT, zoomed } from './scene/orbit';
 import { SCENE_PALETTES } from './scene/palette';
 
 /** The entry of the 3D code, which is loaded only when it is opened. */
-export default function SpatialView({
+export default function SceneView({
   trainRun,
 }: {
   readonly trainRun: TrainRun;
@@ -36,7 +36,7 @@ export default function SpatialView({
   const [heading, setHeading] = useState<CompassPoint>();
   usePageTitle(t('three.title'));
 
-  const plan = useMemo(
+  const options = useMemo(
     () => ({
       line: {
         length: trainRun.length,
@@ -86,7 +86,7 @@ export default function SpatialView({
         >
           <GlCanvas isRunning={useIsActive()} onZoom={zoom}>
             <SceneCanvas
-              plan={plan}
+              options={options}
               orbit={orbit}
               readMetres={readMetres}
               onHeading={setHeading}

@@ -1,7 +1,7 @@
 import type { Train } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
-import { Glyph } from '@/core/components';
+import { IconBadge } from '@/core/components';
 
 import { routeColor } from '../domain';
 
@@ -11,6 +11,6 @@ interface Props {
   readonly tiny?: boolean;
 }
 
-export function TrainGlyph({ train, ...size }: Props): ReactNode {
-  return <Glyph icon="train" color={routeColor(train)} {...size} />;
+export function TrainBadge({ train, ...size }: Props): ReactNode {
+  return <IconBadge icon="train" color={routeColor(train)} {...size} />;
 }

@@ -9,7 +9,7 @@ import {
 import type { Locale } from '@/core/i18n/locale';
 
 import type { FollowedTrain } from './followed-train';
-import type { Notice } from './notifier';
+import type { LocalNotification } from './notifier';
 
 const REMINDER_LEAD = 15 * MINUTE;
 const ALERT_DELAY = 5 * MINUTE;
@@ -17,7 +17,11 @@ const ALERT_DELAY = 5 * MINUTE;
 export const reminderTime = ({ departs }: { departs: number }): number =>
   departs - REMINDER_LEAD;
 
-function notice(follow: FollowedTrain, kind: string, body: string): Notice {
+function notification(
+  follow: FollowedTrain,
+  kind: string,
+  body: string
+): LocalNotification {
   const { marketCode, trainId, serviceDate } = follow;
   return {
     id: `${kind}:${follow.id}`,
@@ -28,13 +32,13 @@ function notice(follow: FollowedTrain, kind: string, body: string): Notice {
 }
 
 /** Gives the time, not "in 15 minutes", since Android may deliver it late. */
-export function reminderOf(
+export function formatReminder(
   follow: FollowedTrain,
   { t, format }: Locale
-): Notice {
+): LocalNotification {
   const { origin, destination, departsWall } = follow.outline;
   const time = format.time(departsWall);
-  return notice(
+  return notification(
     follow,
     'reminder',
     t('follow.reminder', { origin, destination, time })
@@ -43,7 +47,7 @@ export function reminderOf(
 
 export interface Alert {
   readonly kind: FollowedTrain['alerted'][number];
-  readonly word: (locale: Locale) => Notice;
+  readonly toNotification: (locale: Locale) => LocalNotification;
 }
 
 /** What live data has to say about the stop that the train comes to next. */
@@ -58,10 +62,14 @@ export function alertOf(
     if (at.now >= follow.outline.arrives) return null;
     return {
       kind: 'cancelled',
-      word: ({ t, format }) => {
+      toNotification: ({ t, format }) => {
         const { origin, departsWall } = follow.outline;
         const time = format.time(departsWall);
-        return notice(follow, 'alert', t('follow.cancelled', { origin, time }));
+        return notification(
+          follow,
+          'alert',
+          t('follow.cancelled', { origin, time })
+        );
       },
     };
   }
@@ -77,8 +85,8 @@ export function alertOf(
   if (planned === null || delay === null || delay < ALERT_DELAY) return null;
   return {
     kind: 'delay',
-    word: ({ t, format }) =>
-      notice(
+    toNotification: ({ t, format }) =>
+      notification(
         follow,
         'alert',
         t('follow.delayed', {

@@ -6,7 +6,11 @@ import { useColors } from '../../theme';
 const INERT = { pointerEvents: 'none' } as const;
 
 /** Only shows the state: the row around it takes the tap. */
-export function SwitchFace({ isOn }: { readonly isOn: boolean }): ReactNode {
+export function SwitchIndicator({
+  isOn,
+}: {
+  readonly isOn: boolean;
+}): ReactNode {
   return (
     <View aria-hidden style={INERT}>
       <Switch value={isOn} trackColor={{ true: useColors().primary }} />

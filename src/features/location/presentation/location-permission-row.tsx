@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Glyph, Row } from '@/core/components';
+import { IconBadge, Row } from '@/core/components';
 import { useT } from '@/core/i18n';
 
 import { useLocationAccess, useLocationStore } from './use-location';
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** The only place that asks for the permission. */
-export function UseLocationRow({ onGranted }: Props): ReactNode {
+export function LocationPermissionRow({ onGranted }: Props): ReactNode {
   const t = useT();
   const { ask, openSettings } = useLocationStore();
   const access = useLocationAccess() ?? 'askable';
@@ -28,7 +28,7 @@ export function UseLocationRow({ onGranted }: Props): ReactNode {
   }[access];
   return (
     <Row
-      leading={<Glyph icon="locate" tone="accent" />}
+      leading={<IconBadge icon="locate" tone="accent" />}
       title={t('map.location.use')}
       subtitle={hint}
       onPress={onPress ?? undefined}
