@@ -8,7 +8,7 @@ import { COLORS } from '@/core/theme/colors';
 
 import { launchOptions } from '../e2e/support/chromium';
 
-const { primary, ink, card } = COLORS.light;
+const { primary, foreground, card } = COLORS.light;
 
 const train = (color: string, scale: number): string =>
   `<path d="${ICON_PATHS.train}" transform="translate(50 50) scale(${scale}) translate(-12 -12)"
@@ -21,7 +21,7 @@ const scene = `
     <path d="M50 50 76 24Q84 16 96 16H130" stroke-dasharray="0 8.5"/>
   </g>
   <circle cx="50" cy="50" r="29" fill="${card}"/>
-  ${train(ink.primary, 1.65)}`;
+  ${train(foreground.primary, 1.65)}`;
 
 const ground = `<rect x="-25" y="-25" width="150" height="150" fill="${primary}"/>`;
 
