@@ -47,7 +47,12 @@ export {
 export { MARKETS } from './markets/markets';
 export { loadImporter } from './load-importer';
 export { formatGtfsTime } from './time/gtfs-time';
-export { type Board, type BoardQuery, buildBoard } from './queries/board';
+export {
+  type Board,
+  boardByRun,
+  type BoardQuery,
+  buildBoard,
+} from './queries/board';
 export type { BoardRow } from './queries/board-row';
 export { compareNumbers, type RunCall } from './queries/coupling';
 export {
@@ -59,9 +64,25 @@ export {
 } from './queries/coverage';
 export { legsOf, linkedRuns } from './queries/links';
 export { type OnwardStop, onwardStops } from './queries/onward-stops';
-export { gatherDots, type Position, positionsAt } from './queries/positions';
+export {
+  type Dot,
+  dotKey,
+  dotsAt,
+  dotsSharingNumber,
+  dotWith,
+  firstDepartureClock,
+  gatherDots,
+} from './queries/dots';
+export { nextStation, type Position, positionsAt } from './queries/positions';
+export { relatedRuns } from './queries/related-runs';
+export {
+  adjacentRun,
+  leavingDay,
+  runningDays,
+  substituteRun,
+} from './queries/running-days';
 export { type Progress, progressOf } from './queries/progress';
-export { rulerOf, type Shape, shapesOf } from './queries/shape';
+export { networkOf, rulerOf, type Shape, shapesOf } from './queries/shape';
 export {
   type BoardKind,
   callsAt,
@@ -96,7 +117,9 @@ export {
 export { readLiveData } from './realtime/read-live-data';
 export { decodeTripUpdates } from './realtime/trip-updates';
 export {
+  callOfLeg,
   changeOf,
+  isWithdrawn,
   type Connection,
   type ConnectionLeg,
   SHORTEST_CHANGE,

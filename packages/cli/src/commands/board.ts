@@ -1,11 +1,9 @@
 import {
-  callsAt,
+  boardByRun,
   formatDay,
   HOUR,
   incompleteEdgeIn,
   MINUTE,
-  trainOf,
-  trainRunOf,
   zoneLabel,
 } from '@train-timetable-map/timetable';
 
@@ -36,10 +34,9 @@ export async function board(options: BoardOptions): Promise<void> {
   const station = requireStation(snapshot.timetable, options.station);
   const kind = options.arrivals ? 'arrivals' : 'departures';
   const until = now + options.hours * HOUR;
-  const rows = callsAt(snapshot, { station, kind, from: now, until }).map(
-    ({ run, time, platform, delaySec, withdrawn, estimated }) => {
-      const { id, number, fullName } = trainOf(snapshot.timetable, run.trip);
-      const { stops } = trainRunOf(snapshot, run);
+  const rows = boardByRun(snapshot, { station, kind, from: now, until }).map(
+    ({ run, time, platform, delaySec, withdrawn, estimated, ...row }) => {
+      const { id, number, fullName } = row.sections[0]!.train;
       return {
         trainId: id,
         number,
@@ -52,8 +49,8 @@ export async function board(options: BoardOptions): Promise<void> {
         cancelled: withdrawn !== null,
         skipped: withdrawn === 'skipped',
         approximate: estimated,
-        origin: stops[0]?.station.name ?? null,
-        destination: stops.at(-1)?.station.name ?? null,
+        origin: row.origin.name,
+        destination: row.destination.name,
       };
     }
   );

@@ -2,8 +2,8 @@ import {
   formatDay,
   gatherDots,
   incompleteEdgeIn,
+  nextStation,
   positionsAt,
-  stationAt,
   trainOf,
 } from '@train-timetable-map/timetable';
 
@@ -17,9 +17,10 @@ export async function positions(options: QueryOptions): Promise<void> {
   const { timetable } = snapshot;
   const dots = gatherDots(snapshot, positionsAt(snapshot, now));
   const runs = dots.flatMap((sections, index) =>
-    sections.map(({ run, call, isStanding, ...place }) => {
+    sections.map((position) => {
+      const { run, call, isStanding, ...place } = position;
       const { id, number, fullName } = trainOf(timetable, run.trip);
-      const next = stationAt(timetable, run.trip, call + (isStanding ? 0 : 1));
+      const next = nextStation(timetable, position);
       return {
         trainId: id,
         number,

@@ -59,9 +59,9 @@ export async function nameTrains(
     });
     for (const [id, members] of groups) {
       if (pacer.isDue()) await pacer.rest();
-      const isVague =
+      const needsMoreParts =
         !trips[members[0]!]!.number && depth + 1 < PARTS_WITHOUT_NUMBER;
-      if (isVague || shareADay(trips, members)) {
+      if (needsMoreParts || shareADay(trips, members)) {
         open.push({ id, depth: depth + 1, members });
       } else for (const trip of members) named.add(id, trip);
     }

@@ -1,9 +1,12 @@
 import { DAY, HOUR } from '../common/clock';
+import type { Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
 import { type BoardRow, boardRow } from './board-row';
+import { oppositeEnd } from './onward-stops';
 import {
   type BoardKind,
+  type CallQuery,
   callsAt,
   gatherRows,
   type StationCall,
@@ -26,7 +29,7 @@ export interface Board {
 }
 
 /** No run lasts longer, so no call lies further outside the calendar. */
-const OVERHANG = 7 * DAY;
+const LONGEST_RUN = 7 * DAY;
 
 const expectedOf = ([call]: readonly StationCall[]): number =>
   call!.time + (call!.delaySec ?? 0);
@@ -43,7 +46,7 @@ function nearestRows(
 ): StationCall[][] {
   const { startsAt, endsAt } = snapshot.timetable;
   const room =
-    direction > 0 ? endsAt + OVERHANG - at : at - startsAt + OVERHANG;
+    direction > 0 ? endsAt + LONGEST_RUN - at : at - startsAt + LONGEST_RUN;
   // Mostly enough at the first try, as each try scans all of the station's trips.
   let span = Math.max(HOUR, (2 * count * DAY) / Math.max(station.traffic, 1));
   for (; ; span *= 4) {
@@ -72,4 +75,23 @@ export function buildBoard(snapshot: Snapshot, query: BoardQuery): Board {
       : at > snapshot.timetable.startsAt,
     hasLater: upcoming.length > after,
   };
+}
+
+interface RunRow extends BoardRow {
+  readonly run: Run;
+  readonly origin: Station;
+  readonly destination: Station;
+}
+
+/** The rows of a span of time as planned, with one for each coupled section. */
+export function boardByRun(snapshot: Snapshot, query: CallQuery): RunRow[] {
+  const { station, kind } = query;
+  return callsAt(snapshot, query).map((call) => {
+    const row = boardRow(snapshot, station, kind, [call]);
+    const { end } = row.sections[0]!;
+    const other = oppositeEnd(snapshot, call, kind) ?? station;
+    const [origin, destination] =
+      kind === 'departures' ? [other, end] : [end, other];
+    return { ...row, run: call.run, origin, destination };
+  });
 }

@@ -81,17 +81,17 @@ export function gather<T>(
   const byKey = new Map<number, T[][]>();
   for (const item of items) {
     const key = keyOf(item);
-    const rivals = byKey.get(key);
-    const home = rivals?.find((group) =>
+    const candidates = byKey.get(key);
+    const match = candidates?.find((group) =>
       group.some((member) => belongTogether(member, item))
     );
-    if (home) {
-      home.push(item);
+    if (match) {
+      match.push(item);
       continue;
     }
     const group = [item];
     groups.push(group);
-    if (rivals) rivals.push(group);
+    if (candidates) candidates.push(group);
     else byKey.set(key, [group]);
   }
   return groups;

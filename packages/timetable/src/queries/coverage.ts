@@ -1,4 +1,5 @@
 import { DAY } from '../common/clock';
+import { memoize } from '../common/memoize';
 import { HEADER } from '../format/format';
 import type { Station, Timetable } from '../format/timetable';
 import type { Day } from '../time/days';
@@ -20,13 +21,7 @@ export interface IncompleteEdge {
   readonly at: number;
 }
 
-const thinDays = new WeakMap<Timetable, readonly [number, number]>();
-
-function thinDaysOf(timetable: Timetable): readonly [number, number] {
-  const counts = thinDays.get(timetable) ?? countIncompleteDays(timetable);
-  thinDays.set(timetable, counts);
-  return counts;
-}
+const incompleteDaysOf = memoize(countIncompleteDays);
 
 /** The latest time of any call at the station, from its service day's start. */
 function latestCallAt({ columns }: Timetable, { index }: Station): number {
@@ -54,7 +49,7 @@ export function incompleteStart(
   station?: Station
 ): IncompleteEdge {
   const { firstDay, firstFullDay, startsAt } = timetable;
-  const day = firstFullDay + thinDaysOf(timetable)[0];
+  const day = firstFullDay + incompleteDaysOf(timetable)[0];
   const hasEarlierRuns = firstDay < day && day === firstFullDay;
   if (hasEarlierRuns) return { side: 'start', day, at: startsAt };
   const latest = station
@@ -66,9 +61,9 @@ export function incompleteStart(
 
 /** Goes on past the last day, where only the runs still under way are known. */
 export function incompleteEnd(timetable: Timetable): IncompleteEdge {
-  const thin = thinDaysOf(timetable)[1];
-  const day = timetable.lastDay - thin;
-  const at = thin > 0 ? timetable.dayStart(0, day + 1) : timetable.endsAt;
+  const count = incompleteDaysOf(timetable)[1];
+  const day = timetable.lastDay - count;
+  const at = count > 0 ? timetable.dayStart(0, day + 1) : timetable.endsAt;
   return { side: 'end', day, at };
 }
 

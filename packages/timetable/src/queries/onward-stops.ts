@@ -2,6 +2,7 @@ import { callCountOf, firstCallOf, isSameRun, type Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
+import { legsOf } from './links';
 import type { BoardKind, StationCall } from './station-calls';
 
 export interface OnwardStop {
@@ -69,4 +70,15 @@ export function onwardStops(
   const step = kind === 'departures' ? 1 : -1;
   const made = walk(snapshot, legs, call, step, call.withdrawn !== null);
   return made.end ? made : walk(snapshot, legs, call, step, true);
+}
+
+/** Where a departure has come from, or where an arrival goes on to. */
+export function oppositeEnd(
+  snapshot: Snapshot,
+  call: StationCall,
+  kind: BoardKind
+): Station | undefined {
+  const legs = legsOf(snapshot.timetable, call.run);
+  const step = kind === 'departures' ? -1 : 1;
+  return walk(snapshot, legs, call, step, call.withdrawn !== null).end;
 }

@@ -1,7 +1,8 @@
 import { atKm, importFixture } from '../../../../test/feed-builder';
 import { epochOf } from '../../../../test/live-builder';
 import { planned, trainsAt } from '../../../../test/queries';
-import { gatherDots, positionsAt } from './positions';
+import { gatherDots } from './dots';
+import { positionsAt } from './positions';
 import { progressOf } from './progress';
 import { rulerOf } from './shape';
 import { trainRunOf } from './train-run';

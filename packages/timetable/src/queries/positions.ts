@@ -1,10 +1,10 @@
 import { HOUR, MINUTE } from '../common/clock';
 import { memoize } from '../common/memoize';
-import { endOf, plannedAt, type Run } from '../format/run';
-import type { Timetable } from '../format/timetable';
+import { endOf, plannedAt, type Run, stationAt } from '../format/run';
+import type { Station, Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import { isApproximate, pointOnHop, type TrackPoint } from '../track/track';
-import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
+import { compareNumbers, type RunCall } from './coupling';
 import { adjoiningLeg } from './links';
 
 export interface Position extends TrackPoint, RunCall {
@@ -154,25 +154,8 @@ export function positionsAt(
   return positions;
 }
 
-/** Gathers the positions into dots: coupled sections share one. */
-export function gatherDots(
-  snapshot: Snapshot,
-  positions: readonly Position[]
-): Position[][] {
-  const { timetable } = snapshot;
-  const { callStation, patternCalls, tripPattern } = timetable.columns;
-  const lateness = ({ run, call }: Position): number =>
-    updateOf(snapshot, run.trip, run.day)?.delays[call * 2 + 1] || 0;
-  return gather(
-    positions,
-    ({ run, call, isStanding }) =>
-      callStation[patternCalls[tripPattern[run.trip]!]! + call]! +
-      (isStanding
-        ? 0
-        : plannedAt(timetable, run, call * 2 + 1) * timetable.stationCount),
-    (a, b) =>
-      Math.abs(lateness(a) - lateness(b)) <= MINUTE &&
-      (areCoupled(timetable, a, b, 0) ||
-        (a.isStanding && areCoupled(timetable, a, b, -1)))
-  );
-}
+/** The station that it stands at, or else reaches or passes next. */
+export const nextStation = (
+  timetable: Timetable,
+  { run, call, isStanding }: Position
+): Station => stationAt(timetable, run.trip, call + (isStanding ? 0 : 1));

@@ -1,6 +1,11 @@
 import { callCountOf, firstCallOf } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import {
+  type NetworkLines,
+  networkLines,
+  type NetworkView,
+} from '../track/network';
+import {
   type HopRef,
   isApproximate,
   pointOnHop,
@@ -72,3 +77,9 @@ export function rulerOf(
     return pointOnHop(timetable.columns, ref, along);
   };
 }
+
+/** The track of all trains, as lines to draw. */
+export const networkOf = (
+  timetable: Timetable,
+  view: NetworkView
+): NetworkLines => networkLines(timetable.columns, view);

@@ -76,7 +76,7 @@ export function runsOnDay(
 const LARGEST_MOVE = 10 * MINUTE;
 
 /** Lower is more alike; Infinity is another train. */
-function unlikeness(timetable: Timetable, trip: number, id: string): number {
+function mismatch(timetable: Timetable, trip: number, id: string): number {
   const { origin, destination, minute } = splitTrainId(id);
   const { tripDuration, tripStart } = timetable.columns;
   const stops = Array.from(
@@ -123,7 +123,7 @@ export function findRun(
       timetable.seek(ids, `${prefix}\uffff`)
     ),
   ]) {
-    const score = unlikeness(timetable, run.trip, trainId);
+    const score = mismatch(timetable, run.trip, trainId);
     if (score < least) [best, least] = [run, score];
   }
   return best;

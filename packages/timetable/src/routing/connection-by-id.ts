@@ -46,7 +46,7 @@ export function findConnection(
   id: string
 ): Connection | undefined {
   const { timetable } = snapshot;
-  const stretches: RunSegment[] = [];
+  const segments: RunSegment[] = [];
   for (const name of readId(id)) {
     const [trainId, serviceDate, from, fromWas, to, toWas, staysAboard] = name;
     const run = findRun(timetable, { trainId, serviceDate });
@@ -54,9 +54,9 @@ export function findConnection(
     const fromCall = callAt(timetable, run.trip, from, fromWas);
     const toCall = callAt(timetable, run.trip, to, toWas);
     if (fromCall < 0 || toCall <= fromCall) return undefined;
-    stretches.push({ run, fromCall, toCall, staysAboard });
+    segments.push({ run, fromCall, toCall, staysAboard });
   }
-  return stretches[0]?.staysAboard === false
-    ? connectionOf(snapshot, stretches)
+  return segments[0]?.staysAboard === false
+    ? connectionOf(snapshot, segments)
     : undefined;
 }

@@ -7,7 +7,7 @@ import {
   type Train,
   trainOf,
 } from '../queries/trains';
-import { type Snapshot, updateOf } from '../realtime/live-data';
+import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
 
 export const SHORTEST_CHANGE = 10 * MINUTE;
 export const LONGEST_CHANGE = DAY;
@@ -17,7 +17,7 @@ export interface RunSegment {
   readonly run: Run;
   readonly fromCall: number;
   readonly toCall: number;
-  /** The stretch before it leads into it without a change. */
+  /** The segment before it leads into it without a change. */
   readonly staysAboard: boolean;
 }
 
@@ -49,9 +49,9 @@ export interface Change {
   readonly waitSec: number;
 }
 
-function legOf(snapshot: Snapshot, stretch: RunSegment): ConnectionLeg {
+function legOf(snapshot: Snapshot, segment: RunSegment): ConnectionLeg {
   const { timetable } = snapshot;
-  const { run, fromCall, toCall } = stretch;
+  const { run, fromCall, toCall } = segment;
   const update = updateOf(snapshot, run.trip, run.day);
   const start = timetable.startOf(run.trip, run.day);
   const plannedDep = plannedAt(timetable, run, fromCall * 2 + 1);
@@ -61,7 +61,7 @@ function legOf(snapshot: Snapshot, stretch: RunSegment): ConnectionLeg {
     run,
     fromCall,
     toCall,
-    staysAboard: stretch.staysAboard,
+    staysAboard: segment.staysAboard,
     trainId,
     serviceDate,
     train: trainOf(timetable, run.trip),
@@ -76,9 +76,9 @@ function legOf(snapshot: Snapshot, stretch: RunSegment): ConnectionLeg {
 
 export function connectionOf(
   snapshot: Snapshot,
-  stretches: readonly RunSegment[]
+  segments: readonly RunSegment[]
 ): Connection {
-  const legs = stretches.map((stretch) => legOf(snapshot, stretch));
+  const legs = segments.map((segment) => legOf(snapshot, segment));
   const { dep } = legs[0]!;
   const { arr } = legs.at(-1)!;
   return {
@@ -106,3 +106,29 @@ export function changeOf({ legs }: Connection): Change | undefined {
   const leg = legs[index];
   return leg && { station: leg.from, waitSec: leg.dep - legs[index - 1]!.arr };
 }
+
+/** One end of a leg, with its planned time. */
+export function callOfLeg(
+  snapshot: Snapshot,
+  leg: ConnectionLeg,
+  side: 'dep' | 'arr'
+): { station: Station; time: number; delaySec: number | null } {
+  const update = updateOf(snapshot, leg.run.trip, leg.run.day);
+  const [station, time, expected, slot] =
+    side === 'dep'
+      ? [leg.from, leg.plannedDep, leg.dep, leg.fromCall * 2 + 1]
+      : [leg.to, leg.plannedArr, leg.arr, leg.toCall * 2];
+  return { station, time, delaySec: expected - time || delayAt(update, slot) };
+}
+
+/** One of its runs is cancelled, or skips the stop for getting on or off. */
+export const isWithdrawn = (
+  snapshot: Snapshot,
+  { legs }: Connection
+): boolean =>
+  legs.some(({ run, fromCall, toCall }) => {
+    const update = updateOf(snapshot, run.trip, run.day);
+    return (
+      update?.cancelled || update?.skipped[fromCall] || update?.skipped[toCall]
+    );
+  });

@@ -33,33 +33,37 @@ export class EntryQueue {
   private readonly days: readonly [Day, Day];
   private day: Day;
   /** No run of `day` or a later date comes before this. */
-  private dawn: number;
+  private earliestOfDay: number;
 
   constructor(
     private readonly snapshot: Snapshot,
     private readonly entries: readonly number[],
-    private readonly way: SearchDirection,
+    private readonly direction: SearchDirection,
     private readonly window: Window
   ) {
     this.days = daysOf(snapshot, window);
     this.day = this.days[window.sign > 0 ? 0 : 1];
-    this.dawn = this.edgeOfDay(-1);
+    this.earliestOfDay = this.boundOfDay(-1);
   }
 
   /** The next run, unless it comes after `limit`. */
   take(limit: number): EnteredRun | undefined {
     let next = this.heap.peekValue() ?? Infinity;
-    while (this.dawn <= next && this.dawn <= limit && this.dawn < Infinity) {
-      if (this.edgeOfDay(1) >= this.window.from) this.readDay();
+    while (
+      this.earliestOfDay <= next &&
+      this.earliestOfDay <= limit &&
+      this.earliestOfDay < Infinity
+    ) {
+      if (this.boundOfDay(1) >= this.window.from) this.readDay();
       this.day += this.window.sign;
-      this.dawn = this.edgeOfDay(-1);
+      this.earliestOfDay = this.boundOfDay(-1);
       next = this.heap.peekValue() ?? Infinity;
     }
     return next <= limit ? this.heap.pop() : undefined;
   }
 
   /** The least (-1) or greatest (1) time that a run of `day` can have. */
-  private edgeOfDay(side: 1 | -1): number {
+  private boundOfDay(side: 1 | -1): number {
     const { day, days, snapshot, window } = this;
     if (day < days[0] || day > days[1]) return Infinity;
     const { timetable, live } = snapshot;
@@ -86,7 +90,7 @@ export class EntryQueue {
     for (let i = 0; i < entries.length; i++) {
       const pattern = callPattern[entries[i]!]!;
       const call = entries[i]! - patternCalls[pattern]!;
-      const slot = call * 2 + this.way.entrySlot;
+      const slot = call * 2 + this.direction.entrySlot;
       const end = patternTrips[pattern + 1]!;
       for (let trip = patternTrips[pattern]!; trip < end; trip++) {
         if (!(dayBits[tripDays[trip]! + byte]! & bit)) continue;

@@ -38,7 +38,7 @@ export function findConnections(
     far: (arriveBy ? from : to).index,
     window: { sign, from: start, until: start + SEARCH_DAYS * DAY },
     count,
-  }).map((stretches) => connectionOf(snapshot, stretches));
+  }).map((segments) => connectionOf(snapshot, segments));
   options.sort(arriveBy ? (a, b) => b.dep - a.dep || byRank(a, b) : byRank);
   return ok(options.slice(0, count).sort(byRank));
 }

@@ -2,7 +2,7 @@
  * The search, in a time of its own that runs backward for arrive-by. The near
  * station is the one whose time the traveller gave; at the far one, runs are
  * taken in order. A journey can be beaten only by one that ends no later, so
- * each is final once its end has been passed, and the sweep can stop early.
+ * each is final once its end has been passed, and the scan can stop early.
  */
 import type { Timetable } from '../format/timetable';
 import { compareNumbers } from '../queries/coupling';
@@ -16,7 +16,7 @@ import { backward, onward } from './search-direction';
 
 /** A ride from the near station to one where a change may be made. */
 interface Feeder {
-  readonly stage: EnteredRun;
+  readonly entered: EnteredRun;
   readonly call: number;
   readonly time: number;
   /** The feeder into the same station that began before this one. */
@@ -26,7 +26,7 @@ interface Feeder {
 /** A ride traced back from the far station, to the near one or to a feeder. */
 interface Journey {
   readonly start: number;
-  readonly stage: EnteredRun;
+  readonly entered: EnteredRun;
   readonly call: number;
   readonly feeder: Feeder | null;
   readonly wait: number;
@@ -45,9 +45,9 @@ function isBetter(timetable: Timetable, a: Journey, b: Journey): boolean {
   const order =
     a.start - b.start ||
     a.wait - b.wait ||
-    compareNumbers(timetable, b.stage, a.stage) ||
+    compareNumbers(timetable, b.entered, a.entered) ||
     (a.feeder && b.feeder
-      ? compareNumbers(timetable, b.feeder.stage, a.feeder.stage)
+      ? compareNumbers(timetable, b.feeder.entered, a.feeder.entered)
       : 0);
   return order > 0;
 }
@@ -59,27 +59,32 @@ export function findJourneys(
 ): RunSegment[][] {
   const { timetable, live } = snapshot;
   const { sign } = window;
-  const nearWay = (sign > 0 ? onward : backward)(timetable);
-  const farWay = (sign > 0 ? backward : onward)(timetable);
+  const nearDirection = (sign > 0 ? onward : backward)(timetable);
+  const farDirection = (sign > 0 ? backward : onward)(timetable);
   // A late run can lead into one with no known delay, and so back in time.
-  const disorder = live ? live.mostDelay - live.leastDelay : 0;
-  const rideSec = longestRide(timetable) + disorder;
+  const delaySpread = live ? live.mostDelay - live.leastDelay : 0;
+  const rideSec = longestRide(timetable) + delaySpread;
   const farWindow = {
     ...window,
     until: window.until + 2 * rideSec + LONGEST_CHANGE,
   };
 
   const days = daysOf(snapshot, farWindow);
-  const nearReach = reachableStations(timetable, near, nearWay, days);
-  const farReach = reachableStations(timetable, far, farWay, days);
+  const nearReach = reachableStations(timetable, near, nearDirection, days);
+  const farReach = reachableStations(timetable, far, farDirection, days);
   const targets = new Uint8Array(timetable.stationCount);
   for (let i = 0; i < targets.length; i++) {
     targets[i] = nearReach.stations[i]! & farReach.stations[i]!;
   }
   targets[near] = targets[far] = 0;
-  const nearEntries = entriesToward(timetable, nearReach, nearWay, targets);
+  const nearEntries = entriesToward(
+    timetable,
+    nearReach,
+    nearDirection,
+    targets
+  );
   targets[near] = 1;
-  const farEntries = entriesToward(timetable, farReach, farWay, targets);
+  const farEntries = entriesToward(timetable, farReach, farDirection, targets);
   targets[far] = 1;
   if (farEntries.length === 0) return [];
 
@@ -91,55 +96,55 @@ export function findJourneys(
   let direct = null as Journey | null;
   let changing = null as Journey | null;
 
-  const feed = createRunScanner(snapshot, {
-    way: nearWay,
+  const scanNear = createRunScanner(snapshot, {
+    direction: nearDirection,
     sign,
     targets,
-    visit(stage, call, station, time) {
-      if (time < stage.time) return true;
+    visit(entered, call, station, time) {
+      if (time < entered.time) return true;
       if (station !== near && station !== far) {
-        feeders[station] = { stage, call, time, earlier: feeders[station] };
+        feeders[station] = { entered, call, time, earlier: feeders[station] };
       }
-      return station !== far || disorder > 0;
+      return station !== far || delaySpread > 0;
     },
   });
 
-  const trace = createRunScanner(snapshot, {
-    way: farWay,
+  const scanFar = createRunScanner(snapshot, {
+    direction: farDirection,
     sign,
     targets,
-    visit(stage, call, station, time) {
-      if (time + disorder <= latestDirect) return false;
-      if (time > stage.time) return true;
+    visit(entered, call, station, time) {
+      if (time + delaySpread <= latestDirect) return false;
+      if (time > entered.time) return true;
       if (station === near) {
         if (time > latestDirect && time < window.until) {
-          const found = { start: time, stage, call, feeder: null, wait: 0 };
+          const found = { start: time, entered, call, feeder: null, wait: 0 };
           if (!direct || isBetter(timetable, found, direct)) direct = found;
         }
         return true;
       }
       for (let feeder = feeders[station]; feeder; feeder = feeder.earlier) {
-        const start = feeder.stage.time;
+        const start = feeder.entered.time;
         if (start <= latest || (changing && start < changing.start)) break;
         if (start + rideSec + LONGEST_CHANGE < time) break;
         const wait = time - feeder.time;
         if (wait < SHORTEST_CHANGE || wait > LONGEST_CHANGE) continue;
-        const found = { start, stage, call, feeder, wait };
+        const found = { start, entered, call, feeder, wait };
         if (!changing || isBetter(timetable, found, changing)) changing = found;
       }
       return true;
     },
   });
 
-  const starts = new EntryQueue(snapshot, nearEntries, nearWay, window);
-  const ends = new EntryQueue(snapshot, farEntries, farWay, farWindow);
+  const starts = new EntryQueue(snapshot, nearEntries, nearDirection, window);
+  const ends = new EntryQueue(snapshot, farEntries, farDirection, farWindow);
   const journeys: Journey[] = [];
   while (journeys.length < count) {
     let end = ends.take(Infinity);
     if (!end) break;
     const { time } = end;
-    for (let start; (start = starts.take(time));) feed(start);
-    for (; end; end = ends.take(time)) trace(end);
+    for (let start; (start = starts.take(time));) scanNear(start);
+    for (; end; end = ends.take(time)) scanFar(end);
     if (direct) {
       journeys.push(direct);
       latestDirect = direct.start;
@@ -152,10 +157,15 @@ export function findJourneys(
     direct = changing = null;
   }
 
-  return journeys.map(({ stage, call, feeder }) => {
-    const last = segmentsOf(timetable, farWay, stage, call);
+  return journeys.map(({ entered, call, feeder }) => {
+    const last = segmentsOf(timetable, farDirection, entered, call);
     if (!feeder) return last;
-    const first = segmentsOf(timetable, nearWay, feeder.stage, feeder.call);
+    const first = segmentsOf(
+      timetable,
+      nearDirection,
+      feeder.entered,
+      feeder.call
+    );
     return sign > 0 ? first.concat(last) : last.concat(first);
   });
 }

@@ -14,14 +14,14 @@ export interface EnteredRun extends Run {
 
 /** Hears of an exit; answers whether to ride on past it. */
 export type ExitVisitor = (
-  stage: EnteredRun,
+  entered: EnteredRun,
   call: number,
   station: number,
   time: number
 ) => boolean;
 
-interface RiderOptions {
-  readonly way: SearchDirection;
+interface ScanOptions {
+  readonly direction: SearchDirection;
   /** The search's time is this times the epoch. */
   readonly sign: 1 | -1;
   /** 1 for each station whose exits are wanted. */
@@ -35,30 +35,30 @@ interface RiderOptions {
  */
 export function createRunScanner(
   snapshot: Snapshot,
-  { way, sign, targets, visit }: RiderOptions
+  { direction, sign, targets, visit }: ScanOptions
 ): (entry: EnteredRun) => void {
   const { timetable, live } = snapshot;
   const { callFlags, callStation, patternCalls } = timetable.columns;
   const { times, tripPattern, tripTimes } = timetable.columns;
-  const { step, noExit, exitSlot, tripLinks, linkTrip, linkShift } = way;
+  const { step, noExit, exitSlot, tripLinks, linkTrip, linkShift } = direction;
 
-  function ride(stage: EnteredRun, ridden: number[] | null): void {
-    const { trip, day } = stage;
+  function ride(entered: EnteredRun, ridden: number[] | null): void {
+    const { trip, day } = entered;
     const update = live ? updateOf(snapshot, trip, day) : undefined;
-    if (update && (update.cancelled || update.skipped[stage.call])) return;
+    if (update && (update.cancelled || update.skipped[entered.call])) return;
     const first = patternCalls[tripPattern[trip]!]!;
     const end = step > 0 ? patternCalls[tripPattern[trip]! + 1]! - 1 : first;
     const offsets = update ? update.times : times;
     const base = (update ? 0 : tripTimes[trip]!) + exitSlot;
     const start = timetable.startOf(trip, day);
-    for (let at = first + stage.call; at !== end;) {
+    for (let at = first + entered.call; at !== end;) {
       at += step;
       const station = callStation[at]!;
       if (!targets[station] || callFlags[at]! & noExit) continue;
       const call = at - first;
       if (update?.skipped[call]) continue;
       const time = sign * (start + offsets[base + call * 2]!);
-      if (!visit(stage, call, station, time)) return;
+      if (!visit(entered, call, station, time)) return;
     }
 
     if (update?.skipped[end - first]) return;
@@ -70,8 +70,8 @@ export function createRunScanner(
       if (ridden.includes(next)) continue;
       ridden.push(next);
       const call = step > 0 ? 0 : callCountOf(timetable, next) - 1;
-      const { time } = stage;
-      ride({ trip: next, day: nextDay, call, time, previous: stage }, ridden);
+      const { time } = entered;
+      ride({ trip: next, day: nextDay, call, time, previous: entered }, ridden);
     }
   }
 
@@ -85,17 +85,21 @@ export function segmentsOf(
   last: EnteredRun,
   exit: number
 ): RunSegment[] {
-  const stretches: RunSegment[] = [];
-  for (let stage: EnteredRun | null = last; stage; stage = stage.previous) {
-    const { trip, day, call, previous } = stage;
+  const segments: RunSegment[] = [];
+  for (
+    let entered: EnteredRun | null = last;
+    entered;
+    entered = entered.previous
+  ) {
+    const { trip, day, call, previous } = entered;
     const end = step > 0 ? callCountOf(timetable, trip) - 1 : 0;
-    const other = stage === last ? exit : end;
-    stretches.push({
+    const other = entered === last ? exit : end;
+    segments.push({
       run: { trip, day },
       fromCall: Math.min(call, other),
       toCall: Math.max(call, other),
-      staysAboard: step > 0 ? previous !== null : stage !== last,
+      staysAboard: step > 0 ? previous !== null : entered !== last,
     });
   }
-  return step > 0 ? stretches.reverse() : stretches;
+  return step > 0 ? segments.reverse() : segments;
 }

@@ -1,29 +1,29 @@
 import { callCountOf, firstCallOf } from '../format/run';
 import type { Timetable } from '../format/timetable';
 
-/** Joins the items that have a mark in common, directly or through others. */
-function joinByMarks(
+/** Joins the items that have a key in common, directly or through others. */
+function joinByKeys(
   items: readonly number[],
-  marksOf: (item: number) => readonly (string | number)[]
+  keysOf: (item: number) => readonly (string | number)[]
 ): number[][] {
-  const leaders = items.map((_, i) => i);
-  function leaderOf(i: number): number {
-    while (leaders[i] !== i) i = leaders[i] = leaders[leaders[i]!]!;
+  const parents = items.map((_, i) => i);
+  function rootOf(i: number): number {
+    while (parents[i] !== i) i = parents[i] = parents[parents[i]!]!;
     return i;
   }
-  const holders = new Map<string | number, number>();
+  const firstWithKey = new Map<string | number, number>();
   items.forEach((item, i) => {
-    for (const mark of marksOf(item)) {
-      const holder = holders.get(mark);
-      if (holder === undefined) holders.set(mark, i);
-      else leaders[leaderOf(i)] = leaderOf(holder);
+    for (const key of keysOf(item)) {
+      const other = firstWithKey.get(key);
+      if (other === undefined) firstWithKey.set(key, i);
+      else parents[rootOf(i)] = rootOf(other);
     }
   });
   const groups = new Map<number, number[]>();
   items.forEach((item, i) => {
-    const group = groups.get(leaderOf(i));
+    const group = groups.get(rootOf(i));
     if (group) group.push(item);
-    else groups.set(leaderOf(i), [item]);
+    else groups.set(rootOf(i), [item]);
   });
   return Array.from(groups.values());
 }
@@ -41,19 +41,19 @@ export function trainsAmong(
   const { tripRouteName, tripTrain } = timetable.columns;
   const train = tripTrain[trips[0]!];
   if (trips.every((trip) => tripTrain[trip] === train)) return [trips];
-  return joinByMarks(trips, (trip) => {
+  return joinByKeys(trips, (trip) => {
     const first = firstCallOf(timetable, trip);
     const last = first + callCountOf(timetable, trip) - 1;
     if (!tripNumber[trip])
       return [`${callStation[first]} ${callStation[last]}`];
-    const marks: (string | number)[] = [`train ${tripTrain[trip]}`];
+    const keys: (string | number)[] = [`train ${tripTrain[trip]}`];
     for (let link = tripOnward[trip]!; link < tripOnward[trip + 1]!; link++) {
       const next = onwardTrip[link]!;
       if (tripNumber[next] !== tripNumber[trip]) continue;
-      marks.push(`train ${tripTrain[next]}`);
+      keys.push(`train ${tripTrain[next]}`);
     }
     const route = tripRouteName[trip]! * timetable.stationCount;
-    for (let at = first; at <= last; at++) marks.push(route + callStation[at]!);
-    return marks;
+    for (let at = first; at <= last; at++) keys.push(route + callStation[at]!);
+    return keys;
   }).sort((a, b) => b.length - a.length);
 }

@@ -1,169 +1,17 @@
-import {
-  changeOf,
-  findConnection,
-  findConnections,
-  readLiveData,
-  ridesOf,
-  type Snapshot,
-} from '@train-timetable-map/timetable';
+import { changeOf, findConnection } from '@train-timetable-map/timetable';
 
 import { createLocale } from '@/core/i18n/locale';
 
-import { type FeedSpec, importFixture } from '../../../../test/feed-builder';
-import { buildLive, epochOf } from '../../../../test/live-builder';
-import { planned } from '../../../../test/queries';
+import {
+  feed,
+  first,
+  trains,
+  withLive,
+} from '../../../../test/connection-fixtures';
 import { formatConnection } from '.';
 import { formatDisruption } from './format-connection';
 
-const MORNING = '2026-06-01T06:00-04:00';
 const locale = createLocale('en', false);
-
-/** Trips that run on 1 June 2026 only, unless they name a service. */
-async function feed(calls: string[], rest: Partial<FeedSpec> = {}) {
-  const trips = calls.map((text, i) => ({
-    calls: text,
-    service: 'once',
-    ...rest.trips?.[i],
-  }));
-  const services = { once: { add: ['2026-06-01'] }, ...rest.services };
-  return planned(await importFixture({ ...rest, trips, services }));
-}
-
-function search(
-  snapshot: Snapshot,
-  pair: string,
-  at = MORNING,
-  arriveBy = false
-) {
-  const [from, to] = [...pair].map((id) => snapshot.timetable.findStation(id)!);
-  const query = { from: from!, to: to!, at: epochOf(at), arriveBy };
-  return findConnections(snapshot, query);
-}
-
-const first = (...query: Parameters<typeof search>) =>
-  search(...query)._unsafeUnwrap()[0]!;
-
-/** "101+102" is a change, and "101=102" staying aboard. */
-const trains = (...query: Parameters<typeof search>) =>
-  search(...query)
-    ._unsafeUnwrap()
-    .map(({ legs }) =>
-      legs
-        .map(
-          ({ staysAboard, train }) => (staysAboard ? '=' : '+') + train.number
-        )
-        .join('')
-        .slice(1)
-    );
-
-function withLive(
-  { timetable }: Snapshot,
-  tripId: string,
-  update: object,
-  trip = {}
-) {
-  const message = buildLive(MORNING, [
-    { trip: { tripId, startDate: '20260601', ...trip }, ...update },
-  ]);
-  return {
-    timetable,
-    live: readLiveData(timetable, message, 0)._unsafeUnwrap(),
-  };
-}
-
-const link = (type: number) => ({
-  'transfers.txt': [
-    { from_trip_id: 't1', to_trip_id: 't2', transfer_type: type },
-  ],
-});
-
-test('the same station twice is refused', async () => {
-  const snapshot = await feed(['A 10:00, B 11:00']);
-  expect(search(snapshot, 'AA')._unsafeUnwrapErr()).toBe('sameStation');
-});
-
-test.each([
-  ['10:09', []],
-  ['10:10', ['101+102']],
-  ['34:00', ['101+102']],
-  ['34:01', []],
-])('in at 10:00 and out at %s from another platform', async (out, found) => {
-  const snapshot = await feed(['A 9:00, P1 10:00', `P2 ${out}, C 35:00`], {
-    stops: { P1: { parent: 'P' }, P2: { parent: 'P' } },
-  });
-  expect(trains(snapshot, 'AC')).toEqual(found);
-});
-
-test('a journey that needs two changes is not found', async () => {
-  const snapshot = await feed([
-    'A 9:00, B 10:00',
-    'B 11:00, C 12:00',
-    'C 13:00, D 14:00',
-  ]);
-  expect(trains(snapshot, 'AD')).toEqual([]);
-});
-
-test('beaten options go, and the rest rank by arrival, then changes', async () => {
-  const snapshot = await feed([
-    'A 8:00, C 12:00',
-    'A 9:00, C 12:00',
-    'A 9:30, B 10:00',
-    'B 11:00, C 12:00',
-    'A 8:30, C 11:00',
-  ]);
-  expect(trains(snapshot, 'AC')).toEqual(['105', '102', '103+104']);
-});
-
-test('of equal options the longest change stays', async () => {
-  const snapshot = await feed([
-    'A 9:00, B 10:00, C 10:30',
-    'B 10:15, C 11:30, D 12:00',
-  ]);
-  expect(trains(snapshot, 'AD')).toHaveLength(1);
-  expect(changeOf(first(snapshot, 'AD'))).toMatchObject({
-    station: { id: 'C' },
-    waitSec: 3600,
-  });
-});
-
-test('depart-after keeps the first 8, arrive-by the last 8', async () => {
-  const snapshot = await feed(
-    Array.from({ length: 12 }, (_, i) => `A ${8 + i}:00, B ${8 + i}:30`)
-  );
-  const numbers = (start: number) =>
-    Array.from({ length: 8 }, (_, i) => String(start + i));
-  expect(trains(snapshot, 'AB', '2026-06-01T09:00-04:00')).toEqual(
-    numbers(102)
-  );
-  expect(trains(snapshot, 'AB', '2026-06-01T18:30-04:00', true)).toEqual(
-    numbers(104)
-  );
-});
-
-test('it looks 7 days ahead', async () => {
-  const snapshot = await feed(['A 10:00, B 11:00']);
-  expect(trains(snapshot, 'AB', '2026-05-25T10:00-04:00')).toEqual([]);
-  expect(trains(snapshot, 'AB', '2026-05-25T10:01-04:00')).toEqual(['101']);
-});
-
-test('boarding rules hold', async () => {
-  const snapshot = await feed([
-    'A 9:00, B 10:00 noPickup, C 11:00 noDropOff, D 12:00',
-  ]);
-  const served = ['AB', 'AC', 'BD', 'CD', 'DA'].filter(
-    (pair) => trains(snapshot, pair).length > 0
-  );
-  expect(served).toEqual(['AB', 'CD']);
-});
-
-test('on a loop it boards at the last call and alights at the first', async () => {
-  const snapshot = await feed([
-    'A 9:00, B 9:30, A 10:00, C 11:00, D 12:00, C 13:00',
-  ]);
-  expect(search(snapshot, 'AC')._unsafeUnwrap()).toMatchObject([
-    { durationMin: 60, legs: [{ fromCall: 2, toCall: 3 }] },
-  ]);
-});
 
 test('a change on the night that the clocks go back counts real minutes', async () => {
   // 01:55 summer time, then 01:05 winter time.
@@ -189,53 +37,6 @@ test('times are each station’s own, with a day mark', async () => {
     departure: { clock: '22:00', dayMark: '' },
     arrival: { clock: '02:00', dayMark: '+2' },
     summary: '30 h · Direct',
-  });
-});
-
-describe('staying aboard', () => {
-  const CALLS = ['A 9:00, B 10:00', 'B 10:02, C 11:00', 'C 11:10, D 12:00'];
-
-  test('is no change, unless the feed forbids it', async () => {
-    const linked = await feed(CALLS, { tables: link(4) });
-    expect(first(linked, 'AC').changes).toBe(0);
-    expect(trains(linked, 'AD')).toEqual(['101=102+103']);
-    expect(trains(await feed(CALLS, { tables: link(5) }), 'AC')).toEqual([]);
-  });
-
-  test('the legs of one train are one ride, of another train two', async () => {
-    const stopsOfRides = async (second: string, pair: string) => {
-      const trips = [{ number: '7' }, { number: second }] as FeedSpec['trips'];
-      const snapshot = await feed(CALLS, { tables: link(4), trips });
-      return ridesOf(snapshot, first(snapshot, pair)).map(({ stops }) =>
-        stops.map(({ station }) => station.id).join('')
-      );
-    };
-    expect(await stopsOfRides('7', 'AD')).toEqual(['ABC', 'CD']);
-    expect(await stopsOfRides('7', 'AB')).toEqual(['AB']);
-    expect(await stopsOfRides('7', 'BC')).toEqual(['BC']);
-    expect(await stopsOfRides('8', 'AD')).toEqual(['AB', 'BC', 'CD']);
-  });
-
-  test('links that run in a circle end', async () => {
-    const daily = { service: 'daily' };
-    const snapshot = await feed(
-      ['B 9:00, C 10:00', 'C 10:05, B 11:00', 'A 7:00, B 8:00'],
-      {
-        trips: [daily, daily, daily] as FeedSpec['trips'],
-        tables: {
-          'transfers.txt': [
-            ['t1', 't2'],
-            ['t2', 't1'],
-            ['t3', 't1'],
-          ].map(([from_trip_id, to_trip_id]) => ({
-            from_trip_id,
-            to_trip_id,
-            transfer_type: 4,
-          })),
-        },
-      }
-    );
-    expect(trains(snapshot, 'AC')).toEqual(Array(7).fill('103=101'));
   });
 });
 
@@ -274,22 +75,4 @@ describe('with live data', () => {
     });
     expect(trains(skipping, 'AC')).toEqual([]);
   });
-});
-
-describe('a connection’s id', () => {
-  test('outlives a feed update that adds a stop and moves the times', async () => {
-    const { id } = first(await feed(['A 9:00, B 10:00']), 'AB');
-    const updated = await feed(['X 8:00, A 9:05, B 10:15']);
-    expect(findConnection(updated, id)).toMatchObject({ durationMin: 70 });
-    expect(findConnection(await feed(['B 9:00, A 10:00']), id)).toBeUndefined();
-  });
-
-  test.each(['', '[]', '{', '[[1]]', '[["9","2026-06-01","A",0,"B",1,false]]'])(
-    '%p names none',
-    async (id) => {
-      expect(
-        findConnection(await feed(['A 9:00, B 10:00']), id)
-      ).toBeUndefined();
-    }
-  );
 });

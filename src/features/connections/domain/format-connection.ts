@@ -1,14 +1,13 @@
 import {
+  callOfLeg,
   changeOf,
   type Connection,
-  type ConnectionLeg,
-  delayAt,
+  isWithdrawn,
   localDay,
   MINUTE,
   SHORTEST_CHANGE,
   type Snapshot,
   type Train,
-  updateOf,
 } from '@train-timetable-map/timetable';
 
 import type { Locale } from '@/core/i18n/locale';
@@ -32,19 +31,6 @@ export interface ConnectionTexts {
   /** "40 min to change at Chicago". */
   readonly change: string | null;
   readonly spoken: string;
-}
-
-function callOfLeg(
-  snapshot: Snapshot,
-  leg: ConnectionLeg,
-  side: 'dep' | 'arr'
-): Call {
-  const update = updateOf(snapshot, leg.run.trip, leg.run.day);
-  const [station, time, expected, slot] =
-    side === 'dep'
-      ? [leg.from, leg.plannedDep, leg.dep, leg.fromCall * 2 + 1]
-      : [leg.to, leg.plannedArr, leg.arr, leg.toCall * 2];
-  return { station, time, delaySec: expected - time || delayAt(update, slot) };
 }
 
 export function formatConnection(
@@ -106,13 +92,8 @@ export function formatDisruption(
   snapshot: Snapshot,
   connection: Connection
 ): string | null {
-  const isWithdrawn = connection.legs.some(({ run, fromCall, toCall }) => {
-    const update = updateOf(snapshot, run.trip, run.day);
-    return (
-      update?.cancelled || update?.skipped[fromCall] || update?.skipped[toCall]
-    );
-  });
-  if (isWithdrawn) return t('connections.details.withdrawn');
+  if (isWithdrawn(snapshot, connection))
+    return t('connections.details.withdrawn');
   const duration = format.duration(SHORTEST_CHANGE);
   return (changeOf(connection)?.waitSec ?? Infinity) < SHORTEST_CHANGE
     ? t('connections.details.missed', { duration })

@@ -1,4 +1,6 @@
 import {
+  type Dot,
+  firstDepartureClock,
   progressOf,
   type RunName,
   type Snapshot,
@@ -18,8 +20,6 @@ import {
   shortName,
   type TimeTexts,
 } from '@/features/train-ui/domain';
-
-import { type Dot, firstDepartureClock } from './dots';
 
 export interface DotTexts {
   /** The first section, which the row opens. */

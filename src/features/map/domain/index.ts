@@ -1,1 +1,1 @@
-export { createDotSerializer, dotsAt } from './dots';
+export { createDotSerializer } from './dots';

@@ -1,4 +1,9 @@
-import { namedRun, progressOf } from '@train-timetable-map/timetable';
+import {
+  dotsAt,
+  dotsSharingNumber,
+  namedRun,
+  progressOf,
+} from '@train-timetable-map/timetable';
 
 import { createLocale } from '@/core/i18n/locale';
 
@@ -14,7 +19,7 @@ import {
 } from '../../../../test/map-feed';
 import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
 import { cameraTargetFor } from './camera-target';
-import { createDotSerializer, dotsAt, dotsSharingNumber } from './dots';
+import { createDotSerializer } from './dots';
 import { formatDot } from './format-dot';
 import { networkText, WHOLE_NETWORK } from './network';
 import { pieceInUse, pieceText, routeOf, routeText } from './route';

@@ -1,6 +1,6 @@
 import {
   type Bounds,
-  networkLines,
+  networkOf,
   type Timetable,
 } from '@train-timetable-map/timetable';
 
@@ -34,7 +34,7 @@ export function networkText(
   { bounds, zoom }: Patch,
   lat: number
 ): string {
-  const { exact, approximate } = networkLines(timetable.columns, {
+  const { exact, approximate } = networkOf(timetable, {
     bounds,
     toleranceMetres: metresPerPoint(lat, zoom),
   });
@@ -44,7 +44,7 @@ export function networkText(
   ]);
 }
 
-const holds = (outer: Bounds, inner: Bounds): boolean =>
+const contains = (outer: Bounds, inner: Bounds): boolean =>
   outer[0] <= inner[0] &&
   outer[1] <= inner[1] &&
   outer[2] >= inner[2] &&
@@ -61,7 +61,7 @@ export function patchFor(
   const serves =
     current &&
     camera.zoom <= current.zoom &&
-    holds(current.bounds, boundsInView(camera, frame));
+    contains(current.bounds, boundsInView(camera, frame));
   return serves
     ? current
     : {

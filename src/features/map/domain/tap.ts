@@ -1,11 +1,11 @@
 import {
+  type Dot,
   nameOfRun,
   type Station,
   type Timetable,
 } from '@train-timetable-map/timetable';
 
 import { type Camera, offsetOf } from './camera';
-import type { Dot } from './dots';
 import { LONGEST_CHOICE, type Selection, selectionOf } from './selection';
 
 /** How far a tap may miss, in points: half of a thumb-sized target, and more. */

@@ -46,11 +46,11 @@ export function formatStatus(
   const headline = formatProgress(locale, snapshot, trainRun, now);
   const focus = focusOf(trainRun, progress);
   const { station } = focus;
-  const words = formatTime(locale, focus);
+  const texts = formatTime(locale, focus);
   const countdown = formatCountdown(locale, focus, now, DAY);
   const running = progress.state === 'running' ? progress : null;
 
-  function wordNext(clock: string): string {
+  function formatNext(clock: string): string {
     const expected = expectedAt(focus);
     const day = format.day(
       wallClock(station, expected),
@@ -83,17 +83,17 @@ export function formatStatus(
       : [];
   const hasNext = progress.state !== 'cancelled';
   const lacksLive =
-    running !== null && snapshot.live !== null && words.status === null;
+    running !== null && snapshot.live !== null && texts.status === null;
   return {
     headline,
-    next: hasNext ? { text: wordNext(words.clock), time: words } : null,
+    next: hasNext ? { text: formatNext(texts.clock), time: texts } : null,
     countdown: countdown?.text ?? null,
     lacksLive,
     share: running && Math.min(1, travelled / Math.max(trainRun.length, 1)),
     distances,
     spoken: sentence(
       headline,
-      hasNext && wordNext(words.spoken),
+      hasNext && formatNext(texts.spoken),
       countdown?.spoken,
       lacksLive && t('train.progress.noLiveData'),
       ...distances

@@ -1,5 +1,5 @@
 import {
-  networkLines,
+  networkOf,
   type Position,
   rulerOf,
   type Shape,
@@ -63,7 +63,7 @@ export function drawMiniMap(
   };
   const { stops, length } = trainRun;
   const [first, last] = [stops[0]!, stops.at(-1)!];
-  const network = networkLines(timetable.columns, {
+  const network = networkOf(timetable, {
     toleranceMetres: frame.metresPerPoint,
     bounds: frame.bounds,
   });

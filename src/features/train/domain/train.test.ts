@@ -1,4 +1,4 @@
-import { formatDay, MARKETS, shapesOf } from '@train-timetable-map/timetable';
+import { MARKETS, shapesOf } from '@train-timetable-map/timetable';
 
 import { atKm } from '../../../../test/feed-builder';
 import {
@@ -6,13 +6,11 @@ import {
   june1,
   runOf,
   snapshotOf,
-  stayingAboard,
   updateFor,
 } from '../../../../test/run-fixtures';
+import { formatRunningDays } from './format-running-days';
 import { formatStatus } from './format-status';
 import { drawMiniMap } from './mini-map';
-import { adjacentRun, formatRunningDays, substituteRun } from './other-days';
-import { relatedRuns } from './related-runs';
 
 const YEAR = { from: '2026-01-01', to: '2026-12-31' };
 
@@ -48,43 +46,6 @@ describe('running days', () => {
     const west = { A: { tz: 'America/Los_Angeles' } };
     expect(await daysOf(mondays, calls, west)).toBe('Runs Mon');
   });
-});
-
-test('the runs before and after are found, also for a date without one', async () => {
-  const snapshot = await snapshotOf({
-    trips: [{ calls: 'A 10:00, B 11:00', service: 'own' }],
-    services: { own: { add: ['2026-06-01', '2026-06-04', '2026-07-01'] } },
-  });
-  const { timetable } = snapshot;
-  const dateOf = (run) => run && formatDay(run.day);
-  const { run } = runOf(snapshot, '101').legs[0];
-  expect(dateOf(adjacentRun(timetable, run, 1))).toBe('2026-06-04');
-  expect(adjacentRun(timetable, run, -1)).toBeUndefined();
-
-  const offered = (trainId, serviceDate) =>
-    dateOf(substituteRun(timetable, { trainId, serviceDate }, june1('09:00')));
-  expect(offered('101', '2026-06-05')).toBe('2026-07-01');
-  expect(offered('101', '2030-01-01')).toBe('2026-07-01');
-  expect(offered('101', 'soon')).toBe('2026-06-01');
-  expect(offered('999', '2026-06-01')).toBeUndefined();
-});
-
-test('coupled sections and trains to stay aboard for are related', async () => {
-  const snapshot = await snapshotOf({
-    trips: [
-      { number: '7', calls: 'A 10:00, B 11:00, C 12:00-12:20, D 13:00' },
-      { number: '27', calls: 'A 10:00, B 11:00, C 12:00-12:40, P 14:00' },
-      { number: '8', calls: 'D 13:05, E 14:00' },
-    ],
-    tables: stayingAboard(['t1', 't3']),
-  });
-  const related = (id) =>
-    relatedRuns(snapshot, runOf(snapshot, id)).map(
-      ({ relation, trainRun, from, to }) =>
-        `${relation} ${trainRun.trainId} ${from.id}-${to.id}`
-    );
-  expect(related('7')).toEqual(['coupled 27 A-C', 'onward 8 D-E']);
-  expect(related('8')).toEqual(['inward 7 A-D']);
 });
 
 describe('the status', () => {

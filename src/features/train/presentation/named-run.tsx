@@ -1,9 +1,11 @@
 import {
   DAY,
+  leavingDay,
   namedRun,
   nameOfRun,
   parseDay,
   type RunName,
+  substituteRun,
   trainOf,
   type TrainRun,
 } from '@train-timetable-map/timetable';
@@ -14,8 +16,6 @@ import { useLocale } from '@/core/i18n';
 import { useClock } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
 import { NotFound } from '@/features/train-ui';
-
-import { leavingDay, substituteRun } from '../domain/other-days';
 
 export function useTrainRun({
   trainId,

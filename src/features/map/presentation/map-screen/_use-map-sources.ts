@@ -1,4 +1,10 @@
-import type { LatLon, Station } from '@train-timetable-map/timetable';
+import {
+  type Dot,
+  dotsAt,
+  dotWith,
+  type LatLon,
+  type Station,
+} from '@train-timetable-map/timetable';
 import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,12 +14,7 @@ import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 
 import type { CameraController } from '../../domain/camera-controller';
-import {
-  createDotSerializer,
-  type Dot,
-  dotsAt,
-  dotWith,
-} from '../../domain/dots';
+import { createDotSerializer } from '../../domain/dots';
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { networkText, WHOLE_NETWORK } from '../../domain/network';
 import type { Selection } from '../../domain/selection';

@@ -1,5 +1,7 @@
 import {
+  adjacentRun,
   DAY,
+  leavingDay,
   nameOfRun,
   type RunName,
   type TrainRun,
@@ -13,11 +15,7 @@ import { useLocale } from '@/core/i18n';
 import { radius, size, space, themedStyles } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
 
-import {
-  adjacentRun,
-  formatRunningDays,
-  leavingDay,
-} from '../../domain/other-days';
+import { formatRunningDays } from '../../domain/format-running-days';
 
 interface Props {
   readonly trainRun: TrainRun;

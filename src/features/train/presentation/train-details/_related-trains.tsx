@@ -1,4 +1,8 @@
-import type { RunName, TrainRun } from '@train-timetable-map/timetable';
+import {
+  relatedRuns,
+  type RunName,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,8 +12,6 @@ import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
 import { TrainBadge } from '@/features/train-ui';
 import { sentence, shortName } from '@/features/train-ui/domain';
-
-import { relatedRuns } from '../../domain/related-runs';
 
 interface Props {
   readonly trainRun: TrainRun;

@@ -1,4 +1,4 @@
-import { findRun, type RunName } from '@train-timetable-map/timetable';
+import { dotWith, findRun, type RunName } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { useSnapshot } from '@/features/timetable';
 import { StationRow } from '@/features/train-ui';
 import { distinct } from '@/features/train-ui/domain';
 
-import { dotWith } from '../../../domain/dots';
 import type { Selection } from '../../../domain/selection';
 import { DotRow } from './_dot-row';
 import { useDots } from './_use-dots';

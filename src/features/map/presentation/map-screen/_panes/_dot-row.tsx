@@ -1,4 +1,4 @@
-import type { RunName } from '@train-timetable-map/timetable';
+import { type Dot, type RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 
 import { Row, Text } from '@/core/components';
@@ -6,7 +6,6 @@ import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { StatusTag, TrainBadge } from '@/features/train-ui';
 
-import type { Dot } from '../../../domain/dots';
 import { formatDot } from '../../../domain/format-dot';
 
 interface Props {

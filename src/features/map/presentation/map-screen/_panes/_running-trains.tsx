@@ -1,5 +1,7 @@
 import {
   coverageAt,
+  type Dot,
+  dotKey,
   incompleteEdgeIn,
   type RunName,
 } from '@train-timetable-map/timetable';
@@ -11,7 +13,6 @@ import { LocationPermissionRow, useLocationAccess } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
 
-import type { Dot } from '../../../domain/dots';
 import { DotRow } from './_dot-row';
 import { useDots } from './_use-dots';
 
@@ -20,7 +21,7 @@ interface Props {
   readonly onLocated: () => void;
 }
 
-const keyOf = (dot: Dot): string => `${dot[0]!.run.trip}@${dot[0]!.run.day}`;
+const keyOf = (dot: Dot): string => String(dotKey(dot, true));
 
 export const RunningTrains = memo(function RunningTrains({
   onOpenRun,

@@ -1,9 +1,13 @@
+import {
+  type Dot,
+  dotsAt,
+  dotsSharingNumber,
+} from '@train-timetable-map/timetable';
 import { useMemo } from 'react';
 
 import { useNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
 
-import { type Dot, dotsAt, dotsSharingNumber } from '../../../domain/dots';
 import { SLOW_TICK } from '../../../domain/zooms';
 
 interface Dots {

@@ -1,14 +1,9 @@
-import {
-  callsAt,
-  gatherRows,
-  isSameRun,
-  linkedRuns,
-  type Run,
-  type Snapshot,
-  type Station,
-  type TrainRun,
-  trainRunOf,
-} from '@train-timetable-map/timetable';
+import { isSameRun, type Run } from '../format/run';
+import type { Station } from '../format/timetable';
+import type { Snapshot } from '../realtime/live-data';
+import { linkedRuns } from './links';
+import { callsAt, gatherRows } from './station-calls';
+import { type TrainRun, trainRunOf } from './train-run';
 
 export interface RelatedRun {
   /** Coupled to it, or reached by staying aboard after it or before it. */

@@ -1,18 +1,8 @@
-import {
-  DAY,
-  type Day,
-  localDay,
-  parseDay,
-  type Run,
-  type RunName,
-  runsOnDay,
-  stationAt,
-  type Timetable,
-  tripsOfTrains,
-  weekdayOf,
-} from '@train-timetable-map/timetable';
-
-import type { Locale } from '@/core/i18n/locale';
+import { type Run, stationAt } from '../format/run';
+import type { Timetable } from '../format/timetable';
+import { type Day, parseDay, weekdayOf } from '../time/days';
+import { localDay } from '../time/zone';
+import { type RunName, runsOnDay, tripsOfTrains } from './trains';
 
 /** How many service dates the running days are read from. */
 const SAMPLE_DAYS = 28;
@@ -67,28 +57,21 @@ export function substituteRun(
   );
 }
 
-/** "Mon–Fri", or "Wed, Fri and Sun". Weekdays count from Monday. */
-function wordWeekdays({ t, format }: Locale, days: readonly number[]): string {
-  const firstMonday = 4;
-  const names = days.map((day) =>
-    format.weekdayShort((firstMonday + day) * DAY)
-  );
-  const isRange = days.length > 2 && days.at(-1)! - days[0]! < days.length;
-  return isRange
-    ? t('train.days.range', { first: names[0]!, last: names.at(-1)! })
-    : format.list(names);
+interface RunningDays {
+  /** Those of most weeks, counted from Monday. */
+  readonly usual: readonly number[];
+  /** No week differs. */
+  readonly isExact: boolean;
 }
 
 /**
  * The weekdays on which the train leaves, over the four weeks from this run.
  * Null if the timetable is too short to tell.
  */
-export function formatRunningDays(
-  locale: Locale,
+export function runningDays(
   timetable: Timetable,
   run: Run
-): string | null {
-  const { t } = locale;
+): RunningDays | null {
   const last = Math.min(run.day + SAMPLE_DAYS - 1, timetable.lastDay);
   const first = Math.max(last - SAMPLE_DAYS + 1, timetable.firstFullDay);
   const weeks = Math.floor((last - first + 1) / 7);
@@ -102,11 +85,5 @@ export function formatRunningDays(
   }
   const usual = counts.flatMap((count, day) => (count * 2 > weeks ? day : []));
   const isExact = counts.every((count) => count === 0 || count === weeks);
-  if (usual.length === 0) return t('train.days.irregular');
-  if (usual.length === 7) {
-    return t(isExact ? 'train.days.daily' : 'train.days.mostDays');
-  }
-  return t(isExact ? 'train.days.weekly' : 'train.days.mostWeeks', {
-    days: wordWeekdays(locale, usual),
-  });
+  return { usual, isExact };
 }

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
+import { DAY, HOUR } from '../common/clock';
+import { buildBoard } from './board';
+import { callsAt, gatherRows } from './station-calls';
+
+describeRealFeeds('on the real feeds', () => {
+  test.each(['US', 'BE'] as const)(
+    '%s: the rows are the first of one long query',
+    async (market) => {
+      const timetable = await importReal(market);
+      const snapshot = { timetable, live: null };
+      const span = { min: timetable.startsAt, max: timetable.endsAt - DAY };
+      fc.assert(
+        fc.property(
+          fc.constantFrom(...timetable.servedStations()),
+          fc.constantFrom('departures', 'arrivals'),
+          fc.integer(span),
+          (station, kind, at) => {
+            const until = at + 48 * HOUR;
+            const calls = callsAt(snapshot, { station, kind, from: at, until });
+            const all = gatherRows(snapshot, calls, kind).slice(0, 25);
+            const { upcoming } = buildBoard(snapshot, {
+              station,
+              at,
+              before: 0,
+              kind,
+              after: 25,
+            });
+            expect(
+              upcoming
+                .filter(({ time }) => time < until)
+                .map(({ time, sections }) => [time, sections.length])
+            ).toEqual(all.map((row) => [row[0].time, row.length]));
+          }
+        ),
+        { seed: 3, numRuns: 150 }
+      );
+    }
+  );
+});

@@ -1,0 +1,81 @@
+import { MINUTE } from '../common/clock';
+import { isSameRun, plannedAt, type Run, stationAt } from '../format/run';
+import type { Timetable } from '../format/timetable';
+import { type Snapshot, updateOf } from '../realtime/live-data';
+import { wallClock } from '../time/zone';
+import { areCoupled, gather } from './coupling';
+import { legsOf } from './links';
+import { type Position, positionsAt } from './positions';
+
+/** One train as it is seen: a run, or several sections coupled together. */
+export type Dot = readonly Position[];
+
+/** Gathers the positions into dots: coupled sections share one. */
+export function gatherDots(
+  snapshot: Snapshot,
+  positions: readonly Position[]
+): Position[][] {
+  const { timetable } = snapshot;
+  const { callStation, patternCalls, tripPattern } = timetable.columns;
+  const delayOf = ({ run, call }: Position): number =>
+    updateOf(snapshot, run.trip, run.day)?.delays[call * 2 + 1] || 0;
+  return gather(
+    positions,
+    ({ run, call, isStanding }) =>
+      callStation[patternCalls[tripPattern[run.trip]!]! + call]! +
+      (isStanding
+        ? 0
+        : plannedAt(timetable, run, call * 2 + 1) * timetable.stationCount),
+    (a, b) =>
+      Math.abs(delayOf(a) - delayOf(b)) <= MINUTE &&
+      (areCoupled(timetable, a, b, 0) ||
+        (a.isStanding && areCoupled(timetable, a, b, -1)))
+  );
+}
+
+export const dotsAt = (snapshot: Snapshot, now: number): Dot[] =>
+  gatherDots(snapshot, positionsAt(snapshot, now, { betweenLegs: true }));
+
+/** The wall clock at which a train leaves its first station. */
+export function firstDepartureClock(timetable: Timetable, run: Run): number {
+  const first = legsOf(timetable, run)[0]!;
+  const origin = stationAt(timetable, first.trip, 0);
+  return wallClock(origin, plannedAt(timetable, first, 1));
+}
+
+/** The dots that share a number with a run of another service date. */
+export function dotsSharingNumber(
+  timetable: Timetable,
+  dots: readonly Dot[]
+): Set<Dot> {
+  const { tripNumber } = timetable.columns;
+  const namesakes = new Set<Dot>();
+  const firstWith = new Map<number, Dot>();
+  const dayWith = new Map<number, number>();
+  for (let i = 0; i < dots.length; i++) {
+    const dot = dots[i]!;
+    for (let section = 0; section < dot.length; section++) {
+      const { trip, day } = dot[section]!.run;
+      const number = tripNumber[trip]!;
+      const known = dayWith.get(number);
+      if (known === undefined) {
+        dayWith.set(number, day);
+        firstWith.set(number, dot);
+      } else if (known !== day && timetable.text(number) !== '') {
+        namesakes.add(dot).add(firstWith.get(number)!);
+      }
+    }
+  }
+  return namesakes;
+}
+
+export const dotWith = (dots: readonly Dot[], run: Run): Dot | undefined =>
+  dots.find((dot) => dot.some((section) => isSameRun(section.run, run)));
+
+/** The same for a dot at every tick, and without `withDay` on every day. */
+export function dotKey(dot: Dot, withDay: boolean): number | string {
+  const { run } = dot[0]!;
+  let key: number | string = run.trip;
+  for (let i = 1; i < dot.length; i++) key = `${key},${dot[i]!.run.trip}`;
+  return withDay ? `${key}@${run.day}` : key;
+}
