@@ -1,36 +1,22 @@
+/** Decodes GTFS-Realtime. A field that the publisher left out stays undefined. */
 import { PbfReader } from 'pbf';
 
-/**
- * The parts of a GTFS-Realtime FeedMessage that the app uses. A field that the
- * publisher left out stays undefined. Tags are those of gtfs-realtime.proto.
- */
+import {
+  type AlertMessage,
+  readFeedEntity,
+  readFeedHeader,
+  type TripDescriptor,
+  type TripUpdateMessage,
+} from './proto/gtfs-realtime';
 
-export interface StopEvent {
-  delay?: number;
-  time?: number;
-}
+export type { StopEvent, StopUpdate } from './proto/gtfs-realtime';
 
-export interface StopUpdate {
-  sequence?: number;
-  stopId?: string;
-  assignedStopId?: string;
-  arrival?: StopEvent;
-  departure?: StopEvent;
-  relationship?: number;
-}
-
-export interface TripUpdate {
-  tripId?: string;
-  startTime?: string;
-  startDate?: string;
-  relationship?: number;
-  delay?: number;
-  readonly stops: StopUpdate[];
-}
+export type TripUpdate = Omit<TripUpdateMessage, 'trip'> & TripDescriptor;
 
 export interface FeedMessage {
   timestamp?: number;
   readonly trips: TripUpdate[];
+  readonly alerts: AlertMessage[];
 }
 
 export const STOP_SKIPPED = 1;
@@ -42,55 +28,8 @@ export const TRIP_WITHDRAWN: readonly number[] = [3, 7];
 /** ADDED, DUPLICATED and NEW: trains that the timetable does not have. */
 export const TRIP_EXTRA: readonly number[] = [1, 6, 8];
 
-type FieldReader<T> = (tag: number, into: T, pbf: PbfReader) => void;
-
-/** A nested message, which must end where its length says. */
-function nested<T>(pbf: PbfReader, read: FieldReader<T>, into: T): T {
-  const end = pbf.readVarint() + pbf.pos;
-  if (end > pbf.length) throw new RangeError('A message is cut off');
-  pbf.readFields(read, into, end);
-  if (pbf.pos !== end) throw new RangeError('A field overruns its message');
-  return into;
-}
-
-const readEvent: FieldReader<StopEvent> = (tag, event, pbf) => {
-  if (tag === 1) event.delay = pbf.readVarint(true) | 0;
-  else if (tag === 2) event.time = pbf.readVarint(true) || undefined;
-};
-
-const readProperties: FieldReader<StopUpdate> = (tag, stop, pbf) => {
-  if (tag === 1) stop.assignedStopId = pbf.readString();
-};
-
-const readStop: FieldReader<StopUpdate> = (tag, stop, pbf) => {
-  if (tag === 1) stop.sequence = pbf.readVarint();
-  else if (tag === 2) stop.arrival = nested(pbf, readEvent, {});
-  else if (tag === 3) stop.departure = nested(pbf, readEvent, {});
-  else if (tag === 4) stop.stopId = pbf.readString();
-  else if (tag === 5) stop.relationship = pbf.readVarint();
-  else if (tag === 6) nested(pbf, readProperties, stop);
-};
-
-const readDescriptor: FieldReader<TripUpdate> = (tag, trip, pbf) => {
-  if (tag === 1) trip.tripId = pbf.readString();
-  else if (tag === 2) trip.startTime = pbf.readString();
-  else if (tag === 3) trip.startDate = pbf.readString();
-  else if (tag === 4) trip.relationship = pbf.readVarint();
-};
-
-const readTrip: FieldReader<TripUpdate> = (tag, trip, pbf) => {
-  if (tag === 1) nested(pbf, readDescriptor, trip);
-  else if (tag === 2) trip.stops.push(nested(pbf, readStop, {}));
-  else if (tag === 5) trip.delay = pbf.readVarint(true) | 0;
-};
-
-const readEntity: FieldReader<FeedMessage> = (tag, message, pbf) => {
-  if (tag === 3) message.trips.push(nested(pbf, readTrip, { stops: [] }));
-};
-
-const readHeader: FieldReader<FeedMessage> = (tag, message, pbf) => {
-  if (tag === 3) message.timestamp = pbf.readVarint() || undefined;
-};
+const HEADER_TAG = 1;
+const ENTITY_TAG = 2;
 
 /**
  * The messages that the bytes hold end to end, each begun by its header. Null
@@ -99,12 +38,18 @@ const readHeader: FieldReader<FeedMessage> = (tag, message, pbf) => {
 export function decodeTripUpdates(bytes: Uint8Array): FeedMessage[] | null {
   const pbf = new PbfReader(bytes);
   const messages: FeedMessage[] = [];
-  let message: FeedMessage = { trips: [] };
+  let message: FeedMessage = { trips: [], alerts: [] };
+  const readEnd = (): number => pbf.readVarint() + pbf.pos;
   const readField = (tag: number): void => {
-    if (tag === 2) nested(pbf, readEntity, message);
-    if (tag !== 1) return;
-    if (messages.length > 0) message = { trips: [] };
-    messages.push(nested(pbf, readHeader, message));
+    if (tag === HEADER_TAG) {
+      if (messages.length > 0) message = { trips: [], alerts: [] };
+      message.timestamp = readFeedHeader(pbf, readEnd()).timestamp || undefined;
+      messages.push(message);
+    } else if (tag === ENTITY_TAG) {
+      const { tripUpdate: update, alert } = readFeedEntity(pbf, readEnd());
+      if (update) message.trips.push(Object.assign(update, update.trip));
+      if (alert) message.alerts.push(alert);
+    }
   };
   try {
     pbf.readFields(readField, null);

@@ -59,7 +59,10 @@ function movedPlatforms(
   const { stopId, stopPlatform, stopStation } = timetable.columns;
   const moved = new Map<number, number>();
   stops.forEach((update, call) => {
-    const stop = stopNamed(timetable, update.assignedStopId ?? update.stopId);
+    const stop = stopNamed(
+      timetable,
+      update.properties?.assignedStopId ?? update.stopId
+    );
     if (
       stopPlatform[stop] &&
       stopId[stop] !== labelStop[tripLabels[trip]! + call] &&
