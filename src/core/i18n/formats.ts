@@ -39,6 +39,7 @@ export interface Formats {
 }
 
 type DateForm = 'short' | 'long' | 'withYear';
+type DatePart = 'weekday' | 'month';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -63,7 +64,19 @@ export function createFormats(
   t: Translate,
   hour12: boolean
 ): Formats {
-  const { date: names, number: marks } = MESSAGES[language]().common;
+  const names = MESSAGES[language]().common.date;
+  const tag = language === 'pt' ? 'pt-PT' : language;
+  // Made at first use, since on a phone each calls into the system.
+  const dateFormats: Partial<Record<DatePart, Intl.DateTimeFormat>> = {};
+  const numberFormats: Intl.NumberFormat[] = [];
+
+  function fullName(part: DatePart, wall: number): string {
+    dateFormats[part] ??= new Intl.DateTimeFormat(tag, {
+      [part]: 'long',
+      timeZone: 'UTC',
+    });
+    return dateFormats[part].format(wall * 1000);
+  }
 
   function timeParts(wall: number): readonly [string, string] {
     const seconds = wall - dayOf(wall) * DAY;
@@ -74,17 +87,14 @@ export function createFormats(
       : [`${twoDigits(hour)}:${minute}`, ''];
   }
 
-  // 1970-01-01 was a Thursday, and the lists start on Monday.
-  const weekdayIn = (list: readonly string[], wall: number): string =>
-    list[(((dayOf(wall) + 3) % 7) + 7) % 7]!;
+  // 1970-01-01 was a Thursday, and the list starts on Monday.
+  const weekdayShort = (wall: number): string =>
+    names.weekdaysShort[(((dayOf(wall) + 3) % 7) + 7) % 7]!;
 
   function dateIn(form: DateForm, wall: number): string {
     const date = new Date(wall * 1000);
     const values = {
-      weekday: weekdayIn(
-        form === 'long' ? names.weekdays : names.weekdaysShort,
-        wall
-      ),
+      weekday: form === 'long' ? fullName('weekday', wall) : weekdayShort(wall),
       day: date.getUTCDate(),
       month: names.monthsShort[date.getUTCMonth()]!,
       year: date.getUTCFullYear(),
@@ -111,15 +121,11 @@ export function createFormats(
       const [digits, half] = timeParts(wall);
       return half ? `${digits} ${half}` : digits;
     },
-    weekday: (wall) => weekdayIn(names.weekdays, wall),
-    weekdayShort: (wall) => weekdayIn(names.weekdaysShort, wall),
+    weekday: (wall) => fullName('weekday', wall),
+    weekdayShort,
     date: (wall) => dateIn('short', wall),
     dateWithYear: (wall) => dateIn('withYear', wall),
-    month(wall) {
-      const date = new Date(wall * 1000);
-      const name = capitalised(names.months[date.getUTCMonth()]!);
-      return `${name} ${date.getUTCFullYear()}`;
-    },
+    month: (wall) => `${capitalised(fullName('month', wall))} ${yearOf(wall)}`,
     day: (wall, wallNow) =>
       nearDay(wall, wallNow) ?? farDay('short', wall, wallNow),
     dayHeading(wall, wallNow) {
@@ -147,9 +153,13 @@ export function createFormats(
       return t('common.list.last', { others, last: items[items.length - 1]! });
     },
     number(value, decimals = 0) {
-      const [whole = '', fraction] = value.toFixed(decimals).split('.');
-      const grouped = whole.replace(/\B(?=(\d{3})+$)/g, marks.groupMark);
-      return fraction ? grouped + marks.decimalMark + fraction : grouped;
+      numberFormats[decimals] ??= new Intl.NumberFormat(tag, {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+        useGrouping: true,
+      });
+      // Rounded here, so that halves go the same way on every system.
+      return numberFormats[decimals].format(Number(value.toFixed(decimals)));
     },
   };
 }

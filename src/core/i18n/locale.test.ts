@@ -1,18 +1,18 @@
-import { LANGUAGES } from '@/locales';
+import { LANGUAGES, MESSAGES } from '@/locales';
 
 import { createLocale, matchLanguage } from './locale';
-import { pluralForm } from './plural';
 
 const wall = (text) => Date.parse(`${text}Z`) / 1000;
 const { t, format } = createLocale('en', true);
 
 test.each(LANGUAGES)('plurals in %s agree with CLDR', (language) => {
   const rules = new Intl.PluralRules(language === 'pt' ? 'pt-PT' : language);
-  for (const count of [0.5, 1.5, 2.5, ...Array(250).keys()]) {
-    expect([count, pluralForm(language, count)]).toEqual([
-      count,
-      rules.select(count),
-    ]);
+  const own = createLocale(language, false).t;
+  const forms = MESSAGES[language]().common.duration.spokenHours;
+  for (const count of [-1, 0.5, 1.5, 2.5, 1e6, ...Array(250).keys()]) {
+    expect(own('common.duration.spokenHours', { count })).toBe(
+      (forms[rules.select(count)] ?? forms.other).replace('{count}', count)
+    );
   }
 });
 
@@ -107,6 +107,15 @@ test.each([
 ])('%i s is %s', (seconds, shown, spoken) => {
   expect(format.duration(seconds)).toBe(shown);
   expect(format.spokenDuration(seconds)).toBe(spoken);
+});
+
+test.each([
+  ['de', '1.234,5'],
+  ['es', '1.234,5'],
+  ['pl', '1\u00a0234,5'],
+  ['pt', '1\u00a0234,5'],
+])('a number in %s reads %s', (language, expected) => {
+  expect(createLocale(language, false).format.number(1234.5, 1)).toBe(expected);
 });
 
 test('lists and numbers', () => {

@@ -1,10 +1,9 @@
 import { I18n } from 'i18n-js';
+import * as plurals from 'make-plural';
 
 import { type Language, MESSAGES } from '@/locales';
 import type { en } from '@/locales/en';
 import type { Plural } from '@/locales/messages';
-
-import { pluralForm } from './plural';
 
 /** Every message of a dictionary as a `[dotted key, English]` pair. */
 type Entry<T, Prefix extends string = ''> = {
@@ -53,7 +52,9 @@ export function createTranslator(language: Language): Translate {
   const i18n = new I18n({}, { locale: language });
   i18n.translations = { [language]: MESSAGES[language]() };
   i18n.pluralization.register(language, (_, count) => [
-    pluralForm(language, count),
+    plurals[language === 'pt' ? 'pt_PT' : language](Math.abs(count)),
+    // Romance languages have a form for millions, which the texts leave out.
+    'other',
   ]);
   // One pass: the library's own would read placeholders inside the values.
   i18n.interpolate = (_, message, { values }) =>

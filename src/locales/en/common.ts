@@ -49,7 +49,6 @@ export const common = {
     spokenHours: { one: '{count} hour', other: '{count} hours' },
   },
   list: { last: '{others} and {last}' },
-  number: { decimalMark: '.', groupMark: ',' },
   date: {
     am: 'AM',
     pm: 'PM',
@@ -59,31 +58,7 @@ export const common = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
-    weekdays: [
-      'Monday',
-      'Tuesday',
-      'Wednesday',
-      'Thursday',
-      'Friday',
-      'Saturday',
-      'Sunday',
-    ],
     weekdaysShort: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
-    /** As the heading of a calendar page. */
-    months: [
-      'January',
-      'February',
-      'March',
-      'April',
-      'May',
-      'June',
-      'July',
-      'August',
-      'September',
-      'October',
-      'November',
-      'December',
-    ],
     /** Beside a day's number, in the case that a date needs. */
     monthsShort: [
       'Jan',
