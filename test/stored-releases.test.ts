@@ -14,7 +14,7 @@ import { findRun, trainRunOf } from '@train-timetable-map/timetable';
 import Database from 'libsql';
 
 import { createLocale } from '@/core/i18n/locale';
-import { createAccount } from '@/features/account/domain';
+import { createAccount } from '@/features/account/domain/account';
 import { createSavedRoutes } from '@/features/connections/presentation/saved-routes-store';
 import { createFollows } from '@/features/follow/domain/follows';
 import { createPreferences } from '@/features/preferences/domain';

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { Keyboard, type ScrollView, View, type ViewProps } from 'react-native';
 
-export interface ScrollRefs {
+interface ScrollRefs {
   readonly area: RefObject<ScrollView | null>;
   readonly content: RefObject<View | null>;
 }

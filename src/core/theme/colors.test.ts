@@ -19,7 +19,7 @@ test('contrast follows WCAG', () => {
 test.each(Object.entries(COLORS))(
   '%s text reads on every background',
   (_, colors) => {
-    // The blur tint is tested over a mid grey, darker than any light map and vice versa.
+    // A mid grey is darker than any light map, and lighter than any dark one.
     const plain = [
       colors.background,
       colors.card,

@@ -8,6 +8,14 @@ export const space = {
   xxl: 32,
 } as const;
 
+/** The style of short items side by side, on as many lines as they need. */
+export const wrappingRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  columnGap: space.sm,
+} as const;
+
 export const radius = {
   tag: 6,
   control: 12,

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@train-timetable-map/timetable';
 import { twoDigits } from '../../i18n/formats';
 
 /** A time of day as it is typed. */
-export interface TimeEntry {
+interface TimeEntry {
   readonly hour: string;
   readonly minute: string;
   /** Null on a 24-hour clock. */

@@ -20,9 +20,9 @@ const schema = z.object({
   ),
 });
 
-export type AccountData = z.infer<typeof schema>;
+type AccountData = z.infer<typeof schema>;
 
-export interface AccountDeps extends Saving {
+interface AccountDeps extends Saving {
   readonly auth: AuthService;
   /** Null in a build without a registry, which then sends nothing. */
   readonly registry: DeviceRegistry | null;

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { createService } from '@/core/service';
 
-import type { Account } from '../domain';
+import type { Account } from '../domain/account';
 
 export const [AccountProvider, useAccount] = createService<Account>('account');
 

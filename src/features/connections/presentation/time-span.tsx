@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components';
-import { space } from '@/core/theme';
+import { wrappingRow } from '@/core/theme';
 import { CallTime, StatusTag } from '@/features/train-ui';
 
 import type { ConnectionTexts } from '../domain/format-connection';
@@ -28,11 +28,5 @@ export function TimeSpan({
 }
 
 const styles = StyleSheet.create({
-  span: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-  },
+  span: { ...wrappingRow, flexShrink: 1, alignItems: 'flex-start' },
 });

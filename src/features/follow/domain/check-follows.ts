@@ -41,7 +41,7 @@ function isFresh({ live }: Snapshot, market: MarketCode, now: number): boolean {
 }
 
 /** What decides, at this moment, who is notified and in which language. */
-export interface Recipient {
+interface Recipient {
   readonly accountId: string | null;
   readonly notificationsOn: boolean;
   readonly locale: Locale;
@@ -57,7 +57,7 @@ export interface FollowCheckerDeps {
   readonly fetchSnapshot: (market: MarketCode) => Promise<Snapshot | null>;
 }
 
-export interface FollowChecker {
+interface FollowChecker {
   /**
    * Makes the scheduled notifications agree with the follows as they stand,
    * and says whether a reminder is still to come.

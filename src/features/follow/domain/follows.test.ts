@@ -216,7 +216,7 @@ it('asks for permission when the switch is turned on after following', async () 
   expect(device.reminders()).toHaveLength(1);
 });
 
-it('words a waiting reminder anew in the chosen language', async () => {
+it('rewrites a waiting reminder in the chosen language', async () => {
   const device = await phone();
   await device.follow();
   device.recipient.locale = createLocale('fi', false);

@@ -16,7 +16,7 @@ import {
 } from './followed-train';
 import { pathOfPayload, type Permission } from './notifier';
 
-export interface FollowsDeps extends Saving, FollowCheckerDeps {
+interface FollowsDeps extends Saving, FollowCheckerDeps {
   /** Settles once `recipient` gives the stored values. */
   readonly ready: Promise<unknown>;
 }

@@ -9,7 +9,7 @@ const payloadSchema = z.object({
   serviceDate: z.string(),
 });
 
-export type Payload = z.infer<typeof payloadSchema>;
+type Payload = z.infer<typeof payloadSchema>;
 
 /** The link that a tap opens; null if the payload is not one of ours. */
 export function pathOfPayload(payload: unknown): `/train?${string}` | null {

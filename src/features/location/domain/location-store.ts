@@ -7,7 +7,7 @@ export type Fix =
   | { readonly status: 'none' | 'searching' | 'failed' }
   | { readonly status: 'found'; readonly place: LatLon };
 
-export interface LocationState {
+interface LocationState {
   /** Null until the system has answered. */
   readonly access: LocationAccess | null;
   /** Kept in memory only: it is never stored or sent. */

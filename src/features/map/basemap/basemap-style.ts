@@ -1,14 +1,16 @@
 import type { StyleSpecification } from 'maplibre-gl';
 
+import type { Scheme } from '@/core/theme';
+
 import type { BasemapFiles } from './basemap-files';
 import { groundLayers } from './ground-layers';
 import { labelLayers } from './label-layers';
-import { BASEMAP_PALETTES, type MapScheme } from './palette';
+import { BASEMAP_PALETTES } from './palette';
 import { TILE_SOURCE } from './style-parts';
 
 /** The one style of the phone's map and the browser's. */
 export function basemapStyle(
-  scheme: MapScheme,
+  scheme: Scheme,
   files: BasemapFiles
 ): StyleSpecification {
   const palette = BASEMAP_PALETTES[scheme];

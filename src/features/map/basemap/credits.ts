@@ -1,4 +1,4 @@
-export interface BasemapCredit {
+interface BasemapCredit {
   readonly name: string;
   readonly licence: string;
   readonly url: string;

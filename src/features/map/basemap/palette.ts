@@ -1,4 +1,4 @@
-export type MapScheme = 'light' | 'dark';
+import type { Scheme } from '@/core/theme';
 
 export interface BasemapPalette {
   readonly land: string;
@@ -13,7 +13,7 @@ export interface BasemapPalette {
   readonly region: string;
 }
 
-export const BASEMAP_PALETTES: Record<MapScheme, BasemapPalette> = {
+export const BASEMAP_PALETTES: Record<Scheme, BasemapPalette> = {
   light: {
     land: '#FAF8F3',
     urban: '#F4EFE4',

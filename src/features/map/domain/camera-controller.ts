@@ -28,7 +28,7 @@ export type CameraTarget =
     };
 
 /** Changes far less often than the camera, so that a pan renders nothing. */
-export interface CameraState {
+interface CameraState {
   readonly move: CameraMove;
   /** The user has panned away from a train that is still chosen. */
   readonly canResume: boolean;

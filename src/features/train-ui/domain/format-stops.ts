@@ -18,6 +18,7 @@ import {
   expectedAt,
   formatTime,
   sentence,
+  startOfMinute,
   type TimeTexts,
 } from './format-time';
 
@@ -94,7 +95,7 @@ const dayOf = ({ arrival, main }: ShownCalls): Day =>
 
 /** The start of the minute in which a board expects the call. */
 const listedAt = ({ time, delaySec }: Call): number =>
-  Math.floor((time + (delaySec ?? 0)) / MINUTE) * MINUTE;
+  startOfMinute(time + (delaySec ?? 0));
 
 /**
  * A timeline's stops. The first shows its departure, the last its arrival.

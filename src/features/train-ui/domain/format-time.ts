@@ -141,7 +141,9 @@ export function formatTime(
   };
 }
 
-export interface Countdown {
+export const startOfMinute = (time: number): number => time - (time % MINUTE);
+
+interface Countdown {
   readonly text: string;
   readonly spoken: string;
 }
@@ -153,8 +155,7 @@ export function formatCountdown(
   now: number,
   within = HOUR
 ): Countdown | null {
-  const minuteOf = (time: number): number => time - (time % MINUTE);
-  const wait = minuteOf(expectedAt(call)) - minuteOf(now);
+  const wait = startOfMinute(expectedAt(call)) - startOfMinute(now);
   if (call.withdrawn || wait < 0 || wait >= within) return null;
   if (wait === 0) {
     const text = t('train.time.now');

@@ -9,6 +9,7 @@ export {
   formatCountdown,
   formatTime,
   sentence,
+  startOfMinute,
   type TimeTexts,
 } from './format-time';
 export { formatIncomplete } from './format-incomplete';

@@ -10,7 +10,13 @@ import {
   TimelineStop,
 } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { radius, space, themedStyles, useColors } from '@/core/theme';
+import {
+  radius,
+  space,
+  themedStyles,
+  useColors,
+  wrappingRow,
+} from '@/core/theme';
 import type { BoardStart } from '@/features/timetable/domain';
 
 import type { StopTexts } from '../domain/format-stops';
@@ -142,13 +148,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.block,
   },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
+  facts: { ...wrappingRow, rowGap: space.xs },
   ends: { justifyContent: 'space-between' },
   notes: { paddingTop: space.hair },
   shrinks: { flexShrink: 1 },

@@ -17,9 +17,13 @@ import {
   TitleBlock,
 } from '@/core/components';
 import { useLocale } from '@/core/i18n';
-import { space } from '@/core/theme';
+import { space, wrappingRow } from '@/core/theme';
 import { useNow } from '@/core/time';
-import { differsFromDevice, shortName } from '@/features/train-ui/domain';
+import {
+  differsFromDevice,
+  shortName,
+  startOfMinute,
+} from '@/features/train-ui/domain';
 
 import type { BoardPanelProps } from '.';
 import { BoardList } from './_board-list';
@@ -40,7 +44,7 @@ export function StationBoard({
 }: Props): ReactNode {
   const { t, format } = useLocale();
   // A train stays listed throughout the minute in which it leaves.
-  const now = Math.floor(useNow(MINUTE) / MINUTE) * MINUTE;
+  const now = startOfMinute(useNow(MINUTE));
   const [kind, setKind] = useState<BoardKind>(start?.kind ?? 'departures');
   const [picked, setPicked] = useState(
     start ? wallClock(station, start.at) : null
@@ -113,13 +117,7 @@ export function StationBoard({
 }
 
 const styles = StyleSheet.create({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    paddingTop: space.hair,
-  },
+  facts: { ...wrappingRow, paddingTop: space.hair },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // The picker gets the spare room only once it has a line of its own.
   kinds: { flexGrow: 1000, flexShrink: 1 },

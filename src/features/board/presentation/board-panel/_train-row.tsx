@@ -14,6 +14,7 @@ import {
   space,
   themedStyles,
   useHasLargeText,
+  wrappingRow,
 } from '@/core/theme';
 import {
   CallTime,
@@ -146,13 +147,7 @@ const useStyles = themedStyles((colors) => ({
   lines: { gap: space.xs },
   fills: { flex: 1 },
   shrinks: { flexShrink: 1 },
-  wraps: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.hair,
-  },
+  wraps: { ...wrappingRow, rowGap: space.hair },
   train: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ import { useNow } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import { MarketGate } from '@/features/train-ui';
-import { shortName } from '@/features/train-ui/domain';
+import { shortName, startOfMinute } from '@/features/train-ui/domain';
 
 import { Options } from './_options';
 import { SaveStar } from './_save-star';
@@ -42,8 +42,7 @@ function SearchPage({ ends }: { readonly ends: Ends }): ReactNode {
   const t = useT();
   const { code } = useMarket();
   const { timetable } = useSnapshot();
-  const tick = useNow(MINUTE);
-  const now = tick - (tick % MINUTE);
+  const now = startOfMinute(useNow(MINUTE));
   const [arriveBy, setArriveBy] = useState(false);
   const [wall, setWall] = useState<number | null>(null);
 

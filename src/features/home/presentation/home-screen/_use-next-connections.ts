@@ -18,7 +18,7 @@ import {
   type SavedRoute,
 } from '@/features/connections/domain';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
-import { formatIncomplete } from '@/features/train-ui/domain';
+import { formatIncomplete, startOfMinute } from '@/features/train-ui/domain';
 
 const DEPARTURES = 3;
 
@@ -56,8 +56,7 @@ export function useNextConnections(route: SavedRoute): NextConnections {
       const station = from ? route.toName : route.fromName;
       return { from, to, note: t('home.routes.gone', { station }) };
     }
-    const at = now - (now % MINUTE);
-    const query = { from, to, at, count: DEPARTURES };
+    const query = { from, to, at: startOfMinute(now), count: DEPARTURES };
     const found = findConnections(snapshot, query).unwrapOr([]);
     const departures = found
       .sort((a, b) => a.dep - b.dep)

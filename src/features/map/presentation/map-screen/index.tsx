@@ -48,7 +48,7 @@ function MapWithSheet(): ReactNode {
   usePageTitle(useT()('common.tabs.map'));
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const [cover, setCover] = useState<SheetInsets | null>(null);
+  const [sheetInsets, setSheetInsets] = useState<SheetInsets | null>(null);
   const [level, setLevel] = useSheetLevel(selectionHistory);
   const [noticesHeight, setNoticesHeight] = useState(0);
 
@@ -59,13 +59,13 @@ function MapWithSheet(): ReactNode {
   const frame = useMemo(
     () =>
       area &&
-      cover && {
+      sheetInsets && {
         width: area.width,
         height: area.height,
         top,
-        ...cover,
+        ...sheetInsets,
       },
-    [area, cover, top]
+    [area, sheetInsets, top]
   );
   const cameraController = useCameraController(frame);
 
@@ -91,7 +91,7 @@ function MapWithSheet(): ReactNode {
       )}
       <Notices
         top={insets.top}
-        left={cover?.left ?? 0}
+        left={sheetInsets?.left ?? 0}
         onHeightChange={setNoticesHeight}
       />
       <Sheet
@@ -99,7 +99,7 @@ function MapWithSheet(): ReactNode {
         tall={isTall}
         headroom={noticesHeight}
         onLevelChange={setLevel}
-        onInsetsChange={setCover}
+        onInsetsChange={setSheetInsets}
         floating={
           cameraController && (
             <Controls

@@ -1,4 +1,4 @@
-import type { MapScheme } from '../../basemap/palette';
+import type { Scheme } from '@/core/theme';
 
 /** The colours of what the app draws over the basemap. */
 export interface LayerColors {
@@ -15,7 +15,7 @@ export interface LayerColors {
   readonly mark: string;
 }
 
-export const LAYER_COLORS: Readonly<Record<MapScheme, LayerColors>> = {
+export const LAYER_COLORS: Readonly<Record<Scheme, LayerColors>> = {
   light: {
     rail: '#8593A3',
     travelled: '#A9B0B8',

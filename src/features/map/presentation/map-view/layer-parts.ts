@@ -34,7 +34,7 @@ export const fromZoom = (zoom: number): Expression => ['>=', ['zoom'], zoom];
 
 export function label(
   id: string,
-  layerColors: LayerColors,
+  colors: LayerColors,
   halo: string,
   { layout, paint, ...rest }: Partial<SymbolLayerSpecification>
 ): Layer {
@@ -54,7 +54,7 @@ export function label(
       ...layout,
     },
     paint: {
-      'text-color': layerColors.label,
+      'text-color': colors.label,
       'text-halo-color': halo,
       'text-halo-width': 1.6,
       ...paint,

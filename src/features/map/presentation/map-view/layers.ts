@@ -3,7 +3,9 @@ import type {
   LineLayerSpecification,
 } from 'maplibre-gl';
 
-import { BASEMAP_PALETTES, type MapScheme } from '../../basemap/palette';
+import type { Scheme } from '@/core/theme';
+
+import { BASEMAP_PALETTES } from '../../basemap/palette';
 import { byZoom } from '../../basemap/style-parts';
 import { ZOOM } from '../../domain/zooms';
 import { LAYER_COLORS, type LayerColors } from './layer-colors';
@@ -47,65 +49,63 @@ const lines = (
   },
 ];
 
-const railPaint = (
-  layerColors: LayerColors
-): LineLayerSpecification['paint'] => ({
-  'line-color': layerColors.rail,
+const railPaint = (colors: LayerColors): LineLayerSpecification['paint'] => ({
+  'line-color': colors.rail,
   'line-width': byZoom([2, 0.7], [6, 1.3], [10, 2], [14, 3]),
 });
 
-const routeLineColor = (layerColors: LayerColors): Expression => [
+const routeLineColor = (colors: LayerColors): Expression => [
   'case',
   is('behind'),
-  layerColors.travelled,
+  colors.travelled,
   ['get', 'colour'],
 ];
 
-const route = (id: string, layerColors: LayerColors): Layer[] => [
+const route = (id: string, colors: LayerColors): Layer[] => [
   {
     id: `${id}-edge`,
     type: 'line',
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': layerColors.routeEdge,
+      'line-color': colors.routeEdge,
       'line-width': byZoom([3, 5.5], [12, 9]),
     },
   },
   ...lines(id, {
-    'line-color': routeLineColor(layerColors),
+    'line-color': routeLineColor(colors),
     'line-width': byZoom([3, 3.2], [12, 6]),
   }),
 ];
 
 /** What the app draws over the basemap, by source. Later layers lie on top. */
-export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
-  const layerColors = LAYER_COLORS[scheme];
+export function layersFor(scheme: Scheme): Record<SourceId, Layer[]> {
+  const colors = LAYER_COLORS[scheme];
   const { land } = BASEMAP_PALETTES[scheme];
   const ring = (colour: string | Expression, width: Value) =>
     ({
-      'circle-color': layerColors.station,
+      'circle-color': colors.station,
       'circle-stroke-color': colour,
       'circle-stroke-width': width,
     }) as const;
   const stopSize = (size: number): Value => ['case', is('end'), 4.5, size];
   return {
-    network: lines('network', railPaint(layerColors), { maxzoom: ZOOM.detail }),
-    detail: lines('detail', railPaint(layerColors), { minzoom: ZOOM.detail }),
-    route: route('route', layerColors),
-    piece: route('piece', layerColors),
+    network: lines('network', railPaint(colors), { maxzoom: ZOOM.detail }),
+    detail: lines('detail', railPaint(colors), { minzoom: ZOOM.detail }),
+    route: route('route', colors),
+    piece: route('piece', colors),
     stations: [
-      disc('stations', byZoom([9, 3.5], [13, 6]), ring(layerColors.label, 2), {
+      disc('stations', byZoom([9, 3.5], [13, 6]), ring(colors.label, 2), {
         minzoom: ZOOM.stations,
       }),
-      label('station-names', layerColors, land, { minzoom: ZOOM.stations }),
+      label('station-names', colors, land, { minzoom: ZOOM.stations }),
     ],
     stops: [
       disc(
         'stops',
         byZoom([3, stopSize(1.6)], [9, 4.5], [13, 6]),
-        ring(routeLineColor(layerColors), byZoom([3, 1.3], [9, 2.5]))
+        ring(routeLineColor(colors), byZoom([3, 1.3], [9, 2.5]))
       ),
-      label('stop-names', layerColors, land, {
+      label('stop-names', colors, land, {
         maxzoom: ZOOM.stations,
         filter: ['any', is('end'), fromZoom(ZOOM.stops)],
         layout: {
@@ -119,26 +119,21 @@ export function layersFor(scheme: MapScheme): Record<SourceId, Layer[]> {
     ],
     marks: [
       disc('mark-glow', 20, {
-        'circle-color': layerColors.mark,
+        'circle-color': colors.mark,
         'circle-opacity': 0.18,
       }),
       disc('marks', 6.5, {
-        'circle-color': [
-          'case',
-          is('user'),
-          layerColors.mark,
-          layerColors.station,
-        ],
+        'circle-color': ['case', is('user'), colors.mark, colors.station],
         'circle-stroke-color': [
           'case',
           is('user'),
-          layerColors.dotEdge,
-          layerColors.mark,
+          colors.dotEdge,
+          colors.mark,
         ],
         'circle-stroke-width': 3,
       }),
     ],
-    dots: dots(layerColors),
-    numbers: numbers(layerColors, land),
+    dots: dots(colors),
+    numbers: numbers(colors, land),
   };
 }

@@ -1,4 +1,5 @@
-import type { MapScheme } from '../../basemap/palette';
+import type { Scheme } from '@/core/theme';
+
 import type { Camera } from '../../domain/camera';
 import type { CameraMove } from '../../domain/camera-controller';
 
@@ -26,7 +27,7 @@ export const TRAIN_ICON = 'train';
 
 /** The contract of the phone's map and the browser's. */
 export interface MapViewProps {
-  readonly scheme: MapScheme;
+  readonly scheme: Scheme;
   /** Spoken for the map as a whole. */
   readonly label: string;
   /** GeoJSON text. Only a source whose text has changed is sent again. */

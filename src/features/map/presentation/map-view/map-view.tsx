@@ -12,7 +12,9 @@ import {
 import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FIRST_LABEL_LAYER, type MapScheme } from '../../basemap';
+import type { Scheme } from '@/core/theme';
+
+import { FIRST_LABEL_LAYER } from '../../basemap';
 import { ZOOM } from '../../domain/zooms';
 import { layersFor, NAME_LAYERS } from './layers';
 import {
@@ -33,7 +35,7 @@ export default function MapView(props: MapViewProps): ReactNode {
   const style = useBasemap(scheme, props.onFailure);
   // As text, or the map would turn it into text again at every tick.
   const styleText = useMemo(() => style && JSON.stringify(style), [style]);
-  const [loadedScheme, setLoadedScheme] = useState<MapScheme | null>(null);
+  const [loadedScheme, setLoadedScheme] = useState<Scheme | null>(null);
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const { resting, events } = useNativeCamera(
@@ -90,7 +92,7 @@ export default function MapView(props: MapViewProps): ReactNode {
 
 interface SourceProps {
   readonly id: SourceId;
-  readonly scheme: MapScheme;
+  readonly scheme: Scheme;
   readonly text: string;
 }
 

@@ -11,7 +11,9 @@ import {
 } from 'maplibre-gl';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { FIRST_LABEL_LAYER, type MapScheme } from '../../basemap';
+import type { Scheme } from '@/core/theme';
+
+import { FIRST_LABEL_LAYER } from '../../basemap';
 import type { Camera } from '../../domain/camera';
 import { ZOOM } from '../../domain/zooms';
 import { watchGestures, watchTaps } from './browser-input';
@@ -37,7 +39,7 @@ const toWeb = ({ lat, lon, zoom }: Camera) =>
 
 function withLayers(
   basemap: StyleSpecification,
-  scheme: MapScheme,
+  scheme: Scheme,
   texts: MapViewProps['sources']
 ): StyleSpecification {
   const own = layersFor(scheme);

@@ -51,7 +51,7 @@ const DOT_COLLISION_BOX: Layer = {
 /** Dots that differ in this are drawn apart, each with its own outline. */
 const DOT_PLANES = 8;
 
-export const dots = (layerColors: LayerColors): Layer[] => [
+export const dots = (colors: LayerColors): Layer[] => [
   disc(
     'dot-glow',
     24,
@@ -79,7 +79,7 @@ export const dots = (layerColors: LayerColors): Layer[] => [
     paint: {
       'icon-color': ['get', 'colour'],
       'icon-opacity': ['case', IS_FADED, 0.55, 1],
-      'icon-halo-color': layerColors.dotEdge,
+      'icon-halo-color': colors.dotEdge,
       'icon-halo-width': byZoom([2, 1], [5, 1.5], [10, 2]),
     },
   },
@@ -96,9 +96,9 @@ const RUNS_ACROSS: Expression = [
 const IS_NUMBERED: Expression = ['any', not(IS_FADED), fromZoom(ZOOM.stations)];
 
 /** A number tries first to stand clear of its train's track. */
-export function numbers(layerColors: LayerColors, halo: string): Layer[] {
+export function numbers(colors: LayerColors, halo: string): Layer[] {
   const placed = (id: string, test: Expression, anchors: Anchors): Layer =>
-    label(id, layerColors, halo, {
+    label(id, colors, halo, {
       minzoom: ZOOM.numbers,
       filter: ['all', IS_NUMBERED, test],
       layout: {
@@ -109,12 +109,7 @@ export function numbers(layerColors: LayerColors, halo: string): Layer[] {
         'symbol-sort-key': ['-', RANK.chosen, ['get', 'rank']],
       },
       paint: {
-        'text-color': [
-          'case',
-          IS_FADED,
-          layerColors.fadedLabel,
-          layerColors.label,
-        ],
+        'text-color': ['case', IS_FADED, colors.fadedLabel, colors.label],
       },
     });
   return [

@@ -1,16 +1,13 @@
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import {
-  type BasemapFiles,
-  basemapStyle,
-  type MapScheme,
-  openBasemap,
-} from '../../basemap';
+import type { Scheme } from '@/core/theme';
+
+import { type BasemapFiles, basemapStyle, openBasemap } from '../../basemap';
 
 /** The basemap's style, or null until its files can be read. */
 export function useBasemap(
-  scheme: MapScheme,
+  scheme: Scheme,
   onFailure: () => void
 ): StyleSpecification | null {
   const [files, setFiles] = useState<BasemapFiles | null>(null);

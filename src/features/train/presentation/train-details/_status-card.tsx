@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Tag, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
-import { radius, space, themedStyles } from '@/core/theme';
+import { radius, space, themedStyles, wrappingRow } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { StatusTag, TrainBadge } from '@/features/train-ui';
 import { routeColor } from '@/features/train-ui/domain';
@@ -82,13 +82,7 @@ const useStyles = themedStyles((colors) => ({
   card: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   lines: { flex: 1, gap: space.hair },
-  wraps: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.hair,
-  },
+  wraps: { ...wrappingRow, rowGap: space.hair },
   shrinks: { flexShrink: 1 },
   ends: { justifyContent: 'space-between' },
   track: {

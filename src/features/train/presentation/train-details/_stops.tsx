@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { space } from '@/core/theme';
+import { space, wrappingRow } from '@/core/theme';
 import { StopTimeline } from '@/features/train-ui';
 import {
   callOf,
@@ -51,8 +51,7 @@ export function Stops({ trainRun, ...rest }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    ...wrappingRow,
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: space.md,

@@ -1,6 +1,5 @@
 import {
   localDay,
-  MINUTE,
   progressOf,
   type RunName,
   type Station,
@@ -15,7 +14,11 @@ import { useNow } from '@/core/time';
 import { FollowControls } from '@/features/follow';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import type { BoardStart } from '@/features/timetable/domain';
-import { servedStops, shortName } from '@/features/train-ui/domain';
+import {
+  servedStops,
+  shortName,
+  startOfMinute,
+} from '@/features/train-ui/domain';
 
 import { view3dPath } from '../../domain/paths';
 import { MiniMap } from '../mini-map';
@@ -55,7 +58,7 @@ export function TrainDetails({
   const progress = progressOf(useSnapshot(), trainRun, now);
   const running = progress.state === 'running' ? progress : undefined;
   const served = servedStops(trainRun);
-  const minute = now - (now % MINUTE);
+  const minute = startOfMinute(now);
   const openStop = useCallback(
     (station: Station, board: BoardStart) => {
       const isToday = localDay(station, board.at) === localDay(station, minute);

@@ -4,7 +4,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '@train-timetable-map/timetable';
 
-export interface Bearing extends LatLon {
+interface Bearing extends LatLon {
   /** Degrees clockwise from north. */
   readonly heading: number;
 }

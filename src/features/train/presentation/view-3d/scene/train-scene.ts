@@ -22,7 +22,7 @@ export interface TrainSceneOptions {
   readonly palette: ScenePalette;
 }
 
-export interface TrainScene {
+interface TrainScene {
   readonly scene: Scene;
   readonly camera: PerspectiveCamera;
   /** Front car first. */

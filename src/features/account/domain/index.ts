@@ -1,1 +1,0 @@
-export { type Account, createAccount } from './account';
