@@ -97,6 +97,7 @@ const config: ExpoConfig = {
   plugins: [
     ...PUSH_PLUGINS,
     './plugins/with-backup-rules',
+    './plugins/without-template-dependencies',
     // iOS 27 ends an app built with Xcode 27 that lacks the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',

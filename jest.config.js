@@ -1,7 +1,6 @@
 const moduleNameMapper = {
   '^@/assets/(.*)$': '<rootDir>/assets/$1',
   '^@/(.*)$': '<rootDir>/src/$1',
-  '^@train-timetable-map/(.*)$': '<rootDir>/packages/$1/src',
 };
 
 /** Packages that ship only as ES modules or untranspiled React Native code. */

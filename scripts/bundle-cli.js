@@ -2,10 +2,16 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { dependencies } = require('../package.json');
 const { fingerprint, ROOT } = require('./checkout');
 
 const BUNDLES = path.join(ROOT, 'dist', 'cli-cache');
-const INPUTS = ['packages', 'src', 'package.json', 'package-lock.json'];
+const INPUTS = [
+  'packages',
+  'assets/map/gazetteer.json',
+  'package.json',
+  'package-lock.json',
+];
 
 /** A command that is still running may yet load a chunk of an older bundle. */
 const KEEP_MS = 86_400_000;
@@ -30,7 +36,7 @@ function bundleInto(outdir) {
     target: 'node20',
     minifyWhitespace: true,
     // Native code. All else is bundled, at the versions that were tested.
-    external: ['libsql'],
+    external: Object.keys(dependencies),
     banner: { js: COMMON_JS },
     logLevel: 'error',
   });

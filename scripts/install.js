@@ -16,7 +16,7 @@ const installed = packagesOf('node_modules/.package-lock.json');
 const isMissing = ([folder, wanted]) =>
   folder !== '' &&
   !wanted.optional &&
-  installed[folder]?.version !== wanted.version;
+  (!installed[folder] || installed[folder].version !== wanted.version);
 
 if (Object.entries(packagesOf('package-lock.json')).some(isMissing)) {
   console.error('Installing the dependencies.');

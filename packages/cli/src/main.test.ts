@@ -141,6 +141,11 @@ it('lists a connection with a change of ten minutes, not nine', async () => {
   ]);
 });
 
+it('prints the length of a journey and of its change', async () => {
+  const { out } = await run(`connections ${NETWORK} --from A --to C`);
+  expect(out).toMatch(/ 2 h +Coast 486, Valley 48 +10 min at B\n$/);
+});
+
 it('reads --at as the latest arrival, and keeps the direction', async () => {
   const by = '--feed network.zip --arrive-by --at 2026-06-01T11:59-04:00';
   const [there, back] = await Promise.all([

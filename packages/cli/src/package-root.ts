@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-/** A path inside this package, whether it runs from source or bundled. */
+/** A path from the root of the checkout, or of the installed package. */
 export function inPackage(...path: string[]): string {
   let root = __dirname;
-  while (!existsSync(join(root, 'package.json'))) root = dirname(root);
+  while (!existsSync(join(root, 'assets'))) root = dirname(root);
   return join(root, ...path);
 }

@@ -97,6 +97,16 @@ it('answers, and says that rows were unreadable', async () => {
   expect(err).toMatch(/^Some rows .* stop_times.txt: bad \w+ \(1\)\n$/);
 });
 
+it('does not call a trip with one call unreadable', async () => {
+  const trips = [{ calls: 'A 10:00, B 11:00' }, { calls: 'A 12:00' }];
+  write('short.zip', zipTables(feedTables({ trips })));
+  const { out, err } = await run('check --json --feed short.zip');
+  expect([JSON.parse(out).skipped, err]).toEqual([
+    { 'trips.txt: fewer than two calls': 1 },
+    '',
+  ]);
+});
+
 it('prints no control or bidi character, and keeps the name in JSON', async () => {
   const [table, json] = await Promise.all([
     run(`${BOARD} feed.zip`),
@@ -125,7 +135,7 @@ it.each(['SIGINT', 'SIGTERM'])(
   'leaves the old file and no draft after %s',
   async (signal) => {
     const path = write(`${signal}/US.zip`, 'old');
-    const script = `require('./cli/feeds/replace-file.ts').replaceFile(process.argv[1], async (file) => {
+    const script = `require('./packages/cli/src/feeds/replace-file.ts').replaceFile(process.argv[1], async (file) => {
     await file.appendFile('new');
     console.log('writing');
     await new Promise((done) => setTimeout(done, 60000));

@@ -1,6 +1,7 @@
 import {
   formatDay,
   localDay,
+  MINUTE,
   type Station,
   unicodeEscape,
   wallClock,
@@ -79,4 +80,12 @@ export function localTime(station: Station, epoch: number): string {
 /** "2027-01-06" at the station. */
 export function localDate(station: Station, epoch: number): string {
   return formatDay(localDay(station, epoch));
+}
+
+/** "1 h 5 min", "2 h" or "0 min". */
+export function formatDuration(seconds: number): string {
+  const total = Math.round(seconds / MINUTE);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

@@ -18,6 +18,7 @@ export {
 export { isOffline, toFailure } from './download/to-failure';
 export { tryEachFeed } from './download/try-each-feed';
 export { createHttpGet } from './http/axios-get';
+export { deviceSchema, LONGEST_TOKEN } from './http/device-schema';
 export { HttpError, type HttpGet } from './http/http';
 export type { AppStatus } from './refresh/app-status';
 export { createLivePoller, type LivePoller } from './refresh/live-poller';

@@ -9,8 +9,6 @@ import {
   zoneLabel,
 } from '@train-timetable-map/timetable';
 
-import { createLocale } from '@/core/i18n/locale';
-
 import {
   openQuery,
   type QueryOptions,
@@ -19,6 +17,7 @@ import {
 } from '../query/open-query';
 import { remarkIncomplete } from '../query/remark-incomplete';
 import {
+  formatDuration,
   localDate,
   localTime,
   printJson,
@@ -31,6 +30,8 @@ export interface ConnectionsOptions extends QueryOptions {
   readonly to: string;
   readonly arriveBy?: boolean;
 }
+
+const ERRORS = { sameStation: 'Choose two different stations' };
 
 const toJson = ({ id, legs, durationMin, changes }: Connection): object => ({
   id,
@@ -51,18 +52,17 @@ const toJson = ({ id, legs, durationMin, changes }: Connection): object => ({
   changes,
 });
 
-const stamp = (station: Station, time: number): string =>
+const dateAndTime = (station: Station, time: number): string =>
   `${localDate(station, time)} ${localTime(station, time)} ${zoneLabel(station, time)}`;
 
 export async function connections(options: ConnectionsOptions): Promise<void> {
   const query = await openQuery(options);
   const { snapshot, now: at } = query;
-  const { t, format } = createLocale('en', false);
   const from = requireStation(snapshot.timetable, options.from);
   const to = requireStation(snapshot.timetable, options.to);
   const search = { from, to, at, arriveBy: options.arriveBy };
   const found = findConnections(snapshot, search);
-  if (found.isErr()) throw new Error(t(`connections.${found.error}`));
+  if (found.isErr()) throw new Error(ERRORS[found.error]);
   const edge = incompleteEdgeOfSearch(snapshot.timetable, search, found.value);
   remarkIncomplete(query, edge, !options.json && found.value.length === 0);
   if (options.json) return printJson(found.value.map(toJson));
@@ -77,14 +77,14 @@ export async function connections(options: ConnectionsOptions): Promise<void> {
     found.value.map((connection) => {
       const change = changeOf(connection);
       return [
-        stamp(from, connection.dep),
-        stamp(to, connection.arr),
-        format.duration(connection.durationMin * MINUTE),
+        dateAndTime(from, connection.dep),
+        dateAndTime(to, connection.arr),
+        formatDuration(connection.durationMin * MINUTE),
         [...new Set(connection.legs.map((leg) => leg.train.fullName))].join(
           ', '
         ),
         change
-          ? `${format.duration(change.waitSec)} at ${change.station.name}`
+          ? `${formatDuration(change.waitSec)} at ${change.station.name}`
           : 'direct',
       ];
     })

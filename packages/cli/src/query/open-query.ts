@@ -59,8 +59,8 @@ async function importFeed(options: QueryOptions): Promise<Timetable> {
   return openTimetable(packed.value)!;
 }
 
-/** A run that is given twice is read well enough, and nothing is lost. */
-const HARMLESS_SKIP = /: duplicate run$/;
+/** These trips were read, and leaving them out loses no ride. */
+const HARMLESS_SKIP = /: (duplicate run|fewer than two calls)$/;
 
 function remarkOnUnreadableRows({ report }: Timetable): void {
   const faults = Object.entries(report.skipped)

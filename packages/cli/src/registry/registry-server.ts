@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
+import { deviceSchema, LONGEST_TOKEN } from '@train-timetable-map/feeds';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-
-import { deviceSchema, LONGEST_TOKEN } from '@/features/account/domain/device';
 
 import type { DeviceStore } from './device-store';
 
