@@ -1,10 +1,9 @@
-import { backOffSec } from '@train-timetable-map/feeds';
+import { backOffSec, deviceSchema } from '@train-timetable-map/feeds';
 import { ResultAsync } from 'neverthrow';
 import * as z from 'zod';
 
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
 
-import { deviceSchema } from './device';
 import type { AuthService, DeviceRegistry, RegistryCall } from './services';
 
 const schema = z.object({

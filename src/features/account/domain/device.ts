@@ -1,1 +1,0 @@
-export { deviceSchema } from '@train-timetable-map/feeds';
