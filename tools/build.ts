@@ -33,7 +33,10 @@ function save(file: string, content: Uint8Array | string): void {
 const PARTS = {
   glyphs: async () => save('assets/map/glyphs.zip', await buildGlyphs()),
   gazetteer: async () =>
-    save('assets/map/gazetteer.json', JSON.stringify(await buildGazetteer())),
+    save(
+      'packages/timetable/assets/gazetteer.json',
+      JSON.stringify(await buildGazetteer())
+    ),
   rail: async ({ rail }: Options) =>
     buildRailLines({
       railways: {

@@ -58,7 +58,7 @@ export async function mirrorMarket(
     market: market.code,
     loadRail,
     onProgress: show,
-    fallback: { absent, onRefusal: (id, cause) => causes.set(id, cause) },
+    fallback: { absent, onFeedError: (id, cause) => causes.set(id, cause) },
     replaces: { now: clock(), timetableAt: () => previous },
   });
 

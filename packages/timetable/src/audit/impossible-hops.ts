@@ -3,7 +3,7 @@ import { callCountOf, stationAt } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { isPossibleHop } from '../schedule/speed-limit';
 
-export interface ImpossibleHop {
+interface ImpossibleHop {
   readonly from: Station;
   readonly to: Station;
   /** As the crow flies. */

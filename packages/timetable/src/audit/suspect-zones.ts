@@ -4,7 +4,7 @@ import { metresBetween } from '../common/geo';
 import type { Station, Timetable } from '../format/timetable';
 import { offsetAt } from '../time/zone';
 
-export interface SuspectZone {
+interface SuspectZone {
   readonly station: Station;
   /** The zone of the stations around it. */
   readonly neighbourTz: string;

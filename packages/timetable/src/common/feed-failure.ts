@@ -1,4 +1,4 @@
-/** Why a timetable could not be had. Each has a text under `failures.`. */
+/** Why a timetable could not be had. */
 export type FeedFailureCode =
   | 'unreachable'
   | 'timedOut'

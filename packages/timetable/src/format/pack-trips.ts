@@ -17,7 +17,7 @@ type TripColumns = Part<
   | 'dayBits'
 >;
 
-export interface PackedTrips {
+interface PackedTrips {
   readonly columns: TripColumns;
   /** Over the whole calendar. */
   readonly runsOfPattern: Float64Array;

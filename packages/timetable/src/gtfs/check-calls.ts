@@ -110,7 +110,7 @@ function isRising(calls: readonly number[], rows: Rows): boolean {
 }
 
 /** The rows with a sound time, and the blank ones between those. */
-function mendTimes(calls: number[], rows: Rows, faults: CallFault[]): Rows {
+function correctTimes(calls: number[], rows: Rows, faults: CallFault[]): Rows {
   unwrapMidnight(calls, rows);
   const isBlank = (row: number): boolean => calls[row + ARRIVAL] === BLANK;
   const sound = risingRows(
@@ -131,12 +131,12 @@ function mendTimes(calls: number[], rows: Rows, faults: CallFault[]): Rows {
   });
 }
 
-/** What courses that call at the same stops share, whatever their times. */
-type Stopping = Pick<TripCalls, 'stations' | 'labels'>;
+/** What trips that call at the same stops share, whatever their times. */
+type StopList = Pick<TripCalls, 'stations' | 'labels'>;
 
 export interface CheckedCalls {
   /** Null if fewer than two calls are sound. */
-  readonly course: TripCalls | null;
+  readonly calls: TripCalls | null;
   /** The reason for each row that was left out. */
   readonly faults: readonly CallFault[];
 }
@@ -147,11 +147,11 @@ export function callChecker(
   stops: readonly (Stop | undefined)[]
 ): (calls: readonly number[]) => CheckedCalls {
   const checked = new Map<readonly number[], CheckedCalls>();
-  const stoppingKeys = new ListPool();
-  const stoppings: Stopping[] = [];
+  const stopListKeys = new ListPool();
+  const stopLists: StopList[] = [];
   const flagLists = new ListPool();
 
-  const stoppingOf = (calls: readonly number[], rows: Rows): Stopping => {
+  const stopListOf = (calls: readonly number[], rows: Rows): StopList => {
     const stopOf = (row: number): Stop => stops[calls[row + STOP]!]!;
     return {
       stations: rows.map((row) => stopOf(row).station),
@@ -165,7 +165,7 @@ export function callChecker(
     };
   };
 
-  const courseOf = (calls: readonly number[], rows: Rows): TripCalls => {
+  const tripCallsOf = (calls: readonly number[], rows: Rows): TripCalls => {
     const times = new Array<number>(rows.length * 2);
     const flags: number[] = [];
     const key: number[] = [];
@@ -179,8 +179,8 @@ export function callChecker(
       key[call * 3 + 1] = calls[row + STOP]!;
       key[call * 3 + 2] = calls[row + PLATFORM]!;
     }
-    const { stations, labels } = (stoppings[stoppingKeys.add(key)] ??=
-      stoppingOf(calls, rows));
+    const { stations, labels } = (stopLists[stopListKeys.add(key)] ??=
+      stopListOf(calls, rows));
     return {
       stations,
       flags: flagLists.lists[flagLists.add(flags)]!,
@@ -200,10 +200,10 @@ export function callChecker(
     });
     if (!isRising(calls, rows)) {
       const mended = published.slice();
-      rows = mendTimes(mended, rows, faults);
+      rows = correctTimes(mended, rows, faults);
       calls = mended;
     }
-    return { course: rows.length < 2 ? null : courseOf(calls, rows), faults };
+    return { calls: rows.length < 2 ? null : tripCallsOf(calls, rows), faults };
   };
 
   return (calls) => remember(checked, calls, check);

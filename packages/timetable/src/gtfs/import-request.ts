@@ -23,7 +23,7 @@ export interface Fallback {
   /** Earlier downloads, newest first, to take a feed's last good copy from. */
   readonly files?: readonly FeedFile[];
   readonly onUse?: (file: FeedFile) => void;
-  readonly onRefusal?: (id: string, cause: string) => void;
+  readonly onFeedError?: (id: string, cause: string) => void;
 }
 
 /** What an update replaces. Its runs that are under way are kept. */
@@ -35,7 +35,7 @@ export interface Replaced {
   readonly onKept?: (zip: Iterable<Uint8Array>) => void;
 }
 
-export type ImportStage = 'reading' | 'track' | 'packing';
+type ImportStage = 'reading' | 'track' | 'packing';
 
 export interface ImportRequest {
   /**

@@ -6,16 +6,16 @@ import {
   type FeedFailureCode,
 } from '../common/feed-failure';
 import { packSchedule } from '../format/pack';
-import type { Schedule } from '../schedule/schedule';
-import { buildSchedule } from './build-schedule';
 import type { ImportRequest } from './import-request';
+import type { Schedule } from '../schedule/schedule';
+import { buildSchedule } from '../import/build-schedule';
 
 function feedErrorOf(error: unknown, code: FeedFailureCode): FeedError {
   if (error instanceof FeedError) return error;
   return new FeedError(code, (error as Error | null)?.message ?? code);
 }
 
-const refuseAs =
+const rethrowAs =
   (code: FeedFailureCode) =>
   (error: unknown): never => {
     throw feedErrorOf(error, code);
@@ -32,11 +32,12 @@ function attempt<T>(
       id,
       bytes: {
         size: bytes.size,
-        read: (at, length) => bytes.read(at, length).catch(refuseAs('storage')),
+        read: (at, length) =>
+          bytes.read(at, length).catch(rethrowAs('storage')),
       },
     })),
-    loadRail: (region) => loadRail(region).catch(refuseAs('storage')),
-    pacer: { ...pacer, rest: () => pacer.rest().catch(refuseAs('cancelled')) },
+    loadRail: (region) => loadRail(region).catch(rethrowAs('storage')),
+    pacer: { ...pacer, rest: () => pacer.rest().catch(rethrowAs('cancelled')) },
   };
   return ResultAsync.fromPromise(
     work(request),

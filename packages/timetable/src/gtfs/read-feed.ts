@@ -6,6 +6,7 @@ import {
   departureOf,
   type DraftShape,
   type FeedTrip,
+  type Service,
   shifted,
 } from '../schedule/draft';
 import { callChecker } from './check-calls';
@@ -22,7 +23,7 @@ import {
   readPlatformOverrides,
 } from './tables/platform-overrides';
 import { readRoutes } from './tables/routes';
-import { readServices, type Service } from './tables/services';
+import { readServices } from './tables/services';
 import { readShapes } from './tables/shapes';
 import { readStopTimes } from './tables/stop-times';
 import { readStops, type Stop } from './tables/stops';
@@ -98,26 +99,26 @@ export async function readFeed(
   await eachPaced(rows.values(), reading.pacer, (row) => {
     const service = services[row.service];
     if (!service) return reportService(row.service);
-    const calls = stopTimes.calls.get(row) ?? [];
-    const checked = check(calls);
-    reportCalls(tables, row.id, calls, checked, stopTable);
-    const { course } = checked;
-    if (!course) return;
+    const published = stopTimes.calls.get(row) ?? [];
+    const checked = check(published);
+    reportCalls(tables, row.id, published, checked, stopTable);
+    const { calls } = checked;
+    if (!calls) return;
     const trainName = profile.rename
-      ? profile.rename(row.name, course.labels.stopIds[0]!)
+      ? profile.rename(row.name, calls.labels.stopIds[0]!)
       : row.name;
     if (!trainName) return;
     const origin = mirror?.origins.get(row.id);
-    const courses = frequencies
+    const runs = frequencies
       .get(row)
-      ?.map((start) => shifted(course, start - departureOf(course)));
-    for (const run of courses ?? [course]) {
+      ?.map((start) => shifted(calls, start - departureOf(calls)));
+    for (const run of runs ?? [calls]) {
       const trip: FeedTrip = {
         ids: origin?.ids ?? [row.id],
         name: trainName,
         colour: row.route.colour,
         zone: row.route.zone,
-        course: origin ? { ...run, corrections: origin.corrections } : run,
+        calls: origin ? { ...run, corrections: origin.corrections } : run,
         shape: shapes.get(row.shapeId),
         service,
         block: row.blockId && `${name}\0${row.blockId}`,

@@ -12,7 +12,7 @@ interface SourcedFeed extends Feed {
   readonly source: string;
 }
 
-export interface MarketFeeds {
+interface MarketFeeds {
   /** In the order of the market's sources. */
   readonly feeds: readonly (Feed & { readonly prefix: string })[];
   readonly notes: FeedNotes;
@@ -40,11 +40,11 @@ async function readSource(
     {
       reading,
       ignoredZips: profile.ignoredZips,
-      visit: async (tables, selectionHistory) => {
-        const path = [zip.file.id, ...selectionHistory];
+      visit: async (tables, zipPath) => {
+        const path = [zip.file.id, ...zipPath];
         const source =
           path.find((part) => sourceIdsOf(request).includes(part)) ??
-          (market ? zip.id : (selectionHistory[0] ?? zip.id));
+          (market ? zip.id : (zipPath[0] ?? zip.id));
         const feed = await readFeed(tables, path.join('/'), profile);
         feeds.push({ ...feed, source });
       },
@@ -92,7 +92,7 @@ export async function readMarket(
       if (!fallback || hasCode(error, 'cancelled', 'storage')) throw error;
       errors.push(error);
       missing.add(zip.id);
-      fallback.onRefusal?.(zip.id, error.message);
+      fallback.onFeedError?.(zip.id, error.message);
     });
   }
   if (feeds.length === 0) throw errors[0];

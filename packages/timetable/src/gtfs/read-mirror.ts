@@ -3,9 +3,8 @@ import { FeedError } from '../common/feed-failure';
 import { readSections, type Sections } from '../common/sections';
 import type { Profile } from '../profiles/profile';
 import { PLAIN_PROFILE } from '../profiles/profiles';
-import type { DraftShape } from '../schedule/draft';
+import type { DraftShape, TrackLayer } from '../schedule/draft';
 import { type Correction, CORRECTIONS } from '../schedule/schedule';
-import type { TrackLayer } from './assemble';
 import type { FeedTables } from './files/feed-tables';
 import { ORIGINS_TABLE, TRACK_FILE, TRACK_FORMAT } from './mirror-format';
 

@@ -4,11 +4,11 @@ import type { ImportContext } from './import-context';
 
 /**
  * - `ambiguous`: a program rewrote the value, and its meaning would be a guess.
- * - `invalid`: the value is wrong, perhaps by a slip.
+ * - `invalid`: the value is wrong, perhaps by a typo.
  * - `unmatched`: the row lacks its counterpart in another table, which feeds
  *   that were cut from a larger one often do.
  */
-export type FaultKind = 'ambiguous' | 'invalid' | 'unmatched';
+type FaultKind = 'ambiguous' | 'invalid' | 'unmatched';
 
 export interface RowFault {
   readonly kind: FaultKind;
@@ -26,7 +26,7 @@ interface Tally {
 }
 
 const TOLERATED_SHARE = 0.05;
-/** So that a slip or two do not refuse a table of a few rows. */
+/** So that a typo or two do not refuse a table of a few rows. */
 const TOLERATED_SLIPS = 2;
 const SHOWN_CHARACTERS = 40;
 

@@ -1,7 +1,7 @@
+import type { Service } from '../schedule/draft';
 import type { CallFault, CheckedCalls } from './check-calls';
 import type { FeedTables } from './files/feed-tables';
 import { twinFinder, unmatchedId } from './tables/rewritten-ids';
-import type { Service } from './tables/services';
 import { CALL_WIDTH, STOP } from './tables/stop-times';
 import type { Stops } from './tables/stops';
 
@@ -58,5 +58,5 @@ export function reportCalls(
   if (calls.length === 0) {
     const fault = unmatchedId('trip_id', tripId, TABLE);
     faults.add('trips.txt', { ...fault, reason: TOO_SHORT });
-  } else if (!checked.course) reading.skip(`trips.txt: ${TOO_SHORT}`);
+  } else if (!checked.calls) reading.skip(`trips.txt: ${TOO_SHORT}`);
 }

@@ -56,7 +56,7 @@ function austrianUrls(): string[] {
   );
 }
 
-/** How each feed is spelled is in `profiles.ts`, which only the import loads. */
+/** How each feed is spelled is in `profiles/`, which only the import loads. */
 export const MARKETS: Readonly<Record<MarketCode, Market>> = {
   US: {
     code: 'US',

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import { remember } from '../common/collections';
-import { relinkParts } from '../gtfs/relink-parts';
+import { relinkParts } from '../schedule/relink-parts';
 import type { Schedule, ScheduleTrip } from '../schedule/schedule';
 import { hasDay } from '../time/day-sets';
 import { formatDay } from '../time/days';

@@ -1,5 +1,4 @@
-import table from '@/assets/map/gazetteer.json';
-
+import table from '../../assets/gazetteer.json';
 import {
   type LatLon,
   METRES_PER_DEGREE,

@@ -1,6 +1,10 @@
 import type { LatLon } from '../common/geo';
+import type { Pacer } from '../common/pacer';
+import type { DraftTrip } from '../schedule/draft';
+import type { Schedule, ScheduleTrip, TrainName } from '../schedule/schedule';
+import type { Day } from '../time/days';
 
-export interface Route {
+export interface PublishedRoute {
   readonly id: string;
   readonly agencyId: string;
   readonly agency: string;
@@ -8,14 +12,7 @@ export interface Route {
   readonly longName: string;
 }
 
-/** See the same fields of `ScheduleTrip`. */
-export interface TrainName {
-  readonly number: string;
-  readonly routeName: string;
-  readonly fullName: string;
-}
-
-export interface PublishedStation extends LatLon {
+interface PublishedStation extends LatLon {
   readonly id: string;
   readonly name: string;
   /** Its stop_code. */
@@ -33,11 +30,11 @@ export interface Profile {
   /** A route_type under which it lists trains, though that is no rail type. */
   readonly extraRailType?: number;
   /** Narrows the routes of a rail type. */
-  readonly isTrainRoute?: (route: Route) => boolean;
+  readonly isTrainRoute?: (route: PublishedRoute) => boolean;
   /** `trip` gives a column of trips.txt. Null if the trip is no train. */
   readonly nameTrain: (
     trip: (column: string) => string,
-    route: Route
+    route: PublishedRoute
   ) => TrainName | null;
   /** For what only the first call's stop_id tells. Null if it is no train. */
   readonly rename?: (name: TrainName, stopId: string) => TrainName | null;
@@ -48,7 +45,17 @@ export interface Profile {
   readonly codeTellsApart?: boolean;
   /** One train may be several trips with the same number. */
   readonly cutsTrains?: boolean;
-  readonly hasAmtrakFaults?: boolean;
+  /** Corrects the publisher's known faults in place, before trips are merged. */
+  readonly correctTrips?: (
+    trips: readonly DraftTrip[],
+    firstDay: Day,
+    pacer: Pacer
+  ) => Promise<void>;
+  /** For faults of single runs, once all times are known. Gives the new trips. */
+  readonly correctRuns?: (
+    schedule: Omit<Schedule, 'report'>,
+    pacer: Pacer
+  ) => Promise<ScheduleTrip[]>;
   /** No train averages more between two stops; for a market without high speed. */
   readonly topKmh?: number;
   /** Even if every route has the same. */

@@ -1,6 +1,7 @@
 import type { MarketCode } from '../markets/market';
-import { labelAmtrakStation } from './amtrak/station-names';
-import type { Profile, StationNames, TrainName } from './profile';
+import type { TrainName } from '../schedule/schedule';
+import { AMTRAK_PROFILE } from './amtrak/profile';
+import type { Profile, StationNames } from './profile';
 import {
   capture,
   digitsOf,
@@ -48,19 +49,7 @@ function norwegianNumber(tripId: string): string | null {
 }
 
 export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
-  US: {
-    isTrainRoute: ({ agency, longName }) =>
-      /^amtrak$/i.test(agency) && !/thruway/i.test(longName),
-    nameTrain: (trip, route) =>
-      train(route.longName || lineOf(route), unpadded(trip('trip_short_name'))),
-    labelStation: (station) => ({
-      ...labelAmtrakStation(station),
-      code: station.id,
-    }),
-    codeTellsApart: true,
-    hasAmtrakFaults: true,
-    topKmh: 200,
-  },
+  US: AMTRAK_PROFILE,
   PL: {
     ...COMMON,
     // trip_short_name is "1628 Mickiewicz"; newer editions also split it.

@@ -1,5 +1,6 @@
 /** What the markets' profiles share in reading names and numbers. */
-import type { Route, TrainName } from './profile';
+import type { TrainName } from '../schedule/schedule';
+import type { PublishedRoute } from './profile';
 
 export const words = (...parts: string[]): string =>
   parts.filter(Boolean).join(' ');
@@ -22,7 +23,11 @@ export function train(routeName: string, number: string): TrainName {
 }
 
 /** A bare figure would read as part of the train's number. */
-export const lineOf = ({ shortName, longName, agency }: Route): string =>
+export const lineOf = ({
+  shortName,
+  longName,
+  agency,
+}: PublishedRoute): string =>
   /^\d*$/.test(shortName) ? longName || shortName || agency : shortName;
 
 /** "Roma Termini" from "ROMA TERMINI"; a name in mixed case stays. */

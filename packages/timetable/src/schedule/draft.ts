@@ -1,7 +1,13 @@
 /** The feeds' trains between reading and the finished `Schedule`. */
-import type { Service } from '../gtfs/tables/services';
-import type { TrainName } from '../profiles/profile';
-import type { CallLabels, Correction, ScheduleStation } from './schedule';
+import type { DaySet } from '../time/day-sets';
+import type { Day } from '../time/days';
+import type { Itinerary, LaidTrack } from '../track/track-request';
+import type {
+  CallLabels,
+  Correction,
+  ScheduleStation,
+  TrainName,
+} from './schedule';
 
 export type DraftStation = {
   -readonly [Key in keyof ScheduleStation]: ScheduleStation[Key];
@@ -23,13 +29,34 @@ export interface DraftShape {
   readonly coords: Int32Array;
 }
 
+export interface Period {
+  readonly first: Day;
+  readonly last: Day;
+  /** Bit 0 for Monday to bit 6 for Sunday. */
+  readonly weekdays: number;
+}
+
+/** A service's days as the feed spells them. A removal beats the rest. */
+export interface Service {
+  periods: readonly Period[];
+  readonly added: Day[];
+  readonly removed: Day[];
+}
+
+/** An itinerary's indexes are into these stations and shapes. */
+export type TrackLayer = (
+  stations: readonly DraftStation[],
+  itineraries: readonly Itinerary[],
+  shapes: readonly DraftShape[]
+) => Promise<LaidTrack>;
+
 /** One trip as published, or one run of a trip that repeats. */
 export interface FeedTrip {
   readonly ids: readonly string[];
   readonly name: TrainName;
   readonly colour: string;
   readonly zone: string;
-  readonly course: TripCalls;
+  readonly calls: TripCalls;
   readonly shape: DraftShape | undefined;
   readonly service: Service;
   /** Unique across feeds, or empty. */
@@ -45,9 +72,6 @@ export interface TripTransfers {
   readonly onward: Map<TripTransfers, boolean>;
 }
 
-/** Bit `n & 7` of byte `n >> 3` stands for day `n` of the calendar. */
-export type DaySet = Uint8Array;
-
 export interface DraftLink {
   readonly trip: DraftTrip;
   readonly dayShift: number;
@@ -56,7 +80,7 @@ export interface DraftLink {
 export interface DraftTrip {
   readonly source: FeedTrip;
   ids: readonly string[];
-  course: TripCalls;
+  calls: TripCalls;
   /** Shared between trips: replace it, never write to it. */
   days: DaySet;
   links: readonly DraftLink[];
@@ -69,9 +93,9 @@ export const lastStationOf = ({ stations }: TripCalls): DraftStation =>
   stations[stations.length - 1]!;
 
 /** The same calls, `seconds` later. */
-export const shifted = (course: TripCalls, seconds: number): TripCalls => ({
-  ...course,
-  times: course.times.map((time) =>
+export const shifted = (calls: TripCalls, seconds: number): TripCalls => ({
+  ...calls,
+  times: calls.times.map((time) =>
     time < 0 ? time : Math.max(0, time + seconds)
   ),
 });

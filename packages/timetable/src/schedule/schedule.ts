@@ -70,7 +70,16 @@ export interface TripLink {
   readonly dayShift: number;
 }
 
-export interface ScheduleTrip {
+export interface TrainName {
+  /** "48", without category or leading zeros; empty if the feed has none. */
+  readonly number: string;
+  /** The line or brand: "Lake Shore Limited", "IC". */
+  readonly routeName: string;
+  /** "Lake Shore Limited 48", "IC 1628 Mickiewicz". Never empty. */
+  readonly fullName: string;
+}
+
+export interface ScheduleTrip extends TrainName {
   readonly pattern: number;
   readonly labels: CallLabels;
   /** The agency's IANA zone, in which `times` are counted. */
@@ -85,12 +94,6 @@ export interface ScheduleTrip {
   readonly times: ArrayLike<number>;
   /** Every trip_id that was merged into this trip. */
   readonly sourceIds: readonly string[];
-  /** "48", without category or leading zeros; empty if the feed has none. */
-  readonly number: string;
-  /** The line or brand: "Lake Shore Limited", "IC". */
-  readonly routeName: string;
-  /** "Lake Shore Limited 48", "IC 1628 Mickiewicz". Never empty. */
-  readonly fullName: string;
   /** route_color as "RRGGBB" where it tells routes apart, else empty. */
   readonly colour: string;
   readonly corrections: readonly Correction[];

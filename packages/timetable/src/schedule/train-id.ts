@@ -6,7 +6,7 @@
 
 const SEPARATOR = '~';
 
-export interface TrainIdParts {
+interface TrainIdParts {
   /** The number, or the name of a train without one. */
   readonly name: string;
   readonly origin?: string;

@@ -1,4 +1,5 @@
-import type { DaySet } from '../schedule/draft';
+/** Bit `n & 7` of byte `n >> 3` stands for day `n` of the calendar. */
+export type DaySet = Uint8Array;
 
 export const hasDay = (days: DaySet, day: number): boolean =>
   day >= 0 &&

@@ -66,38 +66,35 @@ function tablesIn(
   return new FeedTables(byFile, reading);
 }
 
-export interface FeedSearch {
+interface FeedSearch {
   readonly reading: ImportContext;
   /** Inner zips that hold no trains, and are not opened. */
   readonly ignoredZips?: RegExp;
-  /** `trail` names the inner zips that lead to the feed, outermost first. */
-  readonly visit: (
-    tables: FeedTables,
-    selectionHistory: string[]
-  ) => Promise<void>;
+  /** `zipPath` names the inner zips that lead to the feed, outermost first. */
+  readonly visit: (tables: FeedTables, zipPath: string[]) => Promise<void>;
 }
 
 /** Visits each GTFS feed in a zip, one at a time so that one is in memory. */
 export async function visitFeeds(
   zip: ByteSource,
   search: FeedSearch,
-  selectionHistory: string[] = []
+  zipPath: string[] = []
 ): Promise<void> {
   const members = (await listZip(zip)).filter(
     ({ path }) => !/(^|\/)(__MACOSX\/|\._)/.test(path)
   );
   const tables = tablesIn(members, search.reading);
-  if (tables) return search.visit(tables, selectionHistory);
+  if (tables) return search.visit(tables, zipPath);
   const inner = members
     .filter((member) => fileOf(member).endsWith('.zip'))
     .filter(({ path }) => !search.ignoredZips?.test(path))
     .sort((a, b) => compareText(a.path, b.path));
-  if (inner.length === 0 || selectionHistory.length === DEEPEST_ZIP) {
+  if (inner.length === 0 || zipPath.length === DEEPEST_ZIP) {
     throw missing(REQUIRED_TABLES.join(', '));
   }
   for (const member of inner) {
     const name = member.path.slice(0, -'.zip'.length);
     const source = await openMember(member, search.reading);
-    await visitFeeds(source, search, [...selectionHistory, name]);
+    await visitFeeds(source, search, [...zipPath, name]);
   }
 }

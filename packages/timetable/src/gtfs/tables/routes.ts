@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { FeedError } from '../../common/feed-failure';
-import type { Profile, Route } from '../../profiles/profile';
+import type { Profile, PublishedRoute } from '../../profiles/profile';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue } from '../row-faults';
 import { twinFinder, unknownId } from './rewritten-ids';
@@ -26,7 +26,7 @@ const routeSchema = z.object({
     .catch(''),
 });
 
-export interface TrainRoute extends Route {
+export interface TrainRoute extends PublishedRoute {
   readonly zone: string;
   readonly colour: string;
 }
@@ -45,7 +45,7 @@ export async function readRoutes(
     required: ['agency_timezone'],
     schema: agencySchema,
   });
-  // A feed's agencies share one zone, so any of them can lend it.
+  // A feed's agencies share one zone, so any of them can give it.
   const [feedZone] = [...agencies.values()]
     .flatMap((agency) => knownZone(agency.agency_timezone) ?? [])
     .sort();

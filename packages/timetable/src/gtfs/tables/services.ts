@@ -1,24 +1,11 @@
 import { detach, type TextPool } from '../../common/collections';
+import type { Service } from '../../schedule/draft';
 import type { Day } from '../../time/days';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue, type RowFault } from '../row-faults';
 import { type Column, PassedIds } from './rewritten-ids';
 import { BLANK, EXPECTED, parseCount, parseDate } from './values';
-
-export interface Period {
-  readonly first: Day;
-  readonly last: Day;
-  /** Bit 0 for Monday to bit 6 for Sunday. */
-  readonly weekdays: number;
-}
-
-/** A service's days as the feed spells them. A removal beats the rest. */
-export interface Service {
-  periods: readonly Period[];
-  readonly added: Day[];
-  readonly removed: Day[];
-}
 
 export const WEEKDAY_COLUMNS = [
   'monday',

@@ -126,9 +126,9 @@ function stationFinder(
 function tellApart(stations: Iterable<DraftStation>): void {
   const byName = new Map<string, DraftStation[]>();
   for (const station of stations) addTo(byName, station.name, station);
-  for (const namesakes of byName.values()) {
-    if (namesakes.length === 1) continue;
-    for (const station of namesakes) station.name += ` (${station.code})`;
+  for (const sameName of byName.values()) {
+    if (sameName.length === 1) continue;
+    for (const station of sameName) station.name += ` (${station.code})`;
   }
 }
 

@@ -1,5 +1,6 @@
 import { detach, TextPool } from '../../common/collections';
-import type { Profile, TrainName } from '../../profiles/profile';
+import type { Profile } from '../../profiles/profile';
+import type { TrainName } from '../../schedule/schedule';
 import type { FeedTables, Field } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import { badValue, isGarbled } from '../row-faults';

@@ -105,7 +105,7 @@ export function parseCount(text: string): number {
   return /^\d{1,9},00?$/.test(text) ? parseInt(text, 10) : MALFORMED;
 }
 
-/** How refusals name what a column should hold. */
+/** How errors name what a column should hold. */
 export const EXPECTED = {
   time: 'a time as HH:MM:SS',
   date: 'a date as YYYYMMDD',

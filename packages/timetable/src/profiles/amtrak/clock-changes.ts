@@ -9,7 +9,7 @@ import { DAY, HOUR, MINUTE } from '../../common/clock';
 import { remember, sameItems } from '../../common/collections';
 import { eachPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
-import { relinkParts } from '../../gtfs/relink-parts';
+import { relinkParts } from '../../schedule/relink-parts';
 import type {
   Schedule,
   ScheduleStation,

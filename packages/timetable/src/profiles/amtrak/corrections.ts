@@ -1,9 +1,10 @@
-/** Mends faults of Amtrak's file, each only where the file shows it. */
+/** Corrects faults of Amtrak's file, each only where the file shows it. */
 import moment from 'moment-timezone';
 
 import { DAY, HOUR } from '../../common/clock';
 import { type LatLon, metresBetween } from '../../common/geo';
 import type { Pacer } from '../../common/pacer';
+import { correctCalls, withCorrection } from '../../schedule/correct-calls';
 import {
   departureOf,
   type DraftStation,
@@ -14,7 +15,6 @@ import {
 import type { Correction } from '../../schedule/schedule';
 import { firstDayIn, hasDay } from '../../time/day-sets';
 import { type Day, weekdayOf } from '../../time/days';
-import { correctCalls, noting } from './correct-calls';
 
 const ARIZONA = new Set(['BEN', 'FLG', 'KNG', 'MRC', 'TUS', 'WLO', 'YUM']);
 const GULF_COAST = new Set(['BAS', 'BIX', 'GUF', 'MOE', 'PAG']);
@@ -78,79 +78,80 @@ function speedsOutOf({ stations, times }: TripCalls, isIn: Region): number[] {
   return speeds;
 }
 
-const speedsInto = (course: TripCalls, isIn: Region): number[] =>
-  speedsOutOf(course, (station) => !isIn(station));
+const speedsInto = (calls: TripCalls, isIn: Region): number[] =>
+  speedsOutOf(calls, (station) => !isIn(station));
 
 const isTooFast = (speed: number): boolean => speed > FASTEST_METRES_PER_SECOND;
 const isTooSlow = (speed: number): boolean => speed < SLOWEST_METRES_PER_SECOND;
 
 /** Moves the times in a region, once, and only if they then still rise. */
 function moveTimes(
-  course: TripCalls,
+  calls: TripCalls,
   isIn: Region,
   seconds: number,
   correction: Correction
 ): TripCalls {
-  const { stations, times, corrections } = course;
-  if (corrections.includes(correction)) return course;
+  const { stations, times, corrections } = calls;
+  if (corrections.includes(correction)) return calls;
   const moved = times.map((time, i) =>
     time >= 0 && isIn(stations[i >> 1]!) ? time + seconds : time
   );
   const given = moved.filter((_, i) => times[i]! >= 0);
   return given.every((time, i) => time >= (given[i - 1] ?? 0))
-    ? noting({ ...course, times: moved }, correction)
-    : course;
+    ? withCorrection({ ...calls, times: moved }, correction)
+    : calls;
 }
 
-function zoneMender({
+function zoneCorrector({
   ids,
   wrong,
   right,
   correction,
-}: ZoneFault): (course: TripCalls) => TripCalls {
+}: ZoneFault): (calls: TripCalls) => TripCalls {
   const rezoned = new Set<DraftStation>();
-  return (course) => {
-    for (const station of course.stations) {
+  return (calls) => {
+    for (const station of calls.stations) {
       if (station.tz !== wrong || !ids.has(station.id)) continue;
       station.tz = right;
       rezoned.add(station);
     }
-    return course.stations.some((station) => rezoned.has(station))
-      ? noting(course, correction)
-      : course;
+    return calls.stations.some((station) => rezoned.has(station))
+      ? withCorrection(calls, correction)
+      : calls;
   };
 }
 
 /** Winter trips whose Arizona times were converted as if from Denver's summer. */
-const mendArizonaHour = (course: TripCalls): TripCalls =>
-  speedsOutOf(course, inArizona).some(isTooFast)
-    ? moveTimes(course, inArizona, -HOUR, 'arizonaHour')
-    : course;
+const correctArizonaHour = (calls: TripCalls): TripCalls =>
+  speedsOutOf(calls, inArizona).some(isTooFast)
+    ? moveTimes(calls, inArizona, -HOUR, 'arizonaHour')
+    : calls;
 
 /** Gulf Coast times that are Central clock times, never converted to Eastern. */
-async function mendGulfHour(
+async function correctGulfHour(
   all: readonly DraftTrip[],
   pacer: Pacer
 ): Promise<void> {
-  const trips = all.filter(({ course }) => course.stations.some(onGulfCoast));
-  const courses = trips.map(({ course }) => course);
-  const entersEarly = (course: TripCalls): boolean =>
-    speedsInto(course, onGulfCoast).some(isTooFast);
+  const trips = all.filter(({ calls }) => calls.stations.some(onGulfCoast));
+  const callLists = trips.map(({ calls }) => calls);
+  const entersEarly = (calls: TripCalls): boolean =>
+    speedsInto(calls, onGulfCoast).some(isTooFast);
   const wasRezoned = ({ corrections }: TripCalls): boolean =>
     corrections.includes('gulfZone');
   // A slow hop alone proves nothing.
-  if (!courses.some(wasRezoned) && !courses.some(entersEarly)) return;
+  if (!callLists.some(wasRezoned) && !callLists.some(entersEarly)) return;
 
-  const isEarly = (course: TripCalls): boolean =>
-    entersEarly(course) || speedsOutOf(course, onGulfCoast).some(isTooSlow);
+  const isEarly = (calls: TripCalls): boolean =>
+    entersEarly(calls) || speedsOutOf(calls, onGulfCoast).some(isTooSlow);
   // A trip that stays on the coast shows nothing, and goes with the others.
   const staysOnCoast = ({ stations }: TripCalls): boolean =>
     stations.every(onGulfCoast);
-  const areOthersEarly = courses.some(isEarly) || courses.every(staysOnCoast);
-  await correctCalls(trips, pacer, (course) =>
-    (staysOnCoast(course) ? areOthersEarly : isEarly(course))
-      ? moveTimes(course, onGulfCoast, HOUR, 'gulfHour')
-      : course
+  const areOthersEarly =
+    callLists.some(isEarly) || callLists.every(staysOnCoast);
+  await correctCalls(trips, pacer, (calls) =>
+    (staysOnCoast(calls) ? areOthersEarly : isEarly(calls))
+      ? moveTimes(calls, onGulfCoast, HOUR, 'gulfHour')
+      : calls
   );
 }
 
@@ -162,16 +163,16 @@ function startDayShift(trip: DraftTrip, firstDay: Day): number {
   const behindUtc = (zone: string): number =>
     moment.tz.zone(zone)!.utcOffset(afternoon) * 60;
   const behind =
-    behindUtc(trip.course.stations[0]!.tz) - behindUtc(trip.source.zone);
-  return Math.floor((departureOf(trip.course) - behind) / DAY);
+    behindUtc(trip.calls.stations[0]!.tz) - behindUtc(trip.source.zone);
+  return Math.floor((departureOf(trip.calls) - behind) / DAY);
 }
 
 /** Whether, read literally, the Sunset Limited leaves a day before it does. */
-function sitsADayEarly(trips: readonly DraftTrip[], firstDay: Day): boolean {
+function isADayEarly(trips: readonly DraftTrip[], firstDay: Day): boolean {
   let votes = 0;
   for (const trip of trips) {
     if (!SUNSET_NUMBERS.includes(trip.source.name.number)) continue;
-    if (trip.course.stations[0]!.id !== 'LAX') continue;
+    if (trip.calls.stations[0]!.id !== 'LAX') continue;
     if (startDayShift(trip, firstDay) >= 0) continue;
     const start = firstDayIn(trip.days);
     for (let day = start; day < start + 366; day++) {
@@ -182,21 +183,21 @@ function sitsADayEarly(trips: readonly DraftTrip[], firstDay: Day): boolean {
   return votes > 0;
 }
 
-export async function correctAmtrak(
+export async function correctZonesAndTimes(
   trips: readonly DraftTrip[],
   firstDay: Day,
   pacer: Pacer
 ): Promise<void> {
   for (const fault of ZONE_FAULTS) {
-    await correctCalls(trips, pacer, zoneMender(fault));
+    await correctCalls(trips, pacer, zoneCorrector(fault));
   }
-  await correctCalls(trips, pacer, mendArizonaHour);
-  await mendGulfHour(trips, pacer);
+  await correctCalls(trips, pacer, correctArizonaHour);
+  await correctGulfHour(trips, pacer);
 
-  if (!sitsADayEarly(trips, firstDay)) return;
+  if (!isADayEarly(trips, firstDay)) return;
   await correctCalls(
     trips.filter((trip) => startDayShift(trip, firstDay) < 0),
     pacer,
-    (course) => noting(shifted(course, DAY), 'serviceDay')
+    (calls) => withCorrection(shifted(calls, DAY), 'serviceDay')
   );
 }

@@ -2,12 +2,12 @@ import type { LatLon } from '../../common/geo';
 import { stateAt, type Town, townsAround } from '../../places/gazetteer';
 import { KNOWN_STATIONS } from './known-stations';
 
-export interface AmtrakStop extends LatLon {
+interface AmtrakStop extends LatLon {
   readonly id: string;
   readonly name: string;
 }
 
-export interface StationLabel {
+interface StationLabel {
   readonly name: string;
   /** Other words that should find the station in a search. */
   readonly aliases: readonly string[];

@@ -1,12 +1,18 @@
 import { addTo, remember, rememberPairs } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import type { DaySet, DraftTrip, FeedTrip, TripCalls } from '../schedule/draft';
+import type { Feed } from '../gtfs/read-feed';
+import type { DraftTrip, FeedTrip, TripCalls } from '../schedule/draft';
 import type { CallLabels } from '../schedule/schedule';
-import { isWithin, overlap, within, without } from '../time/day-sets';
+import {
+  type DaySet,
+  isWithin,
+  overlap,
+  within,
+  without,
+} from '../time/day-sets';
 import type { Day } from '../time/days';
 import { buildCalendar, type Calendar } from './calendar';
-import type { Feed } from './read-feed';
 
 interface Part {
   days: DaySet;
@@ -23,18 +29,18 @@ const NO_LINKS = [] as const;
 
 /** A trip's overrides, by the days on which they apply. */
 function overridesOf(
-  { course, overrides = [] }: FeedTrip,
+  { calls, overrides = [] }: FeedTrip,
   { services, stops }: Feed,
   calendar: Calendar
 ): Map<DaySet, Override[]> {
   const byDays = new Map<DaySet, Override[]>();
-  const sequences = course.labels.sequences as readonly number[];
+  const sequences = calls.labels.sequences as readonly number[];
   for (let row = 0; row < overrides.length; row += 3) {
     const call = sequences.indexOf(overrides[row]!);
     const service = services[overrides[row + 1]!];
     const stop = stops[overrides[row + 2]!];
     const days = service && calendar.days.get(service);
-    if (days && stop && stop.station === course.stations[call]) {
+    if (days && stop && stop.station === calls.stations[call]) {
       addTo(byDays, days, { call, platform: stop.platform });
     }
   }
@@ -44,10 +50,12 @@ function overridesOf(
 /** Divides a trip's days into parts that each have one platform at each call. */
 function partsOf(
   days: DaySet,
-  calls: number,
+  callCount: number,
   byDays: ReadonlyMap<DaySet, readonly Override[]>
 ): Part[] {
-  const parts: Part[] = [{ days, platforms: new Array(calls).fill(undefined) }];
+  const parts: Part[] = [
+    { days, platforms: new Array(callCount).fill(undefined) },
+  ];
   byDays.forEach((overrides, applies) => {
     for (let i = parts.length - 1; i >= 0; i--) {
       const part = parts[i]!;
@@ -69,15 +77,15 @@ function partsOf(
   return parts;
 }
 
-/** Gives a course a part's platforms. Equal labels and courses stay one object. */
-function platformSetter(): (course: TripCalls, part: Part) => TripCalls {
+/** Gives calls a part's platforms. Equal labels and calls stay one object. */
+function platformSetter(): (calls: TripCalls, part: Part) => TripCalls {
   const variants = new Map<CallLabels, Map<string, CallLabels>>();
-  const withLabels = rememberPairs((labels: CallLabels, course: TripCalls) => ({
-    ...course,
+  const withLabels = rememberPairs((labels: CallLabels, calls: TripCalls) => ({
+    ...calls,
     labels,
   }));
-  return (course, part) => {
-    const own = course.labels;
+  return (calls, part) => {
+    const own = calls.labels;
     const platforms = own.platforms.map(
       (usual, i) => part.platforms[i] || usual
     );
@@ -86,7 +94,7 @@ function platformSetter(): (course: TripCalls, part: Part) => TripCalls {
       platforms.join('\0'),
       () => ({ ...own, platforms })
     );
-    return withLabels(labels, course);
+    return withLabels(labels, calls);
   };
 }
 
@@ -97,22 +105,22 @@ async function dateFeed(
 ): Promise<DraftTrip[]> {
   const trips: DraftTrip[] = [];
   const withPlatforms = platformSetter();
-  const add = (source: FeedTrip, course: TripCalls, days: DaySet): void =>
-    void trips.push({ source, ids: source.ids, course, days, links: NO_LINKS });
+  const add = (source: FeedTrip, calls: TripCalls, days: DaySet): void =>
+    void trips.push({ source, ids: source.ids, calls, days, links: NO_LINKS });
   await eachPaced(feed.trips, pacer, (source) => {
-    const { course } = source;
+    const { calls } = source;
     const days = calendar.days.get(source.service);
     if (!days) return;
-    if (!source.overrides) return add(source, course, days);
+    if (!source.overrides) return add(source, calls, days);
     const overrides = overridesOf(source, feed, calendar);
-    for (const part of partsOf(days, course.stations.length, overrides)) {
-      add(source, withPlatforms(course, part), part.days);
+    for (const part of partsOf(days, calls.stations.length, overrides)) {
+      add(source, withPlatforms(calls, part), part.days);
     }
   });
   return trips;
 }
 
-export interface DatedTrips {
+interface DatedTrips {
   /** The day that bit 0 of every set stands for. */
   readonly firstDay: Day;
   /** For each feed, its trips that run on some day. */

@@ -7,6 +7,7 @@ import {
   TextPool,
 } from '../common/collections';
 import { eachPaced } from '../common/paced';
+import type { ImportContext } from '../gtfs/import-context';
 import {
   departureOf,
   type DraftLink,
@@ -22,11 +23,10 @@ import {
   within,
   without,
 } from '../time/day-sets';
-import type { ImportContext } from './import-context';
 
 /** Whole days from the service date to the first departure. */
-const daysLate = ({ course }: DraftTrip): number =>
-  Math.floor(departureOf(course) / DAY);
+const daysLate = ({ calls }: DraftTrip): number =>
+  Math.floor(departureOf(calls) / DAY);
 
 /** Whether passengers see the call: it is no passing point on the way. */
 const isSeen = (flags: readonly number[], call: number): boolean =>
@@ -36,7 +36,7 @@ const isSeen = (flags: readonly number[], call: number): boolean =>
 
 /** The number, stops and times of day that a passenger sees. */
 function runKey(trip: DraftTrip, texts: TextPool): number[] {
-  const { stations, flags, times } = trip.course;
+  const { stations, flags, times } = trip.calls;
   const midnight = daysLate(trip) * DAY;
   const last = stations.length - 1;
   const key = [texts.add(trip.source.name.number), texts.add(trip.source.zone)];
@@ -51,15 +51,15 @@ function runKey(trip: DraftTrip, texts: TextPool): number[] {
 }
 
 /**
- * The course with what its duplicate adds: boarding or alighting that only the
+ * The calls with what their duplicate adds: boarding or alighting that only the
  * other allows, and platforms that only the other knows. Itself if nothing.
  */
-function completed(course: TripCalls, other: TripCalls): TripCalls {
-  const flags = course.flags.slice();
-  const platforms = course.labels.platforms.slice();
+function completed(calls: TripCalls, other: TripCalls): TripCalls {
+  const flags = calls.flags.slice();
+  const platforms = calls.labels.platforms.slice();
   const last = flags.length - 1;
   for (let call = 0, twin = 0; call <= last; call++) {
-    if (!isSeen(course.flags, call)) continue;
+    if (!isSeen(calls.flags, call)) continue;
     while (!isSeen(other.flags, twin)) twin++;
     // Nobody alights at a first stop or boards at a last, whatever it says.
     const rules = (call > 0 ? NO_DROP_OFF : 0) | (call < last ? NO_PICKUP : 0);
@@ -67,10 +67,10 @@ function completed(course: TripCalls, other: TripCalls): TripCalls {
     platforms[call] ||= other.labels.platforms[twin]!;
     twin++;
   }
-  return sameItems(flags, course.flags) &&
-    sameItems(platforms, course.labels.platforms)
-    ? course
-    : { ...course, flags, labels: { ...course.labels, platforms } };
+  return sameItems(flags, calls.flags) &&
+    sameItems(platforms, calls.labels.platforms)
+    ? calls
+    : { ...calls, flags, labels: { ...calls.labels, platforms } };
 }
 
 /**
@@ -84,7 +84,7 @@ export async function dropDuplicateRuns(
   const texts = new TextPool();
   const keys = new ListPool();
   const alike = new Map<number, DraftTrip[]>();
-  const heirs = new Map<DraftTrip, DraftLink[]>();
+  const replacements = new Map<DraftTrip, DraftLink[]>();
   const ids = new Map<DraftTrip, Set<string>>();
   const idsOf = (trip: DraftTrip): Set<string> =>
     remember(ids, trip, () => new Set(trip.ids));
@@ -95,20 +95,20 @@ export async function dropDuplicateRuns(
       const dayShift = daysLate(trip) - daysLate(first);
       const taken = slide(first.days, dayShift);
       if (!overlap(trip.days, taken)) continue;
-      const course = completed(first.course, trip.course);
+      const calls = completed(first.calls, trip.calls);
       const shared = slide(trip.days, -dayShift);
-      if (course !== first.course && !isWithin(first.days, shared)) {
+      if (calls !== first.calls && !isWithin(first.days, shared)) {
         // On its other days it stays as published.
         const rest = { ...first, days: without(first.days, shared) };
         first.days = within(first.days, shared);
         ids.set(rest, new Set(idsOf(first)));
-        addTo(heirs, first, { trip: rest, dayShift: 0 });
+        addTo(replacements, first, { trip: rest, dayShift: 0 });
         addTo(alike, key, rest);
         kept.push(rest);
       }
-      first.course = course;
+      first.calls = calls;
       trip.days = without(trip.days, taken);
-      addTo(heirs, trip, { trip: first, dayShift });
+      addTo(replacements, trip, { trip: first, dayShift });
       first.links = first.links.concat(
         trip.links.map((link) => ({
           ...link,
@@ -124,18 +124,21 @@ export async function dropDuplicateRuns(
     kept.push(trip);
   });
   await eachPaced(ids, pacer, ([trip, all]) => (trip.ids = [...all]));
-  if (heirs.size === 0) return kept;
+  if (replacements.size === 0) return kept;
 
-  const withHeirs = (link: DraftLink): DraftLink[] => [
+  const withReplacements = (link: DraftLink): DraftLink[] => [
     link,
-    ...(heirs.get(link.trip) ?? []).flatMap((heir) =>
-      withHeirs({ trip: heir.trip, dayShift: link.dayShift + heir.dayShift })
+    ...(replacements.get(link.trip) ?? []).flatMap((replacement) =>
+      withReplacements({
+        trip: replacement.trip,
+        dayShift: link.dayShift + replacement.dayShift,
+      })
     ),
   ];
   await eachPaced(kept, pacer, (trip) => {
     if (trip.links.length === 0) return;
     trip.links = trip.links
-      .flatMap(withHeirs)
+      .flatMap(withReplacements)
       .filter((link) =>
         overlap(trip.days, slide(link.trip.days, link.dayShift))
       );

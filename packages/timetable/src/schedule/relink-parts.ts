@@ -1,5 +1,5 @@
-import type { ScheduleTrip } from '../schedule/schedule';
 import { overlap, slide } from '../time/day-sets';
+import type { ScheduleTrip } from './schedule';
 
 /**
  * One list of trips, from the parts into which each trip's days were divided.

@@ -5,7 +5,7 @@ import { remember } from '../common/collections';
 import { type LatLon, metresBetween } from '../common/geo';
 import { compareText, eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import { correctCalls, noting } from '../profiles/amtrak/correct-calls';
+import { correctCalls, withCorrection } from '../schedule/correct-calls';
 import type { DraftStation, DraftTrip, TripCalls } from '../schedule/draft';
 import type { MisplacedStop } from '../schedule/schedule';
 import { isPossibleHop } from '../schedule/speed-limit';
@@ -38,40 +38,40 @@ function secondsBetween({ times }: TripCalls, a: number, b: number): number {
 
 /** Whether the train can make `call` at `place`, and also the `other` call. */
 function fits(
-  course: TripCalls,
+  calls: TripCalls,
   call: number,
   place: LatLon,
   other: number
 ): boolean {
-  const there = course.stations[other]!;
+  const there = calls.stations[other]!;
   const metres = metresBetween(place, there);
   if (metres > FAR_METRES && (isUnknown(place) || isUnknown(there)))
     return false;
-  return isPossibleHop(metres, secondsBetween(course, call, other));
+  return isPossibleHop(metres, secondsBetween(calls, call, other));
 }
 
-const hasImpossibleHop = (course: TripCalls): boolean =>
-  course.stations.some(
+const hasImpossibleHop = (calls: TripCalls): boolean =>
+  calls.stations.some(
     (station, call) =>
       call > 0 &&
-      !fits(course, call, station, call - 1) &&
-      metresBetween(station, course.stations[call - 1]!) > NEAR_METRES
+      !fits(calls, call, station, call - 1) &&
+      metresBetween(station, calls.stations[call - 1]!) > NEAR_METRES
   );
 
 async function groupStations(
-  courses: Iterable<TripCalls>,
+  callLists: Iterable<TripCalls>,
   pacer: Pacer
 ): Promise<Groups> {
   const groups = new Map<DraftStation, DraftStation[]>();
   const groupOf = (station: DraftStation): DraftStation[] =>
     remember(groups, station, () => [station]);
-  await eachPaced(courses, pacer, (course) =>
-    course.stations.forEach((station, call) => {
+  await eachPaced(callLists, pacer, (calls) =>
+    calls.stations.forEach((station, call) => {
       const earliest = Math.max(0, call - 1 - LARGEST_MISPLACED_GROUP);
       for (let other = call - 1; other >= earliest; other--) {
-        const [a, b] = [groupOf(station), groupOf(course.stations[other]!)];
+        const [a, b] = [groupOf(station), groupOf(calls.stations[other]!)];
         if (a === b) return;
-        if (!fits(course, call, station, other)) continue;
+        if (!fits(calls, call, station, other)) continue;
         const [small, large] = a.length < b.length ? [a, b] : [b, a];
         for (const member of small) {
           large.push(member);
@@ -95,26 +95,26 @@ const intendedPlaces = ({ lat, lon }: LatLon): LatLon[] =>
 
 /** Where a call belongs, given the sound calls beside it; undefined if in doubt. */
 function betterPlace(
-  course: TripCalls,
+  calls: TripCalls,
   call: number,
   beside: readonly number[]
 ): LatLon | undefined {
-  const station = course.stations[call]!;
+  const station = calls.stations[call]!;
   const [first, last] = [beside[0]!, beside[beside.length - 1]!];
-  const [from, to] = [course.stations[first]!, course.stations[last]!];
+  const [from, to] = [calls.stations[first]!, calls.stations[last]!];
   const off = Math.min(
     metresBetween(station, from),
     metresBetween(station, to)
   );
   if (off < NEAR_METRES) return undefined;
   const intended = intendedPlaces(station).find((place) =>
-    beside.every((other) => fits(course, call, place, other))
+    beside.every((other) => fits(calls, call, place, other))
   );
   if (intended) return intended;
   const isDetour = from !== to && off > 2 * metresBetween(from, to);
   if (!isDetour && off < FAR_METRES) return undefined;
-  const before = secondsBetween(course, first, call);
-  const share = before / (before + secondsBetween(course, call, last) || 1);
+  const before = secondsBetween(calls, first, call);
+  const share = before / (before + secondsBetween(calls, call, last) || 1);
   return {
     lat: from.lat + share * (to.lat - from.lat),
     lon: from.lon + share * (to.lon - from.lon),
@@ -143,12 +143,12 @@ function supportOf({ stations }: TripCalls, groups: Groups): number[] {
   });
 }
 
-/** The course's stations outside its largest group, each with a better place. */
-function movesIn(course: TripCalls, groups: Groups): [DraftStation, LatLon][] {
-  const support = supportOf(course, groups);
+/** A trip's stations outside its largest group, each with a better place. */
+function movesIn(calls: TripCalls, groups: Groups): [DraftStation, LatLon][] {
+  const support = supportOf(calls, groups);
   const most = Math.max(...support);
-  const sound = groups.get(course.stations[support.indexOf(most)]!);
-  return course.stations.flatMap((station, call) => {
+  const sound = groups.get(calls.stations[support.indexOf(most)]!);
+  return calls.stations.flatMap((station, call) => {
     const own = support[call]!;
     if (own === most || Math.floor(own) > LARGEST_MISPLACED_GROUP) return [];
     if (groups.get(station) === sound) return [];
@@ -157,7 +157,7 @@ function movesIn(course: TripCalls, groups: Groups): [DraftStation, LatLon][] {
       support.indexOf(most, call),
     ];
     const place = betterPlace(
-      course,
+      calls,
       call,
       beside.filter((other) => other >= 0)
     );
@@ -170,31 +170,31 @@ export async function moveMisplacedStops(
   trips: readonly DraftTrip[],
   pacer: Pacer
 ): Promise<MisplacedStop[]> {
-  // A wrong place shows at any time of day: one course for each list of stops.
-  const courses = new Map<readonly DraftStation[], TripCalls>();
+  // A wrong place shows at any time of day: one trip for each list of stops.
+  const callLists = new Map<readonly DraftStation[], TripCalls>();
   const suspects: TripCalls[] = [];
-  await eachPaced(trips, pacer, ({ course }) => {
-    if (courses.has(course.stations)) return;
-    courses.set(course.stations, course);
-    if (hasImpossibleHop(course)) suspects.push(course);
+  await eachPaced(trips, pacer, ({ calls }) => {
+    if (callLists.has(calls.stations)) return;
+    callLists.set(calls.stations, calls);
+    if (hasImpossibleHop(calls)) suspects.push(calls);
   });
   if (suspects.length === 0) return [];
 
-  const groups = await groupStations(courses.values(), pacer);
+  const groups = await groupStations(callLists.values(), pacer);
   const moves = new Map<DraftStation, LatLon>();
-  await eachPaced(suspects, pacer, (course) => {
-    for (const [station, place] of movesIn(course, groups)) {
+  await eachPaced(suspects, pacer, (calls) => {
+    for (const [station, place] of movesIn(calls, groups)) {
       // A trip that passes through tells more than one that ends there.
-      const isOnTheWay = course.stations.slice(1, -1).includes(station);
+      const isOnTheWay = calls.stations.slice(1, -1).includes(station);
       if (isOnTheWay || !moves.has(station)) moves.set(station, place);
     }
   });
   if (moves.size === 0) return [];
 
-  await correctCalls(trips, pacer, (course) =>
-    course.stations.some((station) => moves.has(station))
-      ? noting(course, 'stopPosition')
-      : course
+  await correctCalls(trips, pacer, (calls) =>
+    calls.stations.some((station) => moves.has(station))
+      ? withCorrection(calls, 'stopPosition')
+      : calls
   );
   const misplaced = [...moves.keys()].map(({ id, name, lat, lon }) => ({
     id,

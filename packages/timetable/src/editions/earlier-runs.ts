@@ -7,6 +7,7 @@ import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { endOf, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
+import type { ImportRequest } from '../gtfs/import-request';
 import { MARKETS } from '../markets/markets';
 import { writeQuickMirror } from '../mirror/write-mirror';
 import { legsOf, linkedRuns } from '../queries/links';
@@ -15,7 +16,6 @@ import type { Schedule, ScheduleTrip } from '../schedule/schedule';
 import { firstDayIn, hasDay } from '../time/day-sets';
 import type { Day } from '../time/days';
 import { appendRuns, emptied } from './append-runs';
-import type { ImportRequest } from './import-request';
 import { dayStartIn, findTwins } from './match-editions';
 
 /** A run that was due this long before the new calendar may still be running. */
@@ -24,11 +24,10 @@ const LONGEST_DELAY = 3 * HOUR;
 /** A followed train stays on Home this long after it has arrived. */
 const KEPT_AFTER_ARRIVAL = DAY;
 
-/** A first day with less than this share of its trains is not a whole one. */
-const WHOLE_DAY_SHARE = 0.75;
+const COMPLETE_SHARE = 0.75;
 
 /** By a train's full name, the first day of the feed that lists it. */
-export type FeedStarts = ReadonlyMap<string, Day>;
+type FeedStarts = ReadonlyMap<string, Day>;
 
 /** Empty for a single feed, whose first day is the schedule's. */
 export async function feedStartsOf(
@@ -52,13 +51,13 @@ export async function feedStartsOf(
 
 /**
  * The numbers of the first day's trains, if it has far fewer than a week later.
- * Amtrak starts a third of its services a day after the others.
+ * A publisher may start some services a day after the others.
  */
 function trainsOfThinFirstDay({ trips }: Schedule): Set<string> | null {
   const on = (day: number): ScheduleTrip[] =>
     trips.filter(({ days }) => hasDay(days, day));
   const first = on(0);
-  return first.length < on(7).length * WHOLE_DAY_SHARE
+  return first.length < on(7).length * COMPLETE_SHARE
     ? new Set(first.map(({ number }) => number))
     : null;
 }

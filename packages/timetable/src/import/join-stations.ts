@@ -5,12 +5,12 @@ import type { Pacer } from '../common/pacer';
 import type { DraftStation, DraftTrip } from '../schedule/draft';
 
 /** How far apart two feeds place one station, with a shared id or name. */
-const NAMESAKE_METRES = 500;
+const SAME_NAME_METRES = 500;
 
 /** The same, where they spell it differently: "Berlin Hbf", "S+U Berlin Hbf". */
 const SAME_PLACE_METRES = 200;
 
-/** A grid whose cells are more than `NAMESAKE_METRES` across, up to latitude 80°. */
+/** A grid whose cells are more than `SAME_NAME_METRES` across, up to latitude 80°. */
 const ROW_DEGREES = 0.005;
 const COLUMN_DEGREES = 0.03;
 const COLUMNS = 12_000;
@@ -40,10 +40,10 @@ async function stationsOf(
 ): Promise<DraftStation[]> {
   const zones = new Map<DraftStation, string>();
   const seen = new Set<readonly DraftStation[]>();
-  await eachPaced(trips, pacer, ({ course, source }) => {
-    if (seen.has(course.stations)) return;
-    seen.add(course.stations);
-    for (const station of course.stations) {
+  await eachPaced(trips, pacer, ({ calls, source }) => {
+    if (seen.has(calls.stations)) return;
+    seen.add(calls.stations);
+    for (const station of calls.stations) {
       const zone = zones.get(station);
       if (!zone || source.zone < zone) zones.set(station, source.zone);
     }
@@ -63,7 +63,7 @@ interface Known {
 const cellOf = ({ lat, lon }: LatLon): number =>
   Math.floor(lat / ROW_DEGREES) * COLUMNS + Math.floor(lon / COLUMN_DEGREES);
 
-/** The nearest namesake, else the nearest station at the same place. */
+/** The nearest of the same name or id, else the nearest station at the same place. */
 function twinOf(
   { id, name, place }: Known,
   cells: ReadonlyMap<number, Known[]>
@@ -73,9 +73,10 @@ function twinOf(
   for (const step of NEIGHBOURS) {
     for (const other of cells.get(cellOf(place) + step) ?? []) {
       const metres = metresBetween(place, other.place);
-      const isNamesake = other.id === id || other.name === name;
-      if (metres > (isNamesake ? NAMESAKE_METRES : SAME_PLACE_METRES)) continue;
-      const rank = isNamesake ? metres : NAMESAKE_METRES + metres;
+      const isSameName = other.id === id || other.name === name;
+      if (metres > (isSameName ? SAME_NAME_METRES : SAME_PLACE_METRES))
+        continue;
+      const rank = isSameName ? metres : SAME_NAME_METRES + metres;
       if (rank < best) [twin, best] = [other.station, rank];
     }
   }
@@ -132,9 +133,9 @@ export async function joinStations(
     }
     if (twins.size === 0) continue;
     completeTwins(twins);
-    await eachPaced(trips, pacer, ({ course: { stations: calls } }) => {
-      for (let i = 0; i < calls.length; i++) {
-        calls[i] = twins.get(calls[i]!) ?? calls[i]!;
+    await eachPaced(trips, pacer, ({ calls: { stations: calledAt } }) => {
+      for (let i = 0; i < calledAt.length; i++) {
+        calledAt[i] = twins.get(calledAt[i]!) ?? calledAt[i]!;
       }
     });
   }

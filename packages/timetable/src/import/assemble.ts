@@ -1,11 +1,12 @@
 import { ListPool, remember, rememberPairs } from '../common/collections';
 import { compareText, eachPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { BLANK } from '../gtfs/tables/values';
 import type {
-  DaySet,
   DraftShape,
   DraftStation,
   DraftTrip,
+  TrackLayer,
 } from '../schedule/draft';
 import type {
   Schedule,
@@ -14,20 +15,11 @@ import type {
   ScheduleTrip,
   TripLink,
 } from '../schedule/schedule';
-import { firstDayIn, lastDayIn, slide } from '../time/day-sets';
+import { type DaySet, firstDayIn, lastDayIn, slide } from '../time/day-sets';
 import type { Day } from '../time/days';
 import { type HopCounts, hopLength, type Track } from '../track/track';
-import type { Itinerary, LaidTrack } from '../track/track-request';
-import { BLANK } from './tables/values';
 
-/** An itinerary's indexes are into these stations and shapes. */
-export type TrackLayer = (
-  stations: readonly DraftStation[],
-  itineraries: readonly Itinerary[],
-  shapes: readonly DraftShape[]
-) => Promise<LaidTrack>;
-
-export type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
+type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
 
 interface Places {
   readonly stations: readonly DraftStation[];
@@ -41,10 +33,10 @@ async function placesOf(
   const stations = new Set<DraftStation>();
   const shapes = new Set<DraftShape>();
   const seen = new Set<readonly DraftStation[]>();
-  await eachPaced(trips, pacer, ({ course, source }) => {
-    if (!seen.has(course.stations)) {
-      seen.add(course.stations);
-      for (const station of course.stations) stations.add(station);
+  await eachPaced(trips, pacer, ({ calls, source }) => {
+    if (!seen.has(calls.stations)) {
+      seen.add(calls.stations);
+      for (const station of calls.stations) stations.add(station);
     }
     if (source.shape) shapes.add(source.shape);
   });
@@ -127,14 +119,14 @@ export async function assemble(
   let first = Infinity;
   let last = 0;
   const itineraryOfCalls = rememberPairs(
-    (calls: readonly DraftStation[], shape: DraftShape | undefined) => {
+    (calledAt: readonly DraftStation[], shape: DraftShape | undefined) => {
       const key = [shapeIndexes.get(shape) ?? -1];
-      for (const station of calls) key.push(stationIndexes.get(station)!);
+      for (const station of calledAt) key.push(stationIndexes.get(station)!);
       return itineraryKeys.add(key);
     }
   );
-  await eachPaced(drafts, pacer, ({ course, source, days }) => {
-    itineraryOf.push(itineraryOfCalls(course.stations, source.shape));
+  await eachPaced(drafts, pacer, ({ calls, source, days }) => {
+    itineraryOf.push(itineraryOfCalls(calls.stations, source.shape));
     first = Math.min(first, firstDayIn(days));
     last = Math.max(last, lastDayIn(days));
   });
@@ -152,30 +144,30 @@ export async function assemble(
   const patterns: SchedulePattern[] = [];
   const patternOf = rememberPairs(
     (itinerary: number, flags: readonly number[]) => {
-      const calls = itineraries[itinerary]!.stations;
+      const calledAt = itineraries[itinerary]!.stations;
       const hops = laid.hops[itinerary]!;
-      const pattern = patternKeys.add(calls.concat(flags, hops));
-      patterns[pattern] ??= { stations: calls, flags, hops };
+      const pattern = patternKeys.add(calledAt.concat(flags, hops));
+      patterns[pattern] ??= { stations: calledAt, flags, hops };
       return pattern;
     }
   );
   const trips: ScheduleTrip[] = [];
   await eachPaced(drafts, pacer, (draft, index) => {
-    const { course, source } = draft;
-    const pattern = patternOf(itineraryOf[index]!, course.flags);
+    const { calls, source } = draft;
+    const pattern = patternOf(itineraryOf[index]!, calls.flags);
     const { hops } = patterns[pattern]!;
     trips.push({
       pattern,
-      labels: course.labels,
+      labels: calls.labels,
       zone: source.zone,
       days: remember(trimmed, draft.days, trim),
-      times: fillBlankTimes(course.times, hops, laid.track),
+      times: fillBlankTimes(calls.times, hops, laid.track),
       sourceIds: draft.ids,
       number: source.name.number,
       routeName: source.name.routeName,
       fullName: source.name.fullName,
       colour: source.colour,
-      corrections: course.corrections,
+      corrections: calls.corrections,
       links: finishLinks(draft, tripIndexes),
     });
   });

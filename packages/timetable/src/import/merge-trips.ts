@@ -21,9 +21,9 @@ async function groupEquals(
 ): Promise<Iterable<DraftTrip[]>> {
   const numberOf = numbering();
   const kinds = new ListPool();
-  const kindOf = ({ course, source }: DraftTrip): number =>
+  const kindOf = ({ calls, source }: DraftTrip): number =>
     kinds.add([
-      numberOf(course),
+      numberOf(calls),
       numberOf(source.name),
       numberOf(source.shape),
       numberOf(source.zone),
@@ -47,12 +47,12 @@ async function groupEquals(
 }
 
 const canonically = (a: DraftTrip, b: DraftTrip): number =>
-  departureOf(a.course) - departureOf(b.course) ||
+  departureOf(a.calls) - departureOf(b.calls) ||
   compareText(a.ids[0]!, b.ids[0]!) ||
-  compareText(a.course.stations[0]!.id, b.course.stations[0]!.id) ||
+  compareText(a.calls.stations[0]!.id, b.calls.stations[0]!.id) ||
   firstDayIn(a.days) - firstDayIn(b.days);
 
-/** One trip for each group of equals, in an order that the rows' cannot sway. */
+/** One trip for each group of equals, in an order independent of the rows'. */
 export async function mergeTrips(
   trips: readonly DraftTrip[],
   pacer: Pacer

@@ -1,21 +1,20 @@
 import { compareText } from '../common/paced';
-import { correctClockChanges } from '../profiles/amtrak/clock-changes';
-import { correctAmtrak } from '../profiles/amtrak/corrections';
-import { PROFILES } from '../profiles/profiles';
+import { feedStartsOf, keepEarlierRuns } from '../editions/earlier-runs';
+import { portableUnpacker } from '../gtfs/files/unpacker';
+import type { ImportContext } from '../gtfs/import-context';
+import type { ImportRequest } from '../gtfs/import-request';
+import { noTrains, readMarket } from '../gtfs/read-market';
+import { PLAIN_PROFILE, PROFILES } from '../profiles/profiles';
+import type { TrackLayer } from '../schedule/draft';
 import { CORRECTIONS, type Schedule } from '../schedule/schedule';
 import { layTrack } from '../track/lay-track';
-import { assemble, type TrackLayer } from './assemble';
+import { assemble } from './assemble';
 import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
-import { feedStartsOf, keepEarlierRuns } from './earlier-runs';
-import { portableUnpacker } from './files/unpacker';
-import type { ImportContext } from './import-context';
-import type { ImportRequest } from './import-request';
 import { joinStations } from './join-stations';
 import { linkTrips } from './links';
 import { mergeTrips } from './merge-trips';
 import { moveMisplacedStops } from './misplaced-stops';
-import { noTrains, readMarket } from './read-market';
 
 /** The steps of an import, in order. Throws a `FeedError`. */
 export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
@@ -43,9 +42,9 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   const { profile, mirror, isSample } = feeds[0]!;
   const misplacedStops = await moveMisplacedStops(published, pacer);
   // By the market, since a mirror may be older than some of the corrections.
-  const isAmtrak =
-    !isSample && request.market && PROFILES[request.market].hasAmtrakFaults;
-  if (isAmtrak) await correctAmtrak(published, firstDay, pacer);
+  const { correctTrips, correctRuns } =
+    request.market && !isSample ? PROFILES[request.market] : PLAIN_PROFILE;
+  await correctTrips?.(published, firstDay, pacer);
   await linkTrips(published, profile.cutsTrains ?? false, pacer);
   const trips = await dropDuplicateRuns(
     await mergeTrips(published, pacer),
@@ -64,8 +63,8 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
     (feeds.length === 1 && mirror?.layTrack) || layAnew,
     pacer
   );
-  const schedule = isAmtrak
-    ? { ...assembled, trips: await correctClockChanges(assembled, pacer) }
+  const schedule = correctRuns
+    ? { ...assembled, trips: await correctRuns(assembled, pacer) }
     : assembled;
   onProgress?.('track', 1);
   const own: Schedule = {

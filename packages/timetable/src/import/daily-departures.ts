@@ -4,12 +4,12 @@ import { departureOf, type TripCalls } from '../schedule/draft';
 const timeOfDay = (time: number): number => ((time % DAY) + DAY) % DAY;
 
 /** Trips in the order in which they leave on any day, whatever their calendars. */
-export class DailyDepartures<Trip extends { readonly course: TripCalls }> {
+export class DailyDepartures<Trip extends { readonly calls: TripCalls }> {
   private readonly trips: readonly Trip[];
   private readonly times: readonly number[];
 
   constructor(trips: readonly Trip[]) {
-    const timeOf = ({ course }: Trip): number => timeOfDay(departureOf(course));
+    const timeOf = ({ calls }: Trip): number => timeOfDay(departureOf(calls));
     this.trips = [...trips].sort((a, b) => timeOf(a) - timeOf(b));
     this.times = this.trips.map(timeOf);
   }

@@ -4,9 +4,9 @@ import { addTo, remember } from '../common/collections';
 import { metresBetween } from '../common/geo';
 import { compareText, eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { LIMITS, refuseOver } from '../gtfs/limits';
 import {
   arrivalOf,
-  type DaySet,
   departureOf,
   type DraftTrip,
   type FeedTrip,
@@ -14,9 +14,8 @@ import {
   type TripCalls,
   type TripTransfers,
 } from '../schedule/draft';
-import { addDays, overlap, slide, within } from '../time/day-sets';
+import { addDays, type DaySet, overlap, slide, within } from '../time/day-sets';
 import { DailyDepartures } from './daily-departures';
-import { LIMITS, refuseOver } from './limits';
 
 /** A train that stands longer is put away, not waiting with its passengers. */
 const LONGEST_STAND = 2 * HOUR;
@@ -32,7 +31,7 @@ type Links = Map<DraftTrip, Map<DraftTrip, number>>;
 
 /** One departure of a published trip, divided where its platforms differ by day. */
 interface Run {
-  readonly course: TripCalls;
+  readonly calls: TripCalls;
   readonly parts: DraftTrip[];
 }
 
@@ -102,7 +101,7 @@ async function declaredRuns(
   });
   const runs = new Map<TripTransfers, Run[]>();
   await eachPaced(parts, pacer, ([{ transfers }, own]) =>
-    addTo(runs, transfers!, { course: own[0]!.course, parts: own })
+    addTo(runs, transfers!, { calls: own[0]!.calls, parts: own })
   );
   return runs;
 }
@@ -115,8 +114,8 @@ function pairRuns(
 ): Iterable<{ from: Run; to: Run }> {
   const pairs = new Map<Run, { from: Run; to: Run; stand: number }>();
   for (const from of arriving) {
-    const to = leaving.from(arrivalOf(from.course), 1)[0]!;
-    const stand = standBetween(from.course, to.course);
+    const to = leaving.from(arrivalOf(from.calls), 1)[0]!;
+    const stand = standBetween(from.calls, to.calls);
     if (stand <= (pairs.get(to)?.stand ?? longestStand))
       pairs.set(to, { from, to, stand });
   }
@@ -136,8 +135,8 @@ async function linkDeclared(
       const leaving = runs.get(target);
       if (!staysAboard || !leaving) continue;
       const gap = metresBetween(
-        lastStationOf(arriving[0]!.course),
-        leaving[0]!.course.stations[0]!
+        lastStationOf(arriving[0]!.calls),
+        leaving[0]!.calls.stations[0]!
       );
       if (gap > NEAR_METRES) continue;
       count += arriving.length;
@@ -148,7 +147,7 @@ async function linkDeclared(
         remember(sorted, leaving, () => new DailyDepartures(leaving)),
         repeats ? LONGEST_STAND : DAY
       )) {
-        const dayShift = dayShiftOf(from.course, to.course);
+        const dayShift = dayShiftOf(from.calls, to.calls);
         for (const trip of from.parts) {
           for (const next of to.parts) link(links, trip, next, dayShift);
         }
@@ -165,23 +164,23 @@ async function linkBlock(
 ): Promise<void> {
   block.sort(
     (a, b) =>
-      departureOf(a.course) - departureOf(b.course) ||
-      arrivalOf(a.course) - arrivalOf(b.course) ||
+      departureOf(a.calls) - departureOf(b.calls) ||
+      arrivalOf(a.calls) - arrivalOf(b.calls) ||
       compareText(a.ids[0]!, b.ids[0]!)
   );
   for (let i = 0; i < block.length - 1; i++) {
     const trip = block[i]!;
-    const latest = arrivalOf(trip.course) + LONGEST_STAND;
+    const latest = arrivalOf(trip.calls) + LONGEST_STAND;
     const followed: DaySet = new Uint8Array(trip.days.length);
     for (const next of block.slice(i + 1, i + 1 + LOOKAHEAD)) {
-      if (departureOf(next.course) > latest) break;
-      if (departureOf(next.course) < arrivalOf(trip.course)) continue;
+      if (departureOf(next.calls) > latest) break;
+      if (departureOf(next.calls) < arrivalOf(trip.calls)) continue;
       if (!overlap(trip.days, next.days)) continue;
       const shared = within(trip.days, next.days);
       if (
         !overlap(shared, followed) &&
-        continues(trip.course, next.course) &&
-        !turnsBack(trip.course, next.course)
+        continues(trip.calls, next.calls) &&
+        !turnsBack(trip.calls, next.calls)
       ) {
         link(links, trip, next, 0);
       }
@@ -200,13 +199,13 @@ async function linkLegs(
   const starts = new Map<string, DraftTrip[]>();
   await eachPaced(trips, pacer, (trip) => {
     const { number } = trip.source.name;
-    if (number) addTo(starts, `${number} ${trip.course.stations[0]!.id}`, trip);
+    if (number) addTo(starts, `${number} ${trip.calls.stations[0]!.id}`, trip);
   });
   const sorted = new Map<DraftTrip[], DailyDepartures<DraftTrip>>();
   await eachPaced(trips, pacer, (trip) => {
-    const { course, source } = trip;
+    const { calls, source } = trip;
     const leaving = starts.get(
-      `${source.name.number} ${lastStationOf(course).id}`
+      `${source.name.number} ${lastStationOf(calls).id}`
     );
     if (!leaving) return;
     const departures = remember(
@@ -215,15 +214,15 @@ async function linkLegs(
       () => new DailyDepartures(leaving)
     );
     const firstRuns = new Map<string, FeedTrip>();
-    for (const next of departures.from(arrivalOf(course), LOOKAHEAD)) {
-      if (standBetween(course, next.course) > LONGEST_STAND) break;
+    for (const next of departures.from(arrivalOf(calls), LOOKAHEAD)) {
+      if (standBetween(calls, next.calls) > LONGEST_STAND) break;
       // Of a leg that repeats, only the next run carries this train on.
       const first = remember(firstRuns, next.ids[0]!, () => next.source);
       if (
         first === next.source &&
-        lastStationOf(next.course) !== course.stations[0]
+        lastStationOf(next.calls) !== calls.stations[0]
       ) {
-        link(links, trip, next, dayShiftOf(course, next.course));
+        link(links, trip, next, dayShiftOf(calls, next.calls));
       }
     }
   });

@@ -1,10 +1,9 @@
 import { addTo } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import type { DaySet } from '../schedule/draft';
-import { firstDayIn } from '../time/day-sets';
+import type { Service } from '../schedule/draft';
+import { type DaySet, firstDayIn } from '../time/day-sets';
 import { type Day, parseDay, weekdayOf } from '../time/days';
-import type { Service } from './tables/services';
 
 const EARLIEST = parseDay('2000-01-01')!;
 const LATEST = parseDay('2099-12-31')!;

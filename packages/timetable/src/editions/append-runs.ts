@@ -4,9 +4,8 @@ import type { Pacer } from '../common/pacer';
 import type { Run } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { linkedRuns } from '../queries/links';
-import type { DaySet } from '../schedule/draft';
 import type { Schedule, ScheduleTrip, TripLink } from '../schedule/schedule';
-import { slide } from '../time/day-sets';
+import { type DaySet, slide } from '../time/day-sets';
 import { type HopRef, type Track, TRACK_LAYOUT } from '../track/track';
 import { stationFinder, type TwinFinder } from './match-editions';
 import {
