@@ -31,7 +31,7 @@ function refuseOwnSource(
   feedCache: FeedCache
 ): void {
   const zips = Object.values(MARKETS).flatMap(
-    (market) => feedCache.keptZips(market) ?? []
+    (market) => feedCache.cachedZips(market) ?? []
   );
   const source = findSameFile(
     [feedCache.cacheDir, ...zips.flatMap(({ path }) => [dirname(path), path])],

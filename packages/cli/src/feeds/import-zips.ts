@@ -11,7 +11,12 @@ import {
   nodeUnpacker,
   openByteSource,
 } from '../query/import-files';
-import type { ZipOnDisk } from './feed-cache';
+
+export interface ZipOnDisk {
+  /** The id of its `FeedSource`, or the market's code for a single zip. */
+  readonly id: string;
+  readonly path: string;
+}
 
 /** Runs one of the import's entries on zips on disk, and throws its failure. */
 export async function importZips<T>(

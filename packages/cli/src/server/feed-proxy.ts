@@ -15,13 +15,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { okAsync, ResultAsync } from 'neverthrow';
 
 import { bundleZips } from '../feeds/bundle-zips';
-import type { FeedCache, FetchOptions, MarketZips } from '../feeds/feed-cache';
+import type { FeedCache, MarketZips } from '../feeds/feed-cache';
 import {
-  type Located,
   longestWait,
   NO_PROGRESS,
   type SharedDownload,
   startSharedDownload,
+  type ZipResult,
 } from './shared-download';
 
 export interface FeedProxy {
@@ -48,19 +48,20 @@ export function addFeedProxy(
   server: FastifyInstance,
   { markets, feedCache, sample, log }: FeedProxy
 ): void {
-  const sharedDownloads = new Map<string, SharedDownload>();
+  const downloads = new Map<Market, SharedDownload>();
 
-  /** Requests that overlap share one visit to the publisher. */
-  function errandFor(
-    name: string,
-    fetch: (options: FetchOptions) => PromiseLike<Located>
-  ): SharedDownload {
-    const sharedDownload =
-      sharedDownloads.get(name) ?? startSharedDownload(fetch);
-    if (!sharedDownloads.has(name))
-      sharedDownload.done.then(() => sharedDownloads.delete(name));
-    sharedDownloads.set(name, sharedDownload);
-    return sharedDownload;
+  /** Requests that overlap share one download from the publisher. */
+  function downloadOf(market: Market): SharedDownload {
+    const running = downloads.get(market);
+    if (running) return running;
+    const download = startSharedDownload((options) =>
+      feedCache
+        .fetchZips(market, options)
+        .andThen((zips) => asOneZip(market, zips))
+    );
+    downloads.set(market, download);
+    download.done.then(() => downloads.delete(market));
+    return download;
   }
 
   function asOneZip(
@@ -83,15 +84,11 @@ export function addFeedProxy(
   async function locateZip(
     market: Market,
     { headers }: FeedRequest
-  ): Promise<Located | DownloadProgress> {
-    const fresh = await errandFor(`${market.code}.zip`, (options) =>
-      feedCache
-        .fetchZips(market, options)
-        .andThen((zips) => asOneZip(market, zips))
-    ).wait(AGREED_HEADER in headers);
+  ): Promise<ZipResult | DownloadProgress> {
+    const fresh = await downloadOf(market).wait(AGREED_HEADER in headers);
     if ('received' in fresh || fresh.isOk()) return fresh;
     // An app with a timetable hears of the failure; one without gets our last.
-    const kept = !('if-none-match' in headers) && feedCache.keptZips(market);
+    const kept = !('if-none-match' in headers) && feedCache.cachedZips(market);
     if (!kept) return fresh;
     const failures = new Map(market.feeds.map(({ id }) => [id, fresh.error]));
     return asOneZip(market, { zips: kept, failures });
@@ -115,15 +112,18 @@ export function addFeedProxy(
         .header('ETag', `"${hash}"`)
         .send(sampleZip);
     }
-    const located = name.endsWith('.zip')
+    const result = name.endsWith('.zip')
       ? await locateZip(market, request)
-      : await errandFor(name, () => feedCache.fetchLive(market)).done;
-    if ('received' in located) return sendPending(reply, located);
-    if (located.isErr()) {
-      log(`${name}: ${located.error.detail}`);
-      const status = isOffline(located.error) ? 504 : 502;
-      return reply.code(status).send(located.error.detail);
+      : await feedCache.fetchLive(market);
+    if ('received' in result) return sendPending(reply, result);
+    if (result.isErr()) {
+      log(`${name}: ${result.error.detail}`);
+      const status = isOffline(result.error) ? 504 : 502;
+      return reply.code(status).send(result.error.detail);
     }
-    return reply.sendFile(basename(located.value), dirname(located.value));
+    const { value } = result;
+    return typeof value === 'string'
+      ? reply.sendFile(basename(value), dirname(value))
+      : reply.type('application/octet-stream').send(value);
   });
 }

@@ -5,21 +5,21 @@ import type { FeedCache } from '../feeds/feed-cache';
 /** A publisher that has sent nothing by then counts as out of reach. */
 const FIRST_BYTE_MS = 10_000;
 
-/** Why the sample must stand in for the market's feed; null if it need not. */
+/** Why the sample must replace the market's feed; null if it need not. */
 export async function sampleReason(
   feedCache: FeedCache,
   market: Market
 ): Promise<string | null> {
-  if (feedCache.keptZips(market)) return null;
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), FIRST_BYTE_MS);
+  if (feedCache.cachedZips(market)) return null;
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), FIRST_BYTE_MS);
   const fetched = await feedCache.fetchZips(market, {
-    signal: patience.signal,
+    signal: timeout.signal,
     onProgress: () => clearTimeout(timer),
   });
   clearTimeout(timer);
   if (fetched.isOk()) return null;
-  return patience.signal.aborted
+  return timeout.signal.aborted
     ? 'its publisher does not answer'
     : fetched.error.detail;
 }

@@ -4,6 +4,7 @@ import {
   mkdtempSync,
   readdirSync,
   rmSync,
+  utimesSync,
   writeFileSync,
 } from 'node:fs';
 import { get } from 'node:http';
@@ -11,7 +12,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
-import { createHttpGet } from '@train-timetable-map/feeds';
+import { createHttpGet, downloadViaProxy } from '@train-timetable-map/feeds';
 import { DAY, MARKETS } from '@train-timetable-map/timetable';
 
 import {
@@ -46,7 +47,7 @@ let folder;
 let now;
 let servers;
 beforeEach(() => {
-  folder = mkdtempSync(join(tmpdir(), 'stand-in-'));
+  folder = mkdtempSync(join(tmpdir(), 'feed-proxy-'));
   now = NOW;
   servers = [];
   mkdirSync(join(folder, 'web/assets'), { recursive: true });
@@ -109,6 +110,7 @@ async function appOf(server) {
   const repository = launchRepository({
     files: memoryFiles(),
     feedBase: `${origin}/feeds`,
+    download: downloadViaProxy,
   });
   return {
     update: async (job = {}) =>
@@ -147,7 +149,7 @@ describe('the web app', () => {
   });
 });
 
-describe('the stand-in', () => {
+describe('the feed proxy', () => {
   test('with a folder of feeds serves those, and contacts nobody', async () => {
     writeFileSync(join(folder, 'FI.zip'), OLD);
     const feedCache = folderCache(folder, folder);
@@ -241,6 +243,52 @@ describe('the stand-in', () => {
     ]);
     expect(await app.update()).toBeNull();
     expect(nameOf(await app.timetable())).toBe('Old');
+  });
+
+  test('shows the progress of a slow download, which the app waits for', async () => {
+    let finish;
+    publisher.routes['/a'] = (_, reply) => {
+      reply.writeHead(200, { 'Content-Length': OLD.length });
+      reply.write(OLD.subarray(0, 100));
+      finish = () => reply.end(OLD.subarray(100));
+    };
+    const app = await appOf(start());
+    const onProgress = jest.fn().mockImplementationOnce(() => finish());
+    expect(await app.update({ onProgress })).toBeNull();
+    expect(onProgress.mock.calls[0]).toEqual(['downloading', 100 / OLD.length]);
+    expect(publisher.count('/a')).toBe(1);
+  }, 30_000);
+
+  test('serves offline the files that release 1.1.0 cached', async () => {
+    const inCache = (name) => join(folder, 'cache', name);
+    const edition = { url: `${publisher.url}/a`, etag: '"1"', modified: null };
+    mkdirSync(inCache(''));
+    writeFileSync(inCache('FI.a.zip'), OLD);
+    writeFileSync(
+      inCache('FI.a.zip.json'),
+      JSON.stringify({ version: 1, checkedAt: NOW, edition })
+    );
+    writeFileSync(inCache('FI.pb'), 'A');
+    writeFileSync(inCache('FI.pb.called'), `${NOW}`);
+    utimesSync(inCache('FI.pb'), NOW, NOW);
+    publisher.routes['/a'] = hangUp;
+    const server = start();
+    expect((await server.ask('/feeds/FI.pb')).body).toBe('A');
+    expect((await server.ask('/feeds/FI.zip')).bytes.equals(OLD)).toBe(true);
+    expect(publisher.requests).toEqual([]);
+    now += DAY;
+    expect((await server.ask('/feeds/FI.zip')).bytes.equals(OLD)).toBe(true);
+  });
+
+  test('repeats after 30 s a call for live data that reached nobody', async () => {
+    const server = start();
+    publisher.routes['/a.pb'] = hangUp;
+    expect((await server.ask('/feeds/FI.pb')).statusCode).toBe(504);
+    publisher.routes['/a.pb'] = file(Buffer.from('A'));
+    now += 29;
+    expect((await server.ask('/feeds/FI.pb')).statusCode).toBe(502);
+    now += 1;
+    expect((await server.ask('/feeds/FI.pb')).body).toBe('A');
   });
 
   test('joins live messages, and keeps to the quota across restarts', async () => {

@@ -1,14 +1,14 @@
-import {
-  ASK_ABOVE_BYTES,
-  type DownloadProgress,
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type {
+  DownloadOptions,
+  DownloadProgress,
 } from '@train-timetable-map/feeds';
 import type { FeedFailure } from '@train-timetable-map/timetable';
 import type { Result } from 'neverthrow';
 
-import type { FetchOptions } from '../feeds/feed-cache';
-
-/** A file's path on disk, or why there is none. */
-export type Located = Result<string, FeedFailure>;
+/** A zip's path on disk, or why there is none. */
+export type ZipResult = Result<string, FeedFailure>;
 
 /** Well inside the app's own timeout. */
 const LONGEST_WAIT_MS = 5000;
@@ -24,49 +24,45 @@ export const longestWait = (): Promise<undefined> =>
 
 /** One download from a publisher, which lasts as long as apps ask for it. */
 export interface SharedDownload {
-  readonly done: Promise<Located>;
+  readonly done: PromiseLike<ZipResult>;
   /** The outcome, or the progress if it takes long or waits for agreement. */
-  readonly wait: (agreed: boolean) => Promise<Located | DownloadProgress>;
+  readonly wait: (agreed: boolean) => Promise<ZipResult | DownloadProgress>;
 }
 
 export function startSharedDownload(
-  fetch: (options: FetchOptions) => PromiseLike<Located>
+  fetch: (options: DownloadOptions) => PromiseLike<ZipResult>
 ): SharedDownload {
-  const interest = new AbortController();
-  const watchdog = (
-    setTimeout(
-      () => interest.abort(),
-      ABANDONED_MS
-    ) as unknown as NodeJS.Timeout
-  ).unref();
   let progress = NO_PROGRESS;
   let hasConsent = false;
-  let resume = (): void => undefined;
-  let announce = (): void => undefined;
-  const asked = new Promise<void>((resolve) => (announce = resolve));
-  interest.signal.addEventListener('abort', () => resume());
+  let onAsked: () => void;
+  let answer: (agreed: boolean) => void;
+  const asked = new Promise<void>((resolve) => (onAsked = resolve));
+  const answered = new Promise<boolean>((resolve) => (answer = resolve));
+  const controller = new AbortController();
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  function cancel(): void {
+    controller.abort();
+    answer(false);
+  }
 
-  const done = Promise.resolve(
-    fetch({
-      signal: interest.signal,
-      onProgress: (received, total) => (progress = { received, total }),
-      consent: {
-        covers: (bytes) => hasConsent || bytes <= ASK_ABOVE_BYTES,
-        ask(total) {
-          progress = { received: 0, total };
-          announce();
-          return new Promise((resolve) => (resume = resolve));
-        },
-      },
-    })
-  );
+  const done = fetch({
+    signal: controller.signal,
+    onProgress: (received, total) => (progress = { received, total }),
+    confirm(total) {
+      progress = { received: 0, total };
+      onAsked();
+      return answered;
+    },
+  });
+  done.then(() => clearTimeout(idleTimer));
 
   return {
     done,
     async wait(agreed) {
-      watchdog.refresh();
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(cancel, ABANDONED_MS);
       hasConsent ||= agreed;
-      if (hasConsent) resume();
+      if (hasConsent) answer(true);
       const events = [done, longestWait(), ...(hasConsent ? [] : [asked])];
       return (await Promise.race(events)) ?? progress;
     },

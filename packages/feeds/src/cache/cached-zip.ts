@@ -6,6 +6,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import type { Edition, FeedSink } from '../download/download-feed';
+import type { ZipUpdater } from '../download/download-market';
 import { readChecksummed, writeChecksummed } from './checksummed-file';
 import type { FileStore } from './file-store';
 
@@ -24,7 +25,7 @@ export function partNames({ stem, size }: CachedZip): string[] {
   return Array.from({ length }, (_, part) => `${stem}.${part}`);
 }
 
-export interface PartSink extends FeedSink {
+interface PartSink extends FeedSink {
   /** Writes the last part, and resolves to the size of the whole. */
   readonly end: () => Promise<number>;
 }
@@ -61,6 +62,21 @@ export function createPartSink(
     },
   };
 }
+
+/** Writes each new edition under a new stem, and enters it in `zips` by id. */
+export const cachedZipUpdater =
+  (
+    files: FileStore,
+    zips: Map<string, CachedZip>,
+    newStem: () => Promise<string>,
+    pacer: Pacer
+  ): ZipUpdater =>
+  async (id, download) => {
+    const stem = await newStem();
+    const sink = createPartSink(files, stem, pacer);
+    const edition = await download(zips.get(id)?.edition ?? null, sink);
+    if (edition) zips.set(id, { id, edition, stem, size: await sink.end() });
+  };
 
 /** Holds one part in memory at a time. */
 export function openCachedZip(files: FileStore, zip: CachedZip): ByteSource {

@@ -18,7 +18,7 @@ test.each([0, 1, 5, BLOCK - 4, BLOCK - 1, BLOCK, BLOCK + 1, 3 * BLOCK + 2])(
   }
 );
 
-test('gives the thread away while it seals a large file', async () => {
+test('yields the thread while it checksums a large file', async () => {
   const rest = jest.fn(async () => {});
   const pacer = { isDue: () => true, rest };
   await writeChecksummed(memoryFiles(), 'a', contentOf(8 * BLOCK), pacer);

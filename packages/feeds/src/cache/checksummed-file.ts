@@ -3,7 +3,7 @@ import { type Pacer, unpaced } from '@train-timetable-map/timetable';
 import type { FileStore } from './file-store';
 
 /** After the content, padded to whole words: its length and two sums. */
-const SEAL_WORDS = 3;
+const TRAILER_WORDS = 3;
 const WORDS_AT_ONCE = 32_768;
 
 type Sums = readonly [number, number];
@@ -28,9 +28,9 @@ export async function writeChecksummed(
   content: Uint8Array,
   pacer: Pacer = unpaced
 ): Promise<void> {
-  const words = new Uint32Array(Math.ceil(content.length / 4) + SEAL_WORDS);
+  const words = new Uint32Array(Math.ceil(content.length / 4) + TRAILER_WORDS);
   const bytes = new Uint8Array(words.buffer);
-  words[words.length - SEAL_WORDS] = content.length;
+  words[words.length - TRAILER_WORDS] = content.length;
   const summed = words.subarray(0, -2);
   let sums = NO_SUMS;
   for (let from = 0; from < summed.length; from += WORDS_AT_ONCE) {
@@ -52,11 +52,11 @@ export async function readChecksummed(
   if (!stored || stored.length % 4 !== 0) return null;
   const bytes = stored.byteOffset % 4 === 0 ? stored : new Uint8Array(stored);
   const count = bytes.length / 4;
-  if (count < SEAL_WORDS) return null;
+  if (count < TRAILER_WORDS) return null;
   const words = new Uint32Array(bytes.buffer, bytes.byteOffset, count);
   const [low, high] = sumsOf(words.subarray(0, -2), NO_SUMS);
   return words[count - 2] === low && words[count - 1] === high
-    ? bytes.subarray(0, words[count - SEAL_WORDS])
+    ? bytes.subarray(0, words[count - TRAILER_WORDS])
     : null;
 }
 
@@ -71,7 +71,7 @@ export const writeChecksummedJson = (
     new TextEncoder().encode(JSON.stringify(value))
   );
 
-/** The seal and the version in the file's name vouch for the type. */
+/** The checksum and the version in the file's name guarantee the type. */
 export async function readChecksummedJson<T>(
   files: FileStore,
   name: string

@@ -14,7 +14,7 @@ const INDEX_VERSION = 2;
 export interface EntrySources {
   /** The newest download of each feed, also of one that the import refused. */
   readonly zips: readonly CachedZip[];
-  /** Earlier downloads that stand in for refused or absent feeds. */
+  /** Earlier downloads used in place of refused or absent feeds. */
   readonly lastGood?: readonly CachedZip[];
   /** The runs kept from the timetable before, as a mirror zip. */
   readonly earlierRuns?: CachedZip;
@@ -45,8 +45,8 @@ export interface MarketCache {
   readonly newName: (kind: 'zip' | 'packed') => Promise<string>;
   /** Switches to the index in one step. Call with the lock held. */
   readonly commit: (index: CacheIndex) => Promise<void>;
-  /** Removes what neither the index nor `spared` names. Needs the lock. */
-  readonly sweep: (spared: readonly CachedZip[]) => Promise<void>;
+  /** Removes what neither the index nor `pending` names. Needs the lock. */
+  readonly removeUnused: (pending: readonly CachedZip[]) => Promise<void>;
   readonly withLock: <T>(work: () => Promise<T>) => Promise<T>;
 }
 
@@ -94,11 +94,11 @@ export function openMarketCache(
         () => undefined
       );
     },
-    async sweep(spared) {
+    async removeUnused(pending) {
       const names = await listNewestFirst();
       const found = await findIndex(names);
       const entries = found?.index.entries ?? [];
-      const zips = [...spared, ...entries.flatMap(zipsOf)];
+      const zips = [...pending, ...entries.flatMap(zipsOf)];
       const used = new Set([
         ...entries.map((entry) => entry.packed),
         ...zips.flatMap(partNames),

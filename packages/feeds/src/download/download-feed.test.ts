@@ -44,8 +44,8 @@ test('fetches in ranges, each with the market’s headers', async () => {
   expect(publisher.requests[1].headers['x-client']).toBe('test');
 });
 
-const unlessRanged = (refusal, handler) => (request, reply) =>
-  (request.headers.range ? refusal : handler)(request, reply);
+const unlessRanged = (onRange, handler) => (request, reply) =>
+  (request.headers.range ? onRange : handler)(request, reply);
 const gzipped = (request, reply) => {
   reply.setHeader('Content-Encoding', 'gzip');
   file(gzipSync(LARGE, { level: 0 }))(request, reply);
@@ -94,7 +94,7 @@ test('never mixes two editions of the same size', async () => {
 });
 
 test.each([{}, { ignoresConditions: true }])(
-  'skips the edition at hand, and only that (%j)',
+  'skips the cached edition, and only that (%j)',
   async (quirks) => {
     const { edition: known } = await download(file(SMALL));
     expect((await download(file(SMALL, quirks), { known })).edition).toBeNull();

@@ -2,8 +2,7 @@ import { FeedError, type FeedSource } from '@train-timetable-map/timetable';
 
 import { MEGABYTE } from '../common/bytes';
 import type { HttpGet, HttpHeaders, HttpReply } from '../http/http';
-import { AGREED_HEADER, pendingOf } from './pending-reply';
-import { toFailure } from './to-failure';
+import { isLocalFailure, toFailure } from './to-failure';
 import { watchZipEnds } from './zip-ends';
 
 export const RANGE_BYTES = 4 * MEGABYTE;
@@ -17,7 +16,7 @@ const MAX_BREAKS = 3;
  * Statuses by which servers turn down a Range header. Digitraffic's 406 asks
  * for gzip, which every platform accepts by itself once there is no range.
  */
-const RANGE_REFUSALS = [400, 406, 416, 501];
+const RANGE_ERROR_STATUSES = [400, 406, 416, 501];
 
 /** Tells one version of a file at one address from the next. */
 export interface Edition {
@@ -41,7 +40,7 @@ export interface SizeConsent {
 export interface FeedDownload {
   readonly get: HttpGet;
   readonly source: Pick<FeedSource, 'urls' | 'headers'>;
-  /** The edition at hand, which is not downloaded again. */
+  /** The cached edition, which is not downloaded again. */
   readonly known: Edition | null;
   readonly sink: FeedSink;
   readonly consent?: SizeConsent;
@@ -64,8 +63,7 @@ export async function downloadFeed(job: FeedDownload): Promise<Edition | null> {
     try {
       return await downloadFrom(url, job);
     } catch (error) {
-      const { code } = toFailure(error);
-      if (code === 'cancelled' || code === 'storage') throw error;
+      if (isLocalFailure(toFailure(error))) throw error;
       errors.push(error);
     }
   }
@@ -93,12 +91,11 @@ async function transfer(
   inRanges: boolean
 ): Promise<Outcome> {
   const ends = watchZipEnds();
-  const held = known?.url === url ? known : null;
+  const cached = known?.url === url ? known : null;
   let edition: Edition | null = null;
   let total: number | null = null;
   let received = 0;
   let resumable = false;
-  let agreedBytes = 0;
 
   const checkSize = (bytes: number): Outcome | null => {
     if (bytes > MAX_DOWNLOAD_BYTES) {
@@ -113,14 +110,8 @@ async function transfer(
   /** Resolves to null if another request is to follow. */
   const read = async (reply: HttpReply): Promise<Outcome | null> => {
     const { status } = reply;
-    if (status === 304 && held) return { kind: 'unchanged' };
-    const pending = pendingOf(reply);
-    if (pending) {
-      onProgress?.(pending.received, pending.total);
-      agreedBytes = Math.max(pending.received, pending.total ?? 0);
-      return checkSize(agreedBytes);
-    }
-    if (inRanges && RANGE_REFUSALS.includes(status)) {
+    if (status === 304 && cached) return { kind: 'unchanged' };
+    if (inRanges && RANGE_ERROR_STATUSES.includes(status)) {
       return { kind: 'rangesUnusable' };
     }
     if (status !== 200 && !(status === 206 && inRanges))
@@ -132,21 +123,21 @@ async function transfer(
         return { kind: 'changedMidway' };
       }
     } else {
-      if (held && isSame(held, seen)) return { kind: 'unchanged' };
+      if (cached && isSame(cached, seen)) return { kind: 'unchanged' };
       resumable = status === 206;
-      if (resumable && (size === null || !isNamed(seen))) {
+      if (resumable && (size === null || !hasValidator(seen))) {
         return { kind: 'rangesUnusable' };
       }
-      const objection = checkSize(size ?? 0);
-      if (objection) return objection;
+      const oversize = checkSize(size ?? 0);
+      if (oversize) return oversize;
       edition = seen;
       total = size;
       await sink.begin();
     }
     const start = received;
     for (let piece; (piece = await reply.next());) {
-      const objection = checkSize(received + piece.length);
-      if (objection) return objection;
+      const oversize = checkSize(received + piece.length);
+      if (oversize) return oversize;
       ends.see(piece);
       await sink.write(piece);
       received += piece.length;
@@ -163,8 +154,7 @@ async function transfer(
     const headers = {
       ...source.headers,
       ...(inRanges && rangeFrom(received)),
-      ...(held && !edition && unlessStill(held)),
-      ...(agreedBytes > ASK_ABOVE_BYTES && { [AGREED_HEADER]: 'yes' }),
+      ...(cached && !edition && conditionalHeaders(cached)),
     };
     try {
       const outcome = await get({ url, headers, signal }, read);
@@ -181,7 +171,7 @@ async function transfer(
   }
 }
 
-/** A gateway, such as the stand-in, answers 504 if it reaches no publisher. */
+/** A gateway, such as the feed proxy, answers 504 if it reaches no publisher. */
 export const feedErrorOf = ({ status }: HttpReply): FeedError =>
   new FeedError(
     status === 504 ? 'unreachable' : 'refused',
@@ -193,7 +183,7 @@ const rangeFrom = (start: number): HttpHeaders => ({
   'Accept-Encoding': 'identity',
 });
 
-export function unlessStill({ etag, modified }: Edition): HttpHeaders {
+export function conditionalHeaders({ etag, modified }: Edition): HttpHeaders {
   if (etag) return { 'If-None-Match': etag };
   return modified ? { 'If-Modified-Since': modified } : {};
 }
@@ -204,11 +194,11 @@ const editionOf = (url: string, reply: HttpReply): Edition => ({
   modified: reply.header('last-modified'),
 });
 
-const isNamed = ({ etag, modified }: Edition): boolean =>
+const hasValidator = ({ etag, modified }: Edition): boolean =>
   etag !== null || modified !== null;
 
 const isSame = (a: Edition, b: Edition): boolean =>
-  isNamed(a) && a.etag === b.etag && a.modified === b.modified;
+  hasValidator(a) && a.etag === b.etag && a.modified === b.modified;
 
 const lengthOf = (reply: HttpReply): number | null =>
   Number(reply.header('content-length')) || null;

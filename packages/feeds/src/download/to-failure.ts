@@ -20,3 +20,7 @@ export function toFailure(
 
 export const isOffline = ({ code }: FeedFailure): boolean =>
   code === 'unreachable' || code === 'timedOut';
+
+/** Whether the cause lies on this device, so that no other address can help. */
+export const isLocalFailure = ({ code }: FeedFailure): boolean =>
+  code === 'cancelled' || code === 'storage';

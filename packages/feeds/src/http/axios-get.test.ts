@@ -8,9 +8,9 @@ import {
 const publisher = setUpPublisher();
 
 /** Loaded afresh, since axios looks at the globals only once. */
-function createHttpGet(patienceMs?: number) {
+function createHttpGet(timeoutMs?: number) {
   jest.resetModules();
-  return jest.requireActual('./axios-get').createHttpGet(patienceMs);
+  return jest.requireActual('./axios-get').createHttpGet(timeoutMs);
 }
 
 async function sizeOf(reply) {
@@ -19,10 +19,10 @@ async function sizeOf(reply) {
   return size;
 }
 
-function fetchSize(handler, { patienceMs = 30_000, signal = undefined } = {}) {
+function fetchSize(handler, { timeoutMs = 30_000, signal = undefined } = {}) {
   publisher.routes['/f?key=secret'] = handler;
   const url = `${publisher.url}/f?key=secret`;
-  return createHttpGet(patienceMs)({ url, signal }, sizeOf);
+  return createHttpGet(timeoutMs)({ url, signal }, sizeOf);
 }
 
 const trickle = (_, reply) => {
@@ -35,8 +35,8 @@ test.each([
   ['cutOff', file(new Uint8Array(100), { cutAfter: 50 }), 30_000],
   ['timedOut', silence, 100],
   ['timedOut', trickle, 100],
-])('names the fault %s, and no key', async (code, handler, patienceMs) => {
-  const error = await fetchSize(handler, { patienceMs }).catch((e) => e);
+])('names the fault %s, and no key', async (code, handler, timeoutMs) => {
+  const error = await fetchSize(handler, { timeoutMs }).catch((e) => e);
   expect(error.code).toBe(code);
   expect(error.message).not.toContain('secret');
 });

@@ -2,10 +2,10 @@ import axios from 'axios';
 
 import { HttpError, type HttpFault, type HttpGet } from './http';
 
-const DEFAULT_PATIENCE_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 
-/** A request times out when this many bytes take longer than its patience. */
-const SIGN_OF_LIFE_BYTES = 16_384;
+/** A request times out when this many bytes take longer than `timeoutMs`. */
+const MIN_PROGRESS_BYTES = 16_384;
 
 const REASONS: Readonly<Record<HttpFault, string>> = {
   unreachable: 'could not be reached',
@@ -33,7 +33,7 @@ const streamingFetch = async (
 };
 
 /** Streams bodies, so that no download has to fit in memory. */
-export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
+export function createHttpGet(timeoutMs = DEFAULT_TIMEOUT_MS): HttpGet {
   return async ({ url, headers, signal }, read) => {
     const connection = new AbortController();
     let body: ReadableStreamDefaultReader<Uint8Array> | undefined;
@@ -51,10 +51,10 @@ export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
       close();
     };
     const cancel = (): void => interrupt('cancelled');
-    const renewPatience = (): void => {
+    const restartTimer = (): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => interrupt('timedOut'), patienceMs);
-      bytesAwaited = SIGN_OF_LIFE_BYTES;
+      timer = setTimeout(() => interrupt('timedOut'), timeoutMs);
+      bytesAwaited = MIN_PROGRESS_BYTES;
     };
     const fail = (otherwise: HttpFault): never => {
       const code = fault ?? otherwise;
@@ -65,13 +65,13 @@ export function createHttpGet(patienceMs = DEFAULT_PATIENCE_MS): HttpGet {
       if (fault) fail(fault);
       if (!piece || piece.done) return null;
       bytesAwaited -= piece.value.length;
-      if (bytesAwaited <= 0) renewPatience();
+      if (bytesAwaited <= 0) restartTimer();
       return piece.value;
     };
 
     if (signal?.aborted) fail('cancelled');
     signal?.addEventListener('abort', cancel);
-    renewPatience();
+    restartTimer();
     try {
       const response = await axios
         .get<ReadableStream<Uint8Array> | null>(url, {

@@ -4,6 +4,7 @@ import type {
   Timetable,
 } from '@train-timetable-map/timetable';
 
+import { isFresh } from '../common/freshness';
 import type { MarketRepository } from '../repository/feed-repository';
 
 /** Pairs one timetable with its newest live data. */
@@ -12,7 +13,7 @@ export interface LivePoller {
   readonly snapshot: () => Snapshot;
   readonly awaitsLive: () => boolean;
   /** Polls if that is due, and returns when to call again. */
-  readonly tend: () => number;
+  readonly pollIfDue: () => number;
 }
 
 export function createLivePoller(
@@ -48,11 +49,11 @@ export function createLivePoller(
       }
       return snapshot;
     },
-    tend() {
+    pollIfDue() {
       if (!realtime) return Infinity;
-      const left = pollAt - clock();
-      const wasSetBack = left < Infinity && left > 2 * realtime.intervalSec;
-      if (left <= 0 || wasSetBack) poll();
+      const { intervalSec } = realtime;
+      const isPaused = isFresh(pollAt - intervalSec, intervalSec, clock());
+      if (pollAt < Infinity && !isPaused) poll();
       return Math.min(pollAt, snapshot.live ? expiresAt + 1 : Infinity);
     },
   };

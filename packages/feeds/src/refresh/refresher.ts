@@ -5,9 +5,8 @@ import {
   MINUTE,
 } from '@train-timetable-map/timetable';
 
-import type { Transfer } from '@/features/timetable/presentation/timetable-state';
-
 import { backOffSec } from '../common/back-off';
+import { isFresh } from '../common/freshness';
 import { isOffline } from '../download/to-failure';
 import type { CachedTimetables } from '../repository/cached-timetables';
 import { hasFailedFeeds } from '../repository/failed-feeds';
@@ -15,7 +14,7 @@ import {
   type MarketRepository,
   NO_TIMETABLES,
 } from '../repository/feed-repository';
-import type { Job } from '../repository/repository-deps';
+import type { UpdateJob, UpdateStage } from '../repository/repository-deps';
 
 /** While the sample is on show, a real feed is looked for this often. */
 const SAMPLE_CHECK_SEC = 2 * MINUTE;
@@ -26,9 +25,22 @@ const FAILED_FEED_CHECK_SEC = 2 * MINUTE;
 /** Progress within a stage is passed on this often, to spare renders. */
 const PROGRESS_MS = 200;
 
-export interface RefreshState {
-  readonly cachedTimetables: CachedTimetables;
-  readonly transfer: Transfer | null;
+/** Where the work of getting a timetable stands. */
+export type UpdateState =
+  | {
+      readonly status: 'loading';
+      readonly stage: UpdateStage;
+      /** From 0 to 1 within the stage, or null if unknown. */
+      readonly share: number | null;
+      /** Whether the user has been asked about this download, and agreed. */
+      readonly agreed?: boolean;
+    }
+  | { readonly status: 'asking'; readonly bytes: number }
+  | { readonly status: 'failed'; readonly failure: FeedFailure };
+
+interface RefreshState {
+  readonly cached: CachedTimetables;
+  readonly update: UpdateState | null;
   /** Why the last refresh failed; it stands while the next is under way. */
   readonly failure: FeedFailure | null;
 }
@@ -57,8 +69,8 @@ interface RefresherDeps {
 export function createRefresher(deps: RefresherDeps): Refresher {
   const { marketRepository, clock } = deps;
   let state: RefreshState = {
-    cachedTimetables: NO_TIMETABLES,
-    transfer: { status: 'loading', stage: 'opening', share: null },
+    cached: NO_TIMETABLES,
+    update: { status: 'loading', stage: 'opening', share: null },
     failure: null,
   };
   let opened = false;
@@ -74,21 +86,21 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     deps.onChange();
   }
 
-  const jobOf = ({ signal }: AbortController): Job => ({
+  const jobOf = ({ signal }: AbortController): UpdateJob => ({
     signal,
     onProgress(stage, share) {
-      const old = state.transfer?.status === 'loading' ? state.transfer : null;
+      const old = state.update?.status === 'loading' ? state.update : null;
       const isEarly = performance.now() - reportedAt < PROGRESS_MS;
       if (signal.aborted || (old?.stage === stage && isEarly)) return;
       reportedAt = performance.now();
       const agreed = old?.agreed;
-      change({ transfer: { status: 'loading', stage, share, agreed } });
+      change({ update: { status: 'loading', stage, share, agreed } });
     },
     confirm: (bytes) =>
       new Promise((resolve) => {
         if (signal.aborted) return resolve(false);
         answer = resolve;
-        change({ transfer: { status: 'asking', bytes } });
+        change({ update: { status: 'asking', bytes } });
       }),
   });
 
@@ -100,48 +112,46 @@ export function createRefresher(deps: RefresherDeps): Refresher {
 
   function dueAt(): number {
     if (running) return Infinity;
-    // A wait that begins well in the future means the clock has been set back.
-    return clock() < wait.since - MINUTE ? 0 : wait.since + wait.seconds;
+    const { since, seconds } = wait;
+    return isFresh(since, seconds, clock()) ? since + seconds : 0;
   }
 
-  function settle(cachedTimetables: CachedTimetables): void {
+  function settle(cached: CachedTimetables): void {
     running = null;
     failures = 0;
     wait = {
-      since: cachedTimetables.checkedAt,
-      seconds: periodOf(cachedTimetables),
+      since: cached.checkedAt,
+      seconds: periodOf(cached),
     };
-    change({ cachedTimetables, transfer: null, failure: null });
+    change({ cached, update: null, failure: null });
   }
 
   function fail(failure: FeedFailure): void {
     const earlier = failures++;
     running = null;
     wait = { since: clock(), seconds: backOffSec(earlier) };
-    change({ transfer: { status: 'failed', failure }, failure });
+    change({ update: { status: 'failed', failure }, failure });
     if (earlier === 0) deps.onFailure(failure);
   }
 
-  async function openCache(job: Job): Promise<void> {
-    let cachedTimetables = await marketRepository.open();
-    if (!job.signal.aborted) change({ cachedTimetables });
-    if (cachedTimetables.needsRebuild && !job.signal.aborted) {
-      cachedTimetables = await marketRepository
-        .rebuild(job)
-        .unwrapOr(cachedTimetables);
-      if (!job.signal.aborted) change({ cachedTimetables });
+  async function openCache(job: UpdateJob): Promise<void> {
+    let cached = await marketRepository.open();
+    if (!job.signal.aborted) change({ cached });
+    if (cached.needsRebuild && !job.signal.aborted) {
+      cached = await marketRepository.rebuild(job).unwrapOr(cached);
+      if (!job.signal.aborted) change({ cached });
     }
     opened ||= !job.signal.aborted;
   }
 
   /** Whether the cache can stand without a look for a newer timetable. */
-  function isCurrent(cachedTimetables: CachedTimetables): boolean {
-    const age = clock() - cachedTimetables.checkedAt;
-    const isEnough =
-      cachedTimetables.held.length > 0 &&
-      !cachedTimetables.needsRebuild &&
-      periodOf(cachedTimetables) === DAY;
-    return isEnough && age >= -MINUTE && age < DAY;
+  function isCurrent(cached: CachedTimetables): boolean {
+    return (
+      cached.held.length > 0 &&
+      !cached.needsRebuild &&
+      periodOf(cached) === DAY &&
+      isFresh(cached.checkedAt, DAY, clock())
+    );
   }
 
   async function run(isAskedFor = false): Promise<void> {
@@ -150,15 +160,13 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     const job = jobOf(running);
     if (!opened) await openCache(job);
     if (job.signal.aborted) return;
-    const { cachedTimetables } = state;
+    const { cached } = state;
     // A device can have a network and still not reach the server.
-    const onlyProbes = !isAskedFor && isCurrent(cachedTimetables);
-    if (onlyProbes) change({ transfer: null });
+    const onlyProbes = !isAskedFor && isCurrent(cached);
+    if (onlyProbes) change({ update: null });
     else job.onProgress('downloading', null);
     const checked = await (onlyProbes
-      ? marketRepository
-          .probe(cachedTimetables, job)
-          .map(() => cachedTimetables)
+      ? marketRepository.probe(cached, job).map(() => cached)
       : marketRepository.update(job));
     if (!job.signal.aborted) checked.match(settle, fail);
   }
@@ -176,10 +184,10 @@ export function createRefresher(deps: RefresherDeps): Refresher {
         wait = { since: 0, seconds: 0 };
     },
     accept() {
-      if (state.transfer?.status !== 'asking') return;
+      if (state.update?.status !== 'asking') return;
       answer?.(true);
       change({
-        transfer: {
+        update: {
           status: 'loading',
           stage: 'downloading',
           share: 0,
@@ -192,11 +200,11 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       running.abort();
       running = null;
       answer?.(false);
-      const hasTimetable = state.cachedTimetables.held.length > 0;
+      const hasTimetable = state.cached.held.length > 0;
       wait = { since: clock(), seconds: hasTimetable ? DAY : Infinity };
       const failure = { code: 'cancelled', detail: '' } as const;
       change({
-        transfer: hasTimetable ? null : { status: 'failed', failure },
+        update: hasTimetable ? null : { status: 'failed', failure },
         failure: null,
       });
     },

@@ -4,18 +4,18 @@ import type { Clock } from '@train-timetable-map/timetable';
 const LONGEST_SLEEP_SEC = 15;
 
 export interface Timer {
-  /** Rings at `instant` or somewhat before, in place of any earlier setting. */
+  /** Fires at `instant` or somewhat before, in place of any earlier setting. */
   readonly set: (instant: number) => void;
   readonly clear: () => void;
 }
 
-export function createTimer(clock: Clock, ring: () => void): Timer {
+export function createTimer(clock: Clock, onDue: () => void): Timer {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return {
     set(instant) {
       clearTimeout(timer);
       const seconds = Math.min(instant - clock(), LONGEST_SLEEP_SEC);
-      timer = setTimeout(ring, Math.ceil(Math.max(seconds, 0) * 1000));
+      timer = setTimeout(onDue, Math.ceil(Math.max(seconds, 0) * 1000));
     },
     clear: () => clearTimeout(timer),
   };

@@ -5,14 +5,15 @@ import {
   type Timetable,
 } from '@train-timetable-map/timetable';
 
-import type { CachedZip } from '../cache/cached-zip';
+import { type CachedZip, cachedZipUpdater } from '../cache/cached-zip';
 import { readChecksummed, writeChecksummed } from '../cache/checksummed-file';
 import { type CacheEntry, openMarketCache } from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
-import { isOffline, toFailure } from '../download/to-failure';
-import { downloadMarket } from './download-market';
+import { downloadMarket } from '../download/download-market';
+import { zipSourcesOf } from '../download/feed-addresses';
+import { isLocalFailure, isOffline, toFailure } from '../download/to-failure';
 import { type PackInput, packZips } from './pack-zips';
-import type { Job, RepositoryDeps } from './repository-deps';
+import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable, stillNeeded } from './select-timetable';
 
 export interface CachedTimetable {
@@ -30,14 +31,14 @@ export interface CachedTimetables {
   readonly needsRebuild: boolean;
 }
 
-/** Keeps one market's stock. No failure or kill leaves it with less. */
+/** Keeps one market's timetables. No failure or kill leaves it with less. */
 export interface TimetableCache {
   /** Reads the cache, and neither waits for a lock nor writes. */
   readonly open: () => Promise<CachedTimetables>;
   /** Packs the kept downloads again where that is needed, without a network. */
-  readonly rebuild: (job: Job) => Promise<CachedTimetables>;
+  readonly rebuild: (job: UpdateJob) => Promise<CachedTimetables>;
   /** Asks the server for a newer timetable, and takes it in. */
-  readonly update: (job: Job) => Promise<CachedTimetables>;
+  readonly update: (job: UpdateJob) => Promise<CachedTimetables>;
 }
 
 interface Loaded {
@@ -45,7 +46,7 @@ interface Loaded {
   readonly timetable: Timetable | null;
 }
 
-const isHeld = (loaded: Loaded): loaded is CachedTimetable =>
+const isReadable = (loaded: Loaded): loaded is CachedTimetable =>
   loaded.timetable !== null;
 
 export function createTimetableCache(
@@ -55,20 +56,21 @@ export function createTimetableCache(
   const { files, clock, revision } = deps;
   const cache = openMarketCache(files, market.code);
   /** Zips that arrived in an update that then failed. */
-  const drafts = new Map<string, CachedZip>();
+  const pendingZips = new Map<string, CachedZip>();
   /** Why the import refused those zips, so that it need not read them again. */
-  let verdict: { readonly key: string; readonly error: unknown } | undefined;
+  let failedImport:
+    { readonly key: string; readonly error: unknown } | undefined;
 
-  const isSound = (loaded: Loaded): boolean =>
-    isHeld(loaded) && loaded.entry.revision === revision;
+  const isUpToDate = (loaded: Loaded): boolean =>
+    isReadable(loaded) && loaded.entry.revision === revision;
 
-  const stockOf = (
+  const summarize = (
     checkedAt: number,
     all: readonly Loaded[]
   ): CachedTimetables => ({
     checkedAt,
-    held: all.filter(isHeld),
-    needsRebuild: !all.every(isSound),
+    held: all.filter(isReadable),
+    needsRebuild: !all.every(isUpToDate),
   });
 
   async function load(): Promise<readonly [number, Loaded[]]> {
@@ -82,7 +84,7 @@ export function createTimetableCache(
 
   async function build(
     input: PackInput,
-    job: Job
+    job: UpdateJob
   ): Promise<CachedTimetable & { readonly save: () => Promise<void> }> {
     const { bytes, sources } = await packZips(deps, market, cache, input, job);
     const { downloadedAt } = input;
@@ -105,19 +107,21 @@ export function createTimetableCache(
   const commit = (checkedAt: number, all: readonly Loaded[]): Promise<void> =>
     cache.commit({ checkedAt, entries: all.map(({ entry }) => entry) });
 
-  /** Sweeping first frees the room that a killed download took up. */
+  /** Cleaning up first frees the room that a killed download took up. */
   function exclusively(
     work: () => Promise<CachedTimetables>
   ): Promise<CachedTimetables> {
-    const sweep = (): Promise<void> =>
-      cache.sweep([...drafts.values()]).catch(() => undefined);
-    return cache.withLock(() => sweep().then(work).finally(sweep));
+    const removeUnused = (): Promise<void> =>
+      cache.removeUnused([...pendingZips.values()]).catch(() => undefined);
+    return cache.withLock(() =>
+      removeUnused().then(work).finally(removeUnused)
+    );
   }
 
-  /** A timetable that has the runs which the entry kept from its forerunner. */
+  /** A timetable that has the runs which the entry kept from the one before. */
   async function withEarlierRuns(
     { entry: { earlierRuns, downloadedAt }, timetable }: Loaded,
-    job: Job
+    job: UpdateJob
   ): Promise<Timetable | null> {
     if (!earlierRuns) return null;
     return (
@@ -129,45 +133,70 @@ export function createTimetableCache(
     );
   }
 
-  async function rebuild(job: Job): Promise<CachedTimetables> {
+  async function rebuild(job: UpdateJob): Promise<CachedTimetables> {
     const [checkedAt, all] = await load();
     for (const [i, loaded] of all.entries()) {
-      if (isSound(loaded)) continue;
+      if (isUpToDate(loaded)) continue;
       try {
         const own = await withEarlierRuns(loaded, job);
         const timetableAt = own ? () => own : shownOf(all.slice(0, i));
         const input = { ...loaded.entry, timetableAt };
         const { save, ...rebuilt } = await build(input, job);
         // Shown even if a full disk keeps it from being saved.
-        all[i] = noting(rebuilt, loaded.entry.unreached);
+        all[i] = withUnreached(rebuilt, loaded.entry.unreached);
         await save();
         await commit(checkedAt, all);
       } catch (error) {
         if (job.signal.aborted) throw error;
-        // The disk is as it was. What is still unsound, `update` replaces.
+        // The disk is as it was. What is still unreadable, `update` replaces.
         break;
       }
     }
-    return stockOf(checkedAt, all);
+    return summarize(checkedAt, all);
   }
 
-  async function takeIn(job: Job, reuse: boolean): Promise<CachedTimetables> {
+  /** Brings `pendingZips` up to date, and gives those that exist in feed order. */
+  async function download(
+    job: UpdateJob
+  ): Promise<{ zips: CachedZip[]; unreached: string[] }> {
+    const sources = zipSourcesOf(market, deps.feedBase);
+    // Pieces that have piled up arrive as microtasks, which let nothing else run.
+    const pacer = createSlicePacer(deps.yieldThread, job.signal);
+    const failures = await downloadMarket(
+      deps,
+      sources,
+      cachedZipUpdater(files, pendingZips, () => cache.newName('zip'), pacer),
+      {
+        ...job,
+        onProgress: (received, total, index) =>
+          job.onProgress(
+            'downloading',
+            total && (index + Math.min(received / total, 1)) / sources.length
+          ),
+      }
+    );
+    return {
+      zips: sources.flatMap(({ id }) => pendingZips.get(id) ?? []),
+      unreached: [...failures.keys()],
+    };
+  }
+
+  async function downloadAndPack(
+    job: UpdateJob,
+    reuse: boolean
+  ): Promise<CachedTimetables> {
     const [, all] = await load();
     const newest = all.at(-1);
-    const atHand = reuse && newest && isSound(newest) ? newest.entry.zips : [];
-    for (const zip of atHand) if (!drafts.has(zip.id)) drafts.set(zip.id, zip);
-    const { zips, unreached } = await downloadMarket(
-      deps,
-      market,
-      cache,
-      drafts,
-      job
-    );
+    const cachedZips =
+      reuse && newest && isUpToDate(newest) ? newest.entry.zips : [];
+    for (const zip of cachedZips)
+      if (!pendingZips.has(zip.id)) pendingZips.set(zip.id, zip);
+    const { zips, unreached } = await download(job);
     const key = keyOf(zips);
-    if (key === verdict?.key) throw verdict.error;
+    if (key === failedImport?.key) throw failedImport.error;
 
     let next = all;
-    if (key !== keyOf(atHand)) {
+    if (key !== keyOf(cachedZips)) {
       const input: PackInput = {
         zips,
         lastGood: downloadsOf(all),
@@ -176,37 +205,40 @@ export function createTimetableCache(
       };
       const { save, ...fresh } = await build(input, job).catch(
         (error: unknown) => {
-          if (isAboutContent(error)) verdict = { key, error };
+          if (isInvalidFeed(error)) failedImport = { key, error };
           throw error;
         }
       );
       if (fresh.entry.report.isSample && all.some(isReal)) {
         const error = new FeedError('refused', 'It offers only the sample');
-        verdict = { key, error };
+        failedImport = { key, error };
         throw error;
       }
       await save();
-      next = stillNeeded([...all.filter(isHeld), fresh], clock());
+      next = stillNeeded([...all.filter(isReadable), fresh], clock());
     }
-    next = [...next.slice(0, -1), noting(next.at(-1)!, unreached)];
+    next = [...next.slice(0, -1), withUnreached(next.at(-1)!, unreached)];
     const checkedAt = clock();
     await commit(checkedAt, next);
-    forgetDrafts();
-    return stockOf(checkedAt, next);
+    clearPending();
+    return summarize(checkedAt, next);
   }
 
-  function forgetDrafts(): void {
-    drafts.clear();
-    verdict = undefined;
+  function clearPending(): void {
+    pendingZips.clear();
+    failedImport = undefined;
   }
 
-  async function update(job: Job, reuse: boolean): Promise<CachedTimetables> {
+  async function update(
+    job: UpdateJob,
+    reuse: boolean
+  ): Promise<CachedTimetables> {
     try {
-      return await takeIn(job, reuse);
+      return await downloadAndPack(job, reuse);
     } catch (error) {
-      const { code } = toFailure(error);
-      if (code === 'storage' || code === 'cancelled') forgetDrafts();
-      if (reuse && error instanceof FeedError && code === 'storage') {
+      const failure = toFailure(error);
+      if (isLocalFailure(failure)) clearPending();
+      if (reuse && error instanceof FeedError && failure.code === 'storage') {
         // A zip that was not downloaded again has turned out to be damaged.
         return update(job, false);
       }
@@ -215,7 +247,7 @@ export function createTimetableCache(
   }
 
   return {
-    open: async () => stockOf(...(await load())),
+    open: async () => summarize(...(await load())),
     rebuild: (job) => exclusively(() => rebuild(job)),
     update: (job) => exclusively(() => update(job, true)),
   };
@@ -226,7 +258,7 @@ const keyOf = (zips: readonly CachedZip[]): string => JSON.stringify(zips);
 const shownOf =
   (all: readonly Loaded[]) =>
   (instant: number): Timetable | undefined =>
-    selectTimetable(all.filter(isHeld), instant)?.timetable;
+    selectTimetable(all.filter(isReadable), instant)?.timetable;
 
 /** Newest first. */
 const downloadsOf = (all: readonly Loaded[]): CachedZip[] =>
@@ -234,16 +266,17 @@ const downloadsOf = (all: readonly Loaded[]): CachedZip[] =>
     .reverse()
     .flatMap(({ entry }) => entry.zips.concat(entry.lastGood ?? []));
 
-const noting = (loaded: Loaded, unreached?: readonly string[]): Loaded => ({
+const withUnreached = (
+  loaded: Loaded,
+  unreached?: readonly string[]
+): Loaded => ({
   ...loaded,
   entry: { ...loaded.entry, unreached },
 });
 
 const isReal = ({ entry }: Loaded): boolean => !entry.report.isSample;
 
-function isAboutContent(error: unknown): boolean {
+function isInvalidFeed(error: unknown): boolean {
   const failure = toFailure(error);
-  return (
-    !isOffline(failure) && !['storage', 'cancelled'].includes(failure.code)
-  );
+  return !isOffline(failure) && !isLocalFailure(failure);
 }

@@ -289,7 +289,7 @@ describe('live data', () => {
   });
 
   test.each([
-    ['a refusal waits a whole interval', status(429), null],
+    ['an error status waits a whole interval', status(429), null],
     ['no connection is tried again soon', hangUp, 300],
   ])('%s', async (_, handler, later) => {
     publisher.routes['/BE.pb'] = handler;

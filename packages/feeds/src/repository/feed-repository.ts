@@ -11,6 +11,8 @@ import {
 import { ResultAsync } from 'neverthrow';
 
 import { openMarketCache } from '../cache/market-cache';
+import { createRealtimeCache } from '../cache/realtime-cache';
+import { openRealtimeStore } from '../cache/realtime-store';
 import { liveSourceOf } from '../download/feed-addresses';
 import { toFailure } from '../download/to-failure';
 import {
@@ -18,8 +20,7 @@ import {
   createTimetableCache,
 } from './cached-timetables';
 import { probeServer } from './probe-server';
-import { createRealtimeCache } from './realtime-cache';
-import type { Job, RepositoryDeps } from './repository-deps';
+import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable } from './select-timetable';
 
 export interface LivePoll {
@@ -40,17 +41,21 @@ export interface MarketRepository {
   readonly market: Market;
   /** Empty if the cache cannot be read. */
   readonly open: () => Promise<CachedTimetables>;
-  readonly rebuild: (job: Job) => ResultAsync<CachedTimetables, FeedFailure>;
-  readonly update: (job: Job) => ResultAsync<CachedTimetables, FeedFailure>;
+  readonly rebuild: (
+    job: UpdateJob
+  ) => ResultAsync<CachedTimetables, FeedFailure>;
+  readonly update: (
+    job: UpdateJob
+  ) => ResultAsync<CachedTimetables, FeedFailure>;
   /** Fails if the server cannot be reached. Downloads nothing. */
   readonly probe: (
-    cachedTimetables: CachedTimetables,
-    job: Job
+    cached: CachedTimetables,
+    job: UpdateJob
   ) => ResultAsync<void, FeedFailure>;
   readonly pollLive: (timetable: Timetable) => Promise<LivePoll>;
 }
 
-/** Every market's supply. Needs no React, and none of its calls rejects. */
+/** Every market's feeds. Needs no React, and none of its calls rejects. */
 export interface FeedRepository {
   readonly forMarket: (code: MarketCode) => MarketRepository;
   /** The cached timetable that is in force, without any download. */
@@ -76,15 +81,20 @@ function createMarketRepository(
   deps: RepositoryDeps,
   market: Market
 ): MarketRepository {
-  const cachedTimetables = createTimetableCache(deps, market);
+  const cache = createTimetableCache(deps, market);
   const source = liveSourceOf(market, deps.feedBase);
   const newestMessage =
-    source && createRealtimeCache(deps, market.code, source);
+    source &&
+    createRealtimeCache(
+      deps,
+      source,
+      openRealtimeStore(deps.files, market.code)
+    );
   return {
     market,
-    open: () => cachedTimetables.open().catch(() => NO_TIMETABLES),
-    rebuild: ResultAsync.fromThrowable(cachedTimetables.rebuild, toFailure),
-    update: ResultAsync.fromThrowable(cachedTimetables.update, toFailure),
+    open: () => cache.open().catch(() => NO_TIMETABLES),
+    rebuild: ResultAsync.fromThrowable(cache.rebuild, toFailure),
+    update: ResultAsync.fromThrowable(cache.update, toFailure),
     probe: ResultAsync.fromThrowable(
       ({ held }, { signal }) =>
         probeServer(deps, market, held.at(-1)?.entry.zips ?? [], signal),
@@ -92,7 +102,8 @@ function createMarketRepository(
     ),
     async pollLive(timetable) {
       if (!newestMessage) return { ...NO_LIVE, nextCallAt: Infinity };
-      const { bytes, fetchedAt, nextCallAt } = await newestMessage();
+      const { bytes, fetchedAt, calledAt, pauseSec } = await newestMessage();
+      const nextCallAt = calledAt + pauseSec;
       const read =
         bytes && readLiveData(timetable, bytes, fetchedAt).unwrapOr(null);
       if (!read) return { ...NO_LIVE, nextCallAt };
@@ -106,11 +117,11 @@ function createMarketRepository(
 }
 
 export function createFeedRepository(deps: RepositoryDeps): FeedRepository {
-  const supplies: Partial<Record<MarketCode, MarketRepository>> = {};
+  const repositories: Partial<Record<MarketCode, MarketRepository>> = {};
   const forMarket = (code: MarketCode): MarketRepository =>
-    (supplies[code] ??= createMarketRepository(deps, deps.markets[code]));
+    (repositories[code] ??= createMarketRepository(deps, deps.markets[code]));
 
-  const unattended: Job = {
+  const unattended: UpdateJob = {
     signal: new AbortController().signal,
     onProgress: () => undefined,
     confirm: async () => false,
@@ -119,16 +130,12 @@ export function createFeedRepository(deps: RepositoryDeps): FeedRepository {
   return {
     forMarket,
     async readCached(code) {
-      const marketRepository = forMarket(code);
-      let cachedTimetables = await marketRepository.open();
-      if (cachedTimetables.needsRebuild && cachedTimetables.held.length === 0) {
-        cachedTimetables = await marketRepository
-          .rebuild(unattended)
-          .unwrapOr(cachedTimetables);
+      const repository = forMarket(code);
+      let cached = await repository.open();
+      if (cached.needsRebuild && cached.held.length === 0) {
+        cached = await repository.rebuild(unattended).unwrapOr(cached);
       }
-      return (
-        selectTimetable(cachedTimetables.held, deps.clock())?.timetable ?? null
-      );
+      return selectTimetable(cached.held, deps.clock())?.timetable ?? null;
     },
     readLive: async (code, timetable) =>
       (await forMarket(code).pollLive(timetable)).live,

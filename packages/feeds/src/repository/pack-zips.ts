@@ -14,7 +14,7 @@ import {
 import type { EntrySources, MarketCache } from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
 import type { Edition } from '../download/download-feed';
-import type { Job, RepositoryDeps } from './repository-deps';
+import type { RepositoryDeps, UpdateJob } from './repository-deps';
 
 export interface PackInput extends Pick<EntrySources, 'zips' | 'lastGood'> {
   readonly downloadedAt: number;
@@ -42,7 +42,7 @@ export async function packZips(
   market: Market,
   cache: MarketCache,
   { zips, lastGood = [], downloadedAt, timetableAt }: PackInput,
-  { signal, onProgress }: Job
+  { signal, onProgress }: UpdateJob
 ): Promise<Packed> {
   onProgress('reading', 0);
   const { importTimetable } = await loadImporter().catch(() => {

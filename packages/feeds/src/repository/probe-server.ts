@@ -1,7 +1,7 @@
 import type { Market } from '@train-timetable-map/timetable';
 
 import type { CachedZip } from '../cache/cached-zip';
-import { feedErrorOf, unlessStill } from '../download/download-feed';
+import { conditionalHeaders, feedErrorOf } from '../download/download-feed';
 import { type ZipSource, zipSourcesOf } from '../download/feed-addresses';
 import { isOffline, toFailure } from '../download/to-failure';
 import type { HttpRequest } from '../http/http';
@@ -17,7 +17,7 @@ function probesOf(
   const used = urls.find((url) => url === edition?.url) ?? urls[0]!;
   const headers = {
     ...source.headers,
-    ...(edition && unlessStill(edition)),
+    ...(edition && conditionalHeaders(edition)),
     Range: 'bytes=0-0',
   };
   return [quotaFreeUrl ?? [], used].flat().map((url) => ({ url, headers }));
@@ -38,8 +38,8 @@ export async function probeServer(
   for (const probe of sources.flatMap((source) => probesOf(source, zips))) {
     try {
       return await get({ ...probe, signal }, async (reply) => {
-        const refusal = feedErrorOf(reply);
-        if (isOffline(toFailure(refusal))) throw refusal;
+        const error = feedErrorOf(reply);
+        if (isOffline(toFailure(error))) throw error;
       });
     } catch (error) {
       errors.push(error);

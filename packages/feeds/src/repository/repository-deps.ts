@@ -6,12 +6,11 @@ import type {
 } from '@train-timetable-map/timetable';
 
 import type { FileStore } from '../cache/file-store';
-import type { HttpGet } from '../http/http';
+import type { Transport } from '../download/download-market';
 
-export interface FeedHost {
+export interface FeedHost extends Transport {
   /** Where `<CODE>.zip` and `<CODE>.pb` are; null for the publishers. */
   readonly feedBase: string | null;
-  readonly get: HttpGet;
 }
 
 export interface RepositoryDeps extends FeedHost {
@@ -28,8 +27,8 @@ export interface RepositoryDeps extends FeedHost {
 export type UpdateStage =
   'opening' | 'downloading' | 'reading' | 'track' | 'packing';
 
-/** How the caller follows and steers a long piece of work. */
-export interface Job {
+/** How the caller follows and controls an update. */
+export interface UpdateJob {
   readonly signal: AbortSignal;
   /** `share` runs from 0 to 1 within a stage, or is null if unknown. */
   readonly onProgress: (stage: UpdateStage, share: number | null) => void;

@@ -57,7 +57,7 @@ test('an asset is read from its local copy', async () => {
   expect([...(await readAsset(asset))]).toEqual([1, 2, 3]);
 });
 
-test('presence follows the network and the app’s state', async () => {
+test('the status follows the network and the app’s state', async () => {
   const appStatus = createAppStatus();
   const stop = await new Promise<() => void>((resolve) => {
     const end = appStatus.subscribe(() => resolve(end));

@@ -6,7 +6,7 @@ export async function readAsset({ uri, name }: Asset): Promise<Uint8Array> {
     const response = await fetch(uri);
     if (response.ok) return new Uint8Array(await response.arrayBuffer());
   } catch {
-    // Reported below, like a refusal.
+    // Reported below, like an error status.
   }
   throw new HttpError('unreachable', `The file ${name} could not be loaded`);
 }

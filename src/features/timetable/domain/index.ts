@@ -1,4 +1,3 @@
-export * from '../../../../packages/timetable/src/queries/coverage';
 export {
   type BoardStart,
   mapPath,

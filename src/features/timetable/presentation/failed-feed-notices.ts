@@ -5,12 +5,12 @@ import type { ComponentProps } from 'react';
 import type { Banner } from '@/core/components';
 import type { Locale } from '@/core/i18n';
 
-import type { Ready } from './timetable-state';
+import type { ReadyState } from './timetable-state';
 
 /** Names the market's feeds that failed while the others loaded. */
 export function failedFeedNotices(
   { t, format }: Locale,
-  { market, snapshot, unreached }: Ready & { readonly market: Market },
+  { market, snapshot, unreached }: ReadyState & { readonly market: Market },
   retry: () => void
 ): Record<string, ComponentProps<typeof Banner> | false> {
   const { report } = snapshot.timetable;

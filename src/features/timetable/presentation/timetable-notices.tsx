@@ -15,14 +15,14 @@ import { space } from '@/core/theme';
 import { deviceWallClock, useNow } from '@/core/time';
 
 import { failedFeedNotices } from './failed-feed-notices';
-import type { Ready } from './timetable-state';
+import type { ReadyState } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
 import { useTimetableState, useTimetableStore } from './use-timetable';
 
 const REFRESH_SEC = 15;
 
 type Notice = ComponentProps<typeof Banner>;
-type State = Ready & { readonly market: Market };
+type State = ReadyState & { readonly market: Market };
 
 interface Props {
   /** For the map: says when the dots come from the timetable alone. */

@@ -108,7 +108,7 @@ function startSession(
 ): Session {
   const marketRepository = repository.forMarket(code);
   const { market } = marketRepository;
-  const alarm = createTimer(clock, review);
+  const timer = createTimer(clock, review);
   const refresher = createRefresher({
     marketRepository,
     clock,
@@ -126,19 +126,20 @@ function startSession(
     },
   });
   let shown:
-    { readonly held: CachedTimetable; readonly poller: LivePoller } | undefined;
+    | { readonly current: CachedTimetable; readonly poller: LivePoller }
+    | undefined;
   let ended = false;
 
   function describe(): TimetableState {
-    const { cachedTimetables, transfer, failure } = refresher.getState();
-    if (!shown) return { market, ...transfer! };
+    const { cached, update, failure } = refresher.getState();
+    if (!shown) return { market, ...update! };
     return {
       market,
       status: 'ready',
       snapshot: shown.poller.snapshot(),
-      downloadedAt: shown.held.entry.downloadedAt,
-      unreached: cachedTimetables.held.at(-1)?.entry.unreached,
-      refresh: transfer,
+      downloadedAt: shown.current.entry.downloadedAt,
+      unreached: cached.held.at(-1)?.entry.unreached,
+      refresh: update,
       isBehind: failure !== null,
       isOffline:
         !appStatus.isOnline() || (failure !== null && isOffline(failure)),
@@ -150,25 +151,25 @@ function startSession(
   function review(): void {
     if (ended) return;
     const now = clock();
-    const { cachedTimetables } = refresher.getState();
-    const held = selectTimetable(cachedTimetables.held, now);
-    if (held && !(shown && isSame(held, shown.held))) {
+    const { cached } = refresher.getState();
+    const current = selectTimetable(cached.held, now);
+    if (current && !(shown && isSame(current, shown.current))) {
       const poller = createLivePoller(
         marketRepository,
-        held.timetable,
+        current.timetable,
         clock,
         review
       );
-      shown = { held, poller };
+      shown = { current, poller };
     }
     show(describe());
-    if (ended || !appStatus.isForeground()) return alarm.clear();
+    if (ended || !appStatus.isForeground()) return timer.clear();
     if (now >= refresher.dueAt()) refresher.run();
-    alarm.set(
+    timer.set(
       Math.min(
         refresher.dueAt(),
-        shown?.poller.tend() ?? Infinity,
-        ...cachedTimetables.held
+        shown?.poller.pollIfDue() ?? Infinity,
+        ...cached.held
           .map(({ timetable }) => timetable.startsAt)
           .filter((start) => start > now)
       )
@@ -189,7 +190,7 @@ function startSession(
     end() {
       ended = true;
       unsubscribe();
-      alarm.clear();
+      timer.clear();
       refresher.cancel();
     },
   };
