@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Clock, systemClock } from '@train-timetable-map/timetable';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { deviceLocale, type Locale } from '@/core/i18n';
 import { ClockProvider } from '@/core/time';
@@ -151,11 +151,7 @@ function start(): () => void {
   };
 }
 
-export function Wiring({
-  children,
-}: {
-  readonly children: ReactNode;
-}): ReactNode {
+export function Wiring({ children }: PropsWithChildren): ReactNode {
   useEffect(() => start(), []);
   return (
     <ClockProvider value={app.clock}>

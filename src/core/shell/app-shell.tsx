@@ -4,7 +4,7 @@ import { loadAsync, useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,11 +25,7 @@ const FONTS = {
 export const loadFonts = (): void => void loadAsync(FONTS).catch(() => null);
 
 /** The stack of screens, with what all of them share. */
-export function AppShell({
-  children,
-}: {
-  readonly children?: ReactNode;
-}): ReactNode {
+export function AppShell({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const backgroundColor = COLORS[scheme].background;
   const animation = useReducedMotion() ? 'none' : 'default';

@@ -25,26 +25,20 @@ test.each(Object.entries(COLORS))(
       colors.card,
       over(colors.blurTint, '#808080'),
     ];
-    const backgrounds = [
+    const fills = [
       ...plain,
-      ...plain.slice(0, 2).map((background) => over(colors.block, background)),
+      ...plain.slice(0, 2).map((fill) => over(colors.block, fill)),
     ];
-    const pairs = Object.entries(colors.foreground).flatMap(
-      ([tone, foreground]) =>
-        [...backgrounds, colors.tint[tone]].map((background) => [
-          foreground,
-          background,
-        ])
+    const pairs = Object.entries(colors.foreground).flatMap(([tone, text]) =>
+      [...fills, colors.tint[tone]].map((fill) => [text, fill])
     );
     pairs.push(
       [colors.onPrimary, colors.primary],
       [colors.foreground.text, colors.raised]
     );
-    expect(
-      pairs.filter(
-        ([foreground, background]) => contrast(foreground, background) < 4.5
-      )
-    ).toEqual([]);
+    expect(pairs.filter(([text, fill]) => contrast(text, fill) < 4.5)).toEqual(
+      []
+    );
   }
 );
 

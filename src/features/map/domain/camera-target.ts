@@ -47,11 +47,8 @@ interface MapContext {
   readonly user?: LatLon;
 }
 
-function trainTarget(
-  trainRun: TrainRun,
-  context: MapContext
-): CameraTarget | null {
-  const { snapshot, now, camera, frame } = context;
+function trainTarget(trainRun: TrainRun, map: MapContext): CameraTarget | null {
+  const { snapshot, now, camera, frame } = map;
   const stations = trainRun.stops.map(({ station }) => station);
   const [place] = placeOf(snapshot, trainRun, now);
   if (!place) return over(stations);
@@ -65,16 +62,16 @@ function trainTarget(
 /** Where the camera goes for a selection; null if it has no place. */
 export function cameraTargetFor(
   selection: Selection,
-  context: MapContext
+  map: MapContext
 ): CameraTarget | null {
-  const { snapshot, now, camera, frame, user } = context;
+  const { snapshot, now, camera, frame, user } = map;
   const { timetable } = snapshot;
   switch (selection.kind) {
     case 'none':
       return null;
     case 'train': {
       const trainRun = namedRun(snapshot, selection.name);
-      return trainRun ? trainTarget(trainRun, context) : null;
+      return trainRun ? trainTarget(trainRun, map) : null;
     }
     case 'station': {
       const place = timetable.findStation(selection.id);

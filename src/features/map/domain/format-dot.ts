@@ -10,8 +10,8 @@ import {
 
 import type { Locale } from '@/core/i18n/locale';
 import {
+  currentCallOf,
   distinct,
-  focusOf,
   formatProgress,
   formatTime,
   sectionsName,
@@ -57,7 +57,7 @@ export function formatDot(
   const progress = formatProgress(locale, snapshot, first, now);
   const next = formatTime(
     locale,
-    focusOf(first, progressOf(snapshot, first, now))
+    currentCallOf(first, progressOf(snapshot, first, now))
   );
   const setOut = firstDepartureClock(snapshot.timetable, dot[0]!.run);
   const spokenDay =

@@ -18,7 +18,7 @@ export function servedStops({ stops }: TrainRun): readonly StopTime[] {
 }
 
 /** What the train does next, or did last once it has finished. */
-export function focusOf(trainRun: TrainRun, progress: Progress): Call {
+export function currentCallOf(trainRun: TrainRun, progress: Progress): Call {
   if (progress.state === 'running') {
     const stop = trainRun.stops[progress.stop]!;
     return callOf(stop, progress.isAtStop ? 'dep' : 'arr');
@@ -38,9 +38,9 @@ export function formatProgress(
 ): string {
   const progress = progressOf(snapshot, trainRun, now);
   if (progress.state === 'cancelled') return t('train.progress.cancelled');
-  const focus = focusOf(trainRun, progress);
-  const source = focus.delaySec === null ? 'scheduled' : 'live';
-  const station = shortName(focus.station);
+  const call = currentCallOf(trainRun, progress);
+  const source = call.delaySec === null ? 'scheduled' : 'live';
+  const station = shortName(call.station);
   if (progress.state !== 'running') {
     const when = progress.state === 'finished' ? 'after' : 'before';
     return t(`train.progress.${source}.${when}`, { station });

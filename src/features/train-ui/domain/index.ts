@@ -1,6 +1,6 @@
 export { distinct, sectionsName, sectionsNumber, shortName } from './names';
 export { routeColor } from './route-color';
-export { focusOf, formatProgress, servedStops } from './format-progress';
+export { currentCallOf, formatProgress, servedStops } from './format-progress';
 export {
   type Call,
   callOf,

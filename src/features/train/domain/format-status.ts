@@ -10,8 +10,8 @@ import {
 
 import type { Locale } from '@/core/i18n/locale';
 import {
+  currentCallOf,
   expectedAt,
-  focusOf,
   formatCountdown,
   formatProgress,
   formatTime,
@@ -44,14 +44,14 @@ export function formatStatus(
   const { t, format } = locale;
   const progress = progressOf(snapshot, trainRun, now);
   const headline = formatProgress(locale, snapshot, trainRun, now);
-  const focus = focusOf(trainRun, progress);
-  const { station } = focus;
-  const texts = formatTime(locale, focus);
-  const countdown = formatCountdown(locale, focus, now, DAY);
+  const call = currentCallOf(trainRun, progress);
+  const { station } = call;
+  const texts = formatTime(locale, call);
+  const countdown = formatCountdown(locale, call, now, DAY);
   const running = progress.state === 'running' ? progress : null;
 
   function formatNext(clock: string): string {
-    const expected = expectedAt(focus);
+    const expected = expectedAt(call);
     const day = format.day(
       wallClock(station, expected),
       wallClock(station, now)

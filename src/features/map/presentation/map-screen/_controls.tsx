@@ -12,14 +12,14 @@ import { Credits } from './_credits';
 import type { SelectionHistory } from './_use-selection-history';
 
 interface Props {
-  readonly cameraController: CameraController;
+  readonly controller: CameraController;
   readonly onOpen: SelectionHistory['open'];
   readonly onClose: SelectionHistory['close'];
 }
 
 /** The buttons that float over the map. */
 export const Controls = memo(function Controls({
-  cameraController,
+  controller,
   onOpen,
   onClose,
 }: Props): ReactNode {
@@ -28,7 +28,7 @@ export const Controls = memo(function Controls({
   const { locate } = useLocationStore();
   const access = useLocationAccess();
   const isWide = useHasSidePanel();
-  const canResume = useStore(cameraController, (state) => state.canResume);
+  const canResume = useStore(controller, (state) => state.canResume);
   const [showsCredits, setShowsCredits] = useState(false);
   return (
     <>
@@ -38,7 +38,7 @@ export const Controls = memo(function Controls({
           icon="train"
           tone="accent"
           label={t('map.controls.resume')}
-          onPress={cameraController.resume}
+          onPress={controller.resume}
         />
       )}
       {isWide && (
@@ -48,14 +48,14 @@ export const Controls = memo(function Controls({
             icon="minus"
             label={t('map.controls.zoomOut')}
             repeats
-            onPress={() => cameraController.zoomBy(-1)}
+            onPress={() => controller.zoomBy(-1)}
           />
           <RoundButton
             kind="blur"
             icon="plus"
             label={t('map.controls.zoomIn')}
             repeats
-            onPress={() => cameraController.zoomBy(1)}
+            onPress={() => controller.zoomBy(1)}
           />
         </>
       )}
@@ -65,7 +65,7 @@ export const Controls = memo(function Controls({
         label={t('map.controls.whole')}
         onPress={() => {
           onClose();
-          cameraController.showOverview({ kind: 'area', bounds });
+          controller.showOverview({ kind: 'area', bounds });
         }}
       />
       {access === 'granted' && (

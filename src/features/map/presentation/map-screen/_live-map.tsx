@@ -23,7 +23,7 @@ import { useCameraTarget } from './_use-camera-target';
 import { useMapSources } from './_use-map-sources';
 
 interface Props {
-  readonly cameraController: CameraController;
+  readonly controller: CameraController;
   readonly frame: Frame;
   readonly selection: Selection;
   readonly onSelect: (selection: Selection) => void;
@@ -31,7 +31,7 @@ interface Props {
 
 /** All that renders at a tick. */
 export const LiveMap = memo(function LiveMap({
-  cameraController,
+  controller,
   frame,
   selection: opened,
   onSelect,
@@ -39,19 +39,15 @@ export const LiveMap = memo(function LiveMap({
   const t = useT();
   const scheme = useScheme();
   const snapshot = useSnapshotIfReady();
-  const move = useStore(cameraController, (state) => state.move);
+  const move = useStore(controller, (state) => state.move);
   const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>(
     'loading'
   );
   // The sheet answers a tap first, and the map follows.
   const selection = useDeferredValue(opened);
-  const content = useMapSources(
-    cameraController,
-    selection,
-    status === 'drawn'
-  );
-  useEffect(() => cameraController.setFrame(frame), [cameraController, frame]);
-  useCameraTarget(cameraController, selection, content.chosenPlace);
+  const content = useMapSources(controller, selection, status === 'drawn');
+  useEffect(() => controller.setFrame(frame), [controller, frame]);
+  useCameraTarget(controller, selection, content.chosenPlace);
 
   function tap(at: Camera, namedStation?: string): boolean {
     if (!snapshot) return false;
@@ -85,10 +81,10 @@ export const LiveMap = memo(function LiveMap({
             label={t('map.label')}
             sources={content.sources}
             move={move}
-            onPressChange={cameraController.onPressChange}
-            onGesture={cameraController.onGesture}
-            onCameraChange={cameraController.onCameraChange}
-            onRest={cameraController.onRest}
+            onPressChange={controller.onPressChange}
+            onGesture={controller.onGesture}
+            onCameraChange={controller.onCameraChange}
+            onRest={controller.onRest}
             onTap={tap}
             onDrawn={() => setStatus('drawn')}
             onFailure={() => setStatus('failed')}

@@ -15,7 +15,7 @@ import { useUserPlace } from './_use-user-place';
 
 /** Turns the camera to what is opened, and back when all is closed again. */
 export function useCameraTarget(
-  cameraController: CameraController,
+  controller: CameraController,
   selection: Selection,
   trainPlace: LatLon | null
 ): void {
@@ -26,8 +26,8 @@ export function useCameraTarget(
   const user = useUserPlace();
 
   useEffect(() => {
-    cameraController.showOverview({ kind: 'area', bounds });
-  }, [cameraController, bounds]);
+    controller.showOverview({ kind: 'area', bounds });
+  }, [controller, bounds]);
 
   const isRunning = trainPlace !== null;
   const nearTo = selection.kind === 'nearby' ? user : undefined;
@@ -36,31 +36,23 @@ export function useCameraTarget(
   useEffect(() => {
     const last = visited.current;
     visited.current = null;
-    if (selection.kind === 'none') return cameraController.leave();
+    if (selection.kind === 'none') return controller.leave();
     const state = timetables.getState();
     if (state.status !== 'ready') return;
     const cameraTarget = cameraTargetFor(selection, {
       snapshot: state.snapshot,
       user: nearTo,
       now: clock(),
-      camera: cameraController.camera(),
-      frame: cameraController.frame(),
+      camera: controller.camera(),
+      frame: controller.frame(),
     });
     visited.current = { selection, nearTo };
     const isSame = last?.selection === selection && last.nearTo === nearTo;
-    if (isSame) cameraController.revise(cameraTarget);
-    else cameraController.visit(cameraTarget);
-  }, [
-    cameraController,
-    timetables,
-    clock,
-    selection,
-    isReady,
-    isRunning,
-    nearTo,
-  ]);
+    if (isSame) controller.revise(cameraTarget);
+    else controller.visit(cameraTarget);
+  }, [controller, timetables, clock, selection, isReady, isRunning, nearTo]);
 
   useEffect(() => {
-    if (trainPlace) cameraController.track(trainPlace);
-  }, [cameraController, trainPlace]);
+    if (trainPlace) controller.track(trainPlace);
+  }, [controller, trainPlace]);
 }

@@ -40,21 +40,18 @@ interface MapContent {
 
 /** What the map draws. Each text is made again only when its inputs change. */
 export function useMapSources(
-  cameraController: CameraController,
+  controller: CameraController,
   selection: Selection,
   hasDrawnDots: boolean
 ): MapContent {
   const snapshot = useSnapshotIfReady();
   const timetable = snapshot?.timetable;
-  const now = useNow(useStore(cameraController, (state) => state.tickPeriod));
-  const showsNumbers = useStore(
-    cameraController,
-    (state) => state.showsNumbers
-  );
+  const now = useNow(useStore(controller, (state) => state.tickPeriod));
+  const showsNumbers = useStore(controller, (state) => state.showsNumbers);
   const { weekdayShort } = useFormat();
   const { accent } = useColors();
   const user = useUserPlace();
-  const network = useNetwork(cameraController, hasDrawnDots);
+  const network = useNetwork(controller, hasDrawnDots);
   const chosen = useChosenTrain(selection, now);
 
   const dots = useMemo(
@@ -111,15 +108,13 @@ interface Network {
 
 /** The lines and stations, which wait for the dots and yield to a tap. */
 function useNetwork(
-  cameraController: CameraController,
+  controller: CameraController,
   hasDrawnDots: boolean
 ): Network {
   const current = useSnapshotIfReady()?.timetable;
   const deferred = useDeferredValue(hasDrawnDots ? current : undefined);
   const timetable = deferred === current ? current : undefined;
-  const patch = useDeferredValue(
-    useStore(cameraController, (state) => state.patch)
-  );
+  const patch = useDeferredValue(useStore(controller, (state) => state.patch));
   const [, south, , north] = useMarket().bounds;
   const lat = (south + north) / 2;
 

@@ -43,13 +43,13 @@ export function MapScreen(): ReactNode {
 export const MapStep = (): ReactNode => null;
 
 function MapWithSheet(): ReactNode {
-  const selectionHistory = useSelectionHistory();
-  const { selection } = selectionHistory;
+  const history = useSelectionHistory();
+  const { selection } = history;
   usePageTitle(useT()('common.tabs.map'));
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [sheetInsets, setSheetInsets] = useState<SheetInsets | null>(null);
-  const [level, setLevel] = useSheetLevel(selectionHistory);
+  const [level, setLevel] = useSheetLevel(history);
   const [noticesHeight, setNoticesHeight] = useState(0);
 
   // A board is painted first, and then the sheet makes room for it.
@@ -67,7 +67,7 @@ function MapWithSheet(): ReactNode {
       },
     [area, sheetInsets, top]
   );
-  const cameraController = useCameraController(frame);
+  const controller = useCameraController(frame);
 
   return (
     <View
@@ -81,12 +81,12 @@ function MapWithSheet(): ReactNode {
       }}
     >
       <Navigator.Slot />
-      {cameraController && frame && (
+      {controller && frame && (
         <LiveMap
-          cameraController={cameraController}
+          controller={controller}
           frame={frame}
           selection={selection}
-          onSelect={selectionHistory.open}
+          onSelect={history.open}
         />
       )}
       <Notices
@@ -101,16 +101,16 @@ function MapWithSheet(): ReactNode {
         onLevelChange={setLevel}
         onInsetsChange={setSheetInsets}
         floating={
-          cameraController && (
+          controller && (
             <Controls
-              cameraController={cameraController}
-              onOpen={selectionHistory.open}
-              onClose={selectionHistory.close}
+              controller={controller}
+              onOpen={history.open}
+              onClose={history.close}
             />
           )
         }
       >
-        <Panes selectionHistory={selectionHistory} />
+        <Panes history={history} />
       </Sheet>
     </View>
   );
@@ -120,14 +120,13 @@ function MapWithSheet(): ReactNode {
 function useCameraController(frame: Frame | null): CameraController | null {
   const { bounds } = useMarket();
   const isMotionReduced = useReducedMotion();
-  const [cameraController, setCameraController] =
-    useState<CameraController | null>(null);
-  if (frame && !cameraController) {
-    setCameraController(
+  const [controller, setController] = useState<CameraController | null>(null);
+  if (frame && !controller) {
+    setController(
       createCameraController({ kind: 'area', bounds }, frame, isMotionReduced)
     );
   }
-  return cameraController;
+  return controller;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -14,11 +14,11 @@ const KEPT_STEPS = 6;
 
 /** The sheet's content: what is open, or else the running trains. */
 export const Panes = memo(function Panes({
-  selectionHistory,
+  history,
 }: {
-  readonly selectionHistory: SelectionHistory;
+  readonly history: SelectionHistory;
 }): ReactNode {
-  const { selection, queries, open, swap, back } = selectionHistory;
+  const { selection, queries, open, swap, back } = history;
   const isOpen = selection.kind !== 'none';
   const last = queries.length - 1;
   // A link that opens a train need not wait for a list that it hides.

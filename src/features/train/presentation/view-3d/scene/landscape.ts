@@ -19,7 +19,7 @@ import {
 import { matteMaterial, place } from './meshes';
 import type { ScenePalette } from './palette';
 import { type SceneTrack, shifted } from './scene-track';
-import { multiplesBetween } from './track-mesh';
+import { multiples } from './track-mesh';
 
 /** In metres. Fog hides the ends of the drawn track. */
 export const FOG = { near: 140, far: 620 };
@@ -34,15 +34,8 @@ function seededRandom(seed: number): number {
 }
 
 /** Trees beside the track, which show that the train moves. */
-export function buildTrees(
-  sceneTrack: SceneTrack,
-  palette: ScenePalette
-): Mesh[] {
-  const places = multiplesBetween(
-    sceneTrack.start,
-    sceneTrack.end,
-    TREES.pitch
-  );
+export function buildTrees(track: SceneTrack, palette: ScenePalette): Mesh[] {
+  const places = multiples(track.start, track.end, TREES.pitch);
   const crowns = new InstancedMesh(
     new IcosahedronGeometry(1.9).scale(1, 1.25, 1).translate(0, 3.7, 0),
     matteMaterial(WHITE),
@@ -62,7 +55,7 @@ export function buildTrees(
       TREES.farthest,
       seededRandom(metres + 1) ** 1.6
     );
-    place(tree, shifted(sceneTrack.poseAt(metres), 0, side * away));
+    place(tree, shifted(track.poseAt(metres), 0, side * away));
     tree.rotation.y = metres;
     tree.scale.setScalar(
       0.6 + seededRandom(metres + 2) * 0.5 + away / TREES.farthest

@@ -42,11 +42,7 @@ const PLATFORM_PROFILE: Profile = [
 ];
 
 /** The multiples of `pitch` from `start` to `end`. */
-export function multiplesBetween(
-  start: number,
-  end: number,
-  pitch: number
-): number[] {
+export function multiples(start: number, end: number, pitch: number): number[] {
   const first = Math.ceil(start / pitch);
   const length = Math.floor(end / pitch) - first + 1;
   return Array.from({ length }, (_, index) => (first + index) * pitch);
@@ -71,9 +67,9 @@ function profileMesh(
   );
 }
 
-function sleepers(sceneTrack: SceneTrack, palette: ScenePalette): Mesh {
-  const middle = (sceneTrack.start + sceneTrack.end) / 2;
-  const places = multiplesBetween(
+function sleepers(track: SceneTrack, palette: ScenePalette): Mesh {
+  const middle = (track.start + track.end) / 2;
+  const places = multiples(
     middle - SLEEPER.reach,
     middle + SLEEPER.reach,
     SLEEPER.pitch
@@ -90,7 +86,7 @@ function sleepers(sceneTrack: SceneTrack, palette: ScenePalette): Mesh {
   );
   const one = new Object3D();
   places.forEach((metres, index) => {
-    place(one, sceneTrack.poseAt(metres));
+    place(one, track.poseAt(metres));
     one.updateMatrix();
     mesh.setMatrixAt(index, one.matrix);
   });
@@ -99,12 +95,12 @@ function sleepers(sceneTrack: SceneTrack, palette: ScenePalette): Mesh {
 
 /** Ballast, sleepers and rails, and a platform at each of the `stops` in reach. */
 export function buildTrackMesh(
-  sceneTrack: SceneTrack,
+  track: SceneTrack,
   stops: readonly number[],
   palette: ScenePalette
 ): Mesh[] {
-  const { start, end, poseAt } = sceneTrack;
-  const track = multiplesBetween(start, end, STEP).map((metres) =>
+  const { start, end, poseAt } = track;
+  const bedRings = multiples(start, end, STEP).map((metres) =>
     ringAt(poseAt(metres), TRACK_PROFILE)
   );
   const platforms = stops
@@ -113,7 +109,7 @@ export function buildTrackMesh(
     )
     .map((stop) =>
       // The first and last cross-sections lie flat, which makes the ramps.
-      multiplesBetween(stop - PLATFORM.behind, stop + PLATFORM.ahead, STEP).map(
+      multiples(stop - PLATFORM.behind, stop + PLATFORM.ahead, STEP).map(
         (metres, i, all) =>
           ringAt(
             poseAt(metres),
@@ -123,8 +119,8 @@ export function buildTrackMesh(
       )
     );
   return [
-    profileMesh(track, TRACK_PROFILE, palette),
-    sleepers(sceneTrack, palette),
+    profileMesh(bedRings, TRACK_PROFILE, palette),
+    sleepers(track, palette),
     ...platforms.map((rings) => profileMesh(rings, PLATFORM_PROFILE, palette)),
   ];
 }

@@ -100,11 +100,11 @@ test.each([
 });
 
 test('the drawn track is renewed well before its end comes into sight', () => {
-  const sceneTrack = sceneTrackAround(straight(0), 1000);
-  expect(sceneTrack.covers(1190)).toBe(true);
-  expect(sceneTrack.covers(1210)).toBe(false);
-  expect(sceneTrack.poseAt(1100).z).toBeCloseTo(-100);
-  expect(sceneTrack.end).toBeGreaterThan(1700);
+  const track = sceneTrackAround(straight(0), 1000);
+  expect(track.covers(1190)).toBe(true);
+  expect(track.covers(1210)).toBe(false);
+  expect(track.poseAt(1100).z).toBeCloseTo(-100);
+  expect(track.end).toBeGreaterThan(1700);
 });
 
 test('a long ride frees the scenery that it leaves behind', () => {

@@ -49,34 +49,34 @@ export function createTrainScene({
   const scene = new Scene().add(buildBackdrop(palette), ...cars);
   scene.fog = new Fog(palette.horizon, FOG.near, FOG.far);
   const camera = new PerspectiveCamera(undefined, undefined, 2, 2 * SKY_RADIUS);
-  let current: { sceneTrack: SceneTrack; scenery: Group } | undefined;
+  let current: { track: SceneTrack; scenery: Group } | undefined;
   let previousScenery: Group | undefined;
 
-  function sceneTrackFor(metres: number): SceneTrack {
+  function trackFor(metres: number): SceneTrack {
     // A frame late, so that its shaders stay in use and are not compiled anew.
     if (previousScenery) disposeMeshes(previousScenery);
     previousScenery = undefined;
-    if (current?.sceneTrack.covers(metres)) return current.sceneTrack;
+    if (current?.track.covers(metres)) return current.track;
     previousScenery = current?.scenery.removeFromParent();
-    const sceneTrack = sceneTrackAround(line, metres);
+    const track = sceneTrackAround(line, metres);
     const scenery = new Group().add(
-      ...buildTrackMesh(sceneTrack, stops, palette),
-      ...buildTrees(sceneTrack, palette)
+      ...buildTrackMesh(track, stops, palette),
+      ...buildTrees(track, palette)
     );
     scene.add(scenery);
-    current = { sceneTrack, scenery };
-    return sceneTrack;
+    current = { track, scenery };
+    return track;
   }
 
   function placeCamera(
-    sceneTrack: SceneTrack,
+    track: SceneTrack,
     metres: number,
     orbit: Orbit,
     aspect: number
   ): void {
-    const focus = sceneTrack.poseAt(metres - FOCUS.behind);
+    const focus = track.poseAt(metres - FOCUS.behind);
     // The whole train's direction, which turns more calmly than one car's.
-    const { heading } = sceneTrack.poseAt(metres, cars.length * CAR_PITCH);
+    const { heading } = track.poseAt(metres, cars.length * CAR_PITCH);
     const eye = shifted(
       { ...focus, heading: heading + orbit.around },
       orbit.metres * Math.cos(orbit.above)
@@ -99,11 +99,11 @@ export function createTrainScene({
     camera,
     cars,
     arrange(metres, orbit, aspect) {
-      const sceneTrack = sceneTrackFor(metres);
+      const track = trackFor(metres);
       cars.forEach((car, index) =>
-        place(car, sceneTrack.poseAt(metres - index * CAR_PITCH, BOGIE_SPAN))
+        place(car, track.poseAt(metres - index * CAR_PITCH, BOGIE_SPAN))
       );
-      placeCamera(sceneTrack, metres, orbit, aspect);
+      placeCamera(track, metres, orbit, aspect);
     },
     heading: () => (360 - cars[0]!.rotation.y / RADIANS_PER_DEGREE) % 360,
     dispose() {
