@@ -41,7 +41,7 @@ describe.each([
     await expect(inflate(next, async () => {})).rejects.toBeDefined();
   });
 
-  test("passes on the reader's and the taker's own failures", async () => {
+  test('passes on failures of its input and output', async () => {
     const failure = new Error('stopped');
     const fail = () => Promise.reject(failure);
     await expect(inflate(fail, async () => {})).rejects.toBe(failure);

@@ -1,4 +1,7 @@
-/** Lists a zip from its central directory, so members are read in any order. */
+/**
+ * Lists a zip from its central directory, so members are read in any order.
+ * zip.js and unzipit first load all that it claims: 200 MB of a damaged 200 MB.
+ */
 import { sameItems } from '../../common/collections';
 import { FeedError } from '../../common/feed-failure';
 import type { ByteSource } from '../import-request';

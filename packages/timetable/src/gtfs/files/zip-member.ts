@@ -1,3 +1,7 @@
+/**
+ * Streams a zip's members. In Hermes zip.js would add 17% to the instructions of
+ * Amtrak's import, and unzipit fails for lack of DecompressionStream.
+ */
 import { FeedError } from '../../common/feed-failure';
 import type { ImportContext } from '../import-context';
 import type { ByteSource } from '../import-request';
@@ -68,7 +72,7 @@ export async function streamMember(
     advance(length);
     return plain(block);
   };
-  const handOver = async (output: Uint8Array): Promise<void> => {
+  const emitPieces = async (output: Uint8Array): Promise<void> => {
     if ((total += output.length) > unpackedSize) throw damaged;
     if (pacer.isDue()) await pacer.rest();
     const bytes = plain(output);
@@ -81,21 +85,23 @@ export async function streamMember(
     }
   };
   const isStored = member.method === STORED || packed.size === 0;
-  await (isStored ? copy : unpacker.inflate)(next, handOver).catch((error) => {
-    throw error instanceof FeedError ? error : damaged;
-  });
+  await (isStored ? copy : unpacker.inflate)(next, emitPieces).catch(
+    (error) => {
+      throw error instanceof FeedError ? error : damaged;
+    }
+  );
   if (total !== unpackedSize || crc >>> 0 !== member.crc) throw damaged;
 }
 
 export async function unpackMember(
   member: ZipMember,
-  reading: ImportContext
+  context: ImportContext
 ): Promise<Uint8Array> {
   const { unpackedSize, path } = member;
   refuseOver(LIMITS.wholeMemberBytes, unpackedSize, `bytes in ${path}`);
   const bytes = new Uint8Array(unpackedSize);
   let filled = 0;
-  await streamMember(member, { ...reading, advance: () => {} }, (piece) => {
+  await streamMember(member, { ...context, advance: () => {} }, (piece) => {
     bytes.set(piece, filled);
     filled += piece.length;
   });
@@ -105,10 +111,10 @@ export async function unpackMember(
 /** A member as a file of its own: in place if stored, else in memory. */
 export async function openMember(
   member: ZipMember,
-  reading: ImportContext
+  context: ImportContext
 ): Promise<ByteSource> {
   if (member.method === STORED) return member.packed;
-  const bytes = await unpackMember(member, reading);
+  const bytes = await unpackMember(member, context);
   return {
     size: bytes.length,
     read: (at, length) => Promise.resolve(bytes.subarray(at, at + length)),
