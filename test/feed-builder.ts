@@ -26,7 +26,7 @@ import {
   importTimetable,
   readSchedule,
 } from '../packages/timetable/src/importer';
-import { packLines } from '../packages/timetable/src/track/rail-lines';
+import { packLines } from '../packages/timetable/src/track/rail/rail-lines';
 
 export type Row = Record<string, string | number | undefined>;
 

@@ -3,7 +3,7 @@ import { hasHermes, runInHermes } from '../bench/hermes/run-in-hermes';
 import { readJob } from '../bench/read-job';
 import { runQueries } from '../bench/suite/run-queries';
 import { sourceOf, timeImport } from '../bench/suite/time-import';
-import { packLines } from '../packages/timetable/src/track/rail-lines';
+import { packLines } from '../packages/timetable/src/track/rail/rail-lines';
 import { atKm, buildFeed } from './feed-builder';
 import { buildLive, epochOf } from './live-builder';
 import { describeRealFeeds, realPath } from './real-feeds';

@@ -10,7 +10,7 @@ import { MARKETS, SAMPLE_FEED_ID } from '@train-timetable-map/timetable';
 import { unzipSync, zipSync } from 'fflate';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { packLines } from '../packages/timetable/src/track/rail-lines';
+import { packLines } from '../packages/timetable/src/track/rail/rail-lines';
 import { buildFeed } from './feed-builder';
 
 export const epoch = (iso: string) => Date.parse(iso) / 1000;

@@ -3,7 +3,7 @@
 import { METRES_PER_DEGREE, unpaced } from '@train-timetable-map/timetable';
 
 import { packRailLines } from '../packages/timetable/src/importer';
-import { layTrack } from '../packages/timetable/src/track/lay-track';
+import { buildTrack } from '../packages/timetable/src/track/build-track';
 import {
   HOP_SOURCES,
   hopLength,
@@ -72,8 +72,8 @@ export function requestOf({ stations, trips, shapes = [], rail = [] }: Sketch) {
   };
 }
 
-export async function laySketch(sketch: Sketch) {
-  const laid = await layTrack(requestOf(sketch), unpaced);
+export async function buildSketch(sketch: Sketch) {
+  const laid = await buildTrack(requestOf(sketch), unpaced);
   const { track } = laid;
   const trips = laid.hops.map((refs) =>
     refs.map((ref) => {

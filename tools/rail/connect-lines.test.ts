@@ -1,7 +1,7 @@
 import { unpaced } from '@train-timetable-map/timetable';
 
-import { layTrack } from '../../packages/timetable/src/track/lay-track';
-import { packLines } from '../../packages/timetable/src/track/rail-lines';
+import { buildTrack } from '../../packages/timetable/src/track/build-track';
+import { packLines } from '../../packages/timetable/src/track/rail/rail-lines';
 import { coordsOf, path, places, requestOf } from '../../test/track-fixtures';
 import { connectLines } from './connect-lines';
 
@@ -16,6 +16,6 @@ test.each([
     trips: ['AB'],
   });
   const loadRail = async () => packLines(connectLines(lines));
-  const { counts } = await layTrack({ ...request, loadRail }, unpaced);
+  const { counts } = await buildTrack({ ...request, loadRail }, unpaced);
   expect(counts.routed).toBe(routed);
 });

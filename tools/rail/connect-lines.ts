@@ -9,8 +9,8 @@ import {
   metresApart,
   type Spot,
   spotAt,
-} from '../../packages/timetable/src/track/polyline';
-import { approaches } from '../../packages/timetable/src/track/proximity';
+} from '../../packages/timetable/src/track/geometry/polyline';
+import { approaches } from '../../packages/timetable/src/track/geometry/proximity';
 
 /** A loose end is joined to the nearest other line within this many metres. */
 const SNAP = 1500;

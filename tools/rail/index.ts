@@ -3,12 +3,12 @@ import { join } from 'node:path';
 
 import type { Bounds, RailRegion } from '@train-timetable-map/timetable';
 
-import { linesOf } from '../../packages/timetable/src/track/geojson-lines';
 import {
   boxOf,
   type Coords,
-} from '../../packages/timetable/src/track/polyline';
-import { packLines } from '../../packages/timetable/src/track/rail-lines';
+} from '../../packages/timetable/src/track/geometry/polyline';
+import { linesOf } from '../../packages/timetable/src/track/rail/geojson-lines';
+import { packLines } from '../../packages/timetable/src/track/rail/rail-lines';
 import { MICRODEGREES } from '../../packages/timetable/src/track/track';
 import { connectLines } from './connect-lines';
 

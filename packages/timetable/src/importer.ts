@@ -2,4 +2,4 @@
 export { importTimetable, readSchedule } from './gtfs/import-timetable';
 export { writeMirror } from './mirror/write-mirror';
 export { PROFILES } from './profiles/profiles';
-export { packRailLines } from './track/rail-lines';
+export { packRailLines } from './track/rail/rail-lines';

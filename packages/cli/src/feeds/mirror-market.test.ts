@@ -16,7 +16,7 @@ import {
   secondFeed,
   UNREADABLE,
 } from '../../../../test/repository-fixture';
-import { packLines } from '../../../timetable/src/track/rail-lines';
+import { packLines } from '../../../timetable/src/track/rail/rail-lines';
 import { publisherCache } from './feed-cache';
 import { mirrorMarket } from './mirror-market';
 

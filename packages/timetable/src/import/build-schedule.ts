@@ -7,7 +7,7 @@ import { noTrains, readMarket } from '../gtfs/read-market';
 import { PLAIN_PROFILE, PROFILES } from '../profiles/profiles';
 import type { TrackLayer } from '../schedule/draft';
 import { CORRECTIONS, type Schedule } from '../schedule/schedule';
-import { layTrack } from '../track/lay-track';
+import { buildTrack } from '../track/build-track';
 import { assemble } from './assemble';
 import { dateTrips } from './date-trips';
 import { dropDuplicateRuns } from './duplicates';
@@ -53,7 +53,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
 
   onProgress?.('track', 0);
   const layAnew: TrackLayer = (stations, itineraries, shapes) =>
-    layTrack(
+    buildTrack(
       { stations, itineraries, shapes: shapes.map((s) => s.coords), loadRail },
       pacer
     );

@@ -1,7 +1,7 @@
 /** The feeds' trains between reading and the finished `Schedule`. */
 import type { DaySet } from '../time/day-sets';
 import type { Day } from '../time/days';
-import type { Itinerary, LaidTrack } from '../track/track-request';
+import type { Itinerary, BuiltTrack } from '../track/track-request';
 import type {
   CallLabels,
   Correction,
@@ -48,7 +48,7 @@ export type TrackLayer = (
   stations: readonly DraftStation[],
   itineraries: readonly Itinerary[],
   shapes: readonly DraftShape[]
-) => Promise<LaidTrack>;
+) => Promise<BuiltTrack>;
 
 /** One trip as published, or one run of a trip that repeats. */
 export interface FeedTrip {

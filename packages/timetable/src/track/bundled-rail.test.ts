@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { metresBetween } from '../common/geo';
 import { unpaced } from '../common/pacer';
-import { layTrack } from './lay-track';
+import { buildTrack } from './build-track';
 import { hopLength } from './track';
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
 ])('the bundled lines lead from %s', async (_, lat, lon, toLat, toLon) => {
   const from = { lat, lon };
   const to = { lat: toLat, lon: toLon };
-  const { track, counts } = await layTrack(
+  const { track, counts } = await buildTrack(
     {
       stations: [from, to],
       itineraries: [{ stations: [0, 1], shape: -1 }],

@@ -1,6 +1,6 @@
 import {
+  buildSketch,
   degrees,
-  laySketch,
   path,
   places,
 } from '../../../../test/track-fixtures';
@@ -16,7 +16,7 @@ const sketch = {
 const sizes = (lines: unknown[][]) => lines.map((line) => line.length).sort();
 
 test('draws each line once, and straight lines apart', async () => {
-  const { track } = await laySketch(sketch);
+  const { track } = await buildSketch(sketch);
   const { exact, approximate } = networkLines(track, { toleranceMetres: 0 });
   expect(track.hopSource).toHaveLength(5);
   expect(sizes(exact)).toEqual([2, 3, 5]);
@@ -33,7 +33,7 @@ test.each([
 ])(
   'thins the lines at a tolerance of %d m',
   async (toleranceMetres, points) => {
-    const { track } = await laySketch(sketch);
+    const { track } = await buildSketch(sketch);
     expect(sizes(networkLines(track, { toleranceMetres }).exact)).toEqual(
       points
     );
@@ -41,14 +41,14 @@ test.each([
 );
 
 test('leaves out what lies outside the view', async () => {
-  const { track } = await laySketch(sketch);
+  const { track } = await buildSketch(sketch);
   const bounds = [degrees(19), degrees(10), degrees(21), degrees(11)] as const;
   const lines = networkLines(track, { toleranceMetres: 0, bounds });
   expect([lines.exact.length, lines.approximate.length]).toEqual([0, 1]);
 });
 
 test('a thinned hop keeps its ends and its true distances', async () => {
-  const { track, hops } = await laySketch(sketch);
+  const { track, hops } = await buildSketch(sketch);
   const walk = (tolerance?: number) => {
     const metres: number[] = [];
     walkHop(track, hops[0][0] ^ 1, (_, __, m) => metres.push(m), tolerance);

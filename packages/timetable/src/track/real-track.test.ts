@@ -6,7 +6,7 @@ import { loadBundledRail } from '../../../cli/src/query/import-files';
 import { metresBetween } from '../common/geo';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule/schedule';
-import { packRailLines } from './rail-lines';
+import { packRailLines } from './rail/rail-lines';
 import { HOP_SOURCES, hopLength, pointOnHop } from './track';
 
 const read = (market: MarketCode, loadRail = loadBundledRail) =>

@@ -28,7 +28,7 @@ export interface TrackRequest {
   readonly loadRail: RailLoader;
 }
 
-export interface LaidTrack {
+export interface BuiltTrack {
   readonly track: Track;
   /** For each itinerary, the hop from each station to the next. */
   readonly hops: readonly (readonly HopRef[])[];

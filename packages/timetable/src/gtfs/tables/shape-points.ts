@@ -1,8 +1,8 @@
 import { rangesPaced, sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import { joinArrays } from '../../common/typed-arrays';
-import type { Coords } from '../../track/polyline';
-import { simplify } from '../../track/simplify';
+import type { Coords } from '../../track/geometry/polyline';
+import { simplify } from '../../track/geometry/simplify';
 
 /** A point this near the line between its neighbours adds nothing. */
 const THINNED_METRES = 1;

@@ -1,6 +1,6 @@
 import { bytesSource, zipTables } from '../../../../../test/feed-builder';
 import { unpaced } from '../../common/pacer';
-import { follow } from '../../track/proximity';
+import { follow } from '../../track/geometry/proximity';
 import { FeedTables } from '../files/feed-tables';
 import { portableUnpacker } from '../files/unpacker';
 import { listZip } from '../files/zip-directory';

@@ -1,5 +1,5 @@
 import { detach } from '../../common/collections';
-import type { Coords } from '../../track/polyline';
+import type { Coords } from '../../track/geometry/polyline';
 import { MICRODEGREES } from '../../track/track';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';

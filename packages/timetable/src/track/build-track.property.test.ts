@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import {
+  buildSketch,
   degrees,
   type Km,
-  laySketch,
   type Sketch,
 } from '../../../../test/track-fixtures';
 import { metresBetween } from '../common/geo';
@@ -41,7 +41,7 @@ const sketches = (unique: boolean): fc.Arbitrary<Required<Sketch>> =>
 test('any feed gives hops that have a length and meet near their stations', () =>
   fc.assert(
     fc.asyncProperty(sketches(false), async (sketch) => {
-      const { track, hops } = await laySketch(sketch);
+      const { track, hops } = await buildSketch(sketch);
       hops.forEach((refs, trip) =>
         refs.forEach((ref, hop) => {
           const length = hopLength(track, ref);
@@ -66,8 +66,8 @@ test('the order of stations, shapes and trips changes nothing', () =>
   fc.assert(
     fc.asyncProperty(sketches(true), async (sketch) => {
       const last = sketch.shapes.length - 1;
-      const one = await laySketch(sketch);
-      const other = await laySketch({
+      const one = await buildSketch(sketch);
+      const other = await buildSketch({
         rail: sketch.rail,
         stations: Object.fromEntries(Object.entries(sketch.stations).reverse()),
         shapes: [...sketch.shapes].reverse(),
@@ -92,7 +92,7 @@ test('the track stays within 5 m of a winding shape', () =>
       async (wiggles) => {
         let north = 0;
         const shape = wiggles.map((m, i): Km => [i / 10, (north += m / 1000)]);
-        const { track, hops } = await laySketch({
+        const { track, hops } = await buildSketch({
           stations: { A: shape[0], B: shape.at(-1) },
           trips: ['AB 0'],
           shapes: [shape],

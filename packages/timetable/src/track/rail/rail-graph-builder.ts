@@ -1,5 +1,5 @@
-import { addTo } from '../common/collections';
-import type { Coords } from './polyline';
+import { addTo } from '../../common/collections';
+import type { Coords } from '../geometry/polyline';
 
 /** The distinct points of some lines, and those that each is joined to. */
 export class RailGraphBuilder {

@@ -2,7 +2,7 @@
  * Shapes are often pieced from lines that overlap a little, or are tied to a
  * stop by a spur. A train that followed such a kink would spin round twice.
  */
-import { joinArrays } from '../common/typed-arrays';
+import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coords,
   lengthOf,

@@ -1,8 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { joinArrays } from '../common/typed-arrays';
-import type { StopOnShape } from './feed-shape';
-import { OFFSET_WEIGHT } from './hop-path';
+import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coords,
   cut,
@@ -10,7 +8,9 @@ import {
   METRES_PER_UNIT,
   reversed,
   type Spot,
-} from './polyline';
+} from '../geometry/polyline';
+import { OFFSET_WEIGHT } from '../hops/hop-path';
+import type { StopOnShape } from '../shapes/feed-shape';
 import { edgeCoords, type RailGraph } from './rail-format';
 
 /** A place on an edge at which a train could call at a station. */

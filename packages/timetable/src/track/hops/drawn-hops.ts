@@ -1,10 +1,15 @@
-import { addTo } from '../common/collections';
-import type { Pacer } from '../common/pacer';
+import { addTo } from '../../common/collections';
+import type { Pacer } from '../../common/pacer';
+import {
+  type Coords,
+  lastSpot,
+  metresApart,
+  reversed,
+} from '../geometry/polyline';
+import { follow } from '../geometry/proximity';
+import { HOP_SOURCES } from '../track';
 import type { TrackStation } from './hop-path';
 import type { StoredHop } from './hop-store';
-import { type Coords, lastSpot, metresApart, reversed } from './polyline';
-import { follow } from './proximity';
-import { HOP_SOURCES } from './track';
 
 /** Lines this near each other look like one on the map. */
 const SAME_LINE = 40;

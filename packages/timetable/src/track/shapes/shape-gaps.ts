@@ -1,8 +1,8 @@
-import { remember } from '../common/collections';
-import type { HopPath, TrackPattern } from './hop-path';
-import { bridged } from './join-hop-paths';
-import { lastSpot, spotAt } from './polyline';
-import { follow } from './proximity';
+import { remember } from '../../common/collections';
+import { lastSpot, spotAt } from '../geometry/polyline';
+import { follow } from '../geometry/proximity';
+import type { HopPath, TrackPattern } from '../hops/hop-path';
+import { bridged } from '../hops/join-hop-paths';
 
 /** The shape vouches for some track, so the lines may lie farther off. */
 const REACH = 5000;

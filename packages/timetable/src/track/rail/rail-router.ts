@@ -1,8 +1,16 @@
 import Flatbush from 'flatbush';
 
-import { remember } from '../common/collections';
-import type { Pacer } from '../common/pacer';
-import { readSections } from '../common/sections';
+import { remember } from '../../common/collections';
+import type { Pacer } from '../../common/pacer';
+import { readSections } from '../../common/sections';
+import { withoutKinks } from '../geometry/kinks';
+import {
+  boxAround,
+  metresApart,
+  metresAt,
+  reversed,
+} from '../geometry/polyline';
+import { approaches } from '../geometry/proximity';
 import {
   type HopPath,
   longestPath,
@@ -11,13 +19,10 @@ import {
   shortestPath,
   type TrackPattern,
   type TrackStation,
-} from './hop-path';
-import { withoutKinks } from './kinks';
-import { boxAround, metresApart, metresAt, reversed } from './polyline';
-import { approaches } from './proximity';
+} from '../hops/hop-path';
+import { type HopCosts, viterbi } from '../hops/viterbi';
 import { edgeCoords, RAIL_FORMAT, type RailGraph } from './rail-format';
 import { type RailPath, RailSearch, type StopOnEdge } from './rail-search';
-import { type HopCosts, viterbi } from './viterbi';
 
 /** A stop this near fits a rail line. */
 const REACH = 3000;

@@ -1,5 +1,4 @@
-import { remember } from '../common/collections';
-import { type HopPath, OWN_SHAPE, type TrackStation } from './hop-path';
+import { remember } from '../../common/collections';
 import {
   type Box,
   boxAround,
@@ -9,8 +8,9 @@ import {
   cut,
   lengthOf,
   metresAt,
-} from './polyline';
-import { type Approach, approaches } from './proximity';
+} from '../geometry/polyline';
+import { type Approach, approaches } from '../geometry/proximity';
+import { type HopPath, OWN_SHAPE, type TrackStation } from '../hops/hop-path';
 
 /** A stop this near fits a shape. */
 const REACH = 2000;

@@ -1,20 +1,20 @@
 import { remember } from '../common/collections';
 import type { LatLon } from '../common/geo';
 import type { Pacer } from '../common/pacer';
-import { drawnHops } from './drawn-hops';
-import { FeedShape, HopPathPool } from './feed-shape';
-import { fitShape } from './fit-shape';
-import type { TrackPattern, TrackStation } from './hop-path';
-import { HopStore } from './hop-store';
-import { HopPathJoiner } from './join-hop-paths';
-import { withoutKinks, withoutStubs } from './kinks';
-import { OtherShapes } from './other-shapes';
-import { compareLists, type Coords, type Spot } from './polyline';
-import { RailRouter } from './rail-router';
-import { fillShapeGaps } from './shape-gaps';
+import { withoutKinks, withoutStubs } from './geometry/kinks';
+import { compareLists, type Coords, type Spot } from './geometry/polyline';
+import { drawnHops } from './hops/drawn-hops';
+import type { TrackPattern, TrackStation } from './hops/hop-path';
+import { HopStore } from './hops/hop-store';
+import { HopPathJoiner } from './hops/join-hop-paths';
+import { RailRouter } from './rail/rail-router';
+import { FeedShape, HopPathPool } from './shapes/feed-shape';
+import { fitShape } from './shapes/fit-shape';
+import { OtherShapes } from './shapes/other-shapes';
+import { fillShapeGaps } from './shapes/shape-gaps';
 import { type HopRef, MICRODEGREES } from './track';
 import {
-  type LaidTrack,
+  type BuiltTrack,
   type RailLoader,
   type RailRegion,
   railRegionAt,
@@ -121,10 +121,10 @@ async function routeOverRail(
  * itineraries are sorted by content first, so their order changes nothing.
  * Rejects if rail lines are needed and cannot be loaded or read.
  */
-export async function layTrack(
+export async function buildTrack(
   request: TrackRequest,
   pacer: Pacer
-): Promise<LaidTrack> {
+): Promise<BuiltTrack> {
   const places = placesOf(request.stations);
   const { shapes, indexes } = await shapesOf(request.shapes, pacer);
   const courses: PlannedCourse[] = [];

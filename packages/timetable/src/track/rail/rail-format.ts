@@ -1,4 +1,4 @@
-import type { Format, Sections } from '../common/sections';
+import type { Format, Sections } from '../../common/sections';
 
 /** Rail lines as a graph: nodes at junctions and ends, edges between them. */
 const RAIL_LAYOUT = {

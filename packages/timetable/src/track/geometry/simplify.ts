@@ -1,5 +1,5 @@
+import { END_SIGNIFICANCE } from '../track';
 import { type Coords, longitudeScaleAt, METRES_PER_UNIT } from './polyline';
-import { END_SIGNIFICANCE } from './track';
 
 export interface Simplified {
   readonly coords: Coords;

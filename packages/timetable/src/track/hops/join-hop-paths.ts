@@ -1,6 +1,5 @@
-import { remember } from '../common/collections';
-import { joinArrays } from '../common/typed-arrays';
-import { type HopPath, STRAIGHT, type TrackPattern } from './hop-path';
+import { remember } from '../../common/collections';
+import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coords,
   cut,
@@ -13,8 +12,9 @@ import {
   type Spot,
   spotAt,
   valueAt,
-} from './polyline';
-import { approaches } from './proximity';
+} from '../geometry/polyline';
+import { approaches } from '../geometry/proximity';
+import { type HopPath, STRAIGHT, type TrackPattern } from './hop-path';
 
 /** Legs whose ends are this near already meet. */
 const MEETING = 10;

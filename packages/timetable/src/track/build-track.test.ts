@@ -1,19 +1,19 @@
 import {
+  buildSketch,
   dense,
-  laySketch,
   path,
   places,
   requestOf,
 } from '../../../../test/track-fixtures';
 import { unpaced } from '../common/pacer';
-import { layTrack } from './lay-track';
+import { buildTrack } from './build-track';
 
 async function lay(
   stations: string,
   trips: string[],
   { shapes = [], rail = [] }: { shapes?: string[]; rail?: string[] } = {}
 ) {
-  return laySketch({
+  return buildSketch({
     stations: places(stations),
     trips,
     shapes: shapes.map(path),
@@ -38,7 +38,7 @@ describe("a trip's own shape", () => {
     ['sparse', path('0,0 10,0 0,0')],
     ['dense', dense(path('0,0 10,0 0,0'))],
   ])('goes out and back (%s)', async (_, shape) => {
-    const { trip, track } = await laySketch({
+    const { trip, track } = await buildSketch({
       stations: places('A 0,0 B 4,0 C 10,0'),
       trips: ['ABCBA 0'],
       shapes: [shape],
@@ -144,7 +144,7 @@ describe('a missing or wrong shape', () => {
   });
 
   test('is pieced without a run to the shared station and back', async () => {
-    const { trip } = await laySketch({
+    const { trip } = await buildSketch({
       stations: places('A 0,0 B 10,10 J 14,0'),
       trips: ['AB', 'AJ 0', 'JB 1'],
       shapes: [dense(path('0,0 14,0')), dense(path('14,0 10,0 10,10'))],
@@ -153,7 +153,7 @@ describe('a missing or wrong shape', () => {
   });
 
   test("gives way to another trip's where it leaps between stops", async () => {
-    const { trips } = await laySketch({
+    const { trips } = await buildSketch({
       stations: places('A 0,0 B 20,0 C 40,0'),
       trips: ['ABC 0', 'BC', 'BC 1'],
       shapes: [
@@ -170,7 +170,7 @@ describe('a missing or wrong shape', () => {
     ['not at all where they run straight too', '20,1 40,1', 'shape', 0],
     ['to a dashed line where there are none', '0,9 1,9', 'approximate', 0],
   ])('that leaps gives way %s', async (_, rail, source, north) => {
-    const { trip } = await laySketch({
+    const { trip } = await buildSketch({
       stations: places('A 0,0 B 20,0 C 40,0'),
       trips: ['ABC 0'],
       shapes: [[...dense(path('0,0 20,0')), [40, 0]]],
@@ -195,7 +195,7 @@ describe('a kink', () => {
     ['sideways from a station building', '0,0.07 0,0 10,0'],
     ['by which a shape ends', '0,0 10.2,0 10,0.04'],
   ])('%s never turns the train round', async (_, shape) => {
-    const { trip } = await laySketch({
+    const { trip } = await buildSketch({
       stations: places('A 0,0.04 B 5,0.07 C 10,0.04'),
       trips: ['ABC 0'],
       shapes: [path(shape)],
@@ -205,7 +205,7 @@ describe('a kink', () => {
   });
 
   test('in the rail lines is smoothed too', async () => {
-    const { trip } = await laySketch({
+    const { trip } = await buildSketch({
       stations: places('A 0,0 B 10,0'),
       trips: ['AB'],
       rail: [path('0,0 3,0 2.9,0.01 10,0')],
@@ -218,7 +218,7 @@ describe('a kink', () => {
     ['a tight corner', '0,0 0,0.9 0,1 0.1,1 9.9,1 10,1 10,0.9 10,0', 12],
     ['a spur of half a kilometre', '0,0 5,0 5,0.5 5,0 10,0', 11],
   ])('is not seen in %s', async (_, shape, km) => {
-    const { trip } = await laySketch({
+    const { trip } = await buildSketch({
       stations: places('A 0,0 B 10,0'),
       trips: ['AB 0'],
       shapes: [path(shape)],
@@ -297,7 +297,7 @@ describe('rail lines', () => {
         shapes: [path('0,0 9,0')],
       });
       const loadRail = jest.fn(request.loadRail);
-      await layTrack({ ...request, loadRail }, unpaced);
+      await buildTrack({ ...request, loadRail }, unpaced);
       return loadRail.mock.calls.flat();
     };
     expect(await regions(['AB 0', 'BA'])).toEqual([]);
@@ -310,7 +310,7 @@ describe('rail lines', () => {
       trips: ['AB'],
     });
     const loadRail = async () => (await request.loadRail()).subarray(0, 20);
-    await expect(layTrack({ ...request, loadRail }, unpaced)).rejects.toThrow(
+    await expect(buildTrack({ ...request, loadRail }, unpaced)).rejects.toThrow(
       'damaged'
     );
   });
@@ -347,7 +347,7 @@ describe('hops', () => {
 test('stops at the first rest once cancelled', async () => {
   const request = requestOf({ stations: places('A 0,0 B 9,0'), trips: ['AB'] });
   const rest = () => Promise.reject(new Error('cancelled'));
-  await expect(layTrack(request, { isDue: () => true, rest })).rejects.toThrow(
-    'cancelled'
-  );
+  await expect(
+    buildTrack(request, { isDue: () => true, rest })
+  ).rejects.toThrow('cancelled');
 });

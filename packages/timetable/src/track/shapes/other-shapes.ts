@@ -1,6 +1,14 @@
-import { remember } from '../common/collections';
-import { joinArrays } from '../common/typed-arrays';
-import { type FeedShape, reachOf, type StopOnShape } from './feed-shape';
+import { remember } from '../../common/collections';
+import { joinArrays } from '../../common/typed-arrays';
+import {
+  type Coords,
+  lastSpot,
+  lengthOf,
+  metresApart,
+  reversed,
+  spotAt,
+} from '../geometry/polyline';
+import { follow } from '../geometry/proximity';
 import {
   type HopPath,
   longestPath,
@@ -10,16 +18,8 @@ import {
   shortestPath,
   type TrackPattern,
   type TrackStation,
-} from './hop-path';
-import {
-  type Coords,
-  lastSpot,
-  lengthOf,
-  metresApart,
-  reversed,
-  spotAt,
-} from './polyline';
-import { follow } from './proximity';
+} from '../hops/hop-path';
+import { type FeedShape, reachOf, type StopOnShape } from './feed-shape';
 
 /** A path changes shapes only at a place that both pass this near. */
 const JUNCTION_REACH = 250;

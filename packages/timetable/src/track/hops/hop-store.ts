@@ -1,12 +1,5 @@
-import { remember } from '../common/collections';
-import { joinArrays } from '../common/typed-arrays';
-import {
-  type HopPath,
-  OTHER_SHAPE,
-  pairKey,
-  RAIL_LINES,
-  type TrackStation,
-} from './hop-path';
+import { remember } from '../../common/collections';
+import { joinArrays } from '../../common/typed-arrays';
 import {
   type Box,
   boxOf,
@@ -19,10 +12,17 @@ import {
   reversed,
   spotAt,
   startsOf,
-} from './polyline';
-import { follow } from './proximity';
-import { type Simplified, simplify } from './simplify';
-import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from './track';
+} from '../geometry/polyline';
+import { follow } from '../geometry/proximity';
+import { type Simplified, simplify } from '../geometry/simplify';
+import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from '../track';
+import {
+  type HopPath,
+  OTHER_SHAPE,
+  pairKey,
+  RAIL_LINES,
+  type TrackStation,
+} from './hop-path';
 
 const TOLERANCE = 4;
 /** A leg that stays this near a stored hop is that hop. */

@@ -1,5 +1,5 @@
-import { path, railOf } from '../../../../test/track-fixtures';
-import { readSections } from '../common/sections';
+import { path, railOf } from '../../../../../test/track-fixtures';
+import { readSections } from '../../common/sections';
 import { RAIL_FORMAT } from './rail-format';
 import { packRailLines } from './rail-lines';
 

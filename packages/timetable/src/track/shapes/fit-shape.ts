@@ -1,7 +1,7 @@
+import { metresApart } from '../geometry/polyline';
+import { shortestPath, type TrackPattern } from '../hops/hop-path';
+import { type HopCosts, viterbi } from '../hops/viterbi';
 import type { FeedShape, StopOnShape } from './feed-shape';
-import { shortestPath, type TrackPattern } from './hop-path';
-import { metresApart } from './polyline';
-import { type HopCosts, viterbi } from './viterbi';
 
 /** Costs are metres between stop and shape; length only settles near ties. */
 const LENGTH_WEIGHT = 0.01;

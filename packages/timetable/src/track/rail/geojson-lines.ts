@@ -1,5 +1,5 @@
-import type { Coords } from './polyline';
-import { MICRODEGREES } from './track';
+import type { Coords } from '../geometry/polyline';
+import { MICRODEGREES } from '../track';
 
 const refuse = (cause: string): never => {
   throw new Error(`The rail file is not line GeoJSON: ${cause}.`);

@@ -1,12 +1,12 @@
 import Flatbush from 'flatbush';
 
-import { writeSections } from '../common/sections';
-import { joinArrays } from '../common/typed-arrays';
+import { writeSections } from '../../common/sections';
+import { joinArrays } from '../../common/typed-arrays';
+import { boxOf, type Coords, lengthOf, startsOf } from '../geometry/polyline';
+import { simplify } from '../geometry/simplify';
 import { linesOf } from './geojson-lines';
-import { boxOf, type Coords, lengthOf, startsOf } from './polyline';
 import { RAIL_FORMAT } from './rail-format';
 import { RailGraphBuilder } from './rail-graph-builder';
-import { simplify } from './simplify';
 
 /** Finer than the track that is cut from the lines. */
 const TOLERANCE = 2;

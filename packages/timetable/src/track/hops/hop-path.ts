@@ -1,4 +1,4 @@
-import type { Coords, Spot } from './polyline';
+import type { Coords, Spot } from '../geometry/polyline';
 
 /** Where a leg's track came from, the most trusted first. */
 export const OWN_SHAPE = 0;

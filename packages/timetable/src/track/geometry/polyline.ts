@@ -3,8 +3,8 @@
  * within 0.1% of the sphere for segments of up to 300 km below 70° latitude.
  */
 
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../common/geo';
-import { MICRODEGREES } from './track';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../../common/geo';
+import { MICRODEGREES } from '../track';
 
 /** Latitude and longitude pairs, in millionths of a degree. */
 export type Coords = Int32Array;
