@@ -28,7 +28,7 @@ const PROVINCES: Record<string, string> = {
   '10': 'QC',
   '11': 'SK',
 };
-const OUT_OF_REACH = ['AK', 'HI'];
+const STATES_WITHOUT_AMTRAK = ['AK', 'HI'];
 const NORTHERN_LIMIT = 51;
 
 /** In degrees. A station beyond a coarse coast takes the nearest state. */
@@ -58,7 +58,7 @@ function simplify(line: Position[], tolerance: number): Position[] {
 }
 
 /** A test for lying within a cell or two of any of the lines. */
-function nearness(lines: Position[][]): (point: Position) => boolean {
+function proximityTest(lines: Position[][]): (point: Position) => boolean {
   const cell = (x: number, y: number): string =>
     [x, y].map((degrees) => Math.round(degrees / BORDER_CELL_DEGREES)).join();
   const crossed = new Set<string>();
@@ -85,20 +85,20 @@ export async function buildGazetteer(): Promise<Gazetteer> {
     )
   ).filter(({ properties: { iso_a2, postal } }) =>
     iso_a2 === 'US'
-      ? !OUT_OF_REACH.includes(postal)
+      ? !STATES_WITHOUT_AMTRAK.includes(postal)
       : iso_a2 === 'CA' && Object.values(PROVINCES).includes(postal)
   );
   const areas: FeatureCollection = { type: 'FeatureCollection', features };
   const joined = topology({ areas }) as Parameters<typeof mesh>[0];
   const object = joined.objects.areas as GeometryCollection;
-  const isNearBorder = nearness(
+  const isNearBorder = proximityTest(
     mesh(joined, object, (a, b) => a !== b).coordinates
   );
   const railways = await readNaturalEarth<
     unknown,
     LineString | MultiLineString
   >('cultural/ne_10m_railroads_north_america');
-  const isNearRailway = nearness(
+  const isNearRailway = proximityTest(
     railways.flatMap(({ geometry: { type, coordinates } }) =>
       type === 'LineString' ? [coordinates] : coordinates
     )
@@ -143,7 +143,7 @@ export async function buildGazetteer(): Promise<Gazetteer> {
       const { coordinates } = town.loc;
       return (
         state !== undefined &&
-        !OUT_OF_REACH.includes(state) &&
+        !STATES_WITHOUT_AMTRAK.includes(state) &&
         coordinates[1] < NORTHERN_LIMIT &&
         town.featureCode !== 'PPLX' &&
         (town.population >= SMALLEST_TOWN ||

@@ -4,7 +4,7 @@ import geojsonvt from 'geojson-vt';
 import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 
 import { isDetailed, tileBounds } from './coverage';
-import type { Layer, MapFeature } from './layer';
+import type { SourceLayer, MapFeature } from './layer';
 import { mergePolygons, type Ring } from './merge-polygons';
 import type { Tile } from './pmtiles-archive';
 import { roundCorners } from './round-corners';
@@ -35,7 +35,11 @@ function gridFor(zoom: number, detailed: boolean): Grid {
     : { zoom, extent: 2048, coarseness: 1, roundings: [] };
 }
 
-function cutter(layer: Layer, all: readonly MapFeature[], grid: Grid): Cutter {
+function cutter(
+  layer: SourceLayer,
+  all: readonly MapFeature[],
+  grid: Grid
+): Cutter {
   const { zoom, extent } = grid;
   const unit = extent / TILE_PIXELS;
   const slack = unit * grid.coarseness;
@@ -79,7 +83,7 @@ function cutter(layer: Layer, all: readonly MapFeature[], grid: Grid): Cutter {
 }
 
 function cutZoom(
-  layers: readonly Layer[],
+  layers: readonly SourceLayer[],
   zoom: number,
   detailed: boolean
 ): Tile[] {
@@ -110,7 +114,7 @@ function cutZoom(
 }
 
 /** Every tile of the world that shows more than bare land. */
-export function cutTiles(layers: readonly Layer[]): Tile[] {
+export function cutTiles(layers: readonly SourceLayer[]): Tile[] {
   return Array.from({ length: LAST_TILE_ZOOM + 1 }, (_, zoom) => [
     ...cutZoom(layers, zoom, true),
     ...cutZoom(layers, zoom, false),

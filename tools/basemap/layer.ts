@@ -7,7 +7,7 @@ export interface MapFeature extends Feature {
   readonly from: number;
 }
 
-export interface Layer {
+export interface SourceLayer {
   readonly name: TileLayer;
   /** For the tiles over the markets. */
   readonly detail: readonly MapFeature[];

@@ -4,9 +4,9 @@ import { topology } from 'topojson-server';
 import type { GeometryCollection } from 'topojson-specification';
 
 import { readNaturalEarth } from '../sources/natural-earth';
-import { type Layer, type MapFeature, mapFeature } from './layer';
+import { type SourceLayer, type MapFeature, mapFeature } from './layer';
 
-/** The countries whose travellers steer by states, and their borders' zoom. */
+/** The countries whose state borders are drawn, and from which zoom. */
 const STATE_BORDER_ZOOMS = { US: 2, CA: 2, AU: 2, DE: 5, AT: 6, CH: 7 };
 const STATES_NAMED = ['US', 'CA', 'AU'];
 
@@ -42,7 +42,7 @@ function innerBorders(areas: FeatureCollection, from: number): MapFeature[] {
   );
 }
 
-export async function regionLayers(): Promise<Layer[]> {
+export async function regionLayers(): Promise<SourceLayer[]> {
   const states = await readNaturalEarth<State>(
     'cultural/ne_10m_admin_1_states_provinces_lakes'
   );
@@ -73,7 +73,10 @@ export async function regionLayers(): Promise<Layer[]> {
     )
   );
 
-  const everywhere = (name: Layer['name'], features: MapFeature[]): Layer => ({
+  const everywhere = (
+    name: SourceLayer['name'],
+    features: MapFeature[]
+  ): SourceLayer => ({
     name,
     detail: features,
     outline: features,

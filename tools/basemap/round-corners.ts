@@ -7,7 +7,7 @@ const GENTLE = Math.cos(Math.PI / 7);
 
 /**
  * Cuts each sharp corner of a closed ring, by at most `reach` along its edges,
- * so that a coarse shore does not look like broken glass when enlarged.
+ * so that a coarse shore does not look jagged when enlarged.
  */
 export function roundCorners(ring: Ring, reach: number): Ring {
   const corners = ring.slice(1);

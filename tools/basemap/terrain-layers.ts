@@ -5,7 +5,7 @@ import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 import { readNaturalEarth } from '../sources/natural-earth';
 import { readOsmWater } from '../sources/osm-water';
 import { boundsOf, isDetailed, worldPixel } from './coverage';
-import { type Layer, type MapFeature, mapFeature } from './layer';
+import { type SourceLayer, type MapFeature, mapFeature } from './layer';
 
 /** Below this zoom Natural Earth's water is fine enough everywhere. */
 const FIRST_OSM_ZOOM = 5;
@@ -37,7 +37,7 @@ function nearMarkets(piece: Polygon): MapFeature[] {
   return [mapFeature({ type: 'Polygon', coordinates }, from)];
 }
 
-async function water(): Promise<Layer> {
+async function water(): Promise<SourceLayer> {
   const outline = [
     ...(await ranked('physical/ne_10m_ocean', 0)),
     ...(await ranked('physical/ne_10m_lakes', -1)),
@@ -46,12 +46,12 @@ async function water(): Promise<Layer> {
   return { name: 'water', detail, outline, tolerance: 0.4, smallestPatch: 3 };
 }
 
-async function rivers(): Promise<Layer> {
+async function rivers(): Promise<SourceLayer> {
   const detail = await ranked('physical/ne_10m_rivers_lake_centerlines', 0);
   return { name: 'rivers', detail, outline: [], tolerance: 0.5 };
 }
 
-async function urban(): Promise<Layer> {
+async function urban(): Promise<SourceLayer> {
   const detail = await ranked('cultural/ne_10m_urban_areas', -1);
   return {
     name: 'urban',
@@ -62,7 +62,7 @@ async function urban(): Promise<Layer> {
   };
 }
 
-async function roads(): Promise<Layer[]> {
+async function roads(): Promise<SourceLayer[]> {
   const american = await readNaturalEarth<{ class: string; type: string }>(
     'cultural/ne_10m_roads_north_america'
   );
@@ -97,6 +97,6 @@ async function roads(): Promise<Layer[]> {
   ];
 }
 
-export async function terrainLayers(): Promise<Layer[]> {
+export async function terrainLayers(): Promise<SourceLayer[]> {
   return [await water(), await rivers(), await urban(), ...(await roads())];
 }

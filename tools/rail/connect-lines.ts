@@ -5,10 +5,10 @@ import {
   boxOf,
   type Coords,
   cut,
-  lastSpot,
+  lastCoord,
   metresApart,
-  type Spot,
-  spotAt,
+  type Coord,
+  coordAt,
 } from '../../packages/timetable/src/track/geometry/polyline';
 import { approaches } from '../../packages/timetable/src/track/geometry/proximity';
 
@@ -19,11 +19,11 @@ interface Segment {
   readonly line: number;
   readonly coords: Coords;
   /** Where other lines meet it. */
-  readonly joints: Spot[];
+  readonly junctions: Coord[];
 }
 
 /** Where two segments cross or touch, if they do. */
-function crossing(a: Coords, b: Coords): Spot | undefined {
+function crossing(a: Coords, b: Coords): Coord | undefined {
   const [ay, ax] = [a[2]! - a[0]!, a[3]! - a[1]!];
   const [by, bx] = [b[2]! - b[0]!, b[3]! - b[1]!];
   const [y, x] = [b[0]! - a[0]!, b[1]! - a[1]!];
@@ -31,23 +31,23 @@ function crossing(a: Coords, b: Coords): Spot | undefined {
   const alongA = (x * by - y * bx) / turn;
   const alongB = (x * ay - y * ax) / turn;
   return alongA >= 0 && alongA <= 1 && alongB >= 0 && alongB <= 1
-    ? spotAt(cut(a, alongA, 1), 0)
+    ? coordAt(cut(a, alongA, 1), 0)
     : undefined;
 }
 
 /** The ends that no other line shares, with the index of their own. */
-function looseEnds(lines: readonly Coords[]): [Spot, number][] {
+function looseEnds(lines: readonly Coords[]): [Coord, number][] {
   const uses = new Map<string, number>();
   for (const line of lines) {
     for (let point = 0; point < line.length / 2; point++) {
-      const key = spotAt(line, point).join();
+      const key = coordAt(line, point).join();
       uses.set(key, (uses.get(key) ?? 0) + 1);
     }
   }
   return lines.flatMap((line, index) =>
-    [spotAt(line, 0), lastSpot(line)]
+    [coordAt(line, 0), lastCoord(line)]
       .filter((end) => uses.get(end.join()) === 1)
-      .map((end): [Spot, number] => [end, index])
+      .map((end): [Coord, number] => [end, index])
   );
 }
 
@@ -60,7 +60,7 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
     Array.from({ length: coords.length / 2 - 1 }, (_, i): Segment => ({
       line,
       coords: coords.subarray(i * 2, i * 2 + 4),
-      joints: [],
+      junctions: [],
     }))
   );
   if (segments.length === 0) return [];
@@ -70,14 +70,14 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
 
   segments.forEach((segment, i) => {
     for (const j of index.search(...boxOf(segment.coords))) {
-      const joint = j > i && crossing(segment.coords, segments[j]!.coords);
-      if (!joint) continue;
-      segment.joints.push(joint);
-      segments[j]!.joints.push(joint);
+      const junction = j > i && crossing(segment.coords, segments[j]!.coords);
+      if (!junction) continue;
+      segment.junctions.push(junction);
+      segments[j]!.junctions.push(junction);
     }
   });
 
-  const bridges: Coords[] = [];
+  const connectors: Coords[] = [];
   for (const [end, line] of looseEnds(lines)) {
     const [nearest] = index
       .search(...boxAround(end, SNAP), (i) => segments[i]!.line !== line)
@@ -89,16 +89,16 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
       )
       .sort((a, b) => a.offset - b.offset);
     if (nearest) {
-      const joint = spotAt(cut(nearest.segment.coords, nearest.at, 1), 0);
-      nearest.segment.joints.push(joint);
-      bridges.push(Int32Array.of(...end, ...joint));
+      const junction = coordAt(cut(nearest.segment.coords, nearest.at, 1), 0);
+      nearest.segment.junctions.push(junction);
+      connectors.push(Int32Array.of(...end, ...junction));
     }
   }
 
-  const pieces = segments.map(({ coords, joints }) => {
-    const start = spotAt(coords, 0);
-    joints.sort((a, b) => metresApart(start, a) - metresApart(start, b));
-    return Int32Array.from([start, ...joints, lastSpot(coords)].flat());
+  const pieces = segments.map(({ coords, junctions }) => {
+    const start = coordAt(coords, 0);
+    junctions.sort((a, b) => metresApart(start, a) - metresApart(start, b));
+    return Int32Array.from([start, ...junctions, lastCoord(coords)].flat());
   });
-  return [...pieces, ...bridges];
+  return [...pieces, ...connectors];
 }

@@ -84,7 +84,7 @@ describe("a trip's own shape", () => {
     expect(kms(trip)).toEqual([18, 18]);
   });
 
-  test('is refused where it wanders far away', async () => {
+  test('is not used where it makes a long detour', async () => {
     const { trip } = await lay('A 0,0 B 10,0 C 20,0', ['ABC 0'], {
       shapes: ['0,0 10,0 15,200 20,0'],
     });
@@ -128,7 +128,7 @@ describe('a missing or wrong shape', () => {
     expect(counts).toEqual({ shape: 2, routed: 1, approximate: 1 });
   });
 
-  test('borrows from a shape that passes without calling', async () => {
+  test('is replaced by a shape that passes without calling', async () => {
     const { trip } = await lay('A 0,0 B 5,0 C 10,5 D 10,10', ['CB', 'AD 0'], {
       shapes: ['0,0 10,0 10,10'],
     });
@@ -152,7 +152,7 @@ describe('a missing or wrong shape', () => {
     expect(trip[0].line).toEqual(path('0,0 10,0 10,10'));
   });
 
-  test("gives way to another trip's where it leaps between stops", async () => {
+  test("is replaced by another trip's where it has a gap between stops", async () => {
     const { trips } = await buildSketch({
       stations: places('A 0,0 B 20,0 C 40,0'),
       trips: ['ABC 0', 'BC', 'BC 1'],
@@ -165,11 +165,11 @@ describe('a missing or wrong shape', () => {
   });
 
   test.each([
-    ['to rail lines that bend', '20,0 30,5 40,0', 'routed', 5],
-    ['to rail lines that end 4 km short', '20,0 28,5 36,0', 'routed', 4],
+    ['by rail lines that bend', '20,0 30,5 40,0', 'routed', 5],
+    ['by rail lines that end 4 km short', '20,0 28,5 36,0', 'routed', 4],
     ['not at all where they run straight too', '20,1 40,1', 'shape', 0],
-    ['to a dashed line where there are none', '0,9 1,9', 'approximate', 0],
-  ])('that leaps gives way %s', async (_, rail, source, north) => {
+    ['by a dashed line where there are none', '0,9 1,9', 'approximate', 0],
+  ])('with a gap is replaced %s', async (_, rail, source, north) => {
     const { trip } = await buildSketch({
       stations: places('A 0,0 B 20,0 C 40,0'),
       trips: ['ABC 0'],

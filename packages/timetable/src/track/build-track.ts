@@ -2,7 +2,7 @@ import { remember } from '../common/collections';
 import type { LatLon } from '../common/geo';
 import type { Pacer } from '../common/pacer';
 import { withoutKinks, withoutStubs } from './geometry/kinks';
-import { compareLists, type Coords, type Spot } from './geometry/polyline';
+import { compareLists, type Coords, type Coord } from './geometry/polyline';
 import { drawnHops } from './hops/drawn-hops';
 import type { TrackPattern, TrackStation } from './hops/hop-path';
 import { HopStore } from './hops/hop-store';
@@ -21,26 +21,24 @@ import {
   type TrackRequest,
 } from './track-request';
 
-interface PlannedCourse extends TrackPattern {
+interface RequestedPattern extends TrackPattern {
   readonly itinerary: number;
   /** Index into the distinct shapes, or -1. */
   readonly shape: number;
-  readonly placeIds: readonly number[];
+  readonly stationIds: readonly number[];
 }
 
-/** The place of each station, in the stations' order. */
-function placesOf(stations: readonly LatLon[]): TrackStation[] {
-  const spots = stations.map(({ lat, lon }): Spot => [
+/** Numbers the stations by position, and gives them in the request's order. */
+function numberStations(positions: readonly LatLon[]): TrackStation[] {
+  const coords = positions.map(({ lat, lon }): Coord => [
     Math.round(lat * MICRODEGREES),
     Math.round(lon * MICRODEGREES),
   ]);
-  const places = new Array<TrackStation>(spots.length);
-  [...spots.keys()]
-    .sort((a, b) => compareLists(spots[a]!, spots[b]!) || a - b)
-    .forEach(
-      (station, id) => (places[station] = { id, spot: spots[station]! })
-    );
-  return places;
+  const stations = new Array<TrackStation>(coords.length);
+  [...coords.keys()]
+    .sort((a, b) => compareLists(coords[a]!, coords[b]!) || a - b)
+    .forEach((index, id) => (stations[index] = { id, coord: coords[index]! }));
+  return stations;
 }
 
 /** The distinct shapes, and which of them each given line is (or -1). */
@@ -67,11 +65,11 @@ async function shapesOf(
 }
 
 /** Whether the hop has no track yet and leads somewhere. */
-const isOpen = ({ places, legs }: TrackPattern, hop: number): boolean =>
-  !legs[hop] && places[hop] !== places[hop + 1];
+const needsPath = ({ stations, paths }: TrackPattern, hop: number): boolean =>
+  !paths[hop] && stations[hop] !== stations[hop + 1];
 
-async function layOnShapes(
-  courses: readonly PlannedCourse[],
+async function fitShapes(
+  patterns: readonly RequestedPattern[],
   shapes: readonly FeedShape[],
   stations: readonly TrackStation[],
   pacer: Pacer
@@ -80,38 +78,40 @@ async function layOnShapes(
     shapes,
     [...stations].sort((a, b) => a.id - b.id)
   );
-  for (const course of courses) {
-    if (course.shape < 0) continue;
+  for (const pattern of patterns) {
+    if (pattern.shape < 0) continue;
     if (pacer.isDue()) await pacer.rest();
-    fitShape(course, shapes[course.shape]!);
-    otherShapes.learn(course);
+    fitShape(pattern, shapes[pattern.shape]!);
+    otherShapes.addFitted(pattern);
   }
-  for (const course of courses) {
-    const { places, legs } = course;
-    for (let hop = 0; hop < legs.length; hop++) {
-      if (!isOpen(course, hop) && !legs[hop]?.isLeap) continue;
+  for (const pattern of patterns) {
+    const { stations, paths } = pattern;
+    for (let hop = 0; hop < paths.length; hop++) {
+      if (!needsPath(pattern, hop) && !paths[hop]?.isGap) continue;
       if (pacer.isDue()) await pacer.rest();
-      legs[hop] = otherShapes.lend(places[hop]!, places[hop + 1]!);
+      paths[hop] = otherShapes.pathBetween(stations[hop]!, stations[hop + 1]!);
     }
   }
 }
 
 async function routeOverRail(
-  courses: readonly TrackPattern[],
+  patterns: readonly TrackPattern[],
   loadRail: RailLoader,
   pacer: Pacer,
   reach?: number
 ): Promise<void> {
   const routers = new Map<RailRegion, RailRouter>();
-  for (const course of courses) {
-    const open = course.legs.findIndex((_, hop) => isOpen(course, hop));
-    if (open < 0) continue;
+  for (const pattern of patterns) {
+    const first = pattern.paths.findIndex((_, hop) => needsPath(pattern, hop));
+    if (first < 0) continue;
     if (pacer.isDue()) await pacer.rest();
-    const region = railRegionAt(course.places[open]!.spot[1] / MICRODEGREES);
+    const region = railRegionAt(
+      pattern.stations[first]!.coord[1] / MICRODEGREES
+    );
     if (!routers.has(region)) {
       routers.set(region, new RailRouter(await loadRail(region), reach));
     }
-    await routers.get(region)!.route(course, pacer);
+    await routers.get(region)!.route(pattern, pacer);
   }
 }
 
@@ -125,42 +125,46 @@ export async function buildTrack(
   request: TrackRequest,
   pacer: Pacer
 ): Promise<BuiltTrack> {
-  const places = placesOf(request.stations);
+  const stations = numberStations(request.stations);
   const { shapes, indexes } = await shapesOf(request.shapes, pacer);
-  const courses: PlannedCourse[] = [];
-  for (const { stations, shape } of request.itineraries) {
+  const patterns: RequestedPattern[] = [];
+  for (const itinerary of request.itineraries) {
     if (pacer.isDue()) await pacer.rest();
-    const calls = Array.from(stations, (station) => places[station]!);
-    courses.push({
-      itinerary: courses.length,
-      shape: indexes[shape] ?? -1,
-      places: calls,
-      placeIds: calls.map((place) => place.id),
-      legs: new Array<undefined>(calls.length - 1).fill(undefined),
+    const calls = Array.from(itinerary.stations, (i) => stations[i]!);
+    patterns.push({
+      itinerary: patterns.length,
+      shape: indexes[itinerary.shape] ?? -1,
+      stations: calls,
+      stationIds: calls.map((station) => station.id),
+      paths: new Array<undefined>(calls.length - 1).fill(undefined),
     });
   }
-  courses.sort(
-    (a, b) => b.shape - a.shape || compareLists(a.placeIds, b.placeIds)
+  patterns.sort(
+    (a, b) => b.shape - a.shape || compareLists(a.stationIds, b.stationIds)
   );
 
-  if (shapes.length > 0) await layOnShapes(courses, shapes, places, pacer);
+  if (shapes.length > 0) await fitShapes(patterns, shapes, stations, pacer);
   const lines = new Map<RailRegion, Promise<Uint8Array>>();
   const loadRail: RailLoader = (region) =>
     remember(lines, region, request.loadRail);
-  await fillShapeGaps(courses, (trials, reach) =>
-    routeOverRail(trials, loadRail, pacer, reach)
+  await fillShapeGaps(patterns, (gaps, reach) =>
+    routeOverRail(gaps, loadRail, pacer, reach)
   );
-  await routeOverRail(courses, loadRail, pacer);
+  await routeOverRail(patterns, loadRail, pacer);
 
   const joiner = new HopPathJoiner();
   const store = new HopStore();
-  const hops = courses.map((): HopRef[] => []);
-  for (const course of courses) {
-    const legs = joiner.join(course);
-    for (let hop = 0; hop < legs.length; hop++) {
+  const hops = patterns.map((): HopRef[] => []);
+  for (const pattern of patterns) {
+    const paths = joiner.join(pattern);
+    for (let hop = 0; hop < paths.length; hop++) {
       if (pacer.isDue()) await pacer.rest();
-      hops[course.itinerary]!.push(
-        store.add(course.places[hop]!, course.places[hop + 1]!, legs[hop]!)
+      hops[pattern.itinerary]!.push(
+        store.add(
+          pattern.stations[hop]!,
+          pattern.stations[hop + 1]!,
+          paths[hop]!
+        )
       );
     }
   }

@@ -7,7 +7,7 @@ import {
 } from './track';
 
 /** Longitude and latitude pairs, as in a GeoJSON LineString. */
-export type NetworkLine = [number, number][];
+type NetworkLine = [number, number][];
 
 export interface NetworkLines {
   readonly exact: NetworkLine[];
@@ -15,7 +15,7 @@ export interface NetworkLines {
   readonly approximate: NetworkLine[];
 }
 
-export interface NetworkView {
+interface NetworkView {
   /** How far a line may stray from the track; about a pixel. */
   readonly toleranceMetres: number;
   /** Leaves out the hops that lie wholly outside. */

@@ -9,7 +9,7 @@ import {
   longitudeScaleAt,
   metresApart,
   reversed,
-  spotAt,
+  coordAt,
 } from './polyline';
 import { approaches, follow } from './proximity';
 
@@ -19,9 +19,9 @@ const SHARP = 0.34;
 const LONGEST_RUN_BACK = 300;
 /** How far a kink's points may lie from the line that replaces them. */
 const WIDEST = 150;
-/** These bound the work on a shape that scribbles. */
-const MOST_POINTS = 16;
-const MOST_KINKS = 500;
+/** These bound the work on a shape with very many sharp turns. */
+const MAX_POINTS = 16;
+const MAX_KINKS = 500;
 
 /** Never where either way has no length. */
 function isSharp(x1: number, y1: number, x2: number, y2: number): boolean {
@@ -35,14 +35,14 @@ function isSharp(x1: number, y1: number, x2: number, y2: number): boolean {
 /** The points at which the line turns sharply. */
 function sharpTurns(coords: Coords): number[] {
   const turns: number[] = [];
-  const narrowing = longitudeScaleAt(coords[0]!);
+  const lonScale = longitudeScaleAt(coords[0]!);
   let lastY = 0;
   let lastX = 0;
   for (let i = 2, end = coords.length; i < end; i += 2) {
     const y = coords[i]! - coords[i - 2]!;
-    const x = (coords[i + 1]! - coords[i - 1]!) * narrowing;
+    const x = (coords[i + 1]! - coords[i - 1]!) * lonScale;
     if (x === 0 && y === 0) continue;
-    if (isSharp(lastX, lastY, x, y) && turns.push(i / 2 - 1) === MOST_KINKS)
+    if (isSharp(lastX, lastY, x, y) && turns.push(i / 2 - 1) === MAX_KINKS)
       break;
     lastY = y;
     lastX = x;
@@ -51,8 +51,8 @@ function sharpTurns(coords: Coords): number[] {
 }
 
 /** The nearest point on one side that lies elsewhere, or else the line's end. */
-function beside(coords: Coords, point: number, step: 1 | -1): number {
-  const [lat, lon] = spotAt(coords, point);
+function neighbour(coords: Coords, point: number, step: 1 | -1): number {
+  const [lat, lon] = coordAt(coords, point);
   let at = point;
   while (
     coords[at * 2] === lat &&
@@ -65,37 +65,37 @@ function beside(coords: Coords, point: number, step: 1 | -1): number {
 }
 
 /** Whether the ways from `a` to `b` and from `c` to `d` are much the same. */
-function agree(
+function isAligned(
   coords: Coords,
   a: number,
   b: number,
   c: number,
   d: number
 ): boolean {
-  const narrowing = longitudeScaleAt(coords[a * 2]!);
+  const lonScale = longitudeScaleAt(coords[a * 2]!);
   const north = (from: number, to: number): number =>
     coords[to * 2]! - coords[from * 2]!;
   const east = (from: number, to: number): number =>
-    (coords[to * 2 + 1]! - coords[from * 2 + 1]!) * narrowing;
+    (coords[to * 2 + 1]! - coords[from * 2 + 1]!) * lonScale;
   return !isSharp(east(a, b), north(a, b), east(c, d), north(c, d));
 }
 
-const stretch = (coords: Coords, from: number, to: number): Coords =>
+const slice = (coords: Coords, from: number, to: number): Coords =>
   coords.subarray(from * 2, to * 2 + 2);
 
 /** Whether the line runs on smoothly, and much as before, if cut short so. */
 function isShortcut(coords: Coords, from: number, to: number): boolean {
-  const before = beside(coords, from, -1);
-  const after = beside(coords, to, 1);
+  const before = neighbour(coords, from, -1);
+  const after = neighbour(coords, to, 1);
   if (
-    !agree(coords, before, from, to, after) ||
-    !agree(coords, before, from, from, to) ||
-    !agree(coords, from, to, to, after)
+    !isAligned(coords, before, from, to, after) ||
+    !isAligned(coords, before, from, from, to) ||
+    !isAligned(coords, from, to, to, after)
   ) {
     return false;
   }
-  const kink = stretch(coords, from, to);
-  const ends = [spotAt(coords, from), spotAt(coords, to)] as const;
+  const kink = slice(coords, from, to);
+  const ends = [coordAt(coords, from), coordAt(coords, to)] as const;
   const line = joinArrays(Int32Array, ends);
   return (
     lengthOf(kink) - metresApart(...ends) <= 2 * LONGEST_RUN_BACK &&
@@ -105,13 +105,13 @@ function isShortcut(coords: Coords, from: number, to: number): boolean {
 
 /** The first point on one side that is too far from a turn to be in its kink. */
 function clearOf(coords: Coords, turn: number, end: number): number {
-  const spot = spotAt(coords, turn);
+  const coord = coordAt(coords, turn);
   const step = Math.sign(end - turn);
   let at = turn + step;
   while (
     at !== end &&
-    Math.abs(at - turn) < MOST_POINTS &&
-    metresApart(spot, spotAt(coords, at)) <= LONGEST_RUN_BACK
+    Math.abs(at - turn) < MAX_POINTS &&
+    metresApart(coord, coordAt(coords, at)) <= LONGEST_RUN_BACK
   ) {
     at += step;
   }
@@ -127,7 +127,7 @@ function shortcutAt(
   if (turn <= start) return undefined;
   const first = clearOf(coords, turn, start);
   const last = clearOf(coords, turn, coords.length / 2 - 1);
-  for (let span = 2; span <= MOST_POINTS; span++) {
+  for (let span = 2; span <= MAX_POINTS; span++) {
     for (let to = turn + 1; to < turn + span && to <= last; to++) {
       const from = to - span;
       if (from >= first && isShortcut(coords, from, to)) return [from, to];
@@ -144,29 +144,29 @@ export function withoutKinks(coords: Coords): Coords {
   for (const turn of sharpTurns(coords)) {
     const shortcut = shortcutAt(coords, turn, start);
     if (!shortcut) continue;
-    kept.push(stretch(coords, start, shortcut[0]));
+    kept.push(slice(coords, start, shortcut[0]));
     start = shortcut[1];
   }
   if (kept.length === 0) return coords;
-  return joinArrays(Int32Array, [...kept, stretch(coords, start, last)]);
+  return joinArrays(Int32Array, [...kept, slice(coords, start, last)]);
 }
 
-/** How many points lead the wrong way before the line turns onto its course. */
+/** How many points lead the wrong way before the line turns round. */
 function stubPoints(head: Coords): number {
   const turns = sharpTurns(head).filter(
     (turn) =>
-      lengthOf(stretch(head, 0, turn)) <= LONGEST_RUN_BACK &&
-      approaches(head.subarray(turn * 2), spotAt(head, 0), WIDEST).length > 0
+      lengthOf(slice(head, 0, turn)) <= LONGEST_RUN_BACK &&
+      approaches(head.subarray(turn * 2), coordAt(head, 0), WIDEST).length > 0
   );
   return turns[turns.length - 1] ?? 0;
 }
 
 /** The line without a stub by which it starts or ends the wrong way. */
 export function withoutStubs(coords: Coords): Coords {
-  const first = stubPoints(coords.subarray(0, MOST_POINTS * 2));
+  const first = stubPoints(coords.subarray(0, MAX_POINTS * 2));
   const last =
     coords.length / 2 -
     1 -
-    stubPoints(reversed(coords.subarray(-MOST_POINTS * 2)));
-  return first < last ? stretch(coords, first, last) : coords;
+    stubPoints(reversed(coords.subarray(-MAX_POINTS * 2)));
+  return first < last ? slice(coords, first, last) : coords;
 }

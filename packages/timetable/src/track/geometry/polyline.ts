@@ -10,7 +10,7 @@ import { MICRODEGREES } from '../track';
 export type Coords = Int32Array;
 
 /** One latitude and longitude, in millionths of a degree. */
-export type Spot = readonly [number, number];
+export type Coord = readonly [number, number];
 
 export const METRES_PER_UNIT = METRES_PER_DEGREE / MICRODEGREES;
 
@@ -19,15 +19,15 @@ export function longitudeScaleAt(lat: number): number {
   return Math.cos((lat / MICRODEGREES) * RADIANS_PER_DEGREE);
 }
 
-export const spotAt = (coords: Coords, point: number): Spot => [
+export const coordAt = (coords: Coords, point: number): Coord => [
   coords[point * 2]!,
   coords[point * 2 + 1]!,
 ];
 
-export const lastSpot = (coords: Coords): Spot =>
-  spotAt(coords, coords.length / 2 - 1);
+export const lastCoord = (coords: Coords): Coord =>
+  coordAt(coords, coords.length / 2 - 1);
 
-export function metresApart(a: Spot, b: Spot): number {
+export function metresApart(a: Coord, b: Coord): number {
   const north = b[0] - a[0];
   const east = (b[1] - a[1]) * longitudeScaleAt((a[0] + b[0]) / 2);
   return Math.sqrt(north * north + east * east) * METRES_PER_UNIT;
@@ -42,7 +42,7 @@ export function lengthOf(coords: Coords, metres?: Float64Array): number {
   let lat = coords[0]!;
   let lon = coords[1]!;
   let reference = Infinity;
-  let narrowing = 1;
+  let lonScale = 1;
   let total = 0;
   for (let point = 1, count = coords.length / 2; point < count; point++) {
     const north = coords[point * 2]! - lat;
@@ -50,9 +50,9 @@ export function lengthOf(coords: Coords, metres?: Float64Array): number {
     const drift = lat + north / 2 - reference;
     if (drift > SAME_LATITUDE || drift < -SAME_LATITUDE) {
       reference = lat + north / 2;
-      narrowing = longitudeScaleAt(reference);
+      lonScale = longitudeScaleAt(reference);
     }
-    const east = across * narrowing;
+    const east = across * lonScale;
     total += sqrt(north * north + east * east);
     if (metres) metres[point] = total * METRES_PER_UNIT;
     lat += north;
@@ -75,14 +75,15 @@ export function metresAt(coords: Coords, at: number): number {
   if (point === at) return before;
   return (
     before +
-    (at - point) * metresApart(spotAt(coords, point), spotAt(coords, point + 1))
+    (at - point) *
+      metresApart(coordAt(coords, point), coordAt(coords, point + 1))
   );
 }
 
 /** West, south, east and north, in millionths of a degree. */
-export type Box = [number, number, number, number];
+export type CoordBox = [number, number, number, number];
 
-export function boxOf(coords: Coords): Box {
+export function boxOf(coords: Coords): CoordBox {
   let south = coords[0]!;
   let west = coords[1]!;
   let north = south;
@@ -98,7 +99,7 @@ export function boxOf(coords: Coords): Box {
   return [west, south, east, north];
 }
 
-export function boxAround([lat, lon]: Spot, metres: number): Box {
+export function boxAround([lat, lon]: Coord, metres: number): CoordBox {
   const north = metres / METRES_PER_UNIT;
   const east = north / longitudeScaleAt(lat);
   return [lon - east, lat - north, lon + east, lat + north];
@@ -150,7 +151,7 @@ export function pointAtMetres(metres: Float64Array, target: number): number {
   return next - 1 + (target - before) / (metres[next]! - before);
 }
 
-/** Where each of several runs starts when laid end to end, and their total. */
+/** Where each of several lists starts when joined end to end, and their total. */
 export function startsOf(counts: readonly number[]): number[] {
   let total = 0;
   return [0, ...counts.map((count) => (total += count))];

@@ -2,30 +2,30 @@ import {
   type Coords,
   longitudeScaleAt,
   METRES_PER_UNIT,
-  type Spot,
+  type Coord,
 } from './polyline';
 
-/** A place where a line stops nearing a spot and starts to leave it. */
+/** A point where a line stops nearing a position and starts to leave it. */
 export interface Approach {
   /** The fractional point of the line. */
   readonly at: number;
-  /** Metres from the spot. */
+  /** Metres from the position. */
   readonly offset: number;
 }
 
 /** Every approach within `reach` metres, between two points of a line. */
 export function approaches(
   coords: Coords,
-  [lat, lon]: Spot,
+  [lat, lon]: Coord,
   reach: number,
   first = 0,
   last = coords.length / 2 - 1
 ): Approach[] {
-  const narrowing = longitudeScaleAt(lat);
+  const lonScale = longitudeScaleAt(lat);
   const limit = (reach / METRES_PER_UNIT) ** 2;
   const found: Approach[] = [];
   let y = coords[first * 2]! - lat;
-  let x = (coords[first * 2 + 1]! - lon) * narrowing;
+  let x = (coords[first * 2 + 1]! - lon) * lonScale;
   let nearing = true;
   for (let point = first; point <= last; point++) {
     let share = 0;
@@ -33,7 +33,7 @@ export function approaches(
     let dx = 0;
     if (point < last) {
       dy = coords[point * 2 + 2]! - lat - y;
-      dx = (coords[point * 2 + 3]! - lon) * narrowing - x;
+      dx = (coords[point * 2 + 3]! - lon) * lonScale - x;
       const span = dx * dx + dy * dy;
       if (span < 1e-6) continue;
       share = -(x * dx + y * dy) / span;
@@ -66,7 +66,7 @@ export function follow(
   tolerance: number,
   start = 0
 ): { readonly segment: number; readonly points: number } {
-  const narrowing = longitudeScaleAt(path[0]!);
+  const lonScale = longitudeScaleAt(path[0]!);
   const limit = (tolerance / METRES_PER_UNIT) ** 2;
   const count = path.length / 2;
   let points = 0;
@@ -75,11 +75,11 @@ export function follow(
     const lat = guide[i]!;
     const lon = guide[i + 1]!;
     const dy = guide[i + 2]! - lat;
-    const dx = (guide[i + 3]! - lon) * narrowing;
+    const dx = (guide[i + 3]! - lon) * lonScale;
     const span = dx * dx + dy * dy || 1;
     for (; points < count; points++) {
       const y = path[points * 2]! - lat;
-      const x = (path[points * 2 + 1]! - lon) * narrowing;
+      const x = (path[points * 2 + 1]! - lon) * lonScale;
       let share = (x * dx + y * dy) / span;
       share = share < 0 ? 0 : share > 1 ? 1 : share;
       const north = y - dy * share;

@@ -21,9 +21,9 @@ export function simplify(coords: Coords, tolerance: number): Simplified {
     const first = stack.pop()!;
     const lat = coords[first * 2]!;
     const lon = coords[first * 2 + 1]!;
-    const narrowing = longitudeScaleAt(lat);
+    const lonScale = longitudeScaleAt(lat);
     const dy = coords[last * 2]! - lat;
-    const dx = (coords[last * 2 + 1]! - lon) * narrowing;
+    const dx = (coords[last * 2 + 1]! - lon) * lonScale;
     const length = Math.sqrt(dx * dx + dy * dy);
     const north = length > 0 ? dy / length : 1;
     const east = length > 0 ? dx / length : 0;
@@ -31,7 +31,7 @@ export function simplify(coords: Coords, tolerance: number): Simplified {
     let split = -1;
     for (let i = first * 2 + 2, end = last * 2; i < end; i += 2) {
       const y = coords[i]! - lat;
-      const x = (coords[i + 1]! - lon) * narrowing;
+      const x = (coords[i + 1]! - lon) * lonScale;
       const along = x * east + y * north;
       const across = x * north - y * east;
       let squared = across * across;

@@ -2,7 +2,7 @@ import { addTo } from '../../common/collections';
 import type { Pacer } from '../../common/pacer';
 import {
   type Coords,
-  lastSpot,
+  lastCoord,
   metresApart,
   reversed,
 } from '../geometry/polyline';
@@ -16,11 +16,11 @@ const SAME_LINE = 40;
 /** A chain that covers a hop is as long as it, give or take this share. */
 const LENGTH_MARGIN = 0.01;
 /**
- * These bound the search where a feed heaps its stations on one spot. Past
+ * These bound the search where a feed has many stations at one position. Past
  * them a covered hop is drawn too, which only costs the map a line.
  */
-const MOST_EXITS = 32;
-const MOST_PLACES = 256;
+const MAX_EXITS = 32;
+const MAX_STATIONS = 256;
 
 /** A drawn hop as it leaves a station. */
 interface Exit {
@@ -40,15 +40,18 @@ const isExact = (hop: StoredHop): boolean =>
 function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
   const length = lengthOfHop(hop);
   const margin = SAME_LINE * 2 + length * LENGTH_MARGIN;
-  const goal = lastSpot(hop.coords);
+  const goal = lastCoord(hop.coords);
   const seen = new Set([hop.from]);
-  const pending = [{ place: hop.from, segment: 0, metres: 0 }];
+  const pending = [{ station: hop.from, segment: 0, metres: 0 }];
   for (let at = pending.pop(); at; at = pending.pop()) {
-    if (seen.size > MOST_PLACES) break;
-    for (const exit of exits.get(at.place) ?? []) {
+    if (seen.size > MAX_STATIONS) break;
+    for (const exit of exits.get(at.station) ?? []) {
       if (seen.has(exit.to) || (isExact(hop) && !exit.isExact)) continue;
       const metres = at.metres + exit.metres;
-      if (metres + metresApart(lastSpot(exit.coords), goal) > length + margin) {
+      if (
+        metres + metresApart(lastCoord(exit.coords), goal) >
+        length + margin
+      ) {
         continue;
       }
       const along = follow(exit.coords, hop.coords, SAME_LINE, at.segment);
@@ -58,7 +61,7 @@ function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
         continue;
       }
       seen.add(exit.to);
-      pending.push({ place: exit.to, segment: along.segment, metres });
+      pending.push({ station: exit.to, segment: along.segment, metres });
     }
   }
   return false;
@@ -83,7 +86,7 @@ export async function drawnHops(
       to: TrackStation,
       coords: Coords
     ): void => {
-      if (exits.get(from)?.length === MOST_EXITS) return;
+      if (exits.get(from)?.length === MAX_EXITS) return;
       addTo(exits, from, {
         to,
         coords,

@@ -1,40 +1,41 @@
-import type { Coords, Spot } from '../geometry/polyline';
+import type { Coords, Coord } from '../geometry/polyline';
 
-/** Where a leg's track came from, the most trusted first. */
+/** Where a path came from, the most trusted first. */
 export const OWN_SHAPE = 0;
 export const OTHER_SHAPE = 1;
 export const RAIL_LINES = 2;
 export const STRAIGHT = 3;
 
-/** The track from one call to the next. Itineraries share legs by identity. */
+/** The track from one call to the next. Patterns share paths by identity. */
 export interface HopPath {
-  readonly origin: number;
+  /** `OWN_SHAPE`, `OTHER_SHAPE`, `RAIL_LINES` or `STRAIGHT`. */
+  readonly sourceRank: number;
   /** Two points or more, in the order they are travelled. */
   readonly coords: Coords;
-  /** Its shape is detailed elsewhere, but leaps from one stop to the next. */
-  readonly isLeap?: boolean;
+  /** Its shape is detailed elsewhere, but has hardly a point between these stops. */
+  readonly isGap?: boolean;
 }
 
-/** A station. Places are numbered by position, not by the feed's order. */
+/** Stations are numbered by position, not by the feed's order. */
 export interface TrackStation {
   readonly id: number;
-  readonly spot: Spot;
+  readonly coord: Coord;
 }
 
-/** An itinerary whose track is being laid. */
+/** A sequence of stations whose track is being built. */
 export interface TrackPattern {
-  readonly places: readonly TrackStation[];
-  /** From each place to the next; undefined until some track is found. */
-  readonly legs: (HopPath | undefined)[];
+  readonly stations: readonly TrackStation[];
+  /** From each station to the next; undefined until some track is found. */
+  readonly paths: (HopPath | undefined)[];
 }
 
-const MAX_PLACES = 2 ** 24;
+const MAX_STATIONS = 2 ** 24;
 
-/** Names an ordered pair of places. */
+/** Names an ordered pair of stations. */
 export const pairKey = (from: TrackStation, to: TrackStation): number =>
-  from.id * MAX_PLACES + to.id;
+  from.id * MAX_STATIONS + to.id;
 
-/** The longest believable path between stations, where the path is a guess. */
+/** The longest plausible path between stations, where the path is a guess. */
 export const longestPath = (straight: number): number =>
   Math.max(2 * straight, straight + 5000);
 

@@ -1,16 +1,16 @@
 import { remember } from '../../common/collections';
 import { joinArrays } from '../../common/typed-arrays';
 import {
-  type Box,
+  type CoordBox,
   boxOf,
   compareLists,
   type Coords,
-  lastSpot,
+  lastCoord,
   lengthOf,
   measure,
   metresApart,
   reversed,
-  spotAt,
+  coordAt,
   startsOf,
 } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
@@ -25,35 +25,35 @@ import {
 } from './hop-path';
 
 const TOLERANCE = 4;
-/** A leg that stays this near a stored hop is that hop. */
+/** A path that stays this near a stored hop is that hop. */
 const SAME_HOP = 5.5;
-/** A leg is compared with no more lines than this; past them it is stored again. */
-const MOST_COMPARED = 64;
+/** A path is compared with no more lines than this; past them it is stored again. */
+const MAX_COMPARED = 64;
 
 export interface StoredHop extends Simplified {
   readonly index: number;
-  /** It runs from the place with the lower id. */
+  /** It runs from the station with the lower id. */
   readonly from: TrackStation;
   readonly to: TrackStation;
   /** An index into `HOP_SOURCES`. */
   readonly source: number;
   readonly metres: Float64Array;
-  readonly box: Box;
-  /** The lines it stands for, as most come again point for point. */
+  readonly box: CoordBox;
+  /** The lines that matched it, as most come again point for point. */
   readonly originals: Coords[];
 }
 
-const sourceOf = ({ origin }: HopPath): number =>
+const sourceOf = ({ sourceRank }: HopPath): number =>
   HOP_SOURCES.indexOf(
-    origin <= OTHER_SHAPE
+    sourceRank <= OTHER_SHAPE
       ? 'shape'
-      : origin === RAIL_LINES
+      : sourceRank === RAIL_LINES
         ? 'routed'
         : 'approximate'
   );
 
 /** Whether the line is this hop. If so, the hop remembers it. */
-function absorbs(coords: Coords, hop: StoredHop): boolean {
+function matchHop(coords: Coords, hop: StoredHop): boolean {
   if (hop.originals.some((line) => compareLists(line, coords) === 0)) {
     return true;
   }
@@ -61,15 +61,15 @@ function absorbs(coords: Coords, hop: StoredHop): boolean {
   if (
     // A stub at a station is too short to compare, but its heading matters.
     hop.metres[hop.metres.length - 1]! < SAME_HOP ||
-    metresApart(spotAt(coords, 0), spotAt(stored, 0)) > SAME_HOP ||
-    metresApart(lastSpot(coords), lastSpot(stored)) > SAME_HOP
+    metresApart(coordAt(coords, 0), coordAt(stored, 0)) > SAME_HOP ||
+    metresApart(lastCoord(coords), lastCoord(stored)) > SAME_HOP
   ) {
     return false;
   }
   const same =
     follow(coords, stored, SAME_HOP).points * 2 === coords.length &&
     follow(stored, coords, SAME_HOP).points * 2 === stored.length;
-  if (same && hop.originals.length < MOST_COMPARED) hop.originals.push(coords);
+  if (same && hop.originals.length < MAX_COMPARED) hop.originals.push(coords);
   return same;
 }
 
@@ -79,15 +79,15 @@ export class HopStore {
   private readonly pairs = new Map<number, StoredHop[]>();
   private readonly known = new Map<HopPath, { key: number; ref: HopRef }>();
 
-  add(from: TrackStation, to: TrackStation, leg: HopPath): HopRef {
+  add(from: TrackStation, to: TrackStation, path: HopPath): HopRef {
     const key = pairKey(from, to);
-    const known = this.known.get(leg);
+    const known = this.known.get(path);
     if (known?.key === key) return known.ref;
     const ref =
       from.id > to.id
-        ? this.intern(to, from, reversed(leg.coords), sourceOf(leg)) + 1
-        : this.intern(from, to, leg.coords, sourceOf(leg));
-    this.known.set(leg, { key, ref });
+        ? this.findOrAdd(to, from, reversed(path.coords), sourceOf(path)) + 1
+        : this.findOrAdd(from, to, path.coords, sourceOf(path));
+    this.known.set(path, { key, ref });
     return ref;
   }
 
@@ -127,7 +127,7 @@ export class HopStore {
     };
   }
 
-  private intern(
+  private findOrAdd(
     from: TrackStation,
     to: TrackStation,
     line: Coords,
@@ -135,8 +135,8 @@ export class HopStore {
   ): HopRef {
     const variants = remember(this.pairs, pairKey(from, to), () => []);
     const same = variants
-      .slice(-MOST_COMPARED)
-      .find((hop) => hop.source === source && absorbs(line, hop));
+      .slice(-MAX_COMPARED)
+      .find((hop) => hop.source === source && matchHop(line, hop));
     if (same) return same.index * 2;
     const simplified = simplify(line, TOLERANCE);
     // A tiny loop would be left without a length or a heading.

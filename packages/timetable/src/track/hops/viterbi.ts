@@ -6,7 +6,7 @@ export interface HopCosts {
   readonly costs: ArrayLike<number>;
 }
 
-export interface Chain {
+interface ViterbiResult {
   readonly cost: number;
   /** Per hop: the index of the chosen cost, or -1 if the hop is left out. */
   readonly choices: readonly number[];
@@ -16,7 +16,10 @@ export interface Chain {
  * Picks one option at each stop so that the hops cost least in all (Viterbi).
  * A hop may be left out for `skipCost`, which frees the stop after it.
  */
-export function viterbi(hops: readonly HopCosts[], skipCost: number): Chain {
+export function viterbi(
+  hops: readonly HopCosts[],
+  skipCost: number
+): ViterbiResult {
   const sources: number[] = [];
   const starts: number[] = [];
   const cheapest: number[] = [];

@@ -1,12 +1,12 @@
 import type { Coords } from '../geometry/polyline';
 import { MICRODEGREES } from '../track';
 
-const refuse = (cause: string): never => {
+const fail = (cause: string): never => {
   throw new Error(`The rail file is not line GeoJSON: ${cause}.`);
 };
 
 const listOf = (value: unknown, name: string): readonly unknown[] =>
-  Array.isArray(value) ? value : refuse(`"${name}" is not a list`);
+  Array.isArray(value) ? value : fail(`"${name}" is not a list`);
 
 const isDegrees = (value: unknown, limit: number): value is number =>
   typeof value === 'number' && Math.abs(value) <= limit;
@@ -19,7 +19,7 @@ function coordsOf(line: unknown): Coords {
     const lon = position[0];
     const lat = position[1];
     if (!isDegrees(lon, 180) || !isDegrees(lat, 90)) {
-      return refuse('a position is not a longitude and latitude in degrees');
+      return fail('a position is not a longitude and latitude in degrees');
     }
     coords[i * 2] = Math.round(lat * MICRODEGREES);
     coords[i * 2 + 1] = Math.round(lon * MICRODEGREES);
@@ -63,9 +63,9 @@ export function linesOf(geojson: unknown): Coords[] {
         others++;
         break;
       default:
-        refuse('an object has no GeoJSON type');
+        fail('an object has no GeoJSON type');
     }
   }
-  if (lines.length === 0 && others > 0) refuse('it has no LineString');
+  if (lines.length === 0 && others > 0) fail('it has no LineString');
   return lines.filter((line) => line.length >= 4);
 }

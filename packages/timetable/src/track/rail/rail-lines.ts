@@ -24,24 +24,27 @@ export function packLines(
   lines: readonly Coords[],
   tolerance = TOLERANCE
 ): Uint8Array {
-  const mesh = new RailGraphBuilder(lines);
+  const builder = new RailGraphBuilder(lines);
   const nodes = new Map<number, number>();
   const nodeCoords: number[] = [];
   const links: number[][] = [];
   const edgeNodes: number[] = [];
-  const edges = mesh.chains().map((chain) => {
+  const edges = builder.chains().map((chain) => {
     for (const vertex of [chain[0]!, chain[chain.length - 1]!]) {
       if (!nodes.has(vertex)) {
         nodes.set(vertex, links.push([]) - 1);
-        nodeCoords.push(mesh.coords[vertex * 2]!, mesh.coords[vertex * 2 + 1]!);
+        nodeCoords.push(
+          builder.coords[vertex * 2]!,
+          builder.coords[vertex * 2 + 1]!
+        );
       }
       const node = nodes.get(vertex)!;
       links[node]!.push(edgeNodes.push(node) - 1);
     }
     const coords = new Int32Array(chain.length * 2);
     for (let i = 0; i < chain.length; i++) {
-      coords[i * 2] = mesh.coords[chain[i]! * 2]!;
-      coords[i * 2 + 1] = mesh.coords[chain[i]! * 2 + 1]!;
+      coords[i * 2] = builder.coords[chain[i]! * 2]!;
+      coords[i * 2 + 1] = builder.coords[chain[i]! * 2 + 1]!;
     }
     return simplify(coords, tolerance).coords;
   });

@@ -26,38 +26,35 @@ import { type RailPath, RailSearch, type StopOnEdge } from './rail-search';
 
 /** A stop this near fits a rail line. */
 const REACH = 3000;
-/** How many of a station's berths are weighed against each other. */
-const LIKELY_BERTHS = 4;
-/** A berth is likely within twice the nearest one's offset and this much. */
+/** How many of a station's candidate points on the lines are compared. */
+const LIKELY_CANDIDATES = 4;
+/** A candidate is likely within twice the nearest one's offset and this much. */
 const LIKELY_MARGIN = 1000;
 /** Changing lines at a station, where no path joins them, weighs this much. */
 const CHANGE_COST = 10_000;
 
-/** The ways to make one hop, from each likely berth to each. */
-interface Crossing extends HopCosts {
+/** The ways to make one hop, from each likely candidate to each. */
+interface HopOptions extends HopCosts {
   readonly paths: readonly (RailPath | undefined)[];
   /** The paths run from the hop's end to its start. */
   readonly backwards: boolean;
-  /** The cheapest path of all, which may use a berth that is not likely. */
+  /** The cheapest path of all, which may use a candidate that is not likely. */
   readonly best: RailPath | undefined;
-  readonly legs: Map<RailPath, HopPath>;
+  readonly traced: Map<RailPath, HopPath>;
 }
 
-const NO_CROSSING: HopCosts = { rows: 0, columns: 0, costs: [] };
+const NO_OPTIONS: HopCosts = { rows: 0, columns: 0, costs: [] };
 
-const cheapest = (paths: Crossing['paths']): RailPath | undefined =>
+const cheapest = (paths: HopOptions['paths']): RailPath | undefined =>
   paths.reduce((a, b) => (b && (!a || b.cost < a.cost) ? b : a), undefined);
 
-/** Lays hops over one region's rail lines. */
+/** Routes hops over one region's rail lines. */
 export class RailRouter {
   private readonly graph: RailGraph;
   private readonly index: Flatbush | undefined;
   private readonly search: RailSearch;
-  private readonly stopsOnEdges = new Map<
-    TrackStation,
-    readonly StopOnEdge[]
-  >();
-  private readonly crossings = new Map<number, Crossing>();
+  private readonly candidates = new Map<TrackStation, readonly StopOnEdge[]>();
+  private readonly optionsByPair = new Map<number, HopOptions>();
 
   constructor(
     bytes: Uint8Array,
@@ -74,60 +71,60 @@ export class RailRouter {
   }
 
   /**
-   * Fills the course's missing legs. Their berths are chosen together, so that
+   * Fills the pattern's missing paths. Their candidates are chosen together, so that
    * a train leaves a station from where it arrived, without a side trip.
    */
-  async route({ places, legs }: TrackPattern, pacer: Pacer): Promise<void> {
+  async route({ stations, paths }: TrackPattern, pacer: Pacer): Promise<void> {
     const hops: number[] = [];
     const steps: HopCosts[] = [];
-    for (let hop = 0; hop < legs.length; hop++) {
-      const from = places[hop]!;
-      const to = places[hop + 1]!;
+    for (let hop = 0; hop < paths.length; hop++) {
+      const from = stations[hop]!;
+      const to = stations[hop + 1]!;
       if (from === to) continue;
-      let step = legs[hop]
-        ? NO_CROSSING
-        : this.crossings.get(pairKey(from, to));
+      let step = paths[hop]
+        ? NO_OPTIONS
+        : this.optionsByPair.get(pairKey(from, to));
       if (!step) {
         if (pacer.isDue()) await pacer.rest();
-        step = this.cross(from, to);
+        step = this.findOptions(from, to);
       }
       hops.push(hop);
       steps.push(step);
     }
     const { choices } = viterbi(steps, CHANGE_COST);
     for (let i = 0; i < steps.length; i++) {
-      if (steps[i] === NO_CROSSING) continue;
-      const crossing = steps[i] as Crossing;
-      const path = crossing.paths[choices[i]!] ?? crossing.best;
+      if (steps[i] === NO_OPTIONS) continue;
+      const options = steps[i] as HopOptions;
+      const path = options.paths[choices[i]!] ?? options.best;
       if (path) {
-        legs[hops[i]!] = crossing.legs.get(path) ?? this.legOf(crossing, path);
+        paths[hops[i]!] = options.traced.get(path) ?? this.trace(options, path);
       }
     }
   }
 
-  private legOf({ backwards, legs }: Crossing, path: RailPath): HopPath {
+  private trace({ backwards, traced }: HopOptions, path: RailPath): HopPath {
     const coords = withoutKinks(this.search.trace(path));
-    const leg = {
-      origin: RAIL_LINES,
+    const hopPath = {
+      sourceRank: RAIL_LINES,
       coords: backwards ? reversed(coords) : coords,
     };
-    legs.set(path, leg);
-    return leg;
+    traced.set(path, hopPath);
+    return hopPath;
   }
 
   /** Searches a pair of stations once, for both directions. */
-  private cross(from: TrackStation, to: TrackStation): Crossing {
+  private findOptions(from: TrackStation, to: TrackStation): HopOptions {
     const [a, b] = from.id < to.id ? [from, to] : [to, from];
-    const straight = metresApart(a.spot, b.spot);
+    const straight = metresApart(a.coord, b.coord);
     const longest = longestPath(straight);
     const find = (
       starts: readonly StopOnEdge[],
       ends: readonly StopOnEdge[]
-    ): Crossing['paths'] =>
+    ): HopOptions['paths'] =>
       ends.length === 0
         ? []
         : this.search
-            .find(starts, ends, b.spot, longest)
+            .find(starts, ends, b.coord, longest)
             .map((path) =>
               path &&
               path.metres <= longest &&
@@ -135,23 +132,25 @@ export class RailRouter {
                 ? path
                 : undefined
             );
-    const starts = this.likelyBerths(a);
-    const ends = this.likelyBerths(b);
+    const starts = this.likelyCandidates(a);
+    const ends = this.likelyCandidates(b);
     const table = starts.map((start) => find([start], ends));
     const best =
       cheapest(table.flat()) ??
       cheapest(
-        this.berthsOf(a).flatMap((start) => find([start], this.berthsOf(b)))
+        this.candidatesOf(a).flatMap((start) =>
+          find([start], this.candidatesOf(b))
+        )
       );
-    const store = (backwards: boolean, paths: Crossing['paths']): void => {
-      this.crossings.set(backwards ? pairKey(b, a) : pairKey(a, b), {
+    const store = (backwards: boolean, paths: HopOptions['paths']): void => {
+      this.optionsByPair.set(backwards ? pairKey(b, a) : pairKey(a, b), {
         rows: (backwards ? ends : starts).length,
         columns: (backwards ? starts : ends).length,
         costs: paths.map((path) => (path ? path.cost - best!.cost : Infinity)),
         paths,
         backwards,
         best,
-        legs: new Map(),
+        traced: new Map(),
       });
     };
     store(false, table.flat());
@@ -159,43 +158,42 @@ export class RailRouter {
       true,
       ends.flatMap((_, column) => table.map((row) => row[column]))
     );
-    return this.crossings.get(pairKey(from, to))!;
+    return this.optionsByPair.get(pairKey(from, to))!;
   }
 
-  private likelyBerths(place: TrackStation): readonly StopOnEdge[] {
-    const stopsOnEdges = this.berthsOf(place);
-    return stopsOnEdges
-      .slice(0, LIKELY_BERTHS)
+  private likelyCandidates(station: TrackStation): readonly StopOnEdge[] {
+    const candidates = this.candidatesOf(station);
+    return candidates
+      .slice(0, LIKELY_CANDIDATES)
       .filter(
-        ({ offset }) => offset <= 2 * stopsOnEdges[0]!.offset + LIKELY_MARGIN
+        ({ offset }) => offset <= 2 * candidates[0]!.offset + LIKELY_MARGIN
       );
   }
 
   /** Where each line within reach comes nearest, the nearest first. */
-  private berthsOf(place: TrackStation): readonly StopOnEdge[] {
-    return remember(this.stopsOnEdges, place, () => {
+  private candidatesOf(station: TrackStation): readonly StopOnEdge[] {
+    return remember(this.candidates, station, () => {
       const { graph, reach } = this;
-      const edges = this.index?.search(...boxAround(place.spot, reach)) ?? [];
-      const stopsOnEdges: StopOnEdge[] = [];
-      const nodeVotes = new Map<number, number>();
+      const edges =
+        this.index?.search(...boxAround(station.coord, reach)) ?? [];
+      const candidates: StopOnEdge[] = [];
+      const nodeHits = new Map<number, number>();
       for (const edge of edges) {
         const coords = edgeCoords(graph, edge);
         const last = coords.length / 2 - 1;
-        for (const { at, offset } of approaches(coords, place.spot, reach)) {
+        for (const { at, offset } of approaches(coords, station.coord, reach)) {
           if (at === 0 || at === last) {
             // A junction counts only if none of its lines leads nearer.
             const node = graph.edgeNodes[edge * 2 + (at === 0 ? 0 : 1)]!;
-            const votes = (nodeVotes.get(node) ?? 0) + 1;
-            nodeVotes.set(node, votes);
+            const hits = (nodeHits.get(node) ?? 0) + 1;
+            nodeHits.set(node, hits);
             const degree = graph.nodeLinks[node + 1]! - graph.nodeLinks[node]!;
-            if (votes < degree) continue;
+            if (hits < degree) continue;
           }
-          stopsOnEdges.push({ edge, at, offset, metres: metresAt(coords, at) });
+          candidates.push({ edge, at, offset, metres: metresAt(coords, at) });
         }
       }
-      return stopsOnEdges.sort(
-        (x, y) => x.offset - y.offset || x.edge - y.edge
-      );
+      return candidates.sort((x, y) => x.offset - y.offset || x.edge - y.edge);
     });
   }
 }

@@ -7,13 +7,13 @@ import {
   longitudeScaleAt,
   METRES_PER_UNIT,
   reversed,
-  type Spot,
+  type Coord,
 } from '../geometry/polyline';
 import { OFFSET_WEIGHT } from '../hops/hop-path';
 import type { StopOnShape } from '../shapes/feed-shape';
 import { edgeCoords, type RailGraph } from './rail-format';
 
-/** A place on an edge at which a train could call at a station. */
+/** A point on an edge at which a train could call at a station. */
 export interface StopOnEdge extends StopOnShape {
   readonly edge: number;
 }
@@ -22,7 +22,7 @@ export interface RailPath {
   readonly start: StopOnEdge;
   readonly end: StopOnEdge;
   readonly metres: number;
-  /** The metres, and the weighted offsets of both berths. */
+  /** The metres, and the weighted offsets of both ends. */
   readonly cost: number;
   /** The links travelled, the first and last in part; none within one edge. */
   readonly links: readonly number[];
@@ -53,21 +53,21 @@ export class RailSearch {
   find(
     starts: readonly StopOnEdge[],
     ends: readonly StopOnEdge[],
-    goal: Spot,
+    goal: Coord,
     longest: number
   ): (RailPath | undefined)[] {
     const { costs, arrivals, visits, goals, queue } = this;
     const { edgeNodes, edgeMetres, nodeCoords, nodeLinks, links } = this.graph;
     const visit = ++this.visit;
     const [lat, lon] = goal;
-    const narrowing = longitudeScaleAt(lat);
+    const lonScale = longitudeScaleAt(lat);
     const reach = (node: number, cost: number, arrival: number): void => {
       if (visits[node] === visit && costs[node]! <= cost) return;
       visits[node] = visit;
       costs[node] = cost;
       arrivals[node] = arrival;
       const y = nodeCoords[node * 2]! - lat;
-      const x = (nodeCoords[node * 2 + 1]! - lon) * narrowing;
+      const x = (nodeCoords[node * 2 + 1]! - lon) * lonScale;
       queue.push(node, cost + Math.sqrt(x * x + y * y) * METRES_PER_UNIT);
     };
 
@@ -118,7 +118,7 @@ export class RailSearch {
     );
   }
 
-  /** Metres from a berth to its edge's start (side 0) or end (side 1). */
+  /** Metres from a stop to its edge's start (side 0) or end (side 1). */
   private toSide({ edge, metres }: StopOnEdge, side: number): number {
     return side ? Math.max(0, this.graph.edgeMetres[edge]! - metres) : metres;
   }

@@ -1,6 +1,6 @@
 import { remember } from '../../common/collections';
 import {
-  type Box,
+  type CoordBox,
   boxAround,
   boxOf,
   compareLists,
@@ -16,47 +16,47 @@ import { type HopPath, OWN_SHAPE, type TrackStation } from '../hops/hop-path';
 const REACH = 2000;
 /** Segments under one bounding box. */
 const BLOCK = 64;
-/** Bounds the work on a shape that scribbles around a station. */
+/** Bounds the work on a shape that passes a station very often. */
 const MAX_PASSES = 32;
 
-/** A leg leaps if its segments are this many times the shape's usual length. */
-const LEAP = 20;
+/** A path is a gap if its segments are this many times the shape's usual length. */
+const GAP_RATIO = 20;
 
-/** A place on a shape at which a train could call at a station. */
+/** A point on a shape at which a train could call at a station. */
 export interface StopOnShape extends Approach {
   readonly metres: number;
 }
 
-const overlaps = (a: Box, b: Box): boolean =>
+const overlaps = (a: CoordBox, b: CoordBox): boolean =>
   a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 
-export const reachOf = (place: TrackStation): Box =>
-  boxAround(place.spot, REACH);
+export const searchBoxOf = (station: TrackStation): CoordBox =>
+  boxAround(station.coord, REACH);
 
-/** Most shapes repeat the stretches of others, which then become one leg. */
+/** Most shapes repeat the stretches of others, which then become one path. */
 export class HopPathPool {
   private readonly byEnds = new Map<number, HopPath[]>();
 
-  share(coords: Coords, isLeap: boolean): HopPath {
+  share(coords: Coords, isGap: boolean): HopPath {
     const key = (coords[0]! + 31 * coords[coords.length - 1]!) & 0x3fffffff;
     const alike = remember(this.byEnds, key, () => []);
-    let leg = alike.find(
+    let path = alike.find(
       (other) =>
-        other.isLeap === isLeap && compareLists(other.coords, coords) === 0
+        other.isGap === isGap && compareLists(other.coords, coords) === 0
     );
-    if (!leg) alike.push((leg = { origin: OWN_SHAPE, coords, isLeap }));
-    return leg;
+    if (!path) alike.push((path = { sourceRank: OWN_SHAPE, coords, isGap }));
+    return path;
   }
 }
 
 /** A feed's shape, measured and indexed. */
 export class FeedShape {
-  private readonly blocks: Box[] = [];
+  private readonly blocks: CoordBox[] = [];
   /** To the start of each block, and last to the shape's end. */
   private readonly metres = [0];
-  private readonly box: Box;
+  private readonly box: CoordBox;
   private readonly passes = new Map<TrackStation, readonly StopOnShape[]>();
-  private readonly legs = new Map<StopOnShape, Map<StopOnShape, HopPath>>();
+  private readonly paths = new Map<StopOnShape, Map<StopOnShape, HopPath>>();
 
   constructor(
     readonly coords: Coords,
@@ -75,21 +75,21 @@ export class FeedShape {
 
   /** In the shape's order. `around` saves work when asking many shapes. */
   passesOf(
-    place: TrackStation,
-    around = reachOf(place)
+    station: TrackStation,
+    around = searchBoxOf(station)
   ): readonly StopOnShape[] {
     if (!overlaps(this.box, around)) return [];
-    return remember(this.passes, place, () => this.find(place, around));
+    return remember(this.passes, station, () => this.find(station, around));
   }
 
-  legBetween(from: StopOnShape, to: StopOnShape): HopPath {
-    const legs = remember(this.legs, from, () => new Map());
-    return remember(legs, to, () => {
+  pathBetween(from: StopOnShape, to: StopOnShape): HopPath {
+    const paths = remember(this.paths, from, () => new Map());
+    return remember(paths, to, () => {
       const usual =
         this.metres[this.blocks.length]! / (this.coords.length / 2 - 1);
       const own = (to.metres - from.metres) / (to.at - from.at);
       const coords = cut(this.coords, from.at, to.at);
-      return this.pool.share(coords, own > usual * LEAP);
+      return this.pool.share(coords, own > usual * GAP_RATIO);
     });
   }
 
@@ -99,7 +99,7 @@ export class FeedShape {
     return this.metres[block]! + metresAt(rest, at - block * BLOCK);
   }
 
-  private find(place: TrackStation, around: Box): StopOnShape[] {
+  private find(station: TrackStation, around: CoordBox): StopOnShape[] {
     const { blocks, coords } = this;
     const found: StopOnShape[] = [];
     for (let block = 0; block < blocks.length; block++) {
@@ -107,7 +107,13 @@ export class FeedShape {
       const first = block * BLOCK;
       while (blocks[block + 1] && overlaps(blocks[block + 1]!, around)) block++;
       const last = Math.min((block + 1) * BLOCK, coords.length / 2 - 1);
-      for (const near of approaches(coords, place.spot, REACH, first, last)) {
+      for (const near of approaches(
+        coords,
+        station.coord,
+        REACH,
+        first,
+        last
+      )) {
         const { at, offset } = near;
         found.push({ at, offset, metres: this.metresAt(at) });
       }

@@ -9,7 +9,7 @@ const SKIP_COST = 1e6;
 /** A shape is taken as drawn backwards only if it clearly fits better so. */
 const BACKWARDS_COST = 200;
 
-/** The publisher's word counts for more than a guess: wyes and loops stay. */
+/** A trip's own shape may be longer than a guessed path: wyes and loops stay. */
 const longestOwnPath = (straight: number): number =>
   Math.max(4 * straight, straight + 50_000);
 
@@ -28,7 +28,7 @@ function hopCosts(
       if (metres >= shortest && metres <= longest) {
         costs.push(start.offset + end.offset + metres * LENGTH_WEIGHT);
       } else {
-        // Two calls at one spot keep the train's place on the shape.
+        // Two calls at one station keep the train's position on the shape.
         costs.push(metres === 0 && straight < 1 ? SKIP_COST / 2 : Infinity);
       }
     }
@@ -36,14 +36,14 @@ function hopCosts(
   return { rows: from.length, columns: to.length, costs };
 }
 
-/** Lays the hops that fit the trip's own shape, all of its stops together. */
+/** Cuts paths from the trip's own shape, fitting all of its stops together. */
 export function fitShape(
-  { places, legs }: TrackPattern,
+  { stations, paths }: TrackPattern,
   shape: FeedShape
 ): void {
-  const passes = places.map((place) => shape.passesOf(place));
-  const straights = legs.map((_, hop) =>
-    metresApart(places[hop]!.spot, places[hop + 1]!.spot)
+  const passes = stations.map((station) => shape.passesOf(station));
+  const straights = paths.map((_, hop) =>
+    metresApart(stations[hop]!.coord, stations[hop + 1]!.coord)
   );
   const fit = (direction: number): ReturnType<typeof viterbi> =>
     viterbi(
@@ -61,6 +61,6 @@ export function fitShape(
     const ends = passes[hop + 1]!;
     const start = passes[hop]![Math.floor(choice / ends.length)]!;
     const end = ends[choice % ends.length]!;
-    if (start.metres !== end.metres) legs[hop] = shape.legBetween(start, end);
+    if (start.metres !== end.metres) paths[hop] = shape.pathBetween(start, end);
   });
 }

@@ -2,11 +2,11 @@ import { remember } from '../../common/collections';
 import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coords,
-  lastSpot,
+  lastCoord,
   lengthOf,
   metresApart,
   reversed,
-  spotAt,
+  coordAt,
 } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
 import {
@@ -19,9 +19,9 @@ import {
   type TrackPattern,
   type TrackStation,
 } from '../hops/hop-path';
-import { type FeedShape, reachOf, type StopOnShape } from './feed-shape';
+import { type FeedShape, searchBoxOf, type StopOnShape } from './feed-shape';
 
-/** A path changes shapes only at a place that both pass this near. */
+/** A path changes shapes only at a point that both pass this near. */
 const JUNCTION_REACH = 250;
 /** The metres of track that one more piece weighs. */
 const PIECE_COST = 2000;
@@ -56,7 +56,7 @@ function splice(before: Coords, after: Coords): Coords {
 /** Finds track in the feed's shapes for hops that their own shape lacks. */
 export class OtherShapes {
   private readonly fitted = new Map<number, Set<HopPath>>();
-  private readonly lent = new Map<number, HopPath | null>();
+  private readonly byPair = new Map<number, HopPath | null>();
   private readonly passing = new Map<
     TrackStation,
     Map<FeedShape, readonly StopOnShape[]>
@@ -65,67 +65,69 @@ export class OtherShapes {
 
   constructor(
     private readonly shapes: readonly FeedShape[],
-    places: readonly TrackStation[]
+    stations: readonly TrackStation[]
   ) {
     const ends = new Map<string, TrackStation>();
     for (const { coords } of shapes) {
-      for (const spot of [spotAt(coords, 0), lastSpot(coords)]) {
-        ends.set(spot.join(), { id: -1, spot });
+      for (const coord of [coordAt(coords, 0), lastCoord(coords)]) {
+        ends.set(coord.join(), { id: -1, coord });
       }
     }
-    const stations = new Map<string, TrackStation>();
-    for (const place of places) {
-      const square = place.spot.map((part) => Math.floor(part / SAME_JUNCTION));
-      remember(stations, square.join(), () => place);
+    const bySquare = new Map<string, TrackStation>();
+    for (const station of stations) {
+      const square = station.coord.map((part) =>
+        Math.floor(part / SAME_JUNCTION)
+      );
+      remember(bySquare, square.join(), () => station);
     }
-    this.junctions = [...stations.values(), ...ends.values()];
+    this.junctions = [...bySquare.values(), ...ends.values()];
   }
 
-  /** Notes the legs that a course took from its own shape. */
-  learn({ places, legs }: TrackPattern): void {
-    legs.forEach((leg, hop) => {
-      if (!leg) return;
-      const key = pairKey(places[hop]!, places[hop + 1]!);
-      remember(this.fitted, key, () => new Set()).add(leg);
+  /** Notes the paths that a pattern took from its own shape. */
+  addFitted({ stations, paths }: TrackPattern): void {
+    paths.forEach((path, hop) => {
+      if (!path) return;
+      const key = pairKey(stations[hop]!, stations[hop + 1]!);
+      remember(this.fitted, key, () => new Set()).add(path);
     });
   }
 
-  lend(from: TrackStation, to: TrackStation): HopPath | undefined {
-    const leg = remember(this.lent, pairKey(from, to), () => {
+  pathBetween(from: TrackStation, to: TrackStation): HopPath | undefined {
+    const path = remember(this.byPair, pairKey(from, to), () => {
       const same = this.sameHop(from, to);
       if (same) return same;
       const coords = this.search(from, to);
-      return coords ? { origin: OTHER_SHAPE, coords } : null;
+      return coords ? { sourceRank: OTHER_SHAPE, coords } : null;
     });
-    return leg ?? undefined;
+    return path ?? undefined;
   }
 
   /** The shortest track that another trip takes between the same stations. */
   private sameHop(from: TrackStation, to: TrackStation): HopPath | undefined {
     const there = [...(this.fitted.get(pairKey(from, to)) ?? [])];
     const back = [...(this.fitted.get(pairKey(to, from)) ?? [])];
-    const legs = [...there, ...back];
-    const allLeap = legs.every((leg) => leg.isLeap);
-    const lengths = legs.map(({ coords, isLeap }) =>
-      isLeap && !allLeap ? Infinity : lengthOf(coords)
+    const paths = [...there, ...back];
+    const allGaps = paths.every((path) => path.isGap);
+    const lengths = paths.map(({ coords, isGap }) =>
+      isGap && !allGaps ? Infinity : lengthOf(coords)
     );
     const best = lengths.indexOf(Math.min(...lengths));
     if (best < 0) return undefined;
-    const { coords } = legs[best]!;
+    const { coords } = paths[best]!;
     return {
-      origin: OTHER_SHAPE,
+      sourceRank: OTHER_SHAPE,
       coords: best < there.length ? coords : reversed(coords),
-      isLeap: allLeap,
+      isGap: allGaps,
     };
   }
 
   private search(from: TrackStation, to: TrackStation): Coords | undefined {
     if (this.passes(from).size === 0 || this.passes(to).size === 0) return;
-    const straight = metresApart(from.spot, to.spot);
-    const believable = (pieces: readonly Piece[]): Coords | undefined => {
+    const straight = metresApart(from.coord, to.coord);
+    const plausible = (pieces: readonly Piece[]): Coords | undefined => {
       if (pieces.length === 0) return undefined;
       const coords = pieces
-        .map(({ shape, start, end }) => shape.legBetween(start, end).coords)
+        .map(({ shape, start, end }) => shape.pathBetween(start, end).coords)
         .reduce(splice);
       const metres = lengthOf(coords);
       return metres >= shortestPath(straight) && metres <= longestPath(straight)
@@ -133,39 +135,45 @@ export class OtherShapes {
         : undefined;
     };
     return (
-      believable(this.cheapestPath([from, to])) ??
-      believable(this.cheapestPath([from, ...this.between(from, to), to]))
+      plausible(this.cheapestPath([from, to])) ??
+      plausible(this.cheapestPath([from, ...this.between(from, to), to]))
     );
   }
 
   /** The junctions that lie least out of the way. */
   private between(from: TrackStation, to: TrackStation): TrackStation[] {
-    const longest = longestPath(metresApart(from.spot, to.spot));
+    const longest = longestPath(metresApart(from.coord, to.coord));
     return this.junctions
-      .map((place) => ({
-        place,
+      .map((station) => ({
+        station,
         metres:
-          metresApart(from.spot, place.spot) + metresApart(place.spot, to.spot),
+          metresApart(from.coord, station.coord) +
+          metresApart(station.coord, to.coord),
       }))
       .filter(({ metres }) => metres <= longest)
       .sort((a, b) => a.metres - b.metres)
       .slice(0, MAX_JUNCTIONS)
-      .map(({ place }) => place);
+      .map(({ station }) => station);
   }
 
-  /** Dijkstra from the first place to the last, by way of any of the others. */
-  private cheapestPath(places: readonly TrackStation[]): readonly Piece[] {
-    const last = places.length - 1;
-    const costs = places.map((_, i) => (i === 0 ? 0 : Infinity));
-    const paths = places.map((): readonly Piece[] => []);
-    const open = new Set(places.keys());
+  /** Dijkstra from the first station to the last, by way of any of the others. */
+  private cheapestPath(stations: readonly TrackStation[]): readonly Piece[] {
+    const last = stations.length - 1;
+    const costs = stations.map((_, i) => (i === 0 ? 0 : Infinity));
+    const paths = stations.map((): readonly Piece[] => []);
+    const open = new Set(stations.keys());
     const reach = (i: number): number =>
       i === 0 || i === last ? Infinity : JUNCTION_REACH;
     for (let at = 0; at !== last;) {
       open.delete(at);
       let next = last;
       for (const i of open) {
-        const piece = this.piece(places[at]!, reach(at), places[i]!, reach(i));
+        const piece = this.piece(
+          stations[at]!,
+          reach(at),
+          stations[i]!,
+          reach(i)
+        );
         if (piece && costs[at]! + piece.cost < costs[i]!) {
           costs[i] = costs[at]! + piece.cost;
           paths[i] = [...paths[at]!, piece];
@@ -177,7 +185,7 @@ export class OtherShapes {
     return paths[last]!;
   }
 
-  /** The best stretch of any one shape from one place to another. */
+  /** The best stretch of any one shape from one station to another. */
   private piece(
     from: TrackStation,
     fromReach: number,
@@ -201,12 +209,14 @@ export class OtherShapes {
     return best;
   }
 
-  private passes(place: TrackStation): Map<FeedShape, readonly StopOnShape[]> {
-    return remember(this.passing, place, () => {
+  private passes(
+    station: TrackStation
+  ): Map<FeedShape, readonly StopOnShape[]> {
+    return remember(this.passing, station, () => {
       const found = new Map<FeedShape, readonly StopOnShape[]>();
-      const around = reachOf(place);
+      const around = searchBoxOf(station);
       for (const shape of this.shapes) {
-        const passes = shape.passesOf(place, around);
+        const passes = shape.passesOf(station, around);
         if (passes.length > 0) found.set(shape, passes);
       }
       return found;
