@@ -1,21 +1,55 @@
+import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
 import { scheduleFixture } from '../../../../test/feed-builder';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
 import { loadBundledRail } from '../../../cli/src/query/import-files';
-import { metresBetween } from '../common/geo';
+import { readSections } from '../common/sections';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule/schedule';
+import { edgeCoords, RAIL_FORMAT } from './rail/rail-format';
 import { packRailLines } from './rail/rail-lines';
-import { HOP_SOURCES, hopLength, pointOnHop } from './track';
+import { HOP_SOURCES, hopLength, pointOnHop, walkHop } from './track';
+
+// The rules of docs/track.md, in metres.
+const SHAPE_REACH = 2000;
+const RAIL_REACH = 3000;
+const GAP_REACH = 5000;
+const HOPS_MEET = 10;
+const SAME_HOP = 5.5;
+const longestPath = (straight) => Math.max(2 * straight, straight + 5000);
+
+// Taken once, since Jest makes each use of a global slow.
+const { cos, sqrt, PI } = Math;
+
+function metresBetween(a, b) {
+  const north = b.lat - a.lat;
+  const east = (b.lon - a.lon) * cos(((a.lat + b.lat) * PI) / 360);
+  return sqrt(north * north + east * east) * 111_195;
+}
 
 const read = (market: MarketCode, loadRail = loadBundledRail) =>
   scheduleFixture(readReal(`${market}.zip`), { market, loadRail });
 
-function straightPercent({ report }: Schedule) {
-  const { shape, routed, approximate } = report.hops;
-  return (100 * approximate) / (shape + routed + approximate);
+/** Each distinct hop, with its stations and where its line came from. */
+function allHops({ patterns, stations, track }: Schedule) {
+  const found = new Map();
+  for (const { hops, stations: calls } of patterns) {
+    Array.from(hops).forEach((ref, i) => {
+      const [from, to] = [stations[calls[i]], stations[calls[i + 1]]];
+      const source = HOP_SOURCES[track.hopSource[ref >> 1]];
+      if (from !== to) found.set(ref, { ref, from, to, source });
+    });
+  }
+  return [...found.values()];
 }
+
+const pairOf = ({ from, to }) => `${from.id} ${to.id}`;
+
+const hopsOf = (schedule: Schedule, pair: string) =>
+  allHops(schedule)
+    .filter((hop) => pairOf(hop) === pair)
+    .map(({ ref }) => ref);
 
 /** The worst distances from a call to its track, and between two hops. */
 function worstGaps({ patterns, stations, track }: Schedule) {
@@ -33,31 +67,147 @@ function worstGaps({ patterns, stations, track }: Schedule) {
   return { offset, jump };
 }
 
+/** Searches rail lines by brute force, with none of the router's code. */
+function plainSearch(bytes: Uint8Array) {
+  const graph = readSections(RAIL_FORMAT, bytes);
+  const edges = Array.from(graph.edgeMetres, (metres, i) => {
+    const coords = edgeCoords(graph, i);
+    const point = (n) => ({
+      lat: coords[n * 2] / 1e6,
+      lon: coords[n * 2 + 1] / 1e6,
+    });
+    const [start, end] = graph.edgeNodes.subarray(i * 2);
+    return {
+      metres,
+      start,
+      end,
+      point,
+      first: point(0),
+      points: coords.length / 2,
+    };
+  });
+  const edgesNear = (station, reach) =>
+    edges.filter(
+      ({ first, metres }) => metresBetween(first, station) <= reach + metres
+    );
+
+  /** The nearest point of any line, tried every 20 m. */
+  function nearest(station) {
+    let best = { offset: Infinity };
+    for (const edge of edgesNear(station, GAP_REACH)) {
+      for (let n = 1, before = 0; n < edge.points; n++) {
+        const [a, b] = [edge.point(n - 1), edge.point(n)];
+        const length = metresBetween(a, b);
+        for (let metres = 0; metres < length; metres += 20) {
+          const offset = metresBetween(station, {
+            lat: a.lat + ((b.lat - a.lat) * metres) / length,
+            lon: a.lon + ((b.lon - a.lon) * metres) / length,
+          });
+          if (offset < best.offset)
+            best = { offset, edge, along: before + metres };
+        }
+        before += length;
+      }
+    }
+    return best;
+  }
+
+  /** Whether a path of a permitted length joins the stations' nearest points. */
+  function hasPath({ from, to }) {
+    const [a, b] = [nearest(from), nearest(to)];
+    if (a.offset > RAIL_REACH || b.offset > RAIL_REACH) return false;
+    const straight = metresBetween(from, to);
+    const nearby = edgesNear(from, longestPath(straight) + RAIL_REACH);
+    const toNode = new Float64Array(graph.nodeLinks.length).fill(Infinity);
+    toNode[a.edge.start] = a.along;
+    toNode[a.edge.end] = a.edge.metres - a.along;
+    // Bellman–Ford.
+    for (let changed = true; changed;) {
+      changed = false;
+      for (const { start, end, metres } of nearby) {
+        const [near, far] =
+          toNode[start] < toNode[end] ? [start, end] : [end, start];
+        if (toNode[near] + metres >= toNode[far]) continue;
+        toNode[far] = toNode[near] + metres;
+        changed = true;
+      }
+    }
+    const metres = Math.min(
+      a.edge === b.edge ? Math.abs(a.along - b.along) : Infinity,
+      toNode[b.edge.start] + b.along,
+      toNode[b.edge.end] + b.edge.metres - b.along
+    );
+    return metres >= straight / 4 && metres <= longestPath(straight);
+  }
+  return { nearest, hasPath };
+}
+
+function expectStraightOnlyWithoutPath(schedule: Schedule, { hasPath }) {
+  const from = (source) =>
+    allHops(schedule).filter((hop) => hop.source === source);
+  expect([...from('routed'), ...from('shape')].some(hasPath)).toBe(true);
+  expect(from('approximate').filter(hasPath).map(pairOf)).toEqual([]);
+}
+
+/** Keeps the manual's table true, which also shows if the rail lines get worse. */
+function expectDocumentedShare({ report }: Schedule, market, column) {
+  const { shape, routed, approximate } = report.hops;
+  const percent = (100 * approximate) / (shape + routed + approximate);
+  const row = readFileSync('docs/track.md', 'utf8')
+    .split('\n')
+    .find((line) => line.startsWith(`| ${market} `));
+  expect(`${Number(percent.toFixed(1))}%`).toBe(row.match(/[\d.]+%/g)[column]);
+}
+
 describeRealFeeds('track of real feeds', () => {
-  test.each([
-    ['US', 1, 2000],
-    ['BE', 15, 3000],
-    ['FR', 25, 3000],
-    ['PT', 3, 3000],
-  ] as const)('%s: at most %d%% straight', async (market, percent, reach) => {
-    const schedule = await read(market);
-    const { offset, jump } = worstGaps(schedule);
-    const bytes = Object.values(schedule.track).map((part) => part.byteLength);
-    expect(straightPercent(schedule)).toBeLessThanOrEqual(percent);
-    expect(offset).toBeLessThan(reach + 10);
-    expect(jump).toBeLessThan(25);
-    expect(bytes.reduce((a, b) => a + b)).toBeLessThan(2_500_000);
+  let us: Schedule;
+  beforeAll(async () => {
+    us = await read('US');
   });
 
-  test('US: no heading swings at a kink, and Tampa is reached by rail', async () => {
-    const { patterns, stations, track } = await read('US');
-    const hopsOf = (pair: string) =>
-      patterns.flatMap(({ hops, stations: calls }) =>
-        Array.from(hops).filter(
-          (_, i) =>
-            `${stations[calls[i]].id} ${stations[calls[i + 1]].id}` === pair
-        )
+  test.each([
+    ['US', 'north-america', SHAPE_REACH],
+    ['BE', 'europe', RAIL_REACH],
+    ['FR', 'europe', RAIL_REACH],
+    ['PT', 'europe', RAIL_REACH],
+  ] as const)(
+    '%s: hops meet near their stations, and are straight only where there is no path',
+    async (market, region, reach) => {
+      const schedule = market === 'US' ? us : await read(market);
+      const { offset, jump } = worstGaps(schedule);
+      expect(offset).toBeLessThanOrEqual(reach + SAME_HOP);
+      expect(jump).toBeLessThanOrEqual(HOPS_MEET + 2 * SAME_HOP);
+      expectStraightOnlyWithoutPath(
+        schedule,
+        plainSearch(await loadBundledRail(region))
       );
+      expectDocumentedShare(schedule, market, 0);
+    }
+  );
+
+  test('BE, FR and PT: over detailed lines too, hops are straight only where there is no path', async () => {
+    const text = gunzipSync(readReal('../rail/europe.geojson.gz')).toString();
+    const rail = packRailLines(JSON.parse(text));
+    const search = plainSearch(rail);
+    for (const market of ['BE', 'FR', 'PT'] as const) {
+      const schedule = await read(market, async () => rail);
+      expectStraightOnlyWithoutPath(schedule, search);
+      expectDocumentedShare(schedule, market, 1);
+    }
+  });
+
+  test('US: the track has the size that the manual gives', () => {
+    const bytes = Object.values(us.track).reduce(
+      (sum, column) => sum + column.byteLength,
+      0
+    );
+    expect(readFileSync('docs/track.md', 'utf8')).toContain(
+      `track takes ${(bytes / 1e6).toFixed(1)} MB`
+    );
+  });
+
+  test('US: no heading turns by a right angle where the shapes have kinks', () => {
+    const { track } = us;
     for (const pair of [
       'STM BRP',
       'BRP NHV',
@@ -65,8 +215,8 @@ describeRealFeeds('track of real feeds', () => {
       'CDL CEN',
       'SEA EDM',
     ]) {
-      expect(hopsOf(pair).length).toBeGreaterThan(0);
-      for (const hop of new Set(hopsOf(pair))) {
+      expect(hopsOf(us, pair).length).toBeGreaterThan(0);
+      for (const hop of new Set(hopsOf(us, pair))) {
         let sharpest = 1;
         for (let metres = 5; metres < hopLength(track, hop); metres += 5) {
           const turn =
@@ -77,16 +227,23 @@ describeRealFeeds('track of real feeds', () => {
         expect([pair, sharpest > 0]).toEqual([pair, true]);
       }
     }
-    const [toTampa] = hopsOf('LKL TPA');
-    expect(HOP_SOURCES[track.hopSource[toTampa >> 1]]).toBe('routed');
   });
 
-  test('BE, FR and PT: at most 3% straight over detailed lines', async () => {
-    const text = gunzipSync(readReal('../rail/europe.geojson.gz')).toString();
-    const rail = packRailLines(JSON.parse(text));
-    for (const market of ['BE', 'FR', 'PT'] as const) {
-      const schedule = await read(market, async () => rail);
-      expect(straightPercent(schedule)).toBeLessThanOrEqual(3);
-    }
+  test('US: the rail lines end short of Tampa, so its routed hop ends in a straight line', async () => {
+    const { ref, to, source } = allHops(us).find(
+      (hop) => pairOf(hop) === 'LKL TPA'
+    );
+    const { offset } = plainSearch(
+      await loadBundledRail('north-america')
+    ).nearest(to);
+    expect(offset).toBeGreaterThan(RAIL_REACH);
+    expect(offset).toBeLessThan(GAP_REACH);
+    expect(source).toBe('routed');
+
+    const distances = [];
+    walkHop(us.track, ref, (_lat, _lon, metres) => distances.push(metres));
+    const lastSegment = distances.at(-1) - distances.at(-2);
+    expect(lastSegment).toBeGreaterThanOrEqual(offset);
+    expect(lastSegment).toBeLessThanOrEqual(2 * offset);
   });
 });
