@@ -4,7 +4,7 @@ import geojsonvt from 'geojson-vt';
 import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 
 import { isDetailed, tileBounds } from './coverage';
-import type { SourceLayer, MapFeature } from './layer';
+import type { MapFeature, SourceLayer } from './layer';
 import { mergePolygons, type Ring } from './merge-polygons';
 import type { Tile } from './pmtiles-archive';
 import { roundCorners } from './round-corners';

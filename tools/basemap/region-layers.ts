@@ -4,7 +4,7 @@ import { topology } from 'topojson-server';
 import type { GeometryCollection } from 'topojson-specification';
 
 import { readNaturalEarth } from '../sources/natural-earth';
-import { type SourceLayer, type MapFeature, mapFeature } from './layer';
+import { type MapFeature, mapFeature, type SourceLayer } from './layer';
 
 /** The countries whose state borders are drawn, and from which zoom. */
 const STATE_BORDER_ZOOMS = { US: 2, CA: 2, AU: 2, DE: 5, AT: 6, CH: 7 };

@@ -5,7 +5,7 @@ import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 import { readNaturalEarth } from '../sources/natural-earth';
 import { readOsmWater } from '../sources/osm-water';
 import { boundsOf, isDetailed, worldPixel } from './coverage';
-import { type SourceLayer, type MapFeature, mapFeature } from './layer';
+import { type MapFeature, mapFeature, type SourceLayer } from './layer';
 
 /** Below this zoom Natural Earth's water is fine enough everywhere. */
 const FIRST_OSM_ZOOM = 5;

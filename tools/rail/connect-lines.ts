@@ -3,12 +3,12 @@ import Flatbush from 'flatbush';
 import {
   boxAround,
   boxOf,
+  type Coord,
+  coordAt,
   type Coords,
   cut,
   lastCoord,
   metresApart,
-  type Coord,
-  coordAt,
 } from '../../packages/timetable/src/track/geometry/polyline';
 import { approaches } from '../../packages/timetable/src/track/geometry/proximity';
 

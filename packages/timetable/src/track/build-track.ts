@@ -2,7 +2,7 @@ import { remember } from '../common/collections';
 import type { LatLon } from '../common/geo';
 import type { Pacer } from '../common/pacer';
 import { withoutKinks, withoutStubs } from './geometry/kinks';
-import { compareLists, type Coords, type Coord } from './geometry/polyline';
+import { compareLists, type Coord, type Coords } from './geometry/polyline';
 import { drawnHops } from './hops/drawn-hops';
 import type { TrackPattern, TrackStation } from './hops/hop-path';
 import { HopStore } from './hops/hop-store';

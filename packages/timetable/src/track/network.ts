@@ -15,7 +15,7 @@ export interface NetworkLines {
   readonly approximate: NetworkLine[];
 }
 
-interface NetworkView {
+export interface NetworkView {
   /** How far a line may stray from the track; about a pixel. */
   readonly toleranceMetres: number;
   /** Leaves out the hops that lie wholly outside. */

@@ -4,12 +4,12 @@
  */
 import { joinArrays } from '../../common/typed-arrays';
 import {
+  coordAt,
   type Coords,
   lengthOf,
   longitudeScaleAt,
   metresApart,
   reversed,
-  coordAt,
 } from './polyline';
 import { approaches, follow } from './proximity';
 

@@ -1,8 +1,8 @@
 import {
+  type Coord,
   type Coords,
   longitudeScaleAt,
   METRES_PER_UNIT,
-  type Coord,
 } from './polyline';
 
 /** A point where a line stops nearing a position and starts to leave it. */

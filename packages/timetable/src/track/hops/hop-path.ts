@@ -1,4 +1,4 @@
-import type { Coords, Coord } from '../geometry/polyline';
+import type { Coord, Coords } from '../geometry/polyline';
 
 /** Where a path came from, the most trusted first. */
 export const OWN_SHAPE = 0;

@@ -1,16 +1,16 @@
 import { remember } from '../../common/collections';
 import { joinArrays } from '../../common/typed-arrays';
 import {
-  type CoordBox,
   boxOf,
   compareLists,
+  coordAt,
+  type CoordBox,
   type Coords,
   lastCoord,
   lengthOf,
   measure,
   metresApart,
   reversed,
-  coordAt,
   startsOf,
 } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';

@@ -1,6 +1,8 @@
 import { remember } from '../../common/collections';
 import { joinArrays } from '../../common/typed-arrays';
 import {
+  type Coord,
+  coordAt,
   type Coords,
   cut,
   lastCoord,
@@ -9,8 +11,6 @@ import {
   metresApart,
   pointAtMetres,
   reversed,
-  type Coord,
-  coordAt,
   valueAt,
 } from '../geometry/polyline';
 import { approaches } from '../geometry/proximity';

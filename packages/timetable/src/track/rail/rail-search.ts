@@ -2,12 +2,12 @@ import FlatQueue from 'flatqueue';
 
 import { joinArrays } from '../../common/typed-arrays';
 import {
+  type Coord,
   type Coords,
   cut,
   longitudeScaleAt,
   METRES_PER_UNIT,
   reversed,
-  type Coord,
 } from '../geometry/polyline';
 import { OFFSET_WEIGHT } from '../hops/hop-path';
 import type { StopOnShape } from '../shapes/feed-shape';

@@ -1,9 +1,9 @@
 import { remember } from '../../common/collections';
 import {
-  type CoordBox,
   boxAround,
   boxOf,
   compareLists,
+  type CoordBox,
   type Coords,
   cut,
   lengthOf,

@@ -1,12 +1,12 @@
 import { remember } from '../../common/collections';
 import { joinArrays } from '../../common/typed-arrays';
 import {
+  coordAt,
   type Coords,
   lastCoord,
   lengthOf,
   metresApart,
   reversed,
-  coordAt,
 } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
 import {

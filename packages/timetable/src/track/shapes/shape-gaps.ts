@@ -1,5 +1,5 @@
 import { remember } from '../../common/collections';
-import { lastCoord, coordAt } from '../geometry/polyline';
+import { coordAt, lastCoord } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
 import type { HopPath, TrackPattern } from '../hops/hop-path';
 import { withEnds } from '../hops/join-hop-paths';
@@ -21,7 +21,7 @@ function choosePath(
 }
 
 /**
- * Where the only shape has a gap between two stops, the track is either straight or
+ * Where the only shape has a gap, the track is either straight or
  * left out. The rail lines decide; without any, the hop has no path.
  */
 export async function fillShapeGaps(
