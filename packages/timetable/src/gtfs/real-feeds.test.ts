@@ -9,6 +9,8 @@ import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
 import { importTimetable } from './import-timetable';
 
 const HOURS = 48;
+/** SNCF leaves a quote within a route's name unescaped. */
+const INNER_QUOTE = /(?<=[^,\n])"(?=[^,\r\n])/g;
 
 const seconds = (time) => time.split(':').reduce((sum, n) => sum * 60 + +n, 0);
 
@@ -16,7 +18,8 @@ function tablesOf(zip) {
   const files = Object.entries(unzipSync(zip));
   return (name) => {
     const file = files.find(([path]) => `/${path}`.endsWith(`/${name}.txt`));
-    return Papa.parse(file ? strFromU8(file[1]) : '', {
+    const csv = file ? strFromU8(file[1]) : '';
+    return Papa.parse(name === 'routes' ? csv.replace(INNER_QUOTE, '') : csv, {
       header: true,
       skipEmptyLines: 'greedy',
       transformHeader: (text) => text.trim(),

@@ -1,7 +1,7 @@
 /** The feeds' trains between reading and the finished `Schedule`. */
 import type { DaySet } from '../time/day-sets';
 import type { Day } from '../time/days';
-import type { Itinerary, BuiltTrack } from '../track/track-request';
+import type { BuiltTrack, Itinerary } from '../track/track-request';
 import type {
   CallLabels,
   Correction,
