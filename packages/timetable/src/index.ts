@@ -24,6 +24,7 @@ export {
   isSameRun,
   plannedAt,
   type Run,
+  type Train,
   stationAt,
 } from './format/run';
 export { openTimetable, type Station, Timetable } from './format/timetable';
@@ -102,9 +103,7 @@ export {
   nameOfRun,
   type RunName,
   runsOnDay,
-  type Train,
   trainOf,
-  tripsOfTrains,
 } from './queries/trains';
 export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';
 export {

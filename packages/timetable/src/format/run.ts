@@ -11,6 +11,17 @@ export interface Run {
   readonly day: Day;
 }
 
+export interface Train {
+  /** Outlives a feed update; with a service date it names one run. */
+  readonly id: string;
+  /** Empty where the feed has no numbers. */
+  readonly number: string;
+  readonly fullName: string;
+  readonly routeName: string;
+  /** The feed's "RRGGBB" where it tells routes apart, else empty. */
+  readonly colour: string;
+}
+
 /** Where the trip's calls begin in the `call` sections. */
 export function firstCallOf({ columns }: Timetable, trip: number): number {
   return columns.patternCalls[columns.tripPattern[trip]!]!;

@@ -24,7 +24,7 @@ const ZONE_SLACK = 15 * 3600;
 
 /** A packed timetable, whose texts and objects are made when first asked for. */
 export class Timetable {
-  /** Laid out in `format.ts`. Also serves as the `Track`. */
+  /** Laid out in `format.ts`. Also the `Track`. For the engine alone. */
   readonly columns: Columns;
   readonly firstDay: Day;
   readonly lastDay: Day;
@@ -33,13 +33,14 @@ export class Timetable {
   readonly trainCount: number;
 
   private readonly decoder = new TextDecoder();
-  private readonly texts = new Map<number, string>();
+  private readonly texts: Map<number, string>;
   private readonly stations: (Station | undefined)[];
   private readonly zones: readonly Zone[];
   private readonly dayStarts: Float64Array;
   private parsedReport: FeedReport | undefined;
 
-  constructor(columns: Columns) {
+  /** Columns that extend those of `base` share its `Station` objects. */
+  constructor(columns: Columns, base?: Timetable) {
     const { header, zonePeriods: range } = columns;
     this.columns = columns;
     this.firstDay = header[HEADER.firstDay]!;
@@ -47,7 +48,8 @@ export class Timetable {
     this.stationCount = columns.stationId.length;
     this.tripCount = columns.tripPattern.length;
     this.trainCount = columns.trainId.length;
-    this.stations = new Array(this.stationCount);
+    this.texts = new Map(base?.texts);
+    this.stations = base?.stations ?? new Array(this.stationCount);
     this.zones = Array.from(columns.zoneName, (name, i) => ({
       name: this.text(name),
       untils: columns.periodUntil.subarray(range[i], range[i + 1]),
@@ -131,6 +133,15 @@ export class Timetable {
   aliasesOf(station: Station): string[] {
     const lines = this.text(this.columns.stationAliases[station.index]!);
     return lines ? lines.split('\n') : [];
+  }
+
+  /** Empty if no train has that `Train.id`. */
+  tripsOfTrain(id: string): Uint32Array {
+    const { trainId, trainTrip, trainTrips } = this.columns;
+    const train = this.lookUp(trainId, id);
+    return train < 0
+      ? new Uint32Array()
+      : trainTrip.subarray(trainTrips[train], trainTrips[train + 1]);
   }
 
   runsOn(trip: number, day: Day): boolean {

@@ -1,10 +1,11 @@
 import { MINUTE } from '../common/clock';
+import { type Train } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
 import { legsOf } from './links';
 import { type OnwardStop, onwardStops } from './onward-stops';
 import type { BoardKind, StationCall } from './station-calls';
-import { nameOfRun, type RunName, type Train, trainOf } from './trains';
+import { nameOfRun, type RunName, trainOf } from './trains';
 
 const VIA_COUNT = 3;
 const DOUBLING_WAIT = 3 * MINUTE;

@@ -1,9 +1,27 @@
 import fc from 'fast-check';
 
 import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
+import { june1, snapshotOf, updateFor } from '../../../../test/run-fixtures';
 import { DAY, HOUR } from '../common/clock';
-import { buildBoard } from './board';
+import { boardByRun, buildBoard } from './board';
 import { callsAt, gatherRows } from './station-calls';
+
+test('a train cut short at both ends has its new ends on both boards', async () => {
+  const snapshot = await snapshotOf(
+    { trips: [{ calls: 'A 10:00, B 10:30, C 11:00, D 11:30' }] },
+    [updateFor('t1', { A: 'SKIPPED', D: 'SKIPPED' })]
+  );
+  const ends = (id, kind) =>
+    boardByRun(snapshot, {
+      station: snapshot.timetable.findStation(id),
+      kind,
+      from: june1('09:00'),
+      until: june1('12:00'),
+    }).map(({ origin, destination }) => origin.id + destination.id);
+  expect(ends('B', 'departures')).toEqual(['BC']);
+  expect(ends('C', 'arrivals')).toEqual(['BC']);
+  expect(ends('D', 'arrivals')).toEqual(['AD']);
+});
 
 describeRealFeeds('on the real feeds', () => {
   test.each(['US', 'BE'] as const)(

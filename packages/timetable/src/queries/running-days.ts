@@ -2,13 +2,13 @@ import { type Run, stationAt } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import { type Day, parseDay, weekdayOf } from '../time/days';
 import { localDay } from '../time/zone';
-import { type RunName, runsOnDay, tripsOfTrains } from './trains';
+import { type RunName, runsOnDay, trainOf } from './trains';
 
 /** How many service dates the running days are read from. */
 const SAMPLE_DAYS = 28;
 
 const tripsLike = (timetable: Timetable, { trip }: Run): Uint32Array =>
-  tripsOfTrains(timetable, timetable.columns.tripTrain[trip]!);
+  timetable.tripsOfTrain(trainOf(timetable, trip).id);
 
 /** The date on which the run leaves, on its first station's clock. */
 export function leavingDay(timetable: Timetable, { trip, day }: Run): Day {
@@ -45,9 +45,8 @@ export function substituteRun(
   { trainId, serviceDate }: RunName,
   now: number
 ): Run | undefined {
-  const train = timetable.lookUp(timetable.columns.trainId, trainId);
-  if (train < 0) return undefined;
-  const trips = tripsOfTrains(timetable, train);
+  const trips = timetable.tripsOfTrain(trainId);
+  if (trips.length === 0) return undefined;
   const from = Math.max(
     parseDay(serviceDate) ?? 0,
     localDay(stationAt(timetable, trips[0]!, 0), now)

@@ -1,4 +1,10 @@
-import { callCountOf, firstCallOf, platformAt, type Run } from '../format/run';
+import {
+  callCountOf,
+  firstCallOf,
+  platformAt,
+  type Run,
+  type Train,
+} from '../format/run';
 import type { Station } from '../format/timetable';
 import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
 import {
@@ -11,13 +17,7 @@ import {
 } from '../schedule/schedule';
 import type { RunCall } from './coupling';
 import { legsOf } from './links';
-import {
-  findRun,
-  nameOfRun,
-  type RunName,
-  type Train,
-  trainOf,
-} from './trains';
+import { findRun, nameOfRun, type RunName, trainOf } from './trains';
 
 /** A call at which passengers get on or off. `run` is the leg it is part of. */
 export interface StopTime extends RunCall {

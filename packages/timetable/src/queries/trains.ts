@@ -1,5 +1,11 @@
 import { DAY, MINUTE } from '../common/clock';
-import { callCountOf, endOf, type Run, stationAt } from '../format/run';
+import {
+  callCountOf,
+  endOf,
+  type Run,
+  stationAt,
+  type Train,
+} from '../format/run';
 import type { Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import {
@@ -8,17 +14,6 @@ import {
   splitTrainId,
 } from '../schedule/train-id';
 import { type Day, formatDay, parseDay } from '../time/days';
-
-export interface Train {
-  /** Outlives a feed update; with a service date it names one run. */
-  readonly id: string;
-  /** Empty where the feed has no numbers. */
-  readonly number: string;
-  readonly fullName: string;
-  readonly routeName: string;
-  /** The feed's "RRGGBB" where it tells routes apart, else empty. */
-  readonly colour: string;
-}
 
 /** A run as links, follows and notifications name it. */
 export interface RunName {
@@ -45,16 +40,6 @@ export function trainOf(timetable: Timetable, trip: number): Train {
 
 export function nameOfRun(timetable: Timetable, { trip, day }: Run): RunName {
   return { trainId: trainIdOf(timetable, trip), serviceDate: formatDay(day) };
-}
-
-/** The trips of the trains from index `first` up to `end`. */
-export function tripsOfTrains(
-  { columns }: Timetable,
-  first: number,
-  end = first + 1
-): Uint32Array {
-  const { trainTrip, trainTrips } = columns;
-  return trainTrip.subarray(trainTrips[first], trainTrips[end]);
 }
 
 /** The runs of these trips on one service date, earliest first. */
@@ -103,25 +88,21 @@ export function findRun(
 ): Run | undefined {
   const day = parseDay(serviceDate);
   if (day === null) return undefined;
-  const ids = timetable.columns.trainId;
-  const runsOf = (first: number, end?: number): Run[] =>
-    first < 0
-      ? []
-      : runsOnDay(timetable, tripsOfTrains(timetable, first, end), day);
+  const exact = timetable.tripsOfTrain(trainId);
+  if (exact.length > 0) return runsOnDay(timetable, exact, day)[0];
 
-  const exact = timetable.lookUp(ids, trainId);
-  if (exact >= 0) return runsOf(exact)[0];
-
+  const { trainId: ids, trainTrip, trainTrips } = timetable.columns;
   const { name } = splitTrainId(trainId);
   const prefix = extendTrainId(name, '');
+  const longer = trainTrip.subarray(
+    trainTrips[timetable.seek(ids, prefix)],
+    trainTrips[timetable.seek(ids, `${prefix}\uffff`)]
+  );
   let best: Run | undefined;
   let least = Infinity;
   for (const run of [
-    ...runsOf(timetable.lookUp(ids, name)),
-    ...runsOf(
-      timetable.seek(ids, prefix),
-      timetable.seek(ids, `${prefix}\uffff`)
-    ),
+    ...runsOnDay(timetable, timetable.tripsOfTrain(name), day),
+    ...runsOnDay(timetable, longer, day),
   ]) {
     const score = mismatch(timetable, run.trip, trainId);
     if (score < least) [best, least] = [run, score];

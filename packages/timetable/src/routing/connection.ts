@@ -1,12 +1,7 @@
 import { DAY, MINUTE } from '../common/clock';
-import { plannedAt, type Run, stationAt } from '../format/run';
+import { plannedAt, type Run, stationAt, type Train } from '../format/run';
 import type { Station } from '../format/timetable';
-import {
-  nameOfRun,
-  type RunName,
-  type Train,
-  trainOf,
-} from '../queries/trains';
+import { nameOfRun, type RunName, trainOf } from '../queries/trains';
 import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
 
 export const SHORTEST_CHANGE = 10 * MINUTE;
