@@ -1,6 +1,5 @@
 /** Connections by trying everything, to compare the real search with. */
 import {
-  callCountOf,
   type Connection,
   DAY,
   linkedRuns,
@@ -10,8 +9,10 @@ import {
   type Station,
   stopsOf,
   type StopTime,
-  updateOf,
 } from '@train-timetable-map/timetable';
+
+import { callCountOf } from '../packages/timetable/src/format/run';
+import { updateOf } from '../packages/timetable/src/realtime/live-data';
 
 interface Ride {
   from: Station;

@@ -1,7 +1,6 @@
 /** The timetable's answers in a form that is short to assert. */
 import {
   type BoardKind,
-  callsAt,
   formatDay,
   positionsAt,
   type Snapshot,
@@ -10,6 +9,7 @@ import {
   wallClock,
 } from '@train-timetable-map/timetable';
 
+import { callsAt } from '../packages/timetable/src/queries/station-calls';
 import { epochOf } from './live-builder';
 
 export const planned = (timetable: Timetable): Snapshot => ({

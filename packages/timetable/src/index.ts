@@ -17,16 +17,7 @@ export {
 } from './common/geo';
 export { type Pacer, unpaced } from './common/pacer';
 export { joinArrays } from './common/typed-arrays';
-export { HEADER } from './format/format';
-export {
-  callCountOf,
-  firstCallOf,
-  isSameRun,
-  plannedAt,
-  type Run,
-  type Train,
-  stationAt,
-} from './format/run';
+export { isSameRun, type Run, type Train } from './format/run';
 export { openTimetable, type Station, Timetable } from './format/timetable';
 export { unicodeEscape } from './gtfs/files/escape-cell';
 export type { Unpacker } from './gtfs/files/unpacker';
@@ -55,7 +46,6 @@ export {
   buildBoard,
 } from './queries/board';
 export type { BoardRow } from './queries/board-row';
-export { compareNumbers, type RunCall } from './queries/coupling';
 export {
   coverageAt,
   type IncompleteEdge,
@@ -63,8 +53,7 @@ export {
   incompleteEnd,
   incompleteStart,
 } from './queries/coverage';
-export { legsOf, linkedRuns } from './queries/links';
-export { type OnwardStop, onwardStops } from './queries/onward-stops';
+export { linkedRuns } from './queries/links';
 export {
   type Dot,
   dotKey,
@@ -83,13 +72,13 @@ export {
   substituteRun,
 } from './queries/running-days';
 export { type Progress, progressOf } from './queries/progress';
-export { networkOf, rulerOf, type Shape, shapesOf } from './queries/shape';
 export {
-  type BoardKind,
-  callsAt,
-  gatherRows,
-  type StationCall,
-} from './queries/station-calls';
+  networkOf,
+  createTrackLocator,
+  type Shape,
+  shapesOf,
+} from './queries/shape';
+export { type BoardKind, type StationCall } from './queries/station-calls';
 export {
   namedRun,
   stopsOf,
@@ -102,17 +91,10 @@ export {
   findRun,
   nameOfRun,
   type RunName,
-  runsOnDay,
   trainOf,
 } from './queries/trains';
 export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';
-export {
-  delayAt,
-  type LiveData,
-  type RunUpdate,
-  type Snapshot,
-  updateOf,
-} from './realtime/live-data';
+export { type LiveData, type Snapshot } from './realtime/live-data';
 export { readLiveData } from './realtime/read-live-data';
 export { decodeTripUpdates } from './realtime/trip-updates';
 export {
@@ -120,7 +102,6 @@ export {
   changeOf,
   isWithdrawn,
   type Connection,
-  type ConnectionLeg,
   SHORTEST_CHANGE,
 } from './routing/connection';
 export { findConnection } from './routing/connection-by-id';
@@ -132,12 +113,7 @@ export {
 export { incompleteEdgeOfSearch } from './routing/incomplete-search';
 export { type Ride, ridesOf } from './routing/rides';
 export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';
-export {
-  type Correction,
-  type FeedReport,
-  NO_DROP_OFF,
-  NO_PICKUP,
-} from './schedule/schedule';
+export { type Correction, type FeedReport } from './schedule/schedule';
 export { isSearchable } from './search/match';
 export { SEARCH_KINDS, searchBy, type SearchKind } from './search/search';
 export { searchStations } from './search/stations';
@@ -145,5 +121,4 @@ export { searchTrains, type TrainHit } from './search/trains';
 export { type Day, formatDay, parseDay, weekdayOf } from './time/days';
 export { instantOf, localDay, offsetAt, wallClock } from './time/zone';
 export { zoneLabel } from './time/zone-label';
-export { networkLines, type NetworkLines } from './track/network';
 export type { RailLoader, RailRegion } from './track/track-request';

@@ -4,7 +4,7 @@ import { planned, trainsAt } from '../../../../test/queries';
 import { gatherDots } from './dots';
 import { positionsAt } from './positions';
 import { progressOf } from './progress';
-import { rulerOf } from './shape';
+import { createTrackLocator } from './shape';
 import { trainRunOf } from './train-run';
 import { findRun } from './trains';
 
@@ -112,7 +112,7 @@ describe('a train that the feed cuts into legs', () => {
       { arr: epochOf(at('10:10')), dep: epochOf(at('10:20')), canAlight: true },
       { dep: null, canBoard: false },
     ]);
-    expect(rulerOf(feed.timetable, run)(15_000).lon).toBeCloseTo(
+    expect(createTrackLocator(feed.timetable, run)(15_000).lon).toBeCloseTo(
       atKm(15)[1],
       3
     );

@@ -65,7 +65,7 @@ export function shapesOf(timetable: Timetable, trainRun: TrainRun): Shape[] {
 }
 
 /** Gives the place so many metres from the train's start, clamped to its ends. */
-export function rulerOf(
+export function createTrackLocator(
   timetable: Timetable,
   trainRun: TrainRun
 ): (metres: number) => TrackPoint {

@@ -1,7 +1,7 @@
 import {
+  createTrackLocator,
   networkOf,
   type Position,
-  rulerOf,
   type Shape,
   type Station,
   type Timetable,
@@ -56,9 +56,9 @@ export function drawMiniMap(
     MARGIN,
     linesOf(true).length > 0 ? LEGEND_HEIGHT : 0
   );
-  const ruler = rulerOf(timetable, trainRun);
+  const locate = createTrackLocator(timetable, trainRun);
   const pointAt = (metres: number): Point => {
-    const { lon, lat } = ruler(metres);
+    const { lon, lat } = locate(metres);
     return frame.project(lon, lat);
   };
   const { stops, length } = trainRun;

@@ -1,6 +1,6 @@
 import {
+  createTrackLocator,
   progressOf,
-  rulerOf,
   type TrainRun,
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -40,7 +40,7 @@ export default function SceneView({
     () => ({
       line: {
         length: trainRun.length,
-        pointAt: rulerOf(snapshot.timetable, trainRun),
+        pointAt: createTrackLocator(snapshot.timetable, trainRun),
       },
       stops: trainRun.stops.map(({ shapeDist }) => shapeDist),
       livery: routeColor(trainRun.train),
