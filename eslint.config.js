@@ -31,6 +31,11 @@ const MISSING_IN_HERMES = [
   ),
 ].map((entry) => ({ ...entry, message: 'Hermes lacks this built-in.' }));
 
+const COLUMNS = {
+  property: 'columns',
+  message: "Only the engine reads a timetable's columns: add a query to it.",
+};
+
 const WHOLE_ZOD = {
   selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier',
   message: 'Use `import * as z`, or the command line bundles all of zod.',
@@ -129,6 +134,17 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/**', 'packages/feeds/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES, COLUMNS],
+    },
+  },
+  {
+    files: ['packages/cli/**'],
+    rules: { 'no-restricted-properties': ['error', COLUMNS] },
   },
   restrict('src/core/**', [
     ban('^@/(features|wiring|app)', 'The core knows nothing of features.'),

@@ -118,7 +118,7 @@ export { isSearchable } from './search/match';
 export { SEARCH_KINDS, searchBy, type SearchKind } from './search/search';
 export { searchStations } from './search/stations';
 export { searchTrains, type TrainHit } from './search/trains';
-export { type Day, formatDay, parseDay, weekdayOf } from './time/days';
+export { type Day, formatDay, parseDay } from './time/days';
 export { instantOf, localDay, offsetAt, wallClock } from './time/zone';
 export { zoneLabel } from './time/zone-label';
 export type { RailLoader, RailRegion } from './track/track-request';

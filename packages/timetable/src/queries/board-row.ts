@@ -35,7 +35,7 @@ export interface BoardRow extends Pick<
 const weightOf = ({ station, wait }: OnwardStop): number =>
   station.traffic * (1 + Math.min(wait, LONG_WAIT) / DOUBLING_WAIT);
 
-/** The weightiest stop of each third, so that they span the whole way. */
+/** The main stop of each third, so that they span the whole way. */
 function pickVia(stops: readonly OnwardStop[]): Station[] {
   const parts = Math.min(VIA_COUNT, stops.length);
   const picked: Station[] = [];

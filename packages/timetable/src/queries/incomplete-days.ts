@@ -2,8 +2,8 @@ import type { Timetable } from '../format/timetable';
 
 const WEEK = 7;
 const WEEKEND = 2;
-/** A day is thin with less than this share of its weekday's usual runs. */
-const THIN_SHARE = 0.75;
+/** A day is incomplete with less than this share of its weekday's usual runs. */
+const COMPLETE_SHARE = 0.75;
 /** In a small timetable, a few runs more or less mean nothing. */
 const LEAST_MISSING = 10;
 
@@ -36,7 +36,7 @@ function runsPerDay({ columns, firstDay, lastDay }: Timetable): number[] {
 const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
-/** The median weighted by runs, which a long thin end hardly lowers. */
+/** The median weighted by runs, which a long incomplete end hardly lowers. */
 function usualRuns(runs: number[]): number {
   let rest = sum(runs) / 2;
   return runs.sort((a, b) => a - b).find((count) => (rest -= count) <= 0) ?? 0;
@@ -47,20 +47,23 @@ interface DayCount {
   readonly usual: number;
 }
 
-const isThin = ({ runs, usual }: DayCount): boolean =>
-  runs < usual * THIN_SHARE;
+const isIncomplete = ({ runs, usual }: DayCount): boolean =>
+  runs < usual * COMPLETE_SHARE;
 
-/** The length of the thin stretch at the start, unless holidays explain it. */
-function leadingThinDays(days: readonly DayCount[], quietest: number): number {
+/** The incomplete days at the start, unless holidays explain them. */
+function leadingIncompleteDays(
+  days: readonly DayCount[],
+  quietest: number
+): number {
   let length = 0;
   // Where only the weekday trains are missing, weekends look as usual.
   for (let i = 0; i < days.length && i - length <= WEEKEND; i++) {
-    if (isThin(days[i]!)) length = i + 1;
+    if (isIncomplete(days[i]!)) length = i + 1;
   }
-  const thin = days.slice(0, length).filter(isThin);
-  const missing = sum(thin.map(({ runs, usual }) => usual - runs));
+  const incomplete = days.slice(0, length).filter(isIncomplete);
+  const missing = sum(incomplete.map(({ runs, usual }) => usual - runs));
   const mayBeHolidays =
-    thin.length < WEEK && days[0]!.runs >= quietest * THIN_SHARE;
+    incomplete.length < WEEK && days[0]!.runs >= quietest * COMPLETE_SHARE;
   const isWhole = missing < LEAST_MISSING || mayBeHolidays;
   return isWhole || length === days.length ? 0 : length;
 }
@@ -79,6 +82,6 @@ export function countIncompleteDays(
   );
   const quietest = Math.min(...usual.filter((runs) => runs > 0));
   const days = counts.map((runs, day) => ({ runs, usual: usual[day % WEEK]! }));
-  const first = leadingThinDays(days, quietest);
-  return [first, leadingThinDays(days.slice(first).reverse(), quietest)];
+  const first = leadingIncompleteDays(days, quietest);
+  return [first, leadingIncompleteDays(days.slice(first).reverse(), quietest)];
 }

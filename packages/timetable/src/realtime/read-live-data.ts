@@ -16,7 +16,7 @@ const LEAST_MATCHED_SHARE = 0.1;
 /** From this many matches on, the buses in a feed of all modes do not count. */
 const MATCHES_BEYOND_CHANCE = 5;
 
-const isOffTheRails = (timetable: Timetable, { stops }: TripUpdate): boolean =>
+const hasNoRailStop = (timetable: Timetable, { stops }: TripUpdate): boolean =>
   stops.length > 0 &&
   stops.every(({ stopId }) => stopId && stopNamed(timetable, stopId) < 0);
 
@@ -49,7 +49,7 @@ export function readLiveData(
   for (const update of updates) {
     const run = matchRun(timetable, update, timestamp);
     if (!run) {
-      if (isOffTheRails(timetable, update)) buses++;
+      if (hasNoRailStop(timetable, update)) buses++;
       continue;
     }
     matched++;

@@ -20,12 +20,12 @@ interface Piece extends Shape {
   readonly text: string;
 }
 
-export interface Route {
+export interface RouteLine {
   readonly colour: string;
   readonly pieces: readonly Piece[];
 }
 
-export function routeOf(timetable: Timetable, trainRun: TrainRun): Route {
+export function routeOf(timetable: Timetable, trainRun: TrainRun): RouteLine {
   const pieces: Piece[] = [];
   for (const shape of shapesOf(timetable, trainRun)) {
     for (let at = 0; at < shape.points.length - 1; at += PIECE_POINTS) {
@@ -42,7 +42,7 @@ export function routeOf(timetable: Timetable, trainRun: TrainRun): Route {
 }
 
 /** The piece that the train is on; before the first or past the last if none. */
-export function pieceInUse({ pieces }: Route, progress: Progress): number {
+export function pieceInUse({ pieces }: RouteLine, progress: Progress): number {
   if (progress.state !== 'running') {
     return progress.state === 'scheduled' ? -1 : pieces.length;
   }
@@ -52,7 +52,10 @@ export function pieceInUse({ pieces }: Route, progress: Progress): number {
 }
 
 /** Every piece but the one in use. */
-export function routeText({ colour, pieces }: Route, inUse: number): string {
+export function routeText(
+  { colour, pieces }: RouteLine,
+  inUse: number
+): string {
   const features = (part: readonly Piece[], behind: boolean): string[] =>
     [false, true].flatMap((approximate) =>
       linesFeature(
@@ -67,7 +70,7 @@ export function routeText({ colour, pieces }: Route, inUse: number): string {
 }
 
 /** The piece in use, parted at the train. */
-export function pieceText(route: Route, progress: Progress): string {
+export function pieceText(route: RouteLine, progress: Progress): string {
   const piece = route.pieces[pieceInUse(route, progress)];
   if (!piece || progress.state !== 'running') return collection([]);
   const { lon, lat, shapeDist } = progress.position;

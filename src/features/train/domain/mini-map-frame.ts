@@ -14,7 +14,7 @@ export interface Point {
 }
 
 /** A Mercator view, as on the map, of a box of points. */
-export interface Frame {
+export interface MiniMapFrame {
   readonly project: (lon: number, lat: number) => Point;
   /** All that the box shows. */
   readonly bounds: Bounds;
@@ -31,7 +31,7 @@ export function fitFrame(
   height: number,
   margin: number,
   footer = 0
-): Frame {
+): MiniMapFrame {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const line of lines) {
     for (const point of line) {
@@ -68,7 +68,10 @@ export function fitFrame(
 }
 
 /** An SVG path of the lines, without points too near to tell apart. */
-export function pathOf(frame: Frame, lines: readonly Coordinates[]): string {
+export function pathOf(
+  frame: MiniMapFrame,
+  lines: readonly Coordinates[]
+): string {
   const step = frame.metresPerPoint / METRES_PER_DEGREE;
   let path = '';
   for (const line of lines) {

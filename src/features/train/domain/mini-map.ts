@@ -8,14 +8,19 @@ import {
   type TrainRun,
 } from '@train-timetable-map/timetable';
 
-import { fitFrame, type Frame, pathOf, type Point } from './mini-map-frame';
+import {
+  fitFrame,
+  type MiniMapFrame,
+  pathOf,
+  type Point,
+} from './mini-map-frame';
 
-export interface Box {
+export interface MiniMapSize {
   readonly width: number;
   readonly height: number;
 }
 
-export interface End extends Point {
+interface Terminus extends Point {
   readonly station: Station;
   /** Its name goes on the side away from the track. */
   readonly isAbove: boolean;
@@ -23,13 +28,13 @@ export interface End extends Point {
 
 /** The paths are SVG's, in the box's points. */
 export interface MiniMapDrawing {
-  readonly frame: Frame;
+  readonly frame: MiniMapFrame;
   readonly network: string;
   readonly exact: string;
   readonly approximate: string;
   /** A line of no length at each stop, which a round cap makes a dot. */
   readonly stops: string;
-  readonly ends: readonly End[];
+  readonly ends: readonly Terminus[];
 }
 
 /** Room for a name above or below an end. */
@@ -43,7 +48,7 @@ export function drawMiniMap(
   timetable: Timetable,
   trainRun: TrainRun,
   shapes: readonly Shape[],
-  { width, height }: Box
+  { width, height }: MiniMapSize
 ): MiniMapDrawing {
   const linesOf = (approximate: boolean): Shape['points'][] =>
     shapes.flatMap((shape) =>
@@ -91,7 +96,7 @@ export function drawMiniMap(
 
 /** The track from the start up to the train. */
 export function travelledPath(
-  frame: Frame,
+  frame: MiniMapFrame,
   shapes: readonly Shape[],
   { lon, lat, shapeDist }: Position
 ): string {

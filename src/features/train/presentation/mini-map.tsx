@@ -19,7 +19,11 @@ import {
 import { useSnapshot } from '@/features/timetable';
 import { routeColor, shortName } from '@/features/train-ui/domain';
 
-import { type Box, drawMiniMap, travelledPath } from '../domain/mini-map';
+import {
+  drawMiniMap,
+  type MiniMapSize,
+  travelledPath,
+} from '../domain/mini-map';
 
 interface Props {
   readonly trainRun: TrainRun;
@@ -39,7 +43,7 @@ const ARROW = 'M0 -5.5L4.2 4.2L0 2L-4.2 4.2Z';
 export function MiniMap({ trainRun, position, style }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const [box, setBox] = useState<Box | null>(null);
+  const [box, setBox] = useState<MiniMapSize | null>(null);
   const { stops } = trainRun;
   return (
     <View
@@ -62,7 +66,7 @@ function Drawing({
   trainRun,
   position,
   box,
-}: Props & { readonly box: Box }): ReactNode {
+}: Props & { readonly box: MiniMapSize }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const colors = useColors();
