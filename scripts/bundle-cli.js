@@ -8,7 +8,6 @@ const { fingerprint, ROOT } = require('./checkout');
 const BUNDLES = path.join(ROOT, 'dist', 'cli-cache');
 const INPUTS = [
   'packages',
-  'assets/map/gazetteer.json',
   'package.json',
   'package-lock.json',
 ];
