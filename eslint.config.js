@@ -1,3 +1,5 @@
+const { builtinModules } = require('node:module');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const importSort = require('eslint-plugin-simple-import-sort');
@@ -21,6 +23,41 @@ const FEATURES = [
   'settings',
 ];
 
+/** So may each package, and each folder in a package's `src`. */
+const PACKAGES = {
+  timetable: [
+    'common',
+    'time',
+    'places',
+    'markets',
+    'track',
+    'schedule',
+    'profiles',
+    'format',
+    'realtime',
+    'queries',
+    'routing',
+    'search',
+    'audit',
+    'gtfs',
+    'mirror',
+    'editions',
+    'import',
+  ],
+  feeds: ['common', 'http', 'download', 'cache', 'repository', 'refresh'],
+  cli: [
+    'package-root',
+    'terminal',
+    'options',
+    'sample',
+    'registry',
+    'feeds',
+    'query',
+    'server',
+    'commands',
+  ],
+};
+
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 const MISSING_IN_HERMES = [
@@ -43,11 +80,56 @@ const WHOLE_ZOD = {
 
 const ban = (regex, message) => ({ regex, message });
 
+const PAST_ENTRY = ban(
+  '^@train-timetable-map/[^/]+/|(^|/)packages/',
+  'Reach a package through its entry.'
+);
+
 const restrict = (files, patterns) => ({
   files: [files],
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [PAST_ENTRY, ...patterns] }],
+  },
 });
+
+function packageRules([name, folders], index) {
+  const earlier = Object.keys(PACKAGES).slice(0, index).join('|');
+  const base = [
+    ban(
+      `^@train-timetable-map/(?!(${earlier})$)`,
+      'A package imports only those before it in PACKAGES.'
+    ),
+    ban('^@/|^@?(react|expo)', 'A package knows no app, React or Expo.'),
+    ...(name === 'cli'
+      ? []
+      : [
+          ban(`^node:|^(${builtinModules.join('|')})$`, 'Phones have no Node.'),
+        ]),
+  ];
+  const root = `packages/${name}/src`;
+  // `depth` folders below `src`, that many `../` lead to a sibling of the folder.
+  const siblings = (files, depth, allowed) =>
+    restrict(files, [
+      ...base,
+      ban(
+        `^(\\.\\./){${depth}}(?!(${allowed.join('|')})(/|$))`,
+        'A folder imports only those before it in PACKAGES.'
+      ),
+    ]);
+
+  return [
+    siblings(`${root}/**`, 1, ['.*package.json']),
+    ...folders.flatMap((folder, position) =>
+      ['*', '*/*', '*/*/*'].map((files, level) =>
+        siblings(`${root}/${folder}/${files}`, level + 1, [
+          ...folders.slice(0, position),
+          '../assets',
+        ])
+      )
+    ),
+  ];
+}
 
 function featureRules(feature, index) {
   const allowed = FEATURES.slice(0, index).join('|');
@@ -146,6 +228,8 @@ module.exports = defineConfig([
     files: ['packages/cli/**'],
     rules: { 'no-restricted-properties': ['error', COLUMNS] },
   },
+  ...Object.entries(PACKAGES).flatMap(packageRules),
+  restrict('src/**', []),
   restrict('src/core/**', [
     ban('^@/(features|wiring|app)', 'The core knows nothing of features.'),
   ]),
