@@ -9,9 +9,9 @@ import {
 import { SingleBar } from 'cli-progress';
 
 import { type FeedCache, openFeedCache } from '../feeds/feed-cache';
+import { loadBundledRail, readRailFile } from '../feeds/import-files';
 import { type MirrorJob, mirrorMarket } from '../feeds/mirror-market';
 import { findSameFile } from '../feeds/same-file';
-import { loadBundledRail, readRailFile } from '../query/import-files';
 import { oneLine, printJson, printTable } from '../terminal';
 
 export interface MirrorOptions {

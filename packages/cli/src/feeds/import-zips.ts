@@ -6,11 +6,7 @@ import {
 } from '@train-timetable-map/timetable';
 import type { ResultAsync } from 'neverthrow';
 
-import {
-  loadBundledRail,
-  nodeUnpacker,
-  openByteSource,
-} from '../query/import-files';
+import { loadBundledRail, nodeUnpacker, openByteSource } from './import-files';
 
 export interface ZipOnDisk {
   /** The id of its `FeedSource`, or the market's code for a single zip. */

@@ -5,8 +5,12 @@ import { join } from 'node:path';
 
 import { NOTES_FILE, TRACK_FILE } from '@train-timetable-map/timetable';
 
+import {
+  byteSourceOf,
+  openByteSource,
+  type OpenSource,
+} from '../feeds/import-files';
 import { writeStoredZip } from '../feeds/stored-zip';
-import { byteSourceOf, openByteSource, type OpenSource } from './import-files';
 
 const MAIN_TABLE = /^(agency|stops|routes|trips|stop_times)\.(txt|csv)/i;
 const ANY_TABLE = /\.(txt|csv)$/i;

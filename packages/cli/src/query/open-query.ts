@@ -18,13 +18,13 @@ import {
   unpaced,
 } from '@train-timetable-map/timetable';
 
-import { remark } from '../terminal';
 import {
   loadBundledRail,
   nodeUnpacker,
   readRailFile,
   readUpTo,
-} from './import-files';
+} from '../feeds/import-files';
+import { remark } from '../terminal';
 import { openFeed } from './open-feed';
 
 /** The options that every query command takes. */

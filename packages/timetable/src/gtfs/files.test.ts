@@ -13,7 +13,7 @@ import {
   zipTables,
 } from '../../../../test/feed-builder';
 import { boardAt, planned } from '../../../../test/queries';
-import { importTimetable } from './import-timetable';
+import { importTimetable } from '../import/import-timetable';
 
 const SPEC = {
   stops: { '007': { name: 'St. Louis, "MO"' }, 7: { name: 'Łódź' } },

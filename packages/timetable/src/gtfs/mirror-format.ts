@@ -23,7 +23,7 @@ const LAYOUT = {
 } as const;
 
 /**
- * The laid track. shapes.txt has the same lines, but cannot say which hops are
+ * The built track. shapes.txt has the same lines, but cannot say which hops are
  * only approximate, and fitting it again would cost a phone most of its import.
  */
 export const TRACK_FORMAT: Format<typeof LAYOUT> = {

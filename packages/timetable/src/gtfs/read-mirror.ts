@@ -3,7 +3,7 @@ import { FeedError } from '../common/feed-failure';
 import { readSections, type Sections } from '../common/sections';
 import type { Profile } from '../profiles/profile';
 import { PLAIN_PROFILE } from '../profiles/profiles';
-import type { DraftShape, TrackLayer } from '../schedule/draft';
+import type { DraftShape, TrackBuilder } from '../schedule/draft';
 import { type Correction, CORRECTIONS } from '../schedule/schedule';
 import type { FeedTables } from './files/feed-tables';
 import { ORIGINS_TABLE, TRACK_FILE, TRACK_FORMAT } from './mirror-format';
@@ -28,7 +28,7 @@ export interface MirrorExtras {
   readonly origins: ReadonlyMap<string, Origin>;
   /** Both absent if the track cannot be read; shapes.txt then serves. */
   readonly shapes?: ReadonlyMap<string, DraftShape>;
-  readonly layTrack?: TrackLayer;
+  readonly buildTrack?: TrackBuilder;
 }
 
 type StoredTrack = Sections<typeof TRACK_FORMAT.layout>;
@@ -55,7 +55,7 @@ function adoptTrack(stored: StoredTrack): Omit<MirrorExtras, 'origins'> {
   for (let id = 0; id < shapeHops.length - 1; id++) {
     shapes.set(String(id), { key: String(id), coords });
   }
-  const layTrack: TrackLayer = async (_stations, itineraries, used) => ({
+  const buildTrack: TrackBuilder = async (_stations, itineraries, used) => ({
     track,
     counts: { shape, routed, approximate },
     hops: itineraries.map((itinerary) => {
@@ -69,7 +69,7 @@ function adoptTrack(stored: StoredTrack): Omit<MirrorExtras, 'origins'> {
       throw new FeedError('damaged', `${TRACK_FILE} does not fit the trips`);
     }),
   });
-  return { shapes, layTrack };
+  return { shapes, buildTrack };
 }
 
 export async function readMirrorExtras(

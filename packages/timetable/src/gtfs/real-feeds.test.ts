@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { fixtureRequest, importFixture } from '../../../../test/feed-builder';
 import { boardAt, planned } from '../../../../test/queries';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
-import { importTimetable } from './import-timetable';
+import { importTimetable } from '../import/import-timetable';
 
 const HOURS = 48;
 /** SNCF leaves a quote within a route's name unescaped. */

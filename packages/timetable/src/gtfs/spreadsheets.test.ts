@@ -10,7 +10,7 @@ import {
   toCsv,
   zipTables,
 } from '../../../../test/feed-builder';
-import { importTimetable } from './import-timetable';
+import { importTimetable } from '../import/import-timetable';
 
 /** Every table that is read, with ids that look like numbers. */
 const TABLES = feedTables({

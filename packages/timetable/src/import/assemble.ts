@@ -6,7 +6,7 @@ import type {
   DraftShape,
   DraftStation,
   DraftTrip,
-  TrackLayer,
+  TrackBuilder,
 } from '../schedule/draft';
 import type {
   Schedule,
@@ -103,11 +103,11 @@ const finishStation = (station: DraftStation): ScheduleStation => ({
     .sort(),
 });
 
-/** Numbers everything, lays the track, and trims the calendar to the trips. */
+/** Numbers everything, builds the track, and trims the calendar to the trips. */
 export async function assemble(
   drafts: readonly DraftTrip[],
   calendarStart: Day,
-  layTrack: TrackLayer,
+  buildTrack: TrackBuilder,
   pacer: Pacer
 ): Promise<Assembled> {
   const { stations, shapes } = await placesOf(drafts, pacer);
@@ -134,7 +134,7 @@ export async function assemble(
     shape: key[0]!,
     stations: key.slice(1),
   }));
-  const laid = await layTrack(stations, itineraries, shapes);
+  const built = await buildTrack(stations, itineraries, shapes);
 
   const tripIndexes = indexesOf(drafts);
   const trimmed = new Map<DaySet, DaySet>();
@@ -145,7 +145,7 @@ export async function assemble(
   const patternOf = rememberPairs(
     (itinerary: number, flags: readonly number[]) => {
       const calledAt = itineraries[itinerary]!.stations;
-      const hops = laid.hops[itinerary]!;
+      const hops = built.hops[itinerary]!;
       const pattern = patternKeys.add(calledAt.concat(flags, hops));
       patterns[pattern] ??= { stations: calledAt, flags, hops };
       return pattern;
@@ -161,7 +161,7 @@ export async function assemble(
       labels: calls.labels,
       zone: source.zone,
       days: remember(trimmed, draft.days, trim),
-      times: fillBlankTimes(calls.times, hops, laid.track),
+      times: fillBlankTimes(calls.times, hops, built.track),
       sourceIds: draft.ids,
       number: source.name.number,
       routeName: source.name.routeName,
@@ -177,7 +177,7 @@ export async function assemble(
     stations: stations.map(finishStation),
     patterns,
     trips,
-    track: laid.track,
-    hops: laid.counts,
+    track: built.track,
+    hops: built.counts,
   };
 }

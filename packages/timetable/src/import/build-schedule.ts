@@ -5,7 +5,7 @@ import type { ImportContext } from '../gtfs/import-context';
 import type { ImportRequest } from '../gtfs/import-request';
 import { noTrains, readMarket } from '../gtfs/read-market';
 import { PLAIN_PROFILE, PROFILES } from '../profiles/profiles';
-import type { TrackLayer } from '../schedule/draft';
+import type { TrackBuilder } from '../schedule/draft';
 import { CORRECTIONS, type Schedule } from '../schedule/schedule';
 import { buildTrack } from '../track/build-track';
 import { assemble } from './assemble';
@@ -52,7 +52,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   );
 
   onProgress?.('track', 0);
-  const layAnew: TrackLayer = (stations, itineraries, shapes) =>
+  const buildAnew: TrackBuilder = (stations, itineraries, shapes) =>
     buildTrack(
       { stations, itineraries, shapes: shapes.map((s) => s.coords), loadRail },
       pacer
@@ -60,7 +60,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   const { hops, ...assembled } = await assemble(
     trips,
     firstDay,
-    (feeds.length === 1 && mirror?.layTrack) || layAnew,
+    (feeds.length === 1 && mirror?.buildTrack) || buildAnew,
     pacer
   );
   const schedule = correctRuns

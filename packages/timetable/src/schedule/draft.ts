@@ -44,7 +44,7 @@ export interface Service {
 }
 
 /** An itinerary's indexes are into these stations and shapes. */
-export type TrackLayer = (
+export type TrackBuilder = (
   stations: readonly DraftStation[],
   itineraries: readonly Itinerary[],
   shapes: readonly DraftShape[]

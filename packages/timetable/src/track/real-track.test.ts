@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { scheduleFixture } from '../../../../test/feed-builder';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
-import { loadBundledRail } from '../../../cli/src/query/import-files';
+import { loadBundledRail } from '../../../cli/src/feeds/import-files';
 import { readSections } from '../common/sections';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule/schedule';

@@ -1,6 +1,6 @@
 import { deflateSync } from 'fflate';
 
-import { nodeUnpacker } from '../../../../cli/src/query/import-files';
+import { nodeUnpacker } from '../../../../cli/src/feeds/import-files';
 import { inflate as inBrowser } from './inflate.web';
 import { portableUnpacker } from './unpacker';
 

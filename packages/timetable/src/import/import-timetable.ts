@@ -6,9 +6,9 @@ import {
   type FeedFailureCode,
 } from '../common/feed-failure';
 import { packSchedule } from '../format/pack';
-import type { ImportRequest } from './import-request';
+import type { ImportRequest } from '../gtfs/import-request';
 import type { Schedule } from '../schedule/schedule';
-import { buildSchedule } from '../import/build-schedule';
+import { buildSchedule } from './build-schedule';
 
 function feedErrorOf(error: unknown, code: FeedFailureCode): FeedError {
   if (error instanceof FeedError) return error;
