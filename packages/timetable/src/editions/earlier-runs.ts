@@ -10,6 +10,7 @@ import type { Timetable } from '../format/timetable';
 import type { ImportRequest } from '../gtfs/import-request';
 import { MARKETS } from '../markets/markets';
 import { writeQuickMirror } from '../mirror/write-mirror';
+import { COMPLETE_SHARE } from '../queries/incomplete-days';
 import { legsOf, linkedRuns } from '../queries/links';
 import type { DraftTrip } from '../schedule/draft';
 import type { Schedule, ScheduleTrip } from '../schedule/schedule';
@@ -23,8 +24,6 @@ const LONGEST_DELAY = 3 * HOUR;
 
 /** A followed train stays on Home this long after it has arrived. */
 const KEPT_AFTER_ARRIVAL = DAY;
-
-const COMPLETE_SHARE = 0.75;
 
 /** By a train's full name, the first day of the feed that lists it. */
 type FeedStarts = ReadonlyMap<string, Day>;
@@ -53,7 +52,7 @@ export async function feedStartsOf(
  * The numbers of the first day's trains, if it has far fewer than a week later.
  * A publisher may start some services a day after the others.
  */
-function trainsOfThinFirstDay({ trips }: Schedule): Set<string> | null {
+function trainsOfIncompleteFirstDay({ trips }: Schedule): Set<string> | null {
   const on = (day: number): ScheduleTrip[] =>
     trips.filter(({ days }) => hasDay(days, day));
   const first = on(0);
@@ -71,7 +70,7 @@ async function runsLeftOut(
   pacer: Pacer
 ): Promise<Run[]> {
   const { firstDay } = schedule;
-  const listed = trainsOfThinFirstDay(schedule);
+  const listed = trainsOfIncompleteFirstDay(schedule);
   const runs: Run[] = [];
   const [first] = older.serviceDays(since - DAY, since);
   await eachPaced(older.columns.tripFullName, pacer, (name, trip) => {

@@ -1,4 +1,3 @@
-import type { RunUpdate } from '../realtime/live-data';
 import type { Day } from '../time/days';
 import type { Station, Timetable } from './timetable';
 
@@ -58,16 +57,3 @@ export function endOf(timetable: Timetable, { trip, day }: Run): number {
 
 export const isSameRun = (a: Run, b: Run): boolean =>
   a.trip === b.trip && a.day === b.day;
-
-/** The platform of a call, as realtime has it or else as planned. */
-export function platformAt(
-  timetable: Timetable,
-  trip: number,
-  call: number,
-  update: RunUpdate | undefined
-): string | null {
-  const { labelPlatform, tripLabels } = timetable.columns;
-  const text =
-    update?.platforms.get(call) ?? labelPlatform[tripLabels[trip]! + call]!;
-  return text ? timetable.text(text) : null;
-}

@@ -3,7 +3,7 @@ import type { Timetable } from '../format/timetable';
 const WEEK = 7;
 const WEEKEND = 2;
 /** A day is incomplete with less than this share of its weekday's usual runs. */
-const COMPLETE_SHARE = 0.75;
+export const COMPLETE_SHARE = 0.75;
 /** In a small timetable, a few runs more or less mean nothing. */
 const LEAST_MISSING = 10;
 

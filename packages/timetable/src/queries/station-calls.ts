@@ -1,6 +1,10 @@
-import { platformAt } from '../format/run';
 import type { Station } from '../format/timetable';
-import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
+import {
+  delayAt,
+  platformAt,
+  type Snapshot,
+  updateOf,
+} from '../realtime/live-data';
 import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
 import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
 

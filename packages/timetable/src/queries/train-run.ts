@@ -1,12 +1,11 @@
-import {
-  callCountOf,
-  firstCallOf,
-  platformAt,
-  type Run,
-  type Train,
-} from '../format/run';
+import { callCountOf, firstCallOf, type Run, type Train } from '../format/run';
 import type { Station } from '../format/timetable';
-import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
+import {
+  delayAt,
+  platformAt,
+  type Snapshot,
+  updateOf,
+} from '../realtime/live-data';
 import {
   type Correction,
   CORRECTIONS,

@@ -56,3 +56,16 @@ export function delayAt(
   const delay = update?.delays[slot] ?? NaN;
   return Number.isNaN(delay) ? null : delay;
 }
+
+/** The platform of a call, as realtime has it or else as planned. */
+export function platformAt(
+  timetable: Timetable,
+  trip: number,
+  call: number,
+  update: RunUpdate | undefined
+): string | null {
+  const { labelPlatform, tripLabels } = timetable.columns;
+  const text =
+    update?.platforms.get(call) ?? labelPlatform[tripLabels[trip]! + call]!;
+  return text ? timetable.text(text) : null;
+}
