@@ -238,7 +238,7 @@ export function zipTables(tables: Record<string, Row[] | string>): Uint8Array {
 
 export const buildFeed = (spec: FeedSpec) => zipTables(feedTables(spec));
 
-/** A zip of zips by name; level 0 stores them, as the stand-in does. */
+/** A zip of zips by name; level 0 stores them, as the feed proxy does. */
 export const bundleFeeds = (
   feeds: Record<string, FeedSpec | Uint8Array>,
   level: 0 | 6 = 0

@@ -27,7 +27,7 @@ type State = ReadyState & { readonly market: Market };
 interface Props {
   /** For the map: says when the dots come from the timetable alone. */
   readonly positions?: boolean;
-  /** Frosted pills, for use over the map. */
+  /** Blurred pills, for use over the map. */
   readonly floating?: boolean;
 }
 
