@@ -125,15 +125,15 @@ export const marketAt = (url: string) => ({
 /** Of an update of that market: its stations A and X and failed feeds, or why it failed. */
 export const outcomeOf = (result) =>
   result.match(
-    ({ held }) => ({
+    ({ readable }) => ({
       stations: Object.fromEntries(
-        held
+        readable
           .at(-1)
           .timetable.servedStations()
           .filter(({ id }) => /[AX]$/.test(id))
           .map(({ id, name }) => [id, name])
       ),
-      ...failedFeedsOf(MARKETS.PT, held.at(-1).entry),
+      ...failedFeedsOf(MARKETS.PT, readable.at(-1).entry),
     }),
     ({ code }) => code
   );

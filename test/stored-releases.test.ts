@@ -110,8 +110,8 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
     await repository.forMarket('BE').rebuild(quietJob());
 
     const next = launchOffline(disk);
-    const { held, needsRebuild } = await next.forMarket('BE').open();
-    const [{ entry, timetable }] = held;
+    const { readable, needsRebuild } = await next.forMarket('BE').open();
+    const [{ entry, timetable }] = readable;
     expect([needsRebuild, entry.downloadedAt]).toEqual([false, NOW]);
     expectWhole(timetable);
     const live = await next.readLive('BE', timetable);
@@ -122,7 +122,7 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
     const repository = launchOffline(diskOf());
     const [{ timetable }] = (
       await repository.forMarket('BE').rebuild(quietJob())
-    )._unsafeUnwrap().held;
+    )._unsafeUnwrap().readable;
     const snapshot = {
       timetable,
       live: await repository.readLive('BE', timetable),

@@ -43,7 +43,7 @@ export interface MarketCache {
   readonly readIndex: () => Promise<CacheIndex | null>;
   /** A name that no file has, for a write that must disturb nothing. */
   readonly newName: (kind: 'zip' | 'packed') => Promise<string>;
-  /** Switches to the index in one step. Call with the lock held. */
+  /** Switches to the index in one step. Call with the lock readable. */
   readonly commit: (index: CacheIndex) => Promise<void>;
   /** Removes what neither the index nor `pending` names. Needs the lock. */
   readonly removeUnused: (pending: readonly CachedZip[]) => Promise<void>;

@@ -104,8 +104,8 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       }),
   });
 
-  function periodOf({ held }: CachedTimetables): number {
-    const entry = held.at(-1)?.entry;
+  function periodOf({ readable }: CachedTimetables): number {
+    const entry = readable.at(-1)?.entry;
     if (entry?.report.isSample) return SAMPLE_CHECK_SEC;
     return entry && hasFailedFeeds(entry) ? FAILED_FEED_CHECK_SEC : DAY;
   }
@@ -147,7 +147,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   /** Whether the cache can stand without a look for a newer timetable. */
   function isCurrent(cached: CachedTimetables): boolean {
     return (
-      cached.held.length > 0 &&
+      cached.readable.length > 0 &&
       !cached.needsRebuild &&
       periodOf(cached) === DAY &&
       isFresh(cached.checkedAt, DAY, clock())
@@ -200,7 +200,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       running.abort();
       running = null;
       answer?.(false);
-      const hasTimetable = state.cached.held.length > 0;
+      const hasTimetable = state.cached.readable.length > 0;
       wait = { since: clock(), seconds: hasTimetable ? DAY : Infinity };
       const failure = { code: 'cancelled', detail: '' } as const;
       change({

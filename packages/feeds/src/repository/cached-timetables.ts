@@ -26,7 +26,7 @@ export interface CachedTimetables {
   /** When the server last confirmed it; zero if it never has. */
   readonly checkedAt: number;
   /** The timetables that can be opened, oldest first. */
-  readonly held: readonly CachedTimetable[];
+  readonly readable: readonly CachedTimetable[];
   /** Whether some are damaged, or were packed by another version of the app. */
   readonly needsRebuild: boolean;
 }
@@ -69,7 +69,7 @@ export function createTimetableCache(
     all: readonly Loaded[]
   ): CachedTimetables => ({
     checkedAt,
-    held: all.filter(isReadable),
+    readable: all.filter(isReadable),
     needsRebuild: !all.every(isUpToDate),
   });
 

@@ -104,6 +104,6 @@ test('a station saved while the first feed was missing is found afterwards', asy
     'fertagus:A': 'Shared',
   });
   await update(both, both);
-  const [{ timetable }] = (await forMarket().open()).held;
+  const [{ timetable }] = (await forMarket().open()).readable;
   expect(timetable.findStation('fertagus:A').id).toBe('A');
 });

@@ -80,7 +80,7 @@ describe('the cache', () => {
     const cachedTimetables = await launch().forMarket('FI').open();
     expect([
       cachedTimetables.checkedAt,
-      cachedTimetables.held[0].entry.downloadedAt,
+      cachedTimetables.readable[0].entry.downloadedAt,
     ]).toEqual([now, NOW]);
     expect(onProgress).not.toHaveBeenCalled();
   });
@@ -186,12 +186,12 @@ describe('the cache', () => {
     const marketRepository = launch({ revision: '2' }).forMarket('FI');
     expect(await marketRepository.open()).toMatchObject({
       needsRebuild: true,
-      held: [{}],
+      readable: [{}],
     });
     await marketRepository.rebuild(quietJob());
     expect(await marketRepository.open()).toMatchObject({
       needsRebuild: false,
-      held: [{ entry: { revision: '2', downloadedAt: NOW } }],
+      readable: [{ entry: { revision: '2', downloadedAt: NOW } }],
     });
   });
 });

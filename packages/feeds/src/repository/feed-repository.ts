@@ -71,7 +71,7 @@ export interface FeedRepository {
 
 export const NO_TIMETABLES: CachedTimetables = {
   checkedAt: 0,
-  held: [],
+  readable: [],
   needsRebuild: false,
 };
 
@@ -96,8 +96,8 @@ function createMarketRepository(
     rebuild: ResultAsync.fromThrowable(cache.rebuild, toFailure),
     update: ResultAsync.fromThrowable(cache.update, toFailure),
     probe: ResultAsync.fromThrowable(
-      ({ held }, { signal }) =>
-        probeServer(deps, market, held.at(-1)?.entry.zips ?? [], signal),
+      ({ readable }, { signal }) =>
+        probeServer(deps, market, readable.at(-1)?.entry.zips ?? [], signal),
       toFailure
     ),
     async pollLive(timetable) {
@@ -132,10 +132,10 @@ export function createFeedRepository(deps: RepositoryDeps): FeedRepository {
     async readCached(code) {
       const repository = forMarket(code);
       let cached = await repository.open();
-      if (cached.needsRebuild && cached.held.length === 0) {
+      if (cached.needsRebuild && cached.readable.length === 0) {
         cached = await repository.rebuild(unattended).unwrapOr(cached);
       }
-      return selectTimetable(cached.held, deps.clock())?.timetable ?? null;
+      return selectTimetable(cached.readable, deps.clock())?.timetable ?? null;
     },
     readLive: async (code, timetable) =>
       (await forMarket(code).pollLive(timetable)).live,

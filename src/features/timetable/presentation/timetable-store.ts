@@ -138,7 +138,7 @@ function startSession(
       status: 'ready',
       snapshot: shown.poller.snapshot(),
       downloadedAt: shown.current.entry.downloadedAt,
-      unreached: cached.held.at(-1)?.entry.unreached,
+      unreached: cached.readable.at(-1)?.entry.unreached,
       refresh: update,
       isBehind: failure !== null,
       isOffline:
@@ -152,7 +152,7 @@ function startSession(
     if (ended) return;
     const now = clock();
     const { cached } = refresher.getState();
-    const current = selectTimetable(cached.held, now);
+    const current = selectTimetable(cached.readable, now);
     if (current && !(shown && isSame(current, shown.current))) {
       const poller = createLivePoller(
         marketRepository,
@@ -169,7 +169,7 @@ function startSession(
       Math.min(
         refresher.dueAt(),
         shown?.poller.pollIfDue() ?? Infinity,
-        ...cached.held
+        ...cached.readable
           .map(({ timetable }) => timetable.startsAt)
           .filter((start) => start > now)
       )

@@ -25,13 +25,13 @@ const Linked = () => (
 );
 
 test('Back from another market’s link finds the market and the screen as before', async () => {
-  const held = {};
+  const readable = {};
   for (const name of ['US', 'PT']) {
     const timetable = await importFixture({
       stops: { A: { name: `Halt ${name}` } },
       trips: [{ calls: 'A 10:00, B 11:00' }],
     });
-    held[name] = [{ timetable, entry: { report: timetable.report } }];
+    readable[name] = [{ timetable, entry: { report: timetable.report } }];
   }
   const opened = [];
   const store = createTimetableStore({
@@ -47,7 +47,7 @@ test('Back from another market’s link finds the market and the screen as befor
         probe: () => okAsync(),
         async open() {
           opened.push(code);
-          return { held: held[code], checkedAt: systemClock() };
+          return { readable: readable[code], checkedAt: systemClock() };
         },
       }),
     },
