@@ -1,6 +1,7 @@
 import { unpaced } from '@train-timetable-map/timetable';
 
 import { buildTrack } from '../../packages/timetable/src/track/build-track';
+import { ROUGH } from '../../packages/timetable/src/track/rail/rail-format';
 import { packLines } from '../../packages/timetable/src/track/rail/rail-lines';
 import { coordsOf, path, places, requestOf } from '../../test/track-fixtures';
 import { connectLines } from './connect-lines';
@@ -15,7 +16,8 @@ test.each([
     stations: places('A 0,0 B 10,10'),
     trips: ['AB'],
   });
-  const loadRail = async () => packLines(connectLines(lines));
+  const loadRail = async () =>
+    packLines(connectLines(lines).map((coords) => ({ coords, kind: ROUGH })));
   const { counts } = await buildTrack({ ...request, loadRail }, unpaced);
   expect(counts.routed).toBe(routed);
 });

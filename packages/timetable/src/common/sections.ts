@@ -2,6 +2,7 @@
 
 type Column =
   | Uint8Array
+  | Int16Array
   | Uint16Array
   | Int32Array
   | Uint32Array

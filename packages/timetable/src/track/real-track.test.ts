@@ -4,10 +4,9 @@ import { gunzipSync } from 'node:zlib';
 import { scheduleFixture } from '../../../../test/feed-builder';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
 import { loadBundledRail } from '../../../cli/src/feeds/import-files';
-import { readSections } from '../common/sections';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule/schedule';
-import { edgeCoords, RAIL_FORMAT } from './rail/rail-format';
+import { edgeCoords, readRailGraph } from './rail/rail-format';
 import { packRailLines } from './rail/rail-lines';
 import { HOP_SOURCES, hopLength, pointOnHop, walkHop } from './track';
 
@@ -69,7 +68,7 @@ function worstGaps({ patterns, stations, track }: Schedule) {
 
 /** Searches rail lines by brute force, with none of the router's code. */
 function plainSearch(bytes: Uint8Array) {
-  const graph = readSections(RAIL_FORMAT, bytes);
+  const graph = readRailGraph(bytes);
   const edges = Array.from(graph.edgeMetres, (metres, i) => {
     const coords = edgeCoords(graph, i);
     const point = (n) => ({

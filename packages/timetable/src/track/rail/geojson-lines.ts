@@ -1,5 +1,6 @@
 import type { Coords } from '../geometry/polyline';
 import { MICRODEGREES } from '../track';
+import { type EdgeKind, type RailLine, ROUGH, SURVEYED } from './rail-format';
 
 const fail = (cause: string): never => {
   throw new Error(`The rail file is not line GeoJSON: ${cause}.`);
@@ -29,32 +30,37 @@ function coordsOf(line: unknown): Coords {
 
 /**
  * The lines of parsed GeoJSON. Points and polygons beside them are passed
- * over. Throws, with the cause, if it is not GeoJSON or holds only those.
+ * over. Features marked `src: ne` are rough, and all others surveyed.
+ * Throws, with the cause, if it is not GeoJSON or has no line.
  */
-export function linesOf(geojson: unknown): Coords[] {
-  const lines: Coords[] = [];
+export function railLinesOf(geojson: unknown): RailLine[] {
+  const lines: RailLine[] = [];
   let others = 0;
-  const pending = [geojson];
-  for (const item of pending) {
+  const pending: [unknown, EdgeKind][] = [[geojson, SURVEYED]];
+  for (const [item, kind] of pending) {
     const object = (item ?? {}) as Readonly<Record<string, unknown>>;
     switch (object.type) {
       case 'FeatureCollection':
-        for (const f of listOf(object.features, 'features')) pending.push(f);
+        for (const f of listOf(object.features, 'features'))
+          pending.push([f, kind]);
         break;
       case 'GeometryCollection':
         for (const g of listOf(object.geometries, 'geometries'))
-          pending.push(g);
+          pending.push([g, kind]);
         break;
-      case 'Feature':
-        if (object.geometry) pending.push(object.geometry);
+      case 'Feature': {
+        const { src } = (object.properties ?? {}) as { src?: unknown };
+        if (object.geometry)
+          pending.push([object.geometry, src === 'ne' ? ROUGH : kind]);
         break;
+      }
       case 'MultiLineString':
         for (const line of listOf(object.coordinates, 'coordinates')) {
-          lines.push(coordsOf(line));
+          lines.push({ coords: coordsOf(line), kind });
         }
         break;
       case 'LineString':
-        lines.push(coordsOf(object.coordinates));
+        lines.push({ coords: coordsOf(object.coordinates), kind });
         break;
       case 'Point':
       case 'MultiPoint':
@@ -67,5 +73,8 @@ export function linesOf(geojson: unknown): Coords[] {
     }
   }
   if (lines.length === 0 && others > 0) fail('it has no LineString');
-  return lines.filter((line) => line.length >= 4);
+  return lines.filter(({ coords }) => coords.length >= 4);
 }
+
+export const linesOf = (geojson: unknown): Coords[] =>
+  railLinesOf(geojson).map(({ coords }) => coords);

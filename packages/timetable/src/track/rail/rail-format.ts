@@ -1,7 +1,31 @@
-import type { Format, Sections } from '../../common/sections';
+import {
+  type Format,
+  readSections,
+  type Sections,
+  writeSections,
+} from '../../common/sections';
+import type { Coords } from '../geometry/polyline';
 
-/** Rail lines as a graph: nodes at junctions and ends, edges between them. */
-const RAIL_LAYOUT = {
+/** May lie hundreds of metres from the railway, as Natural Earth's lines do. */
+export const ROUGH = 0;
+/** Lies where the railway does. */
+export const SURVEYED = 1;
+/** Invented, to bridge a gap between other lines. */
+export const BRIDGED = 2;
+
+export type EdgeKind = typeof ROUGH | typeof SURVEYED | typeof BRIDGED;
+
+export interface RailLine {
+  readonly coords: Coords;
+  readonly kind: EdgeKind;
+  /** The line speed in km/h, if it is known. */
+  readonly speed?: number;
+}
+
+/** The km/h in one unit of `edgeSpeeds`. */
+export const SPEED_UNIT = 2;
+
+const GRAPH_LAYOUT = {
   /** Per edge and one more: its first point. */
   edgePoints: Uint32Array,
   /** Per edge: the node at its start, then the node at its end. */
@@ -19,13 +43,75 @@ const RAIL_LAYOUT = {
   edgeIndex: Uint8Array,
 } as const;
 
-export type RailGraph = Sections<typeof RAIL_LAYOUT>;
+const EDGE_LAYOUT = {
+  /** Per edge: its `EdgeKind`. */
+  edgeKinds: Uint8Array,
+  /** Per edge: its mean line speed in `SPEED_UNIT`s, or 0 if it is unknown. */
+  edgeSpeeds: Uint8Array,
+} as const;
 
-export const RAIL_FORMAT: Format<typeof RAIL_LAYOUT> = {
+const STORED_LAYOUT = {
+  ...GRAPH_LAYOUT,
+  ...EDGE_LAYOUT,
+  /**
+   * Per coordinate: its change from the point before, or `LONG_STEP`. The
+   * stored `pointCoords` holds only the coordinates that are marked so.
+   */
+  pointSteps: Int16Array,
+} as const;
+
+const LONG_STEP = -0x8000;
+
+/** Rail lines as a graph: nodes at junctions and ends, edges between them. */
+export type RailGraph = Sections<typeof GRAPH_LAYOUT & typeof EDGE_LAYOUT>;
+
+const RAIL_FORMAT: Format<typeof STORED_LAYOUT> = {
   magic: 0x4c494152, // "RAIL"
-  version: 1,
-  layout: RAIL_LAYOUT,
+  version: 2,
+  layout: STORED_LAYOUT,
 };
+
+export function writeRailGraph(
+  graph: Readonly<Record<keyof RailGraph, ArrayLike<number>>>
+): Uint8Array {
+  const coords = graph.pointCoords;
+  const pointSteps = new Int16Array(coords.length);
+  const pointCoords: number[] = [];
+  for (let i = 0; i < coords.length; i++) {
+    const step = i < 2 ? Infinity : coords[i]! - coords[i - 2]!;
+    const isLong = Math.abs(step) >= -LONG_STEP;
+    pointSteps[i] = isLong ? LONG_STEP : step;
+    if (isLong) pointCoords.push(coords[i]!);
+  }
+  return writeSections(RAIL_FORMAT, { ...graph, pointCoords, pointSteps });
+}
+
+/** Null if the bytes are damaged, or of a later version. */
+export function readRailGraph(bytes: Uint8Array): RailGraph | null {
+  const stored = readSections(RAIL_FORMAT, bytes);
+  if (!stored) return readVersion1(bytes);
+  const { pointSteps, pointCoords: whole, ...graph } = stored;
+  const pointCoords = new Int32Array(pointSteps.length);
+  for (let i = 0, next = 0, end = pointSteps.length; i < end; i++) {
+    const step = pointSteps[i]!;
+    pointCoords[i] =
+      step === LONG_STEP ? whole[next++]! : pointCoords[i - 2]! + step;
+  }
+  return { ...graph, pointCoords };
+}
+
+/** Version 1 does not say what its lines are, so they count as rough. */
+function readVersion1(bytes: Uint8Array): RailGraph | null {
+  const format = { ...RAIL_FORMAT, version: 1, layout: GRAPH_LAYOUT };
+  const graph = readSections(format, bytes);
+  if (!graph) return null;
+  const edges = graph.edgeMetres.length;
+  return {
+    ...graph,
+    edgeKinds: new Uint8Array(edges).fill(ROUGH),
+    edgeSpeeds: new Uint8Array(edges),
+  };
+}
 
 export function edgeCoords(graph: RailGraph, edge: number): Int32Array {
   const { edgePoints, pointCoords } = graph;

@@ -1,10 +1,9 @@
 import { path, railOf } from '../../../../../test/track-fixtures';
-import { readSections } from '../../common/sections';
-import { RAIL_FORMAT } from './rail-format';
+import { readRailGraph, ROUGH, SURVEYED } from './rail-format';
 import { packRailLines } from './rail-lines';
 
 const edgeKms = (bytes: Uint8Array) =>
-  Array.from(readSections(RAIL_FORMAT, bytes).edgeMetres, (metres) =>
+  Array.from(readRailGraph(bytes).edgeMetres, (metres) =>
     Math.round(metres / 1000)
   ).sort((a, b) => a - b);
 
@@ -18,6 +17,22 @@ test.each([
   ['accepts no lines at all', [], []],
 ])('%s', (_, lines, kms) => {
   expect(edgeKms(railOf(lines.map(path)))).toEqual(kms);
+});
+
+test('ends an edge where surveyed lines meet rough ones', () => {
+  const features = [
+    ['0,0 1,0', 'egm'],
+    ['1,0 3,0', 'ne'],
+  ].map(([line, src]) => ({
+    type: 'Feature',
+    properties: { src },
+    geometry: { type: 'LineString', coordinates: path(line) },
+  }));
+  const graph = readRailGraph(
+    packRailLines({ type: 'FeatureCollection', features })
+  );
+  expect([...graph.edgeKinds]).toEqual([SURVEYED, ROUGH]);
+  expect([...graph.pointCoords]).toEqual([0, 0, 0, 1e6, 0, 1e6, 0, 3e6]);
 });
 
 test('reads lines among other features', () => {

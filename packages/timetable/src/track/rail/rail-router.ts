@@ -2,7 +2,6 @@ import Flatbush from 'flatbush';
 
 import { remember } from '../../common/collections';
 import type { Pacer } from '../../common/pacer';
-import { readSections } from '../../common/sections';
 import { withoutKinks } from '../geometry/kinks';
 import {
   boxAround,
@@ -21,7 +20,7 @@ import {
   type TrackStation,
 } from '../hops/hop-path';
 import { type HopCosts, viterbi } from '../hops/viterbi';
-import { edgeCoords, RAIL_FORMAT, type RailGraph } from './rail-format';
+import { edgeCoords, type RailGraph, readRailGraph } from './rail-format';
 import { type RailPath, RailSearch, type StopOnEdge } from './rail-search';
 
 /** A stop this near fits a rail line. */
@@ -60,7 +59,7 @@ export class RailRouter {
     bytes: Uint8Array,
     private readonly reach = REACH
   ) {
-    const graph = readSections(RAIL_FORMAT, bytes);
+    const graph = readRailGraph(bytes);
     if (!graph) {
       throw new Error('The rail lines are damaged or of another version.');
     }
