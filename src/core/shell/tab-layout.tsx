@@ -8,7 +8,13 @@ import {
 
 import { Icon, Press, Text } from '../components';
 import { useT } from '../i18n';
-import { radius, size, space, themedStyles } from '../theme';
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useIsShortLandscape,
+} from '../theme';
 
 /** By route name. Each tab shares its name with its icon and its label. */
 const TABS = {
@@ -41,6 +47,7 @@ export function TabLayout(): ReactNode {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useT();
   const styles = useStyles();
+  const isShort = useIsShortLandscape();
   return (
     <View
       role="navigation"
@@ -57,7 +64,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(route.name, route.params)}
-              style={styles.tab}
+              style={[styles.tab, isShort && styles.shortTab]}
             >
               <View style={[styles.pill, isCurrent && styles.current]}>
                 <Icon name={tab} tone={tone} />
@@ -95,6 +102,12 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.sm,
     paddingBottom: space.xs,
     borderRadius: radius.control,
+  },
+  shortTab: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingTop: space.xs,
   },
   pill: {
     paddingHorizontal: space.lg,

@@ -6,6 +6,7 @@ export {
   useColors,
   useHasLargeText,
   useHasSidePanel,
+  useIsShortLandscape,
   useScheme,
   useTextScale,
 } from './use-theme';

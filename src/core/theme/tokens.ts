@@ -40,6 +40,8 @@ export const size = {
   page: 640,
   /** From this window width the sheet is a side panel. */
   wide: 900,
+  /** Between the shorter and the longer side of any phone. */
+  short: 520,
 } as const;
 
 /** In milliseconds. */

@@ -10,8 +10,16 @@ export const useScheme = (): Scheme => useContext(SchemeContext);
 
 export const useColors = (): Colors => COLORS[useScheme()];
 
-export const useHasSidePanel = (): boolean =>
-  useWindowDimensions().width >= size.wide;
+/** A phone on its side, where height is what is scarce. */
+export function useIsShortLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < size.short && width >= size.short;
+}
+
+export function useHasSidePanel(): boolean {
+  const { width } = useWindowDimensions();
+  return useIsShortLandscape() || width >= size.wide;
+}
 
 /** How far the system's text size enlarges ordinary text. */
 export const useTextScale = (): number =>

@@ -9,8 +9,8 @@ import { List, Sheet, Text } from '..';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
-async function showSheet(width, tall = false, headroom = 0) {
-  const size = { width, height: 800, scale: 1, fontScale: 1 };
+async function showSheet(width, tall = false, headroom = 0, height = 800) {
+  const size = { width, height, scale: 1, fontScale: 1 };
   act(() => Dimensions.set({ window: size }));
   const onInsetsChange = jest.fn();
   function Screen() {
@@ -69,4 +69,9 @@ test('is a side panel from 900 wide', async () => {
   const onInsetsChange = await showSheet(900);
   expect(onInsetsChange).toHaveBeenLastCalledWith({ bottom: 0, left: 416 });
   expect(screen.queryByLabelText('Expand the panel')).toBeNull();
+});
+
+test('on a phone on its side, is a side panel that leaves most to the map', async () => {
+  const onInsetsChange = await showSheet(844, false, 0, 390);
+  expect(onInsetsChange).toHaveBeenLastCalledWith({ bottom: 0, left: 346 });
 });
