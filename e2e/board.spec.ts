@@ -97,7 +97,7 @@ test('rows roll off, come back with Earlier, and open each section', async ({
   await button(page, /^Lakeside 27 to Boston/)
     .nth(1)
     .click();
-  await expect(page).toHaveURL('/train?market=US&id=27&date=2026-06-01');
+  await expect(page).toHaveURL(/train\?market=US&id=27&date=2026-06-01&from=/);
   await expect(
     page.getByRole('heading', { name: 'Lakeside 27' })
   ).toBeVisible();

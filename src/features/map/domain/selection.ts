@@ -3,12 +3,17 @@ import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
 import { readStart } from '@/features/board/domain';
-import type { BoardStart } from '@/features/timetable/domain';
+import {
+  type BoardStart,
+  readRideEnds,
+  type RideName,
+  rideQuery,
+} from '@/features/timetable/domain';
 
 /** What is open in the map's sheet. Names, since a timetable can be replaced. */
 export type Selection =
   | { readonly kind: 'none' | 'nearby' }
-  | { readonly kind: 'train'; readonly name: RunName }
+  | { readonly kind: 'train'; readonly name: RideName }
   | {
       readonly kind: 'station';
       readonly id: string;
@@ -64,6 +69,7 @@ export function fromQuery(query: SelectionQuery): Selection {
   const name = {
     trainId: firstOf(query.train),
     serviceDate: firstOf(query.date),
+    ...readRideEnds(query),
   };
   if (name.trainId) return { kind: 'train', name };
   const id = firstOf(query.station);
@@ -85,6 +91,7 @@ export function toQuery(selection: Selection): SelectionQuery {
       return {
         train: selection.name.trainId,
         date: selection.name.serviceDate,
+        ...rideQuery(selection.name),
       };
     case 'choice':
       return {

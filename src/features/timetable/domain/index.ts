@@ -5,3 +5,12 @@ export {
   stationPath,
   withQuery,
 } from './paths';
+export {
+  nameOfRide,
+  readRideEnds,
+  RIDE_PARAMS,
+  type RideEnds,
+  type RideName,
+  rideQuery,
+  type StopName,
+} from './ride-name';

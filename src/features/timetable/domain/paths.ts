@@ -1,8 +1,6 @@
-import type {
-  BoardKind,
-  MarketCode,
-  RunName,
-} from '@train-timetable-map/timetable';
+import type { BoardKind, MarketCode } from '@train-timetable-map/timetable';
+
+import { type RideName, rideQuery } from './ride-name';
 
 /**
  * The app's links. Ids come from feeds and may hold any character, so they go
@@ -11,18 +9,25 @@ import type {
 
 export const withQuery = <Path extends string>(
   path: Path,
-  values: Record<string, string>
+  values: Record<string, string | undefined>
 ): `${Path}?${string}` =>
   `${path}?${Object.entries(values)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .flatMap(([name, value]) =>
+      value === undefined ? [] : `${name}=${encodeURIComponent(value)}`
+    )
     .join('&')}`;
 
-/** "/train?market=US&id=48&date=2026-02-11". */
+/** "/train?market=US&id=48&date=2026-02-11", or "…&from=CHI&dep=1770867000". */
 export function runPath(
   market: MarketCode,
-  { trainId, serviceDate }: RunName
+  ride: RideName
 ): `/train?${string}` {
-  return withQuery('/train', { market, id: trainId, date: serviceDate });
+  return withQuery('/train', {
+    market,
+    id: ride.trainId,
+    date: ride.serviceDate,
+    ...rideQuery(ride),
+  });
 }
 
 /** What a board opens at, in place of the next departures. */
@@ -44,12 +49,17 @@ export function stationPath(
 /** "/map?market=US&station=NYP", or "…&train=48&date=2026-02-11". */
 export function mapPath(
   market: MarketCode,
-  on: { readonly train: RunName } | { readonly station: string }
+  on: { readonly train: RideName } | { readonly station: string }
 ): `/map?${string}` {
   return withQuery(
     '/map',
     'train' in on
-      ? { market, train: on.train.trainId, date: on.train.serviceDate }
+      ? {
+          market,
+          train: on.train.trainId,
+          date: on.train.serviceDate,
+          ...rideQuery(on.train),
+        }
       : { market, station: on.station }
   );
 }

@@ -1,8 +1,4 @@
-import type {
-  BoardKind,
-  BoardRow,
-  RunName,
-} from '@train-timetable-map/timetable';
+import type { BoardKind, BoardRow } from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +12,7 @@ import {
   useHasLargeText,
   wrappingRow,
 } from '@/core/theme';
+import type { RideName } from '@/features/timetable/domain';
 import {
   CallTime,
   StatusTag,
@@ -25,12 +22,13 @@ import {
 import { expectedAt } from '@/features/train-ui/domain';
 
 import { formatRow } from '../../domain/format-row';
+import { rideOfRow } from '../../domain/ride-of-row';
 
 interface Props {
   readonly row: BoardRow;
   readonly kind: BoardKind;
   readonly now: number;
-  readonly onOpen: (run: RunName) => void;
+  readonly onOpen: (ride: RideName) => void;
 }
 
 export const TrainRow = memo(function TrainRow({
@@ -52,7 +50,7 @@ export const TrainRow = memo(function TrainRow({
       <Press
         testID="board-row"
         aria-label={texts.spoken}
-        onPress={() => onOpen(first.name)}
+        onPress={() => onOpen(rideOfRow(row, kind))}
         style={styles.row}
       >
         <View style={[styles.main, isStacked && styles.stacked]}>
@@ -120,7 +118,7 @@ export const TrainRow = memo(function TrainRow({
             <Press
               key={index}
               aria-label={spoken}
-              onPress={() => onOpen(row.sections[index]!.name)}
+              onPress={() => onOpen(rideOfRow(row, kind, index))}
               style={styles.section}
             >
               <Text variant="note" tone="accent" strong style={styles.chip}>

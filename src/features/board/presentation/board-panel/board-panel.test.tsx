@@ -21,9 +21,11 @@ test('a splitting train is one spoken row, and opens either section', async () =
   );
   fireEvent.press(firstRow());
   fireEvent.press(screen.getAllByLabelText('Plains 27 to Hazel')[0]);
+  const time = Date.parse('2027-01-06T12:40-05:00') / 1000;
+  const boarding = { stationId: 'B', time };
   expect(onOpenRun.mock.calls).toEqual([
-    [{ trainId: '7', serviceDate: '2027-01-06' }],
-    [{ trainId: '27', serviceDate: '2027-01-06' }],
+    [{ trainId: '7', serviceDate: '2027-01-06', boarding }],
+    [{ trainId: '27', serviceDate: '2027-01-06', boarding }],
   ]);
 });
 

@@ -7,7 +7,7 @@ import { Button, Card, Divider, Row } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
-import { runPath } from '@/features/timetable/domain';
+import { nameOfRide, runPath } from '@/features/timetable/domain';
 import { StopTimeline, TrainBadge } from '@/features/train-ui';
 import { routeColor, shortName } from '@/features/train-ui/domain';
 
@@ -38,7 +38,11 @@ export function RideCard({
           terminus &&
           t('connections.details.towards', { station: shortName(terminus) })
         }
-        onPress={() => router.push(runPath(code, trainRun))}
+        onPress={() =>
+          router.push(
+            runPath(code, nameOfRide(trainRun, stops[0], stops.at(-1)))
+          )
+        }
       />
       <Divider />
       <View style={styles.stops}>

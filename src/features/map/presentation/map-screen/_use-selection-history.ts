@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { usePreferences } from '@/features/preferences';
 import { useLinkedMarket, useMarket } from '@/features/timetable';
+import { RIDE_PARAMS } from '@/features/timetable/domain';
 
 import {
   fromQuery,
@@ -16,10 +17,15 @@ const NOTHING: Selection = { kind: 'none' };
 
 /** Spelled out, or a reset takes back the query that first opened the tab. */
 const NO_QUERY = Object.fromEntries(
-  ['market', 'train', 'date', 'station', 'choice', 'nearby'].map((name) => [
-    name,
-    undefined,
-  ])
+  [
+    'market',
+    'train',
+    'date',
+    'station',
+    'choice',
+    'nearby',
+    ...RIDE_PARAMS,
+  ].map((name) => [name, undefined])
 );
 
 export interface SelectionHistory {
