@@ -38,6 +38,7 @@ export {
 } from './markets/market';
 export { MARKETS } from './markets/markets';
 export { loadImporter } from './load-importer';
+export { LONG_DISTANCE, REGIONAL } from './profiles/categories';
 export { formatGtfsTime } from './time/gtfs-time';
 export {
   type Board,

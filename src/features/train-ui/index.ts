@@ -3,6 +3,7 @@ export {
   StatusTag,
   useTimeColumnWidth,
 } from './presentation/call-time';
+export { CategoryBadge } from './presentation/category-badge';
 export { StationRow } from './presentation/station-row';
 export { StopTimeline } from './presentation/stop-timeline';
 export { TrainBadge } from './presentation/train-badge';

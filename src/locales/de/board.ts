@@ -49,4 +49,5 @@ export const board: Messages['board'] = {
     message:
       'Der Fahrplan kennt keinen Bahnhof „{id}“. Er ist vielleicht geschlossen oder hat einen neuen Code.',
   },
+  trainKind: { longDistance: 'Fernverkehr', regional: 'Regionalverkehr' },
 };

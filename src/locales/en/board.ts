@@ -48,4 +48,5 @@ export const board = {
     message:
       'The timetable has no station “{id}”. It may have closed, or have a new code.',
   },
+  trainKind: { longDistance: 'Long-distance', regional: 'Regional' },
 } as const;

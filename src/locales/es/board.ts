@@ -52,4 +52,5 @@ export const board: Messages['board'] = {
     message:
       'El horario no incluye la estación «{id}». Puede que haya cerrado o tenga otro código.',
   },
+  trainKind: { longDistance: 'Larga distancia', regional: 'Regionales' },
 };

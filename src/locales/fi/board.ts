@@ -50,4 +50,5 @@ export const board: Messages['board'] = {
     message:
       'Aikataulussa ei ole asemaa ”{id}”. Se on ehkä suljettu tai saanut uuden tunnuksen.',
   },
+  trainKind: { longDistance: 'Kaukojunat', regional: 'Lähijunat' },
 };

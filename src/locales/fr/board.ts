@@ -53,4 +53,5 @@ export const board: Messages['board'] = {
     message:
       'La gare « {id} » ne figure pas dans les horaires. Elle a peut-être fermé ou changé de code.',
   },
+  trainKind: { longDistance: 'Grandes lignes', regional: 'Régional' },
 };

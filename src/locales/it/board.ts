@@ -51,4 +51,5 @@ export const board: Messages['board'] = {
     message:
       'La stazione “{id}” non è nell’orario. Potrebbe essere chiusa o avere un nuovo codice.',
   },
+  trainKind: { longDistance: 'Lunga percorrenza', regional: 'Regionali' },
 };

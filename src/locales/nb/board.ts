@@ -50,4 +50,5 @@ export const board: Messages['board'] = {
     message:
       'Rutetabellen har ingen stasjon «{id}». Den kan være nedlagt eller ha fått ny kode.',
   },
+  trainKind: { longDistance: 'Fjerntog', regional: 'Regiontog' },
 };

@@ -53,4 +53,5 @@ export const board: Messages['board'] = {
     message:
       'De dienstregeling heeft geen station ‘{id}’. Het is misschien gesloten of heeft een nieuwe code.',
   },
+  trainKind: { longDistance: 'Lange afstand', regional: 'Regionaal' },
 };

@@ -49,4 +49,5 @@ export const board: Messages['board'] = {
     message:
       'W rozkładzie nie ma stacji „{id}”. Mogła zostać zamknięta lub ma nowy kod.',
   },
+  trainKind: { longDistance: 'Dalekobieżne', regional: 'Regionalne' },
 };

@@ -50,4 +50,5 @@ export const board: Messages['board'] = {
     message:
       'O horário não inclui a estação «{id}». Pode ter encerrado ou ter um novo código.',
   },
+  trainKind: { longDistance: 'Longo curso', regional: 'Regionais' },
 };

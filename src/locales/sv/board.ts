@@ -49,4 +49,5 @@ export const board: Messages['board'] = {
     message:
       'Tidtabellen har ingen station ”{id}”. Den kan ha stängts eller fått en ny kod.',
   },
+  trainKind: { longDistance: 'Fjärrtåg', regional: 'Regionaltåg' },
 };

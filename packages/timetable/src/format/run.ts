@@ -1,3 +1,4 @@
+import type { TrainCategory } from '../profiles/categories';
 import type { Day } from '../time/days';
 import type { Station, Timetable } from './timetable';
 
@@ -10,7 +11,7 @@ export interface Run {
   readonly day: Day;
 }
 
-export interface Train {
+export interface Train extends TrainCategory {
   /** Outlives a feed update; with a service date it names one run. */
   readonly id: string;
   /** Empty where the feed has no numbers. */

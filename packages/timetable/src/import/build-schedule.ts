@@ -71,6 +71,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
     ...schedule,
     report: {
       ...notes,
+      ...(request.market && { market: request.market }),
       skipped: Object.fromEntries(
         [...skipped].sort((a, b) => compareText(a[0], b[0]))
       ),

@@ -7,6 +7,7 @@ import {
   type Train,
 } from '../format/run';
 import type { Timetable } from '../format/timetable';
+import { categoryOf } from '../profiles/categories';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import {
   extendTrainId,
@@ -29,12 +30,22 @@ function trainIdOf(timetable: Timetable, trip: number): string {
 
 export function trainOf(timetable: Timetable, trip: number): Train {
   const { columns } = timetable;
+  const number = timetable.text(columns.tripNumber[trip]!);
+  const fullName = timetable.text(columns.tripFullName[trip]!);
+  const routeName = timetable.text(columns.tripRouteName[trip]!);
+  const { category, kind, isMainLine } = categoryOf(
+    { number, fullName, routeName },
+    timetable.report.market
+  );
   return {
     id: trainIdOf(timetable, trip),
-    number: timetable.text(columns.tripNumber[trip]!),
-    fullName: timetable.text(columns.tripFullName[trip]!),
-    routeName: timetable.text(columns.tripRouteName[trip]!),
+    number,
+    fullName,
+    routeName,
     colour: timetable.text(columns.tripColour[trip]!),
+    category,
+    kind,
+    isMainLine,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { MarketCode } from '../markets/market';
 import type { Day } from '../time/days';
 import type { HopCounts, Track } from '../track/track';
 import type { FeedNotes } from './feed-notes';
@@ -110,6 +111,8 @@ export type MisplacedStop = Pick<
 >;
 
 export interface FeedReport extends FeedNotes {
+  /** Whose rules it was read by; absent for plain GTFS. */
+  readonly market?: MarketCode;
   /** Rows left out, by reason. */
   readonly skipped: Readonly<Record<string, number>>;
   readonly hops: HopCounts;
