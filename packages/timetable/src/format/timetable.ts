@@ -26,6 +26,8 @@ const ZONE_SLACK = 15 * 3600;
 export class Timetable {
   /** Laid out in `format.ts`. Also the `Track`. For the engine alone. */
   readonly columns: Columns;
+  /** Without the runs that live data adds: the same object from poll to poll. */
+  readonly planned: Timetable;
   readonly firstDay: Day;
   readonly lastDay: Day;
   readonly stationCount: number;
@@ -43,6 +45,7 @@ export class Timetable {
   constructor(columns: Columns, base?: Timetable) {
     const { header, zonePeriods: range } = columns;
     this.columns = columns;
+    this.planned = base?.planned ?? this;
     this.firstDay = header[HEADER.firstDay]!;
     this.lastDay = this.firstDay + header[HEADER.dayCount]! - 1;
     this.stationCount = columns.stationId.length;

@@ -39,12 +39,12 @@ export function progressOf(
     return {
       state: 'running',
       position: { ...own, shapeDist: startDist + own.shapeDist },
-      stop: next ? index : stops.length - 1,
+      stop: next ? index : stops.findLastIndex(({ skipped }) => !skipped),
       isAtStop:
         own.isStanding && next?.call === own.call && isSameRun(next.run, run),
     };
   }
-  const { run } = legs.at(-1)!;
+  const { run } = legs.findLast((leg) => leg.firstCall < leg.lastCall)!;
   const update = updateOf(snapshot, run.trip, run.day);
   const leaves =
     plannedAt(snapshot.timetable, run, 1) +

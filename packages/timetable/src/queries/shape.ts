@@ -1,4 +1,4 @@
-import { callCountOf, firstCallOf } from '../format/run';
+import { firstCallOf } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import {
   type NetworkLines,
@@ -31,9 +31,9 @@ interface PlacedHop {
 
 function hopsOf(timetable: Timetable, { legs }: TrainRun): PlacedHop[] {
   const { callHop, callMetres } = timetable.columns;
-  return legs.flatMap(({ run, startDist }) =>
-    Array.from({ length: callCountOf(timetable, run.trip) - 1 }, (_, call) => {
-      const at = firstCallOf(timetable, run.trip) + call;
+  return legs.flatMap(({ run, startDist, firstCall, lastCall }) =>
+    Array.from({ length: lastCall - firstCall }, (_, hop) => {
+      const at = firstCallOf(timetable, run.trip) + firstCall + hop;
       return {
         ref: callHop[at]!,
         start: startDist + callMetres[at]!,

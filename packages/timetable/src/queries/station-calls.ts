@@ -61,10 +61,10 @@ export function callsAt(
           timetable.startOf(trip, day) + times[tripTimes[trip]! + slot]!;
         if (time < earliest || time >= latest) continue;
         const update = updateOf(snapshot, trip, day);
-        const isSkipped =
-          update !== undefined &&
-          (update.skipped[call] ||
-            (leaves ? call >= update.lastCall : call <= update.firstCall));
+        if (update?.deleted) continue;
+        // A train cut short neither leaves its new end nor reaches its new start.
+        if (call === (leaves ? update?.lastCall : update?.firstCall)) continue;
+        const isSkipped = update?.skipped[call];
         const delaySec = isSkipped ? null : delayAt(update, slot);
         const expected = time + (delaySec ?? 0);
         if (expected < from || expected >= until) continue;

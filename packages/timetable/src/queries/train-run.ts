@@ -21,9 +21,9 @@ import { findRun, nameOfRun, type RunName, trainOf } from './trains';
 /** A call at which passengers get on or off. `run` is the leg it is part of. */
 export interface StopTime extends RunCall {
   readonly station: Station;
-  /** As planned; null at the first stop. */
+  /** As planned; null at the first stop, and where it starts today. */
   readonly arr: number | null;
-  /** As planned; null at the last stop. */
+  /** As planned; null at the last stop, and where it ends today. */
   readonly dep: number | null;
   readonly arrDelaySec: number | null;
   readonly depDelaySec: number | null;
@@ -39,8 +39,11 @@ export interface StopTime extends RunCall {
 
 export interface Leg {
   readonly run: Run;
-  /** Metres of track from the train's start to this leg's. */
+  /** Metres from where the train starts today to this leg's planned start. */
   readonly startDist: number;
+  /** The calls between which it runs today; equal if it does not run. */
+  readonly firstCall: number;
+  readonly lastCall: number;
 }
 
 /** A train's whole journey on one day, through every leg the feed cuts it in. */
@@ -48,7 +51,7 @@ export interface TrainRun extends RunName {
   readonly train: Train;
   readonly legs: readonly Leg[];
   readonly stops: readonly StopTime[];
-  /** Metres of track. */
+  /** Metres of track, between the stops where it starts and ends today. */
   readonly length: number;
   readonly cancelled: boolean;
   readonly corrections: readonly Correction[];
@@ -75,18 +78,20 @@ export function stopsOf(
     const skipped = !!update && (update.cancelled || update.skipped[call]!);
     const known = skipped ? undefined : update;
     const slot = tripTimes[trip]! + call * 2;
+    const starts = call === 0 || call === update?.firstCall;
+    const ends = call === last || call === update?.lastCall;
     stops.push({
       run,
       call,
       station: timetable.station(callStation[first + call]!),
-      arr: call === 0 ? null : start + times[slot]!,
-      dep: call === last ? null : start + times[slot + 1]!,
-      arrDelaySec: call === 0 ? null : delayAt(known, call * 2),
-      depDelaySec: call === last ? null : delayAt(known, call * 2 + 1),
+      arr: starts ? null : start + times[slot]!,
+      dep: ends ? null : start + times[slot + 1]!,
+      arrDelaySec: starts ? null : delayAt(known, call * 2),
+      depDelaySec: ends ? null : delayAt(known, call * 2 + 1),
       platform: platformAt(timetable, trip, call, update),
       shapeDist: startDist + callMetres[first + call]!,
-      canBoard: call < last && !(flags & NO_PICKUP),
-      canAlight: call > 0 && !(flags & NO_DROP_OFF),
+      canBoard: !ends && !(flags & NO_PICKUP),
+      canAlight: !starts && !(flags & NO_DROP_OFF),
       estimated: (flags & ESTIMATED_TIME) !== 0,
       skipped,
     });
@@ -95,36 +100,68 @@ export function stopsOf(
 }
 
 /** One stop from the end of a leg and the start of the next. */
-const joined = (arrival: StopTime, departure: StopTime): StopTime => ({
-  ...departure,
-  arr: arrival.arr,
-  arrDelaySec: arrival.arrDelaySec,
-  canAlight: arrival.canAlight,
-  platform: departure.platform ?? arrival.platform,
-  skipped: arrival.skipped && departure.skipped,
-});
+function joined(arrival: StopTime, departure: StopTime): StopTime {
+  if (arrival.skipped !== departure.skipped) {
+    return arrival.skipped ? departure : arrival;
+  }
+  return {
+    ...departure,
+    arr: arrival.arr,
+    arrDelaySec: arrival.arrDelaySec,
+    canAlight: arrival.canAlight,
+    platform: departure.platform ?? arrival.platform,
+  };
+}
+
+/** Measures the part that runs today, or all of a train that is `cancelled`. */
+function measureLegs(
+  snapshot: Snapshot,
+  runs: readonly Run[],
+  cancelled: boolean
+): Pick<TrainRun, 'legs' | 'length'> {
+  const { timetable } = snapshot;
+  const { callMetres } = timetable.columns;
+  let planned = 0;
+  let start: number | undefined;
+  let end = 0;
+  const legs = runs.map((run) => {
+    const update = cancelled
+      ? undefined
+      : updateOf(snapshot, run.trip, run.day);
+    const first = firstCallOf(timetable, run.trip);
+    const last = callCountOf(timetable, run.trip) - 1;
+    const firstCall = update?.firstCall ?? 0;
+    const lastCall = update?.cancelled ? 0 : (update?.lastCall ?? last);
+    const startDist = planned;
+    planned += callMetres[first + last]!;
+    if (firstCall < lastCall) {
+      start ??= startDist + callMetres[first + firstCall]!;
+      end = startDist + callMetres[first + lastCall]!;
+    }
+    return { run, startDist, firstCall, lastCall };
+  });
+  for (const leg of legs) leg.startDist -= start!;
+  return { legs, length: end - start! };
+}
 
 /** The whole train that `run` is a leg of. Its name is that of the first leg. */
 export function trainRunOf(snapshot: Snapshot, run: Run): TrainRun {
   const { timetable } = snapshot;
-  const { callMetres, tripCorrections } = timetable.columns;
   const runs = legsOf(timetable, run);
-  const legs: Leg[] = [];
+  const cancelled = runs.every(
+    ({ trip, day }) => updateOf(snapshot, trip, day)?.cancelled
+  );
+  const { legs, length } = measureLegs(snapshot, runs, cancelled);
   const stops: StopTime[] = [];
-  let length = 0;
   let corrected = 0;
-  for (const leg of runs) {
-    const own = stopsOf(snapshot, leg, length);
+  for (const leg of legs) {
+    const own = stopsOf(snapshot, leg.run, leg.startDist);
     const previous = stops.at(-1);
     if (previous?.dep === null && previous.station === own[0]?.station) {
       own[0] = joined(stops.pop()!, own[0]);
     }
     stops.push(...own);
-    legs.push({ run: leg, startDist: length });
-    const last =
-      firstCallOf(timetable, leg.trip) + callCountOf(timetable, leg.trip);
-    length += callMetres[last - 1]!;
-    corrected |= tripCorrections[leg.trip]!;
+    corrected |= timetable.columns.tripCorrections[leg.run.trip]!;
   }
   return {
     ...nameOfRun(timetable, runs[0]!),
@@ -132,7 +169,7 @@ export function trainRunOf(snapshot: Snapshot, run: Run): TrainRun {
     legs,
     stops,
     length,
-    cancelled: runs.every((r) => updateOf(snapshot, r.trip, r.day)?.cancelled),
+    cancelled,
     corrections: CORRECTIONS.filter((_, bit) => corrected & (1 << bit)),
   };
 }

@@ -6,6 +6,8 @@ export interface RunUpdate {
   readonly trip: number;
   readonly day: Day;
   readonly cancelled: boolean;
+  /** Cancelled, and not to be listed either. */
+  readonly deleted: boolean;
   /** Arrival and departure delay of each call in turn; NaN where unknown. */
   readonly delays: readonly number[];
   readonly skipped: readonly boolean[];

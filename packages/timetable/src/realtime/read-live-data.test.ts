@@ -116,7 +116,7 @@ it('ends a train at the last stop that it still makes', async () => {
     { stopId: 'E', scheduleRelationship: 'SKIPPED' }
   );
   expect(trainsAt(snapshot, at('09:45'))).toEqual([]);
-  expect(boardAt(snapshot, 'C', at('09:00'))[0].withdrawn).toBe('skipped');
+  expect(boardAt(snapshot, 'C', at('09:00'))).toEqual([]);
   expect(
     boardAt(snapshot, 'C', at('09:00'), { kind: 'arrivals' })[0].withdrawn
   ).toBeNull();

@@ -23,8 +23,8 @@ export const STOP_SKIPPED = 1;
 export const STOP_NO_DATA = 2;
 /** REPLACEMENT. */
 export const TRIP_DIVERTED = 5;
-/** CANCELED and DELETED. */
-export const TRIP_WITHDRAWN: readonly number[] = [3, 7];
+export const TRIP_CANCELED = 3;
+export const TRIP_DELETED = 7;
 /** ADDED, DUPLICATED and NEW: trains that the timetable does not have. */
 export const TRIP_EXTRA: readonly number[] = [1, 6, 8];
 

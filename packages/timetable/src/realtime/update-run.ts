@@ -9,8 +9,9 @@ import {
   STOP_SKIPPED,
   type StopEvent,
   type StopUpdate,
+  TRIP_CANCELED,
+  TRIP_DELETED,
   TRIP_DIVERTED,
-  TRIP_WITHDRAWN,
   type TripUpdate,
 } from './trip-updates';
 
@@ -127,13 +128,15 @@ export function updateRun(
   if (skipped[0])
     while (firstCall < lastCall && isMissed(firstCall)) firstCall++;
 
+  const deleted = update.relationship === TRIP_DELETED;
   const cancelled =
-    TRIP_WITHDRAWN.includes(update.relationship ?? 0) || firstCall >= lastCall;
+    deleted || update.relationship === TRIP_CANCELED || firstCall >= lastCall;
   if (cancelled) delays.fill(NaN);
   return {
     trip,
     day,
     cancelled,
+    deleted,
     delays,
     skipped,
     platforms: movedPlatforms(timetable, trip, stops),

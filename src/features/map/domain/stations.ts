@@ -57,14 +57,14 @@ export function stopsPassed({ stops }: TrainRun, progress: Progress): number {
 export function stopsText({ stops, train }: TrainRun, passed: number): string {
   const colour = routeColor(train);
   return collection(
-    stops.flatMap(({ station, skipped }, index) =>
+    stops.flatMap(({ station, skipped, arr, dep }, index) =>
       skipped
         ? []
         : stationFeature(station, {
             name: shortName(station),
             colour,
             behind: index < passed,
-            end: index === 0 || index === stops.length - 1,
+            end: !arr || !dep || index === 0 || index === stops.length - 1,
           })
     )
   );

@@ -118,8 +118,8 @@ export function formatStops(
   const shown = stops.map((stop, index) =>
     callsShown(
       stop,
-      index === 0,
-      index === stops.length - 1,
+      index === 0 || stop.arr === null,
+      index === stops.length - 1 || stop.dep === null,
       index === current ? MINUTE : LONG_STOP
     )
   );
@@ -131,7 +131,11 @@ export function formatStops(
       ? undefined
       : shown.find((_, i) => i > index && !stops[i]!.skipped);
     const reached = next && (next.arrival ?? next.main);
-    const isBetween = index > 0 && index < stops.length - 1;
+    const isBetween =
+      index > 0 &&
+      index < stops.length - 1 &&
+      stop.arr !== null &&
+      stop.dep !== null;
     const arrival = calls.arrival && formatCall(calls.arrival);
     const time = formatCall(main);
     const wait = calls.arrival

@@ -8,6 +8,8 @@ import {
   type TrainRun,
 } from '@train-timetable-map/timetable';
 
+import { servedStops } from '@/features/train-ui/domain';
+
 import {
   fitFrame,
   type MiniMapFrame,
@@ -66,7 +68,8 @@ export function drawMiniMap(
     const { lon, lat } = locate(metres);
     return frame.project(lon, lat);
   };
-  const { stops, length } = trainRun;
+  const { length } = trainRun;
+  const stops = servedStops(trainRun);
   const [first, last] = [stops[0]!, stops.at(-1)!];
   const network = networkOf(timetable, {
     toleranceMetres: frame.metresPerPoint,
