@@ -11,6 +11,9 @@ import { useToasts } from '../toast';
 /** Clear of the tab bar, and far from a page's own buttons at the top. */
 const ABOVE_TABS = size.target + space.lg;
 
+/** With less room for the text, the action goes under it. */
+const LEAST_TEXT_WIDTH = 160;
+
 export function ToastView(): ReactNode {
   const t = useT();
   const toasts = useToasts();
@@ -37,19 +40,22 @@ export function ToastView(): ReactNode {
         ) : (
           <Icon name="warning" tone="danger" />
         )}
-        <Text variant="detail" style={styles.text}>
-          {toast.text(t)}
-        </Text>
-        {action && (
-          <Button
-            kind="link"
-            label={t(action.label)}
-            onPress={() => {
-              toasts.dismiss(toast);
-              action.run();
-            }}
-          />
-        )}
+        <View style={styles.content}>
+          <Text variant="detail" style={styles.text}>
+            {toast.text(t)}
+          </Text>
+          {action && (
+            <Button
+              kind="link"
+              label={t(action.label)}
+              style={styles.action}
+              onPress={() => {
+                toasts.dismiss(toast);
+                action.run();
+              }}
+            />
+          )}
+        </View>
         <RoundButton
           icon="close"
           kind="bare"
@@ -79,5 +85,19 @@ const styles = StyleSheet.create({
     padding: space.xs,
     paddingLeft: space.lg,
   },
-  text: { flex: 1, paddingLeft: space.md, paddingVertical: space.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+  },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: LEAST_TEXT_WIDTH,
+    paddingLeft: space.sm,
+    paddingVertical: space.sm,
+  },
+  action: { maxWidth: '100%' },
 });

@@ -28,4 +28,8 @@ export const follow: Messages['follow'] = {
   allow: 'Erlauben',
   mayComeLate:
     'Erlaube „Wecker und Erinnerungen“, sonst kann eine Erinnerung erst nach der Abfahrt kommen.',
+  otherStops: 'Du folgst diesem Zug für andere Halte.',
+  useTheseStops: 'Diese nehmen',
+  newPlatform: 'Jetzt Gleis {platform} in {station}.',
+  arrivalCancelled: 'Der Zug mit Ankunft um {time} in {station} fällt aus.',
 };

@@ -26,4 +26,8 @@ export const follow = {
   allow: 'Allow',
   mayComeLate:
     'Allow “Alarms & reminders”, or a reminder may come after the train has left.',
+  otherStops: 'You follow this train for other stops.',
+  useTheseStops: 'Use these',
+  newPlatform: 'Now platform {platform} at {station}.',
+  arrivalCancelled: 'The train due at {station} at {time} is cancelled.',
 } as const;

@@ -6,8 +6,10 @@ import { corrections } from './corrections';
 import { follow } from './follow';
 import { home } from './home';
 import { map } from './map';
+import { ride } from './ride';
 import { search } from './search';
 import { settings } from './settings';
+import { share } from './share';
 import { three } from './three';
 import { timetable } from './timetable';
 import { train } from './train';
@@ -22,6 +24,8 @@ export const en = {
   search,
   connections,
   home,
+  ride,
+  share,
   follow,
   account,
   settings,

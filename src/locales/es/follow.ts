@@ -30,4 +30,9 @@ export const follow: Messages['follow'] = {
   allow: 'Permitir',
   mayComeLate:
     'Permite «Alarmas y recordatorios» o el aviso podría llegar cuando el tren ya haya salido.',
+  otherStops: 'Sigues este tren para otras paradas.',
+  useTheseStops: 'Usar estas',
+  newPlatform: 'Ahora vía {platform} en {station}.',
+  arrivalCancelled:
+    'El tren con llegada a {station} a las {time} está cancelado.',
 };

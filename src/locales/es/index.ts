@@ -8,8 +8,10 @@ import { corrections } from './corrections';
 import { follow } from './follow';
 import { home } from './home';
 import { map } from './map';
+import { ride } from './ride';
 import { search } from './search';
 import { settings } from './settings';
+import { share } from './share';
 import { three } from './three';
 import { timetable } from './timetable';
 import { train } from './train';
@@ -24,6 +26,8 @@ export const es: Messages = {
   search,
   connections,
   home,
+  ride,
+  share,
   follow,
   account,
   settings,

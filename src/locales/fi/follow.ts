@@ -30,4 +30,8 @@ export const follow: Messages['follow'] = {
   allow: 'Salli',
   mayComeLate:
     'Salli ”Herätykset ja muistutukset”, tai muistutus voi tulla vasta junan lähdettyä.',
+  otherStops: 'Seuraat tätä junaa muilla asemilla.',
+  useTheseStops: 'Käytä näitä',
+  newPlatform: 'Nyt raide {platform} asemalla {station}.',
+  arrivalCancelled: 'Asemalle {station} klo {time} saapuva juna on peruttu.',
 };

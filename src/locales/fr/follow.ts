@@ -28,4 +28,8 @@ export const follow: Messages['follow'] = {
   allow: 'Autoriser',
   mayComeLate:
     'Autorisez « Alarmes et rappels », sinon un rappel peut arriver après le départ du train.',
+  otherStops: 'Vous suivez ce train pour d’autres arrêts.',
+  useTheseStops: 'Utiliser ceux-ci',
+  newPlatform: 'Désormais voie {platform} à {station}.',
+  arrivalCancelled: 'Le train prévu à {station} à {time} est supprimé.',
 };

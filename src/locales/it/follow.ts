@@ -29,4 +29,8 @@ export const follow: Messages['follow'] = {
   allow: 'Consenti',
   mayComeLate:
     'Consenti «Sveglie e promemoria», altrimenti un promemoria può arrivare a treno già partito.',
+  otherStops: 'Segui questo treno per altre fermate.',
+  useTheseStops: 'Usa queste',
+  newPlatform: 'Ora binario {platform} a {station}.',
+  arrivalCancelled: 'Il treno in arrivo a {station} alle {time} è cancellato.',
 };

@@ -28,4 +28,8 @@ export const follow: Messages['follow'] = {
   allow: 'Tillat',
   mayComeLate:
     'Tillat «Alarmer og påminnelser», ellers kan en påminnelse komme etter at toget har gått.',
+  otherStops: 'Du følger dette toget for andre stopp.',
+  useTheseStops: 'Bruk disse',
+  newPlatform: 'Nå spor {platform} på {station}.',
+  arrivalCancelled: 'Toget med ankomst til {station} kl. {time} er innstilt.',
 };

@@ -28,4 +28,9 @@ export const follow: Messages['follow'] = {
   allow: 'Toestaan',
   mayComeLate:
     'Sta ‘Wekkers en herinneringen’ toe, anders kan een herinnering pas na vertrek komen.',
+  otherStops: 'Je volgt deze trein voor andere haltes.',
+  useTheseStops: 'Deze gebruiken',
+  newPlatform: 'Nu spoor {platform} in {station}.',
+  arrivalCancelled:
+    'De trein die om {time} in {station} zou aankomen, rijdt niet.',
 };

@@ -29,4 +29,9 @@ export const follow: Messages['follow'] = {
   allow: 'Zezwól',
   mayComeLate:
     'Zezwól na „Alarmy i przypomnienia”, inaczej przypomnienie może przyjść po odjeździe pociągu.',
+  otherStops: 'Śledzisz ten pociąg dla innych stacji.',
+  useTheseStops: 'Użyj tych',
+  newPlatform: 'Teraz peron {platform} na stacji {station}.',
+  arrivalCancelled:
+    'Pociąg z przyjazdem do stacji {station} o {time} jest odwołany.',
 };

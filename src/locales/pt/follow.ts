@@ -30,4 +30,9 @@ export const follow: Messages['follow'] = {
   allow: 'Permitir',
   mayComeLate:
     'Permita «Alarmes e lembretes», ou um lembrete pode chegar depois de o comboio partir.',
+  otherStops: 'Segue este comboio para outras paragens.',
+  useTheseStops: 'Usar estas',
+  newPlatform: 'Agora linha {platform} em {station}.',
+  arrivalCancelled:
+    'O comboio com chegada a {station} às {time} foi suprimido.',
 };

@@ -28,4 +28,8 @@ export const follow: Messages['follow'] = {
   allow: 'Tillåt',
   mayComeLate:
     'Tillåt ”Alarm och påminnelser”, annars kan en påminnelse komma efter att tåget har gått.',
+  otherStops: 'Du följer det här tåget för andra stopp.',
+  useTheseStops: 'Använd dessa',
+  newPlatform: 'Nu spår {platform} i {station}.',
+  arrivalCancelled: 'Tåget med ankomst till {station} kl. {time} är inställt.',
 };

@@ -1,4 +1,5 @@
 import {
+  DAY,
   type Day,
   HOUR,
   localDay,
@@ -21,6 +22,9 @@ export interface Call extends Partial<
   /** As planned. */
   readonly time: number;
 }
+
+/** A call's time and what live data says of it. */
+export type Timing = Omit<Call, 'station'>;
 
 export interface Status {
   readonly kind: 'onTime' | 'late' | 'early' | 'withdrawn';
@@ -58,14 +62,14 @@ export function callOf(stop: StopTime, side: 'arr' | 'dep'): Call {
 }
 
 /** Whole minutes only, so that no train is shown later than it leaves. */
-const delayMinutes = ({ delaySec }: Call): number =>
+const delayMinutes = ({ delaySec }: Timing): number =>
   Math.trunc((delaySec ?? 0) / MINUTE);
 
 /** The instant that is shown: the planned one, moved by the shown delay. */
-export const expectedAt = (call: Call): number =>
+export const expectedAt = (call: Timing): number =>
   call.time + delayMinutes(call) * MINUTE;
 
-function statusOf({ t, format }: Locale, call: Call): Status | null {
+export function statusOf({ t, format }: Locale, call: Timing): Status | null {
   if (call.withdrawn) {
     const text = t(`train.time.${call.withdrawn}`);
     return { kind: 'withdrawn', text, spoken: text };
@@ -151,7 +155,7 @@ interface Countdown {
 /** "in 12 min" or "now". Null for a call that is past, withdrawn or too far. */
 export function formatCountdown(
   { t, format }: Locale,
-  call: Call,
+  call: Timing,
   now: number,
   within = HOUR
 ): Countdown | null {
@@ -160,6 +164,20 @@ export function formatCountdown(
   if (wait === 0) {
     const text = t('train.time.now');
     return { text, spoken: text };
+  }
+  if (wait >= DAY) {
+    const days = Math.floor(wait / DAY);
+    const hours = Math.floor((wait % DAY) / HOUR);
+    const spoken = sentence(
+      t('ride.spokenDays', { count: days }),
+      hours > 0 && format.spokenDuration(hours * HOUR)
+    );
+    return {
+      text: t('train.time.in', {
+        duration: t('ride.daysHours', { days, hours }),
+      }),
+      spoken: t('train.time.in', { duration: spoken }),
+    };
   }
   return {
     text: t('train.time.in', { duration: format.duration(wait) }),

@@ -11,6 +11,8 @@ export {
   formatTime,
   sentence,
   startOfMinute,
+  type Status,
+  statusOf,
   type TimeTexts,
 } from './format-time';
 export { formatIncomplete } from './format-incomplete';

@@ -72,6 +72,8 @@ export function CallTime({ texts, quiet }: Props): ReactNode {
 /** "+5 min", "On time" or "Cancelled"; nothing without live data. */
 export function StatusTag({
   texts: { status },
-}: Pick<Props, 'texts'>): ReactNode {
+}: {
+  readonly texts: Pick<TimeTexts, 'status'>;
+}): ReactNode {
   return status && <Tag label={status.text} tone={TONES[status.kind]} />;
 }

@@ -1,0 +1,2 @@
+export { ShareButton } from './share-button';
+export { useShare } from './use-share';
