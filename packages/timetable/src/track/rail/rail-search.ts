@@ -11,7 +11,8 @@ import {
 } from '../geometry/polyline';
 import { OFFSET_WEIGHT } from '../hops/hop-path';
 import type { StopOnShape } from '../shapes/feed-shape';
-import { edgeCoords, type RailGraph } from './rail-format';
+import { FAST_WEIGHTS, ORDINARY_WEIGHTS, TurnCosts } from './rail-costs';
+import { edgeCoords, type RailGraph, SURVEYED } from './rail-format';
 
 /** A point on an edge at which a train could call at a station. */
 export interface StopOnEdge extends StopOnShape {
@@ -22,7 +23,7 @@ export interface RailPath {
   readonly start: StopOnEdge;
   readonly end: StopOnEdge;
   readonly metres: number;
-  /** The metres, and the weighted offsets of both ends. */
+  /** The metres and the offsets of both ends, weighted, and the turns. */
   readonly cost: number;
   /** The links travelled, the first and last in part; none within one edge. */
   readonly links: readonly number[];
@@ -31,70 +32,122 @@ export interface RailPath {
 /** Paths that cost this much more than the best one are not looked for. */
 const SLACK = 12_000;
 
-/** A* over a rail graph. Its working arrays are reused between searches. */
+/** A stop within this many metres of a node is on all of the node's edges. */
+const AT_NODE = 1;
+
+/**
+ * A* over a rail graph. Its working arrays are reused between searches.
+ * Where a train can go from a node depends on the surveyed link it came by, so
+ * each of those is a state. Links of other kinds share their node's state.
+ */
 export class RailSearch {
   private readonly costs: Float64Array;
-  /** Per node: the link it was reached by, or -1 - (2 × start + end). */
+  private readonly metres: Float64Array;
+  /** Per state: the link it was reached by. */
   private readonly arrivals: Int32Array;
-  private readonly visits: Uint32Array;
+  /** Per state: the state before, or -1 - the start's index. */
+  private readonly previous: Int32Array;
+  /** Per state: `visit` once it is reached, and its negative once it is left. */
+  private readonly visits: Int32Array;
+  /** Per node. */
   private readonly goals: Uint32Array;
+  private readonly turns: TurnCosts;
   private readonly queue = new FlatQueue<number>();
   private visit = 0;
 
   constructor(private readonly graph: RailGraph) {
     const nodes = graph.nodeCoords.length / 2;
-    this.costs = new Float64Array(nodes);
-    this.arrivals = new Int32Array(nodes);
-    this.visits = new Uint32Array(nodes);
+    const states = nodes + graph.edgeNodes.length;
+    this.costs = new Float64Array(states);
+    this.metres = new Float64Array(states);
+    this.arrivals = new Int32Array(states);
+    this.previous = new Int32Array(states);
+    this.visits = new Int32Array(states);
     this.goals = new Uint32Array(nodes);
+    this.turns = new TurnCosts(graph);
   }
 
-  /** For each end, which lie around `goal`, the cheapest path from any start. */
+  /**
+   * For each end, which lie around `goal`, the cheapest path from any start.
+   * A fast hop prefers fast lines.
+   */
   find(
     starts: readonly StopOnEdge[],
     ends: readonly StopOnEdge[],
     goal: Coord,
-    longest: number
+    longest: number,
+    isFast = false
   ): (RailPath | undefined)[] {
-    const { costs, arrivals, visits, goals, queue } = this;
-    const { edgeNodes, edgeMetres, nodeCoords, nodeLinks, links } = this.graph;
+    const { costs, metres, arrivals, previous, visits, goals, turns, queue } =
+      this;
+    const { edgeNodes, edgeMetres, edgeKinds, edgeSpeeds } = this.graph;
+    const { nodeCoords, nodeLinks, links } = this.graph;
+    const weights = isFast ? FAST_WEIGHTS : ORDINARY_WEIGHTS;
     const visit = ++this.visit;
+    const nodes = goals.length;
     const [lat, lon] = goal;
     const lonScale = longitudeScaleAt(lat);
-    const reach = (node: number, cost: number, arrival: number): void => {
-      if (visits[node] === visit && costs[node]! <= cost) return;
-      visits[node] = visit;
-      costs[node] = cost;
-      arrivals[node] = arrival;
+    const reach = (
+      link: number,
+      cost: number,
+      length: number,
+      before: number
+    ): void => {
+      const node = edgeNodes[link ^ 1]!;
+      const state = edgeKinds[link >> 1] === SURVEYED ? nodes + link : node;
+      const seen = visits[state];
+      if ((seen === visit || seen === -visit) && costs[state]! <= cost) return;
       const y = nodeCoords[node * 2]! - lat;
       const x = (nodeCoords[node * 2 + 1]! - lon) * lonScale;
-      queue.push(node, cost + Math.sqrt(x * x + y * y) * METRES_PER_UNIT);
+      const left = Math.sqrt(x * x + y * y) * METRES_PER_UNIT;
+      if (length + left > longest + SLACK) return;
+      visits[state] = visit;
+      costs[state] = cost;
+      metres[state] = length;
+      arrivals[state] = link;
+      previous[state] = before;
+      queue.push(state, cost + left);
     };
+    const weightOf = ({ edge }: StopOnEdge): number =>
+      weights[edgeSpeeds[edge]!]!;
 
-    const paths = ends.map((end) => directPath(starts, end));
-    const offsets = Math.max(...starts.map((start) => start.offset));
-    const limit = longest + offsets * OFFSET_WEIGHT + SLACK;
-    let bound = boundOf(paths, limit);
+    const paths = ends.map((end) => directPath(starts, end, weightOf(end)));
+    let bound = boundOf(paths);
     queue.clear();
     starts.forEach((start, i) => {
       for (let side = 0; side < 2; side++) {
-        const cost = start.offset * OFFSET_WEIGHT + this.toSide(start, side);
-        reach(edgeNodes[start.edge * 2 + side]!, cost, -1 - (i * 2 + side));
+        const length = this.toSide(start, side);
+        const cost = start.offset * OFFSET_WEIGHT + length * weightOf(start);
+        reach(start.edge * 2 + (side ^ 1), cost, length, -1 - i);
       }
     });
     for (const { edge } of ends) {
       goals[edgeNodes[edge * 2]!] = goals[edgeNodes[edge * 2 + 1]!] = visit;
     }
     while (queue.length > 0 && queue.peekValue()! <= bound) {
-      const node = queue.pop()!;
-      const cost = costs[node]!;
+      const state = queue.pop()!;
+      if (visits[state] !== visit) continue;
+      visits[state] = -visit;
+      const arrival = arrivals[state]!;
+      const node = edgeNodes[arrival ^ 1]!;
       if (goals[node] === visit) {
-        this.arrive(node, starts, ends, paths);
-        bound = boundOf(paths, limit);
+        for (let i = 0; i < ends.length; i++) {
+          const end = ends[i]!;
+          paths[i] = this.arrive(state, starts, end, weightOf(end), paths[i]);
+        }
+        bound = boundOf(paths);
       }
+      const cost = costs[state]!;
+      const length = metres[state]!;
+      const hasDirection = state >= nodes && length >= AT_NODE;
       for (let i = nodeLinks[node]!, end = nodeLinks[node + 1]!; i < end; i++) {
         const link = links[i]!;
-        reach(edgeNodes[link ^ 1]!, cost + edgeMetres[link >> 1]!, link);
+        if (link === (arrival ^ 1)) continue;
+        const turn = hasDirection ? turns.between(arrival, link) : 0;
+        if (turn === Infinity) continue;
+        const step = edgeMetres[link >> 1]!;
+        const weight = weights[edgeSpeeds[link >> 1]!]!;
+        reach(link, cost + turn + step * weight, length + step, state);
       }
     }
     return paths;
@@ -123,45 +176,54 @@ export class RailSearch {
     return side ? Math.max(0, this.graph.edgeMetres[edge]! - metres) : metres;
   }
 
-  /** Improves the paths to the ends whose edges leave from `node`. */
+  /** The path to `end` by way of `state`, if there is one that beats `best`. */
   private arrive(
-    node: number,
+    state: number,
     starts: readonly StopOnEdge[],
-    ends: readonly StopOnEdge[],
-    paths: (RailPath | undefined)[]
-  ): void {
+    end: StopOnEdge,
+    weight: number,
+    best: RailPath | undefined
+  ): RailPath | undefined {
     const { edgeNodes } = this.graph;
-    for (let i = 0; i < ends.length * 2; i++) {
-      const end = ends[i >> 1]!;
-      const last = end.edge * 2 + (i & 1);
-      if (edgeNodes[last] !== node) continue;
+    const arrival = this.arrivals[state]!;
+    const before = this.metres[state]!;
+    for (let side = 0; side < 2; side++) {
+      const last = end.edge * 2 + side;
+      if (edgeNodes[last] !== edgeNodes[arrival ^ 1]) continue;
+      const rest = this.toSide(end, side);
+      const turn =
+        before < AT_NODE || rest < AT_NODE
+          ? 0
+          : this.turns.between(arrival, last);
       const cost =
-        this.costs[node]! +
-        this.toSide(end, i & 1) +
-        end.offset * OFFSET_WEIGHT;
-      if (cost >= (paths[i >> 1]?.cost ?? Infinity)) continue;
+        this.costs[state]! + turn + rest * weight + end.offset * OFFSET_WEIGHT;
+      if (cost >= (best?.cost ?? Infinity)) continue;
       const links = [last];
-      let arrival = this.arrivals[node]!;
-      for (; arrival >= 0; arrival = this.arrivals[edgeNodes[arrival]!]!) {
-        links.push(arrival);
-      }
-      const start = starts[(-1 - arrival) >> 1]!;
-      links.push(start.edge * 2 + (((-1 - arrival) & 1) ^ 1));
-      const metres = cost - (start.offset + end.offset) * OFFSET_WEIGHT;
-      paths[i >> 1] = { start, end, metres, cost, links: links.reverse() };
+      let at = state;
+      for (; at >= 0; at = this.previous[at]!) links.push(this.arrivals[at]!);
+      const start = starts[-1 - at]!;
+      best = {
+        start,
+        end,
+        metres: before + rest,
+        cost,
+        links: links.reverse(),
+      };
     }
+    return best;
   }
 }
 
 function directPath(
   starts: readonly StopOnEdge[],
-  end: StopOnEdge
+  end: StopOnEdge,
+  weight: number
 ): RailPath | undefined {
   let best: RailPath | undefined;
   for (const start of starts) {
     if (start.edge !== end.edge) continue;
     const metres = Math.abs(end.metres - start.metres);
-    const cost = metres + (start.offset + end.offset) * OFFSET_WEIGHT;
+    const cost = metres * weight + (start.offset + end.offset) * OFFSET_WEIGHT;
     if (!best || cost < best.cost) {
       best = { start, end, metres, cost, links: [] };
     }
@@ -170,10 +232,7 @@ function directPath(
 }
 
 /** The estimate past which no node can lead to a path worth having. */
-function boundOf(
-  paths: readonly (RailPath | undefined)[],
-  limit: number
-): number {
+function boundOf(paths: readonly (RailPath | undefined)[]): number {
   let least = Infinity;
   let most = 0;
   for (const path of paths) {
@@ -181,5 +240,5 @@ function boundOf(
     if (cost < least) least = cost;
     if (cost > most) most = cost;
   }
-  return Math.min(limit, most, least + SLACK);
+  return Math.min(most, least + SLACK);
 }
