@@ -65,7 +65,13 @@ export {
   gatherDots,
 } from './queries/dots';
 export { nextStation, type Position, positionsAt } from './queries/positions';
+export { delayOfPosition } from './queries/position-delay';
 export { relatedRuns } from './queries/related-runs';
+export {
+  routeLines,
+  type RouteTrack,
+  routeTracks,
+} from './queries/route-track';
 export {
   adjacentRun,
   leavingDay,

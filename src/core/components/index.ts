@@ -2,6 +2,7 @@ export { AboveKeyboard } from './above-keyboard';
 export { type Action, Banner } from './banner';
 export { Button } from './button';
 export { Card, Divider, Section } from './card';
+export { Chip } from './chip';
 export { DateTimeField } from './date-time-field';
 export { Dialog } from './dialog';
 export { EmptyState } from './empty-state';

@@ -11,6 +11,9 @@ export interface LayerColors {
   readonly station: string;
   readonly label: string;
   readonly fadedLabel: string;
+  /** The rings and minutes of trains that are a little late, and very late. */
+  readonly late: string;
+  readonly veryLate: string;
   /** The chosen station, and the user's own place. */
   readonly mark: string;
 }
@@ -24,6 +27,8 @@ export const LAYER_COLORS: Readonly<Record<Scheme, LayerColors>> = {
     station: '#FFFFFF',
     label: '#1F2933',
     fadedLabel: '#606E7D',
+    late: '#955600',
+    veryLate: '#C4170C',
     mark: '#0772FF',
   },
   dark: {
@@ -34,6 +39,8 @@ export const LAYER_COLORS: Readonly<Record<Scheme, LayerColors>> = {
     station: '#1D2126',
     label: '#EDF1F5',
     fadedLabel: '#9AA5B1',
+    late: '#F5C164',
+    veryLate: '#FF7B70',
     mark: '#4D9BFF',
   },
 };

@@ -14,7 +14,7 @@ export type Layer =
   | Omit<SymbolLayerSpecification, 'source'>;
 
 export const SIDES = ['top', 'bottom', 'left', 'right'] as const;
-export const CORNERS = [
+const CORNERS = [
   'top-left',
   'top-right',
   'bottom-left',
@@ -30,7 +30,7 @@ export const is = (property: string): Expression => [
 ];
 export const not = (test: Expression): Expression => ['!', test];
 /** In a filter, for whole zoom levels only. */
-export const fromZoom = (zoom: number): Expression => ['>=', ['zoom'], zoom];
+export const fromZoom = (zoom: Value): Expression => ['>=', ['zoom'], zoom];
 
 export function label(
   id: string,
@@ -47,8 +47,9 @@ export function label(
       'text-font': MAP_FONTS.semiBold,
       'text-size': 12,
       'text-max-width': 9,
-      'text-variable-anchor': [...SIDES],
-      'text-radial-offset': 0.9,
+      'text-variable-anchor': [...SIDES, ...CORNERS],
+      // Clear of a train that waits at the station.
+      'text-radial-offset': 1.4,
       'text-justify': 'auto',
       'symbol-sort-key': ['get', 'order'],
       ...layout,

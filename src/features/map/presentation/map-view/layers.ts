@@ -10,14 +10,12 @@ import { byZoom } from '../../basemap/style-parts';
 import { ZOOM } from '../../domain/zooms';
 import { LAYER_COLORS, type LayerColors } from './layer-colors';
 import {
-  CORNERS,
   disc,
   fromZoom,
   is,
   label,
   type Layer,
   not,
-  SIDES,
   type Value,
 } from './layer-parts';
 import type { SourceId } from './map-view-props';
@@ -61,6 +59,14 @@ const routeLineColor = (colors: LayerColors): Expression => [
   ['get', 'colour'],
 ];
 
+/** The many lines of a kind of train are thinner than one route. */
+const routeWidth = (width: number): Expression => [
+  'case',
+  is('thin'),
+  width / 2,
+  width,
+];
+
 const route = (id: string, colors: LayerColors): Layer[] => [
   {
     id: `${id}-edge`,
@@ -68,12 +74,12 @@ const route = (id: string, colors: LayerColors): Layer[] => [
     layout: { 'line-join': 'round' },
     paint: {
       'line-color': colors.routeEdge,
-      'line-width': byZoom([3, 5.5], [12, 9]),
+      'line-width': byZoom([3, routeWidth(5.5)], [12, routeWidth(9)]),
     },
   },
   ...lines(id, {
     'line-color': routeLineColor(colors),
-    'line-width': byZoom([3, 3.2], [12, 6]),
+    'line-width': byZoom([3, routeWidth(3.2)], [12, routeWidth(6)]),
   }),
 ];
 
@@ -110,9 +116,6 @@ export function layersFor(scheme: Scheme): Record<SourceId, Layer[]> {
         filter: ['any', is('end'), fromZoom(ZOOM.stops)],
         layout: {
           'text-size': 11,
-          // A terminus has trains around it, and its name must clear them.
-          'text-radial-offset': ['case', is('end'), 1.4, 0.9],
-          'text-variable-anchor': [...SIDES, ...CORNERS],
           'symbol-sort-key': ['case', is('end'), -1e9, ['get', 'order']],
         },
       }),

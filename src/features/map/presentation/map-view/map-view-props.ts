@@ -12,10 +12,10 @@ const LINE_SOURCES = ['network', 'detail', 'route', 'piece'] as const;
  */
 export const SOURCE_IDS = [
   ...LINE_SOURCES,
+  'numbers',
   'stations',
   'stops',
   'marks',
-  'numbers',
   'dots',
 ] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];

@@ -1,0 +1,75 @@
+import { remember } from '../common/collections';
+import type { Bounds } from '../common/geo';
+import type { Train } from '../format/run';
+import type { Station, Timetable } from '../format/timetable';
+import { PASSING_POINT } from '../schedule/schedule';
+import { isApproximate, MICRODEGREES, walkHop } from '../track/track';
+import type { Shape } from './shape';
+import { trainOf } from './trains';
+
+/** Where the trains of one route name and colour go, branches included. */
+export interface RouteTrack {
+  /** One of them. */
+  readonly train: Train;
+  readonly hops: ReadonlySet<number>;
+  readonly stations: readonly Station[];
+}
+
+/** The routes of the chosen trains whose service days touch a span of time. */
+export function routeTracks(
+  timetable: Timetable,
+  isChosen: (train: Train) => boolean,
+  from: number,
+  to: number
+): RouteTrack[] {
+  const { callFlags, callHop, callStation, patternCalls, tripPattern } =
+    timetable.columns;
+  const [firstDay, lastDay] = timetable.serviceDays(from, to);
+  const routes = new Map<string, { train: Train; patterns: Set<number> }>();
+  for (let trip = 0; trip < timetable.tripCount; trip++) {
+    let day = firstDay;
+    while (day <= lastDay && !timetable.runsOn(trip, day)) day++;
+    if (day > lastDay) continue;
+    const train = trainOf(timetable, trip);
+    if (!isChosen(train)) continue;
+    remember(routes, `${train.colour}/${train.routeName}`, () => ({
+      train,
+      patterns: new Set<number>(),
+    })).patterns.add(tripPattern[trip]!);
+  }
+  return Array.from(routes.values(), ({ train, patterns }) => {
+    const hops = new Set<number>();
+    const stops = new Set<number>();
+    for (const pattern of patterns) {
+      const last = patternCalls[pattern + 1]! - 1;
+      for (let at = patternCalls[pattern]!; at <= last; at++) {
+        if (at < last) hops.add(callHop[at]! >> 1);
+        if ((callFlags[at]! & PASSING_POINT) !== PASSING_POINT) {
+          stops.add(callStation[at]!);
+        }
+      }
+    }
+    const stations = Array.from(stops, (stop) => timetable.station(stop));
+    return { train, hops, stations };
+  });
+}
+
+/** A line for each hop, true to so many metres as `toleranceIn` its bounds. */
+export function routeLines(
+  { columns }: Timetable,
+  { hops }: RouteTrack,
+  toleranceIn: (bounds: Bounds) => number
+): Omit<Shape, 'cumDist'>[] {
+  return Array.from(hops, (hop) => {
+    const side = (at: number): number =>
+      columns.hopBoxes[hop * 4 + at]! / MICRODEGREES;
+    const points: [number, number][] = [];
+    walkHop(
+      columns,
+      hop * 2,
+      (lat, lon) => points.push([lon, lat]),
+      toleranceIn([side(0), side(1), side(2), side(3)])
+    );
+    return { points, approximate: isApproximate(columns, hop * 2) };
+  });
+}

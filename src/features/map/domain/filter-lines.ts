@@ -1,0 +1,91 @@
+import {
+  type Bounds,
+  DAY,
+  routeLines,
+  type RouteTrack,
+  routeTracks,
+  type Timetable,
+} from '@train-timetable-map/timetable';
+
+import { routeColor } from '@/features/train-ui/domain';
+
+import {
+  boundsAround,
+  type Camera,
+  cameraOver,
+  type Frame,
+  metresPerPoint,
+} from './camera';
+import type { CameraTarget } from './camera-controller';
+import { collection, linesFeature, lineText } from './geojson-text';
+import { type Patch, WHOLE_NETWORK } from './network';
+import { matches, type TrainFilter } from './train-filter';
+
+/** Where a filter's trains go in the day from `from`, without other days' diversions. */
+export const tracksOf = (
+  timetable: Timetable,
+  filter: TrainFilter,
+  from: number
+): RouteTrack[] =>
+  routeTracks(timetable, (train) => matches(filter, train), from, from + DAY);
+
+const overlap = (a: Bounds, b: Bounds): boolean =>
+  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+/** The routes in their colours, in detail only where they cross the patch. */
+export function tracksText(
+  timetable: Timetable,
+  tracks: readonly RouteTrack[],
+  patch: Patch | null
+): string {
+  const toleranceIn = (bounds: Bounds): number =>
+    metresPerPoint(
+      bounds[1],
+      (patch && overlap(patch.bounds, bounds) ? patch : WHOLE_NETWORK).zoom
+    );
+  return collection(
+    tracks.flatMap((track) => {
+      const lines = routeLines(timetable, track, toleranceIn);
+      return [false, true].flatMap((approximate) =>
+        linesFeature(
+          lines
+            .filter((line) => line.approximate === approximate)
+            .map(({ points }) => lineText(points)),
+          {
+            colour: routeColor(track.train),
+            approximate,
+            thin: !soleLine(tracks),
+          }
+        )
+      );
+    })
+  );
+}
+
+/** With more stops than this, one name covers a network and not a line. */
+const MOST_LINE_STOPS = 80;
+
+/** The route, if the tracks are those of one line. */
+export const soleLine = (
+  tracks: readonly RouteTrack[]
+): RouteTrack | undefined =>
+  tracks.length === 1 && tracks[0]!.stations.length <= MOST_LINE_STOPS
+    ? tracks[0]
+    : undefined;
+
+/** Room for the dots at a line's ends. */
+const MARGIN = 32;
+
+/** A line is shown whole. For a network the camera only ever moves closer. */
+export function tracksTarget(
+  tracks: readonly RouteTrack[],
+  camera: Camera,
+  frame: Frame
+): CameraTarget | null {
+  const stations = tracks.flatMap((track) => track.stations);
+  if (stations.length === 0) return null;
+  const bounds = boundsAround(stations);
+  return soleLine(tracks) || cameraOver(bounds, frame).zoom > camera.zoom + 1
+    ? { kind: 'area', bounds, margin: MARGIN }
+    : null;
+}
