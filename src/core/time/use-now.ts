@@ -1,53 +1,59 @@
 import type { Clock } from '@train-timetable-map/timetable';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 
 import { createService } from '../service';
+import type { ShownTime } from './shown-time';
+import { createClockTicker, createShownTimeTicker } from './tickers';
 import { useIsActive } from './use-is-active';
+import { ShownTimeContext, useIsNow } from './use-shown-time';
 
-export const [ClockProvider, useClock] = createService<Clock>('clock');
+const [ClockProvider, useRealClock] = createService<Clock>('clock');
+export { ClockProvider };
 
-interface Ticker {
-  readonly read: () => number;
-  readonly subscribe: (onTick: () => void) => () => void;
+/** Text that changed more often than this could not be read. */
+const TEXT_REST_MS = 500;
+
+/** Reads the time that the screen shows, without rendering when it changes. */
+export function useClock(): Clock {
+  const clock = useRealClock();
+  const shown = useContext(ShownTimeContext);
+  return useCallback(() => shown?.getState().at ?? clock(), [shown, clock]);
 }
 
-function createTicker(clock: Clock, period: number, runs: boolean): Ticker {
-  let now = Math.floor(clock());
-  return {
-    read: () => now,
-    subscribe(onTick) {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      // On multiples of the period, so that the minute turns with the clock's.
-      const schedule = (): void => {
-        timer = setTimeout(
-          tick,
-          Math.ceil((period - (clock() % period)) * 1000)
-        );
-      };
-      const tick = (): void => {
-        now = Math.floor(clock());
-        schedule();
-        onTick();
-      };
-      // React subscribes again when it reveals a hidden `Activity`.
-      const isBehind = clock() >= now - (now % period) + period;
-      if (runs && isBehind) tick();
-      else if (runs) schedule();
-      return () => clearTimeout(timer);
-    },
-  };
+function useChosenTime(): ShownTime | null {
+  const shown = useContext(ShownTimeContext);
+  return useIsNow() ? null : shown;
 }
 
-/**
- * Whole epoch seconds, renewed every `periodSec` while the screen is in front
- * and in the very render that brings it back.
- */
-export function useNow(periodSec: number): number {
-  const clock = useClock();
+function useTicks(
+  periodSec: number,
+  chosen: ShownTime | null,
+  restMs = 0
+): number {
+  const clock = useRealClock();
   const isActive = useIsActive();
   const ticker = useMemo(
-    () => createTicker(clock, periodSec, isActive),
-    [clock, periodSec, isActive]
+    () =>
+      chosen
+        ? createShownTimeTicker(chosen, restMs, isActive)
+        : createClockTicker(clock, periodSec, isActive),
+    [chosen, restMs, clock, periodSec, isActive]
   );
   return useSyncExternalStore(ticker.subscribe, ticker.read);
 }
+
+/**
+ * The time that the screen shows, in whole epoch seconds. It is renewed every
+ * `periodSec` while the screen is in front and in the very render that brings
+ * it back. A time that is dragged or played is renewed every `restMs`.
+ */
+export const useNow = (periodSec: number, restMs = TEXT_REST_MS): number =>
+  Math.floor(useTicks(periodSec, useChosenTime(), restMs));
+
+/** As `useNow`, for what moves: with fractions, and at each step of playback. */
+export const useFrameTime = (periodSec: number): number =>
+  useTicks(periodSec, useChosenTime());
+
+/** As `useNow`, but the clock's time whichever one is shown. */
+export const useRealNow = (periodSec: number): number =>
+  useTicks(periodSec, null);

@@ -11,6 +11,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { share } from './share';
 import { three } from './three';
+import { time } from './time';
 import { timetable } from './timetable';
 import { train } from './train';
 
@@ -19,6 +20,7 @@ export const en = {
   timetable,
   corrections,
   map,
+  time,
   board,
   train,
   search,

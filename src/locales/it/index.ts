@@ -13,6 +13,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { share } from './share';
 import { three } from './three';
+import { time } from './time';
 import { timetable } from './timetable';
 import { train } from './train';
 
@@ -21,6 +22,7 @@ export const it: Messages = {
   timetable,
   corrections,
   map,
+  time,
   board,
   train,
   search,

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { useFormat, useT } from '../../i18n';
+import { useIsNow } from '../../time/use-shown-time';
 import { Button } from '../button';
 import { PickerDialog } from './_picker-dialog';
 
@@ -27,10 +28,11 @@ export function DateTimeField({
   const t = useT();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
+  const shown = value ?? now;
   const label =
-    value === null
+    useIsNow() && value === null
       ? t('common.now')
-      : `${format.day(value, now)}, ${format.time(value)}`;
+      : `${format.day(shown, now)}, ${format.time(shown)}`;
   return (
     <>
       <Button
@@ -42,7 +44,7 @@ export function DateTimeField({
       />
       {isOpen && (
         <PickerDialog
-          initial={value ?? now}
+          initial={shown}
           now={now}
           hint={hint}
           onClose={() => setOpen(false)}

@@ -10,10 +10,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton, Text } from '@/core/components';
 import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { useNow } from '@/core/time';
+import { RealTime, useNow } from '@/core/time';
 import { useAccountId } from '@/features/account';
 import { usePreferences } from '@/features/preferences';
-import { useMarket, useSnapshot } from '@/features/timetable';
+import { TimetableGate, useMarket, useSnapshot } from '@/features/timetable';
 
 import {
   followOf,
@@ -45,7 +45,17 @@ interface Props {
 }
 
 /** Follow and its bell, with a line on what will happen. */
-export function FollowControls({ run, children }: Props): ReactNode {
+export function FollowControls(props: Props): ReactNode {
+  return (
+    <RealTime>
+      <TimetableGate>
+        <FollowButtons {...props} />
+      </TimetableGate>
+    </RealTime>
+  );
+}
+
+function FollowButtons({ run, children }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const follows = useFollows();

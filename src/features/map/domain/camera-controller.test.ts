@@ -129,12 +129,12 @@ test('leaving returns to where the user was before the first visit', () => {
   });
 });
 
-test('ticks each second from zoom 9, and else every 15', () => {
+test('ticks eight times a second at zoom 9, and below it every 15 s', () => {
   const { cameraController, gesture } = setUp();
   gesture({ zoom: 8.9 });
   expect(cameraController.getState().tickPeriod).toBe(15);
   gesture({ zoom: 9 });
-  expect(cameraController.getState().tickPeriod).toBe(1);
+  expect(cameraController.getState().tickPeriod).toBe(1 / 8);
 });
 
 test('keeps its detailed patch until the view leaves it', () => {

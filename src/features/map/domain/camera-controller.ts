@@ -48,8 +48,8 @@ export interface CameraController extends StoreApi<CameraState> {
   readonly revise: (target: CameraTarget | null) => void;
   /** Goes back to what was shown before the first visit. */
   readonly leave: () => void;
-  /** The chosen train's place at this tick. */
-  readonly track: (place: LatLon) => void;
+  /** The chosen train's place at this tick. A flight would lag behind playback. */
+  readonly track: (place: LatLon, jumps?: boolean) => void;
   readonly resume: () => void;
   readonly zoomBy: (levels: number) => void;
   readonly setFrame: (frame: Frame) => void;
@@ -94,7 +94,7 @@ export function createCameraController(
 
   const needsOf = (view: Camera, patch: Patch | null) =>
     ({
-      tickPeriod: tickPeriod(view.zoom),
+      tickPeriod: tickPeriod(view.zoom, isMotionReduced),
       showsNumbers: view.zoom >= ZOOM.numbers - 0.5,
       patch: patchFor(view, frame, patch),
       canResume: !isOnTarget && target.kind === 'train',
@@ -157,11 +157,11 @@ export function createCameraController(
       if (overview) setTarget(overview, FLIGHT_MS);
       overview = null;
     },
-    track(place) {
+    track(place, jumps = false) {
       if (target.kind !== 'train') return;
       target = { ...target, place };
       if (isOnTarget && !isMoving && !isPressed)
-        setTarget(target, SHORT_MOVE_MS);
+        setTarget(target, jumps ? 0 : SHORT_MOVE_MS);
     },
     resume() {
       if (target.kind !== 'train') return;

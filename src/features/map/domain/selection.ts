@@ -73,7 +73,9 @@ export function fromQuery(query: SelectionQuery): Selection {
   };
   if (name.trainId) return { kind: 'train', name };
   const id = firstOf(query.station);
-  const start = readStart(firstOf(query.kind), firstOf(query.at));
+  const kind = firstOf(query.kind);
+  // Without a kind, `at` is the map's time, which the board follows.
+  const start = kind ? readStart(kind, firstOf(query.at)) : undefined;
   return id ? { kind: 'station', id, start } : { kind: 'none' };
 }
 

@@ -7,7 +7,7 @@ export const ZOOM = {
   stops: 5,
   /** The network is drawn from the detailed lines around the view. */
   detail: 8,
-  /** Stations appear, and dots move each second. */
+  /** Stations appear, and dots glide. */
   stations: 9,
   /** Where the camera goes to show one station. */
   town: 11,
@@ -17,5 +17,15 @@ export const ZOOM = {
 /** The longest wait between two drawings of the dots, in seconds. */
 export const SLOW_TICK = 15;
 
-export const tickPeriod = (zoom: number): number =>
-  zoom >= ZOOM.stations ? 1 : SLOW_TICK;
+/** The shortest, for playback and for gliding close up. */
+export const FRAME_PERIOD = 1 / 32;
+
+/** The shortest where motion is reduced. */
+export const STEP_PERIOD = 1;
+
+/** Gliding, a train at 300 km/h moves about a tenth of a point a tick up to zoom 11. */
+export function tickPeriod(zoom: number, isMotionReduced: boolean): number {
+  if (zoom < ZOOM.stations) return SLOW_TICK;
+  if (isMotionReduced) return STEP_PERIOD;
+  return FRAME_PERIOD * 2 ** Math.max(Math.ceil(ZOOM.town - zoom), 0);
+}

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, LoadingBar } from '@/core/components';
 import { type Locale, useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
-import { deviceWallClock, useNow } from '@/core/time';
+import { deviceWallClock, useIsNow, useRealNow } from '@/core/time';
 
 import { failedFeedNotices } from './failed-feed-notices';
 import type { ReadyState } from './timetable-state';
@@ -36,7 +36,8 @@ export function TimetableNotices({ positions, floating }: Props): ReactNode {
   const locale = useLocale();
   const store = useTimetableStore();
   const state = useTimetableState();
-  const now = useNow(REFRESH_SEC);
+  const now = useRealNow(REFRESH_SEC);
+  const isNow = useIsNow();
   if (state.status !== 'ready') return null;
 
   const { t } = locale;
@@ -50,11 +51,11 @@ export function TimetableNotices({ positions, floating }: Props): ReactNode {
     ...failedFeedNotices(locale, state, store.retry),
     refresh: refreshNotice(locale, state, store),
     positions: positions &&
-      !snapshot.live && {
+      !(isNow && snapshot.live) && {
         text: t('timetable.notices.calculated'),
         icon: 'clock',
       },
-    live: liveNotice(locale, state, now),
+    live: isNow && liveNotice(locale, state, now),
   }).flatMap(([key, notice]) =>
     notice ? <Banner key={key} floating={floating} {...notice} /> : []
   );

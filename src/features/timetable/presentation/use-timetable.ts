@@ -1,7 +1,9 @@
 import type { Market, Snapshot } from '@train-timetable-map/timetable';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { createService } from '@/core/service';
+import { useIsNow } from '@/core/time';
 
 import type { TimetableState } from './timetable-state';
 import type { TimetableStore } from './timetable-store';
@@ -20,11 +22,23 @@ export const useTimetableState = (): TimetableState =>
 export const useMarket = (): Market =>
   useStore(useTimetableStore(), (state) => state.market);
 
-/** For what also shows something without a timetable, outside a gate. */
-export const useSnapshotIfReady = (): Snapshot | null =>
-  useStore(useTimetableStore(), (state) =>
+/**
+ * For what also shows something without a timetable, outside a gate. Away from
+ * now it has no live data.
+ */
+export function useSnapshotIfReady(): Snapshot | null {
+  const snapshot = useStore(useTimetableStore(), (state) =>
     state.status === 'ready' ? state.snapshot : null
   );
+  const isNow = useIsNow();
+  return useMemo(
+    () =>
+      isNow || !snapshot?.live
+        ? snapshot
+        : { timetable: snapshot.timetable, live: null },
+    [snapshot, isNow]
+  );
+}
 
 /** Whether a newer timetable is being looked for, behind the one on show. */
 export const useIsRefreshing = (): boolean =>

@@ -15,6 +15,8 @@ interface Props {
   readonly controller: CameraController;
   readonly onOpen: SelectionHistory['open'];
   readonly onClose: SelectionHistory['close'];
+  readonly isTimeOpen: boolean;
+  readonly onTimeOpenChange: (isOpen: boolean) => void;
 }
 
 /** The buttons that float over the map. */
@@ -22,6 +24,8 @@ export const Controls = memo(function Controls({
   controller,
   onOpen,
   onClose,
+  isTimeOpen,
+  onTimeOpenChange,
 }: Props): ReactNode {
   const t = useT();
   const { bounds } = useMarket();
@@ -59,6 +63,14 @@ export const Controls = memo(function Controls({
           />
         </>
       )}
+      <RoundButton
+        kind="blur"
+        icon="clock"
+        tone={isTimeOpen ? 'accent' : 'text'}
+        label={t('time.open')}
+        aria-expanded={isTimeOpen}
+        onPress={() => onTimeOpenChange(!isTimeOpen)}
+      />
       <RoundButton
         kind="blur"
         icon="globe"

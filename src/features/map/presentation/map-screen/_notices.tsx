@@ -4,14 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/core/theme';
 import { TimetableNotices } from '@/features/timetable';
 
+import { TimePanel } from './_time';
+
 interface Props {
   readonly top: number;
   readonly left: number;
+  readonly isTimeOpen: boolean;
   readonly onHeightChange: (height: number) => void;
 }
 
 /** The banners over the map, measured so that all else can keep clear. */
 export const Notices = memo(function Notices({
+  isTimeOpen,
   onHeightChange,
   ...corner
 }: Props): ReactNode {
@@ -24,6 +28,7 @@ export const Notices = memo(function Notices({
         if (layout.height > 0) onHeightChange(Math.round(layout.height));
       }}
     >
+      <TimePanel isOpen={isTimeOpen} />
       <TimetableNotices positions floating />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { LatLon } from '@train-timetable-map/timetable';
 import { useEffect, useRef } from 'react';
 
-import { useClock } from '@/core/time';
+import { useClock, useIsNow } from '@/core/time';
 import {
   useMarket,
   useSnapshotIfReady,
@@ -52,7 +52,8 @@ export function useCameraTarget(
     else controller.visit(cameraTarget);
   }, [controller, timetables, clock, selection, isReady, isRunning, nearTo]);
 
+  const isNow = useIsNow();
   useEffect(() => {
-    if (trainPlace) controller.track(trainPlace);
-  }, [controller, trainPlace]);
+    if (trainPlace) controller.track(trainPlace, !isNow);
+  }, [controller, trainPlace, isNow]);
 }

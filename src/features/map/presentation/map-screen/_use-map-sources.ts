@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { useFormat } from '@/core/i18n';
 import { useColors } from '@/core/theme';
-import { useNow } from '@/core/time';
+import { useFrameTime } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 
 import type { CameraController } from '../../domain/camera-controller';
@@ -46,7 +46,7 @@ export function useMapSources(
 ): MapContent {
   const snapshot = useSnapshotIfReady();
   const timetable = snapshot?.timetable;
-  const now = useNow(useStore(controller, (state) => state.tickPeriod));
+  const now = useFrameTime(useStore(controller, (state) => state.tickPeriod));
   const showsNumbers = useStore(controller, (state) => state.showsNumbers);
   const { weekdayShort } = useFormat();
   const { accent } = useColors();

@@ -12,6 +12,7 @@ import {
   type SelectionQuery,
   toQuery,
 } from '../../domain/selection';
+import { useOpeningQuery } from './_time';
 
 const NOTHING: Selection = { kind: 'none' };
 
@@ -19,6 +20,7 @@ const NOTHING: Selection = { kind: 'none' };
 const NO_QUERY = Object.fromEntries(
   [
     'market',
+    'at',
     'train',
     'date',
     'station',
@@ -54,9 +56,10 @@ export function useSelectionHistory(): SelectionHistory {
   const query = params as SelectionQuery | undefined;
   const linked = useLinkedMarket(query?.market);
   const isOurs = !query?.market || linked === code;
+  const opened = useOpeningQuery(query);
   const selection = useMemo(
-    () => (query && isOurs ? fromQuery(query) : NOTHING),
-    [query, isOurs]
+    () => (opened && isOurs ? fromQuery(opened) : NOTHING),
+    [opened, isOurs]
   );
   const queries = useMemo(
     () =>

@@ -26,6 +26,7 @@ import { Controls } from './_controls';
 import { LiveMap } from './_live-map';
 import { Notices } from './_notices';
 import { Panes } from './_panes';
+import { ShownTimeProvider } from './_time';
 import { useSelectionHistory } from './_use-selection-history';
 import { useSheetLevel } from './_use-sheet-level';
 
@@ -34,7 +35,9 @@ export function MapScreen(): ReactNode {
   useEffect(prepareMapView, []);
   return (
     <Navigator>
-      <MapWithSheet />
+      <ShownTimeProvider>
+        <MapWithSheet />
+      </ShownTimeProvider>
     </Navigator>
   );
 }
@@ -51,6 +54,7 @@ function MapWithSheet(): ReactNode {
   const [sheetInsets, setSheetInsets] = useState<SheetInsets | null>(null);
   const [level, setLevel] = useSheetLevel(history);
   const [noticesHeight, setNoticesHeight] = useState(0);
+  const [isTimeOpen, setTimeOpen] = useState(false);
 
   // A board is painted first, and then the sheet makes room for it.
   const isTall = useDeferredValue(selection.kind === 'station');
@@ -92,6 +96,7 @@ function MapWithSheet(): ReactNode {
       <Notices
         top={insets.top}
         left={sheetInsets?.left ?? 0}
+        isTimeOpen={isTimeOpen}
         onHeightChange={setNoticesHeight}
       />
       <Sheet
@@ -106,6 +111,8 @@ function MapWithSheet(): ReactNode {
               controller={controller}
               onOpen={history.open}
               onClose={history.close}
+              isTimeOpen={isTimeOpen}
+              onTimeOpenChange={setTimeOpen}
             />
           )
         }

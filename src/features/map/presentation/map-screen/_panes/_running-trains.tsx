@@ -9,6 +9,7 @@ import { memo, type ReactNode } from 'react';
 
 import { EmptyState, List, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
+import { useIsNow } from '@/core/time';
 import { LocationPermissionRow, useLocationAccess } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
@@ -30,6 +31,8 @@ export const RunningTrains = memo(function RunningTrains({
   const t = useT();
   const { timetable, live } = useSnapshot();
   const { dots, namesakes, now } = useDots();
+  const isNow = useIsNow();
+  const scheduled = isNow ? 'map.trains.scheduled' : 'time.scheduled';
   const access = useLocationAccess();
   const count = dots.reduce((sum, dot) => sum + dot.length, 0);
   const coverage = coverageAt(timetable, now);
@@ -42,9 +45,7 @@ export const RunningTrains = memo(function RunningTrains({
           isKnown ? t('map.trains.count', { count }) : t('map.trains.title')
         }
         subtitle={
-          isKnown
-            ? t(live ? 'map.trains.running' : 'map.trains.scheduled')
-            : undefined
+          isKnown ? t(live ? 'map.trains.running' : scheduled) : undefined
         }
       />
       <List
@@ -71,7 +72,11 @@ export const RunningTrains = memo(function RunningTrains({
           edge ? null : (
             <EmptyState
               icon={isKnown ? 'train' : 'calendar'}
-              title={t(`map.empty.${coverage}.title`)}
+              title={t(
+                isKnown && !isNow
+                  ? 'time.noTrains'
+                  : `map.empty.${coverage}.title`
+              )}
               message={t(`map.empty.${coverage}.message`)}
             />
           )
