@@ -6,8 +6,9 @@
  *   });
  *
  * A call is `STOP TIME` or `STOP ARRIVAL-DEPARTURE` (`-` for a blank time),
- * then any of `noPickup`, `noDropOff`, `pass` and `@PLATFORM`. Stops that are
- * not described lie on the equator 10 km apart, in the order first called at.
+ * then any of `noPickup`, `noDropOff`, `pass`, `request`, `@PLATFORM` and
+ * `>HEADSIGN` (with `_` for a space).
+ * Stops that are not described lie on the equator 10 km apart, in the order first called at.
  * A space in a stop's id is `%20`. By default a trip runs every day of 2026
  * and 2027 in America/New_York.
  */
@@ -104,8 +105,10 @@ function callRows(tripId: string, calls: string): Row[] {
   return calls.split(',').map((call, index) => {
     const [stop, times = '-', ...marks] = call.trim().split(/\s+/);
     const [arrival = '', departure = arrival] = times.split('-');
+    const usual = marks.includes('request') ? 3 : 0;
+    const sign = marks.find((mark) => mark.startsWith('>'));
     const has = (mark: string) =>
-      marks.includes(mark) || marks.includes('pass') ? 1 : 0;
+      marks.includes(mark) || marks.includes('pass') ? 1 : usual;
     return {
       trip_id: tripId,
       arrival_time: withSeconds(arrival),
@@ -115,6 +118,7 @@ function callRows(tripId: string, calls: string): Row[] {
       pickup_type: has('noPickup'),
       drop_off_type: has('noDropOff'),
       platform: marks.find((mark) => mark.startsWith('@'))?.slice(1),
+      ...(sign && { stop_headsign: sign.slice(1).replaceAll('_', ' ') }),
     };
   });
 }

@@ -15,7 +15,8 @@ export function unpackStation(
 ): ScheduleStation {
   const { id, name, code, lat, lon, tz } = station;
   const aliases = timetable.aliasesOf(station);
-  return { id, name, code, lat, lon, tz, aliases, stops: [] };
+  const url = timetable.urlOf(station) || undefined;
+  return { id, name, code, lat, lon, tz, aliases, url, stops: [] };
 }
 
 /** By trip, the feed's trip_ids of those in `wanted`. */
@@ -43,6 +44,7 @@ export function unpackRun(
   const first = columns.tripLabels[trip]!;
   const labelsIn = (column: Uint32Array): string[] =>
     Array.from(column.subarray(first, first + calls), (i) => timetable.text(i));
+  const headsigns = labelsIn(columns.labelHeadsign);
   const zone = columns.tripZone[trip]!;
   const dayStart = timetable.dayStart(zone, day);
   return {
@@ -50,6 +52,7 @@ export function unpackRun(
       stopIds: labelsIn(columns.labelStop),
       sequences: columns.labelSequence.subarray(first, first + calls),
       platforms: labelsIn(columns.labelPlatform),
+      ...(headsigns.some(Boolean) && { headsigns }),
     },
     zone: timetable.text(columns.zoneName[zone]!),
     times: Array.from(

@@ -22,6 +22,7 @@ const LAYOUT = {
   stationId: Uint32Array,
   stationName: Uint32Array,
   stationCode: Uint32Array,
+  stationUrl: Uint32Array,
   /** One text, a name on each line. */
   stationAliases: Uint32Array,
   /** Latitude, then longitude. */
@@ -70,6 +71,8 @@ const LAYOUT = {
   labelStop: Uint32Array,
   labelSequence: Uint32Array,
   labelPlatform: Uint32Array,
+  /** Ends after the last trip that has headsigns, so it is often empty. */
+  labelHeadsign: Uint32Array,
 
   /** Range of `onwardTrip` and `onwardShift`: the trip's `TripLink`s. */
   tripOnward: Uint32Array,
@@ -111,7 +114,7 @@ export const HEADER = {
 export const TIMETABLE_FORMAT = {
   /** "TTMP" */
   magic: 0x504d5454,
-  version: 1,
+  version: 2,
   layout: LAYOUT,
 } as const;
 

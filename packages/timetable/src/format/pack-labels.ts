@@ -16,7 +16,7 @@ interface StopEntry {
   platform: number;
 }
 
-/** Platforms, and the feed's own ids by which realtime names things. */
+/** Platforms, headsigns, and the feed's own ids by which realtime names things. */
 export async function packLabels(
   { stations, patterns, trips }: Schedule,
   texts: TextPool,
@@ -45,11 +45,20 @@ export async function packLabels(
   const labelStop = new Uint32Array(count);
   const labelSequence = new Uint32Array(count);
   const labelPlatform = new Uint32Array(count);
+  const labelHeadsign = new Uint32Array(count);
+  let headsignsEnd = 0;
   await eachPaced(firstTrips, pacer, (trip) => {
     const { labels, pattern } = trips[trip]!;
-    const { stopIds, sequences, platforms } = labels;
+    const { stopIds, sequences, platforms, headsigns } = labels;
     const start = tripLabels[trip]!;
     labelSequence.set(sequences, start);
+    if (headsigns) {
+      labelHeadsign.set(
+        headsigns.map((sign) => texts.add(sign)),
+        start
+      );
+      headsignsEnd = start + headsigns.length;
+    }
     for (let i = 0; i < stopIds.length; i++) {
       let stop = stops.get(stopIds[i]!);
       if (!stop) {
@@ -80,6 +89,7 @@ export async function packLabels(
     labelStop,
     labelSequence,
     labelPlatform,
+    labelHeadsign: labelHeadsign.subarray(0, headsignsEnd),
     sourceId: bySource.keys,
     sourceTrips: bySource.range,
     sourceTrip: bySource.items,

@@ -13,7 +13,7 @@ import { packZones } from './pack-zones';
 import { packTexts } from './pools';
 
 type StationColumns =
-  Part<`station${'Id' | 'Name' | 'Code' | 'Aliases' | 'Coords' | 'Zone'}`>;
+  Part<`station${'Id' | 'Name' | 'Code' | 'Url' | 'Aliases' | 'Coords' | 'Zone'}`>;
 
 async function packStations(
   stations: readonly ScheduleStation[],
@@ -26,6 +26,7 @@ async function packStations(
     stationId: new Uint32Array(count),
     stationName: new Uint32Array(count),
     stationCode: new Uint32Array(count),
+    stationUrl: new Uint32Array(count),
     stationAliases: new Uint32Array(count),
     stationCoords: new Float64Array(count * 2),
     stationZone: new Uint16Array(count),
@@ -34,6 +35,7 @@ async function packStations(
     columns.stationId[i] = texts.add(station.id);
     columns.stationName[i] = texts.add(station.name);
     columns.stationCode[i] = texts.add(station.code);
+    columns.stationUrl[i] = texts.add(station.url ?? '');
     columns.stationAliases[i] = texts.add(station.aliases.join('\n'));
     columns.stationCoords.set([station.lat, station.lon], i * 2);
     columns.stationZone[i] = zones.add(station.tz);

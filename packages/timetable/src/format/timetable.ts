@@ -133,6 +133,11 @@ export class Timetable {
     return served;
   }
 
+  /** The station's own web page, or empty. */
+  urlOf(station: Station): string {
+    return this.text(this.columns.stationUrl[station.index] ?? 0);
+  }
+
   aliasesOf(station: Station): string[] {
     const lines = this.text(this.columns.stationAliases[station.index]!);
     return lines ? lines.split('\n') : [];

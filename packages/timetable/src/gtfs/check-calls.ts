@@ -7,6 +7,7 @@ import {
   CALL_WIDTH,
   DEPARTURE,
   FLAGS,
+  HEADSIGN,
   PLATFORM,
   SEQUENCE,
   STOP,
@@ -143,7 +144,7 @@ export interface CheckedCalls {
 
 /** Gives the function that checks a feed's call lists, each of them once. */
 export function callChecker(
-  platforms: readonly string[],
+  texts: readonly string[],
   stops: readonly (Stop | undefined)[]
 ): (calls: readonly number[]) => CheckedCalls {
   const checked = new Map<readonly number[], CheckedCalls>();
@@ -153,14 +154,16 @@ export function callChecker(
 
   const stopListOf = (calls: readonly number[], rows: Rows): StopList => {
     const stopOf = (row: number): Stop => stops[calls[row + STOP]!]!;
+    const headsigns = rows.map((row) => texts[calls[row + HEADSIGN]!]!);
     return {
       stations: rows.map((row) => stopOf(row).station),
       labels: {
         stopIds: rows.map((row) => stopOf(row).id),
         sequences: rows.map((row) => calls[row + SEQUENCE]!),
         platforms: rows.map(
-          (row) => platforms[calls[row + PLATFORM]!] || stopOf(row).platform
+          (row) => texts[calls[row + PLATFORM]!] || stopOf(row).platform
         ),
+        ...(headsigns.some(Boolean) && { headsigns }),
       },
     };
   };
@@ -175,9 +178,10 @@ export function callChecker(
       times[call * 2 + 1] = calls[row + DEPARTURE]!;
       flags[call] =
         calls[row + FLAGS]! | (arrival === BLANK ? ESTIMATED_TIME : 0);
-      key[call * 3] = calls[row + SEQUENCE]!;
-      key[call * 3 + 1] = calls[row + STOP]!;
-      key[call * 3 + 2] = calls[row + PLATFORM]!;
+      key[call * 4] = calls[row + SEQUENCE]!;
+      key[call * 4 + 1] = calls[row + STOP]!;
+      key[call * 4 + 2] = calls[row + PLATFORM]!;
+      key[call * 4 + 3] = calls[row + HEADSIGN]!;
     }
     const { stations, labels } = (stopLists[stopListKeys.add(key)] ??=
       stopListOf(calls, rows));

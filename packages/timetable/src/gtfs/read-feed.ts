@@ -93,7 +93,7 @@ export async function readFeed(
   const shapes =
     mirror?.shapes ?? (await shapesOf(tables, rows.values(), name));
 
-  const check = callChecker(stopTimes.platforms, stops);
+  const check = callChecker(stopTimes.texts, stops);
   const reportService = serviceReporter(tables, serviceIds.texts, services);
   const trips: FeedTrip[] = [];
   await eachPaced(rows.values(), reading.pacer, (row) => {

@@ -89,6 +89,7 @@ function completeTwins(twins: ReadonlyMap<DraftStation, DraftStation>): void {
   twins.forEach((twin, station) => addTo(replaced, twin, station));
   replaced.forEach((stations, twin) => {
     twin.code ||= stations.find(({ code }) => code)?.code ?? '';
+    twin.url ??= stations.find(({ url }) => url)?.url;
     twin.stops = twin.stops.concat(stations.flatMap(({ stops }) => stops));
     twin.aliases = twin.aliases.concat(
       stations.flatMap(({ name, aliases }) => [name, ...aliases])

@@ -46,6 +46,7 @@ export function stopTables({
       'parent_station',
       'source_stop_id',
       'platform_code',
+      'stop_url',
     ],
   ];
   const names: Row[] = [
@@ -53,7 +54,7 @@ export function stopTables({
   ];
   const unique = uniqueIds(stations.map((station) => station.id));
   stations.forEach((station, index) => {
-    const { id, name, lat, lon, code, tz, aliases } = station;
+    const { id, name, lat, lon, code, tz, aliases, url = '' } = station;
     aliases.forEach((alias, i) =>
       names.push(['stops', 'stop_name', `mul-x-${i + 1}`, alias, id])
     );
@@ -64,13 +65,14 @@ export function stopTables({
       platforms.set(stop.id, platforms.get(stop.id) || stop.platform);
     }
     const isParent = own.size > 1 || !own.has(id);
-    stops.push([id, name, lat, lon, code, tz, isParent ? 1 : 0, '', '', '']);
+    const type = isParent ? 1 : 0;
+    stops.push([id, name, lat, lon, code, tz, type, '', '', '', url]);
     for (const published of isParent ? [...own.keys()].sort() : []) {
       const stopId = unique(published);
       own.set(published, stopId);
       const source = stopId === published ? '' : published;
       const platform = platforms.get(published) ?? '';
-      stops.push([stopId, name, lat, lon, '', '', 0, id, source, platform]);
+      stops.push([stopId, name, lat, lon, '', '', 0, id, source, platform, '']);
     }
   });
   return { tables: { 'stops.txt': stops, 'translations.txt': names }, stopIds };

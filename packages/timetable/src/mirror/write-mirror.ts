@@ -9,6 +9,8 @@ import {
   ESTIMATED_TIME,
   NO_DROP_OFF,
   NO_PICKUP,
+  REQUEST_DROP_OFF,
+  REQUEST_PICKUP,
   type Schedule,
   type ScheduleTrip,
 } from '../schedule/schedule';
@@ -20,6 +22,7 @@ import { type StopTables, stopTables, uniqueIds } from './stop-tables';
 import { trackFiles } from './track-tables';
 
 const RAIL = 2;
+const ON_REQUEST = 3;
 const STAY_ABOARD = 4;
 
 function* callRows(
@@ -36,11 +39,14 @@ function* callRows(
     'pickup_type',
     'drop_off_type',
     'platform_code',
+    'stop_headsign',
   ];
   for (const [index, { pattern, labels, times }] of trips.entries()) {
     const { stations, flags } = patterns[pattern]!;
     for (let call = 0; call < stations.length; call++) {
       const has = (flag: number): boolean => (flags[call]! & flag) !== 0;
+      const boarding = (barred: number, request: number): number =>
+        has(request) && !has(barred) ? ON_REQUEST : Number(has(barred));
       const timeAt = (at: number): string =>
         has(ESTIMATED_TIME) ? '' : formatGtfsTime(times[at]!);
       yield [
@@ -49,9 +55,10 @@ function* callRows(
         timeAt(call * 2 + 1),
         stopIds[stations[call]!]!.get(labels.stopIds[call]!)!,
         labels.sequences[call]!,
-        Number(has(NO_PICKUP)),
-        Number(has(NO_DROP_OFF)),
+        boarding(NO_PICKUP, REQUEST_PICKUP),
+        boarding(NO_DROP_OFF, REQUEST_DROP_OFF),
         labels.platforms[call]!,
+        labels.headsigns?.[call] ?? '',
       ];
     }
   }

@@ -163,3 +163,18 @@ export function categoryOf(
   const name = rules.readsFullName ? fullName.replace(number, '') : routeName;
   return remember(knownBy(rules), name, () => categorise(name, rules));
 }
+
+/**
+ * Germany's feed has lines in place of train numbers, and ICE 10 is another train
+ * than those of line 10. Ids and searches keep the name as published.
+ */
+export function displayNameOf(
+  name: TrainName,
+  market: MarketCode | undefined
+): string {
+  if (market !== 'DE' || name.number) return name.fullName;
+  return name.fullName.replace(
+    /^([A-Z]+) ?(\d+[a-zA-Z]?)$/,
+    categoryOf(name, market).isMainLine ? '$1 (Linie $2)' : '$1$2'
+  );
+}

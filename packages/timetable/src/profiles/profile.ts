@@ -12,11 +12,19 @@ export interface PublishedRoute {
   readonly longName: string;
 }
 
-interface PublishedStation extends LatLon {
+export interface Translation {
+  readonly language: string;
+  readonly text: string;
+}
+
+export interface PublishedStation extends LatLon {
   readonly id: string;
   readonly name: string;
   /** Its stop_code. */
   readonly code: string;
+  readonly translations: readonly Translation[];
+  /** The names of its platforms. */
+  readonly stopNames: readonly string[];
 }
 
 export interface StationNames {

@@ -213,7 +213,7 @@ it('DE: two feeds without numbers, whose ids mean different things', async () =>
     },
   });
   expect(lines(timetable, '1')).toEqual([
-    '10:00 |  | ICE 10 | ICE 10 | -',
+    '10:00 |  | ICE (Linie 10) | ICE 10 | -',
     '10:20 |  | RE1 | RE1 | -',
   ]);
   expect(timetable.servedStations().map(({ id }) => id)).toEqual([

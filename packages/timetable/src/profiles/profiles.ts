@@ -12,6 +12,8 @@ import {
   unpadded,
   words,
 } from './spelling';
+import { labelBelgianStation, labelGermanStation } from './station-names';
+import { viaTrainName } from './via-names';
 
 const namedOnly = (name: string): StationNames => ({
   name,
@@ -71,8 +73,9 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
         route.shortName === 'TRN' ? route.agency : lineOf(route),
         unpadded(trip('trip_short_name'))
       ),
+    labelStation: labelBelgianStation,
   },
-  DE: COMMON,
+  DE: { ...COMMON, labelStation: labelGermanStation },
   NL: {
     ...COMMON,
     isTrainRoute: ({ agencyId, shortName }) =>
@@ -122,10 +125,14 @@ export const PROFILES: Readonly<Record<MarketCode, Profile>> = {
   },
   CA: {
     ...COMMON,
-    nameTrain: (trip, route) => ({
-      ...train(route.shortName || route.agency, trip('trip_short_name')),
-      routeName: route.longName || lineOf(route),
-    }),
+    nameTrain: (trip, route) => {
+      const number = trip('trip_short_name');
+      const brand = viaTrainName(number) ?? (route.shortName || route.agency);
+      return {
+        ...train(brand, number),
+        routeName: route.longName || lineOf(route),
+      };
+    },
     labelStation: PLAIN_PROFILE.labelStation,
   },
   GB: {

@@ -5,7 +5,8 @@ import { localDay } from '../time/zone';
 import { type RunName, runsOnDay, trainOf } from './trains';
 
 /** How many service dates the running days are read from. */
-const SAMPLE_DAYS = 28;
+const SAMPLE_DAYS = 42;
+const WEEK = 7;
 
 const tripsLike = (timetable: Timetable, { trip }: Run): Uint32Array =>
   timetable.tripsOfTrain(trainOf(timetable, trip).id);
@@ -63,26 +64,53 @@ interface RunningDays {
   readonly isExact: boolean;
 }
 
+/** The calendar's days, less each break of a week or more in the service. */
+function daysInService(timetable: Timetable, trips: Uint32Array): Day[] {
+  const days: Day[] = [];
+  let idle = 0;
+  for (let day = timetable.firstFullDay; day <= timetable.lastDay; day++) {
+    idle = trips.some((trip) => timetable.runsOn(trip, day)) ? 0 : idle + 1;
+    if (idle < WEEK) days.push(day);
+    else if (idle === WEEK) days.length -= WEEK - 1;
+  }
+  return days;
+}
+
 /**
- * The weekdays on which the train leaves, over the four weeks from this run.
- * Null if the timetable is too short to tell.
+ * The weekdays on which the train leaves, over its next six weeks of service
+ * from this run, or its last six. Null if the timetable is too short to tell.
  */
 export function runningDays(
   timetable: Timetable,
   run: Run
 ): RunningDays | null {
-  const last = Math.min(run.day + SAMPLE_DAYS - 1, timetable.lastDay);
-  const first = Math.max(last - SAMPLE_DAYS + 1, timetable.firstFullDay);
-  const weeks = Math.floor((last - first + 1) / 7);
-  if (weeks === 0) return null;
-
+  if (timetable.lastDay - timetable.firstFullDay + 1 < WEEK) return null;
   const trips = tripsLike(timetable, run);
-  const counts = [0, 0, 0, 0, 0, 0, 0];
-  for (let day = first; day < first + weeks * 7; day++) {
-    const [other] = runsOnDay(timetable, trips, day);
-    if (other) counts[weekdayOf(leavingDay(timetable, other))]!++;
+  const days = daysInService(timetable, trips);
+  if (days.length < WEEK) return { usual: [], isExact: false };
+  const past = days.filter((day) => day < run.day).length;
+  const sample = days.slice(0, past + SAMPLE_DAYS).slice(-SAMPLE_DAYS);
+
+  const shift = leavingDay(timetable, run) - run.day;
+  const leaving = new Set(
+    sample
+      .flatMap((day) => runsOnDay(timetable, trips, day))
+      .map((other) => leavingDay(timetable, other))
+  );
+  const weekdays = Array.from({ length: WEEK }, () => ({ runs: 0, idle: 0 }));
+  for (const day of sample) {
+    weekdays[weekdayOf(day + shift)]![
+      leaving.has(day + shift) ? 'runs' : 'idle'
+    ]++;
   }
-  const usual = counts.flatMap((count, day) => (count * 2 > weeks ? day : []));
-  const isExact = counts.every((count) => count === 0 || count === weeks);
-  return { usual, isExact };
+  // Holidays explain a tie: they stop a weekday train, and add to a Sunday one.
+  const winsTies = weekdays.filter(({ runs, idle }) => runs > idle).length > 2;
+  const usual = weekdays.flatMap(({ runs, idle }, weekday) =>
+    runs > idle || (winsTies && runs > 0 && runs === idle) ? weekday : []
+  );
+  const isUnbroken = sample.at(-1)! - sample[0]! < sample.length;
+  return {
+    usual,
+    isExact: isUnbroken && weekdays.every(({ runs, idle }) => !runs || !idle),
+  };
 }

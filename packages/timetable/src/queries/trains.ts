@@ -7,7 +7,7 @@ import {
   type Train,
 } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { categoryOf } from '../profiles/categories';
+import { categoryOf, displayNameOf } from '../profiles/categories';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import {
   extendTrainId,
@@ -33,14 +33,13 @@ export function trainOf(timetable: Timetable, trip: number): Train {
   const number = timetable.text(columns.tripNumber[trip]!);
   const fullName = timetable.text(columns.tripFullName[trip]!);
   const routeName = timetable.text(columns.tripRouteName[trip]!);
-  const { category, kind, isMainLine } = categoryOf(
-    { number, fullName, routeName },
-    timetable.report.market
-  );
+  const name = { number, fullName, routeName };
+  const { market } = timetable.report;
+  const { category, kind, isMainLine } = categoryOf(name, market);
   return {
     id: trainIdOf(timetable, trip),
     number,
-    fullName,
+    fullName: displayNameOf(name, market),
     routeName,
     colour: timetable.text(columns.tripColour[trip]!),
     category,

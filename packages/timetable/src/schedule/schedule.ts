@@ -8,6 +8,9 @@ export const NO_PICKUP = 1;
 export const NO_DROP_OFF = 2;
 /** The feed left the time blank, and it was worked out from the distance. */
 export const ESTIMATED_TIME = 4;
+/** The train stops only if asked to, by those who board or who alight. */
+export const REQUEST_PICKUP = 8;
+export const REQUEST_DROP_OFF = 16;
 export const PASSING_POINT = NO_PICKUP | NO_DROP_OFF;
 
 /** Faults of a publisher's file that the import mends. Stored by position. */
@@ -41,6 +44,8 @@ export interface ScheduleStation {
   readonly lon: number;
   /** IANA zone in which its times are shown. */
   readonly tz: string;
+  /** Its own web page. */
+  readonly url?: string;
   /** Also those at which no train is planned to call. */
   readonly stops: readonly StationStop[];
 }
@@ -61,6 +66,8 @@ export interface CallLabels {
   readonly sequences: ArrayLike<number>;
   /** Empty where unknown. */
   readonly platforms: readonly string[];
+  /** stop_headsign, empty where there is none. Absent if no call has one. */
+  readonly headsigns?: readonly string[];
 }
 
 /** Leads from a trip's last call to another trip's first, staying aboard. */

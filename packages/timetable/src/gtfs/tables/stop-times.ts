@@ -1,16 +1,22 @@
 import { ListPool, TextPool } from '../../common/collections';
 import { eachPaced } from '../../common/paced';
-import { NO_DROP_OFF, NO_PICKUP } from '../../schedule/schedule';
+import {
+  NO_DROP_OFF,
+  NO_PICKUP,
+  REQUEST_DROP_OFF,
+  REQUEST_PICKUP,
+} from '../../schedule/schedule';
 import { cell, type Cells, columnReader } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
-import { badValue, type RowFault } from '../row-faults';
+import { badValue, isGarbled, type RowFault } from '../row-faults';
 import { PassedIds } from './rewritten-ids';
 import { TRIP_IDS, type TripRow } from './trips';
 import {
   EXPECTED,
   isDatedTime,
   MALFORMED,
+  oneLine,
   parseCount,
   parseTime,
 } from './values';
@@ -22,13 +28,14 @@ export const ARRIVAL = 2;
 export const DEPARTURE = 3;
 export const FLAGS = 4;
 export const PLATFORM = 5;
-export const CALL_WIDTH = 6;
+export const HEADSIGN = 6;
+export const CALL_WIDTH = 7;
 
 export interface StopTimes {
   /** Each trip's rows in the file's order. Equal lists are one object. */
   readonly calls: ReadonlyMap<TripRow, readonly number[]>;
-  /** What a call's `PLATFORM` indexes. */
-  readonly platforms: readonly string[];
+  /** What a call's `PLATFORM` and `HEADSIGN` index. */
+  readonly texts: readonly string[];
 }
 
 const REQUIRED = [
@@ -44,16 +51,23 @@ const PLATFORM_COLUMNS = ['platform_code', 'platform', 'track'];
 
 const TABLE = 'stop_times.txt';
 const NOT_AVAILABLE = 1;
+const PHONE_AGENCY = 2;
+const ASK_DRIVER = 3;
 
 /** How databases and data frames write an empty cell. */
 const NO_VALUE = /^(null|none|nan|n\/?a|\\N)$/i;
 
-/** `flag` if the pickup or drop-off type forbids it; else 0 or MALFORMED. */
-function parseBoarding(text: string, flag: number): number {
+/** The flag for a pickup or drop-off type, else 0 or MALFORMED. */
+function parseBoarding(text: string, barred: number, request: number): number {
   const type = parseCount(text);
   if (type === MALFORMED && !NO_VALUE.test(text)) return MALFORMED;
-  return type === NOT_AVAILABLE ? flag : 0;
+  if (type === PHONE_AGENCY || type === ASK_DRIVER) return request;
+  return type === NOT_AVAILABLE ? barred : 0;
 }
+
+/** A sign that cannot be read gives way to the terminus. */
+const parseHeadsign = (text: string): string =>
+  NO_VALUE.test(text) || isGarbled(text) ? '' : oneLine(text);
 
 const badTime = (column: string, text: string): RowFault =>
   badValue(column, text, EXPECTED.time, 'bad time');
@@ -71,7 +85,7 @@ export async function readStopTimes(
 ): Promise<StopTimes> {
   const { faults, reading } = tables;
   const passed = new PassedIds(tables, [TABLE, 'trip_id'], () => trips.keys());
-  const platforms = new TextPool();
+  const texts = new TextPool();
   const pool = new ListPool();
   const calls = new Map<TripRow, readonly number[]>();
   const scattered = new Map<TripRow, number[]>();
@@ -96,17 +110,26 @@ export async function readStopTimes(
 
   await tables.scan(TABLE, REQUIRED, (columnOf) => {
     const tripColumn = columnOf('trip_id');
-    const flagOf = (name: string, flag: number): ((cells: Cells) => number) =>
-      columnReader(columnOf(name), (type) => parseBoarding(type, flag));
+    const flagOf = (
+      name: string,
+      barred: number,
+      request: number
+    ): ((cells: Cells) => number) =>
+      columnReader(columnOf(name), (type) =>
+        parseBoarding(type, barred, request)
+      );
     const sequenceColumn = columnOf('stop_sequence');
     const arrivalColumn = columnOf('arrival_time');
     const departureColumn = columnOf('departure_time');
     const stopColumn = columnOf('stop_id');
-    const pickupOf = flagOf('pickup_type', NO_PICKUP);
-    const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF);
+    const pickupOf = flagOf('pickup_type', NO_PICKUP, REQUEST_PICKUP);
+    const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF, REQUEST_DROP_OFF);
     const platformOf = columnReader(
       PLATFORM_COLUMNS.map(columnOf).find((at) => at >= 0) ?? -1,
-      (platform) => platforms.add(platform)
+      (platform) => texts.add(platform)
+    );
+    const headsignOf = columnReader(columnOf('stop_headsign'), (sign) =>
+      texts.add(parseHeadsign(sign))
     );
     const report = (cells: Cells, column: string, faultOf = badCount): void =>
       faults.add(TABLE, faultOf(column, cell(cells, columnOf(column))));
@@ -142,7 +165,8 @@ export async function readStopTimes(
         arrival < 0 ? departure : arrival,
         departure < 0 ? arrival : departure,
         (pickup < 0 ? 0 : pickup) | (dropOff < 0 ? 0 : dropOff),
-        platformOf(cells)
+        platformOf(cells),
+        headsignOf(cells)
       );
       if (rows.length > longest) {
         refuseOver(LIMITS.callsPerTrip, Infinity, `calls in trip ${trip.id}`);
@@ -158,5 +182,5 @@ export async function readStopTimes(
   await eachPaced(scattered, reading.pacer, ([owner, list]) =>
     keep(owner, list)
   );
-  return { calls, platforms: platforms.texts };
+  return { calls, texts: texts.texts };
 }

@@ -25,6 +25,7 @@ const stopSchema = z.object({
   stop_lat: z.string(),
   stop_lon: z.string(),
   stop_timezone: z.string(),
+  stop_url: z.string(),
   parent_station: z.string(),
   platform_code: displayText.transform(plainLabel),
   source_stop_id: z.string(),
@@ -60,6 +61,9 @@ const stopOf = (row: StopRow): StationStop => ({
   id: row.source_stop_id || row.stop_id,
   platform: row.platform_code,
 });
+
+/** No other kind of address is safe to open. */
+const isWebPage = (url: string): boolean => /^https?:\/\/[^\s/]\S*$/i.test(url);
 
 const byStopId = (a: StopRow, b: StopRow): number =>
   compareText(a.stop_id, b.stop_id);
@@ -210,18 +214,23 @@ export async function readStops(
       lat: latOf(place),
       lon: lonOf(place),
     };
-    const { name, code, aliases } = profile.labelStation(published);
+    const translations = [
+      ...family.flatMap((row) => byId.get(row.stop_id) ?? []),
+      ...(byName.get(published.name) ?? []),
+    ];
+    const { name, code, aliases } = profile.labelStation({
+      ...published,
+      translations,
+      stopNames: below.flatMap((row) => (row === top ? [] : row.stop_name)),
+    });
     stations.set(top, {
       ...published,
       name,
       code,
       tz: tz ?? '',
       stops: below.map(stopOf),
-      aliases: [
-        ...aliases,
-        ...(byName.get(published.name) ?? []),
-        ...family.flatMap((row) => byId.get(row.stop_id) ?? []),
-      ],
+      url: family.map((row) => row.stop_url).find(isWebPage),
+      aliases: [...aliases, ...translations.map(({ text }) => text)],
     });
   });
 

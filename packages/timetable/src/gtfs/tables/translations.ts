@@ -1,4 +1,5 @@
 import { addTo, detach } from '../../common/collections';
+import type { Translation } from '../../profiles/profile';
 import type { FeedTables } from '../files/feed-tables';
 import { PassedIds } from './rewritten-ids';
 import { oneLine } from './values';
@@ -6,8 +7,8 @@ import { oneLine } from './values';
 const TABLE = 'translations.txt';
 
 interface Translations {
-  readonly byId: Map<string, string[]>;
-  readonly byName: Map<string, string[]>;
+  readonly byId: Map<string, Translation[]>;
+  readonly byName: Map<string, Translation[]>;
 }
 
 /** Station names in other languages, from either form of the table. */
@@ -24,8 +25,10 @@ export async function readTranslations(
     const text = detach(oneLine(field('translation')));
     const name = oneLine(oldKey || field('field_value'));
     const id = field('record_id');
-    if (rows.has(id)) addTo(found.byId, detach(id), text);
-    else if (names.has(name)) addTo(found.byName, detach(name), text);
+    const language = (field('language') || field('lang')).toLowerCase();
+    const entry = { language: detach(language), text };
+    if (rows.has(id)) addTo(found.byId, detach(id), entry);
+    else if (names.has(name)) addTo(found.byName, detach(name), entry);
     else return passed.add(id);
     tables.faults.countRows(TABLE, 1);
     tables.faults.checkTexts(TABLE, { translation: text });
