@@ -1,13 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import {
-  Card,
-  Divider,
-  Page,
-  SearchCardButton,
-  TitleBlock,
-} from '@/core/components';
+import { Card, Page, SearchCardButton, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { AdSlot } from '@/features/ads';
 import { FollowedTrains } from '@/features/follow';
@@ -19,7 +13,7 @@ import {
   useMarket,
 } from '@/features/timetable';
 
-import { RunningRow } from './_running-row';
+import { RunningCard } from './_running-card';
 import { SavedRoutes } from './_saved-routes';
 
 export function HomeScreen(): ReactNode {
@@ -38,9 +32,8 @@ export function HomeScreen(): ReactNode {
       />
       <TimetableNotices />
       <TimetableGate>
+        <RunningCard />
         <Card>
-          <RunningRow />
-          <Divider />
           <FindConnectionRow />
         </Card>
       </TimetableGate>

@@ -1,0 +1,1 @@
+export { fitFrame, type MiniMapFrame, pathOf } from './mini-map-frame';
