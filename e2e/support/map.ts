@@ -41,6 +41,12 @@ export class MapDriver {
     return [...new Set(features.map((feature) => feature[property]))].sort();
   }
 
+  /** The labels of the trains that are drawn, as dots or as specks. */
+  async trains() {
+    const layers = ['dots', 'specks'].map((id) => this.values(id, 'label'));
+    return (await Promise.all(layers)).flat().sort() as string[];
+  }
+
   /** One property in a source's data, whether the map is on screen or not. */
   held(source: string, property: string) {
     return this.holder.evaluate(
@@ -56,7 +62,7 @@ export class MapDriver {
 
   /** Waits until there are dots, and the map has nothing left to do. */
   async settle() {
-    await expect.poll(() => this.drawn('dots')).not.toEqual([]);
+    await expect.poll(() => this.trains()).not.toEqual([]);
     await this.rest();
   }
 
@@ -102,13 +108,10 @@ export class MapDriver {
 
   /** Brings a place above the sheet by keys, wheel and drag, at about a zoom. */
   async lookAt(place: LatLon, zoom: number) {
-    const canvas = this.holder.locator('canvas');
     let levels = zoom - (await this.zoom());
     while (Math.abs(levels) > 0.05) {
-      const key = levels > 0 ? 'Equal' : 'Minus';
-      const keys = Math.abs(levels) >= 2 ? `Shift+${key}` : key;
       if (Math.abs(levels) < 1) await this.wheel(levels);
-      else await this.moved(() => canvas.press(keys));
+      else await this.zoomByKeys(Math.round(levels));
       levels = zoom - (await this.zoom());
     }
     const { x, y } = await this.pointOf(place);
@@ -116,6 +119,19 @@ export class MapDriver {
     // A shorter drag would be a click.
     if (Math.hypot(right, down) > 8) await this.pan(right, down);
     await this.rest();
+  }
+
+  /** All the keys at once, so that no level on the way is drawn. */
+  private async zoomByKeys(levels: number) {
+    const { keyboard } = this.page;
+    const key = levels > 0 ? 'Equal' : 'Minus';
+    await this.holder.locator('canvas').focus();
+    await this.moved(async () => {
+      await Promise.all([
+        ...Array.from({ length: Math.abs(levels) }, () => keyboard.down(key)),
+        keyboard.up(key),
+      ]);
+    });
   }
 
   /** One turn of the wheel, which zooms by a level at most. */
@@ -140,7 +156,7 @@ export class MapDriver {
     await mouse.move(x, y);
     await mouse.down();
     await this.moved(async () => {
-      await mouse.move(x + right, y + down, { steps: 2 });
+      await mouse.move(x + right, y + down);
       // A mouse that stops before it lets go does not fling the map.
       await this.page.waitForTimeout(200);
       await mouse.up();

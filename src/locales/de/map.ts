@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'Jetzt unterwegs',
     scheduled: 'Laut Fahrplan jetzt unterwegs',
     day: 'Abfahrt {weekday}',
+    inView: {
+      running: 'Im Ausschnitt, von {total} unterwegs',
+      scheduled: 'Im Ausschnitt, von {total} laut Fahrplan',
+    },
+    showOutside: 'Züge außerhalb des Ausschnitts auflisten',
+    hideOutside: 'Züge außerhalb des Ausschnitts ausblenden',
   },
   empty: {
     current: {
@@ -57,5 +63,10 @@ export const map: Messages['map'] = {
     granted: 'An. Dein Standort bleibt auf diesem Gerät.',
     blocked: 'Aus. Erlaube die Ortung in den Einstellungen.',
     blockedInBrowser: 'Aus. Erlaube die Ortung in den Website-Einstellungen.',
+  },
+  legend: {
+    label: 'Nach Zugart oder Linie filtern',
+    all: 'Alle Zugarten und Linien',
+    none: 'Zu dieser Zeit kein solcher Zug',
   },
 };

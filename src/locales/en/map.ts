@@ -8,6 +8,12 @@ export const map = {
     scheduled: 'Scheduled to be running now',
     /** Tells apart two runs of one number, by the day on which each set out. */
     day: '{weekday} departure',
+    inView: {
+      running: 'In view, of {total} running',
+      scheduled: 'In view, of {total} scheduled',
+    },
+    showOutside: 'List the trains out of view',
+    hideOutside: 'Hide the trains out of view',
   },
   empty: {
     current: {
@@ -59,5 +65,10 @@ export const map = {
     granted: 'On. Your location stays on this device.',
     blocked: 'Off. Allow location in the settings.',
     blockedInBrowser: 'Off. Allow location in your browser’s site settings.',
+  },
+  legend: {
+    label: 'Filter by kind of train or route',
+    all: 'All kinds and routes',
+    none: 'No such train at this time',
   },
 } as const;

@@ -9,6 +9,12 @@ export const map: Messages['map'] = {
     running: 'En circulación',
     scheduled: 'En circulación según el horario',
     day: 'Salida del {weekday}',
+    inView: {
+      running: 'A la vista, de {total} en marcha',
+      scheduled: 'A la vista, de {total} según el horario',
+    },
+    showOutside: 'Mostrar los trenes fuera de la vista',
+    hideOutside: 'Ocultar los trenes fuera de la vista',
   },
   empty: {
     current: {
@@ -58,5 +64,10 @@ export const map: Messages['map'] = {
     blocked: 'Desactivada. Permite la ubicación en los ajustes.',
     blockedInBrowser:
       'Desactivada. Permite la ubicación en los ajustes del sitio de tu navegador.',
+  },
+  legend: {
+    label: 'Filtrar por tipo de tren o ruta',
+    all: 'Todos los tipos y rutas',
+    none: 'Ningún tren de este tipo a esta hora',
   },
 };

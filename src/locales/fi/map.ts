@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'Nyt kulussa',
     scheduled: 'Aikataulun mukaan nyt kulussa',
     day: 'Lähtöpäivä {weekday}',
+    inView: {
+      running: 'Näkymässä, kulussa yhteensä {total}',
+      scheduled: 'Näkymässä, aikataulussa yhteensä {total}',
+    },
+    showOutside: 'Näytä näkymän ulkopuoliset junat',
+    hideOutside: 'Piilota näkymän ulkopuoliset junat',
   },
   empty: {
     current: {
@@ -60,5 +66,10 @@ export const map: Messages['map'] = {
     blocked: 'Ei käytössä. Salli sijainti asetuksissa.',
     blockedInBrowser:
       'Ei käytössä. Salli sijainti selaimen sivustoasetuksissa.',
+  },
+  legend: {
+    label: 'Suodata junatyypin tai linjan mukaan',
+    all: 'Kaikki tyypit ja linjat',
+    none: 'Ei tällaisia junia tähän aikaan',
   },
 };

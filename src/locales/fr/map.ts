@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'En circulation',
     scheduled: 'En circulation selon les horaires',
     day: 'Départ {weekday}',
+    inView: {
+      running: 'En vue, sur {total} en circulation',
+      scheduled: 'En vue, sur {total} selon l’horaire',
+    },
+    showOutside: 'Lister les trains hors de la vue',
+    hideOutside: 'Masquer les trains hors de la vue',
   },
   empty: {
     current: {
@@ -58,5 +64,10 @@ export const map: Messages['map'] = {
     blocked: 'Désactivée. Autorisez la localisation dans les réglages.',
     blockedInBrowser:
       'Désactivée. Autorisez la localisation pour ce site dans votre navigateur.',
+  },
+  legend: {
+    label: 'Filtrer par type de train ou par ligne',
+    all: 'Tous les types et toutes les lignes',
+    none: 'Aucun train de ce type à cette heure',
   },
 };

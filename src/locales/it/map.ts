@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'In viaggio ora',
     scheduled: 'In viaggio ora secondo l’orario',
     day: 'Partenza di {weekday}',
+    inView: {
+      running: 'In vista, su {total} in viaggio',
+      scheduled: 'In vista, su {total} da orario',
+    },
+    showOutside: 'Elenca i treni fuori dalla vista',
+    hideOutside: 'Nascondi i treni fuori dalla vista',
   },
   empty: {
     current: {
@@ -59,5 +65,10 @@ export const map: Messages['map'] = {
     blocked: 'Non attiva. Consenti la localizzazione nelle impostazioni.',
     blockedInBrowser:
       'Non attiva. Consenti la localizzazione per questo sito nel browser.',
+  },
+  legend: {
+    label: 'Filtra per tipo di treno o linea',
+    all: 'Tutti i tipi e le linee',
+    none: 'Nessun treno di questo tipo a quest’ora',
   },
 };

@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'Underveis nå',
     scheduled: 'Underveis nå ifølge rutetabellen',
     day: 'Avgang {weekday}',
+    inView: {
+      running: 'I utsnittet, av {total} underveis',
+      scheduled: 'I utsnittet, av {total} etter ruteplanen',
+    },
+    showOutside: 'Vis togene utenfor utsnittet',
+    hideOutside: 'Skjul togene utenfor utsnittet',
   },
   empty: {
     current: {
@@ -60,5 +66,10 @@ export const map: Messages['map'] = {
     blocked: 'Av. Tillat posisjon i innstillingene.',
     blockedInBrowser:
       'Av. Tillat posisjon i nettleserens innstillinger for nettstedet.',
+  },
+  legend: {
+    label: 'Filtrer etter togtype eller linje',
+    all: 'Alle typer og linjer',
+    none: 'Ingen slike tog på dette tidspunktet',
   },
 };

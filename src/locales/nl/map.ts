@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'Nu onderweg',
     scheduled: 'Nu onderweg volgens dienstregeling',
     day: 'Vertrek op {weekday}',
+    inView: {
+      running: 'In beeld, van {total} onderweg',
+      scheduled: 'In beeld, van {total} gepland',
+    },
+    showOutside: 'Treinen buiten beeld tonen',
+    hideOutside: 'Treinen buiten beeld verbergen',
   },
   empty: {
     current: {
@@ -57,5 +63,10 @@ export const map: Messages['map'] = {
     blocked: 'Uit. Sta locatie toe in de instellingen.',
     blockedInBrowser:
       'Uit. Sta locatie toe in de site-instellingen van je browser.',
+  },
+  legend: {
+    label: 'Filteren op treinsoort of lijn',
+    all: 'Alle soorten en lijnen',
+    none: 'Op dit tijdstip rijdt zo’n trein niet',
   },
 };

@@ -13,6 +13,12 @@ export const map: Messages['map'] = {
     running: 'Teraz w trasie',
     scheduled: 'Planowo teraz w trasie',
     day: 'odjazd: {weekday}',
+    inView: {
+      running: 'W widoku, z {total} w trasie',
+      scheduled: 'W widoku, z {total} według rozkładu',
+    },
+    showOutside: 'Pokaż pociągi poza widokiem',
+    hideOutside: 'Ukryj pociągi poza widokiem',
   },
   empty: {
     current: {
@@ -62,5 +68,10 @@ export const map: Messages['map'] = {
     blocked: 'Wyłączona. Zezwól na lokalizację w ustawieniach.',
     blockedInBrowser:
       'Wyłączona. Zezwól na lokalizację w ustawieniach witryny.',
+  },
+  legend: {
+    label: 'Filtruj według rodzaju pociągu lub linii',
+    all: 'Wszystkie rodzaje i linie',
+    none: 'O tej porze nie ma takiego pociągu',
   },
 };

@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'Em circulação',
     scheduled: 'Em circulação segundo o horário',
     day: 'Partida de {weekday}',
+    inView: {
+      running: 'À vista, de {total} em circulação',
+      scheduled: 'À vista, de {total} segundo o horário',
+    },
+    showOutside: 'Listar os comboios fora da vista',
+    hideOutside: 'Ocultar os comboios fora da vista',
   },
   empty: {
     current: {
@@ -61,5 +67,10 @@ export const map: Messages['map'] = {
     blocked: 'Desativada. Permita a localização nas definições.',
     blockedInBrowser:
       'Desativada. Permita a localização nas definições do site no navegador.',
+  },
+  legend: {
+    label: 'Filtrar por tipo de comboio ou linha',
+    all: 'Todos os tipos e linhas',
+    none: 'Nenhum comboio deste tipo a esta hora',
   },
 };

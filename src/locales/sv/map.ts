@@ -8,6 +8,12 @@ export const map: Messages['map'] = {
     running: 'I trafik nu',
     scheduled: 'I trafik nu enligt tidtabell',
     day: 'Avgång {weekday}',
+    inView: {
+      running: 'I bild, av {total} på väg',
+      scheduled: 'I bild, av {total} enligt tidtabellen',
+    },
+    showOutside: 'Visa tågen utanför bild',
+    hideOutside: 'Dölj tågen utanför bild',
   },
   empty: {
     current: {
@@ -60,5 +66,10 @@ export const map: Messages['map'] = {
     blocked: 'Av. Tillåt platsåtkomst i inställningarna.',
     blockedInBrowser:
       'Av. Tillåt platsåtkomst i webbläsarens webbplatsinställningar.',
+  },
+  legend: {
+    label: 'Filtrera efter tågtyp eller linje',
+    all: 'Alla typer och linjer',
+    none: 'Inga sådana tåg vid den här tiden',
   },
 };

@@ -1,7 +1,7 @@
 import { size, space } from '../../theme';
 
-/** Room for the grip and a title block. */
-const LOW_HEIGHT = 108;
+/** Room for the grip, a title block and a row of chips. */
+const LOW_HEIGHT = 152;
 const MIDDLE_SHARE = { usual: 0.48, tall: 0.64 } as const;
 
 /** At its highest the sheet takes this share, whatever lies above it. */

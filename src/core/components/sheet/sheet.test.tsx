@@ -62,7 +62,7 @@ test('leaves its headroom clear, and at the middle a view under it', async () =>
   await showSheet(320, true, 100);
   const sheet = screen.UNSAFE_getByType(BottomSheet);
   fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 510 } } });
-  expect(sheet.props.snapPoints).toEqual([108, 298, 402]);
+  expect(sheet.props.snapPoints).toEqual([152, 298, 402]);
 });
 
 test('is a side panel from 900 wide', async () => {

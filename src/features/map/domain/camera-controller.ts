@@ -10,6 +10,7 @@ import {
   offsetOf,
   visibleCentreOf,
 } from './camera';
+import type { MapViewport } from './dots-in-view';
 import { type Patch, patchFor } from './network';
 import { tickPeriod, ZOOM } from './zooms';
 
@@ -35,6 +36,8 @@ interface CameraState {
   readonly tickPeriod: number;
   readonly showsNumbers: boolean;
   readonly patch: Patch | null;
+  /** Where the map rests or is heading. It waits for a gesture to end. */
+  readonly viewport: MapViewport;
 }
 
 export interface CameraController extends StoreApi<CameraState> {
@@ -98,10 +101,12 @@ export function createCameraController(
       showsNumbers: view.zoom >= ZOOM.numbers - 0.5,
       patch: patchFor(view, frame, patch),
       canResume: !isOnTarget && target.kind === 'train',
+      ...(!gesture && { viewport: { camera: view, frame } }),
     }) as const;
 
   const store = createStore<CameraState>(() => ({
     move: { to: camera, durationMs: 0 },
+    viewport: { camera, frame },
     ...needsOf(camera, null),
   }));
 

@@ -11,7 +11,7 @@ export interface MapViewport {
  * About what the sheet covers at its lowest. Raising it to read the list
  * must not take trains off the list.
  */
-const MOST_COVERED = 160;
+const MOST_COVERED = 152;
 
 export interface SortedDots {
   readonly inView: readonly Dot[];

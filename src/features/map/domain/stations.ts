@@ -45,6 +45,17 @@ export const pinsText = (
     stations.map((station) => stationFeature(station, { colour, end: true }))
   );
 
+/** The stops of a route, which are named only from closer up. */
+export const lineStopsText = (
+  stations: readonly Station[],
+  colour: string
+): string =>
+  collection(
+    stations.map((station) =>
+      stationFeature(station, { name: shortName(station), colour })
+    )
+  );
+
 export const stationsText = (stations: readonly Station[]): string =>
   collection(stations.map((station) => stationFeature(station)));
 

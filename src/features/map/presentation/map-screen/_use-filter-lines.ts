@@ -8,7 +8,7 @@ import { routeColor } from '@/features/train-ui/domain';
 import type { CameraController } from '../../domain/camera-controller';
 import { soleLine, tracksOf, tracksText } from '../../domain/filter-lines';
 import { NO_FEATURES } from '../../domain/geojson-text';
-import { pinsText } from '../../domain/stations';
+import { lineStopsText } from '../../domain/stations';
 import type { TrainFilter } from '../../domain/train-filter';
 
 interface FilterLines {
@@ -40,7 +40,7 @@ export function useFilterLines(
       sources: {
         route: tracksText(timetable, tracks, patch),
         stops: line
-          ? pinsText(line.stations, routeColor(line.train))
+          ? lineStopsText(line.stations, routeColor(line.train))
           : NO_FEATURES,
       },
     };

@@ -5,16 +5,14 @@ import {
   type LatLon,
   type Station,
 } from '@train-timetable-map/timetable';
-import { useDeferredValue, useMemo } from 'react';
+import { useContext, useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useFormat } from '@/core/i18n';
 import { useColors } from '@/core/theme';
 import { useFrameTime } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 
 import type { CameraController } from '../../domain/camera-controller';
-import { createDotSerializer } from '../../domain/dots';
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { networkText, WHOLE_NETWORK } from '../../domain/network';
 import type { Selection } from '../../domain/selection';
@@ -25,9 +23,13 @@ import {
   stationsIn,
   stationsText,
 } from '../../domain/stations';
+import { filterDots } from '../../domain/train-filter';
 import { ZOOM } from '../../domain/zooms';
 import type { MapViewProps } from '../map-view/map-view-props';
 import { useChosenTrain } from './_use-chosen-train';
+import { useDotSerializer } from './_use-dot-serializer';
+import { useFilterLines } from './_use-filter-lines';
+import { TrainFilterContext } from './_use-train-filter';
 import { useUserPlace } from './_use-user-place';
 
 interface MapContent {
@@ -48,27 +50,31 @@ export function useMapSources(
   const timetable = snapshot?.timetable;
   const now = useFrameTime(useStore(controller, (state) => state.tickPeriod));
   const showsNumbers = useStore(controller, (state) => state.showsNumbers);
-  const { weekdayShort } = useFormat();
   const { accent } = useColors();
   const user = useUserPlace();
   const network = useNetwork(controller, hasDrawnDots);
   const chosen = useChosenTrain(selection, now);
+  // What is opened hides the chips, and no train may be missing unexplained.
+  const chip = useContext(TrainFilterContext);
+  const filter = selection.kind === 'none' ? chip : null;
+  const lines = useFilterLines(controller, filter, now);
 
   const dots = useMemo(
-    () => (snapshot ? dotsAt(snapshot, now) : []),
-    [snapshot, now]
+    () =>
+      snapshot
+        ? filterDots(snapshot.timetable, dotsAt(snapshot, now), filter)
+        : [],
+    [snapshot, now, filter]
   );
-  const serializeDots = useMemo(
-    () => timetable && createDotSerializer(timetable, weekdayShort),
-    [timetable, weekdayShort]
-  );
+  const serializeDots = useDotSerializer(filter);
+  const live = snapshot?.live;
   const chosenRun =
     chosen.position?.run ?? (chosen.stations.length > 0 ? null : undefined);
   const dotsText = useMemo(
     () =>
-      serializeDots?.(dots, chosenRun && dotWith(dots, chosenRun)) ??
+      serializeDots?.(dots, chosenRun && dotWith(dots, chosenRun), live) ??
       NO_FEATURES,
-    [serializeDots, dots, chosenRun]
+    [serializeDots, dots, chosenRun, live]
   );
 
   const nearest = useMemo(
@@ -88,11 +94,12 @@ export function useMapSources(
     chosenPlace: chosen.position,
     stationsAt(zoom) {
       if (zoom >= ZOOM.stations) return network.stations;
-      return nearest ?? (zoom >= ZOOM.stops ? chosen.stations : []);
+      return nearest ?? (zoom >= ZOOM.stops ? (lines ?? chosen).stations : []);
     },
     sources: {
       ...network.sources,
       ...chosen.sources,
+      ...lines?.sources,
       ...(nearest && { stops: pinsText(nearest, accent) }),
       marks: marksText(station, user),
       dots: dotsText,

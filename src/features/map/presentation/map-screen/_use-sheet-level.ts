@@ -17,9 +17,9 @@ const isOtherDay = (from: Selection, to: Selection): boolean =>
   from.name.trainId === to.name.trainId &&
   from.name.serviceDate !== to.name.serviceDate;
 
-/** Only what is newly opened moves the sheet, to share the screen with the map. */
-const firstLevel = (from: Step, to: Selection): SheetLevel =>
-  to.kind === 'none' || isOtherDay(from.selection, to) ? from.level : 'middle';
+/** The list leaves the screen to the map, and what is opened shares it. */
+const firstLevel = (selection: Selection): SheetLevel =>
+  selection.kind === 'none' ? 'low' : 'middle';
 
 /** The sheet's height, which each step keeps for the way back. */
 export function useSheetLevel({
@@ -28,11 +28,18 @@ export function useSheetLevel({
 }: SelectionHistory): [SheetLevel, (level: SheetLevel) => void] {
   // A link can give a step that is already there another query.
   const id = JSON.stringify([key, toQuery(selection)]);
-  const [step, setStep] = useState<Step>({ id, selection, level: 'middle' });
+  const [step, setStep] = useState<Step>({
+    id,
+    selection,
+    level: firstLevel(selection),
+  });
   const [left, setLeft] = useState<Readonly<Record<string, SheetLevel>>>({});
   if (step.id !== id) {
     setLeft({ ...left, [step.id]: step.level });
-    setStep({ id, selection, level: left[id] ?? firstLevel(step, selection) });
+    const level = isOtherDay(step.selection, selection)
+      ? step.level
+      : firstLevel(selection);
+    setStep({ id, selection, level: left[id] ?? level });
   }
   const setLevel = useCallback(
     (level: SheetLevel) =>

@@ -1,6 +1,7 @@
 import { Navigator } from 'expo-router';
 import {
   type ReactNode,
+  useCallback,
   useDeferredValue,
   useEffect,
   useMemo,
@@ -29,6 +30,7 @@ import { Panes } from './_panes';
 import { ShownTimeProvider } from './_time';
 import { useSelectionHistory } from './_use-selection-history';
 import { useSheetLevel } from './_use-sheet-level';
+import { TrainFilterContext, useTrainFilter } from './_use-train-filter';
 
 /** The Map tab's layout: one map, under a stack of what has been opened. */
 export function MapScreen(): ReactNode {
@@ -47,7 +49,7 @@ export const MapStep = (): ReactNode => null;
 
 function MapWithSheet(): ReactNode {
   const history = useSelectionHistory();
-  const { selection } = history;
+  const { selection, close } = history;
   usePageTitle(useT()('common.tabs.map'));
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
@@ -72,54 +74,69 @@ function MapWithSheet(): ReactNode {
     [area, sheetInsets, top]
   );
   const controller = useCameraController(frame);
+  const [filter, chooseFilter] = useTrainFilter(controller);
+  const showAll = useCallback(() => {
+    close();
+    chooseFilter(null);
+  }, [close, chooseFilter]);
+  const raise = useCallback(() => {
+    if (level === 'low') setLevel('middle');
+  }, [level, setLevel]);
 
   return (
-    <View
-      testID="map-screen"
-      style={styles.screen}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden tab measures zero.
-        const isNew =
-          layout.width !== area?.width || layout.height !== area.height;
-        if (layout.height > 0 && isNew) setArea(layout);
-      }}
-    >
-      <Navigator.Slot />
-      {controller && frame && (
-        <LiveMap
-          controller={controller}
-          frame={frame}
-          selection={selection}
-          onSelect={history.open}
-        />
-      )}
-      <Notices
-        top={insets.top}
-        left={sheetInsets?.left ?? 0}
-        isTimeOpen={isTimeOpen}
-        onHeightChange={setNoticesHeight}
-      />
-      <Sheet
-        level={level}
-        tall={isTall}
-        headroom={noticesHeight}
-        onLevelChange={setLevel}
-        onInsetsChange={setSheetInsets}
-        floating={
-          controller && (
-            <Controls
-              controller={controller}
-              onOpen={history.open}
-              onClose={history.close}
-              isTimeOpen={isTimeOpen}
-              onTimeOpenChange={setTimeOpen}
-            />
-          )
-        }
+    <TrainFilterContext value={filter}>
+      <View
+        testID="map-screen"
+        style={styles.screen}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A hidden tab measures zero.
+          const isNew =
+            layout.width !== area?.width || layout.height !== area.height;
+          if (layout.height > 0 && isNew) setArea(layout);
+        }}
       >
-        <Panes history={history} />
-      </Sheet>
-    </View>
+        <Navigator.Slot />
+        {controller && frame && (
+          <LiveMap
+            controller={controller}
+            frame={frame}
+            selection={selection}
+            onSelect={history.open}
+          />
+        )}
+        <Notices
+          top={insets.top}
+          left={sheetInsets?.left ?? 0}
+          isTimeOpen={isTimeOpen}
+          onHeightChange={setNoticesHeight}
+        />
+        <Sheet
+          level={level}
+          tall={isTall}
+          headroom={noticesHeight}
+          onLevelChange={setLevel}
+          onInsetsChange={setSheetInsets}
+          floating={
+            controller && (
+              <Controls
+                controller={controller}
+                onOpen={history.open}
+                onClose={showAll}
+                isTimeOpen={isTimeOpen}
+                onTimeOpenChange={setTimeOpen}
+              />
+            )
+          }
+        >
+          <Panes
+            history={history}
+            controller={controller}
+            onChooseFilter={chooseFilter}
+            onNeedsRoom={raise}
+          />
+        </Sheet>
+      </View>
+    </TrainFilterContext>
   );
 }
 

@@ -144,8 +144,36 @@ test('a tap opens a train or a named station, and Back steps out again', async (
   await act(async () => router.back());
   expect(screen.getByRole('heading', { name: 'Plains 7' })).toBeTruthy();
   await act(async () => router.back());
-  expect(screen.getByRole('heading', { name: '6 trains' })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: '2 trains' })).toBeTruthy();
   expect(valuesOf('stops', 'behind')).toEqual([]);
+});
+
+test('lists the trains in view, and the others on request', async () => {
+  await showMap();
+  const rows = () => screen.getAllByTestId('train-row');
+  await lookAt(PLACES.F, 6);
+  expect(screen.getByText('In view, of 6 scheduled')).toBeTruthy();
+  expect(rows()).toHaveLength(2);
+  expect(rows()[0]).toHaveTextContent(/^River 40/);
+
+  await lookAt(PLACES.D, 12);
+  fireEvent.press(screen.getByText('List the trains out of view'));
+  expect(rows()[0]).toHaveTextContent(/^Plains 7/);
+});
+
+test('a route’s chip shows its line and trains, until the market changes', async () => {
+  const { timetables } = await showMap();
+  await act(async () =>
+    fireEvent.press(screen.getByRole('checkbox', { name: 'River' }))
+  );
+  expect(valuesOf('dots', 'label')).toEqual(['40', '41']);
+  expect(valuesOf('route', 'colour')).toEqual([valuesOf('dots', 'colour')[0]]);
+  expect(valuesOf('stops', 'name')).toEqual(['Elm', 'Fir']);
+  expect(native.moves.at(-1).center[0]).toBeCloseTo(-89);
+
+  await act(async () => timetables.setState({ market: MARKETS.CA }));
+  expect(valuesOf('dots', 'label')).toHaveLength(5);
+  expect(valuesOf('route', 'colour')).toEqual([]);
 });
 
 test('on Android the camera’s own flight is not taken for a pan', async () => {
@@ -177,7 +205,7 @@ test('what is open outlives a new timetable, but not a new market', async () => 
     timetables.setState({ market: MARKETS.PT });
     await preferences.update((prefs) => ({ ...prefs, marketCode: 'PT' }));
   });
-  expect(screen.getByRole('heading', { name: '2 trains' })).toBeTruthy();
+  expect(screen.getByText('In view, of 2 scheduled')).toBeTruthy();
   expect(native.moves.at(-1).center[0]).toBeCloseTo(-8, 0);
 });
 

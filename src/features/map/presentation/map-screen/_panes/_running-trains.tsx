@@ -1,87 +1,78 @@
 import {
   coverageAt,
   type Dot,
-  dotKey,
-  incompleteEdgeIn,
   type RunName,
 } from '@train-timetable-map/timetable';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
-import { EmptyState, List, TitleBlock } from '@/core/components';
+import { TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useIsNow } from '@/core/time';
-import { LocationPermissionRow, useLocationAccess } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
-import { IncompleteNotice } from '@/features/train-ui';
 
-import { DotRow } from './_dot-row';
-import { useDots } from './_use-dots';
+import type { CameraController } from '../../../domain/camera-controller';
+import type { ChooseFilter } from '../_use-train-filter';
+import { Legend } from './_legend';
+import { TrainList } from './_train-list';
+import { useListedDots } from './_use-listed-dots';
 
 interface Props {
+  readonly controller: CameraController;
+  readonly onChooseFilter: ChooseFilter;
+  /** Asks a low sheet to rise. */
+  readonly onNeedsRoom: () => void;
   readonly onOpenRun: (run: RunName) => void;
   readonly onLocated: () => void;
 }
 
-const keyOf = (dot: Dot): string => String(dotKey(dot, true));
+const countRuns = (dots: readonly Dot[]): number =>
+  dots.reduce((sum, dot) => sum + dot.length, 0);
 
 export const RunningTrains = memo(function RunningTrains({
-  onOpenRun,
-  onLocated,
+  controller,
+  onChooseFilter,
+  onNeedsRoom,
+  ...actions
 }: Props): ReactNode {
   const t = useT();
   const { timetable, live } = useSnapshot();
-  const { dots, namesakes, now } = useDots();
   const isNow = useIsNow();
-  const scheduled = isNow ? 'map.trains.scheduled' : 'time.scheduled';
-  const access = useLocationAccess();
-  const count = dots.reduce((sum, dot) => sum + dot.length, 0);
-  const coverage = coverageAt(timetable, now);
-  const isKnown = count > 0 || coverage === 'current';
-  const edge = isKnown ? incompleteEdgeIn(timetable, { from: now }) : null;
+  const listed = useListedDots(controller);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const count = countRuns(listed.inView);
+  const total = count + countRuns(listed.outside);
+  const coverage =
+    listed.dots.length > 0 ? 'current' : coverageAt(timetable, listed.now);
+  const source = live ? 'running' : 'scheduled';
+  const hasLegend = listed.legend.length > 0;
   return (
     <>
-      <TitleBlock
-        title={
-          isKnown ? t('map.trains.count', { count }) : t('map.trains.title')
-        }
-        subtitle={
-          isKnown ? t(live ? 'map.trains.running' : scheduled) : undefined
-        }
-      />
-      <List
-        data={dots}
-        extraData={now}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => (
-          <DotRow
-            dot={item}
-            hasNamesake={namesakes.has(item)}
-            now={now}
-            onOpen={onOpenRun}
-          />
-        )}
-        ListHeaderComponent={
-          <>
-            <IncompleteNotice edge={edge} />
-            {access && access !== 'granted' ? (
-              <LocationPermissionRow onGranted={onLocated} />
-            ) : null}
-          </>
-        }
-        ListEmptyComponent={
-          edge ? null : (
-            <EmptyState
-              icon={isKnown ? 'train' : 'calendar'}
-              title={t(
-                isKnown && !isNow
-                  ? 'time.noTrains'
-                  : `map.empty.${coverage}.title`
-              )}
-              message={t(`map.empty.${coverage}.message`)}
-            />
-          )
-        }
-      />
+      {coverage === 'current' ? (
+        <TitleBlock
+          title={t('map.trains.count', { count })}
+          subtitle={
+            count < total
+              ? t(`map.trains.inView.${source}`, { total })
+              : t(isNow ? `map.trains.${source}` : 'time.scheduled')
+          }
+        />
+      ) : (
+        <TitleBlock title={t('map.trains.title')} />
+      )}
+      {hasLegend && (
+        <Legend
+          entries={listed.legend}
+          isUnfolded={isUnfolded}
+          onUnfoldedChange={(next) => {
+            setUnfolded(next);
+            if (next) onNeedsRoom();
+          }}
+          onChoose={onChooseFilter}
+        />
+      )}
+      {!(hasLegend && isUnfolded) && (
+        <TrainList listed={listed} coverage={coverage} {...actions} />
+      )}
     </>
   );
 });

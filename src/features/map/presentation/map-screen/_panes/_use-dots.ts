@@ -10,7 +10,7 @@ import { useSnapshot } from '@/features/timetable';
 
 import { SLOW_TICK } from '../../../domain/zooms';
 
-interface Dots {
+export interface Dots {
   readonly dots: readonly Dot[];
   readonly namesakes: ReadonlySet<Dot>;
   readonly now: number;

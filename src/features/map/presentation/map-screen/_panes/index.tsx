@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimetableGate } from '@/features/timetable';
 
+import type { CameraController } from '../../../domain/camera-controller';
 import type { SelectionHistory } from '../_use-selection-history';
+import type { ChooseFilter } from '../_use-train-filter';
 import { SelectionDetails } from './_opened';
 import { Pane } from './_pane';
 import { RunningTrains } from './_running-trains';
@@ -12,12 +14,20 @@ import { RunningTrains } from './_running-trains';
 /** Steps further back than this are let go, and open afresh. */
 const KEPT_STEPS = 6;
 
+interface Props {
+  readonly history: SelectionHistory;
+  /** Null until the screen has been measured. */
+  readonly controller: CameraController | null;
+  readonly onChooseFilter: ChooseFilter;
+  readonly onNeedsRoom: () => void;
+}
+
 /** The sheet's content: what is open, or else the running trains. */
 export const Panes = memo(function Panes({
   history,
-}: {
-  readonly history: SelectionHistory;
-}): ReactNode {
+  controller,
+  ...actions
+}: Props): ReactNode {
   const { selection, queries, open, swap, back } = history;
   const isOpen = selection.kind !== 'none';
   const last = queries.length - 1;
@@ -34,9 +44,14 @@ export const Panes = memo(function Panes({
   return (
     <TimetableGate>
       <View style={styles.panes}>
-        {hasList && (
+        {hasList && controller && (
           <Pane isShown={!isOpen}>
-            <RunningTrains onOpenRun={openRun} onLocated={openNearby} />
+            <RunningTrains
+              {...actions}
+              controller={controller}
+              onOpenRun={openRun}
+              onLocated={openNearby}
+            />
           </Pane>
         )}
         {queries.map(
