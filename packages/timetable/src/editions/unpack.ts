@@ -111,5 +111,9 @@ export function appendHops(
       track.pointSignificance,
       ...pointsOf(other.pointSignificance),
     ]),
+    pointInvented: joinArrays(Uint8Array, [
+      track.pointInvented,
+      ...pointsOf(other.pointInvented),
+    ]),
   };
 }

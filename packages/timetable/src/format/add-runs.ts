@@ -65,6 +65,7 @@ function hopBetween(
     ),
     pointMetres: [0, metres],
     pointSignificance: [END_SIGNIFICANCE, END_SIGNIFICANCE],
+    pointInvented: [1, 1],
   });
   return [ref, metres];
 }

@@ -1,6 +1,6 @@
 /** What a mirrored zip holds beyond ordinary GTFS; docs/phones.md lists it. */
-import type { Format } from '../common/sections';
-import { TRACK_LAYOUT } from '../track/track';
+import { type Format, readSections, type Sections } from '../common/sections';
+import { inventedWholeHops, TRACK_LAYOUT } from '../track/track';
 
 /** The value of `mirror_format` in feed_info.txt. */
 export const MIRROR_FORMAT = '2';
@@ -28,6 +28,17 @@ const LAYOUT = {
  */
 export const TRACK_FORMAT: Format<typeof LAYOUT> = {
   magic: 0x4b52544d,
-  version: 1,
+  version: 2,
   layout: LAYOUT,
 };
+
+/** Reads either version; null if the bytes are damaged, or of a later one. */
+export function readTrackFile(
+  bytes: Uint8Array
+): Sections<typeof LAYOUT> | null {
+  const { pointInvented: _added, ...layout } = LAYOUT;
+  const old = readSections({ ...TRACK_FORMAT, version: 1, layout }, bytes);
+  return old
+    ? { ...old, pointInvented: inventedWholeHops(old) }
+    : readSections(TRACK_FORMAT, bytes);
+}

@@ -1,12 +1,17 @@
 import { detach, remember } from '../common/collections';
 import { FeedError } from '../common/feed-failure';
-import { readSections, type Sections } from '../common/sections';
+import type { Sections } from '../common/sections';
 import type { Profile } from '../profiles/profile';
 import { PLAIN_PROFILE } from '../profiles/profiles';
 import type { DraftShape, TrackBuilder } from '../schedule/draft';
 import { type Correction, CORRECTIONS } from '../schedule/schedule';
 import type { FeedTables } from './files/feed-tables';
-import { ORIGINS_TABLE, TRACK_FILE, TRACK_FORMAT } from './mirror-format';
+import {
+  ORIGINS_TABLE,
+  readTrackFile,
+  TRACK_FILE,
+  TRACK_FORMAT,
+} from './mirror-format';
 
 export const MIRROR_PROFILE: Profile = {
   ...PLAIN_PROFILE,
@@ -43,6 +48,7 @@ function isSound(stored: StoredTrack): boolean {
     ) &&
     hopPoints[hopSource.length] === pointMetres.length &&
     pointCoords.length === pointMetres.length * 2 &&
+    stored.pointInvented.length === pointMetres.length &&
     shapeHop.every((ref) => ref >>> 1 < hopSource.length)
   );
 }
@@ -83,6 +89,6 @@ export async function readMirrorExtras(
     })).ids.push(detach(field('source_trip_id')));
   });
   const bytes = await tables.bytesOf(TRACK_FILE);
-  const stored = bytes && readSections(TRACK_FORMAT, bytes);
+  const stored = bytes && readTrackFile(bytes);
   return { origins, ...(stored && isSound(stored) && adoptTrack(stored)) };
 }

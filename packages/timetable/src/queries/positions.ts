@@ -3,7 +3,7 @@ import { memoize } from '../common/memoize';
 import { endOf, plannedAt, type Run, stationAt } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
-import { isApproximate, pointOnHop, type TrackPoint } from '../track/track';
+import { pointOnHop, type TrackPoint } from '../track/track';
 import { compareNumbers, type RunCall } from './coupling';
 import { adjoiningLeg } from './links';
 
@@ -28,7 +28,7 @@ function place(
   const from = columns.callMetres[at]!;
   const metres = (share ?? 0) * (columns.callMetres[at + 1]! - from);
   const hop = columns.callHop[at]!;
-  const { lat, lon, heading } = pointOnHop(columns, hop, metres);
+  const { lat, lon, heading, approximate } = pointOnHop(columns, hop, metres);
   return {
     run,
     call,
@@ -37,7 +37,7 @@ function place(
     lon,
     heading,
     shapeDist: from + metres,
-    approximate: isApproximate(columns, hop),
+    approximate,
   };
 }
 

@@ -3,8 +3,8 @@ import type { Bounds } from '../common/geo';
 import type { Train } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { PASSING_POINT } from '../schedule/schedule';
-import { isApproximate, MICRODEGREES, walkHop } from '../track/track';
-import type { Shape } from './shape';
+import { MICRODEGREES } from '../track/track';
+import { type Shape, shapesAlong } from './shape';
 import { trainOf } from './trains';
 
 /** Where the trains of one route name and colour go, branches included. */
@@ -54,22 +54,19 @@ export function routeTracks(
   });
 }
 
-/** A line for each hop, true to so many metres as `toleranceIn` its bounds. */
+/** The stretches of each hop, true to so many metres as `toleranceIn` its bounds. */
 export function routeLines(
-  { columns }: Timetable,
+  timetable: Timetable,
   { hops }: RouteTrack,
   toleranceIn: (bounds: Bounds) => number
 ): Omit<Shape, 'cumDist'>[] {
-  return Array.from(hops, (hop) => {
+  return [...hops].flatMap((hop) => {
     const side = (at: number): number =>
-      columns.hopBoxes[hop * 4 + at]! / MICRODEGREES;
-    const points: [number, number][] = [];
-    walkHop(
-      columns,
-      hop * 2,
-      (lat, lon) => points.push([lon, lat]),
+      timetable.columns.hopBoxes[hop * 4 + at]! / MICRODEGREES;
+    return shapesAlong(
+      timetable,
+      [{ ref: hop * 2, start: 0 }],
       toleranceIn([side(0), side(1), side(2), side(3)])
     );
-    return { points, approximate: isApproximate(columns, hop * 2) };
   });
 }

@@ -7,7 +7,6 @@ import {
 } from '../track/network';
 import {
   type HopRef,
-  isApproximate,
   pointOnHop,
   type TrackPoint,
   walkHop,
@@ -43,26 +42,44 @@ function hopsOf(timetable: Timetable, { legs }: TrainRun): PlacedHop[] {
   );
 }
 
-/** The train's track in order, in as few stretches as it has. */
-export function shapesOf(timetable: Timetable, trainRun: TrainRun): Shape[] {
+/** Hops that follow each other, in as few stretches as they have. */
+export function shapesAlong(
+  timetable: Timetable,
+  hops: readonly Pick<PlacedHop, 'ref' | 'start'>[],
+  toleranceMetres = 0
+): Shape[] {
   const shapes: {
     points: [number, number][];
     cumDist: number[];
     approximate: boolean;
   }[] = [];
-  for (const { ref, start } of hopsOf(timetable, trainRun)) {
-    const approximate = isApproximate(timetable.columns, ref);
-    if (shapes.at(-1)?.approximate !== approximate) {
-      shapes.push({ points: [], cumDist: [], approximate });
-    }
-    const { points, cumDist } = shapes.at(-1)!;
-    walkHop(timetable.columns, ref, (lat, lon, metres) => {
-      points.push([lon, lat]);
-      cumDist.push(start + metres);
-    });
+  for (const { ref, start } of hops) {
+    walkHop(
+      timetable.columns,
+      ref,
+      (lat, lon, metres, approximate) => {
+        let shape = shapes[shapes.length - 1];
+        if (shape?.approximate !== approximate) {
+          const before = metres > 0 ? shape : undefined;
+          shape = {
+            points: before?.points.slice(-1) ?? [],
+            cumDist: before?.cumDist.slice(-1) ?? [],
+            approximate,
+          };
+          shapes.push(shape);
+        }
+        shape.points.push([lon, lat]);
+        shape.cumDist.push(start + metres);
+      },
+      toleranceMetres
+    );
   }
   return shapes;
 }
+
+/** The train's track in order. */
+export const shapesOf = (timetable: Timetable, trainRun: TrainRun): Shape[] =>
+  shapesAlong(timetable, hopsOf(timetable, trainRun));
 
 /** Gives the place so many metres from the train's start, clamped to its ends. */
 export function createTrackLocator(

@@ -237,13 +237,13 @@ describe('rail lines', () => {
   });
 
   test.each([
-    [2.9, 'routed', [20, 0]],
-    [3.1, 'approximate', [20, 3.1]],
-  ])('with a stop %f km off give %s', async (off, source, stop) => {
+    [1.9, [20, 0]],
+    [2.1, [20, 2.1]],
+  ])('with a stop %f km off end at %j', async (off, stop) => {
     const { trip } = await lay(`A 0,0 B 20,${off}`, ['AB'], {
       rail: ['0,0 30,0'],
     });
-    expect([trip[0].source, trip[0].at(1).km]).toEqual([source, stop]);
+    expect([trip[0].source, trip[0].at(1).km]).toEqual(['routed', stop]);
   });
 
   test.each([
@@ -259,8 +259,8 @@ describe('rail lines', () => {
   });
 
   test('pass by a nearer line that leads nowhere', async () => {
-    const { trip } = await lay('A 0,0 B 20,2.5', ['AB'], {
-      rail: ['0,0 30,0', '19,2.5 21,2.5'],
+    const { trip } = await lay('A 0,0 B 20,1.5', ['AB'], {
+      rail: ['0,0 30,0', '19,1.5 21,1.5'],
     });
     expect(trip[0].line).toEqual(path('0,0 20,0'));
   });

@@ -1,25 +1,23 @@
-import { remember } from '../common/collections';
 import type { LatLon } from '../common/geo';
 import type { Pacer } from '../common/pacer';
 import { withoutKinks, withoutStubs } from './geometry/kinks';
 import { compareLists, type Coord, type Coords } from './geometry/polyline';
-import { drawnHops } from './hops/drawn-hops';
-import type { TrackPattern, TrackStation } from './hops/hop-path';
+import { drawnLines } from './hops/drawn-lines';
+import {
+  needsPath,
+  type TrackPattern,
+  type TrackStation,
+} from './hops/hop-path';
 import { HopStore } from './hops/hop-store';
 import { HopPathJoiner } from './hops/join-hop-paths';
-import { RailRouter } from './rail/rail-router';
+import { trackOf } from './hops/stored-line';
+import { routeOverRail } from './route-over-rail';
 import { FeedShape, HopPathPool } from './shapes/feed-shape';
 import { fitShape } from './shapes/fit-shape';
 import { OtherShapes } from './shapes/other-shapes';
 import { fillShapeGaps } from './shapes/shape-gaps';
 import { type HopRef, MICRODEGREES } from './track';
-import {
-  type BuiltTrack,
-  type RailLoader,
-  type RailRegion,
-  railRegionAt,
-  type TrackRequest,
-} from './track-request';
+import type { BuiltTrack, TrackRequest } from './track-request';
 
 interface RequestedPattern extends TrackPattern {
   readonly itinerary: number;
@@ -64,10 +62,6 @@ async function shapesOf(
   return { shapes, indexes };
 }
 
-/** Whether the hop has no track yet and leads somewhere. */
-const needsPath = ({ stations, paths }: TrackPattern, hop: number): boolean =>
-  !paths[hop] && stations[hop] !== stations[hop + 1];
-
 async function fitShapes(
   patterns: readonly RequestedPattern[],
   shapes: readonly FeedShape[],
@@ -94,30 +88,9 @@ async function fitShapes(
   }
 }
 
-async function routeOverRail(
-  patterns: readonly TrackPattern[],
-  loadRail: RailLoader,
-  pacer: Pacer,
-  reach?: number
-): Promise<void> {
-  const routers = new Map<RailRegion, RailRouter>();
-  for (const pattern of patterns) {
-    const first = pattern.paths.findIndex((_, hop) => needsPath(pattern, hop));
-    if (first < 0) continue;
-    if (pacer.isDue()) await pacer.rest();
-    const region = railRegionAt(
-      pattern.stations[first]!.coord[1] / MICRODEGREES
-    );
-    if (!routers.has(region)) {
-      routers.set(region, new RailRouter(await loadRail(region), reach));
-    }
-    await routers.get(region)!.route(pattern, pacer);
-  }
-}
-
 /**
  * Finds the track of every hop: from the trip's shape, else the feed's other
- * shapes, else the rail lines, else a straight line. Stations, shapes and
+ * shapes, else the rail lines, else by invention. Stations, shapes and
  * itineraries are sorted by content first, so their order changes nothing.
  * Rejects if rail lines are needed and cannot be loaded or read.
  */
@@ -144,13 +117,9 @@ export async function buildTrack(
   );
 
   if (shapes.length > 0) await fitShapes(patterns, shapes, stations, pacer);
-  const lines = new Map<RailRegion, Promise<Uint8Array>>();
-  const loadRail: RailLoader = (region) =>
-    remember(lines, region, request.loadRail);
-  await fillShapeGaps(patterns, (gaps, reach) =>
-    routeOverRail(gaps, loadRail, pacer, reach)
+  await fillShapeGaps(patterns, (gaps) =>
+    routeOverRail([...patterns, ...gaps], request.loadRail, pacer)
   );
-  await routeOverRail(patterns, loadRail, pacer);
 
   const joiner = new HopPathJoiner();
   const store = new HopStore();
@@ -168,6 +137,6 @@ export async function buildTrack(
       );
     }
   }
-  const track = store.toTrack(await drawnHops(store.hops, pacer));
+  const track = trackOf(store.hops, await drawnLines(store.hops, pacer));
   return { track, hops, counts: store.counts() };
 }

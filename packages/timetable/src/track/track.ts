@@ -1,7 +1,10 @@
 import { type LatLon, RADIANS_PER_DEGREE } from '../common/geo';
 import type { Sections } from '../common/sections';
 
-/** The track is a set of hops: polylines from one station to the next. */
+/**
+ * The track is a set of hops: polylines from one station to the next. After
+ * them come pieces of hops, which no train runs on and only the map draws.
+ */
 export const TRACK_LAYOUT = {
   /** Per hop and one more: its first point. A hop has two points or more. */
   hopPoints: Uint32Array,
@@ -17,6 +20,8 @@ export const TRACK_LAYOUT = {
   pointMetres: Float32Array,
   /** Per point: the tolerance in metres from which it can be left out. */
   pointSignificance: Uint16Array,
+  /** Per point: 1 if the segment from it (or, at a hop's end, to it) is invented. */
+  pointInvented: Uint8Array,
 } as const;
 
 export type Track = Sections<typeof TRACK_LAYOUT>;
@@ -48,9 +53,23 @@ export function hopLength(track: Track, ref: HopRef): number {
   return track.pointMetres[track.hopPoints[(ref >> 1) + 1]! - 1]!;
 }
 
-/** Whether the hop is a straight line for want of any track. */
+/** Whether most of the hop is invented, for want of any track. */
 export function isApproximate(track: Track, ref: HopRef): boolean {
   return HOP_SOURCES[track.hopSource[ref >> 1]!] === 'approximate';
+}
+
+/** `pointInvented` for track that was stored before hops had invented parts. */
+export function inventedWholeHops({
+  hopPoints,
+  hopSource,
+  pointMetres,
+}: Omit<Track, 'pointInvented'>): Uint8Array {
+  const pointInvented = new Uint8Array(pointMetres.length);
+  hopSource.forEach((source, hop) => {
+    if (HOP_SOURCES[source] !== 'approximate') return;
+    pointInvented.fill(1, hopPoints[hop], hopPoints[hop + 1]);
+  });
+  return pointInvented;
 }
 
 /** The place `metres` into the hop, facing the way it is travelled. */
@@ -58,7 +77,7 @@ export function pointOnHop(
   track: Track,
   ref: HopRef,
   metres: number
-): TrackPoint {
+): TrackPoint & { readonly approximate: boolean } {
   const { hopPoints, pointCoords, pointMetres } = track;
   const reversed = (ref & 1) === 1;
   let low = hopPoints[ref >> 1]!;
@@ -78,17 +97,28 @@ export function pointOnHop(
   const bearing =
     Math.atan2(east * Math.cos(lat * RADIANS_PER_DEGREE), north) /
     RADIANS_PER_DEGREE;
-  return { lat, lon, heading: (bearing + (reversed ? 540 : 360)) % 360 };
+  return {
+    lat,
+    lon,
+    heading: (bearing + (reversed ? 540 : 360)) % 360,
+    approximate: track.pointInvented[low] === 1,
+  };
 }
 
 /**
  * Calls `visit` for each point of the hop, in the order it is travelled. With
  * a tolerance, only for its ends and the points needed to stay that near it.
+ * `isInvented` tells of the way to the point, or from it if it is the first.
  */
 export function walkHop(
   track: Track,
   ref: HopRef,
-  visit: (lat: number, lon: number, metres: number) => void,
+  visit: (
+    lat: number,
+    lon: number,
+    metres: number,
+    isInvented: boolean
+  ) => void,
   toleranceMetres = 0
 ): void {
   const threshold = significanceFor(toleranceMetres);
@@ -102,7 +132,8 @@ export function walkHop(
     visit(
       track.pointCoords[point * 2]! / MICRODEGREES,
       track.pointCoords[point * 2 + 1]! / MICRODEGREES,
-      reversed ? track.pointMetres[last]! - metres : metres
+      reversed ? track.pointMetres[last]! - metres : metres,
+      track.pointInvented[reversed || step === 0 ? point : point - 1] === 1
     );
   }
 }

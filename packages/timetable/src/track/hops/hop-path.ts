@@ -6,12 +6,20 @@ export const OTHER_SHAPE = 1;
 export const RAIL_LINES = 2;
 export const STRAIGHT = 3;
 
+/** A part of a path that is all on known lines, or all invented. */
+export interface Stretch {
+  readonly coords: Coords;
+  readonly isInvented: boolean;
+}
+
 /** The track from one call to the next. Patterns share paths by identity. */
 export interface HopPath {
   /** `OWN_SHAPE`, `OTHER_SHAPE`, `RAIL_LINES` or `STRAIGHT`. */
   readonly sourceRank: number;
   /** Two points or more, in the order they are travelled. */
   readonly coords: Coords;
+  /** The same line in parts. Without them, it is invented if it is straight. */
+  readonly stretches?: readonly Stretch[];
   /** Its shape is detailed elsewhere, but has hardly a point between these stops. */
   readonly isGap?: boolean;
 }
@@ -28,6 +36,12 @@ export interface TrackPattern {
   /** From each station to the next; undefined until some track is found. */
   readonly paths: (HopPath | undefined)[];
 }
+
+/** Whether the hop has no track yet and leads somewhere. */
+export const needsPath = (
+  { stations, paths }: TrackPattern,
+  hop: number
+): boolean => !paths[hop] && stations[hop] !== stations[hop + 1];
 
 const MAX_STATIONS = 2 ** 24;
 

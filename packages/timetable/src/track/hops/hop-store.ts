@@ -1,21 +1,13 @@
 import { remember } from '../../common/collections';
-import { joinArrays } from '../../common/typed-arrays';
 import {
-  boxOf,
   compareLists,
   coordAt,
-  type CoordBox,
   type Coords,
   lastCoord,
-  lengthOf,
-  measure,
   metresApart,
-  reversed,
-  startsOf,
 } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
-import { type Simplified, simplify } from '../geometry/simplify';
-import { HOP_SOURCES, type HopCounts, type HopRef, type Track } from '../track';
+import { HOP_SOURCES, type HopCounts, type HopRef } from '../track';
 import {
   type HopPath,
   OTHER_SHAPE,
@@ -23,22 +15,19 @@ import {
   RAIL_LINES,
   type TrackStation,
 } from './hop-path';
+import { type StoredLine, storedLine } from './stored-line';
+import { reversedPath, stretchesOf } from './stretches';
 
-const TOLERANCE = 4;
 /** A path that stays this near a stored hop is that hop. */
 const SAME_HOP = 5.5;
 /** A path is compared with no more lines than this; past them it is stored again. */
 const MAX_COMPARED = 64;
 
-export interface StoredHop extends Simplified {
+export interface StoredHop extends StoredLine {
   readonly index: number;
   /** It runs from the station with the lower id. */
   readonly from: TrackStation;
   readonly to: TrackStation;
-  /** An index into `HOP_SOURCES`. */
-  readonly source: number;
-  readonly metres: Float64Array;
-  readonly box: CoordBox;
   /** The lines that matched it, as most come again point for point. */
   readonly originals: Coords[];
 }
@@ -85,8 +74,8 @@ export class HopStore {
     if (known?.key === key) return known.ref;
     const ref =
       from.id > to.id
-        ? this.findOrAdd(to, from, reversed(path.coords), sourceOf(path)) + 1
-        : this.findOrAdd(from, to, path.coords, sourceOf(path));
+        ? this.findOrAdd(to, from, reversedPath(path)) + 1
+        : this.findOrAdd(from, to, path);
     this.known.set(path, { key, ref });
     return ref;
   }
@@ -101,58 +90,29 @@ export class HopStore {
     return counts;
   }
 
-  toTrack(hopDrawn: Uint8Array): Track {
-    const { hops } = this;
-    const starts = startsOf(hops.map((hop) => hop.metres.length));
-    const pointMetres = new Float32Array(starts[hops.length]!);
-    const pointSignificance = new Uint16Array(pointMetres.length);
-    for (const { index, metres, significance } of hops) {
-      pointMetres.set(metres, starts[index]);
-      pointSignificance.set(significance, starts[index]);
-    }
-    return {
-      hopPoints: Uint32Array.from(starts),
-      hopSource: Uint8Array.from(hops, (hop) => hop.source),
-      hopDrawn,
-      hopBoxes: joinArrays(
-        Int32Array,
-        hops.map((hop) => hop.box)
-      ),
-      pointCoords: joinArrays(
-        Int32Array,
-        hops.map((hop) => hop.coords)
-      ),
-      pointMetres,
-      pointSignificance,
-    };
-  }
-
   private findOrAdd(
     from: TrackStation,
     to: TrackStation,
-    line: Coords,
-    source: number
+    path: HopPath
   ): HopRef {
+    const source = sourceOf(path);
+    const stretches = stretchesOf(path);
     const variants = remember(this.pairs, pairKey(from, to), () => []);
     const same = variants
       .slice(-MAX_COMPARED)
-      .find((hop) => hop.source === source && matchHop(line, hop));
+      .find(
+        (hop) =>
+          hop.source === source &&
+          hop.stretches.length === stretches.length &&
+          matchHop(path.coords, hop)
+      );
     if (same) return same.index * 2;
-    const simplified = simplify(line, TOLERANCE);
-    // A tiny loop would be left without a length or a heading.
-    const isPoint =
-      simplified.coords.length === 4 && lengthOf(simplified.coords) === 0;
-    const { coords, significance } = isPoint ? simplify(line, 0) : simplified;
     const hop: StoredHop = {
       index: this.hops.length,
       from,
       to,
-      source,
-      coords,
-      significance,
-      metres: measure(coords),
-      box: boxOf(coords),
-      originals: [line],
+      originals: [path.coords],
+      ...storedLine(stretches, source),
     };
     variants.push(hop);
     this.hops.push(hop);

@@ -1,11 +1,11 @@
 import { remember } from '../../common/collections';
-import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coord,
   coordAt,
   type Coords,
   cut,
   lastCoord,
+  lengthOf,
   measure,
   METRES_PER_UNIT,
   metresApart,
@@ -14,15 +14,32 @@ import {
   valueAt,
 } from '../geometry/polyline';
 import { approaches } from '../geometry/proximity';
-import { type HopPath, STRAIGHT, type TrackPattern } from './hop-path';
+import {
+  type HopPath,
+  STRAIGHT,
+  type Stretch,
+  type TrackPattern,
+} from './hop-path';
+import { pathAlong, reversedStretches, stretchesOf } from './stretches';
 
 /** Paths whose ends are this near already meet. */
 const MEETING = 10;
 /** Moving an end replaces no more than this share of a path. */
 const MERGE_SHARE = 0.4;
+/** An end that moves farther than this has left its line. */
+const LONGEST_SHIFT = 150;
 
 /** Starts the line at `coord`, merging into it without turning back. */
-function withStart(coord: Coord, coords: Coords): Coords {
+function withStart(
+  coord: Coord,
+  [first, ...rest]: readonly Stretch[]
+): Stretch[] {
+  const { coords, isInvented } = first!;
+  if (isInvented) {
+    const moved = coords.slice();
+    moved.set(coord);
+    return [{ coords: moved, isInvented }, ...rest];
+  }
   const metres = measure(coords);
   const last = metres.length - 1;
   const gap = metresApart(coord, coordAt(coords, 0));
@@ -31,18 +48,25 @@ function withStart(coord: Coord, coords: Coords): Coords {
     beside ? valueAt(metres, beside.at) + beside.offset : 0,
     metres[last]! * MERGE_SHARE
   );
-  return joinArrays(Int32Array, [
-    coord,
-    cut(coords, pointAtMetres(metres, merge), last),
-  ]);
+  const kept = cut(coords, pointAtMetres(metres, merge), last);
+  return [
+    {
+      coords: Int32Array.of(...coord, ...coordAt(kept, 0)),
+      isInvented: (beside?.offset ?? gap) > LONGEST_SHIFT,
+    },
+    { coords: kept, isInvented },
+    ...rest,
+  ];
 }
 
 /** The path, bent to start and end at the positions that are given. */
 export function withEnds(path: HopPath, start?: Coord, end?: Coord): HopPath {
-  let { coords } = path;
-  if (start) coords = withStart(start, coords);
-  if (end) coords = reversed(withStart(end, reversed(coords)));
-  return { sourceRank: path.sourceRank, coords };
+  let stretches = stretchesOf(path);
+  if (start) stretches = withStart(start, stretches);
+  if (end) {
+    stretches = reversedStretches(withStart(end, reversedStretches(stretches)));
+  }
+  return pathAlong(stretches, path.sourceRank);
 }
 
 /** Two metres of track from `coord`, facing as the segment `from`–`to` does. */
@@ -77,7 +101,7 @@ function meets(before: Coords, after: Coords): boolean {
 /** Completes patterns: a path for every hop, each starting where the last ends. */
 export class HopPathJoiner {
   private readonly straights = new Map<string, HopPath>();
-  private readonly adjusted = new Map<HopPath, Map<string, HopPath>>();
+  private readonly adjusted = new Map<HopPath, Map<string, HopPath | null>>();
 
   join(pattern: TrackPattern): HopPath[] {
     const { stations, paths } = pattern;
@@ -93,20 +117,20 @@ export class HopPathJoiner {
         next++;
       }
       const path = paths[hop];
-      before = path
-        ? this.meet(before, path, paths[next])
-        : this.straightPath(pattern, hop, before, paths[next]);
+      before =
+        (path && this.meet(before, path, paths[next])) ??
+        this.straightPath(pattern, hop, before, paths[next]);
       joined.push(before);
     }
     return joined;
   }
 
-  /** Bends the less trusted of two paths to meet the other. */
+  /** Bends the less trusted of two paths to meet the other; null if nothing is left of it. */
   private meet(
     before: HopPath | undefined,
     path: HopPath,
     after: HopPath | undefined
-  ): HopPath {
+  ): HopPath | null {
     const start =
       before && !meets(before.coords, path.coords)
         ? lastCoord(before.coords)
@@ -119,9 +143,10 @@ export class HopPathJoiner {
         : undefined;
     if (!start && !end) return path;
     const variants = remember(this.adjusted, path, () => new Map());
-    return remember(variants, `${start} ${end}`, () =>
-      withEnds(path, start, end)
-    );
+    return remember(variants, `${start} ${end}`, () => {
+      const bent = withEnds(path, start, end);
+      return lengthOf(bent.coords) >= 2 ? bent : null;
+    });
   }
 
   /** A straight line between the neighbouring paths, or else the stations. */

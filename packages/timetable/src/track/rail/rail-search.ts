@@ -1,18 +1,14 @@
 import FlatQueue from 'flatqueue';
 
-import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coord,
-  type Coords,
-  cut,
   longitudeScaleAt,
   METRES_PER_UNIT,
-  reversed,
 } from '../geometry/polyline';
 import { OFFSET_WEIGHT } from '../hops/hop-path';
 import type { StopOnShape } from '../shapes/feed-shape';
 import { FAST_WEIGHTS, ORDINARY_WEIGHTS, TurnCosts } from './rail-costs';
-import { edgeCoords, type RailGraph, SURVEYED } from './rail-format';
+import { type RailGraph, SURVEYED } from './rail-format';
 
 /** A point on an edge at which a train could call at a station. */
 export interface StopOnEdge extends StopOnShape {
@@ -151,24 +147,6 @@ export class RailSearch {
       }
     }
     return paths;
-  }
-
-  trace({ start, end, links }: RailPath): Coords {
-    const { graph } = this;
-    if (links.length === 0) {
-      return cut(edgeCoords(graph, start.edge), start.at, end.at);
-    }
-    return joinArrays(
-      Int32Array,
-      links.map((link, i) => {
-        const coords = edgeCoords(graph, link >> 1);
-        const entry = (link & 1) * (coords.length / 2 - 1);
-        if (i === 0)
-          return cut(coords, start.at, coords.length / 2 - 1 - entry);
-        if (i === links.length - 1) return cut(coords, entry, end.at);
-        return link & 1 ? reversed(coords) : coords;
-      })
-    );
   }
 
   /** Metres from a stop to its edge's start (side 0) or end (side 1). */

@@ -1,11 +1,9 @@
 import { remember } from '../../common/collections';
 import { coordAt, lastCoord } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
-import type { HopPath, TrackPattern } from '../hops/hop-path';
+import { type HopPath, STRAIGHT, type TrackPattern } from '../hops/hop-path';
 import { withEnds } from '../hops/join-hop-paths';
 
-/** The shape shows that there is track, so the lines may lie farther off. */
-const REACH = 5000;
 /** Rail lines that stay this near a gap show that the track is straight. */
 const STRAIGHT_ENOUGH = 1500;
 
@@ -13,7 +11,7 @@ function choosePath(
   gap: HopPath,
   routed: HopPath | undefined
 ): HopPath | undefined {
-  if (!routed) return undefined;
+  if (!routed || routed.sourceRank === STRAIGHT) return undefined;
   const { coords } = routed;
   const { points } = follow(coords, gap.coords, STRAIGHT_ENOUGH);
   if (points * 2 === coords.length) return gap;
@@ -26,7 +24,7 @@ function choosePath(
  */
 export async function fillShapeGaps(
   patterns: readonly TrackPattern[],
-  route: (patterns: readonly TrackPattern[], reach: number) => Promise<void>
+  route: (gaps: readonly TrackPattern[]) => Promise<void>
 ): Promise<void> {
   const gaps = new Map<HopPath, TrackPattern>();
   const uses: { paths: TrackPattern['paths']; hop: number }[] = [];
@@ -40,7 +38,7 @@ export async function fillShapeGaps(
       }));
     }
   }
-  await route([...gaps.values()], REACH);
+  await route([...gaps.values()]);
   const chosen = new Map<HopPath, HopPath | undefined>();
   gaps.forEach(({ paths }, gap) => chosen.set(gap, choosePath(gap, paths[0])));
   for (const { paths, hop } of uses) paths[hop] = chosen.get(paths[hop]!);

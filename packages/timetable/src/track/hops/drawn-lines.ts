@@ -10,9 +10,9 @@ import { follow } from '../geometry/proximity';
 import { HOP_SOURCES } from '../track';
 import type { TrackStation } from './hop-path';
 import type { StoredHop } from './hop-store';
+import { type StoredLine, storedLine } from './stored-line';
+import { SAME_RAILWAY, StrandMerger } from './strands';
 
-/** Lines this near each other look like one on the map. */
-const SAME_LINE = 40;
 /** A chain that covers a hop is as long as it, give or take this share. */
 const LENGTH_MARGIN = 0.01;
 /**
@@ -33,13 +33,16 @@ interface Exit {
 const lengthOfHop = ({ metres }: StoredHop): number =>
   metres[metres.length - 1]!;
 
+const byLength = (a: StoredHop, b: StoredHop): number =>
+  lengthOfHop(a) - lengthOfHop(b) || a.index - b.index;
+
 const isExact = (hop: StoredHop): boolean =>
-  HOP_SOURCES[hop.source] !== 'approximate';
+  hop.stretches.every(({ isInvented }) => !isInvented);
 
 /** Whether a chain of drawn hops runs along the whole of this one. */
 function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
   const length = lengthOfHop(hop);
-  const margin = SAME_LINE * 2 + length * LENGTH_MARGIN;
+  const margin = SAME_RAILWAY * 2 + length * LENGTH_MARGIN;
   const goal = lastCoord(hop.coords);
   const seen = new Set([hop.from]);
   const pending = [{ station: hop.from, segment: 0, metres: 0 }];
@@ -54,7 +57,7 @@ function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
       ) {
         continue;
       }
-      const along = follow(exit.coords, hop.coords, SAME_LINE, at.segment);
+      const along = follow(exit.coords, hop.coords, SAME_RAILWAY, at.segment);
       if (along.points * 2 < exit.coords.length) continue;
       if (exit.to === hop.to) {
         if (metres >= length - margin) return true;
@@ -67,20 +70,17 @@ function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
   return false;
 }
 
-/** Per hop: 1 unless shorter hops cover it, as a stopping train's do an express's. */
-export async function drawnHops(
+/** Shortest first, without those that shorter ones cover, as a local's do an express's. */
+async function uncoveredHops(
   hops: readonly StoredHop[],
   pacer: Pacer
-): Promise<Uint8Array> {
-  const drawn = new Uint8Array(hops.length);
+): Promise<StoredHop[]> {
+  const uncovered: StoredHop[] = [];
   const exits = new Map<TrackStation, Exit[]>();
-  const shortestFirst = [...hops].sort(
-    (a, b) => lengthOfHop(a) - lengthOfHop(b) || a.index - b.index
-  );
-  for (const hop of shortestFirst) {
+  for (const hop of [...hops].sort(byLength)) {
     if (pacer.isDue()) await pacer.rest();
     if (isCovered(hop, exits)) continue;
-    drawn[hop.index] = 1;
+    uncovered.push(hop);
     const add = (
       from: TrackStation,
       to: TrackStation,
@@ -96,6 +96,37 @@ export async function drawnHops(
     };
     add(hop.from, hop.to, hop.coords);
     add(hop.to, hop.from, reversed(hop.coords));
+  }
+  return uncovered;
+}
+
+/**
+ * The lines that show each railway once: whole hops, and pieces of those that
+ * run beside another in part. Each is all invented or not at all.
+ */
+export async function drawnLines(
+  hops: readonly StoredHop[],
+  pacer: Pacer
+): Promise<Set<StoredLine>> {
+  const uncovered = await uncoveredHops(hops, pacer);
+  uncovered.sort((a, b) => a.source - b.source || byLength(a, b));
+  const drawn = new Set<StoredLine>();
+  const merger = new StrandMerger();
+  for (const isInvented of [false, true]) {
+    const source = HOP_SOURCES.indexOf(isInvented ? 'approximate' : 'routed');
+    for (const hop of uncovered) {
+      for (const stretch of hop.stretches) {
+        if (stretch.isInvented !== isInvented) continue;
+        if (pacer.isDue()) await pacer.rest();
+        for (const coords of merger.add(stretch.coords)) {
+          const isWhole =
+            coords === stretch.coords && hop.stretches.length === 1;
+          drawn.add(
+            isWhole ? hop : storedLine([{ coords, isInvented }], source)
+          );
+        }
+      }
+    }
   }
   return drawn;
 }

@@ -1,0 +1,82 @@
+import {
+  coordAt,
+  type Coords,
+  cut,
+  lastCoord,
+  measure,
+  valueAt,
+} from '../geometry/polyline';
+import { NO_SEGMENT, SegmentGrid } from '../geometry/segment-grid';
+
+/** Lines this near each other are strands of one railway. */
+export const SAME_RAILWAY = 60;
+/** A line is compared with those before it at least every so many metres. */
+const STEP = 200;
+/** Lines that are near each other for less than this only meet or cross. */
+const SHORTEST_SHARED = 150;
+
+/** A place on a line, and the drawn segment beside it. */
+interface Contact {
+  readonly at: number;
+  readonly segment: number;
+}
+
+/** Takes lines one by one, and leaves out what an earlier one already shows. */
+export class StrandMerger {
+  private readonly drawn = new SegmentGrid(SAME_RAILWAY);
+
+  /** The parts to draw: the line itself, or pieces that end on earlier lines. */
+  add(line: Coords): Coords[] {
+    const shared = this.sharedParts(line);
+    const pieces = shared.length === 0 ? [line] : this.between(line, shared);
+    for (const piece of pieces) this.drawn.add(piece);
+    return pieces;
+  }
+
+  /** The first and last contact of each part that runs beside drawn lines. */
+  private sharedParts(line: Coords): [Contact, Contact][] {
+    const { drawn } = this;
+    const metres = measure(line);
+    const last = metres.length - 1;
+    const parts: [Contact, Contact][] = [];
+    let segment = NO_SEGMENT;
+    for (let point = 0; point <= last; point++) {
+      const next = point < last ? point + 1 : point;
+      const steps = Math.ceil((metres[next]! - metres[point]!) / STEP) || 1;
+      const lat = line[point * 2]!;
+      const lon = line[point * 2 + 1]!;
+      const north = (line[next * 2]! - lat) / steps;
+      const east = (line[next * 2 + 1]! - lon) / steps;
+      for (let step = 0; step < steps; step++) {
+        const before = segment;
+        segment = drawn.near(lat + north * step, lon + east * step, before);
+        if (segment === NO_SEGMENT) continue;
+        const contact = { at: point + step / steps, segment };
+        if (before === NO_SEGMENT) parts.push([contact, contact]);
+        else parts[parts.length - 1]![1] = contact;
+      }
+    }
+    return parts.filter(
+      ([from, to]) =>
+        valueAt(metres, to.at) - valueAt(metres, from.at) >=
+        Math.min(SHORTEST_SHARED, metres[last]!)
+    );
+  }
+
+  private between(line: Coords, shared: [Contact, Contact][]): Coords[] {
+    const { drawn } = this;
+    const pieces: Coords[] = [];
+    for (let i = 0; i <= shared.length; i++) {
+      const from = shared[i - 1]?.[1];
+      const to = shared[i]?.[0];
+      const [start, end] = [from?.at ?? 0, to?.at ?? line.length / 2 - 1];
+      if (start === end) continue;
+      const piece = cut(line, start, end);
+      if (from) piece.set(drawn.foot(from.segment, coordAt(piece, 0)));
+      if (to)
+        piece.set(drawn.foot(to.segment, lastCoord(piece)), piece.length - 2);
+      pieces.push(piece);
+    }
+    return pieces;
+  }
+}

@@ -1,0 +1,266 @@
+import { addTo, remember } from '../../common/collections';
+import type { Pacer } from '../../common/pacer';
+import { withoutKinks } from '../geometry/kinks';
+import {
+  coordAlong,
+  movedBy,
+  type Offset,
+  offsetBetween,
+  sizeOf,
+} from '../geometry/offset';
+import {
+  type Coord,
+  coordAt,
+  type Coords,
+  cut,
+  measure,
+  pointAtMetres,
+  reversed,
+  valueAt,
+} from '../geometry/polyline';
+import type { HopPath, Stretch, TrackStation } from '../hops/hop-path';
+import { merged, pathAlong } from '../hops/stretches';
+import type { NearbyLines } from '../rail/nearby-lines';
+import {
+  BRIDGED,
+  edgeCoords,
+  type RailGraph,
+  SURVEYED,
+} from '../rail/rail-format';
+import type { RailPath, StopOnEdge } from '../rail/rail-search';
+import {
+  connect,
+  type ControlPoint,
+  controlPoint,
+  freeOutliers,
+  settle,
+  shareAfter,
+  SURELY_ON_LINE,
+} from './control-points';
+import type { RegionalShift } from './regional-shift';
+
+/** A stop this near fits a surveyed line, as it does a shape. */
+const SURVEYED_REACH = 2000;
+/** Rough lines bend this far, or so many times their median offset. */
+const FARTHEST_BEND = 1500;
+const FARTHEST_BEND_RATIO = 5;
+/** A bent line has a point at least every so many metres. */
+const STEP = 2000;
+
+/** A control point, and where on an edge it is. */
+interface Mark {
+  readonly at: number;
+  readonly metres: number;
+  readonly point: ControlPoint;
+}
+
+interface BentEdge {
+  readonly coords: Coords;
+  /** Per point: the fractional point of the edge that it came from. */
+  readonly origins: Float64Array;
+}
+
+/** The rail lines, the rough ones bent through the stations that lie on them. */
+export class BentLines {
+  private readonly graph: RailGraph;
+  private readonly nodes = new Map<number, ControlPoint>();
+  private readonly calls = new Map<StopOnEdge, ControlPoint>();
+  private readonly marks = new Map<number, Mark[]>();
+  private readonly edges = new Map<number, BentEdge>();
+
+  constructor(
+    private readonly lines: NearbyLines,
+    private readonly shiftAt: RegionalShift
+  ) {
+    this.graph = lines.graph;
+  }
+
+  /** Bends the lines that the paths use, so that each stop moves to its station. */
+  async bend(
+    paths: Iterable<RailPath>,
+    stops: ReadonlyMap<StopOnEdge, TrackStation>,
+    pacer: Pacer
+  ): Promise<void> {
+    const used = new Set<number>();
+    for (const { start, links } of paths) {
+      if (pacer.isDue()) await pacer.rest();
+      used.add(start.edge);
+      for (let i = 0; i < links.length; i++) used.add(links[i]! >> 1);
+    }
+    for (const [stop, station] of stops) {
+      if (pacer.isDue()) await pacer.rest();
+      if (!this.isSurveyed(stop.edge)) this.addCall(stop, station);
+    }
+    for (const edge of used) {
+      if (this.isSurveyed(edge)) continue;
+      if (pacer.isDue()) await pacer.rest();
+      this.marksOn(edge).reduce((before, mark) => {
+        connect(before.point, mark.point, mark.metres - before.metres);
+        return mark;
+      });
+    }
+    const calls = [...this.calls.values()];
+    const median = Float64Array.from(calls, sizeOf).sort()[calls.length >> 1]!;
+    const farthest = Math.max(FARTHEST_BEND, median * FARTHEST_BEND_RATIO);
+    for (const call of calls) call.isFixed &&= sizeOf(call) <= farthest;
+    await settle([...calls, ...this.nodes.values()], pacer);
+    await freeOutliers(calls, pacer);
+  }
+
+  /** Whether a train that stands at this stop is at its station. */
+  reaches(stop: StopOnEdge): boolean {
+    if (!this.isSurveyed(stop.edge))
+      return this.calls.get(stop)?.isFixed ?? false;
+    return stop.offset <= SURVEYED_REACH && !this.endsShort(stop);
+  }
+
+  trace({ start, end, links }: RailPath): HopPath {
+    const last = links.length - 1;
+    const stretches =
+      last < 0
+        ? [this.stretch(start.edge * 2, start.at, end.at)]
+        : links.map((link, i) =>
+            this.stretch(
+              link,
+              i === 0 ? start.at : undefined,
+              i === last ? end.at : undefined
+            )
+          );
+    return pathAlong(
+      merged(stretches).map(({ coords, isInvented }) => ({
+        coords: withoutKinks(coords),
+        isInvented,
+      }))
+    );
+  }
+
+  /** A link between two of its fractional points, or else its ends. */
+  private stretch(link: number, from?: number, to?: number): Stretch {
+    const edge = link >> 1;
+    const bent = this.isSurveyed(edge)
+      ? undefined
+      : (this.edges.get(edge) ?? this.bendEdge(edge));
+    const coords = bent?.coords ?? edgeCoords(this.graph, edge);
+    const isInvented = this.graph.edgeKinds[edge] === BRIDGED;
+    if (from === undefined && to === undefined) {
+      return { coords: link & 1 ? reversed(coords) : coords, isInvented };
+    }
+    const place = (at: number | undefined, side: number): number => {
+      if (at === undefined) return side * (coords.length / 2 - 1);
+      return bent ? pointAtMetres(bent.origins, at) : at;
+    };
+    return {
+      coords: cut(coords, place(from, link & 1), place(to, ~link & 1)),
+      isInvented,
+    };
+  }
+
+  private isSurveyed(edge: number): boolean {
+    return this.graph.edgeKinds[edge] === SURVEYED;
+  }
+
+  private endsShort(stop: StopOnEdge): boolean {
+    return stop.offset > SURELY_ON_LINE && this.lines.isAtDeadEnd(stop);
+  }
+
+  /** What is left of the way from a place on a line to `to`, after the shift. */
+  private residual(from: Coord, to: Coord): Offset {
+    const { north, east } = offsetBetween(from, to);
+    const shift = this.shiftAt(from);
+    return { north: north - shift.north, east: east - shift.east };
+  }
+
+  private addCall(stop: StopOnEdge, station: TrackStation): void {
+    const { edge, at, metres } = stop;
+    const onLine = coordAlong(edgeCoords(this.graph, edge), at);
+    const point = controlPoint(
+      this.endsShort(stop) ? undefined : this.residual(onLine, station.coord)
+    );
+    this.calls.set(stop, point);
+    addTo(this.marks, edge, { at, metres, point });
+  }
+
+  /** The node that a link leaves. A new one takes what reaches it along the link. */
+  private nodeOf(link: number): ControlPoint {
+    const { edgeNodes, edgeMetres, nodeCoords, nodeLinks, links } = this.graph;
+    return remember(this.nodes, edgeNodes[link]!, (node) => {
+      for (let i = nodeLinks[node]!; i < nodeLinks[node + 1]!; i++) {
+        if (!this.isSurveyed(links[i]! >> 1)) continue;
+        const coord = coordAt(nodeCoords, node);
+        return controlPoint(this.residual(coord, coord));
+      }
+      const point = controlPoint();
+      const other = this.nodes.get(edgeNodes[link ^ 1]!) ?? point;
+      const share = shareAfter(edgeMetres[link >> 1]!);
+      point.north = other.north * share;
+      point.east = other.east * share;
+      return point;
+    });
+  }
+
+  private marksOn(edge: number): Mark[] {
+    const { edgePoints, edgeMetres } = this.graph;
+    return [
+      { at: 0, metres: 0, point: this.nodeOf(edge * 2) },
+      ...(this.marks.get(edge) ?? []).sort((a, b) => a.at - b.at),
+      {
+        at: edgePoints[edge + 1]! - edgePoints[edge]! - 1,
+        metres: edgeMetres[edge]!,
+        point: this.nodeOf(edge * 2 + 1),
+      },
+    ];
+  }
+
+  private bendEdge(edge: number): BentEdge {
+    const line = edgeCoords(this.graph, edge);
+    const metres = measure(line);
+    const coords: number[] = [];
+    const origins: number[] = [];
+    const add = (at: number, north: number, east: number): void => {
+      const from = coordAlong(line, at);
+      const shift = this.shiftAt(from);
+      const to = movedBy(from, shift.north + north, shift.east + east);
+      coords.push(to[0], to[1]);
+      origins.push(at);
+    };
+    let before: Mark | undefined;
+    for (const mark of this.marksOn(edge)) {
+      if (before) {
+        const [a, b] = [before.point, mark.point];
+        const start = valueAt(metres, before.at);
+        const span = valueAt(metres, mark.at) - start;
+        for (const at of pointsBetween(metres, before.at, mark.at)) {
+          const along = valueAt(metres, at) - start;
+          const ofA = shareAfter(along, span);
+          const ofB = shareAfter(span - along, span);
+          add(at, a.north * ofA + b.north * ofB, a.east * ofA + b.east * ofB);
+        }
+      }
+      add(mark.at, mark.point.north, mark.point.east);
+      before = mark;
+    }
+    const bent = {
+      coords: new Int32Array(coords),
+      origins: new Float64Array(origins),
+    };
+    this.edges.set(edge, bent);
+    return bent;
+  }
+}
+
+/** A measured line's points between two fractional ones, and more on long segments. */
+function pointsBetween(
+  metres: Float64Array,
+  from: number,
+  to: number
+): number[] {
+  const points: number[] = [];
+  for (let point = Math.floor(from); point < to; point++) {
+    const steps = Math.ceil((metres[point + 1]! - metres[point]!) / STEP);
+    for (let step = 0; step < steps; step++) {
+      const at = point + step / steps;
+      if (at > from && at < to) points.push(at);
+    }
+  }
+  return points;
+}

@@ -1,0 +1,134 @@
+import { addTo } from '../common/collections';
+import type { Pacer } from '../common/pacer';
+import { movedBy } from './geometry/offset';
+import {
+  type HopPath,
+  needsPath,
+  type TrackPattern,
+  type TrackStation,
+} from './hops/hop-path';
+import { reversedPath } from './hops/stretches';
+import { fillMissingLines } from './missing/missing-lines';
+import { PartialRoutes } from './missing/partial-routes';
+import { NearbyLines } from './rail/nearby-lines';
+import { readRailGraph } from './rail/rail-format';
+import { RailRouter, type RoutedHop } from './rail/rail-router';
+import { type RailPath, RailSearch, type StopOnEdge } from './rail/rail-search';
+import { BentLines } from './rough/bent-lines';
+import { regionalShift } from './rough/regional-shift';
+import { MICRODEGREES } from './track';
+import {
+  type RailLoader,
+  type RailRegion,
+  railRegionAt,
+} from './track-request';
+
+/** The hops that take each path. */
+type Routes = Map<RailPath, RoutedHop[]>;
+
+const regionOf = ({ coord }: TrackStation): RailRegion =>
+  railRegionAt(coord[1] / MICRODEGREES);
+
+async function stationsOf(
+  patterns: readonly TrackPattern[],
+  pacer: Pacer
+): Promise<TrackStation[]> {
+  const found = new Set<TrackStation>();
+  for (const { stations } of patterns) {
+    if (pacer.isDue()) await pacer.rest();
+    for (let i = 0; i < stations.length; i++) found.add(stations[i]!);
+  }
+  return [...found];
+}
+
+/** The places on the lines where trains call, and the station of each. */
+function stopsOf(routes: Routes): Map<StopOnEdge, TrackStation> {
+  const stops = new Map<StopOnEdge, TrackStation>();
+  routes.forEach((hops, { start, end }) => {
+    const { pattern, hop, backwards } = hops[0]!;
+    stops.set(backwards ? end : start, pattern.stations[hop]!);
+    stops.set(backwards ? start : end, pattern.stations[hop + 1]!);
+  });
+  return stops;
+}
+
+async function traceRoutes(
+  routes: Routes,
+  bent: BentLines,
+  pacer: Pacer
+): Promise<void> {
+  for (const [path, hops] of routes) {
+    if (!bent.reaches(path.start) || !bent.reaches(path.end)) continue;
+    if (pacer.isDue()) await pacer.rest();
+    const there = bent.trace(path);
+    let back: HopPath | undefined;
+    for (const { pattern, hop, backwards } of hops) {
+      pattern.paths[hop] = backwards ? (back ??= reversedPath(there)) : there;
+    }
+  }
+}
+
+/** Routes the hops that one region's lines join, and gives a router for the rest. */
+async function routeRegion(
+  patterns: readonly TrackPattern[],
+  bytes: Uint8Array,
+  pacer: Pacer
+): Promise<PartialRoutes> {
+  const graph = readRailGraph(bytes);
+  if (!graph) {
+    throw new Error('The rail lines are damaged or of another version.');
+  }
+  const lines = new NearbyLines(graph);
+  const search = new RailSearch(graph);
+  const stations = await stationsOf(patterns, pacer);
+  const shiftAt = await regionalShift(
+    stations.map(({ coord }) => coord),
+    lines,
+    pacer
+  );
+  const router = new RailRouter(search, ({ coord }) => {
+    const { north, east } = shiftAt(coord);
+    return lines.around(movedBy(coord, -north, -east));
+  });
+  const routes: Routes = new Map();
+  for (const pattern of patterns) {
+    if (pacer.isDue()) await pacer.rest();
+    for (const hop of await router.route(pattern, pacer))
+      addTo(routes, hop.path, hop);
+  }
+  const stops = stopsOf(routes);
+  const bent = new BentLines(lines, shiftAt);
+  await bent.bend(routes.keys(), stops, pacer);
+  await traceRoutes(routes, bent, pacer);
+  return new PartialRoutes(lines, search, bent, stops);
+}
+
+/**
+ * Gives every hop without a path one over the rail lines, as far as they go.
+ * Rejects if lines are needed and cannot be loaded or read.
+ */
+export async function routeOverRail(
+  patterns: readonly TrackPattern[],
+  loadRail: RailLoader,
+  pacer: Pacer
+): Promise<void> {
+  const byRegion = new Map<RailRegion, TrackPattern[]>();
+  for (const pattern of patterns) {
+    const first = pattern.paths.findIndex((_, hop) => needsPath(pattern, hop));
+    if (first >= 0)
+      addTo(byRegion, regionOf(pattern.stations[first]!), pattern);
+  }
+  if (byRegion.size === 0) return;
+  const partials = new Map<RailRegion, PartialRoutes>();
+  for (const [region, some] of byRegion) {
+    partials.set(
+      region,
+      await routeRegion(some, await loadRail(region), pacer)
+    );
+  }
+  await fillMissingLines(
+    patterns,
+    (from, to) => partials.get(regionOf(from))?.find(from, to),
+    pacer
+  );
+}
