@@ -43,6 +43,14 @@ query('positions', 'list the runs under way').action(async (options) =>
 query('board', "list a station's departures or arrivals")
   .requiredOption('--station <id>', "the station's stop_id")
   .option('--arrivals', 'list arrivals')
+  .option(
+    '--calls-at <id>',
+    'only trains that go on to, or come from, this stop_id'
+  )
+  .option(
+    '--kind <kinds...>',
+    'only these kinds of train, such as IC or regional'
+  )
   .option('--hours <number>', 'how far to look ahead', toHours, 24)
   .action(async (options) => (await import('./commands/board')).board(options));
 

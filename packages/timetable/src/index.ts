@@ -46,6 +46,8 @@ export {
   type BoardQuery,
   buildBoard,
 } from './queries/board';
+export { type BoardFilter, trainsOnBoard } from './queries/board-filter';
+export { directStations } from './queries/station-trips';
 export type { BoardRow } from './queries/board-row';
 export {
   coverageAt,

@@ -4,6 +4,8 @@ import {
   HOUR,
   incompleteEdgeIn,
   MINUTE,
+  type Train,
+  trainsOnBoard,
   zoneLabel,
 } from '@train-timetable-map/timetable';
 
@@ -26,6 +28,8 @@ export interface BoardOptions extends QueryOptions {
   readonly station: string;
   readonly arrivals?: boolean;
   readonly hours: number;
+  readonly callsAt?: string;
+  readonly kind?: readonly string[];
 }
 
 export async function board(options: BoardOptions): Promise<void> {
@@ -34,26 +38,49 @@ export async function board(options: BoardOptions): Promise<void> {
   const station = requireStation(snapshot.timetable, options.station);
   const kind = options.arrivals ? 'arrivals' : 'departures';
   const until = now + options.hours * HOUR;
-  const rows = boardByRun(snapshot, { station, kind, from: now, until }).map(
-    ({ run, time, platform, delaySec, withdrawn, estimated, ...row }) => {
-      const { id, number, fullName } = row.sections[0]!.train;
-      return {
-        trainId: id,
-        number,
-        serviceDate: formatDay(run.day),
-        fullName,
-        time,
-        localTime: localTime(station, time),
-        platform,
-        delaySec,
-        cancelled: withdrawn !== null,
-        skipped: withdrawn === 'skipped',
-        approximate: estimated,
-        origin: row.origin.name,
-        destination: row.destination.name,
-      };
-    }
+  const otherStation =
+    options.callsAt === undefined
+      ? undefined
+      : requireStation(snapshot.timetable, options.callsAt);
+  const trainKinds = options.kind?.map((name) =>
+    requireKind(trainsOnBoard(snapshot.timetable, station, kind), name)
   );
+  const rows = boardByRun(snapshot, {
+    station,
+    kind,
+    from: now,
+    until,
+    otherStation,
+    trainKinds,
+  }).map(({ run, time, platform, delaySec, withdrawn, estimated, ...row }) => {
+    const { train, ends, headsign, otherCall } = row.sections[0]!;
+    const { id, number, fullName } = train;
+    const shown = headsign ?? ends.map((end) => end.name).join(' and ');
+    const opposite = row.oppositeEnd.name;
+    return {
+      trainId: id,
+      number,
+      serviceDate: formatDay(run.day),
+      fullName,
+      time,
+      localTime: localTime(station, time),
+      platform,
+      delaySec,
+      cancelled: withdrawn !== null,
+      skipped: withdrawn === 'skipped',
+      approximate: estimated,
+      origin: options.arrivals ? shown : opposite,
+      destination: options.arrivals ? opposite : shown,
+      onRequest: row.onRequest,
+      category: train.category,
+      kind: train.kind,
+      callsAt: otherCall && {
+        time: otherCall.time,
+        localTime: localTime(otherCall.station, otherCall.time),
+        delaySec: otherCall.delaySec,
+      },
+    };
+  });
   const { id, name, tz } = station;
   const label = zoneLabel(station, now);
   const span = { station, from: now, until: until - 1 };
@@ -73,17 +100,28 @@ export async function board(options: BoardOptions): Promise<void> {
       'Time',
       'Train',
       options.arrivals ? 'From' : 'To',
+      ...(otherStation ? [`At ${otherStation.name}`] : []),
       'Platform',
       'Live',
     ],
     rows.map((row) => [
       localDate(station, row.time),
-      `${row.approximate ? '~' : ''}${row.localTime}`,
+      `${row.approximate ? '~' : ''}${row.localTime}${row.onRequest ? ' on request' : ''}`,
       row.fullName,
       options.arrivals ? row.origin : row.destination,
+      ...(row.callsAt ? [row.callsAt.localTime] : []),
       row.platform,
       row.cancelled ? 'cancelled' : signedMinutes(row.delaySec),
     ])
+  );
+}
+
+function requireKind(trains: readonly Train[], name: string): string {
+  const kinds = [...new Set(trains.map(({ kind }) => kind))].sort();
+  const found = kinds.find((kind) => kind.toLowerCase() === name.toLowerCase());
+  if (found) return found;
+  throw new Error(
+    `No train of kind "${name}" on this board, which has: ${kinds.join(', ') || 'none'}.`
   );
 }
 

@@ -1,9 +1,11 @@
 import { MINUTE } from '../common/clock';
-import { type Train } from '../format/run';
+import { isSameRun, type Train } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
+import { type OtherCall, otherCallOf } from './board-filter';
+import { headsignAt } from './headsign';
 import { legsOf } from './links';
-import { type OnwardStop, onwardStops } from './onward-stops';
+import { branchEnds, type OnwardStop, onwardStops } from './onward-stops';
 import type { BoardKind, StationCall } from './station-calls';
 import { nameOfRun, type RunName, trainOf } from './trains';
 
@@ -17,11 +19,20 @@ export interface Section {
   readonly train: Train;
   /** Its destination, or on the arrivals board its origin. */
   readonly end: Station;
+  /** The same, or each part's where the train splits or joins by a link. */
+  readonly ends: readonly Station[];
+  /** The sign on a departing train, where that says other than `ends`. */
+  readonly headsign: string | null;
+  /** With a filter by station: its call there. */
+  readonly otherCall?: OtherCall & {
+    /** False if by then it has become another train. */
+    readonly isSameTrain: boolean;
+  };
 }
 
 export interface BoardRow extends Pick<
   StationCall,
-  'time' | 'delaySec' | 'estimated' | 'withdrawn'
+  'time' | 'delaySec' | 'estimated' | 'onRequest' | 'withdrawn'
 > {
   readonly station: Station;
   readonly key: string;
@@ -56,7 +67,8 @@ export function boardRow(
   snapshot: Snapshot,
   station: Station,
   kind: BoardKind,
-  calls: readonly StationCall[]
+  calls: readonly StationCall[],
+  otherStation?: Station
 ): BoardRow {
   const { timetable } = snapshot;
   const sections: Section[] = [];
@@ -64,10 +76,25 @@ export function boardRow(
   for (const call of calls) {
     const legs = legsOf(timetable, call.run);
     const { end = station, between } = onwardStops(snapshot, legs, call, kind);
+    const ends = branchEnds(snapshot, legs, call, kind, end);
+    const sign =
+      kind === 'departures' && ends.length === 1 && ends[0] === end
+        ? headsignAt(timetable, call, end)
+        : null;
+    const isCutShort = (): boolean =>
+      onwardStops({ ...snapshot, live: null }, legs, call, kind).end !== end;
+    const other =
+      otherStation && otherCallOf(snapshot, call, kind, otherStation);
     sections.push({
       name: nameOfRun(timetable, legs[0]!),
       train: trainOf(timetable, call.run.trip),
       end,
+      ends,
+      headsign: sign && snapshot.live && isCutShort() ? null : sign,
+      otherCall: other && {
+        ...other,
+        isSameTrain: legs.some((leg) => isSameRun(leg, other.run)),
+      },
     });
     const before = shared;
     shared = before
@@ -76,7 +103,8 @@ export function boardRow(
         )
       : between;
   }
-  const { run, call, time, delaySec, estimated, withdrawn } = calls[0]!;
+  const { run, call, time, delaySec, estimated, onRequest, withdrawn } =
+    calls[0]!;
   const via = pickVia(shared!);
   return {
     key: `${run.trip}:${run.day}:${call}`,
@@ -84,6 +112,7 @@ export function boardRow(
     time,
     delaySec,
     estimated,
+    onRequest,
     withdrawn,
     platform: calls.find(({ platform }) => platform)?.platform ?? null,
     sections,

@@ -17,7 +17,9 @@ test('a train cut short at both ends has its new ends on both boards', async () 
       kind,
       from: june1('09:00'),
       until: june1('12:00'),
-    }).map(({ origin, destination }) => origin.id + destination.id);
+    }).map(({ oppositeEnd, sections: [{ end }] }) =>
+      kind === 'departures' ? oppositeEnd.id + end.id : end.id + oppositeEnd.id
+    );
   expect(ends('B', 'departures')).toEqual(['BC']);
   expect(ends('C', 'arrivals')).toEqual(['BC']);
   expect(ends('D', 'arrivals')).toEqual(['AD']);

@@ -2,6 +2,7 @@ import { DAY, HOUR } from '../common/clock';
 import type { Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
+import { type BoardFilter, filterTrips, otherCallOf } from './board-filter';
 import { type BoardRow, boardRow } from './board-row';
 import { oppositeEnd } from './onward-stops';
 import {
@@ -12,7 +13,7 @@ import {
   type StationCall,
 } from './station-calls';
 
-export interface BoardQuery {
+export interface BoardQuery extends BoardFilter {
   readonly station: Station;
   readonly kind: BoardKind;
   readonly at: number;
@@ -37,10 +38,29 @@ const expectedOf = ([call]: readonly StationCall[]): number =>
 const byExpectedTime = (a: StationCall[], b: StationCall[]): number =>
   expectedOf(a) - expectedOf(b) || a[0]!.time - b[0]!.time;
 
+type CallFinder = (from: number, until: number) => StationCall[];
+
+/** Gives the function that finds the calls which pass the query's filter. */
+function callFinder(
+  snapshot: Snapshot,
+  query: BoardFilter & Pick<CallQuery, 'station' | 'kind'>
+): CallFinder {
+  const { station, kind, otherStation } = query;
+  const trips = filterTrips(snapshot.timetable, station, kind, query);
+  return (from, until) => {
+    if (trips?.size === 0) return [];
+    const calls = callsAt(snapshot, { station, kind, from, until, trips });
+    return otherStation
+      ? calls.filter((call) => otherCallOf(snapshot, call, kind, otherStation))
+      : calls;
+  };
+}
+
 /** The rows nearest to `at` on one side, however many days off they are. */
 function nearestRows(
   snapshot: Snapshot,
   { station, kind, at }: BoardQuery,
+  findCalls: CallFinder,
   count: number,
   direction: 1 | -1
 ): StationCall[][] {
@@ -51,7 +71,7 @@ function nearestRows(
   let span = Math.max(HOUR, (2 * count * DAY) / Math.max(station.traffic, 1));
   for (; ; span *= 4) {
     const [from, until] = direction > 0 ? [at, at + span] : [at - span, at];
-    const calls = callsAt(snapshot, { station, kind, from, until });
+    const calls = findCalls(from, until);
     const rows = gatherRows(snapshot, calls, kind).sort(byExpectedTime);
     if (rows.length >= count || span >= room) {
       return direction > 0 ? rows.slice(0, count) : rows.slice(-count);
@@ -63,10 +83,11 @@ function nearestRows(
 export function buildBoard(snapshot: Snapshot, query: BoardQuery): Board {
   const { station, kind, at, before, after } = query;
   const toRow = (calls: StationCall[]): BoardRow =>
-    boardRow(snapshot, station, kind, calls);
-  const upcoming = nearestRows(snapshot, query, after + 1, 1);
+    boardRow(snapshot, station, kind, calls, query.otherStation);
+  const findCalls = callFinder(snapshot, query);
+  const upcoming = nearestRows(snapshot, query, findCalls, after + 1, 1);
   const earlier =
-    before > 0 ? nearestRows(snapshot, query, before + 1, -1) : null;
+    before > 0 ? nearestRows(snapshot, query, findCalls, before + 1, -1) : null;
   return {
     earlier: earlier?.slice(-before).map(toRow) ?? [],
     upcoming: upcoming.slice(0, after).map(toRow),
@@ -79,19 +100,19 @@ export function buildBoard(snapshot: Snapshot, query: BoardQuery): Board {
 
 interface RunRow extends BoardRow {
   readonly run: Run;
-  readonly origin: Station;
-  readonly destination: Station;
+  /** Where a departure has come from, or where an arrival goes on to. */
+  readonly oppositeEnd: Station;
 }
 
 /** The rows of a span of time as planned, with one for each coupled section. */
-export function boardByRun(snapshot: Snapshot, query: CallQuery): RunRow[] {
-  const { station, kind } = query;
-  return callsAt(snapshot, query).map((call) => {
-    const row = boardRow(snapshot, station, kind, [call]);
-    const { end } = row.sections[0]!;
-    const other = oppositeEnd(snapshot, call, kind) ?? station;
-    const [origin, destination] =
-      kind === 'departures' ? [other, end] : [end, other];
-    return { ...row, run: call.run, origin, destination };
-  });
+export function boardByRun(
+  snapshot: Snapshot,
+  query: BoardFilter & Omit<CallQuery, 'trips'>
+): RunRow[] {
+  const { station, kind, from, until, otherStation } = query;
+  return callFinder(snapshot, query)(from, until).map((call) => ({
+    ...boardRow(snapshot, station, kind, [call], otherStation),
+    run: call.run,
+    oppositeEnd: oppositeEnd(snapshot, call, kind) ?? station,
+  }));
 }

@@ -2,7 +2,8 @@ import { callCountOf, firstCallOf, isSameRun, type Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
-import { legsOf } from './links';
+import type { RunCall } from './coupling';
+import { legsOf, linkedRuns } from './links';
 import type { BoardKind, StationCall } from './station-calls';
 
 export interface OnwardStop {
@@ -22,7 +23,7 @@ export interface OnwardStops {
 function walk(
   snapshot: Snapshot,
   legs: readonly Run[],
-  from: StationCall,
+  from: RunCall,
   step: 1 | -1,
   withSkipped: boolean
 ): OnwardStops {
@@ -81,4 +82,57 @@ export function oppositeEnd(
   const legs = legsOf(snapshot.timetable, call.run);
   const step = kind === 'departures' ? -1 : 1;
   return walk(snapshot, legs, call, step, call.withdrawn !== null).end;
+}
+
+/** The nearest call of each run linked to this one, if it gets as far today. */
+export function linkedCalls(
+  snapshot: Snapshot,
+  run: Run,
+  step: 1 | -1
+): RunCall[] {
+  const { timetable } = snapshot;
+  const lastCall = ({ trip }: Run): number => callCountOf(timetable, trip) - 1;
+  const update = updateOf(snapshot, run.trip, run.day);
+  if (update?.cancelled || update?.skipped[step > 0 ? lastCall(run) : 0]) {
+    return [];
+  }
+  return linkedRuns(timetable, run, step > 0 ? 'onward' : 'inward').map(
+    (next) => ({ run: next, call: step > 0 ? 0 : lastCall(next) })
+  );
+}
+
+/**
+ * The `end` of the train's own `legs`, with the ends of the parts that split from
+ * it by a link. Where it ends by splitting, only theirs.
+ */
+export function branchEnds(
+  snapshot: Snapshot,
+  legs: readonly Run[],
+  call: StationCall,
+  kind: BoardKind,
+  end: Station
+): Station[] {
+  const { timetable } = snapshot;
+  if (timetable.columns.onwardTrip.length === 0) return [end];
+  const seen = call.withdrawn ? { ...snapshot, live: null } : snapshot;
+  const step = kind === 'departures' ? 1 : -1;
+  const ends = new Set([end]);
+  const own = legs.findIndex((leg) => isSameRun(leg, call.run));
+  for (let leg = own; legs[leg]; leg += step) {
+    const parts = linkedCalls(seen, legs[leg]!, step);
+    if (parts.length < 2) continue;
+    for (const part of parts) {
+      const far = walk(
+        seen,
+        legsOf(timetable, part.run),
+        part,
+        step,
+        false
+      ).end;
+      if (!far) continue;
+      if (!legs[leg + step]) ends.delete(end);
+      ends.add(far);
+    }
+  }
+  return [...ends];
 }

@@ -1,11 +1,17 @@
-import type { Station } from '../format/timetable';
+import type { Station, Timetable } from '../format/timetable';
 import {
   delayAt,
   platformAt,
   type Snapshot,
   updateOf,
 } from '../realtime/live-data';
-import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
+import {
+  ESTIMATED_TIME,
+  NO_DROP_OFF,
+  NO_PICKUP,
+  REQUEST_DROP_OFF,
+  REQUEST_PICKUP,
+} from '../schedule/schedule';
 import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
 
 export type BoardKind = 'departures' | 'arrivals';
@@ -19,6 +25,8 @@ export interface StationCall extends RunCall {
   readonly platform: string | null;
   /** The feed left the time blank, and it comes from the distance. */
   readonly estimated: boolean;
+  /** The train stops only if it is asked to. */
+  readonly onRequest: boolean;
   /** The whole run is cancelled, or it does not make this call today. */
   readonly withdrawn: 'cancelled' | 'skipped' | null;
 }
@@ -28,33 +36,51 @@ export interface CallQuery {
   readonly kind: BoardKind;
   readonly from: number;
   readonly until: number;
+  /** Leaves out all others. */
+  readonly trips?: ReadonlySet<number>;
+}
+
+/** The places in the `call` sections at which passengers board there, or alight. */
+export function patternCallsAt(
+  { columns }: Timetable,
+  station: Station,
+  kind: BoardKind
+): number[] {
+  const { callFlags, callPattern, stationCall, stationCalls } = columns;
+  const step = kind === 'departures' ? 1 : -1;
+  const barred = step > 0 ? NO_PICKUP : NO_DROP_OFF;
+  const calls: number[] = [];
+  const end = stationCalls[station.index + 1]!;
+  for (let entry = stationCalls[station.index]!; entry < end; entry++) {
+    const at = stationCall[entry]!;
+    if (callFlags[at]! & barred) continue;
+    if (callPattern[at + step] === callPattern[at]) calls.push(at);
+  }
+  return calls;
 }
 
 /** The calls expected in [from, until), by planned time, then number. */
 export function callsAt(
   snapshot: Snapshot,
-  { station, kind, from, until }: CallQuery
+  { station, kind, from, until, trips }: CallQuery
 ): StationCall[] {
   const { timetable, live } = snapshot;
   const { columns } = timetable;
-  const { patternCalls, patternTrips, stationCalls, times, tripTimes } =
-    columns;
+  const { patternCalls, patternTrips, times, tripTimes } = columns;
   const leaves = kind === 'departures';
   const earliest = from - (live?.mostDelay ?? 0);
   const latest = until - (live?.leastDelay ?? 0);
   const [firstDay, lastDay] = timetable.serviceDays(earliest, latest);
   const found: StationCall[] = [];
-  const end = stationCalls[station.index + 1]!;
-  for (let entry = stationCalls[station.index]!; entry < end; entry++) {
-    const at = columns.stationCall[entry]!;
+  const request = leaves ? REQUEST_PICKUP : REQUEST_DROP_OFF;
+  for (const at of patternCallsAt(timetable, station, kind)) {
     const pattern = columns.callPattern[at]!;
     const flags = columns.callFlags[at]!;
     const call = at - patternCalls[pattern]!;
-    if (flags & (leaves ? NO_PICKUP : NO_DROP_OFF)) continue;
-    if (leaves ? at + 1 === patternCalls[pattern + 1] : call === 0) continue;
     const slot = call * 2 + (leaves ? 1 : 0);
     const tripsEnd = patternTrips[pattern + 1]!;
     for (let trip = patternTrips[pattern]!; trip < tripsEnd; trip++) {
+      if (trips && !trips.has(trip)) continue;
       for (let day = firstDay; day <= lastDay; day++) {
         if (!timetable.runsOn(trip, day)) continue;
         const time =
@@ -75,6 +101,7 @@ export function callsAt(
           delaySec,
           platform: platformAt(timetable, trip, call, update),
           estimated: (flags & ESTIMATED_TIME) !== 0,
+          onRequest: (flags & request) !== 0,
           withdrawn: update?.cancelled
             ? 'cancelled'
             : isSkipped
