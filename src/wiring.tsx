@@ -1,5 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { type Clock, systemClock } from '@train-timetable-map/timetable';
+import {
+  type Clock,
+  systemClock,
+  withLive,
+} from '@train-timetable-map/timetable';
 import { randomUUID } from 'expo-crypto';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
@@ -101,10 +105,7 @@ function buildServices(): Services {
     async fetchSnapshot(code) {
       const cached = await repository.readCached(code);
       if (!cached) return null;
-      return {
-        timetable: cached,
-        live: await repository.readLive(code, cached),
-      };
+      return withLive(cached, await repository.readLive(code, cached));
     },
   });
 

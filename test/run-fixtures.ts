@@ -4,6 +4,7 @@ import {
   readLiveData,
   type Snapshot,
   trainRunOf,
+  withLive,
 } from '@train-timetable-map/timetable';
 
 import { createLocale } from '@/core/i18n/locale';
@@ -16,13 +17,14 @@ export const english = createLocale('en', false);
 /** With `updates`, also live data made at 10:00 in New York on 1 June 2026. */
 export async function snapshotOf(
   feed: FeedSpec,
-  updates?: object[]
+  updates?: object[],
+  alerts?: object[]
 ): Promise<Snapshot> {
   const timetable = await importFixture(feed);
   const madeAt = '2026-06-01T14:00Z';
-  const bytes = updates && buildLive(madeAt, updates);
+  const bytes = updates && buildLive(madeAt, updates, alerts);
   const live = bytes && readLiveData(timetable, bytes, epochOf(madeAt));
-  return { timetable, live: live?._unsafeUnwrap() ?? null };
+  return withLive(timetable, live?._unsafeUnwrap() ?? null);
 }
 
 export const runOf = (

@@ -22,6 +22,11 @@ export {
   PENDING_STATUS,
   PROGRESS_HEADER,
 } from './download/download-via-proxy';
+export {
+  LIVE_KINDS,
+  type LiveKind,
+  liveNameOf,
+} from './download/feed-addresses';
 export { isOffline, toFailure } from './download/to-failure';
 export { createHttpGet } from './http/axios-get';
 export { deviceSchema, LONGEST_TOKEN } from './http/device-schema';

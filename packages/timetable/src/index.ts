@@ -57,6 +57,7 @@ export {
   incompleteStart,
 } from './queries/coverage';
 export { linkedRuns } from './queries/links';
+export { alertsForStation, alertsForTrain } from './queries/alerts';
 export {
   type Dot,
   dotKey,
@@ -102,8 +103,14 @@ export {
   type RunName,
   trainOf,
 } from './queries/trains';
+export { type AlertTexts, alertTexts } from './realtime/alert-texts';
 export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';
-export { type LiveData, type Snapshot } from './realtime/live-data';
+export { type LiveData, type Snapshot, withLive } from './realtime/live-data';
+export {
+  ALERT_EXPIRY_SEC,
+  readAlerts,
+  type ServiceAlert,
+} from './realtime/read-alerts';
 export { readLiveData } from './realtime/read-live-data';
 export { decodeTripUpdates } from './realtime/trip-updates';
 export {
@@ -123,6 +130,7 @@ export { incompleteEdgeOfSearch } from './routing/incomplete-search';
 export { type Ride, ridesOf } from './routing/rides';
 export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';
 export { type Correction, type FeedReport } from './schedule/schedule';
+export { isAddedTrain } from './schedule/train-id';
 export { isSearchable } from './search/match';
 export { SEARCH_KINDS, searchBy, type SearchKind } from './search/search';
 export { searchStations } from './search/stations';

@@ -51,4 +51,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Download fehlgeschlagen',
     content: 'Dieser Fahrplan ist nicht nutzbar',
   },
+  alerts: {
+    spoken: 'Verkehrsmeldung: {text}',
+    showAll: 'Alle Meldungen anzeigen ({total})',
+    openPage: 'Mehr beim Betreiber',
+  },
 };

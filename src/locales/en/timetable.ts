@@ -49,4 +49,9 @@ export const timetable = {
     download: 'The download failed',
     content: 'This timetable cannot be used',
   },
+  alerts: {
+    spoken: 'Service alert: {text}',
+    showAll: 'Show all alerts ({total})',
+    openPage: 'More from the operator',
+  },
 } as const;

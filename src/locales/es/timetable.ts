@@ -52,4 +52,9 @@ export const timetable: Messages['timetable'] = {
     download: 'La descarga ha fallado',
     content: 'Este horario no se puede usar',
   },
+  alerts: {
+    spoken: 'Aviso de servicio: {text}',
+    showAll: 'Ver todos los avisos ({total})',
+    openPage: 'Más información del operador',
+  },
 };

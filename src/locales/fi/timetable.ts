@@ -51,4 +51,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Lataus epäonnistui',
     content: 'Tätä aikataulua ei voi käyttää',
   },
+  alerts: {
+    spoken: 'Liikennetiedote: {text}',
+    showAll: 'Näytä kaikki tiedotteet ({total})',
+    openPage: 'Lisätietoja liikennöitsijältä',
+  },
 };

@@ -52,4 +52,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Le téléchargement a échoué',
     content: 'Ces horaires sont inutilisables',
   },
+  alerts: {
+    spoken: 'Info trafic : {text}',
+    showAll: 'Voir toutes les infos ({total})',
+    openPage: 'En savoir plus chez l’opérateur',
+  },
 };

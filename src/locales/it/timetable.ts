@@ -52,4 +52,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Download non riuscito',
     content: 'Questo orario non è utilizzabile',
   },
+  alerts: {
+    spoken: 'Avviso di servizio: {text}',
+    showAll: 'Mostra tutti gli avvisi ({total})',
+    openPage: 'Altre informazioni dall’operatore',
+  },
 };

@@ -50,4 +50,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Nedlastingen mislyktes',
     content: 'Denne rutetabellen kan ikke brukes',
   },
+  alerts: {
+    spoken: 'Trafikkmelding: {text}',
+    showAll: 'Vis alle meldinger ({total})',
+    openPage: 'Mer fra operatøren',
+  },
 };

@@ -52,4 +52,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Downloaden mislukt',
     content: 'Deze dienstregeling is onbruikbaar',
   },
+  alerts: {
+    spoken: 'Reismelding: {text}',
+    showAll: 'Alle meldingen tonen ({total})',
+    openPage: 'Meer bij de vervoerder',
+  },
 };

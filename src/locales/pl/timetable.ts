@@ -51,4 +51,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Pobieranie nie powiodło się',
     content: 'Nie można użyć tego rozkładu',
   },
+  alerts: {
+    spoken: 'Komunikat: {text}',
+    showAll: 'Pokaż wszystkie komunikaty ({total})',
+    openPage: 'Więcej u przewoźnika',
+  },
 };

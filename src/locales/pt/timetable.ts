@@ -52,4 +52,9 @@ export const timetable: Messages['timetable'] = {
     download: 'A transferência falhou',
     content: 'Este horário não pode ser usado',
   },
+  alerts: {
+    spoken: 'Aviso de serviço: {text}',
+    showAll: 'Ver todos os avisos ({total})',
+    openPage: 'Mais informações do operador',
+  },
 };

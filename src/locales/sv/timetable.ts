@@ -51,4 +51,9 @@ export const timetable: Messages['timetable'] = {
     download: 'Hämtningen misslyckades',
     content: 'Tidtabellen går inte att använda',
   },
+  alerts: {
+    spoken: 'Trafikmeddelande: {text}',
+    showAll: 'Visa alla meddelanden ({total})',
+    openPage: 'Mer från operatören',
+  },
 };

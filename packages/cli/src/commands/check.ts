@@ -8,6 +8,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import { openQuery, type QueryOptions } from '../query/open-query';
+import { inUserLanguage, printAlerts } from '../query/service-alerts';
 import { type Cell, printJson, printTable } from '../terminal';
 
 interface Named {
@@ -20,7 +21,9 @@ const label = ({ id, name }: Named): string => `${name} (${id})`;
 
 export async function check(options: QueryOptions): Promise<void> {
   const { PROFILES } = await loadImporter();
-  const { timetable, live } = (await openQuery(options)).snapshot;
+  const { snapshot } = await openQuery(options);
+  const { live, alerts = live?.alerts ?? [] } = snapshot;
+  const timetable = snapshot.timetable.planned;
   const { skipped, hops, corrections, misplacedStops = [] } = timetable.report;
   const topKmh = options.market && PROFILES[options.market].topKmh;
   const summary = {
@@ -45,6 +48,7 @@ export async function check(options: QueryOptions): Promise<void> {
       train: trainOf(timetable, hop.trip).fullName,
     })),
     realtime: live && { updates: live.updates, matched: live.matched },
+    ...(alerts.length > 0 && { alerts: inUserLanguage(alerts) }),
   };
   if (options.json) return printJson(summary);
 
@@ -76,4 +80,5 @@ export async function check(options: QueryOptions): Promise<void> {
   if (live)
     rows.push(['Updates matched', `${live.matched} of ${live.updates}`]);
   printTable(['Feed', options.feed], rows);
+  printAlerts([['the feed', summary.alerts ?? []]]);
 }

@@ -9,6 +9,8 @@ import {
   downloadMarket,
   type DownloadOptions,
   type HttpGet,
+  type LiveKind,
+  liveNameOf,
   type RealtimeCache,
   toFailure,
   type ZipUpdater,
@@ -60,7 +62,10 @@ export interface FeedCache {
   /** The zips as last fetched, or null if there are none. */
   readonly cachedZips: (market: Market) => ZipOnDisk[] | null;
   /** The market's live data, no older than its quota demands. */
-  readonly fetchLive: (market: Market) => ResultAsync<Uint8Array, FeedFailure>;
+  readonly fetchLive: (
+    market: Market,
+    kind: LiveKind
+  ) => ResultAsync<Uint8Array, FeedFailure>;
 }
 
 /** FEEDS_DIR if it is set, and then nobody is contacted; else the publishers. */
@@ -89,8 +94,8 @@ export function folderCache(folder: string, cacheDir: string): FeedCache {
       })),
     cachedZips: ({ code }) =>
       ifPresent([{ id: code, path: join(folder, `${code}.zip`) }]),
-    fetchLive: ({ code }) =>
-      find(`${code}.pb`).andThen((path) =>
+    fetchLive: ({ code }, kind) =>
+      find(`${liveNameOf(code, kind)}.pb`).andThen((path) =>
         ResultAsync.fromPromise(readFile(path), toFailure)
       ),
   };
@@ -102,7 +107,7 @@ export function publisherCache(
   cacheDir: string
 ): FeedCache {
   const zipUpdaters: Partial<Record<MarketCode, ZipUpdater>> = {};
-  const realtimeCaches: Partial<Record<MarketCode, RealtimeCache>> = {};
+  const realtimeCaches: Record<string, RealtimeCache> = {};
   const zipPath = (code: MarketCode, id: string): string =>
     join(cacheDir, `${code}.${id}.zip`);
   const cachedZips: FeedCache['cachedZips'] = ({ code, feeds }) =>
@@ -121,13 +126,15 @@ export function publisherCache(
       return { zips: cachedZips(market)!, failures };
     }, toFailure),
     cachedZips,
-    fetchLive: ResultAsync.fromThrowable(async ({ code, realtime }) => {
-      if (!realtime) throw new FeedError('refused', `${code} has no realtime`);
-      const intervalSec = realtime.intervalSec - POLL_SLACK_SEC;
-      const read = (realtimeCaches[code] ??= createRealtimeCache(
+    fetchLive: ResultAsync.fromThrowable(async (market, kind) => {
+      const { code, [kind]: source } = market;
+      if (!source) throw new FeedError('refused', `${code} has no ${kind}`);
+      const name = liveNameOf(code, kind);
+      const intervalSec = source.intervalSec - POLL_SLACK_SEC;
+      const read = (realtimeCaches[name] ??= createRealtimeCache(
         { get, clock },
-        { ...realtime, intervalSec },
-        realtimeFileStore(join(cacheDir, `${code}.pb`), intervalSec, clock)
+        { ...source, intervalSec },
+        realtimeFileStore(join(cacheDir, `${name}.pb`), intervalSec, clock)
       ));
       const { bytes, calledAt, fetchedAt, failure } = await read();
       if (failure) throw new FeedError(failure.code, failure.detail);

@@ -1,5 +1,6 @@
 import { MAX_LIVE_BYTES } from '@train-timetable-map/feeds';
 import {
+  ALERT_EXPIRY_SEC,
   coverageAt,
   formatDay,
   isUpToDate,
@@ -10,12 +11,14 @@ import {
   MARKETS,
   MINUTE,
   openTimetable,
+  readAlerts,
   readLiveData,
   type Snapshot,
   type Station,
   systemClock,
   type Timetable,
   unpaced,
+  withLive,
 } from '@train-timetable-map/timetable';
 
 import {
@@ -72,17 +75,12 @@ function remarkOnUnreadableRows({ report }: Timetable): void {
   );
 }
 
-async function readLive(
+function readUpdates(
   timetable: Timetable,
+  message: Uint8Array,
   { realtime, market }: QueryOptions,
   now: number
-): Promise<LiveData | null> {
-  if (!realtime) return null;
-  if (market === 'US') {
-    remark('US times come from the timetable alone; --realtime is not used.');
-    return null;
-  }
-  const message = await readUpTo(MAX_LIVE_BYTES, realtime);
+): LiveData | null {
   const live = readLiveData(timetable, message, now);
   if (live.isErr()) {
     if (live.error === 'damaged') {
@@ -100,13 +98,32 @@ async function readLive(
   return isUsed ? live.value : null;
 }
 
+async function addRealtime(
+  timetable: Timetable,
+  options: QueryOptions,
+  now: number
+): Promise<Snapshot> {
+  if (!options.realtime) return withLive(timetable, null);
+  if (options.market === 'US') {
+    remark('US times come from the timetable alone; --realtime is not used.');
+    return withLive(timetable, null);
+  }
+  const message = await readUpTo(MAX_LIVE_BYTES, options.realtime);
+  const live = readUpdates(timetable, message, options, now);
+  if (live) return withLive(timetable, live);
+  // Alerts outlast trip updates that are too old, or about other trips.
+  const alerts = readAlerts(message, now)!.filter(
+    ({ timestamp }) => now <= timestamp + ALERT_EXPIRY_SEC
+  );
+  return { timetable, live, alerts };
+}
+
 /** Imports the feed as the app would. Throws an error that names the cause. */
 export async function openQuery(options: QueryOptions): Promise<Query> {
   const now = options.at ?? Math.floor(systemClock());
   const timetable = await importFeed(options);
   remarkOnUnreadableRows(timetable);
-  const live = await readLive(timetable, options, now);
-  return { snapshot: { timetable, live }, now };
+  return { snapshot: await addRealtime(timetable, options, now), now };
 }
 
 export function requireStation(timetable: Timetable, id: string): Station {

@@ -6,6 +6,9 @@ import {
   type DownloadProgress,
   formatProgress,
   isOffline,
+  LIVE_KINDS,
+  type LiveKind,
+  liveNameOf,
   PENDING_STATUS,
   PROGRESS_HEADER,
   toFailure,
@@ -43,7 +46,12 @@ const sendPending = (
     .header(PROGRESS_HEADER, formatProgress(progress))
     .send('The feed is being fetched from its publisher. Ask again.');
 
-/** Serves `/feeds/<CODE>.zip` and `/feeds/<CODE>.pb`, and nothing else there. */
+const liveKindOf = (market: Market, file: string): LiveKind | undefined =>
+  LIVE_KINDS.find(
+    (kind) => market[kind] && file === `${liveNameOf(market.code, kind)}.pb`
+  );
+
+/** Serves `<CODE>.zip`, `<CODE>.pb` and `<CODE>.alerts.pb` in `/feeds`, and nothing else. */
 export function addFeedProxy(
   server: FastifyInstance,
   { markets, feedCache, sample, log }: FeedProxy
@@ -97,8 +105,7 @@ export function addFeedProxy(
   server.get('/feeds/*', async (request: FeedRequest, reply) => {
     const name = request.params['*'];
     const market = markets.find(
-      ({ code, realtime }) =>
-        name === `${code}.zip` || (realtime && name === `${code}.pb`)
+      (it) => name === `${it.code}.zip` || liveKindOf(it, name)
     );
     reply.header('Cache-Control', 'no-store');
     if (!market) return reply.code(404).send('There is no such feed.');
@@ -112,9 +119,10 @@ export function addFeedProxy(
         .header('ETag', `"${hash}"`)
         .send(sampleZip);
     }
-    const result = name.endsWith('.zip')
-      ? await locateZip(market, request)
-      : await feedCache.fetchLive(market);
+    const kind = liveKindOf(market, name);
+    const result = kind
+      ? await feedCache.fetchLive(market, kind)
+      : await locateZip(market, request);
     if ('received' in result) return sendPending(reply, result);
     if (result.isErr()) {
       log(`${name}: ${result.error.detail}`);

@@ -1,5 +1,3 @@
-import type { MarketCode } from '@train-timetable-map/timetable';
-
 import {
   readChecksummed,
   readChecksummedJson,
@@ -13,9 +11,9 @@ import type { RealtimeStore } from './realtime-cache';
 /** The app's store, which its tabs and background tasks share. */
 export function openRealtimeStore(
   files: FileStore,
-  code: MarketCode
+  liveName: string
 ): RealtimeStore {
-  const name = `${CACHE_VERSION}.live.${code}`;
+  const name = `${CACHE_VERSION}.live.${liveName}`;
   return {
     readLog: () => readChecksummedJson(files, `${name}.log`),
     writeLog: (log) => writeChecksummedJson(files, `${name}.log`, log),

@@ -2,6 +2,7 @@ import type {
   FeedSource,
   LiveSource,
   Market,
+  MarketCode,
 } from '@train-timetable-map/timetable';
 
 export type ZipSource = Pick<
@@ -21,12 +22,23 @@ export function zipSourcesOf(
     : [{ id: code, urls: [at(base, `${code}.zip`)] }];
 }
 
+/** A market's trip updates, and its service alerts. */
+export const LIVE_KINDS = ['realtime', 'alerts'] as const;
+export type LiveKind = (typeof LIVE_KINDS)[number];
+
+/** Its file's name without ".pb", at a base and in a cache. */
+export const liveNameOf = (code: MarketCode, kind: LiveKind): string =>
+  kind === 'alerts' ? `${code}.alerts` : code;
+
 export function liveSourceOf(
-  { code, realtime }: Market,
-  base: string | null
+  market: Market,
+  base: string | null,
+  kind: LiveKind = 'realtime'
 ): LiveSource | null {
-  if (!realtime || base === null) return realtime;
-  return { urls: [at(base, `${code}.pb`)], intervalSec: realtime.intervalSec };
+  const source = market[kind] ?? null;
+  if (!source || base === null) return source;
+  const url = at(base, `${liveNameOf(market.code, kind)}.pb`);
+  return { urls: [url], intervalSec: source.intervalSec };
 }
 
 const at = (base: string, name: string): string =>

@@ -1,13 +1,16 @@
-import type {
-  Clock,
-  Snapshot,
-  Timetable,
+import {
+  type Clock,
+  type LiveSource,
+  type Snapshot,
+  type Timetable,
+  withLive,
 } from '@train-timetable-map/timetable';
 
 import { isFresh } from '../common/freshness';
 import type { MarketRepository } from '../repository/feed-repository';
+import type { Poll } from '../repository/live-repository';
 
-/** Pairs one timetable with its newest live data. */
+/** Pairs one timetable with its newest live data and service alerts. */
 export interface LivePoller {
   /** The same object until the live data changes or expires. */
   readonly snapshot: () => Snapshot;
@@ -16,45 +19,79 @@ export interface LivePoller {
   readonly pollIfDue: () => number;
 }
 
-export function createLivePoller(
-  marketRepository: MarketRepository,
-  timetable: Timetable,
+interface FeedPoller<Data> {
+  /** Null once it has expired. */
+  readonly current: () => Data | null;
+  readonly awaitsFirst: () => boolean;
+  readonly pollIfDue: () => number;
+}
+
+function createFeedPoller<Data>(
+  source: LiveSource | null | undefined,
+  ask: () => Promise<Poll<Data>>,
   clock: Clock,
   onChange: () => void
-): LivePoller {
-  const { realtime } = marketRepository.market;
-  let snapshot: Snapshot = { timetable, live: null };
-  let awaitsLive = realtime !== null;
+): FeedPoller<Data> {
+  let data: Data | null = null;
+  let awaitsFirst = Boolean(source);
   let pollAt = 0;
   let expiresAt = 0;
 
   async function poll(): Promise<void> {
     pollAt = Infinity;
-    const polled = await marketRepository.pollLive(timetable);
+    const polled = await ask();
     // A damaged message takes nothing away before its time.
-    if (polled.live) {
-      snapshot = { timetable, live: polled.live };
-      expiresAt = polled.expiresAt;
-    }
-    awaitsLive = false;
+    if (polled.data) ({ data, expiresAt } = polled);
+    awaitsFirst = false;
     pollAt = polled.nextCallAt;
     onChange();
   }
 
   return {
-    awaitsLive: () => awaitsLive,
+    awaitsFirst: () => awaitsFirst,
+    current() {
+      if (clock() > expiresAt) data = null;
+      return data;
+    },
+    pollIfDue() {
+      if (!source) return Infinity;
+      const { intervalSec } = source;
+      const isPaused = isFresh(pollAt - intervalSec, intervalSec, clock());
+      if (pollAt < Infinity && !isPaused) poll();
+      return Math.min(pollAt, data ? expiresAt + 1 : Infinity);
+    },
+  };
+}
+
+export function createLivePoller(
+  { market, pollLive, pollAlerts }: MarketRepository,
+  timetable: Timetable,
+  clock: Clock,
+  onChange: () => void
+): LivePoller {
+  const updateFeed = createFeedPoller(
+    market.realtime,
+    () => pollLive(timetable),
+    clock,
+    onChange
+  );
+  const alertFeed = createFeedPoller(
+    market.alerts,
+    pollAlerts,
+    clock,
+    onChange
+  );
+  let snapshot = withLive(timetable, null);
+  return {
+    awaitsLive: updateFeed.awaitsFirst,
     snapshot() {
-      if (snapshot.live && clock() > expiresAt) {
-        snapshot = { timetable, live: null };
+      const live = updateFeed.current();
+      const alerts = alertFeed.current() ?? undefined;
+      if (live !== snapshot.live || alerts !== snapshot.alerts) {
+        snapshot = { ...withLive(timetable, live), alerts };
       }
       return snapshot;
     },
-    pollIfDue() {
-      if (!realtime) return Infinity;
-      const { intervalSec } = realtime;
-      const isPaused = isFresh(pollAt - intervalSec, intervalSec, clock());
-      if (pollAt < Infinity && !isPaused) poll();
-      return Math.min(pollAt, snapshot.live ? expiresAt + 1 : Infinity);
-    },
+    pollIfDue: () => Math.min(updateFeed.pollIfDue(), alertFeed.pollIfDue()),
   };
 }

@@ -2,34 +2,22 @@ import {
   type FeedFailure,
   type FeedReport,
   type LiveData,
-  liveExpiresAt,
   type Market,
   type MarketCode,
-  readLiveData,
   type Timetable,
 } from '@train-timetable-map/timetable';
 import { ResultAsync } from 'neverthrow';
 
 import { openMarketCache } from '../cache/market-cache';
-import { createRealtimeCache } from '../cache/realtime-cache';
-import { openRealtimeStore } from '../cache/realtime-store';
-import { liveSourceOf } from '../download/feed-addresses';
 import { toFailure } from '../download/to-failure';
 import {
   type CachedTimetables,
   createTimetableCache,
 } from './cached-timetables';
+import { createLiveRepository, type LiveRepository } from './live-repository';
 import { probeServer } from './probe-server';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable } from './select-timetable';
-
-export interface LivePoll {
-  /** Null if there is none, or it is expired, damaged or for other trips. */
-  readonly live: LiveData | null;
-  /** The last instant at which `live` may be shown. */
-  readonly expiresAt: number;
-  readonly nextCallAt: number;
-}
 
 export interface CacheSummary {
   readonly downloadedAt: number;
@@ -37,7 +25,7 @@ export interface CacheSummary {
 }
 
 /** One market's timetable and live data, from the cache and the server. */
-export interface MarketRepository {
+export interface MarketRepository extends LiveRepository {
   readonly market: Market;
   /** Empty if the cache cannot be read. */
   readonly open: () => Promise<CachedTimetables>;
@@ -52,7 +40,6 @@ export interface MarketRepository {
     cached: CachedTimetables,
     job: UpdateJob
   ) => ResultAsync<void, FeedFailure>;
-  readonly pollLive: (timetable: Timetable) => Promise<LivePoll>;
 }
 
 /** Every market's feeds. Needs no React, and none of its calls rejects. */
@@ -75,21 +62,11 @@ export const NO_TIMETABLES: CachedTimetables = {
   needsRebuild: false,
 };
 
-const NO_LIVE = { live: null, expiresAt: 0 } as const;
-
 function createMarketRepository(
   deps: RepositoryDeps,
   market: Market
 ): MarketRepository {
   const cache = createTimetableCache(deps, market);
-  const source = liveSourceOf(market, deps.feedBase);
-  const newestMessage =
-    source &&
-    createRealtimeCache(
-      deps,
-      source,
-      openRealtimeStore(deps.files, market.code)
-    );
   return {
     market,
     open: () => cache.open().catch(() => NO_TIMETABLES),
@@ -100,19 +77,7 @@ function createMarketRepository(
         probeServer(deps, market, readable.at(-1)?.entry.zips ?? [], signal),
       toFailure
     ),
-    async pollLive(timetable) {
-      if (!newestMessage) return { ...NO_LIVE, nextCallAt: Infinity };
-      const { bytes, fetchedAt, calledAt, pauseSec } = await newestMessage();
-      const nextCallAt = calledAt + pauseSec;
-      const read =
-        bytes && readLiveData(timetable, bytes, fetchedAt).unwrapOr(null);
-      if (!read) return { ...NO_LIVE, nextCallAt };
-      // A publisher's clock that runs ahead must not keep its data from ageing.
-      const live = { ...read, timestamp: Math.min(read.timestamp, fetchedAt) };
-      const expiresAt = liveExpiresAt(live, fetchedAt, source.intervalSec);
-      if (deps.clock() > expiresAt) return { ...NO_LIVE, nextCallAt };
-      return { live, expiresAt, nextCallAt };
-    },
+    ...createLiveRepository(deps, market),
   };
 }
 
@@ -138,7 +103,7 @@ export function createFeedRepository(deps: RepositoryDeps): FeedRepository {
       return selectTimetable(cached.readable, deps.clock())?.timetable ?? null;
     },
     readLive: async (code, timetable) =>
-      (await forMarket(code).pollLive(timetable)).live,
+      (await forMarket(code).pollLive(timetable)).data,
     async summaries() {
       const found: Partial<Record<MarketCode, CacheSummary>> = {};
       for (const { code } of Object.values(deps.markets)) {

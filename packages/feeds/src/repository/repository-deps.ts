@@ -9,7 +9,7 @@ import type { FileStore } from '../cache/file-store';
 import type { Transport } from '../download/download-market';
 
 export interface FeedHost extends Transport {
-  /** Where `<CODE>.zip` and `<CODE>.pb` are; null for the publishers. */
+  /** Where `<CODE>.zip` and the live data are; null for the publishers. */
   readonly feedBase: string | null;
 }
 

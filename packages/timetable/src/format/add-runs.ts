@@ -1,3 +1,4 @@
+import { addTo } from '../common/collections';
 import { metresBetween } from '../common/geo';
 import type { Day } from '../time/days';
 import {
@@ -9,10 +10,10 @@ import {
 } from '../track/track';
 import { ColumnAppender } from './column-appender';
 import { HEADER } from './format';
-import type { Train } from './run';
+import { callCountOf, stationAt, type Train } from './run';
 import { type Station, Timetable } from './timetable';
 
-interface AddedCall {
+export interface AddedCall {
   readonly stopId: string;
   readonly sequence: number;
   /** Instants, never decreasing along the run. */
@@ -24,7 +25,9 @@ interface AddedCall {
 /** A run that the feed's timetable lacks, such as one known from live data. */
 export interface AddedRun {
   /** It replaces the timetable's run of this `id` and `day`, if there is one. */
-  readonly train: Train;
+  readonly train: Pick<Train, 'id' | 'number' | 'fullName'>;
+  /** A trip whose route it shares. */
+  readonly sameRouteAs: number | undefined;
   readonly day: Day;
   /** The trip_id by which trip updates name it. */
   readonly tripId: string;
@@ -98,11 +101,23 @@ function appendCalls(
   });
 }
 
-/** Appends a pattern with one trip, which runs on one day. */
-function appendRun(
-  out: ColumnAppender,
-  { train, day, tripId, calls }: AddedRun
+/** Passengers still stay aboard at each end that the new calls have not moved. */
+function keepLinks(
+  { base, sameEnd, sameStart }: ColumnAppender,
+  replaced: number,
+  trip: number,
+  calls: readonly AddedCall[]
 ): void {
+  const isAt = (call: number, { stopId }: AddedCall): boolean =>
+    stationAt(base, replaced, call) === base.findStation(stopId);
+  if (isAt(0, calls[0]!)) addTo(sameStart, replaced, trip);
+  if (isAt(callCountOf(base, replaced) - 1, calls.at(-1)!))
+    addTo(sameEnd, replaced, trip);
+}
+
+/** Appends a pattern with one trip, which runs on one day. */
+function appendRun(out: ColumnAppender, run: AddedRun): void {
+  const { train, sameRouteAs = -1, day, tripId, calls } = run;
   const { base, header } = out;
   const trip = out.lengthOf('tripPattern');
   const pattern = out.lengthOf('patternCalls') - 1;
@@ -116,7 +131,9 @@ function appendRun(
   ).fill(0);
   days[(day - base.firstDay) >> 3] = 1 << ((day - base.firstDay) & 7);
   for (const other of base.tripsOfTrain(train.id)) {
-    if (base.runsOn(other, day)) out.removeDays(other, days);
+    if (!base.runsOn(other, day)) continue;
+    out.removeDays(other, days);
+    keepLinks(out, other, trip, calls);
   }
   out.tripsByTrainId.push([train.id, trip]);
   out.tripsByTripId.push([tripId, trip]);
@@ -131,9 +148,11 @@ function appendRun(
     tripLabels: out.lengthOf('labelStop'),
     tripDays: out.lengthOf('dayBits'),
     tripNumber: out.number(train.number),
-    tripRouteName: out.text(train.routeName),
+    tripRouteName: base.columns.tripRouteName[sameRouteAs] ?? 0,
     tripFullName: out.text(train.fullName),
-    tripColour: out.text(train.colour),
+    tripColour: base.columns.tripColour[sameRouteAs] ?? 0,
+    tripRouteId: base.columns.tripRouteId[sameRouteAs] ?? 0,
+    tripAgencyId: base.columns.tripAgencyId[sameRouteAs] ?? 0,
     tripCorrections: 0,
     tripOnward: out.lengthOf('onwardTrip'),
     tripInward: out.lengthOf('inwardTrip'),
@@ -144,8 +163,8 @@ function appendRun(
 
 /**
  * A copy of the timetable in which the runs are trips like any other, so that
- * no query knows of them. Stations and trip indexes stay valid; live data must
- * be read anew. Calls at unknown stops are left out, and so are runs outside
+ * no query knows of them. Stations and trip indexes stay valid, and the runs follow
+ * in order. Calls at unknown stops are left out, and so are runs outside
  * the calendar or with fewer than two calls.
  */
 export function addRuns(base: Timetable, runs: readonly AddedRun[]): Timetable {

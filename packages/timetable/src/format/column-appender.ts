@@ -5,6 +5,8 @@ import type { Timetable } from './timetable';
 
 type Name = keyof Columns;
 type Pairs<Key> = (readonly [Key, number])[];
+type Link = readonly [owner: number, trip: number, dayShift: number];
+type Writable<T> = { -readonly [Key in keyof T]: T[Key] };
 
 /** A copy with each value put before its place. The places must not decrease. */
 function insert(column: Uint32Array, values: Pairs<number>): Uint32Array {
@@ -36,12 +38,36 @@ function addToRange(
   return [shifted, insert(items, placed)];
 }
 
+function addToLinks(
+  range: Uint32Array,
+  trips: Uint32Array,
+  shifts: Int32Array,
+  links: readonly Link[]
+): [Uint32Array, Uint32Array, Int32Array] {
+  const [, grown] = addToRange(
+    range,
+    new Uint32Array(shifts),
+    links.map(([owner, , shift]) => [owner, shift])
+  );
+  return [
+    ...addToRange(
+      range,
+      trips,
+      links.map(([owner, trip]) => [owner, trip])
+    ),
+    new Int32Array(grown),
+  ];
+}
+
 /** Collects rows to add to a timetable, and copies only the columns that grow. */
 export class ColumnAppender {
   readonly header: Int32Array;
   readonly callsByStation: Pairs<number> = [];
   readonly tripsByTrainId: Pairs<string> = [];
   readonly tripsByTripId: Pairs<string> = [];
+  /** By replaced trip, the added ones that take over its links at that end. */
+  readonly sameStart = new Map<number, number[]>();
+  readonly sameEnd = new Map<number, number[]>();
 
   private readonly added = new Map<Name, number[]>();
   private readonly texts = new Map([['', 0]]);
@@ -113,6 +139,42 @@ export class ColumnAppender {
     ];
   }
 
+  private addLinks(all: Writable<Columns>): void {
+    const { tripOnward, onwardTrip, onwardShift, tripInward, inwardTrip } =
+      this.base.columns;
+    const sources = new Set(this.sameEnd.keys());
+    for (const trip of this.sameStart.keys()) {
+      inwardTrip
+        .subarray(tripInward[trip], tripInward[trip + 1])
+        .forEach((from) => sources.add(from));
+    }
+    const links: Link[] = [];
+    for (const source of sources) {
+      for (let at = tripOnward[source]!; at < tripOnward[source + 1]!; at++) {
+        const target = onwardTrip[at]!;
+        for (const from of [source, ...(this.sameEnd.get(source) ?? [])]) {
+          for (const to of [target, ...(this.sameStart.get(target) ?? [])]) {
+            if (from !== source || to !== target)
+              links.push([from, to, onwardShift[at]!]);
+          }
+        }
+      }
+    }
+    if (links.length === 0) return;
+    [all.tripOnward, all.onwardTrip, all.onwardShift] = addToLinks(
+      all.tripOnward,
+      all.onwardTrip,
+      all.onwardShift,
+      links
+    );
+    [all.tripInward, all.inwardTrip, all.inwardShift] = addToLinks(
+      all.tripInward,
+      all.inwardTrip,
+      all.inwardShift,
+      links.map(([from, to, shift]) => [to, from, -shift])
+    );
+  }
+
   finish(): Columns {
     const all = { ...this.base.columns, header: this.header };
     [all.stationCalls, all.stationCall] = addToRange(
@@ -143,6 +205,7 @@ export class ColumnAppender {
       Object.assign(all, { [name]: column });
     });
     for (const [trip, start] of moved) all.tripDays[trip] = start;
+    this.addLinks(all);
     all.tripTrain = new Uint32Array(all.trainTrip.length);
     for (let at = 0, train = 0; at < all.trainTrip.length; at++) {
       if (at === all.trainTrips[train + 1]) train++;

@@ -63,6 +63,9 @@ const LAYOUT = {
   tripRouteName: Uint32Array,
   tripFullName: Uint32Array,
   tripColour: Uint32Array,
+  /** route_id and agency_id as published. */
+  tripRouteId: Uint32Array,
+  tripAgencyId: Uint32Array,
   /** Bit `i` stands for `CORRECTIONS[i]`. */
   tripCorrections: Uint8Array,
   /** Seconds from the trip's first departure. Equal runs are stored once. */

@@ -12,6 +12,7 @@ import { groupByOwner, SequencePool } from './pools';
 type TripColumns = Part<
   | `trip${'Pattern' | 'Zone' | 'Start' | 'Duration' | 'Times' | 'Days'}`
   | `trip${'Number' | 'RouteName' | 'FullName' | 'Colour' | 'Corrections'}`
+  | `trip${'RouteId' | 'AgencyId'}`
   | 'patternTrips'
   | 'times'
   | 'dayBits'
@@ -84,6 +85,8 @@ export async function packTrips(
     tripRouteName: new Uint32Array(count),
     tripFullName: new Uint32Array(count),
     tripColour: new Uint32Array(count),
+    tripRouteId: new Uint32Array(count),
+    tripAgencyId: new Uint32Array(count),
     tripCorrections: new Uint8Array(count),
   };
   const times = new SequencePool();
@@ -116,6 +119,8 @@ export async function packTrips(
     own.tripRouteName[t] = texts.add(trip.routeName);
     own.tripFullName[t] = texts.add(trip.fullName);
     own.tripColour[t] = texts.add(trip.colour);
+    own.tripRouteId[t] = texts.add(trip.route?.id ?? '');
+    own.tripAgencyId[t] = texts.add(trip.route?.agencyId ?? '');
     for (const correction of trip.corrections) {
       own.tripCorrections[t]! |= 1 << CORRECTIONS.indexOf(correction);
     }

@@ -117,6 +117,7 @@ export async function readFeed(
         ids: origin?.ids ?? [row.id],
         name: trainName,
         colour: row.route.colour,
+        route: mirror ? row.route.source : row.route,
         zone: row.route.zone,
         calls: origin ? { ...run, corrections: origin.corrections } : run,
         shape: shapes.get(row.shapeId),

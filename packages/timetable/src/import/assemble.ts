@@ -167,6 +167,7 @@ export async function assemble(
       routeName: source.name.routeName,
       fullName: source.name.fullName,
       colour: source.colour,
+      route: source.route,
       corrections: calls.corrections,
       links: finishLinks(draft, tripIndexes),
     });

@@ -28,6 +28,7 @@ async function groupEquals(
       numberOf(source.shape),
       numberOf(source.zone),
       numberOf(source.colour),
+      numberOf(source.route.id),
     ]);
 
   const ties = new Map<DraftTrip, string[]>();

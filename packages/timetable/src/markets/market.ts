@@ -43,13 +43,18 @@ export interface FeedSource {
   readonly homepage: string;
 }
 
-/** A market's GTFS-Realtime TripUpdates. */
+/** A GTFS-Realtime feed. */
 export interface LiveSource {
   /** Fetched together, and read as one feed. */
   readonly urls: readonly string[];
   readonly headers?: Headers;
   /** The shortest time between polls that respects the publisher's quota. */
   readonly intervalSec: number;
+}
+
+export interface AlertSource extends LiveSource {
+  /** Where its ids apply, if the market's other feeds may use the same ones. */
+  readonly bounds?: Bounds;
 }
 
 export interface Market {
@@ -62,6 +67,8 @@ export interface Market {
   readonly distanceTracking: boolean;
   /** Station ids of every feed but the first are prefixed with `<id>:`. */
   readonly feeds: readonly FeedSource[];
-  /** Null where the market has no realtime. */
+  /** Its trip updates. Null where the market has no realtime. */
   readonly realtime: LiveSource | null;
+  /** Where the publisher has a feed of service alerts. */
+  readonly alerts?: AlertSource;
 }

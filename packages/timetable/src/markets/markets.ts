@@ -56,6 +56,14 @@ function austrianUrls(): string[] {
   );
 }
 
+const ALERT_INTERVAL_SEC = 900;
+
+const enturUrls = (feed: string): string[] =>
+  ['VYG', 'BNR', 'GOA', 'FLT'].map(
+    (source) =>
+      `https://api.entur.io/realtime/v1/gtfs-rt/${feed}?datasource=${source}`
+  );
+
 /** How each feed is spelled is in `profiles/`, which only the import loads. */
 export const MARKETS: Readonly<Record<MarketCode, Market>> = {
   US: {
@@ -127,6 +135,15 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       // Without a key a day allows 100 calls, and the timetable takes two.
       intervalSec: BELGIAN_KEY ? 60 : 890,
     },
+    alerts: BELGIAN_KEY
+      ? {
+          urls: [
+            `${BELGIAN_HOST}/api/gtfs/feed/nmbssncb/rt/alert?format=protobuf`,
+          ],
+          headers: BELGIAN_HEADERS,
+          intervalSec: ALERT_INTERVAL_SEC,
+        }
+      : undefined,
   },
   DE: {
     code: 'DE',
@@ -158,6 +175,11 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       headers: OVAPI_HEADERS,
       intervalSec: 60,
     },
+    alerts: {
+      urls: ['https://gtfs.ovapi.nl/nl/alerts.pb'],
+      headers: OVAPI_HEADERS,
+      intervalSec: ALERT_INTERVAL_SEC,
+    },
   },
   FR: {
     code: 'FR',
@@ -182,6 +204,12 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         'https://proxy.transport.data.gouv.fr/resource/sncf-gtfs-rt-trip-updates',
       ],
       intervalSec: 120,
+    },
+    alerts: {
+      urls: [
+        'https://proxy.transport.data.gouv.fr/resource/sncf-gtfs-rt-service-alerts',
+      ],
+      intervalSec: ALERT_INTERVAL_SEC,
     },
   },
   ES: {
@@ -208,6 +236,10 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         'https://gtfsrt.renfe.com/trip_updates.pb',
       ],
       intervalSec: 60,
+    },
+    alerts: {
+      urls: ['https://gtfsrt.renfe.com/alerts.pb'],
+      intervalSec: ALERT_INTERVAL_SEC,
     },
   },
   FI: {
@@ -304,12 +336,14 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       entur('flt', 'Flytoget'),
     ],
     realtime: {
-      urls: ['VYG', 'BNR', 'GOA', 'FLT'].map(
-        (source) =>
-          `https://api.entur.io/realtime/v1/gtfs-rt/trip-updates?datasource=${source}`
-      ),
+      urls: enturUrls('trip-updates'),
       headers: { 'ET-Client-Name': CLIENT },
       intervalSec: 60,
+    },
+    alerts: {
+      urls: enturUrls('alerts'),
+      headers: { 'ET-Client-Name': CLIENT },
+      intervalSec: ALERT_INTERVAL_SEC,
     },
   },
   AT: {
@@ -489,6 +523,11 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
         'https://gtfsrt.api.translink.com.au/api/realtime/SEQ/TripUpdates/Rail',
       ],
       intervalSec: 60,
+    },
+    alerts: {
+      urls: ['https://gtfsrt.api.translink.com.au/api/realtime/SEQ/Alerts'],
+      intervalSec: ALERT_INTERVAL_SEC,
+      bounds: [151.5, -28.5, 154, -25.5],
     },
   },
 };

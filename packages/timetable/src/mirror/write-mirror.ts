@@ -86,7 +86,14 @@ function tripFiles(
   const transfers: Row[] = [['from_trip_id', 'to_trip_id', 'transfer_type']];
   schedule.trips.forEach((trip, index) => {
     const id = tripIds[index]!;
-    const route = [trip.zone, trip.routeName, RAIL, trip.colour];
+    const route = [
+      trip.zone,
+      trip.routeName,
+      RAIL,
+      trip.colour,
+      trip.route?.id ?? '',
+      trip.route?.agencyId ?? '',
+    ];
     const [routeId] = remember(routes, route.join('\0'), () => [
       routes.size,
       ...route,
@@ -108,7 +115,15 @@ function tripFiles(
   });
   return {
     'routes.txt': [
-      ['route_id', 'agency_id', 'route_long_name', 'route_type', 'route_color'],
+      [
+        'route_id',
+        'agency_id',
+        'route_long_name',
+        'route_type',
+        'route_color',
+        'source_route_id',
+        'source_agency_id',
+      ],
       ...routes.values(),
     ],
     'trips.txt': trips,

@@ -49,7 +49,7 @@ export function incompleteStart(
   station?: Station
 ): IncompleteEdge {
   const { firstDay, firstFullDay, startsAt } = timetable;
-  const day = firstFullDay + incompleteDaysOf(timetable)[0];
+  const day = firstFullDay + incompleteDaysOf(timetable.planned)[0];
   const hasEarlierRuns = firstDay < day && day === firstFullDay;
   if (hasEarlierRuns) return { side: 'start', day, at: startsAt };
   const latest = station
@@ -61,7 +61,7 @@ export function incompleteStart(
 
 /** Goes on past the last day, where only the runs still under way are known. */
 export function incompleteEnd(timetable: Timetable): IncompleteEdge {
-  const count = incompleteDaysOf(timetable)[1];
+  const count = incompleteDaysOf(timetable.planned)[1];
   const day = timetable.lastDay - count;
   const at = count > 0 ? timetable.dayStart(0, day + 1) : timetable.endsAt;
   return { side: 'end', day, at };

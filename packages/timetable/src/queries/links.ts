@@ -1,26 +1,8 @@
+import { type Direction, linkedRuns } from '../format/linked-runs';
 import { isSameRun, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
 
-type Direction = 'onward' | 'inward';
-
-/** The runs that passengers stay aboard into (onward), or come from (inward). */
-export function linkedRuns(
-  timetable: Timetable,
-  { trip, day }: Run,
-  direction: Direction
-): Run[] {
-  const { columns } = timetable;
-  const isOnward = direction === 'onward';
-  const range = isOnward ? columns.tripOnward : columns.tripInward;
-  const trips = isOnward ? columns.onwardTrip : columns.inwardTrip;
-  const shifts = isOnward ? columns.onwardShift : columns.inwardShift;
-  const runs: Run[] = [];
-  for (let link = range[trip]!; link < range[trip + 1]!; link++) {
-    const run = { trip: trips[link]!, day: day + shifts[link]! };
-    if (timetable.runsOn(run.trip, run.day)) runs.push(run);
-  }
-  return runs;
-}
+export { linkedRuns };
 
 /** The one linked run that has the same number: the same train's other leg. */
 export function adjoiningLeg(

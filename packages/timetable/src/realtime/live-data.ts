@@ -1,5 +1,8 @@
+import type { AddedRun } from '../format/add-runs';
 import type { Timetable } from '../format/timetable';
 import type { Day } from '../time/days';
+import type { ServiceAlert } from './read-alerts';
+import type { TripUpdate } from './trip-updates';
 
 /** What realtime says of one run. */
 export interface RunUpdate {
@@ -20,7 +23,18 @@ export interface RunUpdate {
   readonly times: readonly number[];
 }
 
+/** A run that only live data has, and the update that goes with its calls. */
+export interface LiveRun {
+  readonly run: AddedRun;
+  readonly update: TripUpdate;
+}
+
 export interface LiveData {
+  /** The planned timetable with the `added` runs. */
+  readonly timetable: Timetable;
+  readonly added: readonly LiveRun[];
+  /** Those that came with the trip updates. */
+  readonly alerts: readonly ServiceAlert[];
   /** When the publisher made it. */
   readonly timestamp: number;
   /** By `runKey`. */
@@ -37,7 +51,15 @@ export interface LiveData {
 export interface Snapshot {
   readonly timetable: Timetable;
   readonly live: LiveData | null;
+  /** Those of a feed of their own, which outlast the trip updates. */
+  readonly alerts?: readonly ServiceAlert[];
 }
+
+/** Live data brings its own timetable, which has the trains that it adds. */
+export const withLive = (
+  timetable: Timetable,
+  live: LiveData | null
+): Snapshot => ({ timetable: live?.timetable ?? timetable, live });
 
 export const runKey = (timetable: Timetable, trip: number, day: Day): number =>
   (day - timetable.firstDay) * timetable.tripCount + trip;

@@ -47,17 +47,22 @@ function isElsewhere(
   return elsewhere > 0;
 }
 
-/** Trips from frequencies.txt share an id, and differ in their start time. */
-function startingAt(
-  timetable: Timetable,
-  trips: number[],
-  startTime = ''
-): number[] {
-  if (trips.length < 2) return trips;
-  const [hours = NaN, minutes = 0, seconds = 0] = startTime
+/** A start_time in seconds; NaN if there is none. */
+export function parseStartTime(text = ''): number {
+  const [hours = NaN, minutes = 0, seconds = 0] = text
     .split(':')
     .map(parseFloat);
-  const start = hours * HOUR + minutes * MINUTE + seconds;
+  return hours * HOUR + minutes * MINUTE + seconds;
+}
+
+/** Trips from frequencies.txt share an id, and differ in their start time. */
+export function startingAt(
+  timetable: Timetable,
+  trips: number[],
+  startTime: string | undefined
+): number[] {
+  if (trips.length < 2) return trips;
+  const start = parseStartTime(startTime);
   const exact = trips.filter((t) => timetable.columns.tripStart[t] === start);
   return exact.length > 0 ? exact : trips;
 }
@@ -66,7 +71,7 @@ function startingAt(
  * How far the run's plan is from the first time that the update gives, which
  * tells apart the runs of a train that takes days. Undefined if it gives none.
  */
-function distanceByTimes(
+export function distanceByTimes(
   timetable: Timetable,
   run: Run,
   { stops }: TripUpdate
@@ -81,7 +86,7 @@ function distanceByTimes(
   return undefined;
 }
 
-function nearestRun(
+export function nearestRun(
   timetable: Timetable,
   named: number[],
   update: TripUpdate,
@@ -125,20 +130,28 @@ function nearestRun(
   return nearest;
 }
 
-/** The run that an update is about: that of its date, else the nearest. */
+export function tripsWithId(timetable: Timetable, id = ''): number[] {
+  return tripsBetween(timetable, id.trim(), `${id.trim()}\0`);
+}
+
+/** The trips whose ids differ from this one only by edition. */
+export function tripsWithStem(timetable: Timetable, id = ''): number[] {
+  const stem = ID_STEM.exec(id.trim())?.[0];
+  return stem ? tripsBetween(timetable, stem, `${stem}\uffff`) : [];
+}
+
+/** The run that an update's trip_id names: that of its date, else the nearest. */
 export function matchRun(
   timetable: Timetable,
   update: TripUpdate,
   timestamp: number
 ): Run | undefined {
-  const among = (first: string, end: string): Run | undefined => {
-    const trips = tripsBetween(timetable, first, end);
-    return trips.length === 0
+  const among = (trips: number[]): Run | undefined =>
+    trips.length === 0
       ? undefined
       : nearestRun(timetable, trips, update, timestamp);
-  };
-  const id = update.tripId?.trim() ?? '';
-  const exact = among(id, `${id}\0`);
-  const stem = exact ? undefined : ID_STEM.exec(id)?.[0];
-  return stem ? among(stem, `${stem}\uffff`) : exact;
+  return (
+    among(tripsWithId(timetable, update.tripId)) ??
+    among(tripsWithStem(timetable, update.tripId))
+  );
 }

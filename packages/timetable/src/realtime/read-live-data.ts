@@ -1,12 +1,17 @@
 import { err, ok, type Result } from 'neverthrow';
 
+import { addRuns } from '../format/add-runs';
 import type { Timetable } from '../format/timetable';
 import { LIVE_EXPIRY_SEC } from './live-age';
-import { type LiveData, runKey, type RunUpdate } from './live-data';
-import { stopNamed } from './match-call';
-import { matchRun } from './match-run';
-import { decodeTripUpdates, TRIP_EXTRA, type TripUpdate } from './trip-updates';
-import { updateRun } from './update-run';
+import type { LiveData, LiveRun } from './live-data';
+import { addsTrain, hasNoRailStop, matchUpdates } from './match-updates';
+import { alertsIn } from './read-alerts';
+import {
+  decodeTripUpdates,
+  type FeedMessage,
+  type TripUpdate,
+} from './trip-updates';
+import { updateRuns } from './update-runs';
 
 export type LiveFailure = 'damaged' | 'unmatched';
 
@@ -16,54 +21,96 @@ const LEAST_MATCHED_SHARE = 0.1;
 /** From this many matches on, the buses in a feed of all modes do not count. */
 const MATCHES_BEYOND_CHANCE = 5;
 
-const hasNoRailStop = (timetable: Timetable, { stops }: TripUpdate): boolean =>
-  stops.length > 0 &&
-  stops.every(({ stopId }) => stopId && stopNamed(timetable, stopId) < 0);
-
-/**
- * Matches GTFS-Realtime TripUpdates to the timetable. Several messages, one
- * after the other, read as one. `now` dates a message without a timestamp.
- */
-export function readLiveData(
-  timetable: Timetable,
-  bytes: Uint8Array,
+/** One operator's stalled feed, or one of alerts alone, must not age the others. */
+function freshUpdates(
+  all: readonly FeedMessage[],
   now: number
-): Result<LiveData, LiveFailure> {
-  const messages = decodeTripUpdates(bytes);
-  if (!messages) return err('damaged');
-  // One operator's stalled feed must not expire the others'.
+): { timestamp: number; updates: TripUpdate[] } {
+  const withTrips = all.filter(({ trips }) => trips.length > 0);
+  const messages = withTrips.length > 0 ? withTrips : all;
   const madeAt = messages.map((message) => message.timestamp ?? now);
   const newest = madeAt.reduce((a, b) => Math.max(a, b));
   const isFresh = (_: unknown, i: number): boolean =>
     newest - madeAt[i]! <= LIVE_EXPIRY_SEC;
-  const timestamp = madeAt.filter(isFresh).reduce((a, b) => Math.min(a, b));
-  const updates = messages
-    .filter(isFresh)
-    .flatMap(({ trips }) => trips)
-    .filter(({ relationship = 0 }) => !TRIP_EXTRA.includes(relationship));
-  const runs = new Map<number, RunUpdate>();
-  let matched = 0;
-  let buses = 0;
+  return {
+    timestamp: madeAt.filter(isFresh).reduce((a, b) => Math.min(a, b)),
+    updates: messages.filter(isFresh).flatMap(({ trips }) => trips),
+  };
+}
+
+function hardlyMatches(
+  timetable: Timetable,
+  matched: number,
+  unmatched: readonly TripUpdate[]
+): boolean {
+  const missed = unmatched.filter(
+    (update) =>
+      !addsTrain(update) &&
+      (matched < MATCHES_BEYOND_CHANCE || !hasNoRailStop(timetable, update))
+  );
+  return matched < (matched + missed.length) * LEAST_MATCHED_SHARE;
+}
+
+/** The last poll's timetable, and all that is memoized by it, while it still fits. */
+function timetableWith(
+  planned: Timetable,
+  added: readonly LiveRun[],
+  previous: LiveData | undefined
+): Timetable {
+  const runs = added.map(({ run }) => run);
+  const isUnchanged =
+    previous?.timetable.planned === planned &&
+    JSON.stringify(runs) ===
+      JSON.stringify(previous.added.map(({ run }) => run));
+  return isUnchanged ? previous.timetable : addRuns(planned, runs);
+}
+
+/**
+ * Matches GTFS-Realtime TripUpdates to the timetable; `withLive` makes the
+ * snapshot. Several messages, one after the other, read as one. `now` dates a
+ * message without a timestamp, and `previous` is what the last poll gave.
+ */
+export function readLiveData(
+  { planned }: Timetable,
+  bytes: Uint8Array,
+  now: number,
+  previous?: LiveData
+): Result<LiveData, LiveFailure> {
+  const messages = decodeTripUpdates(bytes);
+  if (!messages) return err('damaged');
+  const { timestamp, updates } = freshUpdates(messages, now);
+  const isRecent =
+    previous && timestamp - previous.timestamp <= 2 * LIVE_EXPIRY_SEC;
+  const matches = matchUpdates(
+    planned,
+    updates,
+    timestamp,
+    isRecent ? previous.added : []
+  );
+  const { added, unmatched } = matches;
+  const matched = updates.length - unmatched.length;
+  if (hardlyMatches(planned, matched, unmatched)) return err('unmatched');
+
+  const timetable = timetableWith(planned, added, previous);
+  const runs = updateRuns(timetable, [
+    ...matches.planned,
+    ...added.map(({ run: { day }, update }, index) => ({
+      run: { trip: planned.tripCount + index, day },
+      update,
+    })),
+  ]);
   let leastDelay = 0;
   let mostDelay = 0;
-  for (const update of updates) {
-    const run = matchRun(timetable, update, timestamp);
-    if (!run) {
-      if (hasNoRailStop(timetable, update)) buses++;
-      continue;
-    }
-    matched++;
-    const updated = updateRun(timetable, run, update);
-    runs.set(runKey(timetable, run.trip, run.day), updated);
-    for (const delay of updated.delays) {
+  runs.forEach(({ delays }) => {
+    for (const delay of delays) {
       if (delay < leastDelay) leastDelay = delay;
       if (delay > mostDelay) mostDelay = delay;
     }
-  }
-  const trains =
-    updates.length - (matched >= MATCHES_BEYOND_CHANCE ? buses : 0);
-  if (matched < trains * LEAST_MATCHED_SHARE) return err('unmatched');
+  });
   return ok({
+    timetable,
+    added,
+    alerts: alertsIn(messages, now),
     timestamp,
     runs,
     leastDelay,

@@ -3,6 +3,7 @@ import { PbfReader } from 'pbf';
 
 import {
   type AlertMessage,
+  readAlertMessage,
   readFeedEntity,
   readFeedHeader,
   type TripDescriptor,
@@ -21,15 +22,24 @@ export interface FeedMessage {
 
 export const STOP_SKIPPED = 1;
 export const STOP_NO_DATA = 2;
-/** REPLACEMENT. */
-export const TRIP_DIVERTED = 5;
+export const TRIP_ADDED = 1;
 export const TRIP_CANCELED = 3;
+export const TRIP_REPLACEMENT = 5;
+export const TRIP_DUPLICATED = 6;
 export const TRIP_DELETED = 7;
-/** ADDED, DUPLICATED and NEW: trains that the timetable does not have. */
-export const TRIP_EXTRA: readonly number[] = [1, 6, 8];
+export const TRIP_NEW = 8;
 
 const HEADER_TAG = 1;
 const ENTITY_TAG = 2;
+
+/** Empty if it is malformed. */
+function decodeAlert(bytes: Uint8Array): AlertMessage[] {
+  try {
+    return [readAlertMessage(new PbfReader(bytes), bytes.length)];
+  } catch {
+    return [];
+  }
+}
 
 /**
  * The messages that the bytes hold end to end, each begun by its header. Null
@@ -48,7 +58,7 @@ export function decodeTripUpdates(bytes: Uint8Array): FeedMessage[] | null {
     } else if (tag === ENTITY_TAG) {
       const { tripUpdate: update, alert } = readFeedEntity(pbf, readEnd());
       if (update) message.trips.push(Object.assign(update, update.trip));
-      if (alert) message.alerts.push(alert);
+      if (alert) message.alerts.push(...decodeAlert(alert));
     }
   };
   try {

@@ -11,7 +11,7 @@ import {
   type StopUpdate,
   TRIP_CANCELED,
   TRIP_DELETED,
-  TRIP_DIVERTED,
+  TRIP_REPLACEMENT,
   type TripUpdate,
 } from './trip-updates';
 
@@ -40,12 +40,18 @@ function updatesByCall(
   let from = 0;
   for (const stop of stops) {
     // A diverted train numbers its stops anew.
-    const isRenumbered = relationship === TRIP_DIVERTED && stop.stopId;
+    const isRenumbered = relationship === TRIP_REPLACEMENT && stop.stopId;
     const named = isRenumbered ? { stopId: stop.stopId } : stop;
     const call = matchCall(timetable, trip, named, from);
     if (call < 0) continue;
     byCall.set(call, stop);
     from = call + 1;
+  }
+  // One stop is no route, so it cannot replace the plan's.
+  if (relationship === TRIP_REPLACEMENT && byCall.size > 1) {
+    for (let call = callCountOf(timetable, trip) - 1; call >= 0; call--) {
+      if (!byCall.has(call)) byCall.set(call, { relationship: STOP_SKIPPED });
+    }
   }
   return byCall;
 }
@@ -76,25 +82,42 @@ function movedPlatforms(
 }
 
 /**
- * The times that place the train. An unknown delay shifts nothing, unless the
- * train cannot be there by then; then it keeps the delay that it had.
+ * The times that place the train, never decreasing. An unknown delay shifts
+ * nothing, unless the train cannot be there by then; then it keeps the delay
+ * that it had. A time that is only inferred gives way to a later stop's given one.
  */
-function shiftedTimes(planned: Int32Array, delays: number[]): number[] {
+function expectedTimes(
+  planned: Int32Array,
+  delays: readonly number[],
+  isGiven: readonly boolean[]
+): number[] {
   let previous = -Infinity;
+  let lastGiven = -Infinity;
   let lastDelay = 0;
-  return delays.map((delay, slot) => {
+  // The first arrival means nothing, and must not hold the departure back.
+  const times = delays.map((delay, slot) => {
     const time = planned[slot]!;
     if (!Number.isNaN(delay)) lastDelay = delay;
     else if (time > previous) lastDelay = 0;
-    return (previous = Math.max(previous, time + lastDelay));
+    previous = Math.max(isGiven[slot] ? lastGiven : previous, time + lastDelay);
+    if (isGiven[slot] && slot > 0) lastGiven = previous;
+    return previous;
   });
+  for (let slot = times.length - 2; slot >= 0; slot--) {
+    if (times[slot]! > times[slot + 1]!) times[slot] = times[slot + 1]!;
+  }
+  return times;
 }
 
-/** Applies a trip update by the GTFS-Realtime rules of propagation. */
+/**
+ * Applies a trip update by the GTFS-Realtime rules of propagation. `carried` is
+ * the delay with which the vehicle comes in, where the update ignores it.
+ */
 export function updateRun(
   timetable: Timetable,
   { trip, day }: Run,
-  update: TripUpdate
+  update: TripUpdate,
+  carried?: number
 ): RunUpdate {
   const { callFlags, times, tripTimes } = timetable.columns;
   const count = callCountOf(timetable, trip);
@@ -103,7 +126,8 @@ export function updateRun(
   const stops = updatesByCall(timetable, trip, update);
   const delays: number[] = [];
   const skipped: boolean[] = [];
-  let delay = plausible(update.delay) ?? NaN;
+  const isGiven: boolean[] = [];
+  let delay = plausible(update.delay) ?? carried ?? NaN;
   for (let call = 0; call < count; call++) {
     const stop = stops.get(call);
     const [arr, dep] = [planned[call * 2]!, planned[call * 2 + 1]!];
@@ -112,10 +136,19 @@ export function updateRun(
     const events = isSkipped || stop?.relationship === STOP_NO_DATA ? {} : stop;
     const given = delayOf(events?.arrival, start + arr);
     const arrival = given ?? delay;
-    delay = delayOf(events?.departure, start + dep) ?? arrival;
+    const leaves = delayOf(events?.departure, start + dep);
+    delay = leaves ?? arrival;
+    isGiven.push(given !== undefined, leaves !== undefined);
     // A delay carried from earlier stops cannot make it arrive after it leaves.
     delays.push(given ?? Math.min(arrival, delay + dep - arr), delay);
     skipped.push(isSkipped);
+  }
+  if (carried !== undefined) {
+    const isContradicted = delays[1]! < carried;
+    delays.forEach((own, slot) => {
+      if (slot < 2 || (isContradicted && own < carried)) delays[slot] = carried;
+    });
+    isGiven[1] = true;
   }
 
   // A train that skips its first or last stops starts later or ends earlier.
@@ -132,6 +165,11 @@ export function updateRun(
   const cancelled =
     deleted || update.relationship === TRIP_CANCELED || firstCall >= lastCall;
   if (cancelled) delays.fill(NaN);
+  const expected = expectedTimes(planned, delays, isGiven);
+  for (let slot = 0; slot < delays.length; slot++) {
+    if (!Number.isNaN(delays[slot]))
+      delays[slot] = expected[slot]! - planned[slot]!;
+  }
   return {
     trip,
     day,
@@ -142,6 +180,6 @@ export function updateRun(
     platforms: movedPlatforms(timetable, trip, stops),
     firstCall: cancelled ? 0 : firstCall,
     lastCall: cancelled ? count - 1 : lastCall,
-    times: shiftedTimes(planned, delays),
+    times: expected,
   };
 }

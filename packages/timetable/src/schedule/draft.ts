@@ -5,6 +5,7 @@ import type { BuiltTrack, Itinerary } from '../track/track-request';
 import type {
   CallLabels,
   Correction,
+  RouteIds,
   ScheduleStation,
   TrainName,
 } from './schedule';
@@ -55,6 +56,7 @@ export interface FeedTrip {
   readonly ids: readonly string[];
   readonly name: TrainName;
   readonly colour: string;
+  readonly route: RouteIds;
   readonly zone: string;
   readonly calls: TripCalls;
   readonly shape: DraftShape | undefined;

@@ -87,6 +87,12 @@ export interface TrainName {
   readonly fullName: string;
 }
 
+/** route_id and agency_id as published, for realtime to match. */
+export interface RouteIds {
+  readonly id: string;
+  readonly agencyId: string;
+}
+
 export interface ScheduleTrip extends TrainName {
   readonly pattern: number;
   readonly labels: CallLabels;
@@ -104,6 +110,7 @@ export interface ScheduleTrip extends TrainName {
   readonly sourceIds: readonly string[];
   /** route_color as "RRGGBB" where it tells routes apart, else empty. */
   readonly colour: string;
+  readonly route?: RouteIds;
   readonly corrections: readonly Correction[];
   /** What it was before the correction for a clock change. */
   readonly uncorrected?: Pick<ScheduleTrip, 'times' | 'corrections'>;

@@ -33,3 +33,12 @@ export function splitTrainId(id: string): TrainIdParts {
 
 export const isStationPart = (part: string, stationId: string): boolean =>
   part === escaped(stationId);
+
+const ADDED = 'added';
+
+/** A train that only live data has is named by its trip_id. */
+export const addedTrainId = (tripId: string): string =>
+  extendTrainId(ADDED, tripId);
+
+export const isAddedTrain = (id: string): boolean =>
+  id.startsWith(ADDED + SEPARATOR);

@@ -42,7 +42,7 @@ export function searchStations(
   limit = Infinity
 ): Station[] {
   if (!isSearchable(text)) return [];
-  const index = indexOf(timetable);
+  const index = indexOf(timetable.planned);
   return match(index, { text, limit }).entries.map(
     (entry) => index.stations[entry]!
   );

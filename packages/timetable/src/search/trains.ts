@@ -1,4 +1,5 @@
 import type { Timetable } from '../format/timetable';
+import { withAddedTrains } from './added-trains';
 import { trainsAmong } from './group-trains';
 import { isSearchable, match, type MatchQuery } from './match';
 import {
@@ -43,15 +44,10 @@ function hitsIn(
   return hits.slice(0, query.limit);
 }
 
-/**
- * By number: the exact number first, then in counting order. By route: the
- * trains of the routes so named, or failing that, those between such places.
- */
-export function searchTrains(
+function searchPlanned(
   timetable: Timetable,
   { by, text, limit = Infinity }: TrainQuery
 ): TrainHit[] {
-  if (!isSearchable(text)) return [];
   if (by === 'number') {
     const query = { text, limit, keyInText: true };
     return hitsIn(timetable, byNumber(timetable), query);
@@ -61,4 +57,18 @@ export function searchTrains(
   return hits.length > 0 || /\d/.test(text)
     ? hits
     : hitsIn(timetable, byEnds(timetable), { text, limit });
+}
+
+/**
+ * By number: the exact number first, then in counting order. By route: the
+ * trains of the routes so named, or failing that, those between such places.
+ */
+export function searchTrains(
+  timetable: Timetable,
+  query: TrainQuery
+): TrainHit[] {
+  const { by, text, limit } = query;
+  if (!isSearchable(text)) return [];
+  const hits = searchPlanned(timetable.planned, query);
+  return withAddedTrains(timetable, hits, by, text).slice(0, limit);
 }

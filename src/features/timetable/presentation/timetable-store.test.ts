@@ -1,6 +1,7 @@
 import { createHttpGet } from '@train-timetable-map/feeds';
 import { DAY, MARKETS } from '@train-timetable-map/timetable';
 
+import { alertOn, buildLive } from '../../../../test/live-builder';
 import {
   file,
   hangUp,
@@ -336,6 +337,39 @@ describe('live data', () => {
       expect((await app.pass(1)).snapshot.live).toBeNull();
     }
   );
+
+  describe('with service alerts', () => {
+    const WORKS = file(
+      buildLive('2026-06-10T12:00Z', [], [alertOn([{ stopId: 'A' }], 'Works')])
+    );
+    const markets = {
+      ...MARKETS,
+      FI: { ...MARKETS.FI, alerts: MARKETS.FR.alerts },
+    };
+
+    test('asks for them rarely, and keeps them for an hour', async () => {
+      publisher.routes = { '/FI.zip': OLD, '/FI.alerts.pb': WORKS };
+      const app = launch('FI', { markets });
+      await app.until((state) => state.snapshot?.alerts);
+      await app.pass(600);
+      expect(publisher.count('/FI.alerts.pb')).toBe(1);
+      publisher.routes['/FI.alerts.pb'] = status(500);
+      expect((await app.pass(3000)).snapshot.alerts).toHaveLength(1);
+      expect((await app.pass(1)).snapshot.alerts).toBeUndefined();
+    });
+
+    test.each([
+      ['fail', status(500)],
+      ['never come', silence],
+    ])('shows delays though they %s', async (_, answer) => {
+      publisher.routes = {
+        '/FI.zip': OLD,
+        '/FI.pb': file(lateBy(300, NOW)),
+        '/FI.alerts.pb': answer,
+      };
+      expect(delay(await launch('FI', { markets }).settled())).toBe(300);
+    });
+  });
 
   test('ages from its arrival if it is dated in the future', async () => {
     publisher.routes['/FI.pb'] = file(lateBy(300, NOW + 3600));

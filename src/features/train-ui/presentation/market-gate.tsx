@@ -32,7 +32,7 @@ function useMarketSnapshot(code: MarketCode | undefined): Snapshot | null {
   const own = useMarket().code === code ? shown : null;
   const [kept, setKept] = useState<{ code?: MarketCode; snapshot: Snapshot }>();
   if (own && own.timetable !== kept?.snapshot.timetable) {
-    setKept({ code, snapshot: { ...own, live: null } });
+    setKept({ code, snapshot: { timetable: own.timetable, live: null } });
   }
   return own ?? (kept && kept.code === code ? kept.snapshot : null);
 }

@@ -2,6 +2,8 @@ import * as z from 'zod';
 
 import { FeedError } from '../../common/feed-failure';
 import type { Profile, PublishedRoute } from '../../profiles/profile';
+import { isRailType } from '../../schedule/route-type';
+import type { RouteIds } from '../../schedule/schedule';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue } from '../row-faults';
 import { twinFinder, unknownId } from './rewritten-ids';
@@ -15,6 +17,8 @@ const agencySchema = z.object({
 const routeSchema = z.object({
   route_id: z.string().min(1),
   agency_id: z.string(),
+  source_route_id: z.string(),
+  source_agency_id: z.string(),
   route_short_name: displayText,
   route_long_name: displayText,
   route_type: z.string(),
@@ -29,10 +33,9 @@ const routeSchema = z.object({
 export interface TrainRoute extends PublishedRoute {
   readonly zone: string;
   readonly colour: string;
+  /** In a mirror, the publisher's ids. */
+  readonly source: RouteIds;
 }
-
-const isRail = (type: number): boolean =>
-  type === 2 || (type >= 100 && type <= 117);
 
 /** Every route by id: null if it is not a train's. */
 export async function readRoutes(
@@ -56,6 +59,7 @@ export async function readRoutes(
     );
   }
   const [soleAgency] = agencies.size === 1 ? agencies.values() : [];
+  const [soleAgencyId = ''] = agencies.size === 1 ? agencies.keys() : [];
 
   const rows = await tables.records('routes.txt', {
     id: 'route_id',
@@ -68,7 +72,8 @@ export async function readRoutes(
   for (const [id, row] of rows) {
     routes.set(id, null);
     const type = parseCount(row.route_type);
-    if (type >= 0 && !isRail(type) && type !== profile.extraRailType) continue;
+    if (type >= 0 && !isRailType(type) && type !== profile.extraRailType)
+      continue;
     faults.countRows('routes.txt', 1);
     if (type < 0) {
       faults.add(
@@ -90,12 +95,13 @@ export async function readRoutes(
     faults.checkTexts('routes.txt', { route_short_name, route_long_name });
     const route: TrainRoute = {
       id,
-      agencyId: row.agency_id,
+      agencyId: row.agency_id || soleAgencyId,
       agency: agency?.agency_name ?? '',
       shortName: row.route_short_name,
       longName: row.route_long_name,
       zone: knownZone(agency?.agency_timezone ?? '') ?? feedZone,
       colour: row.route_color,
+      source: { id: row.source_route_id, agencyId: row.source_agency_id },
     };
     if (profile.isTrainRoute?.(route) ?? true) trainRoutes.push(route);
   }
