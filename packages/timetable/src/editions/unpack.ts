@@ -63,6 +63,10 @@ export function unpackRun(
     routeName: timetable.text(columns.tripRouteName[trip]!),
     fullName: timetable.text(columns.tripFullName[trip]!),
     colour: timetable.text(columns.tripColour[trip]!),
+    route: {
+      id: timetable.text(columns.tripRouteId[trip] ?? 0),
+      agencyId: timetable.text(columns.tripAgencyId[trip] ?? 0),
+    },
     corrections: CORRECTIONS.filter(
       (_, bit) => (columns.tripCorrections[trip]! >> bit) & 1
     ),

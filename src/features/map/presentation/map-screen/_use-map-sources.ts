@@ -118,7 +118,7 @@ function useNetwork(
   controller: CameraController,
   hasDrawnDots: boolean
 ): Network {
-  const current = useSnapshotIfReady()?.timetable;
+  const current = useSnapshotIfReady()?.timetable.planned;
   const deferred = useDeferredValue(hasDrawnDots ? current : undefined);
   const timetable = deferred === current ? current : undefined;
   const patch = useDeferredValue(useStore(controller, (state) => state.patch));
