@@ -108,6 +108,7 @@ export async function buildTrack(
       itinerary: patterns.length,
       shape: indexes[itinerary.shape] ?? -1,
       stations: calls,
+      fastHops: itinerary.fastHops,
       stationIds: calls.map((station) => station.id),
       paths: new Array<undefined>(calls.length - 1).fill(undefined),
     });

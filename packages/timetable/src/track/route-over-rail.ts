@@ -26,6 +26,9 @@ import {
 /** The hops that take each path. */
 type Routes = Map<RailPath, RoutedHop[]>;
 
+/** Lines cover a feed if they pass this share of its stations. */
+const COVERED = 0.9;
+
 const regionOf = ({ coord }: TrackStation): RailRegion =>
   railRegionAt(coord[1] / MICRODEGREES);
 
@@ -39,6 +42,19 @@ async function stationsOf(
     for (let i = 0; i < stations.length; i++) found.add(stations[i]!);
   }
   return [...found];
+}
+
+async function shareCovered(
+  stations: readonly TrackStation[],
+  lines: NearbyLines,
+  pacer: Pacer
+): Promise<number> {
+  let covered = 0;
+  for (const { coord } of stations) {
+    if (pacer.isDue()) await pacer.rest();
+    if (lines.around(coord).length > 0) covered++;
+  }
+  return covered / stations.length;
 }
 
 /** The places on the lines where trains call, and the station of each. */
@@ -68,13 +84,16 @@ async function traceRoutes(
   }
 }
 
-/** Routes the hops that one region's lines join, and gives a router for the rest. */
+/**
+ * Routes the hops that one region's lines join, and gives a router for the rest.
+ * Lines that cover only part of the feed leave the rest to the next set.
+ */
 async function routeRegion(
   patterns: readonly TrackPattern[],
-  bytes: Uint8Array,
+  [bytes, ...others]: readonly Uint8Array[],
   pacer: Pacer
 ): Promise<PartialRoutes> {
-  const graph = readRailGraph(bytes);
+  const graph = readRailGraph(bytes!);
   if (!graph) {
     throw new Error('The rail lines are damaged or of another version.');
   }
@@ -100,6 +119,12 @@ async function routeRegion(
   const bent = new BentLines(lines, shiftAt);
   await bent.bend(routes.keys(), stops, pacer);
   await traceRoutes(routes, bent, pacer);
+  if (
+    others.length > 0 &&
+    (await shareCovered(stations, lines, pacer)) < COVERED
+  ) {
+    return routeRegion(patterns, others, pacer);
+  }
   return new PartialRoutes(lines, search, bent, stops);
 }
 
@@ -123,7 +148,7 @@ export async function routeOverRail(
   for (const [region, some] of byRegion) {
     partials.set(
       region,
-      await routeRegion(some, await loadRail(region), pacer)
+      await routeRegion(some, [await loadRail(region)].flat(), pacer)
     );
   }
   await fillMissingLines(

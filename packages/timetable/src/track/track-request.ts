@@ -9,8 +9,13 @@ export function railRegionAt(lon: number): RailRegion {
   return lon < 75 ? 'europe' : 'australia';
 }
 
-/** Gives a region's packed rail lines. Called only if some hop needs them. */
-export type RailLoader = (region: RailRegion) => Promise<Uint8Array>;
+/**
+ * Gives a region's packed rail lines, or several sets of them, the best first.
+ * Called only if some hop needs them.
+ */
+export type RailLoader = (
+  region: RailRegion
+) => Promise<Uint8Array | readonly Uint8Array[]>;
 
 /** A sequence of stations that some trip calls at. */
 export interface Itinerary {
@@ -18,6 +23,8 @@ export interface Itinerary {
   readonly stations: ArrayLike<number>;
   /** Index into the request's shapes, or -1. */
   readonly shape: number;
+  /** The hops that are run quickly enough to prefer fast lines. */
+  readonly fastHops?: readonly number[];
 }
 
 export interface TrackRequest {

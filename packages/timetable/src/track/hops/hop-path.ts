@@ -33,6 +33,8 @@ export interface TrackStation {
 /** A sequence of stations whose track is being built. */
 export interface TrackPattern {
   readonly stations: readonly TrackStation[];
+  /** The hops that prefer fast lines. */
+  readonly fastHops?: readonly number[];
   /** From each station to the next; undefined until some track is found. */
   readonly paths: (HopPath | undefined)[];
 }

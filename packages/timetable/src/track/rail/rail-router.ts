@@ -45,6 +45,7 @@ export const cheapest = (paths: HopOptions['paths']): RailPath | undefined =>
 export class RailRouter {
   private readonly candidates = new Map<TrackStation, readonly StopOnEdge[]>();
   private readonly optionsByPair = new Map<number, HopOptions>();
+  private readonly fastOptionsByPair = new Map<number, HopOptions>();
 
   constructor(
     private readonly search: RailSearch,
@@ -57,19 +58,20 @@ export class RailRouter {
    * a train leaves a station from where it arrived, without a side trip.
    */
   async route(pattern: TrackPattern, pacer: Pacer): Promise<RoutedHop[]> {
-    const { stations, paths } = pattern;
+    const { stations, paths, fastHops = [] } = pattern;
     const hops: number[] = [];
     const steps: HopCosts[] = [];
     for (let hop = 0; hop < paths.length; hop++) {
       const from = stations[hop]!;
       const to = stations[hop + 1]!;
       if (from === to) continue;
+      const isFast = this.search.hasSpeeds && fastHops.includes(hop);
       let step = paths[hop]
         ? NO_OPTIONS
-        : this.optionsByPair.get(pairKey(from, to));
+        : this.optionsOf(isFast).get(pairKey(from, to));
       if (!step) {
         if (pacer.isDue()) await pacer.rest();
-        step = this.findOptions(from, to);
+        step = this.findOptions(from, to, isFast);
       }
       hops.push(hop);
       steps.push(step);
@@ -86,8 +88,16 @@ export class RailRouter {
     return routed;
   }
 
+  private optionsOf(isFast: boolean): Map<number, HopOptions> {
+    return isFast ? this.fastOptionsByPair : this.optionsByPair;
+  }
+
   /** Searches a pair of stations once, for both directions. */
-  private findOptions(from: TrackStation, to: TrackStation): HopOptions {
+  private findOptions(
+    from: TrackStation,
+    to: TrackStation,
+    isFast: boolean
+  ): HopOptions {
     const [a, b] = from.id < to.id ? [from, to] : [to, from];
     const straight = metresApart(a.coord, b.coord);
     const longest = longestPath(straight);
@@ -98,7 +108,7 @@ export class RailRouter {
       ends.length === 0
         ? []
         : this.search
-            .find(starts, ends, b.coord, longest)
+            .find(starts, ends, b.coord, longest, isFast)
             .map((path) =>
               path &&
               path.metres <= longest &&
@@ -117,7 +127,7 @@ export class RailRouter {
         )
       );
     const store = (backwards: boolean, paths: HopOptions['paths']): void => {
-      this.optionsByPair.set(backwards ? pairKey(b, a) : pairKey(a, b), {
+      this.optionsOf(isFast).set(backwards ? pairKey(b, a) : pairKey(a, b), {
         rows: (backwards ? ends : starts).length,
         columns: (backwards ? starts : ends).length,
         costs: paths.map((path) => (path ? path.cost - best!.cost : Infinity)),
@@ -131,7 +141,7 @@ export class RailRouter {
       true,
       ends.flatMap((_, column) => table.map((row) => row[column]))
     );
-    return this.optionsByPair.get(pairKey(from, to))!;
+    return this.optionsOf(isFast).get(pairKey(from, to))!;
   }
 
   private likelyCandidates(station: TrackStation): readonly StopOnEdge[] {

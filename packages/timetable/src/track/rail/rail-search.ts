@@ -37,6 +37,8 @@ const AT_NODE = 1;
  * each of those is a state. Links of other kinds share their node's state.
  */
 export class RailSearch {
+  /** Whether a fast hop can take another path than a slow one. */
+  readonly hasSpeeds: boolean;
   private readonly costs: Float64Array;
   private readonly metres: Float64Array;
   /** Per state: the link it was reached by. */
@@ -60,6 +62,7 @@ export class RailSearch {
     this.previous = new Int32Array(states);
     this.visits = new Int32Array(states);
     this.goals = new Uint32Array(nodes);
+    this.hasSpeeds = graph.edgeSpeeds.some((speed) => speed > 0);
     this.turns = new TurnCosts(graph);
   }
 
