@@ -68,6 +68,10 @@ const marketOf = (code, ids = ['a']) => ({
     urls: ids.map((id) => `${publisher.url}/${id}.pb`),
     intervalSec: 100,
   },
+  alerts: MARKETS[code].realtime && {
+    urls: [`${publisher.url}/alerts`],
+    intervalSec: 900,
+  },
 });
 const fromPublishers = () =>
   publisherCache(createHttpGet(), () => now, join(folder, 'cache'));
@@ -289,6 +293,17 @@ describe('the feed proxy', () => {
     expect((await server.ask('/feeds/FI.pb')).statusCode).toBe(502);
     now += 1;
     expect((await server.ask('/feeds/FI.pb')).body).toBe('A');
+  });
+
+  test('serves alerts on a quota of their own, and none for the US', async () => {
+    publisher.routes['/alerts'] = file(Buffer.from('Works'));
+    const { ask } = start();
+    expect((await ask('/feeds/FI.pb')).statusCode).toBe(502);
+    expect((await ask('/feeds/FI.alerts.pb')).body).toBe('Works');
+    now += 800;
+    expect((await ask('/feeds/FI.alerts.pb')).body).toBe('Works');
+    expect(publisher.count('/alerts')).toBe(1);
+    expect((await ask('/feeds/US.alerts.pb')).statusCode).toBe(404);
   });
 
   test('joins live messages, and keeps to the quota across restarts', async () => {

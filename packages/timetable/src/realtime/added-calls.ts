@@ -44,6 +44,37 @@ export function copyCalls(
   }));
 }
 
+/** The calls of legs that follow each other, with one call where two meet. */
+function planOf(
+  timetable: Timetable,
+  legs: readonly Run[]
+): { plan: AddedCall[]; findCall: (stopId: string, from: number) => number } {
+  const plan: AddedCall[] = [];
+  const offsets = legs.map((leg) => {
+    const [first, ...rest] = copyCalls(
+      timetable,
+      leg.trip,
+      plannedAt(timetable, leg, 1)
+    );
+    const arrival = plan.pop();
+    const offset = plan.length;
+    plan.push(
+      arrival ? { ...first!, arr: arrival.arr, flags: 0 } : first!,
+      ...rest
+    );
+    return offset;
+  });
+  function findCall(stopId: string, from: number): number {
+    for (const [leg, offset] of offsets.entries()) {
+      const start = Math.max(0, from - offset);
+      const call = matchCall(timetable, legs[leg]!.trip, { stopId }, start);
+      if (call >= start) return offset + call;
+    }
+    return -1;
+  }
+  return { plan, findCall };
+}
+
 /** The time that an event's delay counts from. */
 function plannedTime(
   event: StopEvent | undefined,
@@ -69,28 +100,24 @@ function flagsOf({ properties }: StopUpdate, planned: number): number {
 
 /**
  * A call for each listed stop that has a station and a time, and those stops
- * numbered as the calls are. Stops of the `replaced` run keep their planned times.
+ * numbered as the calls are. Stops of the `replaced` legs keep their planned times.
  */
 export function readCalls(
   timetable: Timetable,
   listed: readonly StopUpdate[],
   timestamp: number,
-  replaced?: Run
+  replaced: readonly Run[] = []
 ): { calls: AddedCall[]; stops: StopUpdate[] } {
   const calls: { -readonly [Key in keyof AddedCall]: AddedCall[Key] }[] = [];
   const stops: StopUpdate[] = [];
-  const plan = replaced
-    ? copyCalls(timetable, replaced.trip, plannedAt(timetable, replaced, 1))
-    : [];
+  const { plan, findCall } = planOf(timetable, replaced);
   let from = 0;
   for (const stop of listed) {
     const stopId = stop.stopId?.trim() ?? '';
     const station = timetable.findStation(stopId);
     if (!station) continue;
-    const call = replaced
-      ? matchCall(timetable, replaced.trip, { stopId }, from)
-      : -1;
-    const old = call >= from ? plan[call] : undefined;
+    const call = findCall(stopId, from);
+    const old = plan[call];
     if (old) from = call + 1;
     const dep = plannedTime(stop.departure, old?.dep);
     const arr = plannedTime(stop.arrival, old?.arr) ?? dep ?? NaN;

@@ -112,16 +112,16 @@ export function newRun(
 }
 
 /**
- * The run that takes the place of a diverted one. Undefined if it only leaves
- * stops out, which the planned run can show on its own track.
+ * The run that takes the place of a diverted train's legs. Undefined if it only
+ * leaves stops out, which the planned run can show on its own track.
  */
 export function divertedRun(
   timetable: Timetable,
-  replaced: Run,
+  replaced: readonly Run[],
   update: TripUpdate,
   timestamp: number
 ): LiveRun | undefined {
-  const { trip, day } = replaced;
+  const { trip, day } = replaced[0]!;
   const { trainId, tripFullName, tripNumber, tripTrain } = timetable.columns;
   const { calls, stops } = readCalls(
     timetable,

@@ -163,6 +163,21 @@ describe('a diverted train', () => {
     expect(rows(snapshot, 'C', 'arrivals')).toEqual(['10:40 -25']);
   });
 
+  it('takes the place of its cancelled later legs', async () => {
+    const snapshot = await snapshotOf(
+      {
+        trips: [...FEED.trips, { number: '1', calls: 'C 10:45, D 11:00' }],
+        tables: stayingAboard(['t1', 't3']),
+      },
+      [
+        updateFor('t3', 'CANCELED'),
+        changed('REPLACEMENT', 't1', 'A 10:00, X 10:25, C 10:55, D 11:10'),
+      ]
+    );
+    expect(rows(snapshot, 'C')).toEqual(['10:45 10']);
+    expect(rows(snapshot, 'D', 'arrivals')).toEqual(['11:00 10']);
+  });
+
   it('still comes from and goes on as the same trains', async () => {
     const snapshot = await divert('A 10:00, X 10:25, C 10:50', {
       trips: [

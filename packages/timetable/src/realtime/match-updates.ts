@@ -1,15 +1,17 @@
 import { addTo } from '../common/collections';
-import type { Run } from '../format/run';
+import { linkedRuns } from '../format/linked-runs';
+import { type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import { parseDay } from '../time/days';
 import { divertedRun, duplicatedRun, newRun } from './added-runs';
 import { type LiveRun, runKey } from './live-data';
-import { stopNamed } from './match-call';
+import { matchCall, stopNamed } from './match-call';
 import { matchByNumber } from './match-number';
 import { matchRun, parseStartTime } from './match-run';
 import {
   TRIP_ADDED,
   TRIP_CANCELED,
+  TRIP_DELETED,
   TRIP_DUPLICATED,
   TRIP_NEW,
   TRIP_REPLACEMENT,
@@ -82,6 +84,61 @@ function unplannedRun(
 }
 
 /**
+ * Poland diverts a train of several legs by giving the first one the whole way
+ * and cancelling the rest. These are that rest.
+ */
+function absorbedLegs(
+  timetable: Timetable,
+  byRun: ReadonlyMap<number, MatchedUpdate>,
+  { run, update }: MatchedUpdate
+): Run[] {
+  const legs: Run[] = [];
+  const isAbsorbed = ({ trip, day }: Run): boolean =>
+    byRun.get(runKey(timetable, trip, day))?.update.relationship ===
+      TRIP_CANCELED &&
+    !legs.some((leg) => leg.trip === trip) &&
+    update.stops.some(
+      ({ stopId }) =>
+        matchCall(timetable, trip, { stopId }, 0) > 0 &&
+        matchCall(timetable, run.trip, { stopId }, 0) < 0
+    );
+  for (
+    let leg: Run | undefined = run;
+    (leg = linkedRuns(timetable, leg, 'onward').find(isAbsorbed));
+  ) {
+    legs.push(leg);
+  }
+  return legs;
+}
+
+/** Takes the diverted trains out of `byRun`, and gives the runs that replace them. */
+function takeDiverted(
+  timetable: Timetable,
+  byRun: Map<number, MatchedUpdate>,
+  timestamp: number
+): LiveRun[] {
+  const added: LiveRun[] = [];
+  byRun.forEach((match, key) => {
+    if (match.update.relationship !== TRIP_REPLACEMENT) return;
+    const absorbed = absorbedLegs(timetable, byRun, match);
+    const diverted = divertedRun(
+      timetable,
+      [match.run, ...absorbed],
+      match.update,
+      timestamp
+    );
+    if (!diverted) return;
+    added.push(diverted);
+    byRun.delete(key);
+    for (const run of absorbed) {
+      const update = { relationship: TRIP_DELETED, stops: [] };
+      byRun.set(runKey(timetable, run.trip, run.day), { run, update });
+    }
+  });
+  return added;
+}
+
+/**
  * Finds or makes each update's run, and keeps one update for each run.
  * `earlier` are the runs that the last poll added.
  */
@@ -125,14 +182,9 @@ export function matchUpdates(
     .filter((update) => !takeById(update))
     .filter((update) => !takeAsAdded(update) && !takeByNumber(update));
 
-  const planned: MatchedUpdate[] = [];
-  const added = [...byName.values()];
-  byRun.forEach(({ run, update }) => {
-    const diverted =
-      update.relationship === TRIP_REPLACEMENT &&
-      divertedRun(timetable, run, update, timestamp);
-    if (diverted) added.push(diverted);
-    else planned.push({ run, update });
-  });
-  return { planned, added, unmatched };
+  const added = [
+    ...byName.values(),
+    ...takeDiverted(timetable, byRun, timestamp),
+  ];
+  return { planned: [...byRun.values()], added, unmatched };
 }
