@@ -3,34 +3,11 @@ import type { Page } from '@playwright/test';
 import { buildFeed } from '../test/feed-builder';
 import { beFeed, beLive, MORNING } from './board-feeds';
 import { expect, expectAccessible, test } from './support';
+import { fakeNotifications, shownIn } from './support/notifications';
 
 const TRAIN = '/train?market=US&id=48&date=2027-01-06';
 const at = (time: string) => `2027-01-06T${time}:00-05:00`;
 
-/** Stands in for the browser's notification centre, which a test cannot see. */
-async function fakeNotifications(page: Page, answer: string) {
-  await page.clock.install();
-  await page.addInitScript((given) => {
-    window.shown = [];
-    window.Notification = class {
-      static get permission() {
-        return localStorage.getItem('permission') ?? 'default';
-      }
-      static async requestPermission() {
-        localStorage.setItem('permission', given);
-        return given;
-      }
-      constructor(title, { body }) {
-        this.text = `${title}: ${body}`;
-        window.shown.push(this);
-      }
-      close() {}
-    };
-  }, answer);
-}
-
-const shownIn = (page: Page) =>
-  page.evaluate(() => window.shown.map(({ text }) => text));
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 

@@ -6,4 +6,8 @@ export { FollowSync } from './presentation/follow-sync';
 export { FollowedTrains } from './presentation/followed-trains';
 export { NotificationsHint } from './presentation/notifications-hint';
 export { NotificationsRow } from './presentation/notifications-row';
-export { FollowsProvider } from './presentation/use-follows';
+export {
+  FollowsProvider,
+  useFollowOf,
+  useFollows,
+} from './presentation/use-follows';

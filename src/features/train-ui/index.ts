@@ -10,3 +10,4 @@ export { TrainBadge } from './presentation/train-badge';
 export { MarketGate } from './presentation/market-gate';
 export { NotFound } from './presentation/not-found';
 export { IncompleteNotice } from './presentation/incomplete-notice';
+export { RideCallLines } from './presentation/ride-call-lines';

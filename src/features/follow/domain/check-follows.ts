@@ -12,20 +12,18 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Locale } from '@/core/i18n/locale';
 import type { SavedStore } from '@/core/storage';
+import { RIDE_ENDS } from '@/features/train-ui/domain';
 
+import { type Alert, alertsOf } from './follow-alerts';
+import { remindersOf } from './follow-reminders';
+import { keepLiveValues, updateFollowedStops } from './followed-stops';
 import {
   type FollowData,
   type FollowedTrain,
   isNotifying,
   summaryOf,
 } from './followed-train';
-import {
-  type Alert,
-  alertOf,
-  formatReminder,
-  reminderTime,
-} from './format-notifications';
-import type { Notifier } from './notifier';
+import { notificationOf, type Notifier } from './notifier';
 import { createReminderSchedule } from './reminders';
 
 /** Delays are watched from this long before departure to this long after arrival. */
@@ -94,22 +92,18 @@ export function createFollowChecker(
     MARKETS[follow.marketCode].realtime !== null &&
     clock() < follow.outline.arrives + WATCH_MARGIN;
 
-  async function alertOnce(
-    id: string,
-    { kind, toNotification }: Alert
-  ): Promise<void> {
+  async function alertOnce(follow: FollowedTrain, alert: Alert): Promise<void> {
     // The stored list decides, since a background check or another tab may
     // have given the alert.
     let isOurs = false;
-    const claim = editFollow(id, (follow) => {
-      isOurs = shouldNotify(follow) && !follow.alerted.includes(kind);
-      return isOurs
-        ? { ...follow, alerted: [...follow.alerted, kind] }
-        : follow;
+    const claim = editFollow(follow.id, (stored) => {
+      isOurs = shouldNotify(stored) && !alert.isGiven(stored);
+      return isOurs ? alert.markGiven(stored) : stored;
     });
     await store.update(claim);
-    if (isOurs)
-      await notifier.post(toNotification(deps.recipient().locale), null);
+    if (!isOurs) return;
+    const body = alert.format(deps.recipient().locale);
+    await notifier.post(notificationOf(follow, alert.subject, body), null);
   }
 
   async function checkOne(
@@ -125,16 +119,27 @@ export function createFollowChecker(
     if (!snapshot.live && follow.alerted.includes('cancelled')) {
       outline.isRunning &&= follow.outline.isRunning;
     }
-    if (!shallow(outline, follow.outline)) {
-      await store.update(editFollow(follow.id, (f) => ({ ...f, outline })));
-    }
     const now = clock();
+    const update = (stored: FollowedTrain): FollowedTrain => ({
+      ...stored,
+      outline,
+      ...(run &&
+        keepLiveValues(
+          stored,
+          updateFollowedStops(stored, run, snapshot, now)
+        )),
+    });
+    const updated = update(follow);
+    const parts = ['outline', ...RIDE_ENDS] as const;
+    if (parts.some((part) => !shallow(updated[part], follow[part]))) {
+      await store.update(editFollow(follow.id, update));
+    }
     if (!run || !isFresh(snapshot, follow.marketCode, now)) return;
-    const alert = alertOf({ ...follow, outline }, { snapshot, now }, run);
-    if (!alert || follow.alerted.includes(alert.kind) || !shouldNotify(follow))
-      return;
-    if ((await notifier.permission()) === 'granted') {
-      await alertOnce(follow.id, alert);
+    for (const alert of alertsOf(updated, run, snapshot, now)) {
+      if (alert.isGiven(updated) || !shouldNotify(updated)) continue;
+      if ((await notifier.permission()) === 'granted') {
+        await alertOnce(updated, alert);
+      }
     }
   }
 
@@ -143,12 +148,8 @@ export function createFollowChecker(
       const isAllowed = (await notifier.permission()) === 'granted';
       const follows = isAllowed ? all().filter(shouldNotify) : [];
       const now = clock();
-      const reminders = follows
-        .filter(({ outline }) => outline.isRunning && now < outline.departs)
-        .map((follow) => ({
-          notification: formatReminder(follow, deps.recipient().locale),
-          instant: reminderTime(follow.outline),
-        }));
+      const { locale } = deps.recipient();
+      const reminders = follows.flatMap((f) => remindersOf(f, locale, now));
       await setReminders(reminders, now);
       await notifier.setBackgroundChecks(follows.some(canBeLate));
       return reminders.some(({ instant }) => instant > now);

@@ -11,6 +11,8 @@ import * as z from 'zod';
 
 import type { StoredFormat } from '@/core/storage';
 
+import { followedStopSchema } from './followed-stops';
+
 /** What the timetable last said, for when its market is not the one loaded. */
 const runSummarySchema = z.object({
   fullName: z.string(),
@@ -33,8 +35,12 @@ const followSchema = z.object({
   /** It notifies only while this account is signed in; null for always. */
   accountId: z.string().nullable(),
   /** The alerts that have been given, each of which comes once. */
-  alerted: z.array(z.enum(['delay', 'cancelled'])),
+  alerted: z.array(
+    z.enum(['delay', 'cancelled', 'boardingSkipped', 'alightingSkipped'])
+  ),
   outline: runSummarySchema,
+  boarding: followedStopSchema.optional(),
+  alighting: followedStopSchema.optional(),
 });
 
 const dataSchema = z.object({
@@ -51,6 +57,8 @@ export const FOLLOWS_FORMAT: StoredFormat<FollowData> = {
   key: 'follows',
   schema: dataSchema,
   initial: { follows: [], lastTap: null },
+  // Version 2 adds the user's stops. A follow without them is of the whole run.
+  migrations: [(older) => older],
 };
 
 /** Null for a train that makes no stop to get on or off at. */

@@ -2,12 +2,16 @@ import type { MarketCode, TrainRun } from '@train-timetable-map/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSavedStore, type SavedStore, type Saving } from '@/core/storage';
+import type { RideEnds } from '@/features/timetable/domain';
+import type { ByEnd } from '@/features/train-ui/domain';
 
 import {
   createFollowChecker,
   editFollow,
   type FollowCheckerDeps,
 } from './check-follows';
+import { alertsStillGiven } from './follow-alerts';
+import { type FollowedStop, followedStopsOf } from './followed-stops';
 import {
   type FollowData,
   type FollowedTrain,
@@ -27,7 +31,16 @@ export interface Follows extends Omit<SavedStore<FollowData>, 'update'> {
   /** True while a reminder is to come that the system may deliver late. */
   readonly needsExactAlarms: Omit<StoreApi<boolean>, 'setState'>;
   readonly askExactAlarms: () => void;
-  readonly follow: (market: MarketCode, run: TrainRun) => Promise<void>;
+  readonly follow: (
+    market: MarketCode,
+    run: TrainRun,
+    ends?: RideEnds
+  ) => Promise<void>;
+  readonly setStops: (
+    follow: FollowedTrain,
+    run: TrainRun,
+    ends: RideEnds
+  ) => Promise<void>;
   /** Offers to undo it. */
   readonly unfollow: (id: string) => Promise<void>;
   readonly setNotify: (id: string, isOn: boolean) => Promise<void>;
@@ -97,6 +110,14 @@ export function createFollows(deps: FollowsDeps): Follows {
     ]);
     await refresh();
   }
+  function stopsOf(
+    market: MarketCode,
+    run: TrainRun,
+    ends: RideEnds
+  ): ByEnd<FollowedStop> {
+    const liveAt = deps.shownSnapshot(market)?.live?.timestamp ?? null;
+    return followedStopsOf(run, ends, liveAt);
+  }
   function offerUndo(removed: FollowedTrain): void {
     toasts.show({
       text: (t) => t('follow.unfollowed', { train: removed.outline.fullName }),
@@ -117,7 +138,7 @@ export function createFollows(deps: FollowsDeps): Follows {
     reschedule,
     refresh,
     allow: () => ask().then(refresh),
-    async follow(marketCode, run) {
+    async follow(marketCode, run, ends = {}) {
       const outline = summaryOf(run);
       if (!outline) return;
       const { trainId, serviceDate } = run;
@@ -133,8 +154,22 @@ export function createFollows(deps: FollowsDeps): Follows {
           outline,
           notify: true,
           alerted: [],
+          ...stopsOf(marketCode, run, ends),
         })
       );
+    },
+    async setStops({ id, marketCode }, run, ends) {
+      await update(
+        editFollow(id, (follow) => {
+          const stops = stopsOf(marketCode, run, ends);
+          return {
+            ...follow,
+            ...stops,
+            alerted: alertsStillGiven(follow, stops),
+          };
+        })
+      );
+      await refresh();
     },
     async unfollow(id) {
       const removed = store.getState().data.follows.find((f) => f.id === id);

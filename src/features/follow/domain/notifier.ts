@@ -2,11 +2,18 @@ import { MARKET_CODES } from '@train-timetable-map/timetable';
 import * as z from 'zod';
 
 import { runPath } from '@/features/timetable/domain';
+import { RIDE_ENDS } from '@/features/train-ui/domain';
+
+import type { FollowedTrain } from './followed-train';
+
+const stopNameSchema = z.object({ stationId: z.string(), time: z.number() });
 
 const payloadSchema = z.object({
   marketCode: z.enum(MARKET_CODES),
   trainId: z.string(),
   serviceDate: z.string(),
+  boarding: stopNameSchema.optional(),
+  alighting: stopNameSchema.optional(),
 });
 
 type Payload = z.infer<typeof payloadSchema>;
@@ -23,6 +30,25 @@ export interface LocalNotification {
   readonly title: string;
   readonly body: string;
   readonly payload: Payload;
+}
+
+export function notificationOf(
+  follow: FollowedTrain,
+  subject: string,
+  body: string
+): LocalNotification {
+  const { marketCode, trainId, serviceDate } = follow;
+  const payload: Payload = { marketCode, trainId, serviceDate };
+  for (const end of RIDE_ENDS) {
+    const stop = follow[end];
+    if (stop) payload[end] = { stationId: stop.stationId, time: stop.time };
+  }
+  return {
+    id: `${subject}:${follow.id}`,
+    title: follow.outline.fullName,
+    body,
+    payload,
+  };
 }
 
 export interface NotificationTap {

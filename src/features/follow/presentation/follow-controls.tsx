@@ -7,39 +7,30 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, RoundButton, Text } from '@/core/components';
-import { type Locale, useLocale } from '@/core/i18n';
+import { Banner, Button, RoundButton, Text } from '@/core/components';
+import { useLocale } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { RealTime, useNow } from '@/core/time';
 import { useAccountId } from '@/features/account';
 import { usePreferences } from '@/features/preferences';
 import { TimetableGate, useMarket, useSnapshot } from '@/features/timetable';
+import type { RideEnds } from '@/features/timetable/domain';
+import { findRideStops, RIDE_ENDS } from '@/features/train-ui/domain';
 
-import {
-  followOf,
-  isNotifying,
-  type RunSummary,
-} from '../domain/followed-train';
-import { reminderTime } from '../domain/format-notifications';
+import { formatReminderHint } from '../domain/follow-reminders';
+import { isNotifying } from '../domain/followed-train';
 import { NotificationsHint } from './notifications-hint';
-import { useFollowedTrains, useFollows, usePermission } from './use-follows';
+import { useFollowOf, useFollows, usePermission } from './use-follows';
 
-function formatReminderHint(
-  { t, format }: Locale,
-  outline: RunSummary,
-  now: number
-): string {
-  if (reminderTime(outline) <= now) return t('follow.tooLate');
-  const wall = reminderTime({ departs: outline.departsWall });
-  return t('follow.reminderAt', {
-    time: format.time(wall),
-    date: format.date(wall),
-    origin: outline.origin,
-  });
+function isSameRide(run: TrainRun, a: RideEnds, b: RideEnds): boolean {
+  const [first, second] = [findRideStops(run, a), findRideStops(run, b)];
+  return RIDE_ENDS.every((end) => first[end] === second[end]);
 }
 
 interface Props {
   readonly run: TrainRun;
+  /** The user's stops, which a new follow keeps. */
+  readonly ends?: RideEnds;
   /** More buttons for the same row. */
   readonly children?: ReactNode;
 }
@@ -55,7 +46,7 @@ export function FollowControls(props: Props): ReactNode {
   );
 }
 
-function FollowButtons({ run, children }: Props): ReactNode {
+function FollowButtons({ run, ends, children }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const follows = useFollows();
@@ -66,7 +57,7 @@ function FollowButtons({ run, children }: Props): ReactNode {
   const accountId = useAccountId();
   const permission = usePermission();
   const isDenied = permission === 'denied';
-  const follow = followOf(useFollowedTrains(), { market, snapshot }, run);
+  const follow = useFollowOf(run);
   // An unanswered prompt leaves the bell off, and pressing it asks again.
   const mayNotify = notificationsOn ? permission === 'granted' : !isDenied;
   const notifies = !!follow && mayNotify && isNotifying(follow, accountId);
@@ -74,7 +65,9 @@ function FollowButtons({ run, children }: Props): ReactNode {
 
   function toggle(): void {
     impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
-    void (follow ? follows.unfollow(follow.id) : follows.follow(market, run));
+    void (follow
+      ? follows.unfollow(follow.id)
+      : follows.follow(market, run, ends));
   }
 
   return (
@@ -102,11 +95,20 @@ function FollowButtons({ run, children }: Props): ReactNode {
         )}
         {children}
       </View>
+      {follow && ends && !isSameRide(run, ends, follow) && (
+        <Banner
+          text={t('follow.otherStops')}
+          action={{
+            label: t('follow.useTheseStops'),
+            onPress: () => follows.setStops(follow, run, ends),
+          }}
+        />
+      )}
       {follow && <NotificationsHint />}
       {notifies && follow.outline.isRunning && !isOver && (
         <Text variant="note" tone="muted" aria-live="polite">
           {notificationsOn
-            ? formatReminderHint(locale, follow.outline, now)
+            ? formatReminderHint(locale, follow, now)
             : t('follow.switchedOff')}
         </Text>
       )}

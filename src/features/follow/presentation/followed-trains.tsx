@@ -9,22 +9,17 @@ import {
   RoundButton,
   Row,
   Section,
-  Text,
 } from '@/core/components';
 import { useLocale, useT } from '@/core/i18n';
 import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 import { runPath } from '@/features/timetable/domain';
-import { StatusTag, TrainBadge } from '@/features/train-ui';
-import {
-  callOf,
-  formatProgress,
-  formatTime,
-  sentence,
-} from '@/features/train-ui/domain';
+import { RideCallLines, TrainBadge } from '@/features/train-ui';
+import { sentence } from '@/features/train-ui/domain';
 
 import type { FollowedTrain } from '../domain/followed-train';
+import { formatFollow, formatStoredFollow } from '../domain/format-follow';
 import { useFollowedTrains, useFollows } from './use-follows';
 
 function FollowedRow({
@@ -33,27 +28,20 @@ function FollowedRow({
   readonly follow: FollowedTrain;
 }): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const follows = useFollows();
   const now = useNow(MINUTE);
   const shown = useSnapshotIfReady();
   const snapshot = useMarket().code === follow.marketCode ? shown : null;
-  const run = snapshot && namedRun(snapshot, follow);
-  const { fullName, origin, destination, departs, departsWall, isRunning } =
-    follow.outline;
-
-  const journey = t('follow.journey', { origin, destination });
-  const departure = t('follow.departure', {
-    date: format.date(departsWall),
-    time: format.time(departsWall),
+  const run = snapshot ? namedRun(snapshot, follow) : undefined;
+  const { fullName, origin, destination } = follow.outline;
+  const journey = t('follow.journey', {
+    origin: follow.boarding?.stationName ?? origin,
+    destination: follow.alighting?.stationName ?? destination,
   });
-  let status = departure;
-  if (!run && !isRunning) status = t('train.otherDay.title');
-  if (snapshot && !run) status = t('follow.notRunning');
-  const hasProgress = run && (now >= departs || run.cancelled);
-  if (hasProgress) status = formatProgress(locale, snapshot, run, now);
-  const first = hasProgress ? undefined : run?.stops[0];
-  const leaving = first && formatTime(locale, callOf(first, 'dep'));
+  const texts = snapshot
+    ? formatFollow(locale, follow, run, snapshot, now)
+    : formatStoredFollow(locale, follow, now);
 
   return (
     <View style={styles.line}>
@@ -69,22 +57,10 @@ function FollowedRow({
         title={fullName}
         subtitle={journey}
         chevron={false}
-        aria-label={sentence(
-          fullName,
-          journey,
-          status,
-          leaving?.status?.spoken
-        )}
+        aria-label={sentence(fullName, journey, texts.spoken)}
         onPress={() => router.push(runPath(follow.marketCode, follow))}
       >
-        <Text variant="detail" tabular>
-          {status}
-        </Text>
-        {leaving?.status && (
-          <View style={styles.tag}>
-            <StatusTag texts={leaving} />
-          </View>
-        )}
+        <RideCallLines texts={texts} variant="detail" />
       </Row>
       <RoundButton
         kind="bare"
@@ -97,11 +73,14 @@ function FollowedRow({
   );
 }
 
+const startOf = ({ boarding, alighting, outline }: FollowedTrain): number =>
+  (boarding ?? alighting)?.time ?? outline.departs;
+
 /** Every market's followed trains, soonest first; nothing if there are none. */
 export function FollowedTrains(): ReactNode {
   const t = useT();
   const follows = [...useFollowedTrains()].sort(
-    (a, b) => a.outline.departs - b.outline.departs
+    (a, b) => startOf(a) - startOf(b)
   );
   if (follows.length === 0) return null;
   return (

@@ -16,3 +16,20 @@ export {
   type TimeTexts,
 } from './format-time';
 export { formatIncomplete } from './format-incomplete';
+export {
+  formatRideCall,
+  formatRideClock,
+  formatRideLine,
+  type RideCallTexts,
+} from './format-ride';
+export {
+  type ByEnd,
+  EVENT_AT,
+  findRideStops,
+  isPast,
+  riddenStops,
+  RIDE_ENDS,
+  type RideCall,
+  rideCallOf,
+  type RideEnd,
+} from './ride';

@@ -29,6 +29,10 @@ export type StopState = 'passed' | 'first' | 'current' | 'next' | 'ahead';
 interface Props {
   readonly texts: StopTexts;
   readonly state: StopState;
+  /** On the user's part of the run. */
+  readonly isRidden: boolean;
+  /** Given at an end of that part. */
+  readonly ownLabel?: string;
   readonly isFirst: boolean;
   readonly isLast: boolean;
   readonly showsRide: boolean;
@@ -50,6 +54,8 @@ export const StopRow = memo(function StopRow({
     spoken,
   },
   state,
+  isRidden,
+  ownLabel,
   isFirst,
   isLast,
   showsRide,
@@ -59,7 +65,7 @@ export const StopRow = memo(function StopRow({
 }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { outline } = useColors();
+  const { outline, accent } = useColors();
   const isPassed = state === 'passed';
   const isSkipped = time.status?.kind === 'withdrawn';
   const marker =
@@ -68,11 +74,15 @@ export const StopRow = memo(function StopRow({
   return (
     <TimelineStop
       testID="stop"
-      aria-label={sentence(marker, spoken)}
+      aria-label={sentence(marker, spoken, ownLabel)}
       onPress={onOpen && (() => onOpen(station, board))}
       isLast={isLast}
       lineColor={markColor}
-      style={marker ? styles.marked : undefined}
+      style={[
+        isRidden && styles.ridden,
+        !!(marker || ownLabel) && styles.marked,
+        !!ownLabel && styles.own,
+      ]}
       leading={
         <View style={{ width: timeColumnWidth }}>
           {arrival && <CallTime texts={arrival} quiet />}
@@ -82,6 +92,8 @@ export const StopRow = memo(function StopRow({
       mark={
         marker ? (
           <IconBadge icon="train" color={color} small />
+        ) : ownLabel ? (
+          <IconBadge icon="person" color={accent} small />
         ) : isFirst || isLast ? (
           <IconBadge icon="pin" color={markColor} small />
         ) : (
@@ -116,11 +128,16 @@ export const StopRow = memo(function StopRow({
         </Text>
         <StatusTag texts={time} />
       </View>
-      {(marker || newDay || notes.length > 0) && (
+      {(marker || ownLabel || newDay || notes.length > 0) && (
         <View style={[styles.facts, styles.notes]}>
           {marker ? (
             <Text variant="note" strong>
               {marker}
+            </Text>
+          ) : null}
+          {ownLabel ? (
+            <Text variant="note" tone="accent" strong>
+              {ownLabel}
             </Text>
           ) : null}
           {newDay ? (
@@ -140,14 +157,19 @@ export const StopRow = memo(function StopRow({
 });
 
 const useStyles = themedStyles((colors) => ({
+  ridden: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    boxShadow: `inset 3px 0 0 ${colors.accent}`,
+  },
   marked: {
     marginHorizontal: -space.sm,
-    marginBottom: space.xs,
     paddingHorizontal: space.sm,
     paddingTop: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.block,
   },
+  own: { backgroundColor: colors.tint.accent },
   facts: { ...wrappingRow, rowGap: space.xs },
   ends: { justifyContent: 'space-between' },
   notes: { paddingTop: space.hair },

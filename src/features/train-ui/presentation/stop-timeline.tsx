@@ -7,6 +7,7 @@ import { useLocale } from '@/core/i18n';
 import type { BoardStart } from '@/features/timetable/domain';
 
 import { formatStops } from '../domain/format-stops';
+import { type ByEnd, riddenStops, RIDE_ENDS } from '../domain/ride';
 import { useTimeColumnWidth } from './call-time';
 import { StopRow, type StopState } from './stop-row';
 
@@ -17,6 +18,8 @@ interface Props {
   readonly baseDay?: Day;
   /** The stop that the train stands at or comes to next. */
   readonly current?: { readonly stop: number; readonly isAtStop: boolean };
+  /** The user's stops. The part between them is marked. */
+  readonly mine?: ByEnd<StopTime>;
   readonly onOpenStation?: (station: Station, board: BoardStart) => void;
 }
 
@@ -26,12 +29,13 @@ const LEAST_FOLDED = 3;
 /** The rest lie below the fold, and follow at once. */
 const FIRST_PAINT_STOPS = 4;
 
-/** Stops long passed are folded away, which keeps the next one in view. */
+/** Early stops are folded away, which keeps the next or the user's in view. */
 export function StopTimeline({
   stops,
   color,
   baseDay,
   current,
+  mine = {},
   onOpenStation,
 }: Props): ReactNode {
   const locale = useLocale();
@@ -46,9 +50,24 @@ export function StopTimeline({
   );
   // Fixed at opening, so that no stop vanishes under the reader's eyes.
   const [folded, setFolded] = useState(() => {
-    const count = (currentStop ?? 0) - 2;
+    const own = mine.boarding ?? mine.alighting;
+    const passed = (currentStop ?? 0) - 2;
+    const beforeOwn = own && stops.indexOf(own) - 1;
+    const count = currentStop
+      ? Math.min(passed, beforeOwn ?? passed)
+      : (beforeOwn ?? 0);
     return count >= LEAST_FOLDED ? count : 0;
   });
+
+  const ridden = riddenStops(stops, mine);
+
+  function ownLabel(stop: StopTime): string | undefined {
+    const end = RIDE_ENDS.find((end) => mine[end] === stop);
+    if (!end) return undefined;
+    return locale.t(
+      mine.boarding && mine.alighting ? `ride.end.${end}` : 'ride.myStop'
+    );
+  }
 
   function stateOf(index: number): StopState {
     if (!current || index > current.stop) return 'ahead';
@@ -81,6 +100,8 @@ export function StopTimeline({
             key={index}
             texts={stop}
             state={stateOf(index)}
+            isRidden={ridden.includes(stops[index]!)}
+            ownLabel={ownLabel(stops[index]!)}
             isFirst={index === 0}
             isLast={index === texts.length - 1}
             showsRide={index > 0 || folded === 0}

@@ -22,11 +22,12 @@ function formatWeekdays(
     : format.list(names);
 }
 
-/** Null if the timetable is too short to tell. */
+/** At a stop reached `daysLater`. Null if the timetable is too short to tell. */
 export function formatRunningDays(
   locale: Locale,
   timetable: Timetable,
-  run: Run
+  run: Run,
+  daysLater = 0
 ): string | null {
   const { t } = locale;
   const days = runningDays(timetable, run);
@@ -37,6 +38,9 @@ export function formatRunningDays(
     return t(isExact ? 'train.days.daily' : 'train.days.mostDays');
   }
   return t(isExact ? 'train.days.weekly' : 'train.days.mostWeeks', {
-    days: formatWeekdays(locale, usual),
+    days: formatWeekdays(
+      locale,
+      usual.map((day) => (day + daysLater + 7) % 7).sort()
+    ),
   });
 }

@@ -1,11 +1,17 @@
 import type { RunName, TrainRun } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { Page } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
+import {
+  readRideEnds,
+  type RideEnds,
+  type RideName,
+  rideQuery,
+} from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-ui';
 
 import { MissingRun, useTrainRun } from './named-run';
@@ -15,8 +21,21 @@ interface Props {
 }
 
 /** Makes the open link name another run, with no new step to go back through. */
-export function switchLinkedRun({ trainId, serviceDate }: RunName): void {
-  router.setParams({ id: trainId, date: serviceDate });
+export function switchLinkedRun(ride: RideName): void {
+  router.setParams({
+    id: ride.trainId,
+    date: ride.serviceDate,
+    ...rideQuery(ride),
+  });
+}
+
+/** The user's stops, as the open link names them. */
+export function useLinkedEnds(): RideEnds {
+  const { from, dep, to, arr } = useLinkParams();
+  return useMemo(
+    () => readRideEnds({ from, dep, to, arr }),
+    [from, dep, to, arr]
+  );
 }
 
 /** Gives the run that the link names, in its market; else a page that helps. */

@@ -1,6 +1,7 @@
 import {
   type Position,
   shapesOf,
+  type StopTime,
   type TrainRun,
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -17,7 +18,7 @@ import {
   useColors,
 } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
-import { routeColor, shortName } from '@/features/train-ui/domain';
+import { type ByEnd, routeColor, shortName } from '@/features/train-ui/domain';
 
 import {
   drawMiniMap,
@@ -29,18 +30,25 @@ interface Props {
   readonly trainRun: TrainRun;
   /** As `progressOf` gives it, while the train runs. */
   readonly position?: Position;
+  readonly mine?: ByEnd<StopTime>;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 const HEIGHT = 168;
-const STROKE = { network: 1, route: 3, stop: 6, ring: 2.5 } as const;
-const RADIUS = { end: 4.5, train: 9, halo: 15 } as const;
+const STROKE = {
+  network: 1,
+  route: 3,
+  stop: 6,
+  ring: 2.5,
+  ridden: 14,
+} as const;
+const RADIUS = { end: 4.5, mine: 6.5, train: 9, halo: 15 } as const;
 const DASHES = [1, 7];
 /** Points north from the dot's middle. */
 const ARROW = 'M0 -5.5L4.2 4.2L0 2L-4.2 4.2Z';
 
 /** The train's track among the other lines, with its stops and its place. */
-export function MiniMap({ trainRun, position, style }: Props): ReactNode {
+export function MiniMap({ trainRun, position, mine, style }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [box, setBox] = useState<MiniMapSize | null>(null);
@@ -57,7 +65,14 @@ export function MiniMap({ trainRun, position, style }: Props): ReactNode {
       }}
       style={[styles.map, style]}
     >
-      {box && <Drawing trainRun={trainRun} position={position} box={box} />}
+      {box && (
+        <Drawing
+          trainRun={trainRun}
+          position={position}
+          mine={mine}
+          box={box}
+        />
+      )}
     </View>
   );
 }
@@ -65,6 +80,7 @@ export function MiniMap({ trainRun, position, style }: Props): ReactNode {
 function Drawing({
   trainRun,
   position,
+  mine,
   box,
 }: Props & { readonly box: MiniMapSize }): ReactNode {
   const t = useT();
@@ -75,9 +91,9 @@ function Drawing({
     () => shapesOf(timetable, trainRun),
     [timetable, trainRun]
   );
-  const { frame, network, exact, approximate, stops, ends } = useMemo(
-    () => drawMiniMap(timetable, trainRun, shapes, box),
-    [timetable, trainRun, shapes, box]
+  const { frame, network, exact, approximate, stops, ridden, ends } = useMemo(
+    () => drawMiniMap(timetable, trainRun, shapes, box, mine),
+    [timetable, trainRun, shapes, box, mine]
   );
   const color = routeColor(trainRun.train);
   const dot = position && frame.project(position.lon, position.lat);
@@ -90,6 +106,13 @@ function Drawing({
             stroke={colors.outline}
             strokeOpacity={0.35}
             strokeWidth={STROKE.network}
+          />
+          <Path
+            testID="mini-map-ride"
+            d={ridden}
+            stroke={colors.accent}
+            strokeOpacity={0.3}
+            strokeWidth={STROKE.ridden}
           />
           <G stroke={color} strokeWidth={STROKE.route}>
             <Path testID="mini-map-track" d={exact} />
@@ -106,14 +129,14 @@ function Drawing({
           )}
           <Path d={stops} stroke={colors.card} strokeWidth={STROKE.route} />
         </G>
-        {ends.map(({ x, y }, index) => (
+        {ends.map(({ x, y, isMine }, index) => (
           <Circle
             key={index}
             cx={x}
             cy={y}
-            r={RADIUS.end}
-            fill={colors.card}
-            stroke={color}
+            r={isMine ? RADIUS.mine : RADIUS.end}
+            fill={isMine ? colors.accent : colors.card}
+            stroke={isMine ? colors.card : color}
             strokeWidth={STROKE.ring}
           />
         ))}

@@ -15,6 +15,7 @@ import { TitleBlock } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useClock } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
+import type { RideName, StopName } from '@/features/timetable/domain';
 import { NotFound } from '@/features/train-ui';
 
 export function useTrainRun({
@@ -28,10 +29,13 @@ export function useTrainRun({
   );
 }
 
+const onAnyDay = (stop: StopName | undefined): StopName | undefined =>
+  stop && { stationId: stop.stationId };
+
 interface Props {
-  readonly name: RunName;
+  readonly name: RideName;
   readonly onBack: () => void;
-  readonly onSwitchRun: (run: RunName) => void;
+  readonly onSwitchRun: (ride: RideName) => void;
 }
 
 /** Says whether the train is unknown or only its date, and offers a run. */
@@ -59,7 +63,12 @@ export function MissingRun({ name, onBack, onSwitchRun }: Props): ReactNode {
             label: t('train.otherDay.open', {
               date: format.date(leavingDay(timetable, other) * DAY),
             }),
-            onPress: () => onSwitchRun(nameOfRun(timetable, other)),
+            onPress: () =>
+              onSwitchRun({
+                ...nameOfRun(timetable, other),
+                boarding: onAnyDay(name.boarding),
+                alighting: onAnyDay(name.alighting),
+              }),
           }}
         />
       ) : (

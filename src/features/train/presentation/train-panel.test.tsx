@@ -4,7 +4,11 @@ import { TODAY } from '../../../../test/map-feed';
 import { showOnPhone } from '../../../../test/train-screens';
 import { TrainPanel } from './train-panel';
 
-jest.mock('@/features/follow', () => ({ FollowControls: () => null }));
+jest.mock('@/features/follow', () => ({
+  FollowControls: () => null,
+  useFollows: () => ({}),
+  useFollowOf: () => undefined,
+}));
 
 async function showSeven(fontScale, serviceDate = TODAY) {
   const onOpenStation = jest.fn();

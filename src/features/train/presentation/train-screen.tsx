@@ -7,18 +7,20 @@ import { goBack } from '@/core/shell';
 import { useMarket } from '@/features/timetable';
 import { mapPath, runPath, stationPath } from '@/features/timetable/domain';
 
-import { LinkedRun, switchLinkedRun } from './linked-run';
+import { LinkedRun, switchLinkedRun, useLinkedEnds } from './linked-run';
 import { TrainDetails } from './train-details';
 
 export function TrainScreen(): ReactNode {
   const t = useT();
   const { code } = useMarket();
+  const ends = useLinkedEnds();
   return (
     <LinkedRun>
       {(trainRun) => (
         <Page title={trainRun.train.fullName}>
           <TrainDetails
             trainRun={trainRun}
+            ends={ends}
             onBack={goBack}
             onOpenStation={(id, start) =>
               router.push(stationPath(code, id, start))
@@ -30,7 +32,9 @@ export function TrainScreen(): ReactNode {
                 icon="map"
                 label={t('train.showOnMap')}
                 onPress={() =>
-                  router.dismissTo(mapPath(code, { train: trainRun }))
+                  router.dismissTo(
+                    mapPath(code, { train: { ...trainRun, ...ends } })
+                  )
                 }
               />
             }

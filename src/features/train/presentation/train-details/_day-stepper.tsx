@@ -1,9 +1,6 @@
 import {
-  adjacentRun,
   DAY,
   leavingDay,
-  nameOfRun,
-  type RunName,
   type TrainRun,
   wallClock,
 } from '@train-timetable-map/timetable';
@@ -14,35 +11,46 @@ import { RoundButton, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { radius, size, space, themedStyles } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
+import type { RideEnds, RideName } from '@/features/timetable/domain';
 
+import { adjacentRide, datedRide } from '../../domain/dated-ride';
 import { formatRunningDays } from '../../domain/format-running-days';
 
 interface Props {
   readonly trainRun: TrainRun;
+  readonly ends: RideEnds;
   readonly now: number;
-  readonly onSwitchRun: (run: RunName) => void;
+  readonly onSwitchRun: (ride: RideName) => void;
 }
 
-/** The day on which this run leaves, between the train's other runs. */
-export function DayStepper({ trainRun, now, onSwitchRun }: Props): ReactNode {
+/** The run's day at the user's stop, between the train's other runs. */
+export function DayStepper({
+  trainRun,
+  ends,
+  now,
+  onSwitchRun,
+}: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const styles = useStyles();
-  const { timetable } = useSnapshot();
-  const { run } = trainRun.legs[0]!;
-  const { days, ...others } = useMemo(
-    () => ({
-      days: formatRunningDays(locale, timetable, run),
-      previous: adjacentRun(timetable, run, -1),
-      next: adjacentRun(timetable, run, 1),
-    }),
-    [locale, timetable, run]
-  );
+  const snapshot = useSnapshot();
+  const { shown, days, ...others } = useMemo(() => {
+    const { timetable } = snapshot;
+    const { run } = trainRun.legs[0]!;
+    const shown = datedRide(timetable, trainRun, ends);
+    const daysLater = shown.day - leavingDay(timetable, run);
+    return {
+      shown,
+      days: formatRunningDays(locale, timetable, run, daysLater),
+      previous: adjacentRide(snapshot, trainRun, ends, -1),
+      next: adjacentRide(snapshot, trainRun, ends, 1),
+    };
+  }, [locale, snapshot, trainRun, ends]);
 
   function step(side: 'previous' | 'next'): ReactNode {
     const other = others[side];
     if (!other) return <View style={styles.noStep} />;
-    const date = format.date(leavingDay(timetable, other) * DAY);
+    const date = format.date(other.day * DAY);
     return (
       <RoundButton
         kind="bare"
@@ -50,7 +58,7 @@ export function DayStepper({ trainRun, now, onSwitchRun }: Props): ReactNode {
         icon={side === 'next' ? 'chevronRight' : 'chevronLeft'}
         label={t(`train.days.${side}`, { date })}
         repeats
-        onPress={() => onSwitchRun(nameOfRun(timetable, other))}
+        onPress={() => onSwitchRun(other.ride)}
       />
     );
   }
@@ -60,10 +68,7 @@ export function DayStepper({ trainRun, now, onSwitchRun }: Props): ReactNode {
       {step('previous')}
       <View style={styles.lines}>
         <Text variant="detail" strong centered>
-          {format.dayHeading(
-            leavingDay(timetable, run) * DAY,
-            wallClock(trainRun.stops[0]!.station, now)
-          )}
+          {format.dayHeading(shown.day * DAY, wallClock(shown.station, now))}
         </Text>
         {days ? (
           <Text variant="note" tone="muted" centered>

@@ -1,8 +1,4 @@
-import {
-  relatedRuns,
-  type RunName,
-  type TrainRun,
-} from '@train-timetable-map/timetable';
+import { relatedRuns, type TrainRun } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,16 +6,20 @@ import { Icon, Press, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
+import type { RideEnds, RideName } from '@/features/timetable/domain';
 import { TrainBadge } from '@/features/train-ui';
 import { sentence, shortName } from '@/features/train-ui/domain';
 
+import { rideOn } from '../../domain/choose-stops';
+
 interface Props {
   readonly trainRun: TrainRun;
-  readonly onOpenRun: (run: RunName) => void;
+  readonly ends: RideEnds;
+  readonly onOpenRun: (ride: RideName) => void;
 }
 
 /** The sections coupled to the train, and the trains it turns into or from. */
-export function RelatedTrains({ trainRun, onOpenRun }: Props): ReactNode {
+export function RelatedTrains({ trainRun, ends, onOpenRun }: Props): ReactNode {
   const t = useT();
   const snapshot = useSnapshot();
   const related = useMemo(
@@ -30,7 +30,7 @@ export function RelatedTrains({ trainRun, onOpenRun }: Props): ReactNode {
   return (
     <View>
       {related.map(({ relation, trainRun: other, from, to }, index) => {
-        const { train, trainId, serviceDate } = other;
+        const { train } = other;
         const title = t(`train.related.${relation}`, {
           train: train.fullName,
           station: shortName(other.stops.at(-1)!.station),
@@ -43,7 +43,7 @@ export function RelatedTrains({ trainRun, onOpenRun }: Props): ReactNode {
           <Press
             key={index}
             aria-label={sentence(title, note)}
-            onPress={() => onOpenRun({ trainId, serviceDate })}
+            onPress={() => onOpenRun(rideOn(other, ends))}
             style={styles.row}
           >
             <TrainBadge train={train} small />

@@ -15,7 +15,7 @@ import {
 
 interface Props extends Pick<
   ComponentProps<typeof StopTimeline>,
-  'current' | 'onOpenStation'
+  'current' | 'mine' | 'onOpenStation'
 > {
   readonly trainRun: TrainRun;
 }

@@ -1,19 +1,24 @@
 import {
   localDay,
   progressOf,
-  type RunName,
   type Station,
   type TrainRun,
 } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
+import { space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { FollowControls } from '@/features/follow';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
-import type { BoardStart } from '@/features/timetable/domain';
+import type {
+  BoardStart,
+  RideEnds,
+  RideName,
+} from '@/features/timetable/domain';
 import {
   servedStops,
   shortName,
@@ -23,17 +28,23 @@ import {
 import { view3dPath } from '../../domain/paths';
 import { MiniMap } from '../mini-map';
 import { DayStepper } from './_day-stepper';
+import { MyStopsCard } from './_my-stops-card';
 import { RelatedTrains } from './_related-trains';
+import { ShareButtons } from './_share-buttons';
 import { StatusCard } from './_status-card';
+import { StopDialog } from './_stop-dialog';
 import { Stops } from './_stops';
+import { useMyStops } from './_use-my-stops';
 
 export interface TrainDetailsProps {
   readonly trainRun: TrainRun;
+  /** The user's stops, as the link names them. */
+  readonly ends: RideEnds;
   readonly onBack: () => void;
   /** With `start` for a stop that the train makes on another day than today. */
   readonly onOpenStation: (id: string, start?: BoardStart) => void;
-  readonly onOpenRun: (run: RunName) => void;
-  readonly onSwitchRun: (run: RunName) => void;
+  readonly onOpenRun: (ride: RideName) => void;
+  readonly onSwitchRun: (ride: RideName) => void;
   /** A button at the end of the title block. */
   readonly trailing?: ReactNode;
   /** The map shows the track and the timetable's notices itself. */
@@ -41,10 +52,10 @@ export interface TrainDetailsProps {
 }
 
 const REFRESH_SEC = 5;
-const GROWS = { flexGrow: 1 };
 
 export function TrainDetails({
   trainRun,
+  ends,
   onBack,
   onOpenStation,
   onOpenRun,
@@ -58,6 +69,8 @@ export function TrainDetails({
   const progress = progressOf(useSnapshot(), trainRun, now);
   const running = progress.state === 'running' ? progress : undefined;
   const served = servedStops(trainRun);
+  const mine = useMyStops(trainRun, ends, onSwitchRun);
+  const [isChoosing, setChoosing] = useState(false);
   const minute = startOfMinute(now);
   const openStop = useCallback(
     (station: Station, board: BoardStart) => {
@@ -79,22 +92,50 @@ export function TrainDetails({
       />
       <Scroll>
         {!besideMap && <TimetableNotices />}
+        <MyStopsCard
+          trainRun={trainRun}
+          mine={mine}
+          now={now}
+          onChange={() => setChoosing(true)}
+        />
         <StatusCard trainRun={trainRun} now={now} />
         {!besideMap && (
-          <MiniMap trainRun={trainRun} position={running?.position} />
+          <MiniMap
+            trainRun={trainRun}
+            position={running?.position}
+            mine={mine.stops}
+          />
         )}
-        <FollowControls run={trainRun}>
+        <FollowControls run={trainRun} ends={mine.ends}>
           {!trainRun.cancelled && (
             <Button
               icon="cube"
               label={t('train.view3d')}
               onPress={() => router.push(view3dPath(code, trainRun))}
-              style={GROWS}
+              style={styles.grows}
             />
           )}
         </FollowControls>
-        <DayStepper trainRun={trainRun} now={now} onSwitchRun={onSwitchRun} />
-        <RelatedTrains trainRun={trainRun} onOpenRun={onOpenRun} />
+        <View style={styles.buttons}>
+          <Button
+            icon="pin"
+            label={t('ride.choose')}
+            onPress={() => setChoosing(true)}
+            style={styles.fills}
+          />
+          <ShareButtons trainRun={trainRun} mine={mine} />
+        </View>
+        <DayStepper
+          trainRun={trainRun}
+          ends={mine.ends}
+          now={now}
+          onSwitchRun={onSwitchRun}
+        />
+        <RelatedTrains
+          trainRun={trainRun}
+          ends={mine.ends}
+          onOpenRun={onOpenRun}
+        />
         <Stops
           key={`${trainRun.trainId}:${trainRun.serviceDate}`}
           trainRun={trainRun}
@@ -103,12 +144,27 @@ export function TrainDetails({
               ? { stop: trainRun.stops.indexOf(served[0]!), isAtStop: false }
               : running
           }
+          mine={mine.stops}
           onOpenStation={openStop}
         />
         {trainRun.corrections.map((correction) => (
           <Banner key={correction} text={t(`train.corrected.${correction}`)} />
         ))}
       </Scroll>
+      {isChoosing && (
+        <StopDialog
+          trainRun={trainRun}
+          chosen={mine.stops}
+          onChoose={mine.choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  fills: { flex: 1 },
+  grows: { flexGrow: 1 },
+});
