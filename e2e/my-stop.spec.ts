@@ -159,7 +159,6 @@ test('the meeter: told of the delay and the platform where they wait', async ({
   expect(await shownIn(page)).toEqual([]);
 
   await serveLive('15:40', 'L2', 480);
-  await page.goto('about:blank');
   await app.open('/', { at: at('15:40') });
   await expect(
     page.getByRole('button', { name: /Arrives at Leuven/ })
