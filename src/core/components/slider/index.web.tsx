@@ -19,7 +19,7 @@ export function Slider(props: SliderProps): ReactNode {
         width: '100%',
         margin: 0,
         cursor: 'pointer',
-        accentColor: useColors().accent,
+        accentColor: useColors().foreground.accent,
         colorScheme: useScheme(),
       }}
     />

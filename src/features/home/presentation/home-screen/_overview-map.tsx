@@ -13,7 +13,7 @@ import OUTLINES from '../../domain/outlines.json';
 import { OVERVIEW, overviewFrame } from '../../domain/overview-frame';
 
 const TALLEST = 260;
-const STROKE = { network: 1.5, halo: 3.5 } as const;
+const STROKE = { border: 1.5, network: 1.5, halo: 3.5 } as const;
 const OPACITY = { abroad: 0.5, network: 0.7 } as const;
 
 /** The market's land, lines and trains as one drawing, with no map library. */
@@ -22,7 +22,7 @@ export function OverviewMap({
 }: {
   readonly positions: readonly Position[];
 }): ReactNode {
-  const { land, water } = BASEMAP_PALETTES[useScheme()];
+  const { land, water, stateBorder } = BASEMAP_PALETTES[useScheme()];
   const { outline } = useColors();
   const { code, bounds } = useMarket();
   const { timetable } = useSnapshot();
@@ -50,7 +50,7 @@ export function OverviewMap({
       >
         <G fill={land} fillRule="evenodd">
           <Path d={OUTLINES[code].abroad} fillOpacity={OPACITY.abroad} />
-          <Path d={OUTLINES[code].country} />
+          <Path d={OUTLINES[code].country} stroke={stateBorder} strokeWidth={STROKE.border} strokeLinejoin="round" />
         </G>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path

@@ -25,6 +25,9 @@ import type { RowProps } from './_row-props';
 /** A minute at the highest speed. */
 const REST_MS = 100;
 
+/** Further from now than this, a date needs its year. */
+const FAR_OFF = 120 * DAY;
+
 /** The shown time, which opens the picker, between the steps of a day; and "Now". */
 export function DateRow({ shown, timetable, place }: RowProps): ReactNode {
   const { t, format } = useLocale();
@@ -35,7 +38,10 @@ export function DateRow({ shown, timetable, place }: RowProps): ReactNode {
   const wall = wallClock(place, at);
   const zone = zoneLabel(place, at);
   const time = `${format.time(wall)} ${zone}`;
-  const day = format.day(wall, wallNow);
+  const day =
+    Math.abs(wall - wallNow) > FAR_OFF
+      ? format.dateWithYear(wall)
+      : format.day(wall, wallNow);
 
   function stepper(days: 1 | -1): ReactNode {
     const to = onAdjacentDay(timetable, place, at, days);
