@@ -11,8 +11,11 @@ import {
   useNow,
 } from '.';
 
-const Times = () => <Text testID="times">{`${useNow(60)} ${useFrameTime(1 / 8)}`}</Text>;
-const times = () => screen.getAllByTestId('times').map((it) => it.props.children);
+const Times = () => (
+  <Text testID="times">{`${useNow(60)} ${useFrameTime(1 / 8)}`}</Text>
+);
+const times = () =>
+  screen.getAllByTestId('times').map((it) => it.props.children);
 
 test('frames follow a chosen time at once, text after a rest, and real time never', async () => {
   const shown = createShownTime();

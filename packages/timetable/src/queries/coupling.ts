@@ -1,5 +1,5 @@
 import { MINUTE } from '../common/clock';
-import { callCountOf, firstCallOf, plannedAt, type Run } from '../format/run';
+import { callCountOf, plannedAt, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
 
 /**
@@ -21,25 +21,30 @@ function sharesHop(
   b: RunCall,
   offset: number
 ): boolean {
-  const { callStation, labelPlatform, tripLabels } = timetable.columns;
-  const describe = ({ run, call }: RunCall): number[] | null => {
-    const hop = call + offset;
-    if (hop < 0 || hop + 1 >= callCountOf(timetable, run.trip)) return null;
-    const first = firstCallOf(timetable, run.trip);
-    return [
-      labelPlatform[tripLabels[run.trip]! + hop]!,
-      callStation[first + hop]!,
-      callStation[first + hop + 1]!,
-      plannedAt(timetable, run, hop * 2 + 1),
-      plannedAt(timetable, run, hop * 2 + 2),
-    ];
-  };
-  const [mine, theirs] = [describe(a), describe(b)];
-  if (!mine || !theirs) return false;
+  const { columns } = timetable;
+  const hopA = a.call + offset;
+  const hopB = b.call + offset;
+  if (hopA < 0 || hopB < 0) return false;
+  const { callStation, labelPlatform, patternCalls, tripLabels, tripPattern } =
+    columns;
+  const atA = patternCalls[tripPattern[a.run.trip]!]! + hopA;
+  const atB = patternCalls[tripPattern[b.run.trip]!]! + hopB;
+  if (
+    callStation[atA + 1] !== callStation[atB + 1] ||
+    callStation[atA] !== callStation[atB] ||
+    plannedAt(timetable, a.run, hopA * 2 + 1) !==
+      plannedAt(timetable, b.run, hopB * 2 + 1) ||
+    plannedAt(timetable, a.run, hopA * 2 + 2) !==
+      plannedAt(timetable, b.run, hopB * 2 + 2) ||
+    hopA + 1 >= callCountOf(timetable, a.run.trip) ||
+    hopB + 1 >= callCountOf(timetable, b.run.trip)
+  ) {
+    return false;
+  }
+  const platformA = labelPlatform[tripLabels[a.run.trip]! + hopA];
+  const platformB = labelPlatform[tripLabels[b.run.trip]! + hopB];
   // An unknown platform is no sign against; two different ones are.
-  return mine.every(
-    (value, i) => value === theirs[i] || (i === 0 && !(value && theirs[0]))
-  );
+  return platformA === platformB || !platformA || !platformB;
 }
 
 /**
@@ -77,22 +82,31 @@ export function gather<T>(
   keyOf: (item: T) => number,
   belongTogether: (a: T, b: T) => boolean
 ): T[][] {
+  function joins(group: readonly T[], item: T): boolean {
+    for (let i = 0; i < group.length; i++) {
+      if (belongTogether(group[i]!, item)) return true;
+    }
+    return false;
+  }
+
   const groups: T[][] = [];
-  const byKey = new Map<number, T[][]>();
-  for (const item of items) {
+  const firstWith = new Map<number, number>();
+  /** Per group: the next one with its key, or -1. */
+  const next: number[] = [];
+  for (let i = 0; i < items.length; i++) {
+    const item = items[i]!;
     const key = keyOf(item);
-    const candidates = byKey.get(key);
-    const match = candidates?.find((group) =>
-      group.some((member) => belongTogether(member, item))
-    );
-    if (match) {
-      match.push(item);
+    let last = -1;
+    let at = firstWith.get(key) ?? -1;
+    while (at >= 0 && !joins(groups[at]!, item)) at = next[(last = at)]!;
+    if (at >= 0) {
+      groups[at]!.push(item);
       continue;
     }
-    const group = [item];
-    groups.push(group);
-    if (candidates) candidates.push(group);
-    else byKey.set(key, [group]);
+    if (last < 0) firstWith.set(key, groups.length);
+    else next[last] = groups.length;
+    next.push(-1);
+    groups.push([item]);
   }
   return groups;
 }

@@ -1,9 +1,10 @@
 import { MINUTE } from '../common/clock';
+import type { Bounds } from '../common/geo';
 import { isSameRun, plannedAt, type Run, stationAt } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import { wallClock } from '../time/zone';
-import { areCoupled, gather } from './coupling';
+import { areCoupled, compareNumbers, gather } from './coupling';
 import { legsOf } from './links';
 import { type Position, positionsAt } from './positions';
 
@@ -16,25 +17,31 @@ export function gatherDots(
   positions: readonly Position[]
 ): Position[][] {
   const { timetable } = snapshot;
-  const { callStation, patternCalls, tripPattern } = timetable.columns;
   const delayOf = ({ run, call }: Position): number =>
     updateOf(snapshot, run.trip, run.day)?.delays[call * 2 + 1] || 0;
   return gather(
     positions,
-    ({ run, call, isStanding }) =>
-      callStation[patternCalls[tripPattern[run.trip]!]! + call]! +
-      (isStanding
-        ? 0
-        : plannedAt(timetable, run, call * 2 + 1) * timetable.stationCount),
+    (position) => position.couplingKey,
     (a, b) =>
-      Math.abs(delayOf(a) - delayOf(b)) <= MINUTE &&
       (areCoupled(timetable, a, b, 0) ||
-        (a.isStanding && areCoupled(timetable, a, b, -1)))
+        (a.isStanding && areCoupled(timetable, a, b, -1))) &&
+      Math.abs(delayOf(a) - delayOf(b)) <= MINUTE
   );
 }
 
-export const dotsAt = (snapshot: Snapshot, now: number): Dot[] =>
-  gatherDots(snapshot, positionsAt(snapshot, now, { betweenLegs: true }));
+/** All dots by train number; or in no order, those in and around `bounds`. */
+export function dotsAt(
+  snapshot: Snapshot,
+  now: number,
+  bounds?: Bounds
+): Dot[] {
+  const positions = positionsAt(snapshot, now, { betweenLegs: true, bounds });
+  const dots = gatherDots(snapshot, positions);
+  const byNumber = (a: Position, b: Position): number =>
+    compareNumbers(snapshot.timetable, a.run, b.run);
+  for (const dot of dots) if (dot.length > 1) dot.sort(byNumber);
+  return dots;
+}
 
 /** The wall clock at which a train leaves its first station. */
 export function firstDepartureClock(timetable: Timetable, run: Run): number {
@@ -50,6 +57,19 @@ export function dotsSharingNumber(
 ): Set<Dot> {
   const { tripNumber } = timetable.columns;
   const namesakes = new Set<Dot>();
+  // Two of one number differ in their day, so one of them is not of the last.
+  let lastDay = -Infinity;
+  for (const dot of dots) {
+    if (dot[0]!.run.day > lastDay) lastDay = dot[0]!.run.day;
+  }
+  const suspects = new Set<number>();
+  for (const dot of dots) {
+    for (let section = 0; section < dot.length; section++) {
+      const { trip, day } = dot[section]!.run;
+      if (day !== lastDay) suspects.add(tripNumber[trip]!);
+    }
+  }
+  if (suspects.size === 0) return namesakes;
   const firstWith = new Map<number, Dot>();
   const dayWith = new Map<number, number>();
   for (let i = 0; i < dots.length; i++) {
@@ -57,6 +77,7 @@ export function dotsSharingNumber(
     for (let section = 0; section < dot.length; section++) {
       const { trip, day } = dot[section]!.run;
       const number = tripNumber[trip]!;
+      if (!suspects.has(number)) continue;
       const known = dayWith.get(number);
       if (known === undefined) {
         dayWith.set(number, day);

@@ -1,11 +1,13 @@
-import { HOUR, MINUTE } from '../common/clock';
+import { DAY } from '../common/clock';
+import type { Bounds } from '../common/geo';
 import { memoize } from '../common/memoize';
 import { endOf, plannedAt, type Run, stationAt } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
-import { pointOnHop, type TrackPoint } from '../track/track';
-import { compareNumbers, type RunCall } from './coupling';
+import { type HopRef, pointOnHop, type TrackPoint } from '../track/track';
+import type { RunCall } from './coupling';
 import { adjoiningLeg } from './links';
+import { callReached, LONGEST_LEG_WAIT, runsAround } from './runs-around';
 
 export interface Position extends TrackPoint, RunCall {
   /** The call that it last left, or stands at. */
@@ -15,38 +17,69 @@ export interface Position extends TrackPoint, RunCall {
   readonly shapeDist: number;
   /** It is on a straight line, for want of track. */
   readonly approximate: boolean;
+  /** Equal for runs that stand at one station, or were to leave it together. */
+  readonly couplingKey: number;
 }
 
-/** The place `share` of the way along the hop that leaves `call`. */
-function place(
-  { columns }: Timetable,
+/** A run's stand at a call, or its ride from there to the next. */
+interface Stage {
+  readonly run: Run;
+  readonly call: number;
+  readonly isStanding: boolean;
+  /** It lasts from this instant up to `until`. */
+  readonly from: number;
+  readonly until: number;
+  readonly hop: HopRef;
+  readonly startMetres: number;
+  readonly metres: number;
+  readonly couplingKey: number;
+}
+
+function stageOf(
+  timetable: Timetable,
   run: Run,
   call: number,
-  share: number | null
-): Position {
+  isStanding: boolean,
+  from: number,
+  until: number
+): Stage {
+  const { columns, stationCount } = timetable;
   const at = columns.patternCalls[columns.tripPattern[run.trip]!]! + call;
-  const from = columns.callMetres[at]!;
-  const metres = (share ?? 0) * (columns.callMetres[at + 1]! - from);
-  const hop = columns.callHop[at]!;
-  const { lat, lon, heading, approximate } = pointOnHop(columns, hop, metres);
+  const startMetres = columns.callMetres[at]!;
+  const left = isStanding
+    ? 0
+    : 1 + (plannedAt(timetable, run, call * 2 + 1) % DAY);
   return {
     run,
     call,
-    isStanding: share === null,
-    lat,
-    lon,
-    heading,
-    shapeDist: from + metres,
-    approximate,
+    isStanding,
+    from,
+    until,
+    hop: columns.callHop[at]!,
+    startMetres,
+    metres: isStanding ? 0 : columns.callMetres[at + 1]! - startMetres,
+    couplingKey: left * stationCount + columns.callStation[at]!,
   };
 }
 
-/** Null before the first departure, from the last arrival, and if cancelled. */
-export function locate(
-  snapshot: Snapshot,
-  run: Run,
-  now: number
-): Position | null {
+function place({ columns }: Timetable, stage: Stage, now: number): Position {
+  const share = (now - stage.from) / (stage.until - stage.from);
+  const metres = share * stage.metres;
+  const point = pointOnHop(columns, stage.hop, metres);
+  return {
+    run: stage.run,
+    call: stage.call,
+    isStanding: stage.isStanding,
+    lat: point.lat,
+    lon: point.lon,
+    heading: point.heading,
+    shapeDist: stage.startMetres + metres,
+    approximate: point.approximate,
+    couplingKey: stage.couplingKey,
+  };
+}
+
+function stageAt(snapshot: Snapshot, run: Run, now: number): Stage | null {
   const { timetable } = snapshot;
   const { columns } = timetable;
   const { trip, day } = run;
@@ -55,26 +88,31 @@ export function locate(
   const pattern = columns.tripPattern[trip]!;
   const times = update ? update.times : columns.times;
   const base = update ? 0 : columns.tripTimes[trip]!;
-  const elapsed = now - timetable.startOf(trip, day);
-  let low = update ? update.firstCall : 0;
-  let high = update
+  const start = timetable.startOf(trip, day);
+  const elapsed = now - start;
+  const low = update ? update.firstCall : 0;
+  const high = update
     ? update.lastCall
     : columns.patternCalls[pattern + 1]! - columns.patternCalls[pattern]! - 1;
   if (elapsed < times[base + low * 2 + 1]!) return null;
   if (elapsed >= times[base + high * 2]!) return null;
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (times[base + middle * 2]! <= elapsed) low = middle;
-    else high = middle;
-  }
-  const left = times[base + low * 2 + 1]!;
-  const share =
-    elapsed < left ? null : (elapsed - left) / (times[base + high * 2]! - left);
-  return place(timetable, run, low, share);
+  const call = callReached(times, base, low, high, elapsed);
+  const isStanding = elapsed < times[base + call * 2 + 1]!;
+  const slot = base + call * 2 + (isStanding ? 0 : 1);
+  const from = start + times[slot]!;
+  const until = start + times[slot + 1]!;
+  return stageOf(timetable, run, call, isStanding, from, until);
 }
 
-/** The longest that a train is shown standing between two of its legs. */
-const LONGEST_LEG_WAIT = HOUR;
+/** Null before the first departure, from the last arrival, and if cancelled. */
+export function locate(
+  snapshot: Snapshot,
+  run: Run,
+  now: number
+): Position | null {
+  const stage = stageAt(snapshot, run, now);
+  return stage && place(snapshot.timetable, stage, now);
+}
 
 /** A train that the feed cuts into legs, standing where the next one starts. */
 export function locateBetweenLegs(
@@ -96,59 +134,46 @@ export function locateBetweenLegs(
   const arrived = earlier
     ? timetable.startOf(before.trip, before.day) + earlier.times.at(-2)!
     : endOf(timetable, before);
-  return now >= arrived ? place(timetable, run, 0, null) : null;
+  if (now < arrived) return null;
+  return place(
+    timetable,
+    stageOf(timetable, run, 0, true, arrived, leaves),
+    now
+  );
 }
 
-/** The whole timetable is scanned once per this long, not at every tick. */
-const SCAN_PERIOD = 10 * MINUTE;
+/** Each run's stage when it was last placed, which mostly outlasts a tick. */
+const stagesOf = memoize((runs: readonly Run[]) =>
+  runs.map((): Stage | null => null)
+);
 
-const lastScanOf = memoize((_: Snapshot) => ({ from: NaN, runs: [] as Run[] }));
-
-/** Every run that can be under way, or about to be, in the scan period. */
-function runsAround(snapshot: Snapshot, now: number): readonly Run[] {
-  const from = Math.floor(now / SCAN_PERIOD) * SCAN_PERIOD;
-  const known = lastScanOf(snapshot);
-  if (known.from === from) return known.runs;
-
-  const { timetable, live } = snapshot;
-  const { tripDuration, tripInward } = timetable.columns;
-  const earliest = from - (live?.mostDelay ?? 0);
-  const latest = from + SCAN_PERIOD - (live?.leastDelay ?? 0);
-  const days = timetable.serviceDays(earliest, latest + LONGEST_LEG_WAIT);
-  const runs: Run[] = [];
-  for (let day = days[0]; day <= days[1]; day++) {
-    for (let trip = 0; trip < timetable.tripCount; trip++) {
-      if (!timetable.runsOn(trip, day)) continue;
-      const start = timetable.startOf(trip, day);
-      if (start + tripDuration[trip]! < earliest) continue;
-      const isLaterLeg = tripInward[trip] !== tripInward[trip + 1];
-      if (start > latest + (isLaterLeg ? LONGEST_LEG_WAIT : 0)) continue;
-      if (
-        start + tripDuration[trip]! >= from ||
-        updateOf(snapshot, trip, day)
-      ) {
-        runs.push({ trip, day });
-      }
-    }
-  }
-  runs.sort((a, b) => compareNumbers(timetable, a, b));
-  return Object.assign(known, { from, runs }).runs;
+interface PositionOptions {
+  /** Also the trains that stand between two of their legs. */
+  readonly betweenLegs?: boolean;
+  /**
+   * Spares the work on trains far outside, and gives the rest in no order.
+   * The same array at each tick makes it quicker.
+   */
+  readonly bounds?: Bounds;
 }
 
-/**
- * Every run under way, by train number. With `betweenLegs`, also the trains
- * that stand between two of their legs.
- */
+/** Every run under way, by train number. */
 export function positionsAt(
   snapshot: Snapshot,
   now: number,
-  { betweenLegs = false } = {}
+  { betweenLegs = false, bounds }: PositionOptions = {}
 ): Position[] {
   const positions: Position[] = [];
-  for (const run of runsAround(snapshot, now)) {
-    const position =
-      locate(snapshot, run, now) ??
-      (betweenLegs ? locateBetweenLegs(snapshot, run, now) : null);
+  const runs = runsAround(snapshot, now, bounds);
+  const stages = stagesOf(runs);
+  for (let i = 0; i < runs.length; i++) {
+    let stage = stages[i];
+    if (!stage || now < stage.from || now >= stage.until) {
+      stage = stages[i] = stageAt(snapshot, runs[i]!, now);
+    }
+    const position = stage
+      ? place(snapshot.timetable, stage, now)
+      : betweenLegs && locateBetweenLegs(snapshot, runs[i]!, now);
     if (position) positions.push(position);
   }
   return positions;

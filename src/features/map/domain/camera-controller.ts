@@ -10,6 +10,7 @@ import {
   offsetOf,
   visibleCentreOf,
 } from './camera';
+import { dotBoundsFor, joinBounds } from './dot-bounds';
 import type { MapViewport } from './dots-in-view';
 import { type Patch, patchFor } from './network';
 import { tickPeriod, ZOOM } from './zooms';
@@ -34,6 +35,8 @@ interface CameraState {
   /** The user has panned away from a train that is still chosen. */
   readonly canResume: boolean;
   readonly tickPeriod: number;
+  /** A tick works on the trains in here, and no others. */
+  readonly dotBounds: Bounds;
   readonly showsNumbers: boolean;
   readonly patch: Patch | null;
   /** Where the map rests or is heading. It waits for a gesture to end. */
@@ -97,21 +100,37 @@ export function createCameraController(
 
   const needsOf = (view: Camera, patch: Patch | null) =>
     ({
-      tickPeriod: tickPeriod(view.zoom, isMotionReduced),
       showsNumbers: view.zoom >= ZOOM.numbers - 0.5,
       patch: patchFor(view, frame, patch),
       canResume: !isOnTarget && target.kind === 'train',
       ...(!gesture && { viewport: { camera: view, frame } }),
     }) as const;
 
+  const tickFor = (view: Camera, current?: Bounds) =>
+    ({
+      tickPeriod: tickPeriod(view.zoom, isMotionReduced),
+      dotBounds: dotBoundsFor(view, frame, current),
+    }) as const;
+
+  /** The dots that a flight leaves stay until it lands, so they cannot all glide. */
+  const tickInFlight = (to: Camera, current: Bounds) =>
+    ({
+      tickPeriod: tickPeriod(Math.min(camera.zoom, to.zoom), isMotionReduced),
+      dotBounds: joinBounds(current, dotBoundsFor(to, frame)),
+    }) as const;
+
   const store = createStore<CameraState>(() => ({
     move: { to: camera, durationMs: 0 },
     viewport: { camera, frame },
     ...needsOf(camera, null),
+    ...tickFor(camera),
   }));
 
   const prepareFor = (view: Camera): void =>
-    store.setState(({ patch }) => needsOf(view, patch));
+    store.setState(({ patch, dotBounds }) => ({
+      ...needsOf(view, patch),
+      ...tickFor(view, dotBounds),
+    }));
 
   function moveTo(to: Camera, durationMs: number): void {
     const isSlight =
@@ -120,9 +139,10 @@ export function createCameraController(
     const isJump = isMotionReduced || isSlight;
     // A tick must not cut in before the map has reported the flight.
     if (!isJump) isMoving = true;
-    store.setState(({ patch }) => ({
+    store.setState(({ patch, dotBounds }) => ({
       move: { to, durationMs: isJump ? 0 : durationMs },
       ...needsOf(to, patch),
+      ...(isJump ? tickFor : tickInFlight)(to, dotBounds),
     }));
   }
 
@@ -209,7 +229,8 @@ export function createCameraController(
       isMoving = false;
       const ended = gesture;
       gesture = null;
-      if (!ended) return;
+      if (!ended)
+        return store.setState(({ dotBounds }) => tickFor(camera, dotBounds));
       // Zooming in on a train is no wish to leave it.
       const isZoom = Math.abs(camera.zoom - ended.zoom) >= LEAST_ZOOM_CHANGE;
       if (

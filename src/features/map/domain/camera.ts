@@ -95,6 +95,12 @@ export function boundsInView(camera: Camera, frame: Frame, times = 1): Bounds {
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 
+export const contains = (outer: Bounds, inner: Bounds): boolean =>
+  outer[0] <= inner[0] &&
+  outer[1] <= inner[1] &&
+  outer[2] >= inner[2] &&
+  outer[3] >= inner[3];
+
 export function isInView(place: LatLon, camera: Camera, frame: Frame): boolean {
   const [x, y] = offsetOf(place, camera);
   return Math.abs(x) <= frame.width / 2 && Math.abs(y) <= frame.height / 2;

@@ -7,6 +7,7 @@ import {
 import {
   boundsInView,
   type Camera,
+  contains,
   type Frame,
   metresPerPoint,
 } from './camera';
@@ -43,12 +44,6 @@ export function networkText(
     ...linesFeature(approximate.map(lineText), { approximate: true }),
   ]);
 }
-
-const contains = (outer: Bounds, inner: Bounds): boolean =>
-  outer[0] <= inner[0] &&
-  outer[1] <= inner[1] &&
-  outer[2] >= inner[2] &&
-  outer[3] >= inner[3];
 
 /** The detailed patch that a camera needs: `current` for as long as it serves. */
 export function patchFor(

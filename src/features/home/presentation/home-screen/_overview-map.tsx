@@ -50,7 +50,12 @@ export function OverviewMap({
       >
         <G fill={land} fillRule="evenodd">
           <Path d={OUTLINES[code].abroad} fillOpacity={OPACITY.abroad} />
-          <Path d={OUTLINES[code].country} stroke={stateBorder} strokeWidth={STROKE.border} strokeLinejoin="round" />
+          <Path
+            d={OUTLINES[code].country}
+            stroke={stateBorder}
+            strokeWidth={STROKE.border}
+            strokeLinejoin="round"
+          />
         </G>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path

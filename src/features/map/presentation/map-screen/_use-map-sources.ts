@@ -49,6 +49,7 @@ export function useMapSources(
   const snapshot = useSnapshotIfReady();
   const timetable = snapshot?.timetable;
   const now = useFrameTime(useStore(controller, (state) => state.tickPeriod));
+  const bounds = useStore(controller, (state) => state.dotBounds);
   const showsNumbers = useStore(controller, (state) => state.showsNumbers);
   const { accent } = useColors();
   const user = useUserPlace();
@@ -62,9 +63,9 @@ export function useMapSources(
   const dots = useMemo(
     () =>
       snapshot
-        ? filterDots(snapshot.timetable, dotsAt(snapshot, now), filter)
+        ? filterDots(snapshot.timetable, dotsAt(snapshot, now, bounds), filter)
         : [],
-    [snapshot, now, filter]
+    [snapshot, now, bounds, filter]
   );
   const serializeDots = useDotSerializer(filter);
   const live = snapshot?.live;
@@ -72,8 +73,11 @@ export function useMapSources(
     chosen.position?.run ?? (chosen.stations.length > 0 ? null : undefined);
   const dotsText = useMemo(
     () =>
-      serializeDots?.(dots, chosenRun && dotWith(dots, chosenRun), live) ??
-      NO_FEATURES,
+      serializeDots?.(
+        dots,
+        chosenRun && (dotWith(dots, chosenRun) ?? null),
+        live
+      ) ?? NO_FEATURES,
     [serializeDots, dots, chosenRun, live]
   );
 

@@ -1,6 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { MARKETS } from '@train-timetable-map/timetable';
+import { MARKETS, readLiveData } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { okAsync } from 'neverthrow';
 import { AppState, Platform, Text } from 'react-native';
@@ -9,6 +9,7 @@ import { createLocationStore, LocationProvider } from '@/features/location';
 import { TimetableProvider } from '@/features/timetable';
 
 import { importFixture } from '../../../../../test/feed-builder';
+import { buildLive } from '../../../../../test/live-builder';
 import { BEND, MAP_FEED, NOON, PLACES } from '../../../../../test/map-feed';
 import { native } from '../../../../../test/maplibre-mock';
 import { readyTimetableStore } from '../../../../../test/ready-timetable';
@@ -126,6 +127,8 @@ test('redraws every 15 s, each second from zoom 9, and never in the background',
   await pass(2 * 3600);
   expect(hasMoved()).toBe(false);
   await turn('active');
+  expect(valuesOf('dots', 'label')).toEqual([]);
+  await lookAt(BEND, 3);
   expect(valuesOf('dots', 'label')).toEqual(['5 · Tue', '5 · Wed', '7', '27']);
 });
 
@@ -215,4 +218,60 @@ test('“My location” appears only once the row has been given permission', as
   await act(async () => fireEvent.press(screen.getByText('Use my location')));
   expect(screen.getAllByTestId('station-row')[0]).toHaveTextContent(/^Cedar/);
   expect(screen.getByLabelText('My location')).toBeTruthy();
+});
+
+describe('a chosen time', () => {
+  const LATER = Date.parse(NOON) / 1000 + 2 * 3600;
+  const press = (name) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  const panel = () => screen.queryByTestId('time-panel');
+
+  test('comes from a link, and outlasts opening a board and going back', async () => {
+    await showMap(`/map?at=${LATER}`);
+    expect(valuesOf('dots', 'label')).toContain('27');
+    await act(async () => router.push('/map?station=E'));
+    expect(screen.getByText(/^Wed, Jan 6, 14:00$/)).toBeTruthy();
+
+    await press('Choose the time shown');
+    fireEvent(screen.getByLabelText('Time of day'), 'valueChange', 12 * 3600);
+    const moves = native.moves.length;
+    await pass(1);
+    expect(screen.getByText(/^Wed, Jan 6, 12:00$/)).toBeTruthy();
+    expect(native.moves).toHaveLength(moves);
+
+    await act(async () => router.back());
+    expect(panel()).toHaveTextContent(/12:00 ET/);
+    await press('Play');
+    await pass(2);
+    expect(panel()).toHaveTextContent(/12:02 ET/);
+    await press('Now');
+    expect(screen.getByText('Today')).toBeTruthy();
+  });
+
+  test('has no live data', async () => {
+    const { timetables } = await showMap(`/map?at=${NOON}`);
+    const trip = {
+      tripId: 't4',
+      startDate: '20270106',
+      scheduleRelationship: 'CANCELED',
+    };
+    const live = readLiveData(
+      snapshot.timetable,
+      buildLive(NOON, [{ trip }]),
+      Date.parse(NOON) / 1000
+    )._unsafeUnwrap();
+    await act(async () =>
+      timetables.setState({ snapshot: { ...snapshot, live } })
+    );
+    expect(valuesOf('dots', 'label')).toHaveLength(5);
+    await press('Now');
+    expect(valuesOf('dots', 'label')).toHaveLength(4);
+    expect(panel()).toBeNull();
+  });
+
+  test('that cannot be read is named as the cause', async () => {
+    await showMap('/map?at=2027-01-06T14:00');
+    expect(screen.getByText(/link’s time cannot be read/)).toBeTruthy();
+    expect(panel()).toBeNull();
+  });
 });
