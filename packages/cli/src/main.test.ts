@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { version } from '../../../package.json';
 import { atKm, buildFeed } from '../../../test/feed-builder';
-import { buildLive, epochOf } from '../../../test/live-builder';
+import { alertOn, buildLive, epochOf } from '../../../test/live-builder';
 
 const BIN = resolve('bin/train-timetable-map.js');
 const AT = '2026-06-01T10:05:00-04:00';
@@ -32,7 +32,14 @@ beforeAll(() => {
     }),
     'cut.zip': feed.subarray(0, 300),
     'page.zip': '<!doctype html><h1>Not found</h1>',
-    'live.pb': buildLive(AT, [{ trip: { tripId: 't1' }, delay: 120 }]),
+    'live.pb': buildLive(
+      AT,
+      [{ trip: { tripId: 't1' }, delay: 120 }],
+      [
+        alertOn([{ stopId: 'B' }], 'Lift shut'),
+        alertOn([{ trip: { tripId: 't1' } }], 'No <b>café</b>'),
+      ]
+    ),
   };
   for (const [name, content] of Object.entries(files)) {
     writeFileSync(join(folder, name), content);
@@ -76,7 +83,7 @@ it('lists positions', async () => {
   ]);
 });
 
-it('lists a board with planned times and the delay', async () => {
+it('lists a board with planned times, the delay and alerts', async () => {
   expect(
     await json(`board ${FEED} --station B --realtime live.pb`)
   ).toMatchObject({
@@ -89,8 +96,10 @@ it('lists a board with planned times and the delay', async () => {
         platform: '2',
         delaySec: 120,
         cancelled: false,
+        alerts: [{ header: 'No café' }],
       },
     ],
+    alerts: [{ header: 'Lift shut' }],
   });
 });
 
@@ -102,6 +111,14 @@ it.each([
     `board ${flags} --station C --arrivals --realtime live.pb`
   );
   expect(rows.map((row) => row.delaySec)).toEqual([null]);
+});
+
+it('shows no alert in the US', async () => {
+  const { out } = await run(
+    `board ${FEED} --market US --station B --realtime live.pb`
+  );
+  expect(out).toContain('101');
+  expect(out).not.toContain('Alert');
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import {
+  alertsForStation,
   boardByRun,
   formatDay,
   HOUR,
@@ -16,6 +17,11 @@ import {
   whyEmpty,
 } from '../query/open-query';
 import { remarkIncomplete } from '../query/remark-incomplete';
+import {
+  inUserLanguage,
+  printAlerts,
+  trainAlerts,
+} from '../query/service-alerts';
 import {
   localDate,
   localTime,
@@ -74,6 +80,7 @@ export async function board(options: BoardOptions): Promise<void> {
       onRequest: row.onRequest,
       category: train.category,
       kind: train.kind,
+      alerts: trainAlerts(snapshot, run),
       callsAt: otherCall && {
         time: otherCall.time,
         localTime: localTime(otherCall.station, otherCall.time),
@@ -86,11 +93,22 @@ export async function board(options: BoardOptions): Promise<void> {
   const span = { station, from: now, until: until - 1 };
   const edge = incompleteEdgeIn(snapshot.timetable, span);
   remarkIncomplete(query, edge, !options.json && rows.length === 0);
+  const alerts = inUserLanguage(
+    alertsForStation(snapshot, station, now, until)
+  );
   if (options.json) {
-    return printJson({ station: { id, name, tz, zoneLabel: label }, rows });
+    return printJson({
+      station: { id, name, tz, zoneLabel: label },
+      rows,
+      alerts,
+    });
   }
 
   printLine(`${name} (${id}): ${kind}, in ${label}`);
+  printAlerts([
+    [name, alerts],
+    ...rows.map((row) => [row.fullName, row.alerts] as const),
+  ]);
   if (rows.length === 0) {
     return console.log(whyEmpty(query, `No trains in ${options.hours} hours.`));
   }

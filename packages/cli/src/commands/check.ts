@@ -8,7 +8,11 @@ import {
 } from '@train-timetable-map/timetable';
 
 import { openQuery, type QueryOptions } from '../query/open-query';
-import { inUserLanguage, printAlerts } from '../query/service-alerts';
+import {
+  allAlerts,
+  inUserLanguage,
+  printAlerts,
+} from '../query/service-alerts';
 import { type Cell, printJson, printTable } from '../terminal';
 
 interface Named {
@@ -22,7 +26,8 @@ const label = ({ id, name }: Named): string => `${name} (${id})`;
 export async function check(options: QueryOptions): Promise<void> {
   const { PROFILES } = await loadImporter();
   const { snapshot } = await openQuery(options);
-  const { live, alerts = live?.alerts ?? [] } = snapshot;
+  const { live } = snapshot;
+  const alerts = allAlerts(snapshot);
   const timetable = snapshot.timetable.planned;
   const { skipped, hops, corrections, misplacedStops = [] } = timetable.report;
   const topKmh = options.market && PROFILES[options.market].topKmh;

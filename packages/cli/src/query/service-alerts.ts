@@ -1,7 +1,11 @@
 import {
+  alertsForTrain,
   type AlertTexts,
   alertTexts,
+  type Run,
   type ServiceAlert,
+  type Snapshot,
+  trainRunOf,
 } from '@train-timetable-map/timetable';
 
 import { printLine } from '../terminal';
@@ -9,12 +13,21 @@ import { printLine } from '../terminal';
 const LISTED_NAMES = 3;
 
 /** In the terminal's language where the publisher has it. */
-export const inUserLanguage = (
-  alerts: readonly ServiceAlert[]
-): AlertTexts[] =>
-  alerts.length === 0
+export const inUserLanguage = (alerts: readonly ServiceAlert[]): AlertTexts[] =>
+  alertTexts(
+    alerts,
+    process.env.LC_ALL || process.env.LC_MESSAGES || process.env.LANG || 'en'
+  );
+
+export const allAlerts = ({
+  alerts,
+  live,
+}: Snapshot): readonly ServiceAlert[] => alerts ?? live?.alerts ?? [];
+
+export const trainAlerts = (snapshot: Snapshot, run: Run): AlertTexts[] =>
+  allAlerts(snapshot).length === 0
     ? []
-    : alertTexts(alerts, new Intl.DateTimeFormat().resolvedOptions().locale);
+    : inUserLanguage(alertsForTrain(snapshot, trainRunOf(snapshot, run)));
 
 /** Each alert once, after the station or trains that it is about. */
 export function printAlerts(
