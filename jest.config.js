@@ -13,6 +13,7 @@ const transformed = [
   'standard-navigation',
   'three',
   'pbf',
+  'osm-pbf-parser-node',
   'flatbush',
   'flatqueue',
   'cookie',

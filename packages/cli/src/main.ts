@@ -20,7 +20,10 @@ function query(name: string, description: string): Command {
     .requiredOption('--feed <path>', 'a GTFS zip, or an unzipped folder')
     .option('--market <code>', "read it by that market's rules", toMarket)
     .option('--realtime <file>', 'GTFS-Realtime TripUpdates (.pb)')
-    .option('--rail <file>', 'rail lines to route on (.geojson or .geojson.gz)')
+    .option(
+      '--rail <file>',
+      'rail lines to route on (.osm.pbf, .geojson or .geojson.gz)'
+    )
     .option('--at <instant>', 'an ISO 8601 instant (default: now)', toInstant)
     .option('--json', 'print JSON');
 }
@@ -78,11 +81,21 @@ program
   .description('write small rail-only GTFS zips, with track, for a static host')
   .requiredOption('--out <dir>', 'the folder to write <CODE>.zip into')
   .option('--market <code>', 'only that market', toMarket)
-  .option('--rail <file>', 'rail lines to route on (.geojson or .geojson.gz)')
+  .option(
+    '--rail <file>',
+    'rail lines to route on (.osm.pbf, .geojson or .geojson.gz)'
+  )
   .option('--json', 'print JSON')
   .action(async (options) =>
     (await import('./commands/mirror')).mirror(options)
   );
+
+program
+  .command('rail')
+  .description('get and pack the surveyed rail lines, and say which are in use')
+  .option('--refresh', 'get them again, even if some are kept')
+  .option('--json', 'print JSON')
+  .action(async (options) => (await import('./commands/rail')).rail(options));
 
 program
   .command('devices')

@@ -27,6 +27,12 @@ export {
   type LiveKind,
   liveNameOf,
 } from './download/feed-addresses';
+export {
+  servedRail,
+  type SurveyedIndex,
+  type SurveyedLines,
+  type SurveyedRail,
+} from './download/surveyed-rail';
 export { isOffline, toFailure } from './download/to-failure';
 export { createHttpGet } from './http/axios-get';
 export { deviceSchema, LONGEST_TOKEN } from './http/device-schema';

@@ -3,3 +3,5 @@ export { importTimetable, readSchedule } from './import/import-timetable';
 export { writeMirror } from './mirror/write-mirror';
 export { PROFILES } from './profiles/profiles';
 export { packRailLines } from './track/rail/rail-lines';
+export { packOsmLines } from './track/osm/pack-osm';
+export { readRailGraph } from './track/rail/rail-format';

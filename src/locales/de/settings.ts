@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Ein erfundenes Beispiel ersetzt diesen Fahrplan.',
     attributions: 'Mit Daten von {names}',
     corrected: 'Die App korrigiert diese Fehler der veröffentlichten Datei:',
+    track: {
+      surveyed:
+        'Streckenverlauf nach vermessenen Bahnstrecken aus {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Wo der Herausgeber keinen Streckenverlauf liefert, gelten die groben Bahnstrecken der App. Natural Earth, gemeinfrei.',
+      published: 'Streckenverlauf laut Herausgeber.',
+    },
   },
   markets: {
     US: 'USA',

@@ -19,6 +19,13 @@ export const settings = {
     sample: 'A fictional sample stands in for this timetable.',
     attributions: 'With data from {names}',
     corrected: 'The app corrects these faults in the published file:',
+    track: {
+      surveyed:
+        'Track on surveyed rail lines from {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Where the publisher gives no track, it follows the app’s rough rail lines. Natural Earth, public domain.',
+      published: 'Track as the publisher gives it.',
+    },
   },
   markets: {
     US: 'United States',

@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Un ejemplo ficticio sustituye a este horario.',
     attributions: 'Con datos de {names}',
     corrected: 'La app corrige estos errores del archivo publicado:',
+    track: {
+      surveyed:
+        'Trazado según líneas férreas cartografiadas de {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Donde el editor no indica el trazado, se usan las líneas aproximadas de la app. Natural Earth, dominio público.',
+      published: 'Trazado según el editor.',
+    },
   },
   markets: {
     US: 'Estados Unidos',

@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Tämän aikataulun tilalla on kuvitteellinen esimerkki.',
     attributions: 'Sisältää tietoja lähteistä: {names}',
     corrected: 'Sovellus korjaa nämä julkaistun tiedoston virheet:',
+    track: {
+      surveyed:
+        'Reitit perustuvat kartoitettuihin ratoihin tiedostosta {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Jos julkaisija ei anna reittiä, käytetään sovelluksen likimääräisiä ratoja. Natural Earth, vapaasti käytettävissä.',
+      published: 'Reitit julkaisijan mukaan.',
+    },
   },
   markets: {
     US: 'Yhdysvallat',

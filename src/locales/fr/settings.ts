@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Un exemple fictif remplace ces horaires.',
     attributions: 'Avec des données de {names}',
     corrected: 'L’app corrige ces erreurs du fichier publié :',
+    track: {
+      surveyed:
+        'Tracé d’après les lignes relevées de {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Là où l’éditeur ne fournit pas de tracé, les lignes approximatives de l’app sont utilisées. Natural Earth, domaine public.',
+      published: 'Tracé fourni par l’éditeur.',
+    },
   },
   markets: {
     US: 'États-Unis',

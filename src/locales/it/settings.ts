@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Un esempio fittizio sostituisce questo orario.',
     attributions: 'Con dati di {names}',
     corrected: 'L’app corregge questi errori nel file pubblicato:',
+    track: {
+      surveyed:
+        'Tracciato secondo le linee rilevate di {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Dove l’editore non fornisce il tracciato, si usano le linee approssimative dell’app. Natural Earth, pubblico dominio.',
+      published: 'Tracciato fornito dall’editore.',
+    },
   },
   markets: {
     US: 'Stati Uniti',

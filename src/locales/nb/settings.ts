@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Et oppdiktet eksempel erstatter denne rutetabellen.',
     attributions: 'Med data fra {names}',
     corrected: 'Appen retter disse feilene i den publiserte filen:',
+    track: {
+      surveyed:
+        'Trasé etter oppmålte jernbanelinjer fra {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Der utgiveren ikke oppgir trasé, brukes appens grove jernbanelinjer. Natural Earth, fri bruk.',
+      published: 'Trasé slik utgiveren oppgir den.',
+    },
   },
   markets: {
     US: 'USA',

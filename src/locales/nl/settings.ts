@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Een fictief voorbeeld vervangt deze dienstregeling.',
     attributions: 'Met gegevens van {names}',
     corrected: 'De app corrigeert deze fouten in het gepubliceerde bestand:',
+    track: {
+      surveyed:
+        'Tracé volgens ingemeten spoorlijnen uit {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Waar de uitgever geen tracé geeft, gelden de globale spoorlijnen van de app. Natural Earth, publiek domein.',
+      published: 'Tracé volgens de uitgever.',
+    },
   },
   markets: {
     US: 'Verenigde Staten',

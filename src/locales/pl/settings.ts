@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Ten rozkład zastępuje fikcyjny przykład.',
     attributions: 'Dane: {names}',
     corrected: 'Aplikacja poprawia te błędy opublikowanego pliku:',
+    track: {
+      surveyed:
+        'Przebieg tras według dokładnych linii kolejowych z {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Gdzie wydawca nie podaje przebiegu trasy, używane są przybliżone linie z aplikacji. Natural Earth, domena publiczna.',
+      published: 'Przebieg tras według wydawcy.',
+    },
   },
   markets: {
     US: 'Stany Zjednoczone',

@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Um exemplo fictício substitui este horário.',
     attributions: 'Com dados de {names}',
     corrected: 'A app corrige estes erros do ficheiro publicado:',
+    track: {
+      surveyed:
+        'Traçado segundo as linhas cartografadas de {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Onde o editor não indica o traçado, usam-se as linhas aproximadas da app. Natural Earth, domínio público.',
+      published: 'Traçado segundo o editor.',
+    },
   },
   markets: {
     US: 'Estados Unidos',

@@ -21,6 +21,13 @@ export const settings: Messages['settings'] = {
     sample: 'Ett påhittat exempel ersätter den här tidtabellen.',
     attributions: 'Med data från {names}',
     corrected: 'Appen rättar följande fel i den publicerade filen:',
+    track: {
+      surveyed:
+        'Sträckning efter inmätta järnvägslinjer från {file}. © OpenStreetMap contributors, ODbL.',
+      bundled:
+        'Där utgivaren inte anger sträckning används appens ungefärliga järnvägslinjer. Natural Earth, fri att använda.',
+      published: 'Sträckning enligt utgivaren.',
+    },
   },
   markets: {
     US: 'USA',

@@ -9,10 +9,10 @@ import {
 import { SingleBar } from 'cli-progress';
 
 import { type FeedCache, openFeedCache } from '../feeds/feed-cache';
-import { loadBundledRail, readRailFile } from '../feeds/import-files';
 import { type MirrorJob, mirrorMarket } from '../feeds/mirror-market';
 import { findSameFile } from '../feeds/same-file';
-import { oneLine, printJson, printTable } from '../terminal';
+import { railForMirror } from '../rail/rail-for-mirror';
+import { oneLine, printJson, printLine, printTable, remark } from '../terminal';
 
 export interface MirrorOptions {
   readonly out: string;
@@ -50,9 +50,11 @@ export async function mirror(options: MirrorOptions): Promise<void> {
     : Object.values(MARKETS);
   const feedCache = openFeedCache();
   refuseOwnSource(options.out, markets, feedCache);
-  const loadRail = options.rail
-    ? await readRailFile(options.rail)
-    : loadBundledRail;
+  const railOf = await railForMirror(
+    markets,
+    options.rail,
+    options.json ? remark : printLine
+  );
   // Drawn on standard error, and only in a terminal.
   const bar = new SingleBar({
     format: '{bar} {value}/{total} {step}',
@@ -71,7 +73,7 @@ export async function mirror(options: MirrorOptions): Promise<void> {
         step: `${code}: ${stage} ${Math.round(share * 100)}%`,
       });
     try {
-      const job = { feedCache, loadRail, clock: systemClock, show };
+      const job = { feedCache, ...railOf(market), clock: systemClock, show };
       const { bytes, failedFeeds } = await mirrorMarket(market, path, job);
       for (const feed of failedFeeds)
         failures.push(`${code}: ${oneLine(feed)}`);

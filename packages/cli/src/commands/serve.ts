@@ -5,8 +5,10 @@ import { MARKETS } from '@train-timetable-map/timetable';
 
 import { type FeedCache, openFeedCache } from '../feeds/feed-cache';
 import { inPackage } from '../package-root';
+import { openRailStore } from '../rail/rail-store';
 import { buildSampleFeed } from '../sample/sample-feed';
 import { addFeedProxy } from '../server/feed-proxy';
+import { addRailRoutes, prepareRailInBackground } from '../server/rail-routes';
 import { sampleReason } from '../server/sample-reason';
 import { createWebServer } from '../server/web-app';
 import { printLine } from '../terminal';
@@ -50,6 +52,8 @@ export async function serve(options: ServeOptions): Promise<void> {
     ),
     log: printLine,
   });
+  let isRailPending = true;
+  addRailRoutes(server, openRailStore(), () => isRailPending);
 
   const port = options.port ?? DEFAULT_PORT;
   await server
@@ -61,4 +65,6 @@ export async function serve(options: ServeOptions): Promise<void> {
   const address = server.server.address() as AddressInfo;
   console.log(`Train Timetable Map is at http://127.0.0.1:${address.port}`);
   onListening();
+  await prepareRailInBackground();
+  isRailPending = false;
 }

@@ -1,12 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { type FileHandle, open, readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { crc32, createInflateRaw, gunzipSync } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 
 import { MEGABYTE } from '@train-timetable-map/feeds';
 import {
   type ByteSource,
-  loadImporter,
   type RailLoader,
   type Unpacker,
 } from '@train-timetable-map/timetable';
@@ -14,9 +13,6 @@ import {
 import { inPackage } from '../package-root';
 
 /** The files that an import reads, on Node's file system. */
-
-/** About the longest text that Node can parse. */
-const MAX_RAIL_BYTES = 536 * MEGABYTE;
 
 export interface OpenSource extends ByteSource {
   readonly close: () => Promise<void>;
@@ -69,18 +65,3 @@ export async function readUpTo(limit: number, path: string): Promise<Buffer> {
 
 export const loadBundledRail: RailLoader = (region) =>
   readFile(inPackage('assets', 'rail', `${region}.bin`));
-
-/** The lines of a .geojson or .geojson.gz file, in place of the bundled ones. */
-export async function readRailFile(path: string): Promise<RailLoader> {
-  const { packRailLines } = await loadImporter();
-  const bytes = await readUpTo(MAX_RAIL_BYTES, path);
-  try {
-    const plain = path.endsWith('.gz')
-      ? gunzipSync(bytes, { maxOutputLength: MAX_RAIL_BYTES })
-      : bytes;
-    const lines = packRailLines(JSON.parse(new TextDecoder().decode(plain)));
-    return () => Promise.resolve(lines);
-  } catch (error) {
-    throw new Error(`${path} holds no rail lines: ${(error as Error).message}`);
-  }
-}

@@ -14,6 +14,8 @@ import { replaceFile } from './replace-file';
 export interface MirrorJob {
   readonly feedCache: FeedCache;
   readonly loadRail: RailLoader;
+  /** The name of the file that those lines are from, unless they are the bundled ones. */
+  readonly surveyedLines?: string;
   readonly clock: Clock;
   readonly show: (stage: string, share: number) => void;
 }
@@ -42,7 +44,7 @@ async function readMirrored(
 export async function mirrorMarket(
   market: Market,
   path: string,
-  { feedCache, loadRail, clock, show }: MirrorJob
+  { feedCache, loadRail, surveyedLines, clock, show }: MirrorJob
 ): Promise<Mirrored> {
   const { readSchedule } = await loadImporter();
   const fetched = await feedCache.fetchZips(market, {
@@ -73,7 +75,12 @@ export async function mirrorMarket(
   }
 
   show('writing', 1);
-  const report = { outdatedFeeds, ...schedule.report };
+  const isRouted = schedule.report.hops.routed > 0;
+  const report = {
+    outdatedFeeds,
+    ...(isRouted && { surveyedLines }),
+    ...schedule.report,
+  };
   const bytes = await replaceFile(path, async (file) => {
     const { writeMirror } = await loadImporter();
     for (const piece of writeMirror({ ...schedule, report }, market))

@@ -21,12 +21,8 @@ import {
   withLive,
 } from '@train-timetable-map/timetable';
 
-import {
-  loadBundledRail,
-  nodeUnpacker,
-  readRailFile,
-  readUpTo,
-} from '../feeds/import-files';
+import { loadBundledRail, nodeUnpacker, readUpTo } from '../feeds/import-files';
+import { readRailFile } from '../rail/rail-file';
 import { remark } from '../terminal';
 import { openFeed } from './open-feed';
 

@@ -1,5 +1,10 @@
-import type { FeedReport, MarketCode } from '@train-timetable-map/timetable';
+import type {
+  FeedReport,
+  MarketCode,
+  RailRegion,
+} from '@train-timetable-map/timetable';
 
+import type { SurveyedLines } from '../download/surveyed-rail';
 import { type CachedZip, partNames } from './cached-zip';
 import { readChecksummedJson, writeChecksummedJson } from './checksummed-file';
 import type { FileStore } from './file-store';
@@ -20,6 +25,9 @@ export interface EntrySources {
   readonly earlierRuns?: CachedZip;
 }
 
+/** For each region whose rail lines an import needed; null for the bundled ones. */
+export type RailLinesUsed = Partial<Record<RailRegion, SurveyedLines | null>>;
+
 /** One download and the timetable made from it. */
 export interface CacheEntry extends EntrySources {
   readonly downloadedAt: number;
@@ -29,6 +37,7 @@ export interface CacheEntry extends EntrySources {
   readonly packed: string;
   /** Names the import's rules at the time of packing. */
   readonly revision: string;
+  readonly railLines?: RailLinesUsed;
   readonly report: FeedReport;
 }
 

@@ -22,6 +22,9 @@ const SAMPLE_CHECK_SEC = 2 * MINUTE;
 /** While one of a market's feeds fails. Each check asks the others too. */
 const FAILED_FEED_CHECK_SEC = 2 * MINUTE;
 
+/** While the server is still getting its surveyed rail lines. */
+const RAIL_CHECK_SEC = 15;
+
 /** Progress within a stage is passed on this often, to spare renders. */
 const PROGRESS_MS = 200;
 
@@ -80,6 +83,8 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   let reportedAt = 0;
   /** The next refresh is due `seconds` after `since`. */
   let wait = { since: 0, seconds: 0 };
+  /** When to look for better rail lines. */
+  let railDueAt = Infinity;
 
   function change(next: Partial<RefreshState>): void {
     state = { ...state, ...next };
@@ -110,8 +115,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     return entry && hasFailedFeeds(entry) ? FAILED_FEED_CHECK_SEC : DAY;
   }
 
-  function dueAt(): number {
-    if (running) return Infinity;
+  function refreshDueAt(): number {
     const { since, seconds } = wait;
     return isFresh(since, seconds, clock()) ? since + seconds : 0;
   }
@@ -124,6 +128,21 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       seconds: periodOf(cached),
     };
     change({ cached, update: null, failure: null });
+    lookForRail();
+  }
+
+  /** Lays the track again, from the kept downloads, once better lines are there. */
+  async function lookForRail(): Promise<void> {
+    railDueAt = Infinity;
+    const news = await marketRepository.lookForRail(state.cached);
+    if (news === 'none') return;
+    if (news === 'pending') railDueAt = clock() + RAIL_CHECK_SEC;
+    // A rebuild that has just failed is not tried again before the next refresh.
+    else if (!state.cached.needsRebuild) {
+      opened = false;
+      wait = { since: 0, seconds: 0 };
+    }
+    deps.onChange();
   }
 
   function fail(failure: FeedFailure): void {
@@ -173,8 +192,9 @@ export function createRefresher(deps: RefresherDeps): Refresher {
 
   return {
     getState: () => state,
-    dueAt,
-    run,
+    dueAt: () => (running ? Infinity : Math.min(refreshDueAt(), railDueAt)),
+    run: () =>
+      clock() >= railDueAt && clock() < refreshDueAt() ? lookForRail() : run(),
     retry() {
       failures = 0;
       run(true);

@@ -7,11 +7,16 @@ import {
 
 import { type CachedZip, cachedZipUpdater } from '../cache/cached-zip';
 import { readChecksummed, writeChecksummed } from '../cache/checksummed-file';
-import { type CacheEntry, openMarketCache } from '../cache/market-cache';
+import {
+  type CacheEntry,
+  openMarketCache,
+  type RailLinesUsed,
+} from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
 import { downloadMarket } from '../download/download-market';
 import { zipSourcesOf } from '../download/feed-addresses';
 import { isLocalFailure, isOffline, toFailure } from '../download/to-failure';
+import { createRailChooser } from './choose-rail';
 import { type PackInput, packZips } from './pack-zips';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable, stillNeeded } from './select-timetable';
@@ -27,7 +32,7 @@ export interface CachedTimetables {
   readonly checkedAt: number;
   /** The timetables that can be opened, oldest first. */
   readonly readable: readonly CachedTimetable[];
-  /** Whether some are damaged, or were packed by another version of the app. */
+  /** Whether some are damaged, or were packed by another version or on older rail lines. */
   readonly needsRebuild: boolean;
 }
 
@@ -39,6 +44,10 @@ export interface TimetableCache {
   readonly rebuild: (job: UpdateJob) => Promise<CachedTimetables>;
   /** Asks the server for a newer timetable, and takes it in. */
   readonly update: (job: UpdateJob) => Promise<CachedTimetables>;
+  /** Whether a rebuild would lay them on better rail lines, now or soon. */
+  readonly lookForRail: (
+    cached: CachedTimetables
+  ) => Promise<'better' | 'pending' | 'none'>;
 }
 
 interface Loaded {
@@ -55,6 +64,7 @@ export function createTimetableCache(
 ): TimetableCache {
   const { files, clock, revision } = deps;
   const cache = openMarketCache(files, market.code);
+  const rail = createRailChooser(deps);
   /** Zips that arrived in an update that then failed. */
   const pendingZips = new Map<string, CachedZip>();
   /** Why the import refused those zips, so that it need not read them again. */
@@ -62,7 +72,9 @@ export function createTimetableCache(
     { readonly key: string; readonly error: unknown } | undefined;
 
   const isUpToDate = (loaded: Loaded): boolean =>
-    isReadable(loaded) && loaded.entry.revision === revision;
+    isReadable(loaded) &&
+    loaded.entry.revision === revision &&
+    !rail.hasBetter(loaded.entry.railLines);
 
   const summarize = (
     checkedAt: number,
@@ -86,13 +98,20 @@ export function createTimetableCache(
     input: PackInput,
     job: UpdateJob
   ): Promise<CachedTimetable & { readonly save: () => Promise<void> }> {
-    const { bytes, sources } = await packZips(deps, market, cache, input, job);
+    const railLines: RailLinesUsed = {};
+    const { bytes, sources } = await packZips(
+      { ...deps, loadRail: rail.loaderFor(railLines) },
+      market,
+      cache,
+      input,
+      job
+    );
     const { downloadedAt } = input;
     const timetable = openTimetable(bytes)!;
     const packed = await cache.newName('packed');
     const { report } = timetable;
     return {
-      entry: { ...sources, downloadedAt, packed, revision, report },
+      entry: { ...sources, downloadedAt, packed, revision, railLines, report },
       timetable,
       save: () =>
         writeChecksummed(
@@ -250,6 +269,13 @@ export function createTimetableCache(
     open: async () => summarize(...(await load())),
     rebuild: (job) => exclusively(() => rebuild(job)),
     update: (job) => exclusively(() => update(job, true)),
+    async lookForRail({ readable }) {
+      const used = readable.map(({ entry }) => entry.railLines ?? {});
+      if (used.flatMap(Object.keys).length === 0) return 'none';
+      const { isPending } = await rail.look();
+      if (used.some(rail.hasBetter)) return 'better';
+      return isPending ? 'pending' : 'none';
+    },
   };
 }
 

@@ -8,11 +8,12 @@ import {
 } from '@train-timetable-map/timetable';
 import { ResultAsync } from 'neverthrow';
 
-import { openMarketCache } from '../cache/market-cache';
+import { openMarketCache, type RailLinesUsed } from '../cache/market-cache';
 import { toFailure } from '../download/to-failure';
 import {
   type CachedTimetables,
   createTimetableCache,
+  type TimetableCache,
 } from './cached-timetables';
 import { createLiveRepository, type LiveRepository } from './live-repository';
 import { probeServer } from './probe-server';
@@ -22,6 +23,7 @@ import { selectTimetable } from './select-timetable';
 export interface CacheSummary {
   readonly downloadedAt: number;
   readonly report: FeedReport;
+  readonly railLines?: RailLinesUsed;
 }
 
 /** One market's timetable and live data, from the cache and the server. */
@@ -35,6 +37,7 @@ export interface MarketRepository extends LiveRepository {
   readonly update: (
     job: UpdateJob
   ) => ResultAsync<CachedTimetables, FeedFailure>;
+  readonly lookForRail: TimetableCache['lookForRail'];
   /** Fails if the server cannot be reached. Downloads nothing. */
   readonly probe: (
     cached: CachedTimetables,
@@ -72,6 +75,7 @@ function createMarketRepository(
     open: () => cache.open().catch(() => NO_TIMETABLES),
     rebuild: ResultAsync.fromThrowable(cache.rebuild, toFailure),
     update: ResultAsync.fromThrowable(cache.update, toFailure),
+    lookForRail: cache.lookForRail,
     probe: ResultAsync.fromThrowable(
       ({ readable }, { signal }) =>
         probeServer(deps, market, readable.at(-1)?.entry.zips ?? [], signal),

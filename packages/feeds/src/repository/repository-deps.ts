@@ -7,6 +7,7 @@ import type {
 
 import type { FileStore } from '../cache/file-store';
 import type { Transport } from '../download/download-market';
+import type { SurveyedRail } from '../download/surveyed-rail';
 
 export interface FeedHost extends Transport {
   /** Where `<CODE>.zip` and the live data are; null for the publishers. */
@@ -17,7 +18,9 @@ export interface RepositoryDeps extends FeedHost {
   readonly markets: Readonly<Record<MarketCode, Market>>;
   readonly files: FileStore;
   readonly clock: Clock;
+  /** The bundled rail lines. */
   readonly loadRail: RailLoader;
+  readonly surveyedRail?: SurveyedRail;
   /** Lets the interface run, and resolves as soon after as it can. */
   readonly yieldThread: () => Promise<void>;
   /** A timetable packed under another revision is rebuilt from its download. */

@@ -16,6 +16,7 @@ const notesSchema = z.object({
   missingFeeds: z.array(z.string()),
   outdatedFeeds: z.array(z.string()),
   earlierDays: z.number().int().nonnegative(),
+  surveyedLines: z.string().optional(),
 });
 
 /** One publisher's zip: a file, or a member of one. */

@@ -128,6 +128,7 @@ export async function readMarket(
       ...(missing.size > 0 && { missingFeeds: [...missing] }),
       ...(outdated.size > 0 && { outdatedFeeds: [...outdated] }),
       ...(given.earlierDays ? { earlierDays: given.earlierDays } : {}),
+      ...(given.surveyedLines ? { surveyedLines: given.surveyedLines } : {}),
     },
   };
 }

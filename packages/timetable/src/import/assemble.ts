@@ -18,6 +18,7 @@ import type {
 import { type DaySet, firstDayIn, lastDayIn, slide } from '../time/day-sets';
 import type { Day } from '../time/days';
 import { type HopCounts, hopLength, type Track } from '../track/track';
+import { createFastHopFinder } from './fast-hops';
 
 type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
 
@@ -114,26 +115,35 @@ export async function assemble(
   const stationIndexes = indexesOf(stations);
   const shapeIndexes = indexesOf(shapes);
   // Each is the shape, then the stations.
+  const callKeys = new ListPool();
+  // Each is the fast hops, then an index into `callKeys`.
   const itineraryKeys = new ListPool();
   const itineraryOf: number[] = [];
   let first = Infinity;
   let last = 0;
-  const itineraryOfCalls = rememberPairs(
+  const fastHopsOf = createFastHopFinder();
+  const callKeyOf = rememberPairs(
     (calledAt: readonly DraftStation[], shape: DraftShape | undefined) => {
       const key = [shapeIndexes.get(shape) ?? -1];
       for (const station of calledAt) key.push(stationIndexes.get(station)!);
-      return itineraryKeys.add(key);
+      return callKeys.add(key);
     }
   );
   await eachPaced(drafts, pacer, ({ calls, source, days }) => {
-    itineraryOf.push(itineraryOfCalls(calls.stations, source.shape));
+    const key = fastHopsOf(calls);
+    key.push(callKeyOf(calls.stations, source.shape));
+    itineraryOf.push(itineraryKeys.add(key));
     first = Math.min(first, firstDayIn(days));
     last = Math.max(last, lastDayIn(days));
   });
-  const itineraries = itineraryKeys.lists.map((key) => ({
-    shape: key[0]!,
-    stations: key.slice(1),
-  }));
+  const itineraries = itineraryKeys.lists.map((key) => {
+    const calls = callKeys.lists[key[key.length - 1]!]!;
+    return {
+      shape: calls[0]!,
+      stations: calls.slice(1),
+      fastHops: key.slice(0, -1),
+    };
+  });
   const built = await buildTrack(stations, itineraries, shapes);
 
   const tripIndexes = indexesOf(drafts);

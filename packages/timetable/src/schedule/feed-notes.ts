@@ -6,6 +6,8 @@ export interface FeedNotes {
   readonly outdatedFeeds?: readonly string[];
   /** How many of the first days have only runs kept from an older timetable. */
   readonly earlierDays?: number;
+  /** The name of the file of surveyed rail lines that the track was laid on. */
+  readonly surveyedLines?: string;
 }
 
 export const NOTES_FILE = 'feed_notes.json';
@@ -16,9 +18,20 @@ export function noteFiles({
   missingFeeds = [],
   outdatedFeeds = [],
   earlierDays = 0,
+  surveyedLines,
 }: FeedNotes): Record<string, Uint8Array> {
-  if (missingFeeds.length + outdatedFeeds.length + earlierDays === 0) return {};
+  if (
+    missingFeeds.length + outdatedFeeds.length + earlierDays === 0 &&
+    !surveyedLines
+  )
+    return {};
   const version = NOTES_VERSION;
-  const notes = { version, missingFeeds, outdatedFeeds, earlierDays };
+  const notes = {
+    version,
+    missingFeeds,
+    outdatedFeeds,
+    earlierDays,
+    surveyedLines,
+  };
   return { [NOTES_FILE]: new TextEncoder().encode(JSON.stringify(notes)) };
 }

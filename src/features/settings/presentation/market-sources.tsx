@@ -61,13 +61,30 @@ export function MarketSources({ code, downloads }: Props): ReactNode {
   );
 }
 
-function DownloadNotes({ downloadedAt, report }: CacheSummary): ReactNode {
+/** Which rail lines the timetable's track was laid on, with their credit. */
+function TrackNote({ report, railLines = {} }: CacheSummary): ReactNode {
+  const { t } = useLocale();
+  const file =
+    report.surveyedLines ?? Object.values(railLines).find(Boolean)?.source;
+  if (file)
+    return <Note>{t('settings.sources.track.surveyed', { file })}</Note>;
+  const isOwn = report.hops.routed + report.hops.approximate === 0;
+  return (
+    <Note>
+      {t(`settings.sources.track.${isOwn ? 'published' : 'bundled'}`)}
+    </Note>
+  );
+}
+
+function DownloadNotes(summary: CacheSummary): ReactNode {
+  const { downloadedAt, report } = summary;
   const { t, format } = useLocale();
   if (report.isSample) return <Note>{t('settings.sources.sample')}</Note>;
   const date = format.dateWithYear(deviceWallClock(downloadedAt));
   return (
     <>
       <Note>{t('settings.sources.downloaded', { date })}</Note>
+      <TrackNote {...summary} />
       {report.attributions.length > 0 && (
         <Note>
           {t('settings.sources.attributions', {

@@ -8,6 +8,7 @@ import Constants from 'expo-constants';
 import { loadBundledRail } from './bundled-rail';
 import { createFeedHost } from './feed-host';
 import { createFileStore } from './file-store';
+import { createSurveyedRail } from './surveyed-rail';
 import { yieldThread } from './yield-thread';
 
 /** Each release packs the kept downloads again, in case its rules differ. */
@@ -18,6 +19,7 @@ export function createDeviceRepository(clock: Clock): FeedRepository {
     clock,
     ...createFeedHost(),
     loadRail: loadBundledRail,
+    surveyedRail: createSurveyedRail(),
     yieldThread,
     revision: Constants.expoConfig?.version ?? '',
   });

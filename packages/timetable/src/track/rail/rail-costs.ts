@@ -20,8 +20,8 @@ export const ORDINARY_WEIGHTS = weightsBy((speed) =>
   speed >= HIGH_SPEED ? 1.3 : Math.min(1.3, 80 / speed)
 );
 
-/** The cosine of the sharpest turn that is not a reversal: 100°. */
-const SHARPEST_TURN = -0.17;
+/** The cosine of the sharpest turn that is not a reversal: a right angle. */
+export const SHARPEST_TURN = -0.02;
 
 /** Lines without speeds are generalised, and may lack the curve that is used. */
 const GENERALISED_REVERSAL = 3000;
