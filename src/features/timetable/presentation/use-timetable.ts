@@ -33,9 +33,9 @@ export function useSnapshotIfReady(): Snapshot | null {
   const isNow = useIsNow();
   return useMemo(
     () =>
-      isNow || !snapshot?.live
+      isNow || !snapshot
         ? snapshot
-        : { timetable: snapshot.timetable, live: null },
+        : { timetable: snapshot.timetable.planned, live: null },
     [snapshot, isNow]
   );
 }
