@@ -103,6 +103,31 @@ test('rows roll off, come back with Earlier, and open each section', async ({
   ).toBeVisible();
 });
 
+test('a board is filtered by where I am going, and starred for Home', async ({
+  page,
+  app,
+}) => {
+  await app.serveFeed('US', usFeed);
+  await app.open(NEW_YORK, { at: MORNING });
+  await button(page, 'Filter').click();
+  await page.getByRole('textbox', { name: 'Calls at' }).fill('chic');
+  await expectAccessible(page);
+  await page.getByTestId('station-row').click();
+  await expect(rowsOf(page).first()).toContainText(
+    /^3:00 PM.*Lakeside 7Arrives Chicago.* 9:00.AM CT \+1$/
+  );
+
+  await button(page, 'Star this station').click();
+  await button(page, 'Plan a trip from here').click();
+  await expect(page).toHaveURL('/connections?market=US&from=NYP&to=CHI');
+
+  await app.open('/');
+  const starred = page.getByTestId('starred-row');
+  await expect(starred).toContainText(['10:12 AM', '3:00 PM', '9:30 AM']);
+  await starred.first().click();
+  await expect(page).toHaveURL(/train\?market=US&id=233&.*from=NYP/);
+});
+
 test('a board says why it has no train to show', async ({ page, app }) => {
   await app.serveFeed('US', usFeed);
   await app.open('/station?market=US&id=BOS', { at: MORNING });
@@ -170,9 +195,11 @@ test('check 5: a Belgian board shows the delay in minutes', async ({
   await app.open('/station?market=BE&id=BRU', { at: MORNING });
   const rows = rowsOf(page);
   await expect(rows.nth(0)).toContainText(
-    /4:02 PM3:55 PMin 2 min.*IC 101\+7 min/
+    /4:02 PM3:55 PMin 2 min.*IC 101.*\+7 min/
   );
-  await expect(rows.nth(1)).toHaveText('4:10 PMin 10 minLiègeIC 102via Leuven');
+  await expect(rows.nth(1)).toHaveText(
+    '4:10 PMin 10 minLiègeIC 102 via Leuven'
+  );
   await expect(rows.nth(2)).toContainText('Cancelled');
   await expect(rows.nth(3)).toContainText('On time');
   await expectAccessible(page);

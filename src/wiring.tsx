@@ -19,6 +19,7 @@ import {
   getPushToken,
 } from '@/features/account';
 import { AdsProvider, placeholderAds } from '@/features/ads';
+import { createStars, StarsProvider, type StarsStore } from '@/features/board';
 import {
   createSavedRoutes,
   SavedRoutesProvider,
@@ -59,6 +60,7 @@ interface Services {
   readonly account: Account;
   readonly follows: Follows;
   readonly savedRoutes: SavedRoutesStore;
+  readonly stars: StarsStore;
 }
 
 /** The one place that knows which implementation stands behind each service. */
@@ -124,6 +126,7 @@ function buildServices(): Services {
     account,
     follows,
     savedRoutes,
+    stars: createStars(saving),
   };
 }
 
@@ -163,7 +166,11 @@ export function Wiring({ children }: PropsWithChildren): ReactNode {
               <AccountProvider value={app.account}>
                 <FollowsProvider value={app.follows}>
                   <SavedRoutesProvider value={app.savedRoutes}>
-                    <AdsProvider value={placeholderAds}>{children}</AdsProvider>
+                    <StarsProvider value={app.stars}>
+                      <AdsProvider value={placeholderAds}>
+                        {children}
+                      </AdsProvider>
+                    </StarsProvider>
                   </SavedRoutesProvider>
                 </FollowsProvider>
               </AccountProvider>

@@ -6,6 +6,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { ToastView } from '@/core/shell/toast-view';
 import { ClockProvider } from '@/core/time';
 import { ToastsProvider } from '@/core/toast';
+import { createStars } from '@/features/board/domain/starred-stations';
+import { StarsProvider } from '@/features/board/presentation/use-stars';
 import {
   createPreferences,
   PreferencesProvider,
@@ -39,15 +41,18 @@ export async function renderScreen(ui: ReactNode, options: Options = {}) {
   if (options.at) jest.useFakeTimers({ now: new Date(options.at) });
   const preferences = createPreferences(saving);
   await preferences.update((prefs) => ({ ...prefs, ...options.prefs }));
+  const stars = createStars(saving);
 
   const Layout = () => (
     <ClockProvider value={systemClock}>
       <ToastsProvider value={saving.toasts}>
         <PreferencesProvider value={preferences}>
-          <Wrapper>
-            <Stack screenOptions={{ headerShown: false }} />
-            <ToastView />
-          </Wrapper>
+          <StarsProvider value={stars}>
+            <Wrapper>
+              <Stack screenOptions={{ headerShown: false }} />
+              <ToastView />
+            </Wrapper>
+          </StarsProvider>
         </PreferencesProvider>
       </ToastsProvider>
     </ClockProvider>
@@ -57,5 +62,5 @@ export async function renderScreen(ui: ReactNode, options: Options = {}) {
     { initialUrl: options.url ?? '/' }
   );
   await act(async () => {});
-  return { ...view, ...saving, preferences };
+  return { ...view, ...saving, preferences, stars };
 }

@@ -1,2 +1,5 @@
 export { BoardPanel } from './presentation/board-panel';
 export { StationScreen } from './presentation/station-screen';
+export { createStars, type StarsStore } from './domain/starred-stations';
+export { StarredStations } from './presentation/starred-stations';
+export { StarsProvider, useStarredStations } from './presentation/use-stars';

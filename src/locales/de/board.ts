@@ -50,4 +50,30 @@ export const board: Messages['board'] = {
       'Der Fahrplan kennt keinen Bahnhof „{id}“. Er ist vielleicht geschlossen oder hat einen neuen Code.',
   },
   trainKind: { longDistance: 'Fernverkehr', regional: 'Regionalverkehr' },
+  onRequest: 'Bedarfshalt',
+  planTrip: 'Reise ab hier planen',
+  stationPage: 'Website des Bahnhofs',
+  star: {
+    add: 'Bahnhof als Favorit merken',
+    remove: 'Bahnhof aus Favoriten entfernen',
+    heading: 'Lieblingsbahnhöfe',
+  },
+  filter: {
+    open: 'Filter',
+    title: 'Züge filtern',
+    kinds: 'Zuggattung',
+    field: { departures: 'Hält in', arrivals: 'Kommt aus' },
+    station: {
+      departures: 'Hält in {station}',
+      arrivals: 'Kommt aus {station}',
+    },
+    call: {
+      departures: 'Ankunft {station} {time}',
+      arrivals: 'Abfahrt {station} {time}',
+    },
+    placeholder: 'Name des Bahnhofs',
+    notDirect: 'Kein direkter Zug',
+    clear: 'Alle Züge zeigen',
+    noMatch: 'Kein Zug passt zu diesem Filter',
+  },
 };

@@ -49,4 +49,30 @@ export const board = {
       'The timetable has no station “{id}”. It may have closed, or have a new code.',
   },
   trainKind: { longDistance: 'Long-distance', regional: 'Regional' },
+  onRequest: 'Request stop',
+  planTrip: 'Plan a trip from here',
+  stationPage: 'Station’s website',
+  star: {
+    add: 'Star this station',
+    remove: 'Unstar this station',
+    heading: 'Starred stations',
+  },
+  filter: {
+    open: 'Filter',
+    title: 'Filter trains',
+    kinds: 'Kind of train',
+    field: { departures: 'Calls at', arrivals: 'Comes from' },
+    station: {
+      departures: 'Calls at {station}',
+      arrivals: 'Comes from {station}',
+    },
+    call: {
+      departures: 'Arrives {station} {time}',
+      arrivals: 'Leaves {station} {time}',
+    },
+    placeholder: 'Station name',
+    notDirect: 'No direct train',
+    clear: 'Show all trains',
+    noMatch: 'No trains match this filter',
+  },
 } as const;

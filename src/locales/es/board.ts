@@ -53,4 +53,30 @@ export const board: Messages['board'] = {
       'El horario no incluye la estación «{id}». Puede que haya cerrado o tenga otro código.',
   },
   trainKind: { longDistance: 'Larga distancia', regional: 'Regionales' },
+  onRequest: 'Parada facultativa',
+  planTrip: 'Viajar desde aquí',
+  stationPage: 'Web de la estación',
+  star: {
+    add: 'Añadir estación a favoritas',
+    remove: 'Quitar estación de favoritas',
+    heading: 'Estaciones favoritas',
+  },
+  filter: {
+    open: 'Filtrar',
+    title: 'Filtrar trenes',
+    kinds: 'Tipo de tren',
+    field: { departures: 'Para en', arrivals: 'Viene de' },
+    station: {
+      departures: 'Para en {station}',
+      arrivals: 'Viene de {station}',
+    },
+    call: {
+      departures: 'Llega a {station} {time}',
+      arrivals: 'Sale de {station} {time}',
+    },
+    placeholder: 'Nombre de la estación',
+    notDirect: 'Sin tren directo',
+    clear: 'Mostrar todos los trenes',
+    noMatch: 'Ningún tren coincide con el filtro',
+  },
 };

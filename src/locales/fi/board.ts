@@ -51,4 +51,30 @@ export const board: Messages['board'] = {
       'Aikataulussa ei ole asemaa ”{id}”. Se on ehkä suljettu tai saanut uuden tunnuksen.',
   },
   trainKind: { longDistance: 'Kaukojunat', regional: 'Lähijunat' },
+  onRequest: 'Pysähtyy tarvittaessa',
+  planTrip: 'Hae reitti täältä',
+  stationPage: 'Aseman verkkosivu',
+  star: {
+    add: 'Lisää asema suosikkeihin',
+    remove: 'Poista asema suosikeista',
+    heading: 'Suosikkiasemat',
+  },
+  filter: {
+    open: 'Suodata',
+    title: 'Suodata junia',
+    kinds: 'Junatyyppi',
+    field: { departures: 'Pysähtyy asemalla', arrivals: 'Tulee asemalta' },
+    station: {
+      departures: 'Pysähtyy asemalla {station}',
+      arrivals: 'Tulee asemalta {station}',
+    },
+    call: {
+      departures: 'Perillä: {station} {time}',
+      arrivals: 'Lähtö: {station} {time}',
+    },
+    placeholder: 'Aseman nimi',
+    notDirect: 'Ei suoraa junaa',
+    clear: 'Näytä kaikki junat',
+    noMatch: 'Yksikään juna ei vastaa suodatinta',
+  },
 };

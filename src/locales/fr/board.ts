@@ -54,4 +54,30 @@ export const board: Messages['board'] = {
       'La gare « {id} » ne figure pas dans les horaires. Elle a peut-être fermé ou changé de code.',
   },
   trainKind: { longDistance: 'Grandes lignes', regional: 'Régional' },
+  onRequest: 'Arrêt sur demande',
+  planTrip: 'Partir d’ici',
+  stationPage: 'Site de la gare',
+  star: {
+    add: 'Ajouter la gare aux favoris',
+    remove: 'Retirer la gare des favoris',
+    heading: 'Gares favorites',
+  },
+  filter: {
+    open: 'Filtrer',
+    title: 'Filtrer les trains',
+    kinds: 'Type de train',
+    field: { departures: 'Dessert', arrivals: 'En provenance de' },
+    station: {
+      departures: 'Dessert {station}',
+      arrivals: 'En provenance de {station}',
+    },
+    call: {
+      departures: 'Arrivée {station} {time}',
+      arrivals: 'Départ {station} {time}',
+    },
+    placeholder: 'Nom de la gare',
+    notDirect: 'Aucun train direct',
+    clear: 'Afficher tous les trains',
+    noMatch: 'Aucun train ne correspond à ce filtre',
+  },
 };

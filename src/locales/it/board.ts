@@ -52,4 +52,30 @@ export const board: Messages['board'] = {
       'La stazione “{id}” non è nell’orario. Potrebbe essere chiusa o avere un nuovo codice.',
   },
   trainKind: { longDistance: 'Lunga percorrenza', regional: 'Regionali' },
+  onRequest: 'Fermata a richiesta',
+  planTrip: 'Parti da qui',
+  stationPage: 'Sito della stazione',
+  star: {
+    add: 'Aggiungi la stazione ai preferiti',
+    remove: 'Rimuovi la stazione dai preferiti',
+    heading: 'Stazioni preferite',
+  },
+  filter: {
+    open: 'Filtra',
+    title: 'Filtra i treni',
+    kinds: 'Tipo di treno',
+    field: { departures: 'Ferma a', arrivals: 'Proviene da' },
+    station: {
+      departures: 'Ferma a {station}',
+      arrivals: 'Proviene da {station}',
+    },
+    call: {
+      departures: 'Arrivo a {station} {time}',
+      arrivals: 'Partenza da {station} {time}',
+    },
+    placeholder: 'Nome della stazione',
+    notDirect: 'Nessun treno diretto',
+    clear: 'Mostra tutti i treni',
+    noMatch: 'Nessun treno corrisponde al filtro',
+  },
 };

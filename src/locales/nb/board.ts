@@ -51,4 +51,30 @@ export const board: Messages['board'] = {
       'Rutetabellen har ingen stasjon «{id}». Den kan være nedlagt eller ha fått ny kode.',
   },
   trainKind: { longDistance: 'Fjerntog', regional: 'Regiontog' },
+  onRequest: 'Stopper ved behov',
+  planTrip: 'Planlegg reise herfra',
+  stationPage: 'Stasjonens nettside',
+  star: {
+    add: 'Legg stasjonen til i favoritter',
+    remove: 'Fjern stasjonen fra favoritter',
+    heading: 'Favorittstasjoner',
+  },
+  filter: {
+    open: 'Filter',
+    title: 'Filtrer tog',
+    kinds: 'Togtype',
+    field: { departures: 'Stopper på', arrivals: 'Kommer fra' },
+    station: {
+      departures: 'Stopper på {station}',
+      arrivals: 'Kommer fra {station}',
+    },
+    call: {
+      departures: 'Ankomst {station} {time}',
+      arrivals: 'Avgang {station} {time}',
+    },
+    placeholder: 'Stasjonsnavn',
+    notDirect: 'Ingen direktetog',
+    clear: 'Vis alle tog',
+    noMatch: 'Ingen tog passer til filteret',
+  },
 };

@@ -54,4 +54,30 @@ export const board: Messages['board'] = {
       'De dienstregeling heeft geen station ‘{id}’. Het is misschien gesloten of heeft een nieuwe code.',
   },
   trainKind: { longDistance: 'Lange afstand', regional: 'Regionaal' },
+  onRequest: 'Stopt op verzoek',
+  planTrip: 'Plan reis vanaf hier',
+  stationPage: 'Website van het station',
+  star: {
+    add: 'Station aan favorieten toevoegen',
+    remove: 'Station uit favorieten verwijderen',
+    heading: 'Favoriete stations',
+  },
+  filter: {
+    open: 'Filter',
+    title: 'Treinen filteren',
+    kinds: 'Soort trein',
+    field: { departures: 'Stopt in', arrivals: 'Komt uit' },
+    station: {
+      departures: 'Stopt in {station}',
+      arrivals: 'Komt uit {station}',
+    },
+    call: {
+      departures: 'Aankomst {station} {time}',
+      arrivals: 'Vertrek {station} {time}',
+    },
+    placeholder: 'Naam van het station',
+    notDirect: 'Geen rechtstreekse trein',
+    clear: 'Alle treinen tonen',
+    noMatch: 'Geen treinen voor dit filter',
+  },
 };

@@ -50,4 +50,33 @@ export const board: Messages['board'] = {
       'W rozkładzie nie ma stacji „{id}”. Mogła zostać zamknięta lub ma nowy kod.',
   },
   trainKind: { longDistance: 'Dalekobieżne', regional: 'Regionalne' },
+  onRequest: 'Na żądanie',
+  planTrip: 'Zaplanuj podróż stąd',
+  stationPage: 'Strona stacji',
+  star: {
+    add: 'Dodaj stację do ulubionych',
+    remove: 'Usuń stację z ulubionych',
+    heading: 'Ulubione stacje',
+  },
+  filter: {
+    open: 'Filtruj',
+    title: 'Filtruj pociągi',
+    kinds: 'Rodzaj pociągu',
+    field: {
+      departures: 'Zatrzymuje się na stacji',
+      arrivals: 'Przyjeżdża ze stacji',
+    },
+    station: {
+      departures: 'Przez stację {station}',
+      arrivals: 'Ze stacji {station}',
+    },
+    call: {
+      departures: 'Przyjazd: {station} {time}',
+      arrivals: 'Odjazd: {station} {time}',
+    },
+    placeholder: 'Nazwa stacji',
+    notDirect: 'Brak bezpośredniego pociągu',
+    clear: 'Pokaż wszystkie pociągi',
+    noMatch: 'Żaden pociąg nie pasuje do filtra',
+  },
 };

@@ -51,4 +51,27 @@ export const board: Messages['board'] = {
       'O horário não inclui a estação «{id}». Pode ter encerrado ou ter um novo código.',
   },
   trainKind: { longDistance: 'Longo curso', regional: 'Regionais' },
+  onRequest: 'Paragem a pedido',
+  planTrip: 'Viajar a partir daqui',
+  stationPage: 'Site da estação',
+  star: {
+    add: 'Adicionar estação aos favoritos',
+    remove: 'Remover estação dos favoritos',
+    heading: 'Estações favoritas',
+  },
+  filter: {
+    open: 'Filtrar',
+    title: 'Filtrar comboios',
+    kinds: 'Tipo de comboio',
+    field: { departures: 'Para em', arrivals: 'Vem de' },
+    station: { departures: 'Para em {station}', arrivals: 'Vem de {station}' },
+    call: {
+      departures: 'Chega a {station} {time}',
+      arrivals: 'Parte de {station} {time}',
+    },
+    placeholder: 'Nome da estação',
+    notDirect: 'Sem comboio direto',
+    clear: 'Mostrar todos os comboios',
+    noMatch: 'Nenhum comboio corresponde ao filtro',
+  },
 };

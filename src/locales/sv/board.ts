@@ -50,4 +50,30 @@ export const board: Messages['board'] = {
       'Tidtabellen har ingen station ”{id}”. Den kan ha stängts eller fått en ny kod.',
   },
   trainKind: { longDistance: 'Fjärrtåg', regional: 'Regionaltåg' },
+  onRequest: 'Stannar vid behov',
+  planTrip: 'Planera resa härifrån',
+  stationPage: 'Stationens webbplats',
+  star: {
+    add: 'Lägg till stationen som favorit',
+    remove: 'Ta bort stationen från favoriter',
+    heading: 'Favoritstationer',
+  },
+  filter: {
+    open: 'Filtrera',
+    title: 'Filtrera tåg',
+    kinds: 'Tågtyp',
+    field: { departures: 'Stannar i', arrivals: 'Kommer från' },
+    station: {
+      departures: 'Stannar i {station}',
+      arrivals: 'Kommer från {station}',
+    },
+    call: {
+      departures: 'Ankomst {station} {time}',
+      arrivals: 'Avgång {station} {time}',
+    },
+    placeholder: 'Stationsnamn',
+    notDirect: 'Inget direkttåg',
+    clear: 'Visa alla tåg',
+    noMatch: 'Inga tåg matchar filtret',
+  },
 };

@@ -2,15 +2,18 @@ import type { BoardKind, BoardRow } from '@train-timetable-map/timetable';
 
 import type { RideName } from '@/features/timetable/domain';
 
-/** One section of a row, with the board's station as the user's stop. */
+/** One section of a row, between the board's station and the filter's. */
 export function rideOfRow(
   row: BoardRow,
   kind: BoardKind,
   section = 0
 ): RideName {
-  const { name } = row.sections[section]!;
+  const { name, otherCall } = row.sections[section]!;
   const stop = { stationId: row.station.id, time: row.time };
+  const other = otherCall?.isSameTrain
+    ? { stationId: otherCall.station.id, time: otherCall.time }
+    : undefined;
   return kind === 'departures'
-    ? { ...name, boarding: stop }
-    : { ...name, alighting: stop };
+    ? { ...name, boarding: stop, alighting: other }
+    : { ...name, boarding: other, alighting: stop };
 }

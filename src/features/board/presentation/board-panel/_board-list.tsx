@@ -1,4 +1,5 @@
 import {
+  type BoardFilter,
   type BoardKind,
   buildBoard,
   DAY,
@@ -9,19 +10,23 @@ import {
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, List, Text } from '@/core/components';
+import { Button, EmptyState, List, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
 
 import { type BoardLine, boardLines } from '../../domain/board-lines';
+import { isFiltered } from '../../domain/filter';
+import { TrainRow } from '../train-row';
+import { BoardActions } from './_board-actions';
 import { GapNotice } from './_gap-notice';
-import { TrainRow } from './_train-row';
 
 interface Props {
   readonly station: Station;
   readonly kind: BoardKind;
+  readonly filter: BoardFilter;
+  readonly onFilter: (filter: BoardFilter) => void;
   readonly at: number;
   readonly now: number;
   readonly showsNotices: boolean;
@@ -37,6 +42,8 @@ const EARLIER_ROWS = 4;
 export function BoardList({
   station,
   kind,
+  filter,
+  onFilter,
   at,
   now,
   showsNotices,
@@ -49,13 +56,13 @@ export function BoardList({
   const [before, setBefore] = useState(0);
   const [after, setAfter] = useState(LATER_ROWS);
   const { board, lines } = useMemo(() => {
-    const query = { station, kind, at, before, after };
+    const query = { ...filter, station, kind, at, before, after };
     const built = buildBoard(snapshot, query);
     return {
       board: built,
       lines: boardLines(snapshot.timetable, built, query, now),
     };
-  }, [snapshot, station, kind, at, before, after, now]);
+  }, [snapshot, station, kind, filter, at, before, after, now]);
 
   const earlier = board.hasEarlier && (
     <Button
@@ -99,6 +106,18 @@ export function BoardList({
       case 'incomplete':
         return <IncompleteNotice edge={line.edge} />;
       case 'gap':
+        if (line.gap === 'noTrains' && isFiltered(filter)) {
+          return (
+            <EmptyState
+              icon="filter"
+              title={t('board.filter.noMatch')}
+              action={{
+                label: t('board.filter.clear'),
+                onPress: () => onFilter({}),
+              }}
+            />
+          );
+        }
         return (
           <GapNotice gap={line.gap} kind={kind} onNow={onNow}>
             {index === firstHeading && earlier}
@@ -111,7 +130,18 @@ export function BoardList({
     <List
       data={lines}
       renderItem={({ item, index }) => <>{renderLine(item, index)}</>}
-      ListHeaderComponent={showsNotices ? <TimetableNotices /> : null}
+      style={styles.list}
+      ListHeaderComponent={
+        <>
+          <BoardActions
+            station={station}
+            kind={kind}
+            filter={filter}
+            onFilter={onFilter}
+          />
+          {showsNotices && <TimetableNotices />}
+        </>
+      }
       ListFooterComponent={
         board.hasLater ? (
           <Button
@@ -134,6 +164,8 @@ export function BoardList({
 }
 
 const styles = StyleSheet.create({
+  // Its first line is of bare buttons, which need no gap above them.
+  list: { marginTop: -space.sm },
   day: {
     flexDirection: 'row',
     flexWrap: 'wrap',

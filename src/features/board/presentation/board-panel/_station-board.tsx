@@ -1,4 +1,5 @@
 import {
+  type BoardFilter,
   type BoardKind,
   instantOf,
   MINUTE,
@@ -46,6 +47,7 @@ export function StationBoard({
   // A train stays listed throughout the minute in which it leaves.
   const now = startOfMinute(useNow(MINUTE));
   const [kind, setKind] = useState<BoardKind>(start?.kind ?? 'departures');
+  const [filter, setFilter] = useState<BoardFilter>({});
   const [picked, setPicked] = useState(
     start ? wallClock(station, start.at) : null
   );
@@ -106,6 +108,8 @@ export function StationBoard({
         key={`${kind}:${picks}`}
         station={station}
         kind={kind}
+        filter={filter}
+        onFilter={setFilter}
         at={at}
         now={now}
         showsNotices={!besideMap}

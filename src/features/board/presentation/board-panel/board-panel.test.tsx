@@ -42,6 +42,5 @@ test.each([
   [2, 'column'],
 ])('at text size %d the time and the text form a %s', async (scale, flow) => {
   await showBirch(scale);
-  const [main] = firstRow().children;
-  expect(main.children[0]).toHaveStyle({ flexDirection: flow });
+  expect(firstRow()).toHaveStyle({ flexDirection: flow });
 });

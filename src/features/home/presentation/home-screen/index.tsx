@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card, Page, SearchCardButton, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { AdSlot } from '@/features/ads';
+import { StarredStations } from '@/features/board';
 import { FollowedTrains } from '@/features/follow';
 import { FindConnectionRow } from '@/features/search';
 import {
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
           <FindConnectionRow />
         </Card>
       </TimetableGate>
+      <StarredStations />
       <SavedRoutes />
       <FollowedTrains />
       <AdSlot placement="home" />

@@ -2,11 +2,10 @@ import type { BoardKind, BoardRow } from '@train-timetable-map/timetable';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Press, Text } from '@/core/components';
+import { Press, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import {
   radius,
-  size,
   space,
   themedStyles,
   useHasLargeText,
@@ -15,20 +14,21 @@ import {
 import type { RideName } from '@/features/timetable/domain';
 import {
   CallTime,
+  CategoryBadge,
   StatusTag,
-  TrainBadge,
   useTimeColumnWidth,
 } from '@/features/train-ui';
 import { expectedAt } from '@/features/train-ui/domain';
 
-import { formatRow } from '../../domain/format-row';
-import { rideOfRow } from '../../domain/ride-of-row';
+import { formatRow } from '../domain/format-row';
+import { rideOfRow } from '../domain/ride-of-row';
 
 interface Props {
   readonly row: BoardRow;
   readonly kind: BoardKind;
   readonly now: number;
   readonly onOpen: (ride: RideName) => void;
+  readonly testID?: string;
 }
 
 export const TrainRow = memo(function TrainRow({
@@ -36,6 +36,7 @@ export const TrainRow = memo(function TrainRow({
   kind,
   now,
   onOpen,
+  testID = 'board-row',
 }: Props): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
@@ -45,71 +46,64 @@ export const TrainRow = memo(function TrainRow({
   const first = row.sections[0]!;
   const isPast = expectedAt(row) < now;
   const isOff = isPast || Boolean(row.withdrawn);
+  const tone = isOff ? 'muted' : 'text';
   return (
-    <View style={styles.frame}>
+    <>
       <Press
-        testID="board-row"
+        testID={testID}
         aria-label={texts.spoken}
         onPress={() => onOpen(rideOfRow(row, kind))}
-        style={styles.row}
+        style={[styles.row, isStacked && styles.stacked]}
       >
-        <View style={[styles.main, isStacked && styles.stacked]}>
-          <View style={!isStacked && { width: timeColumnWidth }}>
-            <CallTime texts={texts.time} quiet={isPast} />
-            {texts.countdown ? (
-              <Text variant="note" tone="primary" strong>
-                {texts.countdown}
-              </Text>
-            ) : null}
-          </View>
-          <View style={[styles.lines, !isStacked && styles.fills]}>
+        <View style={!isStacked && { width: timeColumnWidth }}>
+          <CallTime texts={texts.time} quiet={isPast} />
+          {texts.countdown ? (
+            <Text variant="caption" tone="primary" strong>
+              {texts.countdown}
+            </Text>
+          ) : null}
+        </View>
+        <View style={[styles.lines, !isStacked && styles.fills]}>
+          <View style={styles.top}>
             <Text
-              variant={isOff ? 'body' : 'headline'}
-              tone={isOff ? 'muted' : 'text'}
+              variant="detail"
+              strong={!isOff}
+              tone={tone}
+              style={styles.fills}
             >
               {texts.place}
             </Text>
-            <View style={styles.wraps}>
-              <View style={styles.train}>
-                <TrainBadge train={first.train} tiny />
-                <Text
-                  variant="detail"
-                  tone={isOff ? 'muted' : 'text'}
-                  style={styles.shrinks}
-                >
-                  {texts.name}
-                </Text>
-              </View>
-              <StatusTag texts={texts.time} />
-            </View>
-            {texts.time.pass ? (
-              <Text variant="note" tone="warning" strong>
-                {texts.time.pass}
-              </Text>
-            ) : null}
-            {texts.via ? (
-              <Text variant="note" tone="muted">
-                {texts.via}
+            {texts.platform ? (
+              <Text variant="note" strong tabular style={styles.platform}>
+                {texts.platform}
               </Text>
             ) : null}
           </View>
+          <View style={styles.train}>
+            <CategoryBadge train={first.train} />
+            <Text variant="note" tone={tone} style={styles.name}>
+              {` ${texts.name}`}
+              {texts.via ? (
+                <Text variant="note" tone="muted">{` ${texts.via}`}</Text>
+              ) : null}
+            </Text>
+            {texts.time.status && <StatusTag texts={texts.time} />}
+          </View>
+          {texts.otherCall ? (
+            <Text variant="note" tone="accent" strong>
+              {texts.otherCall}
+            </Text>
+          ) : null}
+          {texts.warning ? (
+            <Text variant="note" tone="warning" strong>
+              {texts.warning}
+            </Text>
+          ) : null}
         </View>
-        {row.platform && !row.withdrawn ? (
-          <View style={styles.platform}>
-            <Text variant="caption" tone="muted">
-              {locale.t('board.platformShort')}
-            </Text>
-            <Text variant="headline" tabular centered>
-              {row.platform}
-            </Text>
-          </View>
-        ) : null}
-        <Icon name="chevronRight" size={size.iconSmall} tone="muted" />
       </Press>
       {texts.sections.length > 0 && (
         <View
           style={[
-            styles.wraps,
             styles.sections,
             !isStacked && { marginLeft: timeColumnWidth + space.sm },
           ]}
@@ -128,39 +122,37 @@ export const TrainRow = memo(function TrainRow({
           ))}
         </View>
       )}
-    </View>
+    </>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  frame: { borderTopWidth: 1, borderTopColor: colors.block },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.md,
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.block,
   },
-  main: { flex: 1, flexDirection: 'row', gap: space.sm },
   stacked: { flexDirection: 'column' },
-  lines: { gap: space.xs },
+  lines: { gap: space.hair, paddingVertical: space.hair / 2 },
   fills: { flex: 1 },
-  shrinks: { flexShrink: 1 },
-  wraps: { ...wrappingRow, rowGap: space.hair },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   train: {
     flexDirection: 'row',
-    alignItems: 'center',
-    flexShrink: 1,
-    gap: space.sm,
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: space.hair,
   },
+  name: { flex: 1, minWidth: '35%' },
   platform: {
-    alignItems: 'center',
-    minWidth: size.badge,
-    maxWidth: '25%',
-    padding: space.xs,
-    borderRadius: radius.control,
+    maxWidth: '40%',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tag,
+    overflow: 'hidden',
     backgroundColor: colors.block,
   },
-  sections: { marginTop: -space.md, marginBottom: space.xs },
+  sections: { ...wrappingRow, marginTop: -space.xs },
   section: { justifyContent: 'center', maxWidth: '100%' },
   chip: {
     paddingHorizontal: space.md,

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+
+import { Divider, Row, Section } from '@/core/components';
+import { useT } from '@/core/i18n';
+import {
+  SnapshotProvider,
+  useMarket,
+  useSnapshotIfReady,
+} from '@/features/timetable';
+import { stationPath } from '@/features/timetable/domain';
+
+import type { StarredStation } from '../../domain/starred-stations';
+import { StarButton } from '../star-button';
+import { useStars } from '../use-stars';
+import { NextDepartures } from './_next-departures';
+
+/** The active market's stations with their next departures, then the others. */
+export function StarredStations(): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const stars = useStars();
+  if (stars.length === 0) return null;
+  const rank = (star: StarredStation): number =>
+    Number(star.marketCode !== code);
+  return (
+    <Section title={t('board.star.heading')}>
+      {[...stars]
+        .sort((a, b) => rank(a) - rank(b))
+        .map((star, index) => (
+          <Fragment key={`${star.marketCode}:${star.stationId}`}>
+            {index > 0 && <Divider />}
+            <Starred {...star} />
+          </Fragment>
+        ))}
+    </Section>
+  );
+}
+
+function Starred({ marketCode, stationId, name }: StarredStation): ReactNode {
+  const t = useT();
+  const { code } = useMarket();
+  const snapshot = useSnapshotIfReady();
+  if (!snapshot || marketCode !== code) {
+    return (
+      <Row
+        title={name}
+        subtitle={t(`settings.markets.${marketCode}`)}
+        onPress={() => router.push(stationPath(marketCode, stationId))}
+      />
+    );
+  }
+  const station = snapshot.timetable.findStation(stationId);
+  return (
+    <SnapshotProvider value={snapshot}>
+      {station ? (
+        <NextDepartures station={station} />
+      ) : (
+        <Row
+          title={name}
+          subtitle={t('board.unknown.title')}
+          trailing={<StarButton station={{ id: stationId, name }} />}
+        />
+      )}
+    </SnapshotProvider>
+  );
+}
