@@ -11,6 +11,7 @@ export { useLinkedMarket } from './presentation/use-linked-market';
 export {
   SnapshotProvider,
   TimetableProvider,
+  useAwaitsLive,
   useIsRefreshing,
   useMarket,
   useSnapshot,

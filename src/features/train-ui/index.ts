@@ -11,3 +11,4 @@ export { MarketGate } from './presentation/market-gate';
 export { NotFound } from './presentation/not-found';
 export { IncompleteNotice } from './presentation/incomplete-notice';
 export { RideCallLines } from './presentation/ride-call-lines';
+export { StationAlerts, TrainAlerts } from './presentation/service-alerts';

@@ -56,4 +56,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Alle Meldungen anzeigen ({total})',
     openPage: 'Mehr beim Betreiber',
   },
+  addedTrainGone:
+    'Dieser Zusatzzug steht nur in den Echtzeitdaten und fehlt dort gerade. Vielleicht ist er angekommen, oder du bist offline.',
 };

@@ -54,4 +54,6 @@ export const timetable = {
     showAll: 'Show all alerts ({total})',
     openPage: 'More from the operator',
   },
+  addedTrainGone:
+    'This extra train is known only from live data, which does not list it now. It may have arrived, or you may be offline.',
 } as const;

@@ -57,4 +57,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Ver todos los avisos ({total})',
     openPage: 'Más información del operador',
   },
+  addedTrainGone:
+    'Este tren especial solo figura en los datos en tiempo real, que ahora no lo incluyen. Puede que haya llegado o que no haya conexión.',
 };

@@ -56,4 +56,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Näytä kaikki tiedotteet ({total})',
     openPage: 'Lisätietoja liikennöitsijältä',
   },
+  addedTrainGone:
+    'Tämä lisäjuna näkyy vain reaaliaikatiedoissa, eikä se ole niissä nyt. Se on ehkä jo perillä, tai verkkoyhteyttä ei ole.',
 };

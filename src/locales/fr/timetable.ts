@@ -57,4 +57,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Voir toutes les infos ({total})',
     openPage: 'En savoir plus chez l’opérateur',
   },
+  addedTrainGone:
+    'Ce train supplémentaire n’est connu que par le temps réel, où il ne figure pas actuellement. Il est peut-être arrivé, ou vous êtes hors ligne.',
 };

@@ -57,4 +57,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Mostra tutti gli avvisi ({total})',
     openPage: 'Altre informazioni dall’operatore',
   },
+  addedTrainGone:
+    'Questo treno straordinario compare solo nei dati in tempo reale, che ora non lo riportano. Forse è arrivato, o manca la connessione.',
 };

@@ -55,4 +55,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Vis alle meldinger ({total})',
     openPage: 'Mer fra operatøren',
   },
+  addedTrainGone:
+    'Dette ekstratoget finnes bare i sanntidsdata, og står ikke der nå. Det kan ha kommet fram, eller du kan være frakoblet.',
 };

@@ -57,4 +57,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Alle meldingen tonen ({total})',
     openPage: 'Meer bij de vervoerder',
   },
+  addedTrainGone:
+    'Deze extra trein staat alleen in de livegegevens en ontbreekt daar nu. Misschien is hij aangekomen, of is er geen verbinding.',
 };

@@ -56,4 +56,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Pokaż wszystkie komunikaty ({total})',
     openPage: 'Więcej u przewoźnika',
   },
+  addedTrainGone:
+    'Ten dodatkowy pociąg jest znany tylko z danych na żywo, w których teraz go nie ma. Mógł już dojechać albo brak połączenia z siecią.',
 };

@@ -57,4 +57,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Ver todos os avisos ({total})',
     openPage: 'Mais informações do operador',
   },
+  addedTrainGone:
+    'Este comboio especial só consta dos dados em tempo real, que agora não o incluem. Pode já ter chegado, ou não haver ligação à rede.',
 };

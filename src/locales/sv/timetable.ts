@@ -56,4 +56,6 @@ export const timetable: Messages['timetable'] = {
     showAll: 'Visa alla meddelanden ({total})',
     openPage: 'Mer från operatören',
   },
+  addedTrainGone:
+    'Det här extratåget finns bara i realtidsdata och saknas där just nu. Det kan ha kommit fram, eller så är du offline.',
 };

@@ -3,6 +3,7 @@ import {
   type Clock,
   DAY,
   HOUR,
+  isAddedTrain,
   type MarketCode,
   MARKETS,
   namedRun,
@@ -111,6 +112,9 @@ export function createFollowChecker(
     snapshot: Snapshot
   ): Promise<void> {
     const run = namedRun(snapshot, follow);
+    // An added train is unknown without live data, and leaves it near its end.
+    const mayStillRun = !snapshot.live || clock() >= follow.outline.departs;
+    if (!run && isAddedTrain(follow.trainId) && mayStillRun) return;
     const outline = (run && summaryOf(run)) ?? {
       ...follow.outline,
       isRunning: false,

@@ -3,6 +3,7 @@ import {
   namedRun,
   readLiveData,
   trainRunOf,
+  withLive,
 } from '@train-timetable-map/timetable';
 
 import { createLocale } from '@/core/i18n/locale';
@@ -79,10 +80,10 @@ async function phone() {
       const bytes = buildLive(at(madeAt), [
         { trip: { tripId: 't1' }, ...update },
       ]);
-      state.snapshot = {
+      state.snapshot = withLive(
         timetable,
-        live: readLiveData(timetable, bytes, 0).value,
-      };
+        readLiveData(timetable, bytes, 0).value
+      );
     },
   });
 }
@@ -440,4 +441,32 @@ describe('with the user’s stops', () => {
     });
     expect(timesOf(device)).toEqual(['11:47']);
   });
+});
+
+it('follows an added train in the background, also while live data is away', async () => {
+  const device = await phone();
+  const offline = device.snapshot;
+  const extra = (delay) => ({
+    trip: { tripId: 'extra', scheduleRelationship: 'ADDED' },
+    stopTimeUpdate: Object.entries({ A: '10:30', C: '11:30' }).map(
+      ([stopId, time]) => ({
+        stopId,
+        departure: { time: epochOf(at(time)) + delay, delay },
+      })
+    ),
+  });
+  device.hear('08:00', extra(0));
+  const run = findRun(device.snapshot.timetable, {
+    ...NAME,
+    trainId: 'added~extra',
+  });
+  await device.app.follow('BE', trainRunOf(device.snapshot, run), {});
+
+  Object.assign(device, { isShown: false, snapshot: offline });
+  await device.launch().refresh();
+  expect(device.reminders()).toMatchObject([{ instant: epochOf(at('10:15')) }]);
+
+  device.hear('08:00', extra(600));
+  await device.launch().refresh();
+  expect(device.shown).toEqual([expect.stringContaining('10 min')]);
 });

@@ -46,3 +46,10 @@ export const useIsRefreshing = (): boolean =>
     useTimetableStore(),
     (state) => state.status === 'ready' && state.refresh?.status === 'loading'
   );
+
+/** True until the first look for live data has ended. */
+export const useAwaitsLive = (): boolean =>
+  useStore(
+    useTimetableStore(),
+    (state) => state.status === 'ready' && state.awaitsLive
+  );

@@ -1,5 +1,6 @@
 import {
   DAY,
+  isAddedTrain,
   leavingDay,
   namedRun,
   nameOfRun,
@@ -11,10 +12,10 @@ import {
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 
-import { TitleBlock } from '@/core/components';
+import { LoadingBar, TitleBlock } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useClock } from '@/core/time';
-import { useSnapshot } from '@/features/timetable';
+import { useAwaitsLive, useSnapshot } from '@/features/timetable';
 import type { RideName, StopName } from '@/features/timetable/domain';
 import { NotFound } from '@/features/train-ui';
 
@@ -71,6 +72,8 @@ export function MissingRun({ name, onBack, onSwitchRun }: Props): ReactNode {
               }),
           }}
         />
+      ) : isAddedTrain(name.trainId) ? (
+        <MissingAddedTrain />
       ) : (
         <NotFound
           title={t('train.unknown.title')}
@@ -78,5 +81,17 @@ export function MissingRun({ name, onBack, onSwitchRun }: Props): ReactNode {
         />
       )}
     </>
+  );
+}
+
+function MissingAddedTrain(): ReactNode {
+  const { t } = useLocale();
+  return useAwaitsLive() ? (
+    <LoadingBar />
+  ) : (
+    <NotFound
+      title={t('train.unknown.title')}
+      message={t('timetable.addedTrainGone')}
+    />
   );
 }

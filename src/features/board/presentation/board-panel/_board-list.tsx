@@ -14,7 +14,7 @@ import { Button, EmptyState, List, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
-import { IncompleteNotice } from '@/features/train-ui';
+import { IncompleteNotice, StationAlerts } from '@/features/train-ui';
 
 import { type BoardLine, boardLines } from '../../domain/board-lines';
 import { isFiltered } from '../../domain/filter';
@@ -140,6 +140,7 @@ export function BoardList({
             onFilter={onFilter}
           />
           {showsNotices && <TimetableNotices />}
+          <StationAlerts station={station} at={at} />
         </>
       }
       ListFooterComponent={

@@ -19,6 +19,7 @@ import type {
   RideEnds,
   RideName,
 } from '@/features/timetable/domain';
+import { TrainAlerts } from '@/features/train-ui';
 import {
   servedStops,
   shortName,
@@ -99,6 +100,7 @@ export function TrainDetails({
           onChange={() => setChoosing(true)}
         />
         <StatusCard trainRun={trainRun} now={now} />
+        <TrainAlerts trainRun={trainRun} />
         {!besideMap && (
           <MiniMap
             trainRun={trainRun}
