@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Geschätzte Zeit',
     zoneForward: 'Uhr {duration} vor auf {zone}',
     zoneBack: 'Uhr {duration} zurück auf {zone}',
+    onRequest: 'Bedarfshalt',
   },
   days: {
     previous: 'Vorige Fahrt, {date}',

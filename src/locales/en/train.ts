@@ -61,6 +61,7 @@ export const train = {
     estimated: 'Estimated time',
     zoneForward: 'Clocks go forward {duration} to {zone}',
     zoneBack: 'Clocks go back {duration} to {zone}',
+    onRequest: 'Request stop',
   },
   days: {
     previous: 'Previous run, {date}',

@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Hora estimada',
     zoneForward: 'El reloj se adelanta {duration} a {zone}',
     zoneBack: 'El reloj se atrasa {duration} a {zone}',
+    onRequest: 'Parada facultativa',
   },
   days: {
     previous: 'Viaje anterior, {date}',

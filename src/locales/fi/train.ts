@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Arvioitu aika',
     zoneForward: 'Kello siirtyy {duration} eteenpäin ({zone})',
     zoneBack: 'Kello siirtyy {duration} taaksepäin ({zone})',
+    onRequest: 'Pysähtyy tarvittaessa',
   },
   days: {
     previous: 'Edellinen vuoro, {date}',

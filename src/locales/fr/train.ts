@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Heure estimée',
     zoneForward: 'L’heure avance de {duration} ({zone})',
     zoneBack: 'L’heure recule de {duration} ({zone})',
+    onRequest: 'Arrêt à la demande',
   },
   days: {
     previous: 'Circulation précédente, {date}',

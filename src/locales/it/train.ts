@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Orario stimato',
     zoneForward: 'Orologi avanti di {duration} ({zone})',
     zoneBack: 'Orologi indietro di {duration} ({zone})',
+    onRequest: 'Fermata a richiesta',
   },
   days: {
     previous: 'Corsa precedente, {date}',

@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Beregnet tid',
     zoneForward: 'Klokken stilles {duration} frem til {zone}',
     zoneBack: 'Klokken stilles {duration} tilbake til {zone}',
+    onRequest: 'Stopper på signal',
   },
   days: {
     previous: 'Forrige tur, {date}',

@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Geschatte tijd',
     zoneForward: 'De klok gaat {duration} vooruit naar {zone}',
     zoneBack: 'De klok gaat {duration} terug naar {zone}',
+    onRequest: 'Stopt op verzoek',
   },
   days: {
     previous: 'Vorige rit, {date}',

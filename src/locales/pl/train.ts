@@ -68,6 +68,7 @@ export const train: Messages['train'] = {
     estimated: 'Czas szacowany',
     zoneForward: 'Czas do przodu o {duration}: {zone}',
     zoneBack: 'Czas do tyłu o {duration}: {zone}',
+    onRequest: 'Na żądanie',
   },
   days: {
     previous: 'Poprzedni kurs, {date}',

@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Hora estimada',
     zoneForward: 'O relógio adianta {duration} para {zone}',
     zoneBack: 'O relógio atrasa {duration} para {zone}',
+    onRequest: 'Paragem a pedido',
   },
   days: {
     previous: 'Viagem anterior, {date}',

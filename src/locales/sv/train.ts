@@ -61,6 +61,7 @@ export const train: Messages['train'] = {
     estimated: 'Uppskattad tid',
     zoneForward: 'Klockan ställs fram {duration} till {zone}',
     zoneBack: 'Klockan ställs tillbaka {duration} till {zone}',
+    onRequest: 'Behovsuppehåll',
   },
   days: {
     previous: 'Föregående tur, {date}',

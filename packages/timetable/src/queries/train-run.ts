@@ -13,6 +13,8 @@ import {
   NO_DROP_OFF,
   NO_PICKUP,
   PASSING_POINT,
+  REQUEST_DROP_OFF,
+  REQUEST_PICKUP,
 } from '../schedule/schedule';
 import type { RunCall } from './coupling';
 import { legsOf } from './links';
@@ -32,6 +34,8 @@ export interface StopTime extends RunCall {
   readonly shapeDist: number;
   readonly canBoard: boolean;
   readonly canAlight: boolean;
+  /** Getting on or off has to be asked for. */
+  readonly onRequest: boolean;
   /** The feed left the time blank, and it comes from the distance. */
   readonly estimated: boolean;
   readonly skipped: boolean;
@@ -92,6 +96,7 @@ export function stopsOf(
       shapeDist: startDist + callMetres[first + call]!,
       canBoard: !ends && !(flags & NO_PICKUP),
       canAlight: !starts && !(flags & NO_DROP_OFF),
+      onRequest: (flags & (REQUEST_PICKUP | REQUEST_DROP_OFF)) !== 0,
       estimated: (flags & ESTIMATED_TIME) !== 0,
       skipped,
     });

@@ -151,6 +151,8 @@ export function formatStops(
       isBetween &&
       ((!stop.canBoard && t('train.stops.setDownOnly')) ||
         (!stop.canAlight && t('train.stops.pickUpOnly')));
+    const request =
+      stop.onRequest && !stop.skipped && t('train.stops.onRequest');
     const clockShift = reached ? formatClockShift(locale, main, reached) : null;
     const day = dayOf(shown[index]!);
     const isNewDay = index > 0 && day !== dayOf(shown[index - 1]!);
@@ -163,6 +165,7 @@ export function formatStops(
         wait >= MINUTE &&
           t('train.stops.waits', { duration: format.duration(wait) }),
         rule,
+        request,
         stop.estimated && t('train.stops.estimated'),
         time.pass ?? arrival?.pass,
       ].filter((note): note is string => Boolean(note)),
@@ -181,6 +184,7 @@ export function formatStops(
         }),
         platform,
         rule,
+        request,
         clockShift
       ),
     };

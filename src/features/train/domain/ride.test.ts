@@ -2,6 +2,7 @@ import { formatDay, namedRun } from '@train-timetable-map/timetable';
 
 import { createLocale } from '@/core/i18n/locale';
 import { findRideStops } from '@/features/train-ui/domain';
+import { formatStops } from '@/features/train-ui/domain/format-stops';
 
 import { importFixture } from '../../../../test/feed-builder';
 import { calendarFileOf } from './calendar-file';
@@ -19,7 +20,10 @@ beforeAll(async () => {
   const timetable = await importFixture({
     stops: { D: { name: 'Dale; East, Low' } },
     trips: [
-      { number: '1', calls: 'A 22:00, B 23:00, C 24:00, B 25:00, D 26:00' },
+      {
+        number: '1',
+        calls: 'A 22:00, B 23:00, C 24:00 request, B 25:00, D 26:00',
+      },
       { number: '2', calls: 'A 22:00, B 23:00, C 24:00, E 25:00' },
     ],
   });
@@ -53,6 +57,16 @@ test('getting on after the stop to get off drops that stop', () => {
   expect(withRideStop(run, { alighting: b }, 'boarding', c)).toEqual({
     boarding: c,
   });
+});
+
+test('the stop list marks a request stop', () => {
+  expect(formatStops(locale, run.stops).map(({ notes }) => notes)).toEqual([
+    [],
+    [],
+    ['Request stop'],
+    [],
+    [],
+  ]);
 });
 
 test('shared text gives dates and zones', () => {
