@@ -108,6 +108,7 @@ export function keepLiveValues(
 ): ByEnd<FollowedStop> {
   function kept(end: RideEnd): FollowedStop | undefined {
     const [before, stop] = [known[end], updated[end]];
+    if (stop?.withdrawn) return stop;
     return before?.liveAt && !stop?.liveAt && stop?.time === before.time
       ? before
       : stop;

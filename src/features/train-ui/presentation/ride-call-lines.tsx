@@ -12,9 +12,15 @@ interface Props {
   readonly variant: TextVariant;
 }
 
+/** Keeps a line from breaking inside "2:43 PM" or "3 h". */
+const withUnitsAttached = (text: string): string =>
+  text.replace(/(\d) /g, '$1\u00A0');
+
 /** When the train is at the user's stop, over its zone, platform and delay. */
 export function RideCallLines({ texts, variant }: Props): ReactNode {
-  const { headline, countdown, zone, platform, status } = texts;
+  const { zone, platform, status } = texts;
+  const headline = withUnitsAttached(texts.headline);
+  const countdown = texts.countdown && withUnitsAttached(texts.countdown);
   return (
     <View style={styles.lines}>
       <Text variant={variant}>

@@ -163,6 +163,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `inset 3px 0 0 ${colors.accent}`,
   },
   marked: {
+    marginBottom: space.xs,
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
     paddingTop: space.sm,

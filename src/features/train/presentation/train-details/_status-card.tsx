@@ -14,10 +14,12 @@ import { formatStatus } from '../../domain/format-status';
 interface Props {
   readonly trainRun: TrainRun;
   readonly now: number;
+  /** Off under the user's own stop, whose countdown is the one that matters. */
+  readonly countsDown: boolean;
 }
 
 /** Where the train is in its journey, and what comes next. */
-export function StatusCard({ trainRun, now }: Props): ReactNode {
+export function StatusCard({ trainRun, now, countsDown }: Props): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
   const { headline, next, countdown, lacksLive, share, distances, spoken } =
@@ -42,7 +44,7 @@ export function StatusCard({ trainRun, now }: Props): ReactNode {
               <Text variant="detail" tone="muted" style={styles.shrinks}>
                 {next.text}
               </Text>
-              {countdown ? (
+              {countsDown && countdown ? (
                 <Text variant="detail" tone="primary" strong>
                   {countdown}
                 </Text>

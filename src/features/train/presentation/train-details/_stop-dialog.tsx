@@ -1,5 +1,5 @@
 import {
-  localDay,
+  type Day,
   type StopTime,
   type TrainRun,
 } from '@train-timetable-map/timetable';
@@ -24,6 +24,7 @@ import { withRideStop } from '../../domain/choose-stops';
 interface Props {
   readonly trainRun: TrainRun;
   readonly chosen: ByEnd<StopTime>;
+  readonly baseDay: Day;
   readonly onChoose: (stops: ByEnd<StopTime>) => void;
   readonly onClose: () => void;
 }
@@ -32,6 +33,7 @@ interface Props {
 export function StopDialog({
   trainRun,
   chosen,
+  baseDay,
   onChoose,
   onClose,
 }: Props): ReactNode {
@@ -41,8 +43,6 @@ export function StopDialog({
   const [end, setEnd] = useState<RideEnd>(
     chosen.boarding ? 'alighting' : 'boarding'
   );
-  const first = callOf(trainRun.stops[0]!, 'dep');
-  const baseDay = localDay(first.station, first.time);
   const offered =
     end === 'boarding'
       ? trainRun.stops.filter(({ canBoard }) => canBoard)

@@ -15,7 +15,7 @@ import {
 
 interface Props extends Pick<
   ComponentProps<typeof StopTimeline>,
-  'current' | 'mine' | 'onOpenStation'
+  'baseDay' | 'current' | 'mine' | 'onOpenStation'
 > {
   readonly trainRun: TrainRun;
 }

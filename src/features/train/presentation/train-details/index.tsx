@@ -99,7 +99,11 @@ export function TrainDetails({
           now={now}
           onChange={() => setChoosing(true)}
         />
-        <StatusCard trainRun={trainRun} now={now} />
+        <StatusCard
+          trainRun={trainRun}
+          now={now}
+          countsDown={!mine.stops.boarding && !mine.stops.alighting}
+        />
         <TrainAlerts trainRun={trainRun} />
         {!besideMap && (
           <MiniMap
@@ -147,6 +151,7 @@ export function TrainDetails({
               : running
           }
           mine={mine.stops}
+          baseDay={mine.day}
           onOpenStation={openStop}
         />
         {trainRun.corrections.map((correction) => (
@@ -157,6 +162,7 @@ export function TrainDetails({
         <StopDialog
           trainRun={trainRun}
           chosen={mine.stops}
+          baseDay={mine.day}
           onChoose={mine.choose}
           onClose={() => setChoosing(false)}
         />
