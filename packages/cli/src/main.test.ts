@@ -237,3 +237,16 @@ it.each([
   expect([status, out]).toEqual([1, '']);
   expect(err.trimEnd().split('\n')).toEqual([expect.stringContaining(cause)]);
 });
+
+test('board filters by a later stop and by kind, and names the kinds it has', async () => {
+  const board = `board ${NETWORK} --station A`;
+  expect(
+    (await json(`${board} --calls-at B --kind Regional`)).rows
+  ).toMatchObject([
+    { destination: 'B', onRequest: false, callsAt: { localTime: '11:00' } },
+  ]);
+  expect(await run(`${board} --kind TGV`)).toMatchObject({
+    status: 1,
+    err: expect.stringContaining('which has: regional'),
+  });
+});
