@@ -58,7 +58,12 @@ export const TrainRow = memo(function TrainRow({
         <View style={!isStacked && { width: timeColumnWidth }}>
           <CallTime texts={texts.time} quiet={isPast} />
           {texts.countdown ? (
-            <Text variant="caption" tone="primary" strong>
+            <Text
+              variant="caption"
+              tone="primary"
+              strong
+              style={styles.countdown}
+            >
               {texts.countdown}
             </Text>
           ) : null}
@@ -130,12 +135,14 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     columnGap: space.sm,
-    paddingVertical: space.xs,
+    paddingTop: space.hair,
+    paddingBottom: space.xs,
     borderTopWidth: 1,
     borderTopColor: colors.block,
   },
   stacked: { flexDirection: 'column' },
-  lines: { gap: space.hair, paddingVertical: space.hair / 2 },
+  lines: { gap: space.hair / 2, paddingTop: space.hair / 2 },
+  countdown: { marginBottom: -space.xs },
   fills: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   train: {
