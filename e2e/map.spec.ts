@@ -107,6 +107,14 @@ test('a chip shows its route’s line and trains, and a waiting train leaves its
   await button(page, 'Show all trains').click();
   await expect(chip).not.toBeChecked();
   await expect(title(page)).toHaveText('6 trains');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(button(page, 'Expand the panel')).toBeHidden();
+  await button(page, 'All kinds and routes').click();
+  await expectAccessible(page);
+  await chip.press('Space');
+  await expect(title(page)).toHaveText('2 trains');
+  await expect(page.getByTestId('train-row')).toBeInViewport();
 });
 
 test('taps open a train, a station or a choice, and Back steps through them', async ({
@@ -286,16 +294,18 @@ test('a double tap is one action, and a stepper takes each tap', async ({
   await button(page, 'Back').click();
   await expect(title(page)).toHaveText('6 trains');
 
+  await raiseSheet(page);
+  await restingTop(title(page));
   await doubleClick(page, follow, isOpen);
   await doubleClick(page, await middleOf(button(page, 'Next run')), () =>
-    expect(page).toHaveURL(/date=2027-01-06/)
+    expect(page).toHaveURL(/date=2027-01-07/)
   );
-  await expect(page).toHaveURL(/date=2027-01-07/);
+  await expect(page).toHaveURL(/date=2027-01-08/);
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(
     page.getByText('Save a route from connection search')
   ).toBeVisible();
-  await expect(button(page, /Slow 5/)).toBeHidden();
+  await expect(button(page, /Plains|River/)).toBeHidden();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   const isSignedIn = () => expect(button(page, 'Sign out')).toBeEnabled();
@@ -390,7 +400,9 @@ test('other screens open the map on their train, in its market', async ({
   const map = new MapDriver(page);
   await expect.poll(() => map.values('dot-glow', 'label')).toEqual(['41']);
   await button(page, 'Back').click();
-  await expect(title(page)).toHaveText('6 trains');
+  // Back over Portugal, far from the fixture's trains.
+  await expect(title(page)).toHaveText('0 trains');
+  await expect(page.getByText('In view, of 6 scheduled')).toBeVisible();
 
   await page.goto('/map?train=999&date=x');
   await expect(page.getByText('Train not found')).toBeVisible();

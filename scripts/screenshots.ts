@@ -1,4 +1,4 @@
-// Makes docs/screenshots from an app that is being served with Amtrak's feed:
+// Makes docs/screenshots from an app that is being served with the US and BE feeds:
 //   npx tsx scripts/screenshots.ts PORT
 import { writeFileSync } from 'node:fs';
 
@@ -7,7 +7,11 @@ import { type Browser, chromium } from '@playwright/test';
 import { launchOptions } from '../e2e/support/chromium';
 import { MapDriver } from '../e2e/support/map';
 
-const AT = '2027-01-06T22:07:30Z';
+/** 17:14, in the rush hour, on a day that each feed covers. */
+const TIMES = {
+  US: { at: '2027-01-06T22:14:00Z', timezoneId: 'America/New_York' },
+  BE: { at: '2019-06-04T15:14:08Z', timezoneId: 'Europe/Brussels' },
+};
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
 const WIDE = { viewport: { width: 1280, height: 800 } };
 const TRAIN = '/map?market=US&train=2171&date=2027-01-06';
@@ -16,6 +20,7 @@ const VIEWS = {
   train: TRAIN,
   board: '/map?market=US&station=NYP',
 };
+const BELGIUM = { belgium: '/map?market=BE' };
 
 /** The network and the labels follow the first dots. */
 const LAYERS_MS = 2000;
@@ -24,16 +29,17 @@ async function shoot(
   browser: Browser,
   options: Parameters<Browser['newPage']>[0],
   views: Record<string, string>,
-  suffix: string
+  suffix: string,
+  { at, timezoneId } = TIMES.US
 ): Promise<void> {
   const page = await browser.newPage({
     ...options,
     baseURL: `http://127.0.0.1:${Number(process.argv[2])}`,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId,
     reducedMotion: 'reduce',
   });
-  await page.clock.setFixedTime(AT);
+  await page.clock.setFixedTime(at);
   const map = new MapDriver(page);
   for (const [name, path] of Object.entries(views)) {
     await page.goto(path);
@@ -52,6 +58,17 @@ async function main(): Promise<void> {
   try {
     for (const colorScheme of ['light', 'dark'] as const) {
       await shoot(browser, { ...PHONE, colorScheme }, VIEWS, colorScheme);
+      await shoot(
+        browser,
+        { ...PHONE, colorScheme },
+        BELGIUM,
+        colorScheme,
+        TIMES.BE
+      );
+      const wide = { ...WIDE, colorScheme };
+      const suffix = colorScheme === 'light' ? 'wide' : 'wide-dark';
+      await shoot(browser, wide, { map: VIEWS.map }, suffix);
+      await shoot(browser, wide, BELGIUM, suffix, TIMES.BE);
     }
     await shoot(browser, WIDE, { train: TRAIN }, 'wide');
   } finally {

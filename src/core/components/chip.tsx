@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '../theme';
 import { Icon } from './icon';
 import { Press } from './press';
+import { onSpaceKey } from './press/space-key';
 import { Text } from './text';
 
 interface Props {
@@ -21,6 +22,7 @@ export function Chip({ label, isChosen, leading, onPress }: Props): ReactNode {
       role="checkbox"
       aria-checked={isChosen}
       onPress={onPress}
+      {...onSpaceKey(onPress)}
       style={styles.target}
     >
       <View style={[styles.pill, isChosen && styles.chosen]}>

@@ -9,6 +9,7 @@ import {
   type TextVariant,
   themedStyles,
   typeScale,
+  useIsShortLandscape,
 } from '../theme';
 import { RoundButton } from './round-button';
 import { InHeadingContext, Text } from './text';
@@ -48,6 +49,7 @@ export function TitleBlock({
 }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
+  const isShort = useIsShortLandscape();
   // Worked out rather than measured, so that the title never changes size.
   const buttons = Number(Boolean(onBack)) + Number(Boolean(trailing));
   const room =
@@ -55,7 +57,7 @@ export function TitleBlock({
     2 * (space.lg + space.md) -
     buttons * (size.target + space.md);
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, isShort && styles.slim]}>
       {onBack && (
         <RoundButton
           icon="chevronLeft"
@@ -65,7 +67,11 @@ export function TitleBlock({
       )}
       <View style={[styles.lines, !onBack && styles.first]}>
         <InHeadingContext value>
-          <Text role="heading" aria-level={1} variant={fitTitle(title, room)}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isShort ? 'headline' : fitTitle(title, room)}
+          >
             {title}
           </Text>
           {subtitle ? (
@@ -90,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.block,
   },
+  slim: { paddingVertical: space.xs },
   lines: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   first: { paddingLeft: space.xs },
 }));

@@ -66,7 +66,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               onPress={() => navigation.navigate(route.name, route.params)}
               style={[styles.tab, isShort && styles.shortTab]}
             >
-              <View style={[styles.pill, isCurrent && styles.current]}>
+              <View
+                style={[
+                  styles.pill,
+                  isShort && styles.shortPill,
+                  isCurrent && styles.current,
+                ]}
+              >
                 <Icon name={tab} tone={tone} />
               </View>
               <Text
@@ -114,5 +120,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.round,
   },
+  shortPill: { paddingHorizontal: space.sm },
   current: { backgroundColor: colors.tint.primary },
 }));

@@ -19,7 +19,8 @@ import {
   type Value,
 } from './layer-parts';
 import type { SourceId } from './map-view-props';
-import { dots, numbers } from './train-layers';
+import { numbers } from './train-label-layers';
+import { dots } from './train-layers';
 
 /** The layers on which a station's name can be tapped. */
 export const NAME_LAYERS = ['station-names', 'stop-names'];

@@ -1,41 +1,17 @@
 import type { ExpressionSpecification as Expression } from 'maplibre-gl';
 
 import { byZoom } from '../../basemap/style-parts';
-import { RANK } from '../../domain/dots';
-import { ZOOM } from '../../domain/zooms';
-import type { LayerColors } from './layer-colors';
 import {
-  disc,
-  fromZoom,
-  label,
-  type Layer,
-  not,
-  type SIDES,
-  type Value,
-} from './layer-parts';
-import { TRAIN_ICON } from './map-view-props';
-
-type Anchors = (typeof SIDES)[number][];
-
-const IS_CHOSEN: Expression = ['==', ['get', 'rank'], RANK.chosen];
-const IS_FADED: Expression = ['==', ['get', 'rank'], RANK.faded];
-
-/** From afar a local train is a speck, unless it is the chosen one. */
-const IS_DOT: Expression = ['any', IS_CHOSEN, fromZoom(['get', 'dotZoom'])];
-
-/** The delay that also raises an alert, in minutes. */
-const VERY_LATE = 5;
-
-const MINUTES_LATE: Expression = ['coalesce', ['get', 'late'], 0];
-const IS_LATE: Expression = ['>', MINUTES_LATE, 0];
-const IS_VERY_LATE: Expression = ['>=', MINUTES_LATE, VERY_LATE];
-
-const lateColor = (colors: LayerColors): Expression => [
-  'case',
+  HAS_RING,
+  IS_CHOSEN,
+  IS_DOT,
+  IS_FADED,
   IS_VERY_LATE,
-  colors.veryLate,
-  colors.late,
-];
+  lateColor,
+} from './dot-expressions';
+import type { LayerColors } from './layer-colors';
+import { disc, type Layer, not, type Value } from './layer-parts';
+import { TRAIN_ICON } from './map-view-props';
 
 /** So many times the scale of the marker's image. */
 function dotSize(share: number): Expression {
@@ -47,9 +23,15 @@ function dotSize(share: number): Expression {
     size * 0.8 * share,
     size * share,
   ];
+  // Two levels before its label, a dot shares the screen with a whole country.
+  const stop = (zoom: number, size: number): [number, Expression] => [
+    zoom,
+    ['case', ['>=', ['get', 'labelZoom'], zoom + 2], sized(0.26), sized(size)],
+  ];
   return byZoom(
     [2, sized(0.33)],
-    [6, sized(0.36)],
+    stop(4, 0.38),
+    stop(6, 0.43),
     [8, sized(0.48)],
     [10, sized(0.66)]
   );
@@ -95,7 +77,7 @@ const lateRing = (
       'circle-stroke-color': lateColor(colors),
       'circle-stroke-width': ['case', IS_VERY_LATE, 2, 0.8],
     },
-    { filter: ['all', IS_LATE, test] }
+    { filter: ['all', HAS_RING, test] }
   );
 
 export const dots = (colors: LayerColors): Layer[] => [
@@ -141,77 +123,7 @@ export const dots = (colors: LayerColors): Layer[] => [
       'icon-color': ['get', 'colour'],
       'icon-opacity': ['case', IS_FADED, 0.55, 1],
       'icon-halo-color': colors.dotEdge,
-      'icon-halo-width': byZoom([2, 1], [5, 1.5], [10, 2]),
+      'icon-halo-width': byZoom([6, 1], [10, 2]),
     },
   },
 ];
-
-/** Within 45 degrees of east or west. */
-const RUNS_ACROSS: Expression = [
-  '<',
-  ['%', ['+', ['get', 'heading'], 135], 180],
-  90,
-];
-
-/** From afar, other trains' numbers would crowd out the chosen train's stops. */
-const IS_NUMBERED: Expression = ['any', not(IS_FADED), fromZoom(ZOOM.stations)];
-
-const HAS_LABEL: Expression = [
-  'any',
-  IS_CHOSEN,
-  fromZoom(['get', 'labelZoom']),
-];
-
-/** "+7", which a very late train shows a level before its name. */
-const delays = (colors: LayerColors, halo: string): Layer =>
-  label('delays', colors, halo, {
-    minzoom: ZOOM.numbers,
-    filter: [
-      'all',
-      IS_NUMBERED,
-      IS_LATE,
-      [
-        'any',
-        HAS_LABEL,
-        ['all', IS_VERY_LATE, fromZoom(['-', ['get', 'labelZoom'], 1])],
-      ],
-    ],
-    layout: {
-      'text-field': ['concat', '+', ['to-string', ['get', 'late']]],
-      'text-size': byZoom([7, 12], [10, 14]),
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-      'text-radial-offset': ['case', IS_CHOSEN, 1.6, 1.2],
-      'text-padding': 0,
-      'symbol-sort-key': ['-', 0, MINUTES_LATE],
-    },
-    paint: { 'text-color': lateColor(colors), 'text-halo-width': 2 },
-  });
-
-/** A number tries first to stand clear of its train's track. */
-export function numbers(colors: LayerColors, halo: string): Layer[] {
-  const placed = (id: string, test: Expression, anchors: Anchors): Layer =>
-    label(id, colors, halo, {
-      minzoom: ZOOM.numbers,
-      filter: ['all', IS_NUMBERED, HAS_LABEL, test],
-      layout: {
-        'text-field': ['get', 'label'],
-        'text-size': byZoom([ZOOM.numbers, 11], [10, 13]),
-        'text-variable-anchor': anchors,
-        'text-radial-offset': ['case', IS_CHOSEN, 1.7, 1.2],
-        'symbol-sort-key': ['case', IS_CHOSEN, -1, ['get', 'labelZoom']],
-      },
-      paint: {
-        'text-color': ['case', IS_FADED, colors.fadedLabel, colors.label],
-      },
-    });
-  return [
-    placed('numbers-beside', not(RUNS_ACROSS), [
-      'left',
-      'right',
-      'bottom',
-      'top',
-    ]),
-    placed('numbers-above', RUNS_ACROSS, ['bottom', 'top', 'left', 'right']),
-    delays(colors, halo),
-  ];
-}

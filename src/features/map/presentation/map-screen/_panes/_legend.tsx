@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 // React Native's own would lose the drag to the sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -93,7 +93,12 @@ const useStyles = themedStyles((colors) => ({
   // A chip's target is taller than its outline.
   legend: { flexDirection: 'row', marginVertical: -space.sm },
   unfolded: { flex: 1, marginBottom: 0 },
-  line: { flex: 1, marginLeft: -space.lg },
+  line: {
+    flex: 1,
+    marginLeft: -space.lg,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
   lineContent: { gap: space.sm, paddingLeft: space.lg },
   toggle: { alignSelf: 'flex-start', marginRight: -space.sm },
   swatches: { flexDirection: 'row', paddingLeft: space.xs },
