@@ -84,7 +84,8 @@ export const dots = (colors: LayerColors): Layer[] => [
   lateRing('late-specks', 4.5, not(IS_DOT), colors),
   disc(
     'specks',
-    byZoom([6, 2.2], [9, 3.4]),
+    // A continent's few regional trains can be larger than a small country's many.
+    byZoom([6, ['case', ['<=', ['get', 'dotZoom'], 6], 3.2, 2.2]], [9, 3.4]),
     {
       'circle-color': ['get', 'colour'],
       'circle-opacity': ['case', IS_FADED, 0.55, 1],
