@@ -50,6 +50,12 @@ test('the traveller: from a board to the reminder before getting off', async ({
     })
   );
   await app.open('/station?market=US&id=GSC', { at: at('06T11:30') });
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await press(page, 'Share');
+  await expect
+    .poll(copied)
+    .toMatch(/Thu, Jan 7 \(MT\)\n2:43.PM Grand Junction.*id=GSC/s);
+  await press(page, 'Close');
   await page.getByTestId('board-row').first().click();
   const leaves = /Leaves Glenwood Springs Thu 2:43\sPM, in 1 d 3 h/;
   const mine = page.getByTestId('my-stops');
@@ -73,9 +79,10 @@ test('the traveller: from a board to the reminder before getting off', async ({
 
   await press(page, 'Share');
   await expect(page.getByRole('alert')).toContainText('Copied');
-  const shared = await page.evaluate(() => navigator.clipboard.readText());
-  expect(shared).toMatch(/Leaves Glenwood Springs Thu, Jan 7, 2:43\sPM MT/);
-  expect(shared).toContain(link);
+  await expect.poll(copied).toContain(link);
+  expect(await copied()).toMatch(
+    /Leaves Glenwood Springs Thu, Jan 7, 2:43\sPM MT/
+  );
   const download = page.waitForEvent('download');
   await press(page, 'Add to calendar');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(

@@ -23,6 +23,7 @@ interface Props {
   readonly station: Station;
   readonly kind: BoardKind;
   readonly filter: BoardFilter;
+  readonly shareButton: ReactNode;
   readonly onFilter: (filter: BoardFilter) => void;
 }
 
@@ -31,6 +32,7 @@ export function BoardActions({
   station,
   kind,
   filter,
+  shareButton,
   onFilter,
 }: Props): ReactNode {
   const t = useT();
@@ -69,6 +71,7 @@ export function BoardActions({
             onPress={() => openLink(url)}
           />
         ) : null}
+        {shareButton}
         <StarButton station={station} />
       </View>
       {isFiltered(filter) && (

@@ -21,6 +21,7 @@ import { isFiltered } from '../../domain/filter';
 import { TrainRow } from '../train-row';
 import { BoardActions } from './_board-actions';
 import { GapNotice } from './_gap-notice';
+import { ShareBoard } from './_share-board';
 
 interface Props {
   readonly station: Station;
@@ -134,6 +135,14 @@ export function BoardList({
       ListHeaderComponent={
         <>
           <BoardActions
+            shareButton={
+              <ShareBoard
+                station={station}
+                kind={kind}
+                at={at}
+                rows={board.upcoming}
+              />
+            }
             station={station}
             kind={kind}
             filter={filter}
