@@ -106,7 +106,7 @@ test('a delay alerts once, and not again after a reload', async ({
       expect.stringMatching(/^IC 101: Running 7 minutes late.* 4:02\sPM/),
     ]);
   await page.reload();
-  await expect(page.getByText('+7 min').first()).toBeVisible();
+  await expect(page.getByTestId('train-status')).toContainText('+7 min');
   await expect(
     page.getByText(/time for a reminder .* has passed/)
   ).toBeVisible();

@@ -57,7 +57,7 @@ test('the traveller: from a board to the reminder before getting off', async ({
     .toMatch(/Thu, Jan 7 \(MT\)\n2:43.PM Grand Junction.*id=GSC/s);
   await press(page, 'Close');
   await page.getByTestId('board-row').first().click();
-  const leaves = /Leaves Glenwood Springs Thu 2:43\sPM, in 1 d 3 h/;
+  const leaves = /Leaves Glenwood Springs Thu 2:43\sPM, in 1\sd 3\sh/;
   const mine = page.getByTestId('my-stops');
   await expect(mine).toContainText(leaves);
   await expect(page.getByText('Tomorrow · Thu, Jan 7').last()).toBeVisible();
@@ -101,7 +101,7 @@ test('the traveller: from a board to the reminder before getting off', async ({
   await app.setTime(at('07T16:15'));
   await page.clock.fastForward('01:01');
   await expect(
-    page.getByText(/Arrives at Grand Junction Thu 4:30\sPM, in 15 min/)
+    page.getByText(/Arrives at Grand Junction Thu 4:30\sPM, in 15\smin/)
   ).toBeVisible();
   await expect
     .poll(async () => (await shownIn(page)).at(-1))
@@ -158,7 +158,7 @@ test('the meeter: told of the delay and the platform where they wait', async ({
   await page.getByRole('tab', { name: 'Arrivals' }).click();
   await page.getByTestId('board-row').first().click();
   await expect(page.getByTestId('my-stops')).toContainText(
-    /Arrives at Leuven Mon 4:00\sPM, in 55 min.*Platform 1On time/
+    /Arrives at Leuven Mon 4:00\sPM, in 55\smin.*Platform 1On time/
   );
   await press(page, 'Follow');
   await expect(page.getByText(/Reminder on .* 3:45\sPM.*Leuven/)).toBeVisible();
@@ -169,7 +169,7 @@ test('the meeter: told of the delay and the platform where they wait', async ({
   await app.open('/', { at: at('15:40') });
   await expect(
     page.getByRole('button', { name: /Arrives at Leuven/ })
-  ).toContainText(/4:08\sPM, in 28 minCE.*Platform 2\+8 min/);
+  ).toContainText(/4:08\sPM, in 28\sminCE.*Platform 2\+8 min/);
   await expect
     .poll(() => shownIn(page))
     .toEqual([
