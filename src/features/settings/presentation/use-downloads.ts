@@ -13,6 +13,10 @@ export function useDownloads(): Downloads | null {
   const latest = useStore(store, (state) =>
     state.status === 'ready' ? state.downloadedAt : null
   );
+  // Changes without a download when the track is laid again.
+  const report = useStore(store, (state) =>
+    state.status === 'ready' ? state.snapshot.timetable.report : null
+  );
   const [downloads, setDownloads] = useState<Downloads | null>(null);
   useEffect(() => {
     let isWanted = true;
@@ -22,6 +26,6 @@ export function useDownloads(): Downloads | null {
     return () => {
       isWanted = false;
     };
-  }, [store, latest]);
+  }, [store, latest, report]);
   return downloads;
 }
