@@ -11,9 +11,16 @@ import {
   metresApart,
 } from '../../packages/timetable/src/track/geometry/polyline';
 import { approaches } from '../../packages/timetable/src/track/geometry/proximity';
+import {
+  BRIDGED,
+  type RailLine,
+  ROUGH,
+} from '../../packages/timetable/src/track/rail/rail-format';
 
 /** A loose end is joined to the nearest other line within this many metres. */
 const SNAP = 1500;
+/** Ends this near were drawn to meet, so nothing is invented between them. */
+const TOUCHING = 100;
 
 interface Segment {
   readonly line: number;
@@ -55,7 +62,7 @@ function looseEnds(lines: readonly Coords[]): [Coord, number][] {
  * Makes lines that were drawn for display fit for routing: they get a shared
  * point wherever they cross, and loose ends are joined to what lies near.
  */
-export function connectLines(lines: readonly Coords[]): Coords[] {
+export function connectLines(lines: readonly Coords[]): RailLine[] {
   const segments = lines.flatMap((coords, line) =>
     Array.from({ length: coords.length / 2 - 1 }, (_, i): Segment => ({
       line,
@@ -77,7 +84,7 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
     }
   });
 
-  const connectors: Coords[] = [];
+  const connectors: RailLine[] = [];
   for (const [end, line] of looseEnds(lines)) {
     const [nearest] = index
       .search(...boxAround(end, SNAP), (i) => segments[i]!.line !== line)
@@ -91,14 +98,18 @@ export function connectLines(lines: readonly Coords[]): Coords[] {
     if (nearest) {
       const junction = coordAt(cut(nearest.segment.coords, nearest.at, 1), 0);
       nearest.segment.junctions.push(junction);
-      connectors.push(Int32Array.of(...end, ...junction));
+      connectors.push({
+        coords: Int32Array.of(...end, ...junction),
+        kind: nearest.offset > TOUCHING ? BRIDGED : ROUGH,
+      });
     }
   }
 
-  const pieces = segments.map(({ coords, junctions }) => {
+  const pieces = segments.map(({ coords, junctions }): RailLine => {
     const start = coordAt(coords, 0);
     junctions.sort((a, b) => metresApart(start, a) - metresApart(start, b));
-    return Int32Array.from([start, ...junctions, lastCoord(coords)].flat());
+    const points = [start, ...junctions, lastCoord(coords)];
+    return { coords: Int32Array.from(points.flat()), kind: ROUGH };
   });
   return [...pieces, ...connectors];
 }

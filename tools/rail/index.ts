@@ -8,10 +8,7 @@ import {
   type Coords,
 } from '../../packages/timetable/src/track/geometry/polyline';
 import { linesOf } from '../../packages/timetable/src/track/rail/geojson-lines';
-import {
-  ROUGH,
-  SURVEYED,
-} from '../../packages/timetable/src/track/rail/rail-format';
+import { SURVEYED } from '../../packages/timetable/src/track/rail/rail-format';
 import { packLines } from '../../packages/timetable/src/track/rail/rail-lines';
 import { MICRODEGREES } from '../../packages/timetable/src/track/track';
 import { connectLines } from './connect-lines';
@@ -61,13 +58,7 @@ export async function buildRailLines({
     const bytes =
       given.length > 0
         ? packLines(given.map((coords) => ({ coords, kind: SURVEYED })))
-        : packLines(
-            connectLines(within(rough, bounds)).map((coords) => ({
-              coords,
-              kind: ROUGH,
-            })),
-            ROUGH_TOLERANCE
-          );
+        : packLines(connectLines(within(rough, bounds)), ROUGH_TOLERANCE);
     await writeFile(join(outDir, `${region}.bin`), bytes);
   }
 }

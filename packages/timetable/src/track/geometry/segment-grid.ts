@@ -51,12 +51,12 @@ export class SegmentGrid {
     }
   }
 
-  /** Some segment within reach, `likely` being tried first; or `NO_SEGMENT`. */
-  near(lat: number, lon: number, likely = NO_SEGMENT): number {
+  /** Some segment within `metres` (the reach at most), `likely` being tried first; or `NO_SEGMENT`. */
+  near(lat: number, lon: number, metres: number, likely: number): number {
     const segments = this.segmentsAt(lat, lon);
     if (!segments) return NO_SEGMENT;
     const scale = longitudeScaleAt(lat);
-    const limit = this.reach * this.reach;
+    const limit = (metres / METRES_PER_UNIT) ** 2;
     if (likely >= 0 && this.squared(likely, lat, lon, scale) <= limit) {
       return likely;
     }

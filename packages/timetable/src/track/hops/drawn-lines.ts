@@ -33,6 +33,10 @@ interface Exit {
 const lengthOfHop = ({ metres }: StoredHop): number =>
   metres[metres.length - 1]!;
 
+/** The mean length of its segments. */
+const coarseness = (hop: StoredHop): number =>
+  lengthOfHop(hop) / (hop.metres.length - 1);
+
 const byLength = (a: StoredHop, b: StoredHop): number =>
   lengthOfHop(a) - lengthOfHop(b) || a.index - b.index;
 
@@ -109,7 +113,10 @@ export async function drawnLines(
   pacer: Pacer
 ): Promise<Set<StoredLine>> {
   const uncovered = await uncoveredHops(hops, pacer);
-  uncovered.sort((a, b) => a.source - b.source || byLength(a, b));
+  uncovered.sort(
+    (a, b) =>
+      a.source - b.source || coarseness(a) - coarseness(b) || a.index - b.index
+  );
   const drawn = new Set<StoredLine>();
   const merger = new StrandMerger();
   for (const isInvented of [false, true]) {

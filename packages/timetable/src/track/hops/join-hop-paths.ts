@@ -28,6 +28,8 @@ const MEETING = 10;
 const MERGE_SHARE = 0.4;
 /** An end that moves farther than this has left its line. */
 const LONGEST_SHIFT = 150;
+/** An invented way joins its line within this share of its offset, to stay short. */
+const INVENTED_RUN = 0.5;
 
 /** Starts the line at `coord`, merging into it without turning back. */
 function withStart(
@@ -44,15 +46,17 @@ function withStart(
   const last = metres.length - 1;
   const gap = metresApart(coord, coordAt(coords, 0));
   const [beside] = approaches(coords, coord, gap + 1);
+  const isOff = (beside?.offset ?? gap) > LONGEST_SHIFT;
+  const run = isOff ? INVENTED_RUN : 1;
   const merge = Math.min(
-    beside ? valueAt(metres, beside.at) + beside.offset : 0,
+    beside ? valueAt(metres, beside.at) + beside.offset * run : 0,
     metres[last]! * MERGE_SHARE
   );
   const kept = cut(coords, pointAtMetres(metres, merge), last);
   return [
     {
       coords: Int32Array.of(...coord, ...coordAt(kept, 0)),
-      isInvented: (beside?.offset ?? gap) > LONGEST_SHIFT,
+      isInvented: isOff,
     },
     { coords: kept, isInvented },
     ...rest,

@@ -10,10 +10,18 @@ import { NO_SEGMENT, SegmentGrid } from '../geometry/segment-grid';
 
 /** Lines this near each other are strands of one railway. */
 export const SAME_RAILWAY = 60;
+/**
+ * A coarse line cuts curves. It is a strand too if it strays no farther
+ * than this share of its longest segment, or this many metres.
+ */
+const CHORD_SHARE = 0.3;
+const WIDEST_CHORD = 400;
 /** A line is compared with those before it at least every so many metres. */
 const STEP = 200;
 /** Lines that are near each other for less than this only meet or cross. */
 const SHORTEST_SHARED = 150;
+/** Lines this near each other leave no gap to see. */
+const TOUCHING = 15;
 
 /** A place on a line, and the drawn segment beside it. */
 interface Contact {
@@ -23,18 +31,44 @@ interface Contact {
 
 /** Takes lines one by one, and leaves out what an earlier one already shows. */
 export class StrandMerger {
-  private readonly drawn = new SegmentGrid(SAME_RAILWAY);
+  private readonly drawn = new SegmentGrid(WIDEST_CHORD);
 
   /** The parts to draw: the line itself, or pieces that end on earlier lines. */
   add(line: Coords): Coords[] {
-    const shared = this.sharedParts(line);
-    const pieces = shared.length === 0 ? [line] : this.between(line, shared);
-    for (const piece of pieces) this.drawn.add(piece);
-    return pieces;
+    const shared = this.sharedParts(line, SAME_RAILWAY);
+    const pieces =
+      shared.length === 0
+        ? [line]
+        : this.between(line, shared).filter((piece) => !this.cutsCurves(piece));
+    const all = pieces.flatMap((piece) => [piece, ...this.stepsFrom(piece)]);
+    for (const piece of all) this.drawn.add(piece);
+    return all;
+  }
+
+  /** Closes the gaps where a line ends beside another strand, as at a station. */
+  private stepsFrom(line: Coords): Coords[] {
+    return [coordAt(line, 0), lastCoord(line)].flatMap((end) => {
+      const near = (metres: number): number =>
+        this.drawn.near(end[0], end[1], metres, NO_SEGMENT);
+      const segment =
+        near(TOUCHING) === NO_SEGMENT ? near(2 * SAME_RAILWAY) : NO_SEGMENT;
+      return segment === NO_SEGMENT
+        ? []
+        : [Int32Array.of(...end, ...this.drawn.foot(segment, end))];
+    });
+  }
+
+  private cutsCurves(piece: Coords): boolean {
+    const longest = measure(piece).reduce((most, metres, i, all) =>
+      Math.max(most, metres - all[i - 1]!)
+    );
+    const reach = Math.min(WIDEST_CHORD, SAME_RAILWAY + longest * CHORD_SHARE);
+    const [part] = this.sharedParts(piece, reach);
+    return part?.[0].at === 0 && part[1].at === piece.length / 2 - 1;
   }
 
   /** The first and last contact of each part that runs beside drawn lines. */
-  private sharedParts(line: Coords): [Contact, Contact][] {
+  private sharedParts(line: Coords, reach: number): [Contact, Contact][] {
     const { drawn } = this;
     const metres = measure(line);
     const last = metres.length - 1;
@@ -49,7 +83,12 @@ export class StrandMerger {
       const east = (line[next * 2 + 1]! - lon) / steps;
       for (let step = 0; step < steps; step++) {
         const before = segment;
-        segment = drawn.near(lat + north * step, lon + east * step, before);
+        segment = drawn.near(
+          lat + north * step,
+          lon + east * step,
+          reach,
+          before
+        );
         if (segment === NO_SEGMENT) continue;
         const contact = { at: point + step / steps, segment };
         if (before === NO_SEGMENT) parts.push([contact, contact]);

@@ -12,7 +12,12 @@ import { pathAlong, reversedPath, stretchesOf } from '../hops/stretches';
 import { type NearbyLines, RAIL_REACH } from '../rail/nearby-lines';
 import { edgeCoords } from '../rail/rail-format';
 import { cheapest } from '../rail/rail-router';
-import type { RailPath, RailSearch, StopOnEdge } from '../rail/rail-search';
+import {
+  type RailPath,
+  type RailSearch,
+  SLACK,
+  type StopOnEdge,
+} from '../rail/rail-search';
 import type { BentLines } from '../rough/bent-lines';
 
 /** Lines are looked for within these many metres of the stations, in turn. */
@@ -73,10 +78,15 @@ export class PartialRoutes {
     straight: number
   ): RailPath | undefined {
     if (starts.length === 0 || ends.length === 0) return undefined;
-    const path = cheapest(
-      this.search.find(starts, ends, goal, longestPath(straight))
-    );
-    return path && path.metres >= SHORTEST_RUN ? path : undefined;
+    const longest = longestPath(straight);
+    // The cheapest path may go too far round, and hide those that do not.
+    for (const limit of [longest, (straight + longest) / 2 - SLACK]) {
+      const path = cheapest(this.search.find(starts, ends, goal, limit));
+      if (!path || path.metres < SHORTEST_RUN) break;
+      const { start, metres, end } = path;
+      if (start.offset + metres + end.offset <= longest) return path;
+    }
+    return undefined;
   }
 
   private complete(

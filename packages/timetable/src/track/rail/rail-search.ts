@@ -26,7 +26,7 @@ export interface RailPath {
 }
 
 /** Paths that cost this much more than the best one are not looked for. */
-const SLACK = 12_000;
+export const SLACK = 12_000;
 
 /** A stop within this many metres of a node is on all of the node's edges. */
 const AT_NODE = 1;

@@ -42,7 +42,7 @@ import type { RegionalShift } from './regional-shift';
 /** A stop this near fits a surveyed line, as it does a shape. */
 const SURVEYED_REACH = 2000;
 /** Rough lines bend this far, or so many times their median offset. */
-const FARTHEST_BEND = 1500;
+const FARTHEST_BEND = 2000;
 const FARTHEST_BEND_RATIO = 5;
 /** A bent line has a point at least every so many metres. */
 const STEP = 2000;

@@ -10,8 +10,8 @@ const FADE = 8000;
 const SETTLED = 2;
 /** Points count as at least this far apart, so that offsets settle soon. */
 const SHORTEST_SPAN = 100;
-/** A station that would turn its line by more radians is not on that line. */
-const SHARPEST_BEND = 1.5;
+/** A station that would change its line's slope by more is not on that line. */
+const SHARPEST_BEND = 2;
 /** A station within this many metres is on the line, however it bends it. */
 export const SURELY_ON_LINE = 400;
 

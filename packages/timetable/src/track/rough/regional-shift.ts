@@ -15,7 +15,7 @@ const GRID = 400_000;
 /** A station tells about the grid's points within this many steps. */
 const RADIUS = 3;
 /** The belief that there is no shift weighs as much as this many stations. */
-const DOUBT = 0.5;
+const DOUBT = 2;
 /** A station this many metres off counts half: it may be on another line. */
 const HALF_WEIGHT = 1500;
 /** Fewer stations than this show no pattern. */
