@@ -76,7 +76,7 @@ async function traceRoutes(
   for (const [path, hops] of routes) {
     if (!bent.reaches(path.start) || !bent.reaches(path.end)) continue;
     if (pacer.isDue()) await pacer.rest();
-    const there = bent.trace(path);
+    const there = { ...bent.trace(path), routedMetres: path.metres };
     let back: HopPath | undefined;
     for (const { pattern, hop, backwards } of hops) {
       pattern.paths[hop] = backwards ? (back ??= reversedPath(there)) : there;

@@ -162,6 +162,7 @@ export function compareLists(
   a: ArrayLike<number>,
   b: ArrayLike<number>
 ): number {
+  if (a === b) return 0;
   if (a.length !== b.length) return a.length - b.length;
   for (let i = 0, end = a.length; i < end; i++)
     if (a[i] !== b[i]) return a[i]! - b[i]!;

@@ -6,10 +6,10 @@ import {
   METRES_PER_UNIT,
 } from './polyline';
 
-/** A cell spans 2^14 microdegrees, or 1.8 km of latitude. */
-const CELL_BITS = 14;
-
-const keyOf = (row: number, column: number): number => (row << 15) + column;
+/** A cell spans 2^16 microdegrees, or 7 km of latitude. */
+const CELL_BITS = 16;
+/** A row has fewer than 2^13 cells. */
+const ROW_BITS = 13;
 
 export const NO_SEGMENT = -1;
 
@@ -25,40 +25,44 @@ export class SegmentGrid {
   }
 
   add(line: Coords): void {
-    const { abs, ceil, max } = Math;
-    const { ends, cells, reach } = this;
-    const lonReach = reach / max(0.1, longitudeScaleAt(line[0]!));
-    for (let i = 0; i < line.length - 2; i += 2) {
+    const { ends, reach } = this;
+    const lonReach = reach / Math.max(0.1, longitudeScaleAt(line[0]!));
+    for (let i = 0, end = line.length - 2; i < end; i += 2) {
       const lat = line[i]!;
       const lon = line[i + 1]!;
       const north = line[i + 2]! - lat;
       const east = line[i + 3]! - lon;
-      const segment = ends.push(lat, lon, lat + north, lon + east) - 4;
-      const parts = ceil(max(abs(north), abs(east)) / (1 << CELL_BITS));
-      const height = abs(north) / parts / 2 + reach;
-      const width = abs(east) / parts / 2 + lonReach;
+      const high = north < 0 ? -north : north;
+      const wide = east < 0 ? -east : east;
+      const parts = ((high > wide ? high : wide) >> CELL_BITS) + 1;
+      const segment = ends.push(lat, lon, lat + north, lon + east) / 4 - 1;
       for (let part = 0.5; part < parts; part++) {
-        const y = lat + (north * part) / parts;
-        const x = lon + (east * part) / parts;
-        const lastRow = (y + height) >> CELL_BITS;
-        const lastColumn = (x + width) >> CELL_BITS;
-        for (let row = (y - height) >> CELL_BITS; row <= lastRow; row++) {
-          for (let at = (x - width) >> CELL_BITS; at <= lastColumn; at++) {
-            addTo(cells, keyOf(row, at), segment);
-          }
-        }
+        this.note(
+          segment,
+          lat + (north * part) / parts,
+          lon + (east * part) / parts,
+          high / parts / 2 + reach,
+          wide / parts / 2 + lonReach
+        );
       }
     }
   }
 
-  /** Some segment within `metres` (the reach at most), `likely` being tried first; or `NO_SEGMENT`. */
+  /**
+   * The number of some segment within `metres` (the reach at most), or
+   * `NO_SEGMENT`. `likely` and its neighbours are tried first.
+   */
   near(lat: number, lon: number, metres: number, likely: number): number {
-    const segments = this.segmentsAt(lat, lon);
+    const segments = this.cells.get(
+      ((lat >> CELL_BITS) << ROW_BITS) + (lon >> CELL_BITS)
+    );
     if (!segments) return NO_SEGMENT;
     const scale = longitudeScaleAt(lat);
-    const limit = (metres / METRES_PER_UNIT) ** 2;
-    if (likely >= 0 && this.squared(likely, lat, lon, scale) <= limit) {
-      return likely;
+    const reach = metres / METRES_PER_UNIT;
+    const limit = reach * reach;
+    for (let i = likely - 1; likely > 0 && i <= likely + 1; i++) {
+      if (i * 4 < this.ends.length && this.squared(i, lat, lon, scale) <= limit)
+        return i;
     }
     for (let i = 0; i < segments.length; i++) {
       const segment = segments[i]!;
@@ -75,8 +79,21 @@ export class SegmentGrid {
     return [Math.round(lat + offset[0]), Math.round(lon + offset[1] / scale)];
   }
 
-  private segmentsAt(lat: number, lon: number): number[] | undefined {
-    return this.cells.get(keyOf(lat >> CELL_BITS, lon >> CELL_BITS));
+  /** Lists the segment in each cell that a box around the position touches. */
+  private note(
+    segment: number,
+    lat: number,
+    lon: number,
+    height: number,
+    width: number
+  ): void {
+    const lastRow = (lat + height) >> CELL_BITS;
+    const lastColumn = (lon + width) >> CELL_BITS;
+    for (let row = (lat - height) >> CELL_BITS; row <= lastRow; row++) {
+      for (let at = (lon - width) >> CELL_BITS; at <= lastColumn; at++) {
+        addTo(this.cells, (row << ROW_BITS) + at, segment);
+      }
+    }
   }
 
   /** The squared distance to a segment, noting in `offset` the way to it. */
@@ -88,11 +105,11 @@ export class SegmentGrid {
     offset?: [number, number]
   ): number {
     const { ends } = this;
-    const y = ends[segment]! - lat;
-    const x = (ends[segment + 1]! - lon) * scale;
-    const dy = ends[segment + 2]! - lat - y;
-    const dx = (ends[segment + 3]! - lon) * scale - x;
-    const along = -(x * dx + y * dy) / (dx * dx + dy * dy);
+    const y = ends[segment * 4]! - lat;
+    const x = (ends[segment * 4 + 1]! - lon) * scale;
+    const dy = ends[segment * 4 + 2]! - lat - y;
+    const dx = (ends[segment * 4 + 3]! - lon) * scale - x;
+    const along = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
     const share = along < 0 ? 0 : along > 1 ? 1 : along;
     const north = y + dy * share;
     const east = x + dx * share;

@@ -20,6 +20,10 @@ export interface HopPath {
   readonly coords: Coords;
   /** The same line in parts. Without them, it is invented if it is straight. */
   readonly stretches?: readonly Stretch[];
+  /** Its length over the rail lines before they were bent, which saves measuring. */
+  readonly routedMetres?: number;
+  /** The path that it is the reverse of. */
+  readonly opposite?: HopPath;
   /** Its shape is detailed elsewhere, but has hardly a point between these stops. */
   readonly isGap?: boolean;
 }

@@ -16,6 +16,7 @@ import {
 import { approaches } from '../geometry/proximity';
 import {
   type HopPath,
+  RAIL_LINES,
   STRAIGHT,
   type Stretch,
   type TrackPattern,
@@ -70,7 +71,7 @@ export function withEnds(path: HopPath, start?: Coord, end?: Coord): HopPath {
   if (end) {
     stretches = reversedStretches(withStart(end, reversedStretches(stretches)));
   }
-  return pathAlong(stretches, path.sourceRank);
+  return pathAlong(stretches, Math.min(path.sourceRank, RAIL_LINES));
 }
 
 /** Two metres of track from `coord`, facing as the segment `from`–`to` does. */

@@ -1,10 +1,11 @@
+import { coordAlong } from '../geometry/offset';
 import {
   coordAt,
   type Coords,
   cut,
   lastCoord,
   measure,
-  valueAt,
+  metresApart,
 } from '../geometry/polyline';
 import { NO_SEGMENT, SegmentGrid } from '../geometry/segment-grid';
 
@@ -16,7 +17,7 @@ export const SAME_RAILWAY = 60;
  */
 const CHORD_SHARE = 0.3;
 const WIDEST_CHORD = 400;
-/** A line is compared with those before it at least every so many metres. */
+/** Where lines part is found to within this many metres. */
 const STEP = 200;
 /** Lines that are near each other for less than this only meet or cross. */
 const SHORTEST_SHARED = 150;
@@ -25,8 +26,8 @@ const TOUCHING = 15;
 
 /** A place on a line, and the drawn segment beside it. */
 interface Contact {
-  readonly at: number;
-  readonly segment: number;
+  at: number;
+  segment: number;
 }
 
 /** Takes lines one by one, and leaves out what an earlier one already shows. */
@@ -70,35 +71,44 @@ export class StrandMerger {
   /** The first and last contact of each part that runs beside drawn lines. */
   private sharedParts(line: Coords, reach: number): [Contact, Contact][] {
     const { drawn } = this;
-    const metres = measure(line);
-    const last = metres.length - 1;
+    const last = line.length / 2 - 1;
     const parts: [Contact, Contact][] = [];
-    let segment = NO_SEGMENT;
-    for (let point = 0; point <= last; point++) {
-      const next = point < last ? point + 1 : point;
-      const steps = Math.ceil((metres[next]! - metres[point]!) / STEP) || 1;
-      const lat = line[point * 2]!;
-      const lon = line[point * 2 + 1]!;
-      const north = (line[next * 2]! - lat) / steps;
-      const east = (line[next * 2 + 1]! - lon) / steps;
-      for (let step = 0; step < steps; step++) {
-        const before = segment;
-        segment = drawn.near(
-          lat + north * step,
-          lon + east * step,
-          reach,
-          before
-        );
-        if (segment === NO_SEGMENT) continue;
-        const contact = { at: point + step / steps, segment };
-        if (before === NO_SEGMENT) parts.push([contact, contact]);
-        else parts[parts.length - 1]![1] = contact;
+    let open: Contact | undefined;
+    const note = (at: number, segment: number): void => {
+      if (segment === NO_SEGMENT) open = undefined;
+      else if (!open) parts.push([{ at, segment }, (open = { at, segment })]);
+      else {
+        open.at = at;
+        open.segment = segment;
       }
+    };
+    let before = NO_SEGMENT;
+    for (let point = 0; point <= last; point++) {
+      const here = drawn.near(
+        line[point * 2]!,
+        line[point * 2 + 1]!,
+        reach,
+        before
+      );
+      const runsOn =
+        here === before ||
+        (here >= 0 && before >= 0 && Math.abs(here - before) <= 2);
+      if (point > 0 && !runsOn) {
+        const step =
+          STEP / metresApart(coordAt(line, point - 1), coordAt(line, point));
+        for (let at = point - 1 + step; at < point; at += step) {
+          const [lat, lon] = coordAlong(line, at);
+          note(at, (before = drawn.near(lat, lon, reach, before)));
+        }
+      }
+      if (here !== NO_SEGMENT || open) note(point, here);
+      before = here;
     }
     return parts.filter(
       ([from, to]) =>
-        valueAt(metres, to.at) - valueAt(metres, from.at) >=
-        Math.min(SHORTEST_SHARED, metres[last]!)
+        to.at - from.at === last ||
+        metresApart(coordAlong(line, from.at), coordAlong(line, to.at)) >=
+          SHORTEST_SHARED
     );
   }
 

@@ -12,11 +12,16 @@ export const reversedStretches = (stretches: readonly Stretch[]): Stretch[] =>
     .map(({ coords, isInvented }) => ({ coords: reversed(coords), isInvented }))
     .reverse();
 
-export const reversedPath = (path: HopPath): HopPath => ({
-  sourceRank: path.sourceRank,
-  coords: reversed(path.coords),
-  stretches: path.stretches && reversedStretches(path.stretches),
-});
+export const reversedPath = (path: HopPath): HopPath =>
+  path.opposite ?? {
+    ...path,
+    coords: reversed(path.coords),
+    stretches: path.stretches && reversedStretches(path.stretches),
+    opposite: path,
+  };
+
+export const metresOf = (path: HopPath): number =>
+  path.routedMetres ?? lengthOf(path.coords);
 
 export const inventedMetres = (stretches: readonly Stretch[]): number =>
   stretches.reduce(
@@ -56,5 +61,9 @@ export function pathAlong(
   const coords = joined(stretches.map((stretch) => stretch.coords));
   const invented = inventedMetres(stretches);
   const isStraight = invented > 0 && invented * 2 > lengthOf(coords);
-  return { sourceRank: isStraight ? STRAIGHT : sourceRank, coords, stretches };
+  return {
+    sourceRank: isStraight ? STRAIGHT : sourceRank,
+    coords,
+    stretches: stretches.length > 1 ? stretches : undefined,
+  };
 }

@@ -1,14 +1,15 @@
 import type { Pacer } from '../../common/pacer';
-import { lengthOf, metresApart } from '../geometry/polyline';
+import { metresApart } from '../geometry/polyline';
 import {
   type HopPath,
+  longestPath,
   pairKey,
   RAIL_LINES,
   STRAIGHT,
   type TrackPattern,
   type TrackStation,
 } from '../hops/hop-path';
-import { reversedPath } from '../hops/stretches';
+import { metresOf, reversedPath } from '../hops/stretches';
 import { costOf, StationChains } from './station-chains';
 
 /** What a metre weighs that is invented for one hop alone. */
@@ -77,7 +78,7 @@ function bestGuess(
   chains: StationChains,
   routePart: PartialRouter
 ): HopPath {
-  const best = chains.find(from, to) ?? {
+  const best = chains.find(from, to, longestPath(straight)) ?? {
     path: {
       sourceRank: STRAIGHT,
       coords: Int32Array.of(...from.coord, ...to.coord),
@@ -97,12 +98,9 @@ function shortcut(
   chains: StationChains
 ): HopPath | undefined {
   if (routed.sourceRank !== RAIL_LINES) return undefined;
-  const metres = lengthOf(routed.coords);
+  const metres = metresOf(routed);
   if (metres < straight * SUSPECT_DETOUR) return undefined;
-  const path = chains.find(from, to)?.path;
-  return path && lengthOf(path.coords) * SHORTCUT_GAIN < metres
-    ? path
-    : undefined;
+  return chains.find(from, to, metres / SHORTCUT_GAIN)?.path;
 }
 
 /**

@@ -1,11 +1,12 @@
 import FlatQueue from 'flatqueue';
 
 import { remember } from '../../common/collections';
-import { lengthOf, metresApart } from '../geometry/polyline';
-import { type HopPath, longestPath, type TrackStation } from '../hops/hop-path';
+import { metresApart } from '../geometry/polyline';
+import { type HopPath, type TrackStation } from '../hops/hop-path';
 import { HopPathJoiner } from '../hops/join-hop-paths';
 import {
   inventedMetres,
+  metresOf,
   pathAlong,
   reversedPath,
   stretchesOf,
@@ -22,12 +23,14 @@ const MAX_STATIONS = 256;
 interface Exit {
   readonly path: HopPath;
   readonly backwards: boolean;
+  metres?: number;
   cost?: number;
 }
 
 interface Step {
   readonly station: TrackStation;
   readonly cost: number;
+  readonly metres: number;
   /** The straight distances from station to station so far. */
   readonly straight: number;
   readonly exit?: Exit;
@@ -41,7 +44,7 @@ export interface WeighedPath {
 
 /** A path's length, with each invented metre weighing so many. */
 export const costOf = (path: HopPath, weight: number): number =>
-  lengthOf(path.coords) + inventedMetres(stretchesOf(path)) * (weight - 1);
+  metresOf(path) + inventedMetres(stretchesOf(path)) * (weight - 1);
 
 function pathTo(last: Step): HopPath {
   const stations = [last.station];
@@ -73,22 +76,21 @@ export class StationChains {
   }
 
   /** A* over the stations. */
-  find(from: TrackStation, to: TrackStation): WeighedPath | undefined {
+  find(
+    from: TrackStation,
+    to: TrackStation,
+    longest: number
+  ): WeighedPath | undefined {
     const direct = metresApart(from.coord, to.coord);
     const done = new Set<TrackStation>();
     const queue = new FlatQueue<Step>();
-    queue.push({ station: from, cost: 0, straight: 0 }, 0);
+    queue.push({ station: from, cost: 0, metres: 0, straight: 0 }, 0);
     for (
       let at = queue.pop();
       at && done.size < MAX_STATIONS;
       at = queue.pop()
     ) {
-      if (at.station === to) {
-        const path = pathTo(at);
-        return lengthOf(path.coords) <= longestPath(direct)
-          ? { path, cost: at.cost }
-          : undefined;
-      }
+      if (at.station === to) return { path: pathTo(at), cost: at.cost };
       if (done.has(at.station)) continue;
       done.add(at.station);
       for (const [station, exit] of this.exits.get(at.station) ?? []) {
@@ -96,8 +98,13 @@ export class StationChains {
         const straight =
           at.straight + metresApart(at.station.coord, station.coord);
         if (straight + left > direct * WIDEST_DETOUR) continue;
+        const metres = at.metres + (exit.metres ??= metresOf(exit.path));
+        if (metres + left > longest) continue;
         const cost = at.cost + (exit.cost ??= costOf(exit.path, SHARED_WEIGHT));
-        queue.push({ station, cost, straight, exit, before: at }, cost + left);
+        queue.push(
+          { station, cost, metres, straight, exit, before: at },
+          cost + left
+        );
       }
     }
     return undefined;

@@ -3,7 +3,6 @@ import type { Pacer } from '../../common/pacer';
 import { withoutKinks } from '../geometry/kinks';
 import {
   coordAlong,
-  movedBy,
   type Offset,
   offsetBetween,
   sizeOf,
@@ -11,12 +10,9 @@ import {
 import {
   type Coord,
   coordAt,
-  type Coords,
   cut,
-  measure,
   pointAtMetres,
   reversed,
-  valueAt,
 } from '../geometry/polyline';
 import type { HopPath, Stretch, TrackStation } from '../hops/hop-path';
 import { merged, pathAlong } from '../hops/stretches';
@@ -28,6 +24,7 @@ import {
   SURVEYED,
 } from '../rail/rail-format';
 import type { RailPath, StopOnEdge } from '../rail/rail-search';
+import { bendLine, type BentLine, type Mark } from './bend-line';
 import {
   connect,
   type ControlPoint,
@@ -44,21 +41,6 @@ const SURVEYED_REACH = 2000;
 /** Rough lines bend this far, or so many times their median offset. */
 const FARTHEST_BEND = 2000;
 const FARTHEST_BEND_RATIO = 5;
-/** A bent line has a point at least every so many metres. */
-const STEP = 2000;
-
-/** A control point, and where on an edge it is. */
-interface Mark {
-  readonly at: number;
-  readonly metres: number;
-  readonly point: ControlPoint;
-}
-
-interface BentEdge {
-  readonly coords: Coords;
-  /** Per point: the fractional point of the edge that it came from. */
-  readonly origins: Float64Array;
-}
 
 /** The rail lines, the rough ones bent through the stations that lie on them. */
 export class BentLines {
@@ -66,7 +48,7 @@ export class BentLines {
   private readonly nodes = new Map<number, ControlPoint>();
   private readonly calls = new Map<StopOnEdge, ControlPoint>();
   private readonly marks = new Map<number, Mark[]>();
-  private readonly edges = new Map<number, BentEdge>();
+  private readonly edges = new Map<number, BentLine>();
 
   constructor(
     private readonly lines: NearbyLines,
@@ -137,9 +119,7 @@ export class BentLines {
   /** A link between two of its fractional points, or else its ends. */
   private stretch(link: number, from?: number, to?: number): Stretch {
     const edge = link >> 1;
-    const bent = this.isSurveyed(edge)
-      ? undefined
-      : (this.edges.get(edge) ?? this.bendEdge(edge));
+    const bent = this.isSurveyed(edge) ? undefined : this.bentEdge(edge);
     const coords = bent?.coords ?? edgeCoords(this.graph, edge);
     const isInvented = this.graph.edgeKinds[edge] === BRIDGED;
     if (from === undefined && to === undefined) {
@@ -211,56 +191,9 @@ export class BentLines {
     ];
   }
 
-  private bendEdge(edge: number): BentEdge {
-    const line = edgeCoords(this.graph, edge);
-    const metres = measure(line);
-    const coords: number[] = [];
-    const origins: number[] = [];
-    const add = (at: number, north: number, east: number): void => {
-      const from = coordAlong(line, at);
-      const shift = this.shiftAt(from);
-      const to = movedBy(from, shift.north + north, shift.east + east);
-      coords.push(to[0], to[1]);
-      origins.push(at);
-    };
-    let before: Mark | undefined;
-    for (const mark of this.marksOn(edge)) {
-      if (before) {
-        const [a, b] = [before.point, mark.point];
-        const start = valueAt(metres, before.at);
-        const span = valueAt(metres, mark.at) - start;
-        for (const at of pointsBetween(metres, before.at, mark.at)) {
-          const along = valueAt(metres, at) - start;
-          const ofA = shareAfter(along, span);
-          const ofB = shareAfter(span - along, span);
-          add(at, a.north * ofA + b.north * ofB, a.east * ofA + b.east * ofB);
-        }
-      }
-      add(mark.at, mark.point.north, mark.point.east);
-      before = mark;
-    }
-    const bent = {
-      coords: new Int32Array(coords),
-      origins: new Float64Array(origins),
-    };
-    this.edges.set(edge, bent);
-    return bent;
+  private bentEdge(edge: number): BentLine {
+    return remember(this.edges, edge, () =>
+      bendLine(edgeCoords(this.graph, edge), this.marksOn(edge), this.shiftAt)
+    );
   }
-}
-
-/** A measured line's points between two fractional ones, and more on long segments. */
-function pointsBetween(
-  metres: Float64Array,
-  from: number,
-  to: number
-): number[] {
-  const points: number[] = [];
-  for (let point = Math.floor(from); point < to; point++) {
-    const steps = Math.ceil((metres[point + 1]! - metres[point]!) / STEP);
-    for (let step = 0; step < steps; step++) {
-      const at = point + step / steps;
-      if (at > from && at < to) points.push(at);
-    }
-  }
-  return points;
 }

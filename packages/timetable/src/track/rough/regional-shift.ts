@@ -18,6 +18,8 @@ const RADIUS = 3;
 const DOUBT = 2;
 /** A station this many metres off counts half: it may be on another line. */
 const HALF_WEIGHT = 1500;
+/** One station counts in each square of 2^16 microdegrees, or cities would decide. */
+const SAMPLE_BITS = 16;
 /** Fewer stations than this show no pattern. */
 const FEWEST_STATIONS = 10;
 
@@ -85,7 +87,11 @@ export async function regionalShift(
   pacer: Pacer
 ): Promise<RegionalShift> {
   const grid = new Map<number, Sums>();
+  const samples = new Map<number, Coord>();
   for (const coord of stations.length < FEWEST_STATIONS ? [] : stations) {
+    samples.set(keyOf(coord[0] >> SAMPLE_BITS, coord[1] >> SAMPLE_BITS), coord);
+  }
+  for (const coord of samples.values()) {
     if (pacer.isDue()) await pacer.rest();
     const [stop] = lines.around(coord);
     if (!stop || lines.graph.edgeKinds[stop.edge] !== ROUGH) continue;
