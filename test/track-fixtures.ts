@@ -4,6 +4,12 @@ import { METRES_PER_DEGREE, unpaced } from '@train-timetable-map/timetable';
 
 import { packRailLines } from '../packages/timetable/src/importer';
 import { buildTrack } from '../packages/timetable/src/track/build-track';
+import { networkLines } from '../packages/timetable/src/track/network';
+import {
+  ROUGH,
+  SURVEYED,
+} from '../packages/timetable/src/track/rail/rail-format';
+import { packLines } from '../packages/timetable/src/track/rail/rail-lines';
 import {
   HOP_SOURCES,
   hopLength,
@@ -18,7 +24,9 @@ export interface Sketch {
   /** Station letters, then the index of a shape if there is one: 'ABC 0'. */
   trips: string[];
   shapes?: Km[][];
+  /** Surveyed lines. */
   rail?: Km[][];
+  rough?: Km[][];
 }
 
 export const degrees = (km: number) => (km * 1000) / METRES_PER_DEGREE;
@@ -53,7 +61,13 @@ export const dense = (line: readonly Km[]): Km[] =>
     ]);
   });
 
-export function requestOf({ stations, trips, shapes = [], rail = [] }: Sketch) {
+export function requestOf({
+  stations,
+  trips,
+  shapes = [],
+  rail = [],
+  rough = [],
+}: Sketch) {
   const names = Object.keys(stations);
   return {
     stations: Object.values(stations).map(([x, y]) => ({
@@ -68,7 +82,15 @@ export function requestOf({ stations, trips, shapes = [], rail = [] }: Sketch) {
       };
     }),
     shapes: shapes.map(coordsOf),
-    loadRail: async () => railOf(rail),
+    loadRail: async () =>
+      packLines([
+        ...rail.map(
+          (line) => ({ coords: coordsOf(line), kind: SURVEYED }) as const
+        ),
+        ...rough.map(
+          (line) => ({ coords: coordsOf(line), kind: ROUGH }) as const
+        ),
+      ]),
   };
 }
 
@@ -93,7 +115,13 @@ export async function buildSketch(sketch: Sketch) {
       };
     })
   );
-  return { ...laid, trips, trip: trips[0]! };
+  const network = networkLines(track, { toleranceMetres: 0 });
+  const [solid, dashed] = [network.exact, network.approximate].map((lines) =>
+    lines
+      .map((line) => line.map(([lon, lat]) => toKm(lat, lon)).join(' '))
+      .sort()
+  );
+  return { ...laid, solid: solid!, dashed: dashed!, trips, trip: trips[0]! };
 }
 
 /** Reads '0,0 10,0 10,5'. */

@@ -20,7 +20,7 @@ import {
 /** A loose end is joined to the nearest other line within this many metres. */
 const SNAP = 1500;
 /** Ends this near were drawn to meet, so nothing is invented between them. */
-const TOUCHING = 100;
+const TOUCHING = 150;
 
 interface Segment {
   readonly line: number;

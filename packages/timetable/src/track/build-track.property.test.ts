@@ -36,6 +36,7 @@ const sketches = (unique: boolean): fc.Arbitrary<Required<Sketch>> =>
     ),
     shapes: lines,
     rail: lines,
+    rough: lines,
   });
 
 test('any feed gives hops that have a length and meet near their stations', () =>
@@ -52,7 +53,7 @@ test('any feed gives hops that have a length and meet near their stations', () =
           expect(end.heading).toBeLessThan(360);
           expect(
             metresBetween(end, { lat: degrees(y), lon: degrees(x) })
-          ).toBeLessThan(3020);
+          ).toBeLessThan(2020);
           if (hop + 1 === refs.length) return;
           const next = pointOnHop(track, refs[hop + 1], 0);
           expect(metresBetween(end, next)).toBeLessThan(25);
@@ -69,6 +70,7 @@ test('the order of stations, shapes and trips changes nothing', () =>
       const one = await buildSketch(sketch);
       const other = await buildSketch({
         rail: sketch.rail,
+        rough: sketch.rough,
         stations: Object.fromEntries(Object.entries(sketch.stations).reverse()),
         shapes: [...sketch.shapes].reverse(),
         trips: sketch.trips

@@ -221,6 +221,10 @@ describeRealFeeds('track of real feeds', () => {
       }
     );
 
+    test('FR: at most 3% of hops are mostly straight', async () => {
+      expect(straightShare(await read('FR'))).toBeLessThanOrEqual(0.03);
+    });
+
     test('Metro-North: trains are within 150 m of where its shapes put them', async () => {
       const { zip, day } = TRACK_FEEDS['Metro-North'];
       const options = { loadRail: loadBundledRail };

@@ -63,6 +63,8 @@ function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
       }
       const along = follow(exit.coords, hop.coords, SAME_RAILWAY, at.segment);
       if (along.points * 2 < exit.coords.length) continue;
+      // A line with under half the points would cut this one's curves.
+      if (along.segment - at.segment > along.points * 2) continue;
       if (exit.to === hop.to) {
         if (metres >= length - margin) return true;
         continue;

@@ -1,4 +1,5 @@
 import { remember } from '../../common/collections';
+import { offsetBetween, sizeOf } from '../geometry/offset';
 import {
   type Coord,
   coordAt,
@@ -32,6 +33,15 @@ const LONGEST_SHIFT = 150;
 /** An invented way joins its line within this share of its offset, to stay short. */
 const INVENTED_RUN = 0.5;
 
+/** How far along a line to join it from behind or beside its start. */
+function runFromStart(coord: Coord, coords: Coords, run: number): number {
+  const to = offsetBetween(coordAt(coords, 0), coord);
+  const way = offsetBetween(coordAt(coords, 0), firstStep(coords));
+  const along = to.north * way.north + to.east * way.east;
+  const across = Math.abs(to.north * way.east - to.east * way.north);
+  return Math.max(0, along + across * run) / (sizeOf(way) || 1);
+}
+
 /** Starts the line at `coord`, merging into it without turning back. */
 function withStart(
   coord: Coord,
@@ -49,10 +59,10 @@ function withStart(
   const [beside] = approaches(coords, coord, gap + 1);
   const isOff = (beside?.offset ?? gap) > LONGEST_SHIFT;
   const run = isOff ? INVENTED_RUN : 1;
-  const merge = Math.min(
-    beside ? valueAt(metres, beside.at) + beside.offset * run : 0,
-    metres[last]! * MERGE_SHARE
-  );
+  const ahead = beside?.at
+    ? valueAt(metres, beside.at) + beside.offset * run
+    : runFromStart(coord, coords, run);
+  const merge = Math.min(ahead, metres[last]! * MERGE_SHARE);
   const kept = cut(coords, pointAtMetres(metres, merge), last);
   return [
     {

@@ -6,6 +6,7 @@ import {
   lastCoord,
   measure,
   metresApart,
+  valueAt,
 } from '../geometry/polyline';
 import { NO_SEGMENT, SegmentGrid } from '../geometry/segment-grid';
 
@@ -15,7 +16,7 @@ export const SAME_RAILWAY = 60;
  * A coarse line cuts curves. It is a strand too if it strays no farther
  * than this share of its longest segment, or this many metres.
  */
-const CHORD_SHARE = 0.3;
+const CHORD_SHARE = 0.4;
 const WIDEST_CHORD = 400;
 /** Where lines part is found to within this many metres. */
 const STEP = 200;
@@ -63,7 +64,7 @@ export class StrandMerger {
     const longest = measure(piece).reduce((most, metres, i, all) =>
       Math.max(most, metres - all[i - 1]!)
     );
-    const reach = Math.min(WIDEST_CHORD, SAME_RAILWAY + longest * CHORD_SHARE);
+    const reach = Math.min(WIDEST_CHORD, longest * CHORD_SHARE);
     const [part] = this.sharedParts(piece, reach);
     return part?.[0].at === 0 && part[1].at === piece.length / 2 - 1;
   }
@@ -90,15 +91,27 @@ export class StrandMerger {
         reach,
         before
       );
-      const runsOn =
-        here === before ||
-        (here >= 0 && before >= 0 && Math.abs(here - before) <= 2);
-      if (point > 0 && !runsOn) {
-        const step =
-          STEP / metresApart(coordAt(line, point - 1), coordAt(line, point));
-        for (let at = point - 1 + step; at < point; at += step) {
-          const [lat, lon] = coordAlong(line, at);
-          note(at, (before = drawn.near(lat, lon, reach, before)));
+      if (point > 0 && here !== before) {
+        // The middle is always tried, since the segment may span a gap.
+        const runsOn =
+          Math.min(here, before) >= 0 && Math.abs(here - before) <= 2;
+        const steps = runsOn
+          ? 2
+          : 2 *
+            Math.ceil(
+              metresApart(coordAt(line, point - 1), coordAt(line, point)) /
+                STEP /
+                2
+            );
+        for (let step = 1; step < steps; step++) {
+          const at = point - 1 + step / steps;
+          before = drawn.near(
+            valueAt(line, at, 2, 0),
+            valueAt(line, at, 2, 1),
+            reach,
+            before
+          );
+          note(at, before);
         }
       }
       if (here !== NO_SEGMENT || open) note(point, here);

@@ -62,6 +62,9 @@ const STORED_LAYOUT = {
 
 const LONG_STEP = -0x8000;
 
+/** Up to this many points are stored without steps, and so open with no work. */
+const MOST_WHOLE_POINTS = 400_000;
+
 /** Rail lines as a graph: nodes at junctions and ends, edges between them. */
 export type RailGraph = Sections<typeof GRAPH_LAYOUT & typeof EDGE_LAYOUT>;
 
@@ -75,6 +78,9 @@ export function writeRailGraph(
   graph: Readonly<Record<keyof RailGraph, ArrayLike<number>>>
 ): Uint8Array {
   const coords = graph.pointCoords;
+  if (coords.length <= MOST_WHOLE_POINTS * 2) {
+    return writeSections(RAIL_FORMAT, { ...graph, pointSteps: [] });
+  }
   const pointSteps = new Int16Array(coords.length);
   const pointCoords: number[] = [];
   for (let i = 0; i < coords.length; i++) {
@@ -90,6 +96,7 @@ export function writeRailGraph(
 export function readRailGraph(bytes: Uint8Array): RailGraph | null {
   const stored = readSections(RAIL_FORMAT, bytes);
   if (!stored) return readVersion1(bytes);
+  if (stored.pointSteps.length === 0) return stored;
   const { pointSteps, pointCoords: whole, ...graph } = stored;
   const pointCoords = new Int32Array(pointSteps.length);
   for (let i = 0, next = 0, end = pointSteps.length; i < end; i++) {
