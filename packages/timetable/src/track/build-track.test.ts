@@ -285,7 +285,7 @@ describe('rail lines', () => {
       rail: ['0,1 40,1'],
     });
     expect(trip[0].line).toEqual(path('0,0 10,0'));
-    expect(trip[1].line).toEqual(path('10,0 10.5,1 30,1'));
+    expect(trip[1].line).toEqual(path('10,0 10.35,1 30,1'));
   });
 
   test('are loaded once, for the region, and only when needed', async () => {

@@ -17,6 +17,7 @@ import {
 import { approaches } from '../geometry/proximity';
 import {
   type HopPath,
+  OFFSET_WEIGHT,
   RAIL_LINES,
   STRAIGHT,
   type Stretch,
@@ -30,8 +31,11 @@ const MEETING = 10;
 const MERGE_SHARE = 0.4;
 /** An end that moves farther than this has left its line. */
 const LONGEST_SHIFT = 150;
-/** An invented way joins its line within this share of its offset, to stay short. */
-const INVENTED_RUN = 0.5;
+/**
+ * An invented way meets its line this share of its offset farther on: the
+ * cheapest place, given what a metre off the line weighs.
+ */
+const INVENTED_RUN = 1 / Math.sqrt(OFFSET_WEIGHT ** 2 - 1);
 
 /** How far along a line to join it from behind or beside its start. */
 function runFromStart(coord: Coord, coords: Coords, run: number): number {
@@ -59,9 +63,11 @@ function withStart(
   const [beside] = approaches(coords, coord, gap + 1);
   const isOff = (beside?.offset ?? gap) > LONGEST_SHIFT;
   const run = isOff ? INVENTED_RUN : 1;
-  const ahead = beside?.at
-    ? valueAt(metres, beside.at) + beside.offset * run
-    : runFromStart(coord, coords, run);
+  const passed = beside ? valueAt(metres, beside.at) : 0;
+  const ahead =
+    passed >= 1
+      ? passed + beside!.offset * run
+      : runFromStart(coord, coords, run);
   const merge = Math.min(ahead, metres[last]! * MERGE_SHARE);
   const kept = cut(coords, pointAtMetres(metres, merge), last);
   return [

@@ -10,14 +10,14 @@ describe('a hop whose stations lie far from the line', () => {
 
   test('is routed, and dashed only at its ends', async () => {
     const { solid, dashed, counts } = await layHop();
-    expect(solid).toEqual(['194,0 4,0']);
-    expect(dashed).toEqual(['200,-12 194,0', '4,0 0,8']);
+    expect(solid).toEqual(['195.76,0 2.83,0']);
+    expect(dashed).toEqual(['2.83,0 0,8', '200,-12 195.76,0']);
     expect(counts).toEqual({ shape: 0, routed: 1, approximate: 0 });
   });
 
   test.each([
-    [0, [9, 199, 212], false],
-    [1, [13, 203, 212], true],
+    [0, [8, 201, 214], false],
+    [1, [13, 206, 214], true],
   ])('gives trip %d the same dashes', async (trip, ends, at11km) => {
     const { track, hops } = await layHop();
     const [ref] = hops[trip];
@@ -75,7 +75,7 @@ describe('where lines are missing, an express', () => {
       ['AC', 'AJBC'],
       ['0,0 100,0']
     );
-    expect(trip[0].line).toEqual(path('0,0 50,0 60,8 72,12'));
+    expect(trip[0].line).toEqual(path('0,0 57.17,0 60,8 72,12'));
     expect(trip[0].source).toBe('routed');
   });
 
@@ -83,7 +83,7 @@ describe('where lines are missing, an express', () => {
     const { trip } = await lay(
       'A 0,0 B 20,-2 C 40,0',
       ['AC', 'ABC'],
-      ['0,0 20,25 40,0']
+      ['0,0 0,15 40,15 40,0']
     );
     expect(trip[0].line).toEqual(path('0,0 20,-2 40,0'));
   });

@@ -3,6 +3,7 @@ import { metresApart } from '../geometry/polyline';
 import {
   type HopPath,
   longestPath,
+  OFFSET_WEIGHT,
   pairKey,
   RAIL_LINES,
   STRAIGHT,
@@ -12,8 +13,6 @@ import {
 import { metresOf, reversedPath } from '../hops/stretches';
 import { costOf, StationChains } from './station-chains';
 
-/** What a metre weighs that is invented for one hop alone. */
-const INVENTED_WEIGHT = 3;
 /** A routed path this much longer than the straight line may avoid a missing line. */
 const SUSPECT_DETOUR = 1.3;
 /** It gives way if it is this much longer than other trains' way. */
@@ -83,10 +82,10 @@ function bestGuess(
       sourceRank: STRAIGHT,
       coords: Int32Array.of(...from.coord, ...to.coord),
     },
-    cost: straight * INVENTED_WEIGHT,
+    cost: straight * OFFSET_WEIGHT,
   };
   const partial = routePart(from, to);
-  return partial && costOf(partial, INVENTED_WEIGHT) < best.cost
+  return partial && costOf(partial, OFFSET_WEIGHT) < best.cost
     ? partial
     : best.path;
 }

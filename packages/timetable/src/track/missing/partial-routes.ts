@@ -22,8 +22,6 @@ import type { BentLines } from '../rough/bent-lines';
 
 /** Lines are looked for within these many metres of the stations, in turn. */
 const REACHES = [25_000, 250_000];
-/** But never farther off than this share of the hop's straight distance. */
-const FARTHEST_SHARE = 0.6;
 /** How many of the lines around a station are tried. */
 const MAX_STOPS = 128;
 /** A stretch of line shorter than this is not worth going to. */
@@ -47,7 +45,7 @@ export class PartialRoutes {
   find(from: TrackStation, to: TrackStation): HopPath | undefined {
     const straight = metresApart(from.coord, to.coord);
     for (const most of REACHES) {
-      const reach = Math.min(most, straight * FARTHEST_SHARE);
+      const reach = Math.min(most, straight);
       const main = this.route(
         this.stopsOf(from, reach),
         this.stopsOf(to, reach),

@@ -59,7 +59,7 @@ test('a station on a missing branch does not bend the main line', async () => {
     ['-5,0 25,0']
   );
   expect(trips[1][0].line).toEqual(path('0,0 20,0'));
-  expect(dashed).toEqual(['9.6,0 10.5,1.8']);
+  expect(dashed).toEqual(['9.86,0 10.5,1.8']);
 });
 
 test.each([
