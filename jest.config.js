@@ -9,6 +9,7 @@ const transformed = [
   '@react-native',
   '@?expo',
   '@maplibre',
+  '@mapbox',
   '@gorhom',
   'standard-navigation',
   'three',

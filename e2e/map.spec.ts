@@ -79,7 +79,7 @@ test('shows the trains on the network, and more as it is zoomed in', async ({
     .poll(() => map.values('station-names', 'name'))
     .toEqual(['Birch, NE']);
 
-  await map.lookAt(BEND, 14);
+  await map.lookAt(BEND, 13);
   await expect.poll(() => map.drawn('detail')).not.toEqual([]);
 });
 

@@ -5,6 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import { Argument, program } from 'commander';
 
 import { buildBasemap } from './basemap';
+import { buildRelief } from './basemap/relief';
 import { buildGazetteer } from './gazetteer';
 import { buildGlyphs } from './glyphs';
 import { buildRailLines } from './rail';
@@ -46,6 +47,7 @@ const PARTS = {
       better: rail === undefined ? undefined : readGeoJson(rail),
       outDir: path.join(ROOT, 'assets/rail'),
     }),
+  relief: async () => save('assets/map/relief.pmtiles', await buildRelief()),
   tiles: async () => save('assets/map/basemap.pmtiles', await buildBasemap()),
 };
 type Part = keyof typeof PARTS;

@@ -24,6 +24,17 @@ export function isDetailed(
   );
 }
 
+/** How many degrees a place lies outside the markets. */
+export const degreesOutside = (lon: number, lat: number): number =>
+  DETAILED.reduce(
+    (least, box) =>
+      Math.min(
+        least,
+        Math.max(0, box[0] - lon, lon - box[2], box[1] - lat, lat - box[3])
+      ),
+    Infinity
+  );
+
 export function boundsOf(geometry: Geometry): Bounds {
   let [west, south, east, north] = [180, 90, -180, -90];
   const visit = (nested: unknown[]): void => {

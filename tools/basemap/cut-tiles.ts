@@ -4,13 +4,16 @@ import geojsonvt from 'geojson-vt';
 import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 
 import { isDetailed, tileBounds } from './coverage';
-import type { MapFeature, SourceLayer } from './layer';
-import { mergePolygons, type Ring } from './merge-polygons';
+import {
+  BUFFER_PIXELS,
+  FINEST_EXTENT,
+  type MapFeature,
+  type SourceLayer,
+  TILE_PIXELS,
+} from './layer';
 import type { Tile } from './pmtiles-archive';
-import { roundCorners } from './round-corners';
+import { mergePolygons, type Ring } from './polygons';
 
-const TILE_PIXELS = 512;
-const BUFFER_PIXELS = 4;
 const [POINT, LINE, POLYGON] = [1, 2, 3] as const;
 
 interface Grid {
@@ -18,8 +21,6 @@ interface Grid {
   readonly extent: number;
   /** Scales each layer's tolerance and smallest patch. */
   readonly coarseness: number;
-  /** How many pixels each pass may cut off an area's corners. */
-  readonly roundings: readonly number[];
 }
 
 type Cutter = (x: number, y: number) => TileFeature[];
@@ -27,13 +28,18 @@ type Cutter = (x: number, y: number) => TileFeature[];
 function gridFor(zoom: number, detailed: boolean): Grid {
   if (!detailed) {
     const coarseness = Math.max(1, 2 ** (zoom - 3));
-    return { zoom, extent: 1024, coarseness, roundings: [] };
+    return { zoom, extent: 1024, coarseness };
   }
-  // The last zoom is enlarged up to 64 times, so it keeps finer shapes.
+  // The last zoom is enlarged up to 32 times, so it keeps finer shapes.
   return zoom === LAST_TILE_ZOOM
-    ? { zoom, extent: 8192, coarseness: 0.35, roundings: [2, 1.5] }
-    : { zoom, extent: 2048, coarseness: 1, roundings: [] };
+    ? { zoom, extent: FINEST_EXTENT, coarseness: 0.35 }
+    : { zoom, extent: 2048, coarseness: 1 };
 }
+
+const areas = (shapes: Ring[][]): TileFeature[] =>
+  shapes
+    .filter((rings) => rings.length > 0)
+    .map((geometry) => ({ type: POLYGON, tags: {}, geometry }));
 
 function cutter(
   layer: SourceLayer,
@@ -46,7 +52,9 @@ function cutter(
   const index = geojsonvt(
     {
       type: 'FeatureCollection',
-      features: all.filter(({ from }) => from <= zoom),
+      features: all.filter(
+        ({ from, before = Infinity }) => from <= zoom && zoom < before
+      ),
     },
     {
       extent,
@@ -66,19 +74,9 @@ function cutter(
     if (layer.smallestPatch === undefined) {
       return [{ type: LINE, tags: {}, geometry: parts }];
     }
-    const rings = mergePolygons(
-      parts,
-      extent,
-      layer.smallestPatch * slack ** 2
-    ).map((ring) =>
-      grid.roundings.reduce(
-        (shape, pixels) => roundCorners(shape, pixels * unit),
-        ring
-      )
-    );
-    return rings.length > 0
-      ? [{ type: POLYGON, tags: {}, geometry: rings }]
-      : [];
+    return areas([
+      mergePolygons(parts, extent, layer.smallestPatch * slack ** 2),
+    ]);
   };
 }
 
@@ -88,10 +86,14 @@ function cutZoom(
   detailed: boolean
 ): Tile[] {
   const grid = gridFor(zoom, detailed);
-  const cutters = layers.map((layer) => {
+  const cutters = layers.map((layer): [string, Cutter] => {
+    const { name, closest } = layer;
+    if (closest && detailed && zoom === LAST_TILE_ZOOM) {
+      return [name, (x, y) => areas(closest(x, y))];
+    }
     const hasDetail = detailed && layer.detail.some(({ from }) => from <= zoom);
     const features = hasDetail ? layer.detail : layer.outline;
-    return [layer.name, cutter(layer, features, grid)] as const;
+    return [name, cutter(layer, features, grid)];
   });
   const tiles: Tile[] = [];
   for (let x = 0; x < 2 ** zoom; x++) {

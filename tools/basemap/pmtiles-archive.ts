@@ -6,7 +6,7 @@ export interface Tile {
   readonly zoom: number;
   readonly x: number;
   readonly y: number;
-  /** A Mapbox vector tile, uncompressed. */
+  /** An uncompressed Mapbox vector tile, or an image. */
   readonly bytes: Uint8Array;
 }
 
@@ -31,7 +31,10 @@ function encodeDirectory(entries: readonly Entry[]): Uint8Array {
 }
 
 /** Stores equal tiles once, and a run of them as one entry. */
-function storeTiles(tiles: readonly Tile[]): {
+function storeTiles(
+  tiles: readonly Tile[],
+  gzipped: boolean
+): {
   entries: Entry[];
   blobs: Uint8Array[];
 } {
@@ -49,7 +52,7 @@ function storeTiles(tiles: readonly Tile[]): {
     const key = Buffer.from(bytes).toString('base64');
     let place = places.get(key);
     if (!place) {
-      const blob = compress(bytes);
+      const blob = gzipped ? compress(bytes) : bytes;
       place = { offset: end, length: blob.length };
       places.set(key, place);
       blobs.push(blob);
@@ -71,9 +74,11 @@ function storeTiles(tiles: readonly Tile[]): {
 /** A PMTiles version 3 file: header, root, metadata, leaves and tiles. */
 export function pmtilesArchive(
   tiles: readonly Tile[],
+  type: TileType,
   metadata: object
 ): Buffer {
-  const { entries, blobs } = storeTiles(tiles);
+  const gzipped = type === TileType.Mvt;
+  const { entries, blobs } = storeTiles(tiles, gzipped);
   const root: Entry[] = [];
   const leaves: Uint8Array[] = [];
   for (
@@ -112,14 +117,14 @@ export function pmtilesArchive(
   }
   [tiles.length, entries.length, blobs.length].forEach(write64);
   const clustered = 1;
-  const lastZoom = tiles.reduce((last, { zoom }) => Math.max(last, zoom), 0);
+  const zooms = new Set(tiles.map(({ zoom }) => zoom));
   for (const byte of [
     clustered,
     Compression.Gzip,
-    Compression.Gzip,
-    TileType.Mvt,
-    0,
-    lastZoom,
+    gzipped ? Compression.Gzip : Compression.None,
+    type,
+    Math.min(...zooms),
+    Math.max(...zooms),
   ]) {
     at = header.writeUInt8(byte, at);
   }

@@ -1,4 +1,4 @@
-import type { Ring } from './merge-polygons';
+import type { Ring } from './polygons';
 
 type Point = Ring[number];
 

@@ -1,6 +1,7 @@
 /** Where MapLibre finds the bundled tiles and glyphs on this platform. */
 export interface BasemapFiles {
   readonly tilesUrl: string;
+  readonly reliefUrl: string;
   /** A template with `{fontstack}` and `{range}`. */
   readonly glyphsUrl: string;
 }

@@ -16,6 +16,11 @@ export const BASEMAP_CREDITS: readonly BasemapCredit[] = [
     licence: 'Public domain',
     url: 'https://www.naturalearthdata.com',
   },
+  {
+    name: 'GSHHG',
+    licence: 'LGPL 3.0',
+    url: 'https://www.soest.hawaii.edu/pwessel/gshhg',
+  },
   { name: 'GeoNames', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
   { name: 'Inter', licence: 'OFL 1.1', url: 'https://rsms.me/inter' },
   { name: 'MapLibre', licence: 'BSD', url: 'https://maplibre.org' },

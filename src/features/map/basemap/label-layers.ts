@@ -1,35 +1,39 @@
 import type {
-  ExpressionSpecification,
+  ExpressionSpecification as Expression,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 
+import { ZOOM } from '../domain/zooms';
 import { MAP_FONTS } from './basemap-files';
 import type { BasemapPalette } from './palette';
 import { byZoom, fromTiles } from './style-parts';
-import type { TileLayer } from './tile-schema';
+import type { TileLayer, TownProperties } from './tile-schema';
 
 /** The lowest label layer. Lines inserted before it run under the names. */
 export const FIRST_LABEL_LAYER = fromTiles('states').id;
 
-const SIZE: ExpressionSpecification = ['get', 'size'];
+/** The highest. Labels inserted before it give way to the main cities alone. */
+export const MAIN_CITY_LAYER = 'basemap-main-cities';
 
-/** One value for cities and another for towns; from afar, fewer count as cities. */
-function byRank(
-  city: string | ExpressionSpecification,
-  town: string | ExpressionSpecification
-): ExpressionSpecification {
-  const from = (size: number): ExpressionSpecification => [
-    'case',
-    ['>=', SIZE, size],
-    city,
-    town,
-  ];
-  return ['step', ['zoom'], from(3), 6, from(2)];
-}
+const get = (name: keyof TownProperties): Expression => ['get', name];
+const SIZE = get('size');
+const IS_CITY: Expression = ['>=', SIZE, 2];
+
+/** A name tries these sides of its place in turn, to stand clear of the trains. */
+const AROUND = [
+  'bottom',
+  'top',
+  'top-left',
+  'bottom-left',
+  'left',
+  'top-right',
+  'bottom-right',
+  'right',
+] as const;
 
 function names(
   layer: TileLayer,
-  color: string | ExpressionSpecification,
+  color: string | Expression,
   halo: string,
   layout: SymbolLayerSpecification['layout']
 ): SymbolLayerSpecification {
@@ -46,38 +50,82 @@ function names(
   };
 }
 
+/**
+ * The market's towns come before its neighbours'. Until stations are named,
+ * its main cities keep their names even where trains leave them no room.
+ */
+function townNames(
+  { city, land, town }: BasemapPalette,
+  marketCode: string
+): SymbolLayerSpecification[] {
+  const isHome: Expression = ['==', get('country'), marketCode];
+  const isMain: Expression = [
+    'all',
+    isHome,
+    ['<=', ['coalesce', get('mainZoom'), ZOOM.stations], ['zoom']],
+    ['<', ['zoom'], ZOOM.stations],
+  ];
+  const isDue: Expression = [
+    '<=',
+    ['case', isHome, get('zoom'), get('abroadZoom')],
+    ['zoom'],
+  ];
+  /** From afar only main cities stand out; nearer, all of the market's; then any. */
+  const byRank = (
+    strong: string | Expression,
+    plain: string | Expression
+  ): Expression => [
+    'step',
+    ['zoom'],
+    plain,
+    6,
+    ['case', ['all', isHome, IS_CITY], strong, plain],
+    8,
+    ['case', IS_CITY, strong, plain],
+  ];
+  const common: SymbolLayerSpecification['layout'] = {
+    'text-size': byZoom(
+      [3, ['+', 9.5, ['*', SIZE, 0.5]]],
+      [9, ['+', 11, SIZE]],
+      [13, ['+', 12.5, ['*', SIZE, 1.5]]]
+    ),
+    'symbol-sort-key': ['-', ['case', isHome, 0, 100], get('importance')],
+  };
+  const others = names('towns', byRank(city, town), land, {
+    ...common,
+    'text-font': byRank(
+      ['literal', MAP_FONTS.semiBold],
+      ['literal', MAP_FONTS.regular]
+    ),
+    'text-padding': 4,
+    'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+    'text-radial-offset': byZoom([3, 0.5], [6, 1.1]),
+  });
+  const main = names('towns', city, land, {
+    ...common,
+    'text-font': MAP_FONTS.semiBold,
+    'text-padding': 0,
+    'text-allow-overlap': true,
+    'text-variable-anchor': [...AROUND],
+    'text-radial-offset': byZoom([2, 0.7], [6, 0.9]),
+  });
+  return [
+    { ...others, filter: ['all', isDue, ['!', isMain]] },
+    { ...main, id: MAIN_CITY_LAYER, filter: isMain },
+  ];
+}
+
 /** Names, from the first to give way to the last. */
 export function labelLayers(
-  palette: BasemapPalette
+  palette: BasemapPalette,
+  marketCode: string
 ): SymbolLayerSpecification[] {
-  const { city, land, region, town } = palette;
+  const { land, region } = palette;
   const states = names('states', region, land, {
     'text-font': MAP_FONTS.regular,
     'text-size': byZoom([4, 9], [7, 13]),
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.14,
-  });
-  const towns = names('towns', byRank(city, town), land, {
-    'text-font': byRank(
-      ['literal', MAP_FONTS.semiBold],
-      ['literal', MAP_FONTS.regular]
-    ),
-    'text-size': byZoom(
-      [3, ['+', 9.5, ['*', SIZE, 0.7]]],
-      [9, ['+', 11, SIZE]],
-      [14, ['+', 13, ['*', SIZE, 1.5]]]
-    ),
-    'text-padding': 4,
-    // Steps aside for a train before it gives up its place.
-    'text-variable-anchor': [
-      'step',
-      ['zoom'],
-      // From this far, a name to one side would lie in another state.
-      ['literal', ['center', 'top', 'bottom']],
-      4,
-      ['literal', ['center', 'top', 'bottom', 'left', 'right']],
-    ],
-    'text-radial-offset': 1.1,
   });
   const countries = names('countries', region, land, {
     'text-font': MAP_FONTS.semiBold,
@@ -85,5 +133,9 @@ export function labelLayers(
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.1,
   });
-  return [{ ...states, maxzoom: 7.5 }, towns, { ...countries, maxzoom: 6.5 }];
+  return [
+    { ...states, maxzoom: 7.5 },
+    { ...countries, maxzoom: 6.5 },
+    ...townNames(palette, marketCode),
+  ];
 }

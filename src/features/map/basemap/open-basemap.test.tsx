@@ -10,22 +10,30 @@ jest.mock('./bundled-assets', () => {
     hash: String(mockRelease),
     downloadAsync: async () => ({ localUri: `file:///mock/cache/${name}` }),
   });
-  return { tilesAsset: asset('tiles'), glyphsAsset: asset('glyphs') };
+  return {
+    tilesAsset: asset('tiles'),
+    reliefAsset: asset('relief'),
+    glyphsAsset: asset('glyphs'),
+  };
 });
 
 /** Each of a release's files holds one byte: the release's number. */
 function installNextRelease() {
   const bytes = Uint8Array.of(++mockRelease);
   new File(Paths.cache, 'tiles').write(bytes);
+  new File(Paths.cache, 'relief').write(bytes);
   new File(Paths.cache, 'glyphs').write(
     zipSync({ 'Inter/0-255.pbf': bytes, 'Inter/256-511.pbf': bytes })
   );
 }
 
 async function expectToOpen() {
-  const { tilesUrl, glyphsUrl } = (await openBasemap())._unsafeUnwrap();
+  const { tilesUrl, reliefUrl, glyphsUrl } = (
+    await openBasemap()
+  )._unsafeUnwrap();
   for (const uri of [
     tilesUrl.replace('pmtiles://', ''),
+    reliefUrl.replace('pmtiles://', ''),
     glyphsUrl.replace('{fontstack}/{range}', 'Inter/256-511'),
   ]) {
     expect([...new File(uri).bytesSync()]).toEqual([mockRelease]);
@@ -38,6 +46,7 @@ afterEach(() => jest.restoreAllMocks());
 test('still opens after the system has emptied its cache', async () => {
   expect((await openBasemap())._unsafeUnwrap()).toEqual({
     tilesUrl: 'pmtiles://file:///mock/document/map-tiles/basemap.pmtiles',
+    reliefUrl: 'pmtiles://file:///mock/document/map-relief/basemap.pmtiles',
     glyphsUrl: 'file:///mock/document/map-glyphs/{fontstack}/{range}.pbf',
   });
   Paths.cache.list().forEach((file) => file.delete());

@@ -9,7 +9,7 @@ import {
 } from '@/core/storage/cache-folder';
 
 import { type BasemapFiles, GLYPH_PATH } from './basemap-files';
-import { glyphsAsset, tilesAsset } from './bundled-assets';
+import { glyphsAsset, reliefAsset, tilesAsset } from './bundled-assets';
 
 const TILES_FILE = 'basemap.pmtiles';
 
@@ -47,14 +47,15 @@ async function install(
   return folder.uri.replace(/\/$/, '');
 }
 
+/** `pmtiles://asset://` crashes on Android. */
+const installTiles = async (name: string, asset: Asset): Promise<string> =>
+  `pmtiles://${await install(name, asset, copyTiles)}/${TILES_FILE}`;
+
 async function locate(): Promise<BasemapFiles> {
-  const tiles = await install('map-tiles', tilesAsset(), copyTiles);
+  const tilesUrl = await installTiles('map-tiles', tilesAsset());
+  const reliefUrl = await installTiles('map-relief', reliefAsset());
   const glyphs = await install('map-glyphs', glyphsAsset(), unpackGlyphs);
-  return {
-    // `pmtiles://asset://` crashes on Android.
-    tilesUrl: `pmtiles://${tiles}/${TILES_FILE}`,
-    glyphsUrl: `${glyphs}/${GLYPH_PATH}`,
-  };
+  return { tilesUrl, reliefUrl, glyphsUrl: `${glyphs}/${GLYPH_PATH}` };
 }
 
 /** Shared, or a second map would delete what the first is writing. */

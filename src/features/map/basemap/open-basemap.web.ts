@@ -1,10 +1,11 @@
+import type { Asset } from 'expo-asset';
 import { unzipSync } from 'fflate';
 import { addProtocol } from 'maplibre-gl';
 import { okAsync, type ResultAsync } from 'neverthrow';
 import { Protocol } from 'pmtiles';
 
 import { type BasemapFiles, GLYPH_PATH } from './basemap-files';
-import { glyphsAsset, tilesAsset } from './bundled-assets';
+import { glyphsAsset, reliefAsset, tilesAsset } from './bundled-assets';
 
 const GLYPH_SCHEME = 'glyphs';
 
@@ -29,12 +30,16 @@ function serveGlyphs(): void {
   });
 }
 
+const archiveUrl = ({ uri }: Asset): string =>
+  `pmtiles://${new URL(uri, location.href).href}`;
+
 /** Makes the bundled tiles and glyphs readable by MapLibre. */
 export function openBasemap(): ResultAsync<BasemapFiles, unknown> {
   addProtocol('pmtiles', new Protocol().tile);
   serveGlyphs();
   return okAsync({
-    tilesUrl: `pmtiles://${new URL(tilesAsset().uri, location.href).href}`,
+    tilesUrl: archiveUrl(tilesAsset()),
+    reliefUrl: archiveUrl(reliefAsset()),
     glyphsUrl: `${GLYPH_SCHEME}://${GLYPH_PATH}`,
   });
 }

@@ -11,6 +11,7 @@ export interface BasemapPalette {
   readonly city: string;
   readonly town: string;
   readonly region: string;
+  readonly reliefOpacity: number;
 }
 
 export const BASEMAP_PALETTES: Record<Scheme, BasemapPalette> = {
@@ -25,6 +26,7 @@ export const BASEMAP_PALETTES: Record<Scheme, BasemapPalette> = {
     city: '#4A5B6E',
     town: '#606E7D',
     region: '#6B7480',
+    reliefOpacity: 0.14,
   },
   dark: {
     land: '#20242A',
@@ -37,5 +39,6 @@ export const BASEMAP_PALETTES: Record<Scheme, BasemapPalette> = {
     city: '#BCC7D4',
     town: '#909CAA',
     region: '#838D99',
+    reliefOpacity: 0.13,
   },
 };

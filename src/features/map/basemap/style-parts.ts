@@ -3,6 +3,7 @@ import type { ExpressionSpecification } from 'maplibre-gl';
 import type { TileLayer } from './tile-schema';
 
 export const TILE_SOURCE = 'basemap';
+export const RELIEF_SOURCE = 'relief';
 
 interface LayerIdentity {
   readonly id: string;

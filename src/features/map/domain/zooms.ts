@@ -11,7 +11,8 @@ export const ZOOM = {
   stations: 9,
   /** Where the camera goes to show one station. */
   town: 11,
-  most: 15,
+  /** The basemap has no streets, so a closer view would show nothing more. */
+  most: 13,
 } as const;
 
 /** The longest wait between two drawings of the dots, in seconds. */

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { EmptyState, ErrorBoundary } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useScheme } from '@/core/theme';
-import { useSnapshotIfReady } from '@/features/timetable';
+import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 
 import { BASEMAP_PALETTES } from '../../basemap/palette';
 import type { Camera, Frame } from '../../domain/camera';
@@ -38,6 +38,7 @@ export const LiveMap = memo(function LiveMap({
 }: Props): ReactNode {
   const t = useT();
   const scheme = useScheme();
+  const market = useMarket();
   const snapshot = useSnapshotIfReady();
   const move = useStore(controller, (state) => state.move);
   const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>(
@@ -78,6 +79,7 @@ export const LiveMap = memo(function LiveMap({
         <ErrorBoundary fallback={failure}>
           <MapView
             scheme={scheme}
+            marketCode={market.code}
             label={t('map.label')}
             sources={content.sources}
             move={move}

@@ -23,6 +23,7 @@ jest.mock('../../basemap/open-basemap', () => ({
   openBasemap: () =>
     jest.requireActual('neverthrow').okAsync({
       tilesUrl: 'pmtiles://file:///basemap.pmtiles',
+      reliefUrl: 'pmtiles://file:///relief.pmtiles',
       glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
     }),
 }));

@@ -5,7 +5,7 @@ import { layersFor } from './layers';
 // The basemap's layers reach the phone as JSON, but must be safe as `Layer`s too.
 const layers = ['light', 'dark'].flatMap((scheme) => [
   ...Object.values(layersFor(scheme)).flat(),
-  ...basemapStyle(scheme, { tilesUrl: '', glyphsUrl: '' }).layers,
+  ...basemapStyle(scheme, { tilesUrl: '', glyphsUrl: '' }, 'US').layers,
 ]);
 
 test.each(['android', 'ios'])('%s reads every layer property', (platform) => {

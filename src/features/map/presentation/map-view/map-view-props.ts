@@ -28,6 +28,8 @@ export const TRAIN_ICON = 'train';
 /** The contract of the phone's map and the browser's. */
 export interface MapViewProps {
   readonly scheme: Scheme;
+  /** The market whose towns are named first. */
+  readonly marketCode: string;
   /** Spoken for the map as a whole. */
   readonly label: string;
   /** GeoJSON text. Only a source whose text has changed is sent again. */

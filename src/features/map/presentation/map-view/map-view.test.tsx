@@ -31,6 +31,7 @@ jest.mock('../../basemap/open-basemap', () => ({
   openBasemap: () =>
     jest.requireActual('neverthrow').okAsync({
       tilesUrl: 'pmtiles://file:///basemap.pmtiles',
+      reliefUrl: 'pmtiles://file:///relief.pmtiles',
       glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
     }),
 }));
@@ -53,6 +54,7 @@ async function showMap(os) {
   mockStops.length = 0;
   const props = {
     scheme: 'light',
+    marketCode: 'US',
     label: 'Map',
     sources: Object.fromEntries(SOURCE_IDS.map((id) => [id, EMPTY])),
     move: { to: START, durationMs: 0 },

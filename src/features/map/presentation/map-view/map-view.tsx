@@ -14,11 +14,10 @@ import { StyleSheet } from 'react-native';
 
 import type { Scheme } from '@/core/theme';
 
-import { FIRST_LABEL_LAYER } from '../../basemap';
 import { ZOOM } from '../../domain/zooms';
+import { layerAbove } from './layer-order';
 import { layersFor, NAME_LAYERS } from './layers';
 import {
-  isLineSource,
   type MapViewProps,
   SOURCE_IDS,
   type SourceId,
@@ -32,7 +31,7 @@ const IMAGES = { [TRAIN_ICON]: { source: TRAIN_MARKER, sdf: true } };
 
 export default function MapView(props: MapViewProps): ReactNode {
   const { scheme, sources } = props;
-  const style = useBasemap(scheme, props.onFailure);
+  const style = useBasemap(scheme, props.marketCode, props.onFailure);
   // As text, or the map would turn it into text again at every tick.
   const styleText = useMemo(() => style && JSON.stringify(style), [style]);
   const [loadedScheme, setLoadedScheme] = useState<Scheme | null>(null);
@@ -109,7 +108,7 @@ const Source = memo(function Source({
           key={layer.id}
           layer={layer as LayerProps}
           source={id}
-          beforeId={isLineSource(id) ? FIRST_LABEL_LAYER : undefined}
+          beforeId={layerAbove(id)}
         />
       ))}
     </GeoJSONSource>

@@ -13,17 +13,12 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import type { Scheme } from '@/core/theme';
 
-import { FIRST_LABEL_LAYER } from '../../basemap';
 import type { Camera } from '../../domain/camera';
 import { ZOOM } from '../../domain/zooms';
 import { watchGestures, watchTaps } from './browser-input';
+import { layerAbove } from './layer-order';
 import { layersFor, NAME_LAYERS } from './layers';
-import {
-  isLineSource,
-  type MapViewProps,
-  SOURCE_IDS,
-  TRAIN_ICON,
-} from './map-view-props';
+import { type MapViewProps, SOURCE_IDS, TRAIN_ICON } from './map-view-props';
 import { TRAIN_MARKER } from './train-marker';
 import { useBasemap } from './use-basemap';
 
@@ -46,8 +41,9 @@ function withLayers(
   const layers = [...basemap.layers];
   const sources = { ...basemap.sources };
   for (const id of SOURCE_IDS) {
-    const at = isLineSource(id)
-      ? layers.findIndex((layer) => layer.id === FIRST_LABEL_LAYER)
+    const above = layerAbove(id);
+    const at = above
+      ? layers.findIndex((layer) => layer.id === above)
       : layers.length;
     const added = own[id].map((layer) => ({ ...layer, source: id }));
     layers.splice(at, 0, ...(added as LayerSpecification[]));
@@ -103,7 +99,7 @@ function createMap(
 
 export default function MapView(props: MapViewProps): ReactNode {
   const { scheme, label, sources, move } = props;
-  const basemap = useBasemap(scheme, props.onFailure);
+  const basemap = useBasemap(scheme, props.marketCode, props.onFailure);
   const container = useRef<HTMLDivElement>(null);
   const latest = useRef(props);
   const map = useRef<MapLibreMap | null>(null);

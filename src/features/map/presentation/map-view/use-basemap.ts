@@ -8,6 +8,7 @@ import { type BasemapFiles, basemapStyle, openBasemap } from '../../basemap';
 /** The basemap's style, or null until its files can be read. */
 export function useBasemap(
   scheme: Scheme,
+  marketCode: string,
   onFailure: () => void
 ): StyleSpecification | null {
   const [files, setFiles] = useState<BasemapFiles | null>(null);
@@ -15,5 +16,8 @@ export function useBasemap(
   useEffect(() => {
     void openBasemap().match(setFiles, () => fail());
   }, []);
-  return useMemo(() => files && basemapStyle(scheme, files), [scheme, files]);
+  return useMemo(
+    () => files && basemapStyle(scheme, files, marketCode),
+    [scheme, files, marketCode]
+  );
 }
