@@ -27,7 +27,11 @@ jest.mock('../../basemap/open-basemap', () => ({
       glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
     }),
 }));
-jest.mock('@/features/follow', () => ({ FollowControls: () => null }));
+jest.mock('@/features/follow', () => ({
+  FollowControls: () => null,
+  useFollows: () => ({}),
+  useFollowOf: () => undefined,
+}));
 
 let snapshot;
 beforeAll(async () => {
