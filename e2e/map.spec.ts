@@ -277,6 +277,8 @@ test('a double tap is one action, and a stepper takes each tap', async ({
   page,
   app,
 }) => {
+  // Without the row that asks for it, a train's row lies where Follow will be.
+  await page.context().grantPermissions(['geolocation']);
   const map = await openMap(page, app);
   await map.tap(BEND);
   await expect.poll(() => map.drawn('dot-glow')).not.toEqual([]);
