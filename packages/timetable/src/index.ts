@@ -57,6 +57,7 @@ export {
   incompleteStart,
 } from './queries/coverage';
 export { linkedRuns } from './queries/links';
+export { nearestStations, type NearStation } from './queries/nearest-stations';
 export { alertsForStation, alertsForTrain } from './queries/alerts';
 export {
   type Dot,
