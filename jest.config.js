@@ -24,6 +24,8 @@ const transformIgnorePatterns = [
   '/node_modules/react-native-reanimated/plugin/',
 ];
 
+const esbuild = '<rootDir>/test/esbuild-transform.js';
+
 // `*.test.ts` is plain TypeScript in Node; `*.test.tsx` runs as the phone app.
 module.exports = {
   testTimeout: 60_000,
@@ -34,7 +36,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,packages,tools,test}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': '<rootDir>/test/esbuild-transform.js' },
+      transform: { '\\.[jt]s$': esbuild },
       moduleNameMapper,
       transformIgnorePatterns,
     },
@@ -43,9 +45,11 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-      // Babel leaves `import()` to Metro, and Jest cannot run it.
       transform: {
-        'load-importer\\.ts$': '<rootDir>/test/esbuild-transform.js',
+        // Babel leaves `import()` to Metro, and Jest cannot run it.
+        'load-(importer|towns)\\.ts$': esbuild,
+        // Plain JavaScript, so large that Babel spends a minute on it.
+        '/node_modules/three/.*\\.js$': esbuild,
       },
       setupFiles: ['<rootDir>/test/phone-setup.js'],
       moduleNameMapper,

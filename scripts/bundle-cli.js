@@ -6,11 +6,7 @@ const { dependencies } = require('../package.json');
 const { fingerprint, ROOT } = require('./checkout');
 
 const BUNDLES = path.join(ROOT, 'dist', 'cli-cache');
-const INPUTS = [
-  'packages',
-  'package.json',
-  'package-lock.json',
-];
+const INPUTS = ['packages', 'package.json', 'package-lock.json'];
 
 /** A command that is still running may yet load a chunk of an older bundle. */
 const KEEP_MS = 86_400_000;

@@ -134,7 +134,7 @@ test('the map keeps its files out of backups, and locates only when allowed', as
   fireEvent(screen.getByLabelText('Expand the panel'), 'layout', LAYOUT);
   await screen.findByTestId('native-map');
   expect(excluded()).toEqual(
-    expect.arrayContaining(['map-tiles', 'map-glyphs'])
+    expect.arrayContaining(['map-tiles', 'map-relief', 'map-glyphs'])
   );
   expect(system.findPosition).not.toHaveBeenCalled();
   expect(screen.queryByLabelText('My location')).toBeNull();

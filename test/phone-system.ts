@@ -85,7 +85,7 @@ jest.mock('@/features/map/basemap/bundled-assets', () => {
       return { localUri: copy.uri };
     },
   });
-  return { tilesAsset: asset, glyphsAsset: asset };
+  return { tilesAsset: asset, reliefAsset: asset, glyphsAsset: asset };
 });
 
 const stateListeners = new Set();

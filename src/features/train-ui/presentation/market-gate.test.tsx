@@ -45,6 +45,7 @@ test('Back from another market’s link finds the market and the screen as befor
       forMarket: (code) => ({
         market: MARKETS[code],
         probe: () => okAsync(),
+        lookForRail: async () => 'none',
         async open() {
           opened.push(code);
           return { readable: readable[code], checkedAt: systemClock() };
