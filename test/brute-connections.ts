@@ -15,6 +15,8 @@ import { callCountOf } from '../packages/timetable/src/format/run';
 import { updateOf } from '../packages/timetable/src/realtime/live-data';
 
 interface Ride {
+  on: StopTime;
+  off: StopTime;
   from: Station;
   to: Station;
   dep: number;
@@ -43,7 +45,12 @@ function groupBy<T>(items: T[], keyOf: (item: T) => Station) {
 }
 
 /** Reads every run from `from` to `until`, which must hold any whole journey. */
-export function bruteForce(snapshot: Snapshot, from: number, until: number) {
+export function bruteForce(
+  snapshot: Snapshot,
+  from: number,
+  until: number,
+  leastChange: (off: StopTime, on: StopTime) => number = () => 10 * MINUTE
+) {
   const { timetable } = snapshot;
   const runs = new Map<string, StopTime[]>();
   const [firstDay, lastDay] = timetable.serviceDays(from, until);
@@ -81,7 +88,9 @@ export function bruteForce(snapshot: Snapshot, from: number, until: number) {
   const rideOf = (on: StopTime, off: StopTime): Ride[] => {
     if (!on.canBoard || !off.canAlight || on.skipped || off.skipped) return [];
     const [dep, arr] = [timeOf(on, 'dep'), timeOf(off, 'arr')];
-    return dep <= arr ? [{ from: on.station, to: off.station, dep, arr }] : [];
+    return dep <= arr
+      ? [{ on, off, from: on.station, to: off.station, dep, arr }]
+      : [];
   };
   const ridesFrom = (station: Station) =>
     (stopsAt.get(station) ?? []).flatMap((on) =>
@@ -98,7 +107,56 @@ export function bruteForce(snapshot: Snapshot, from: number, until: number) {
       ].flatMap((on) => rideOf(on, off))
     );
 
-  return function search(query: {
+  const canChange = (first: Ride, second: Ride, longest = DAY) => {
+    const wait = second.dep - first.arr;
+    return (
+      wait >= 10 * MINUTE &&
+      wait <= longest &&
+      wait >= leastChange(first.off, second.on)
+    );
+  };
+
+  /** The earliest arrival in two parts, or with `arriveBy` the latest departure. */
+  function bestInParts(
+    { from, to, at, arriveBy }: Parameters<typeof search>[0],
+    shareCity: (a: Station, b: Station) => boolean
+  ) {
+    const [near, far, sign] = arriveBy ? [to, from, -1] : [from, to, 1];
+    const ridesAt = arriveBy ? ridesTo : ridesFrom;
+    const exitOf = (ride: Ride) => (arriveBy ? ride.on : ride.off);
+    const all = timetable
+      .servedStations()
+      .flatMap((station) =>
+        station === near || station === far ? [] : ridesAt(station)
+      );
+    const next = (rides: Ride[], fits: (a: Ride, b: Ride) => boolean) => {
+      const exits = [
+        ...new Map(rides.map((ride) => [exitOf(ride), ride])).values(),
+      ].filter((ride) => ![near, far].includes(exitOf(ride).station));
+      return all.filter((b) =>
+        exits.some((a) => (arriveBy ? fits(b, a) : fits(a, b)))
+      );
+    };
+    const withChange = (rides: Ride[]) =>
+      rides.concat(next(rides, (a, b) => a.to === b.from && canChange(a, b)));
+    const starts = ridesAt(near).filter(({ dep, arr }) => {
+      const lead = arriveBy ? at - arr : dep - at;
+      return lead >= 0 && lead < 7 * DAY;
+    });
+    const seconds = next(withChange(starts), (a, b) =>
+      a.to === b.from
+        ? canChange(a, b, Infinity)
+        : b.dep - a.arr >= 60 * MINUTE && shareCity(a.to, b.from)
+    );
+    const ends = withChange(seconds)
+      .filter((ride) => exitOf(ride).station === far)
+      .map(({ dep, arr }) => (arriveBy ? -dep : arr));
+    return ends.length > 0 ? sign * Math.min(...ends) : undefined;
+  }
+
+  return Object.assign(search, { bestInParts });
+
+  function search(query: {
     from: Station;
     to: Station;
     at: number;
@@ -111,28 +169,40 @@ export function bruteForce(snapshot: Snapshot, from: number, until: number) {
         : dep >= at && dep < at + 7 * DAY;
     // Of the options that share a departure, only the first to arrive counts.
     const options = new Map<number, Option>();
-    function offer(dep: number, arr: number, changes: number) {
-      const known = options.get(dep * 2 + changes);
+    function offer(dep: number, arr: number) {
+      const known = options.get(dep);
       if (fits(dep, arr) && !(known && known.arr <= arr)) {
-        options.set(dep * 2 + changes, { dep, arr, changes });
+        options.set(dep, { dep, arr, changes: 1 });
       }
     }
     const lastRides = groupBy(ridesTo(query.to), (ride) => ride.from);
-    for (const first of ridesFrom(query.from)) {
-      if (first.to === query.to) offer(first.dep, first.arr, 0);
+    const firstRides = ridesFrom(query.from);
+    const directRides = firstRides.filter(({ to }) => to === query.to);
+    const direct = new Map<string, Option>();
+    for (const { on, off, dep, arr } of directRides) {
+      const goesRound = directRides.some(
+        (x) => (x.on === on && x.arr < arr) || (x.off === off && x.dep > dep)
+      );
+      if (!goesRound && fits(dep, arr))
+        direct.set(`${dep} ${arr}`, { dep, arr, changes: 0 });
+    }
+    for (const first of firstRides) {
       if (first.to === query.to || first.to === query.from) continue;
       for (const second of lastRides.get(first.to) ?? []) {
-        const wait = second.dep - first.arr;
-        if (wait >= 10 * MINUTE && wait <= DAY) offer(first.dep, second.arr, 1);
+        if (canChange(first, second)) offer(first.dep, second.arr);
       }
     }
-    const all = [...options.values()];
+    const all = [...direct.values(), ...options.values()];
     const unbeaten = all
-      .filter((option) => !all.some((x) => x !== option && beats(x, option)))
+      .filter(
+        (option) =>
+          option.changes === 0 ||
+          !all.some((x) => x !== option && beats(x, option))
+      )
       .sort(byRank);
     if (arriveBy) unbeaten.sort((a, b) => b.dep - a.dep);
     return unbeaten.slice(0, 8).sort(byRank);
-  };
+  }
 }
 
 /** Each leg is a ride that the timetable allows, and leads into the next. */

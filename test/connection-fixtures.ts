@@ -1,4 +1,5 @@
 import {
+  type Connection,
   findConnections,
   readLiveData,
   type Snapshot,
@@ -21,32 +22,33 @@ export async function feed(calls: string[], rest: Partial<FeedSpec> = {}) {
   return planned(await importFixture({ ...rest, trips, services }));
 }
 
-export function search(
+export function queryOf(
   snapshot: Snapshot,
   pair: string,
   at = MORNING,
   arriveBy = false
 ) {
   const [from, to] = [...pair].map((id) => snapshot.timetable.findStation(id)!);
-  const query = { from: from!, to: to!, at: epochOf(at), arriveBy };
-  return findConnections(snapshot, query);
+  return { from: from!, to: to!, at: epochOf(at), arriveBy };
 }
+
+export const search = (...query: Parameters<typeof queryOf>) =>
+  findConnections(query[0], queryOf(...query));
 
 export const first = (...query: Parameters<typeof search>) =>
   search(...query)._unsafeUnwrap()[0]!;
 
 /** "101+102" is a change, and "101=102" staying aboard. */
+export const namesOf = ({ legs }: Connection) =>
+  legs
+    .map(({ staysAboard, train }) => (staysAboard ? '=' : '+') + train.number)
+    .join('')
+    .slice(1);
+
 export const trains = (...query: Parameters<typeof search>) =>
   search(...query)
     ._unsafeUnwrap()
-    .map(({ legs }) =>
-      legs
-        .map(
-          ({ staysAboard, train }) => (staysAboard ? '=' : '+') + train.number
-        )
-        .join('')
-        .slice(1)
-    );
+    .map(namesOf);
 
 export function withLive(
   { timetable }: Snapshot,

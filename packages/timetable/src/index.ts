@@ -119,12 +119,18 @@ export {
   changeOf,
   isWithdrawn,
   type Connection,
-  SHORTEST_CHANGE,
+  endsOfConnection,
+  shortestChangeOf,
 } from './routing/connection';
+export { connectionPage } from './routing/connection-pages';
+export { findJourneysInParts, type JourneyInParts } from './routing/in-parts';
+export { findOffers, type Offer } from './routing/offers';
+export { findNearbyConnections } from './routing/nearby-connections';
 export { findConnection } from './routing/connection-by-id';
 export {
   type ConnectionQuery,
   findConnections,
+  nextDepartures,
   SEARCH_DAYS,
 } from './routing/find-connections';
 export { incompleteEdgeOfSearch } from './routing/incomplete-search';

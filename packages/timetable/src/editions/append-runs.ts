@@ -3,6 +3,7 @@ import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import type { Run } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
+import { transferRulesAt } from '../format/transfer-rules';
 import { linkedRuns } from '../queries/links';
 import type { Schedule, ScheduleTrip, TripLink } from '../schedule/schedule';
 import { type DaySet, slide } from '../time/day-sets';
@@ -36,7 +37,10 @@ export function emptied(schedule: Schedule): Schedule {
 interface PatternCopier {
   /** Gives the index of an older pattern's copy. */
   readonly copy: (pattern: number) => number;
-  readonly finish: () => Pick<Schedule, 'stations' | 'patterns' | 'track'>;
+  /** Takes the trip_ids that only the older runs have, whose rules stay. */
+  readonly finish: (
+    tripIds: ReadonlySet<string>
+  ) => Pick<Schedule, 'stations' | 'patterns' | 'track'>;
 }
 
 /** Copies patterns with their track, and the stations that the schedule lacks. */
@@ -80,10 +84,25 @@ async function patternCopier(
     return patterns.length - 1;
   }
 
+  function withOlderRules(tripIds: ReadonlySet<string>): Schedule['stations'] {
+    stationIndexes.forEach((index, station) => {
+      const kept = transferRulesAt(older, station.index).filter(
+        ({ from, to }) =>
+          index >= schedule.stations.length ||
+          tripIds.has(from.tripId) ||
+          tripIds.has(to.tripId)
+      );
+      if (kept.length === 0) return;
+      const transferRules = kept.concat(stations[index]!.transferRules ?? []);
+      stations[index] = { ...stations[index]!, transferRules };
+    });
+    return stations;
+  }
+
   return {
     copy: (pattern) => remember(patternIndexes, pattern, addPattern),
-    finish: () => ({
-      stations,
+    finish: (tripIds) => ({
+      stations: withOlderRules(tripIds),
       patterns,
       track: appendHops(schedule.track, older.columns, [...hopIndexes.keys()]),
     }),
@@ -130,11 +149,16 @@ export async function appendRuns(
     })
   );
 
+  const olderIds = new Set([...sourceIds.values()].flat());
+  await eachPaced(schedule.trips, pacer, (trip) =>
+    trip.sourceIds.forEach((id) => olderIds.delete(id))
+  );
+
   const { report } = schedule;
   const earlierDays = (report.earlierDays ?? 0) + added;
   return {
     ...schedule,
-    ...patterns.finish(),
+    ...patterns.finish(olderIds),
     firstDay,
     dayCount,
     trips,

@@ -33,6 +33,11 @@ const LAYOUT = {
   /** Range of `stationCall`, which lists the calls made at each station. */
   stationCalls: Uint32Array,
   stationCall: Uint32Array,
+  /** Range of `transferSeconds`: the station's `TransferRule`s. */
+  stationTransfers: Uint32Array,
+  transferSeconds: Uint32Array,
+  /** Six texts a rule: the stop, route and trip it leads from, then to. */
+  transferIds: Uint32Array,
 
   /** Range of the `call` sections. */
   patternCalls: Uint32Array,

@@ -11,6 +11,7 @@ import { packPatterns } from './pack-patterns';
 import { inStoredOrder, packTrips } from './pack-trips';
 import { packZones } from './pack-zones';
 import { packTexts } from './pools';
+import { packTransferRules } from './transfer-rules';
 
 type StationColumns =
   Part<`station${'Id' | 'Name' | 'Code' | 'Url' | 'Aliases' | 'Coords' | 'Zone'}`>;
@@ -68,6 +69,7 @@ export async function packSchedule(
     ...schedule.track,
     ...(await packStations(schedule.stations, zones, texts, pacer)),
     ...(await packPatterns(schedule, trips.runsOfPattern, pacer)),
+    ...(await packTransferRules(schedule.stations, texts, pacer)),
     ...(await packLinks(schedule.trips, pacer)),
     ...(await nameTrains(schedule, texts, pacer)),
     ...(await packLabels(schedule, texts, pacer)),

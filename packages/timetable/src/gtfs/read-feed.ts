@@ -89,7 +89,12 @@ export async function readFeed(
   checkOverrideIds(tables, overrides, 'service_id', serviceIds.texts, services);
   checkOverrideIds(tables, overrides, 'stop_id', stopIds.texts, stops);
   const frequencies = await readFrequencies(tables, rows, stopTimes);
-  const transfers = await readTransfers(tables, rows);
+  const transfers = await readTransfers(tables, {
+    trips: rows,
+    routes,
+    places: stopTable.places,
+    mirror,
+  });
   const shapes =
     mirror?.shapes ?? (await shapesOf(tables, rows.values(), name));
 

@@ -45,7 +45,14 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
   const { correctTrips, correctRuns } =
     request.market && !isSample ? PROFILES[request.market] : PLAIN_PROFILE;
   await correctTrips?.(published, firstDay, pacer);
-  await linkTrips(published, profile.cutsTrains ?? false, pacer);
+  await linkTrips(
+    published,
+    {
+      cutsTrains: !!profile.cutsTrains,
+      isMirror: feeds.every((feed) => feed.isMirror),
+    },
+    pacer
+  );
   const trips = await dropDuplicateRuns(
     await mergeTrips(published, pacer),
     reading

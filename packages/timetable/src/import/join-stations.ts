@@ -91,6 +91,9 @@ function completeTwins(twins: ReadonlyMap<DraftStation, DraftStation>): void {
     twin.code ||= stations.find(({ code }) => code)?.code ?? '';
     twin.url ??= stations.find(({ url }) => url)?.url;
     twin.stops = twin.stops.concat(stations.flatMap(({ stops }) => stops));
+    twin.transferRules = [twin, ...stations].flatMap(
+      ({ transferRules = [] }) => transferRules
+    );
     twin.aliases = twin.aliases.concat(
       stations.flatMap(({ name, aliases }) => [name, ...aliases])
     );

@@ -2,6 +2,7 @@
 import { DAY, HOUR } from '../common/clock';
 import { addTo, remember } from '../common/collections';
 import { metresBetween } from '../common/geo';
+import { memoize } from '../common/memoize';
 import { compareText, eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { LIMITS, refuseOver } from '../gtfs/limits';
@@ -190,10 +191,30 @@ async function linkBlock(
   }
 }
 
-/** Links the legs of a train that its feed cuts into several trips. */
+/** Whether two of them leave at different times of one day, as a line's trains do. */
+function repeatsInADay(trips: readonly DraftTrip[]): boolean {
+  if (trips.length === 1) return false;
+  const noDays = (): DaySet => new Uint8Array(trips[0]!.days.length);
+  const byTime = new Map<number, DaySet>();
+  for (const { calls, days } of trips) {
+    addDays(remember(byTime, departureOf(calls), noDays), days);
+  }
+  const taken = noDays();
+  for (const days of byTime.values()) {
+    if (overlap(taken, days)) return true;
+    addDays(taken, days);
+  }
+  return false;
+}
+
+/**
+ * Links the legs of a train that its feed cuts into several trips. Unless the
+ * feed is known for that, the number must name one train that goes straight on.
+ */
 async function linkLegs(
   links: Links,
   trips: readonly DraftTrip[],
+  cutsTrains: boolean,
   pacer: Pacer
 ): Promise<void> {
   const starts = new Map<string, DraftTrip[]>();
@@ -202,12 +223,15 @@ async function linkLegs(
     if (number) addTo(starts, `${number} ${trip.calls.stations[0]!.id}`, trip);
   });
   const sorted = new Map<DraftTrip[], DailyDepartures<DraftTrip>>();
+  const isLine = memoize(repeatsInADay);
   await eachPaced(trips, pacer, (trip) => {
     const { calls, source } = trip;
     const leaving = starts.get(
       `${source.name.number} ${lastStationOf(calls).id}`
     );
     if (!leaving) return;
+    const own = starts.get(`${source.name.number} ${calls.stations[0]!.id}`)!;
+    if (!cutsTrains && (isLine(own) || isLine(leaving))) return;
     const departures = remember(
       sorted,
       leaving,
@@ -220,7 +244,8 @@ async function linkLegs(
       const first = remember(firstRuns, next.ids[0]!, () => next.source);
       if (
         first === next.source &&
-        lastStationOf(next.calls) !== calls.stations[0]
+        lastStationOf(next.calls) !== calls.stations[0] &&
+        (cutsTrains || !turnsBack(calls, next.calls))
       ) {
         link(links, trip, next, dayShiftOf(calls, next.calls));
       }
@@ -228,9 +253,15 @@ async function linkLegs(
   });
 }
 
+interface FeedKind {
+  readonly cutsTrains: boolean;
+  /** A mirror declares all its links, and leaves out the forbidden ones. */
+  readonly isMirror: boolean;
+}
+
 export async function linkTrips(
   trips: readonly DraftTrip[],
-  cutsTrains: boolean,
+  { cutsTrains, isMirror }: FeedKind,
   pacer: Pacer
 ): Promise<void> {
   const links: Links = new Map();
@@ -242,7 +273,7 @@ export async function linkTrips(
   for (const block of blocks.values()) {
     if (block.length > 1) await linkBlock(links, block, pacer);
   }
-  if (cutsTrains) await linkLegs(links, trips, pacer);
+  if (!isMirror) await linkLegs(links, trips, cutsTrains, pacer);
   await eachPaced(links, pacer, ([from, onward]) => {
     from.links = Array.from(onward, ([trip, dayShift]) => ({ trip, dayShift }));
   });

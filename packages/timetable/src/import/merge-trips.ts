@@ -29,6 +29,7 @@ async function groupEquals(
       numberOf(source.zone),
       numberOf(source.colour),
       numberOf(source.route.id),
+      numberOf(source.transfers?.hasRule ? source.transfers : null),
     ]);
 
   const ties = new Map<DraftTrip, string[]>();

@@ -20,10 +20,10 @@ import { type Row, type Table, zipPieces } from './gtfs-zip';
 import { inOneZone } from './one-zone';
 import { type StopTables, stopTables, uniqueIds } from './stop-tables';
 import { trackFiles } from './track-tables';
+import { transferRows } from './transfer-table';
 
 const RAIL = 2;
 const ON_REQUEST = 3;
-const STAY_ABOARD = 4;
 
 function* callRows(
   { trips, patterns }: Schedule,
@@ -67,7 +67,8 @@ function* callRows(
 /** The tables about trips, and the services and shapes that they number. */
 function tripFiles(
   schedule: Schedule,
-  tripIds: readonly string[]
+  tripIds: readonly string[],
+  { stopIds }: StopTables
 ): Record<string, Table | Uint8Array> {
   const services = new ListPool();
   const shapes = new ListPool();
@@ -83,7 +84,7 @@ function tripFiles(
     ],
   ];
   const origins: Row[] = [['trip_id', 'source_trip_id', 'corrections']];
-  const transfers: Row[] = [['from_trip_id', 'to_trip_id', 'transfer_type']];
+  const routeIds: string[] = [];
   schedule.trips.forEach((trip, index) => {
     const id = tripIds[index]!;
     const route = [
@@ -109,9 +110,7 @@ function tripFiles(
     for (const sourceId of trip.sourceIds) {
       origins.push([id, sourceId, trip.corrections.join(' ')]);
     }
-    for (const next of new Set(trip.links.map((link) => link.trip))) {
-      transfers.push([id, tripIds[next]!, STAY_ABOARD]);
-    }
+    routeIds.push(String(routeId));
   });
   return {
     'routes.txt': [
@@ -127,7 +126,7 @@ function tripFiles(
       ...routes.values(),
     ],
     'trips.txt': trips,
-    'transfers.txt': transfers,
+    'transfers.txt': transferRows(schedule, { tripIds, routeIds, stopIds }),
     [ORIGINS_TABLE]: origins,
     ...calendarTables(
       services.lists.map((days) => Uint8Array.from(days)),
@@ -196,7 +195,7 @@ function mirrorFiles(
     ...creditTables(schedule, market),
     ...noteFiles(schedule.report),
     ...stops.tables,
-    ...tripFiles(schedule, tripIds),
+    ...tripFiles(schedule, tripIds, stops),
     'stop_times.txt': callRows(schedule, tripIds, stops),
   };
 }

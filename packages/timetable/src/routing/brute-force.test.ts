@@ -13,10 +13,13 @@ import {
   readReal,
 } from '../../../../test/real-feeds';
 import { DAY, HOUR } from '../common/clock';
+import { trainOf } from '../queries/trains';
 import type { Snapshot } from '../realtime/live-data';
 import { readLiveData } from '../realtime/read-live-data';
+import { endsOfConnection } from './connection';
 import { findConnection } from './connection-by-id';
 import { findConnections } from './find-connections';
+import { findJourneysInParts } from './in-parts';
 
 const SEED = 5;
 
@@ -31,6 +34,35 @@ function check(
   const name = `${query.from.id} to ${query.to.id} at ${query.at}`;
   expect([name, found.map(outline)]).toEqual([name, brute(query)]);
   for (const connection of found) expectRideable(snapshot, connection, query);
+  return found;
+}
+
+function checkInParts(
+  snapshot: Snapshot,
+  brute: ReturnType<typeof bruteForce>,
+  query: Query
+) {
+  const found = findJourneysInParts(snapshot, query)._unsafeUnwrap();
+  const parts = found[0]?.parts;
+  const inReach = (time = Infinity) =>
+    Math.abs(time - query.at) < 16 * DAY && time;
+  expect(inReach(query.arriveBy ? parts?.[0].dep : parts?.[1].arr)).toBe(
+    inReach(
+      brute.bestInParts(query, (a, b) => ['DE', 'ED'].includes(a.id + b.id))
+    )
+  );
+  for (const {
+    parts: [first, second],
+  } of found) {
+    expectRideable(snapshot, first, {
+      ...endsOfConnection(first),
+      from: query.from,
+    });
+    expectRideable(snapshot, second, {
+      ...endsOfConnection(second),
+      to: query.to,
+    });
+  }
   return found;
 }
 
@@ -65,21 +97,39 @@ const anyTrip = fc.record({
   cancelled: often(false, true),
 });
 
+/** For a whole station, or from one trip to any other there. */
+const anyRule = fc.record({
+  stop: fc.constantFrom(...'ABCDEF'),
+  trip: fc.constantFrom(0, 0, 1, 2, 3, 4),
+  seconds: fc.constantFrom(0, 1800, 4 * HOUR, Infinity),
+});
+
 const clock = (minutes: number) =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** An ordinary Sunday, and the two on which New York's clocks change. */
 const SUNDAYS = ['2026-06-07', '2026-03-08', '2026-11-01'];
 
-test('agrees with brute force on random timetables, either way', async () => {
-  const seen = { direct: 0, changing: 0, aboard: 0, delayed: 0, none: 0 };
-  const property = fc.asyncProperty(
-    fc.array(anyTrip, { minLength: 3, maxLength: 12, size: 'max' }),
-    fc.constantFrom(...SUNDAYS),
-    fc.integer({ min: -24 * 6, max: 48 * 6 }),
-    fc.boolean(),
-    async (plans, sunday, tens, isLive) => {
-      const transfers: Row[] = [];
+const anyCase = fc.record({
+  plans: fc.array(anyTrip, { minLength: 3, maxLength: 12, size: 'max' }),
+  sunday: fc.constantFrom(...SUNDAYS),
+  tens: fc.integer({ min: -24 * 6, max: 48 * 6 }),
+  isLive: fc.boolean(),
+  rules: fc.uniqueArray(anyRule, {
+    maxLength: 5,
+    selector: ({ stop, trip }) => stop + trip,
+  }),
+});
+type Case = typeof anyCase extends fc.Arbitrary<infer T> ? T : never;
+
+async function setUp({ plans, sunday, tens, isLive, rules }: Case) {
+      const transfers: Row[] = rules.map(({ stop, trip, seconds }) => ({
+        from_stop_id: stop,
+        to_stop_id: stop,
+        from_trip_id: trip ? `t${trip}` : '',
+        transfer_type: seconds === Infinity ? 3 : 2,
+        min_transfer_time: seconds === Infinity ? '' : seconds,
+      }));
       let [time, stop] = [0, ''];
       const trips = plans.map(({ start, continues, service, calls }, i) => {
         const isLinked = continues && i > 0 && time < 48 * 60;
@@ -99,7 +149,7 @@ test('agrees with brute force on random timetables, either way', async () => {
       const year = { from: '2026-01-01', to: '2026-12-31' };
       const timetable = await importFixture({
         trips: [...trips, { calls: 'Y 10:00, Z 11:00' }],
-        stops: { B: { tz: 'America/Chicago' } },
+        stops: { B: { tz: 'America/Chicago' }, D: { km: 94 }, E: { km: 96 } },
         services: {
           weekdays: { ...year, weekdays: '1111100' },
           sundays: { ...year, weekdays: '0000001' },
@@ -122,26 +172,79 @@ test('agrees with brute force on random timetables, either way', async () => {
       const snapshot = { timetable, live: isLive ? live : null };
 
       const at = midnight + tens * 600;
-      const brute = bruteForce(snapshot, at - 20 * DAY, at + 20 * DAY);
-      const stations = timetable.servedStations().slice(0, 4);
-      for (const from of stations) {
-        for (const to of stations.filter((other) => other !== from)) {
-          for (const arriveBy of [false, true]) {
-            const found = check(snapshot, brute, { from, to, at, arriveBy });
-            if (found.length === 0) seen.none++;
-            for (const { changes, legs } of found) {
-              seen[changes ? 'changing' : 'direct']++;
-              if (legs.some((leg) => leg.staysAboard)) seen.aboard++;
-              if (legs.some((leg) => leg.dep !== leg.plannedDep))
-                seen.delayed++;
-            }
+      const brute = bruteForce(
+        snapshot,
+        at - 20 * DAY,
+        at + 20 * DAY,
+        ({ run, station }) => {
+          const own = Number(trainOf(timetable, run.trip).number) - 100;
+          const ruleFor = (trip: number) =>
+            rules.find(
+              (rule) => rule.stop === station.id && rule.trip === trip
+            );
+          return (ruleFor(own) ?? ruleFor(0))?.seconds ?? 0;
+        }
+      );
+  return { snapshot, brute, at, stations: timetable.servedStations() };
+}
+
+test('agrees with brute force on random timetables, either way', async () => {
+  const seen = { direct: 0, changing: 0, aboard: 0, delayed: 0, none: 0 };
+  const property = fc.asyncProperty(anyCase, async (drawn) => {
+    const { snapshot, brute, at, stations: all } = await setUp(drawn);
+    const stations = all.slice(0, 4);
+    for (const from of stations) {
+      for (const to of stations.filter((other) => other !== from)) {
+        for (const arriveBy of [false, true]) {
+          const found = check(snapshot, brute, { from, to, at, arriveBy });
+          if (found.length === 0) seen.none++;
+          for (const { changes, legs } of found) {
+            seen[changes ? 'changing' : 'direct']++;
+            if (legs.some((leg) => leg.staysAboard)) seen.aboard++;
+            if (legs.some((leg) => leg.dep !== leg.plannedDep)) seen.delayed++;
+          }
+        }
+      }
+    }
+  });
+  await fc.assert(property, { seed: SEED, numRuns: 40 });
+  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(20);
+});
+
+/** Each trip shuttles between two neighbours, so journeys need many changes. */
+const asChain = (drawn: Case): Case => ({
+  ...drawn,
+  plans: drawn.plans.map((plan, i) => ({
+    ...plan,
+    continues: plan.continues && i % 5 === 4,
+    calls: plan.calls.slice(0, 3).map((call, n) => ({
+      ...call,
+      stop: ['AB', 'BD', 'DC', 'EC', 'CF'][i % 5]![n % 2]!,
+    })),
+  })),
+});
+
+test('no journey in parts is better than the first, either way', async () => {
+  const seen = { threeChanges: 0, acrossTown: 0, none: 0 };
+  const property = fc.asyncProperty(
+    fc.oneof(anyCase, anyCase.map(asChain), anyCase.map(asChain)),
+    async (drawn) => {
+      const { snapshot, brute, at, stations } = await setUp(drawn);
+      for (const to of stations.slice(2, 6)) {
+        for (const arriveBy of [false, true]) {
+          const query = { from: stations[0]!, to, at, arriveBy };
+          const journeys = checkInParts(snapshot, brute, query);
+          if (journeys.length === 0) seen.none++;
+          for (const [a, b] of journeys.map(({ parts }) => parts)) {
+            if (a.changes + b.changes === 2) seen.threeChanges++;
+            if (a.legs.at(-1)!.to !== b.legs[0]!.from) seen.acrossTown++;
           }
         }
       }
     }
   );
-  await fc.assert(property, { seed: SEED, numRuns: 40 });
-  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(20);
+  await fc.assert(property, { seed: SEED, numRuns: 30 });
+  expect(Object.entries(seen).filter(([, count]) => count < 10)).toEqual([]);
 });
 
 describeRealFeeds('on published feeds', () => {

@@ -3,8 +3,9 @@ import { plannedAt, type Run, stationAt, type Train } from '../format/run';
 import type { Station } from '../format/timetable';
 import { nameOfRun, type RunName, trainOf } from '../queries/trains';
 import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
+import { SHORTEST_CHANGE } from '../schedule/transfer-rule';
+import { changeTimesAt } from './change-times';
 
-export const SHORTEST_CHANGE = 10 * MINUTE;
 export const LONGEST_CHANGE = DAY;
 
 /** The part of one run that a traveller rides. */
@@ -96,11 +97,36 @@ export function connectionOf(
   };
 }
 
+const followsChange = (leg: ConnectionLeg, index: number): boolean =>
+  index > 0 && !leg.staysAboard;
+
 export function changeOf({ legs }: Connection): Change | undefined {
-  const index = legs.findIndex((leg, i) => i > 0 && !leg.staysAboard);
+  const index = legs.findIndex(followsChange);
   const leg = legs[index];
   return leg && { station: leg.from, waitSec: leg.dep - legs[index - 1]!.arr };
 }
+
+/** The least time that its change needs. */
+export function shortestChangeOf(
+  { timetable }: Snapshot,
+  { legs }: Connection
+): number {
+  const index = legs.findIndex(followsChange);
+  const [before, after] = [legs[index - 1], legs[index]];
+  const rules = after && changeTimesAt(timetable, after.from.index);
+  if (!before || !rules) return SHORTEST_CHANGE;
+  return rules.between(
+    rules.endsOf(before.run.trip, before.toCall),
+    rules.endsOf(after.run.trip, after.fromCall)
+  );
+}
+
+export const endsOfConnection = ({
+  legs,
+}: Connection): { from: Station; to: Station } => ({
+  from: legs[0]!.from,
+  to: legs.at(-1)!.to,
+});
 
 /** One end of a leg, with its planned time. */
 export function callOfLeg(

@@ -41,7 +41,7 @@ test('a journey that needs two changes is not found', async () => {
   expect(trains(snapshot, 'AD')).toEqual([]);
 });
 
-test('beaten options go, and the rest rank by arrival, then changes', async () => {
+test('an overtaken direct train stays, and options rank by arrival, then changes', async () => {
   const snapshot = await feed([
     'A 8:00, C 12:00',
     'A 9:00, C 12:00',
@@ -49,7 +49,7 @@ test('beaten options go, and the rest rank by arrival, then changes', async () =
     'B 11:00, C 12:00',
     'A 8:30, C 11:00',
   ]);
-  expect(trains(snapshot, 'AC')).toEqual(['105', '102', '103+104']);
+  expect(trains(snapshot, 'AC')).toEqual(['105', '102', '101', '103+104']);
 });
 
 test('of equal options the longest change stays', async () => {

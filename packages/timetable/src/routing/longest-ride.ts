@@ -1,9 +1,10 @@
 import { DAY, HOUR } from '../common/clock';
 import { memoize } from '../common/memoize';
 import type { Timetable } from '../format/timetable';
+import type { Snapshot } from '../realtime/live-data';
 
 /** The longest that anyone can stay aboard as planned, clock change included. */
-export const longestRide = memoize(({ columns, tripCount }: Timetable) => {
+const longestRide = memoize(({ columns, tripCount }: Timetable) => {
   const { onwardShift, onwardTrip, tripDuration, tripOnward, tripStart } =
     columns;
   // From each trip's start to the end of the trips that it leads into.
@@ -28,3 +29,10 @@ export const longestRide = memoize(({ columns, tripCount }: Timetable) => {
   }
   return longest + HOUR;
 });
+
+/** A late run can lead into one with no known delay, and so back in time. */
+export const delaySpreadOf = ({ live }: Snapshot): number =>
+  live ? live.mostDelay - live.leastDelay : 0;
+
+export const longestRideIn = (snapshot: Snapshot): number =>
+  longestRide(snapshot.timetable) + delaySpreadOf(snapshot);

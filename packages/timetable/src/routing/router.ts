@@ -4,33 +4,21 @@
  * taken in order. A journey can be beaten only by one that ends no later, so
  * each is final once its end has been passed, and the scan can stop early.
  */
+import { remember } from '../common/collections';
 import type { Timetable } from '../format/timetable';
 import { compareNumbers } from '../queries/coupling';
 import type { Snapshot } from '../realtime/live-data';
-import { LONGEST_CHANGE, type RunSegment, SHORTEST_CHANGE } from './connection';
+import { LONGEST_CHANGE, type RunSegment } from './connection';
 import { daysOf, EntryQueue, type Window } from './entry-queue';
-import { longestRide } from './longest-ride';
-import { entriesToward, reachableStations } from './reachable-stations';
-import { createRunScanner, type EnteredRun, segmentsOf } from './scan-run';
+import { compareApproaches, type Feeder } from './feeders';
+import { delaySpreadOf, longestRideIn } from './longest-ride';
+import { bestApproach, createRideSweep, startingAt } from './ride-sweep';
+import { createRunScanner, segmentsOf } from './scan-run';
 import { backward, onward } from './search-direction';
+import { planConnection, planParts, type PlanRequest } from './search-plan';
 
-/** A ride from the near station to one where a change may be made. */
-interface Feeder {
-  readonly entered: EnteredRun;
-  readonly call: number;
-  readonly time: number;
-  /** The feeder into the same station that began before this one. */
-  readonly earlier: Feeder | undefined;
-}
-
-/** A ride traced back from the far station, to the near one or to a feeder. */
-interface Journey {
-  readonly start: number;
-  readonly entered: EnteredRun;
-  readonly call: number;
-  readonly feeder: Feeder | null;
-  readonly wait: number;
-}
+/** A ride traced from the far station to a call, and the way to that call. */
+type Journey = Pick<Feeder, 'approach' | 'entered' | 'call' | 'time'>;
 
 export interface RouterQuery {
   readonly near: number;
@@ -38,134 +26,164 @@ export interface RouterQuery {
   /** When a journey may start at the near station. */
   readonly window: Window;
   readonly count: number;
+  /** Journeys that end earlier can beat others, but are not returned. */
+  readonly endsFrom?: number;
+  /** Goes on until the direct trains that those journeys overtake are in. */
+  readonly awaitsOvertaken?: boolean;
+  readonly inParts?: boolean;
 }
 
 /** Of equals: the safest change, then the lowest train numbers. */
-function isBetter(timetable: Timetable, a: Journey, b: Journey): boolean {
+function isBetter(
+  timetable: Timetable,
+  a: Journey,
+  b: Journey | null | undefined
+): boolean {
+  if (!b) return true;
+  const own = a.approach.feeder ?? a;
+  const other = b.approach.feeder ?? b;
   const order =
-    a.start - b.start ||
-    a.wait - b.wait ||
+    compareApproaches(a.approach, b.approach) ||
+    a.time - own.time - (b.time - other.time) ||
     compareNumbers(timetable, b.entered, a.entered) ||
-    (a.feeder && b.feeder
-      ? compareNumbers(timetable, b.feeder.entered, a.feeder.entered)
-      : 0);
+    compareNumbers(timetable, other.entered, own.entered);
   return order > 0;
 }
 
-/** The first `count` unbeaten journeys by their end; one more on a tie. */
+/** Its parts and their segments, in the order of travel. */
+function partsOf(
+  { timetable, nearDirection, farDirection }: PlanRequest,
+  journey: Journey
+): RunSegment[][] {
+  const parts: RunSegment[][][] = [[]];
+  for (let ride: Journey | null = journey; ride; ride = ride.approach.feeder) {
+    const direction = ride === journey ? farDirection : nearDirection;
+    parts
+      .at(-1)!
+      .push(segmentsOf(timetable, direction, ride.entered, ride.call));
+    if (ride.approach.startsPart) parts.push([]);
+  }
+  const inOrder = <T>(items: T[]): T[] =>
+    nearDirection.step > 0 ? items.reverse() : items;
+  return inOrder(parts).map((rides) => inOrder(rides).flat());
+}
+
+/**
+ * The first `count` journeys by their end, and more on a tie: every direct
+ * train, and those with changes that no other beats.
+ */
 export function findJourneys(
   snapshot: Snapshot,
-  { near, far, window, count }: RouterQuery
-): RunSegment[][] {
-  const { timetable, live } = snapshot;
+  query: RouterQuery
+): RunSegment[][][] {
+  const { near, far, window, count, inParts, endsFrom = -Infinity } = query;
+  const { timetable } = snapshot;
   const { sign } = window;
   const nearDirection = (sign > 0 ? onward : backward)(timetable);
   const farDirection = (sign > 0 ? backward : onward)(timetable);
-  // A late run can lead into one with no known delay, and so back in time.
-  const delaySpread = live ? live.mostDelay - live.leastDelay : 0;
-  const rideSec = longestRide(timetable) + delaySpread;
-  const farWindow = {
-    ...window,
-    until: window.until + 2 * rideSec + LONGEST_CHANGE,
-  };
-
+  const delaySpread = delaySpreadOf(snapshot);
+  const longestPart = 2 * longestRideIn(snapshot) + LONGEST_CHANGE;
+  // A second part is sought over as many days as the first.
+  const longest = inParts
+    ? 2 * longestPart + window.until - window.from
+    : longestPart;
+  const farWindow = { ...window, until: window.until + longest };
   const days = daysOf(snapshot, farWindow);
-  const nearReach = reachableStations(timetable, near, nearDirection, days);
-  const farReach = reachableStations(timetable, far, farDirection, days);
-  const targets = new Uint8Array(timetable.stationCount);
-  for (let i = 0; i < targets.length; i++) {
-    targets[i] = nearReach.stations[i]! & farReach.stations[i]!;
-  }
-  targets[near] = targets[far] = 0;
-  const nearEntries = entriesToward(
-    timetable,
-    nearReach,
-    nearDirection,
-    targets
+  const request = { timetable, near, far, nearDirection, farDirection, days };
+  const { rides, last } = (inParts ? planParts : planConnection)(request);
+  if (last.entries.length === 0) return [];
+
+  /** By their start, when the direct trains that have left will be in. */
+  const directEnds = new Map<number, number>();
+  const sweeps = rides.map((ride, index) =>
+    createRideSweep(snapshot, ride, {
+      direction: nearDirection,
+      window: index === 0 ? window : farWindow,
+      far,
+      onFar: (start, end) =>
+        directEnds.set(start, Math.max(end, directEnds.get(start) ?? end)),
+    })
   );
-  targets[near] = 1;
-  const farEntries = entriesToward(timetable, farReach, farDirection, targets);
-  targets[far] = 1;
-  if (farEntries.length === 0) return [];
 
-  const feeders = new Array<Feeder | undefined>(timetable.stationCount);
-  /** The latest starts among the journeys that are final. */
-  let latestDirect = window.from - 1;
-  let latest = latestDirect;
-  /** The best journeys that end at the time being looked at. */
-  let direct = null as Journey | null;
+  /** The latest start among the journeys that are final. */
+  let latest = window.from - 1;
+  /** By call at the near station, when its train first reaches the far one. */
+  const firstEnds = new Map<string, number>();
+  /** The shortest direct ride to the call being looked at. */
+  let direct = null as (Journey & { firstEnd: number }) | null;
+  /** The best journey with changes that ends at the time being looked at. */
   let changing = null as Journey | null;
-
-  const scanNear = createRunScanner(snapshot, {
-    direction: nearDirection,
-    sign,
-    targets,
-    visit(entered, call, station, time) {
-      if (time < entered.time) return true;
-      if (station !== near && station !== far) {
-        feeders[station] = { entered, call, time, earlier: feeders[station] };
-      }
-      return station !== far || delaySpread > 0;
-    },
-  });
 
   const scanFar = createRunScanner(snapshot, {
     direction: farDirection,
     sign,
-    targets,
+    targets: last.targets,
     visit(entered, call, station, time) {
-      if (time + delaySpread <= latestDirect) return false;
+      if (time + delaySpread < window.from) return false;
       if (time > entered.time) return true;
+      const { trip, day } = entered;
       if (station === near) {
-        if (time > latestDirect && time < window.until) {
-          const found = { start: time, entered, call, feeder: null, wait: 0 };
-          if (!direct || isBetter(timetable, found, direct)) direct = found;
-        }
-        return true;
-      }
-      for (let feeder = feeders[station]; feeder; feeder = feeder.earlier) {
-        const start = feeder.entered.time;
-        if (start <= latest || (changing && start < changing.start)) break;
-        if (start + rideSec + LONGEST_CHANGE < time) break;
-        const wait = time - feeder.time;
-        if (wait < SHORTEST_CHANGE || wait > LONGEST_CHANGE) continue;
-        const found = { start, entered, call, feeder, wait };
-        if (!changing || isBetter(timetable, found, changing)) changing = found;
+        const key = `${trip} ${day} ${call}`;
+        const firstEnd = remember(firstEnds, key, () => entered.time);
+        const approach = startingAt(time);
+        const found = { approach, entered, call, time, firstEnd };
+        if (isBetter(timetable, found, direct)) direct = found;
+      } else if (time > latest) {
+        const approach = bestApproach(
+          last.after,
+          trip,
+          call,
+          station,
+          time,
+          latest
+        );
+        const found = approach && { approach, entered, call, time };
+        if (found && isBetter(timetable, found, changing)) changing = found;
       }
       return true;
     },
   });
 
-  const starts = new EntryQueue(snapshot, nearEntries, nearDirection, window);
-  const ends = new EntryQueue(snapshot, farEntries, farDirection, farWindow);
+  const ends = new EntryQueue(snapshot, last.entries, farDirection, farWindow);
   const journeys: Journey[] = [];
-  while (journeys.length < count) {
-    let end = ends.take(Infinity);
-    if (!end) break;
+  let until = Infinity;
+  for (let end = ends.take(until); end; end = ends.take(until)) {
     const { time } = end;
-    for (let start; (start = starts.take(time));) scanNear(start);
-    for (; end; end = ends.take(time)) scanFar(end);
-    if (direct) {
-      journeys.push(direct);
-      latestDirect = direct.start;
-      latest = Math.max(latest, latestDirect);
+    for (const sweep of sweeps) sweep(time);
+    for (const feeders of last.after) feeders.advance(time);
+    const byStart = new Map<number, Journey>();
+    for (; end; end = ends.take(time)) {
+      scanFar(end);
+      if (
+        direct?.firstEnd === time &&
+        direct.time >= window.from &&
+        direct.time < window.until &&
+        isBetter(timetable, direct, byStart.get(direct.time))
+      ) {
+        byStart.set(direct.time, direct);
+        latest = Math.max(latest, direct.time);
+      }
+      direct = null;
     }
-    if (changing && changing.start > latest) {
-      journeys.push(changing);
-      latest = changing.start;
+    if (changing && changing.approach.start > latest) {
+      latest = changing.approach.start;
+      byStart.set(latest, changing);
     }
-    direct = changing = null;
-  }
+    changing = null;
+    if (time < endsFrom || byStart.size === 0) continue;
 
-  return journeys.map(({ entered, call, feeder }) => {
-    const last = segmentsOf(timetable, farDirection, entered, call);
-    if (!feeder) return last;
-    const first = segmentsOf(
-      timetable,
-      nearDirection,
-      feeder.entered,
-      feeder.call
-    );
-    return sign > 0 ? first.concat(last) : last.concat(first);
-  });
+    const wasShort = journeys.length < count;
+    byStart.forEach((journey) => journeys.push(journey));
+    // A costly search waits for more no longer than the first journey takes.
+    if (inParts && until === Infinity) until = time + (time - latest);
+    if (wasShort && journeys.length >= count) {
+      until = time;
+      for (const [start, directEnd] of query.awaitsOvertaken
+        ? directEnds
+        : []) {
+        if (start <= latest) until = Math.max(until, directEnd);
+      }
+    }
+  }
+  return journeys.map((journey) => partsOf(request, journey));
 }

@@ -72,6 +72,8 @@ export interface FeedTrip {
 export interface TripTransfers {
   /** True for the trips to stay aboard into, false where that is forbidden. */
   readonly onward: Map<TripTransfers, boolean>;
+  /** A `TransferRule` names it, and holds on its days alone. */
+  hasRule: boolean;
 }
 
 export interface DraftLink {

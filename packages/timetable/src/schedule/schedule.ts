@@ -2,6 +2,7 @@ import type { MarketCode } from '../markets/market';
 import type { Day } from '../time/days';
 import type { HopCounts, Track } from '../track/track';
 import type { FeedNotes } from './feed-notes';
+import type { TransferRule } from './transfer-rule';
 
 /** Bits of a call's flags. A passing point has the first two. */
 export const NO_PICKUP = 1;
@@ -48,6 +49,8 @@ export interface ScheduleStation {
   readonly url?: string;
   /** Also those at which no train is planned to call. */
   readonly stops: readonly StationStop[];
+  /** Absent where no change needs more than the usual time. */
+  readonly transferRules?: readonly TransferRule[];
 }
 
 /** What trips with the same calls and the same track share. */

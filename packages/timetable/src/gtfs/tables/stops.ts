@@ -7,6 +7,7 @@ import type { DraftStation } from '../../schedule/draft';
 import type { StationStop } from '../../schedule/schedule';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue, type RowFault } from '../row-faults';
+import { readJoinedStops } from './joined-stops';
 import { readTwins, unknownId } from './rewritten-ids';
 import { readTranslations } from './translations';
 import {
@@ -38,7 +39,15 @@ export interface Stop extends StationStop {
   readonly station: DraftStation;
 }
 
+/** What a stop_id stands for in transfers.txt. */
+interface Place {
+  readonly station: DraftStation;
+  /** It and the stops within it; one empty id if that is the whole station. */
+  readonly stopIds: readonly string[];
+}
+
 export interface Stops {
+  readonly places: ReadonlyMap<string, Place>;
   /** For each stop id its stop; undefined if it is unknown or has no place. */
   readonly stops: (Stop | undefined)[];
   /** By the index of each id that the table lacks, the fault of a call there. */
@@ -126,6 +135,28 @@ function stationFinder(
   };
 }
 
+function placesOf(
+  rows: StopRows,
+  stationOf: (row: StopRow) => DraftStation | undefined
+): Stops['places'] {
+  const within = new Map<StopRow, string[]>();
+  for (const row of rows.values()) {
+    let outer: StopRow | undefined = row;
+    for (let level = 0; outer && level < LEVELS; level++) {
+      addTo(within, outer, stopOf(row).id);
+      outer = rows.get(outer.parent_station);
+    }
+  }
+  const places = new Map<string, Place>();
+  within.forEach((ids, row) => {
+    const station = stationOf(row);
+    if (!station) return;
+    const stopIds = ids.length < station.stops.length ? ids : [''];
+    places.set(row.stop_id, { station, stopIds });
+  });
+  return places;
+}
+
 /** Adds its code to each name that several stations have. */
 function tellApart(stations: Iterable<DraftStation>): void {
   const byName = new Map<string, DraftStation[]>();
@@ -188,7 +219,14 @@ export async function readStops(
   const unknown = await checkRows(tables, rows, stopIds);
   const { byId, byName } = await readTranslations(tables, rows);
   const hasPlace = placeTest(rows);
-  const stationRowOf = stationFinder(rows, profile);
+  const publishedRowOf = stationFinder(rows, profile);
+  const joinedRowOf = await readJoinedStops(
+    tables,
+    (id) => rows.get(id) && publishedRowOf(rows.get(id)!),
+    (row) => ({ lat: hasPlace(row) ? latOf(row) : NaN, lon: lonOf(row) })
+  );
+  const stationRowOf = (row: StopRow): StopRow =>
+    joinedRowOf(publishedRowOf(row));
 
   const children = new Map<StopRow, StopRow[]>();
   await eachPaced(rows.values(), pacer, (row) =>
@@ -241,5 +279,6 @@ export async function readStops(
     const station = row && stations.get(stationRowOf(row));
     return station && { ...stopOf(row), station };
   });
-  return { stops, unknown };
+  const places = placesOf(rows, (row) => stations.get(stationRowOf(row)));
+  return { stops, unknown, places };
 }

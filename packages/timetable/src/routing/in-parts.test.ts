@@ -1,0 +1,91 @@
+import { feed, namesOf, queryOf } from '../../../../test/connection-fixtures';
+import { endsOfConnection } from './connection';
+import { findJourneysInParts } from './in-parts';
+import { findNearbyConnections } from './nearby-connections';
+import { findOffers } from './offers';
+
+const inParts = (snapshot, ...query) =>
+  findJourneysInParts(snapshot, queryOf(snapshot, ...query))
+    ._unsafeUnwrap()
+    .map(({ parts }) => parts.map(namesOf).join(' | '));
+
+const CHAIN = [...'ABCDE'].map(
+  (stop, i) => `${stop} ${9 + i}:00, ${'BCDEF'[i]} ${9 + i}:50`
+);
+
+test('three changes are two parts, and four are too many', async () => {
+  const snapshot = await feed(CHAIN);
+  expect(inParts(snapshot, 'AE')).toEqual(['101+102 | 103+104']);
+  expect(inParts(snapshot, 'AE', '2026-06-02T00:00Z', true)).toEqual([
+    '101+102 | 103+104',
+  ]);
+  expect(inParts(snapshot, 'AF')).toEqual([]);
+});
+
+test.each([
+  ['B', '101 | 102+103'],
+  ['C', '101+102 | 103'],
+])('the parts meet at the busier station, %s', async (hub, expected) => {
+  const snapshot = await feed([...CHAIN, `${hub} 5:00, Z 6:00`]);
+  expect(inParts(snapshot, 'AD')).toEqual([expected]);
+});
+
+test('the second part may leave days later', async () => {
+  const snapshot = await feed(['A 9:00, B 10:00', 'B 60:00, C 61:00']);
+  expect(inParts(snapshot, 'AC')).toEqual(['101 | 102']);
+});
+
+test.each([
+  ['Harbour', 102, '11:00', ['101 | 102']],
+  ['Harbour', 102, '10:59', []],
+  ['Harbour', 106, '11:00', []],
+  ['Bad Elm North', 106, '11:00', ['101 | 102']],
+  ['Bad Oak', 106, '11:00', []],
+])(
+  'from Bad Elm at km 100 to %s at km %s by %s',
+  async (name, km, time, expected) => {
+    const snapshot = await feed(['A 9:00, S 10:00', `N ${time}, C 12:00`], {
+      stops: {
+        S: { name: 'Bad Elm', km: 100 },
+        N: { name, km },
+        C: { km: 200 },
+      },
+    });
+    expect(inParts(snapshot, 'AC')).toEqual(expected);
+  }
+);
+
+test.each([
+  ['SP', ['NP']],
+  ['NQ', ['NP']],
+  ['SQ', ['NP']],
+  ['ZP', []],
+])('%s can be made from or to a nearby station: %p', async (pair, expected) => {
+  const km = { S: 0, N: 2, P: 150, Q: 155, Z: -60, Y: 300 };
+  const snapshot = await feed(
+    ['N 9:00, P 11:00', 'S 9:00, Z 10:00', 'Q 9:00, Y 10:00'],
+    {
+      stops: Object.fromEntries(
+        Object.entries(km).map(([id, km]) => [id, { km }])
+      ),
+    }
+  );
+  const found = findNearbyConnections(snapshot, queryOf(snapshot, pair));
+  expect(
+    found.map(endsOfConnection).map(({ from, to }) => from.id + to.id)
+  ).toEqual(expected);
+});
+
+test.each([
+  ['12:50', [1, 2]],
+  ['12:51', [2, 1]],
+])(
+  'the first offer is the first in, with a nearby train in at %s',
+  async (time, counts) => {
+    const snapshot = await feed([...CHAIN, `N 9:00, E ${time}`], {
+      stops: { N: { km: 1 } },
+    });
+    const offers = findOffers(snapshot, queryOf(snapshot, 'AE'));
+    expect(offers.map(({ parts }) => parts.length)).toEqual(counts);
+  }
+);
