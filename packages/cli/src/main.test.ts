@@ -30,6 +30,11 @@ beforeAll(() => {
         { number: '1', route: 'Valley', calls: 'B 11:09, C 11:30' },
       ].map((trip) => ({ ...trip, service: 'day' })),
     }),
+    'chain.zip': buildFeed({
+      trips: ['A 9:00, B 9:30', 'B 10:00, C 10:30', 'C 11:00, D 11:30'].map(
+        (calls) => ({ calls })
+      ),
+    }),
     'cut.zip': feed.subarray(0, 300),
     'page.zip': '<!doctype html><h1>Not found</h1>',
     'live.pb': buildLive(
@@ -161,6 +166,20 @@ it('lists a connection with a change of ten minutes, not nine', async () => {
 it('prints the length of a journey and of its change', async () => {
   const { out } = await run(`connections ${NETWORK} --from A --to C`);
   expect(out).toMatch(/ 2 h +Coast 486, Valley 48 +10 min at B\n$/);
+});
+
+it('gives a journey in parts, also where it finds no connection', async () => {
+  const chain =
+    'connections --feed chain.zip --at 2026-06-01T12:00Z --from A --to D';
+  const [[{ parts }], { out }] = await Promise.all([
+    json(`${chain} --in-parts`),
+    run(chain),
+  ]);
+  expect(parts.map(({ legs }) => legs.map((leg) => leg.number))).toEqual([
+    ['101', '102'],
+    ['103'],
+  ]);
+  expect(out).toMatch(/No connection.*two parts.*A to C.*C to D.*Coast 103/s);
 });
 
 it('reads --at as the latest arrival, and keeps the direction', async () => {

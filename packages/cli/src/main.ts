@@ -61,6 +61,7 @@ query('connections', 'find up to 8 connections with at most one change')
   .requiredOption('--from <id>', "the first station's stop_id")
   .requiredOption('--to <id>', "the last station's stop_id")
   .option('--arrive-by', 'read --at as the latest arrival')
+  .option('--in-parts', 'find journeys of two connections instead')
   .action(async (options) =>
     (await import('./commands/connections')).connections(options)
   );

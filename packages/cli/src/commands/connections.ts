@@ -1,13 +1,12 @@
 import {
-  changeOf,
   type Connection,
   findConnections,
+  findJourneysInParts,
+  findOffers,
   incompleteEdgeOfSearch,
-  MINUTE,
   SEARCH_DAYS,
-  type Station,
-  zoneLabel,
 } from '@train-timetable-map/timetable';
+import type { Result } from 'neverthrow';
 
 import {
   openQuery,
@@ -15,20 +14,15 @@ import {
   requireStation,
   whyEmpty,
 } from '../query/open-query';
+import { printConnections, printOffer } from '../query/print-connections';
 import { remarkIncomplete } from '../query/remark-incomplete';
-import {
-  formatDuration,
-  localDate,
-  localTime,
-  printJson,
-  printLine,
-  printTable,
-} from '../terminal';
+import { printJson, printLine } from '../terminal';
 
 export interface ConnectionsOptions extends QueryOptions {
   readonly from: string;
   readonly to: string;
   readonly arriveBy?: boolean;
+  readonly inParts?: boolean;
 }
 
 const ERRORS = { sameStation: 'Choose two different stations' };
@@ -52,8 +46,10 @@ const toJson = ({ id, legs, durationMin, changes }: Connection): object => ({
   changes,
 });
 
-const dateAndTime = (station: Station, time: number): string =>
-  `${localDate(station, time)} ${localTime(station, time)} ${zoneLabel(station, time)}`;
+function orRefuse<T>(result: Result<T, keyof typeof ERRORS>): T {
+  if (result.isErr()) throw new Error(ERRORS[result.error]);
+  return result.value;
+}
 
 export async function connections(options: ConnectionsOptions): Promise<void> {
   const query = await openQuery(options);
@@ -61,32 +57,35 @@ export async function connections(options: ConnectionsOptions): Promise<void> {
   const from = requireStation(snapshot.timetable, options.from);
   const to = requireStation(snapshot.timetable, options.to);
   const search = { from, to, at, arriveBy: options.arriveBy };
-  const found = findConnections(snapshot, search);
-  if (found.isErr()) throw new Error(ERRORS[found.error]);
-  const edge = incompleteEdgeOfSearch(snapshot.timetable, search, found.value);
-  remarkIncomplete(query, edge, !options.json && found.value.length === 0);
-  if (options.json) return printJson(found.value.map(toJson));
+  const title = `${from.name} to ${to.name}`;
+  const remarkOn = (found: readonly Connection[]): void =>
+    remarkIncomplete(
+      query,
+      incompleteEdgeOfSearch(snapshot.timetable, search, found),
+      !options.json && found.length === 0
+    );
 
-  printLine(`${from.name} to ${to.name}`);
-  if (found.value.length === 0) {
-    const usual = `No connection within ${SEARCH_DAYS} days. Only direct trains and one change were tried.`;
-    return console.log(whyEmpty(query, usual));
+  if (options.inParts) {
+    const journeys = orRefuse(findJourneysInParts(snapshot, search));
+    remarkOn(journeys.flatMap(({ parts }) => parts));
+    if (options.json)
+      return printJson(
+        journeys.map(({ parts }) => ({ parts: parts.map(toJson) }))
+      );
+    printLine(title);
+    if (journeys.length > 0)
+      return journeys.forEach((journey) => printOffer(search, journey));
+    return console.log(
+      whyEmpty(query, `No journey in two parts within ${SEARCH_DAYS} days.`)
+    );
   }
-  printTable(
-    ['Departs', 'Arrives', 'Duration', 'Trains', 'Change'],
-    found.value.map((connection) => {
-      const change = changeOf(connection);
-      return [
-        dateAndTime(from, connection.dep),
-        dateAndTime(to, connection.arr),
-        formatDuration(connection.durationMin * MINUTE),
-        [...new Set(connection.legs.map((leg) => leg.train.fullName))].join(
-          ', '
-        ),
-        change
-          ? `${formatDuration(change.waitSec)} at ${change.station.name}`
-          : 'direct',
-      ];
-    })
-  );
+
+  const found = orRefuse(findConnections(snapshot, search));
+  remarkOn(found);
+  if (options.json) return printJson(found.map(toJson));
+  printLine(title);
+  if (found.length > 0) return printConnections(found);
+  const usual = `No connection within ${SEARCH_DAYS} days. Only direct trains and one change were tried.`;
+  console.log(whyEmpty(query, usual));
+  for (const offer of findOffers(snapshot, search)) printOffer(search, offer);
 }
