@@ -122,6 +122,46 @@ test('it says why there is nothing to show', async ({ page, app }) => {
   await expect(page.getByText('Connection not found')).toBeVisible();
 });
 
+test('a journey in parts is opened and saved part by part', async ({
+  page,
+  app,
+}) => {
+  await app.open('/connections?from=A&to=D', { at, prefs });
+  const offer = page.getByTestId('offer').first();
+  await expect(offer).toContainText('Alder to Cedar, then Cedar to Dogwood');
+  await expectAccessible(page);
+  await expectNothingClipped(page);
+  await offer.getByLabel('Save this route, Alder to Cedar').click();
+  await offer.getByTestId('option').last().click();
+  await expect(page.getByTestId('ride')).toContainText('Branch 5');
+  await page.goto('/');
+  await expect(page.getByTestId('departure').first()).toContainText(
+    /in 1\sh.*Coast Flyer 1.*25 min to change at Birch/
+  );
+});
+
+test('Earlier and Later page, and arrive-by leaves out what has gone', async ({
+  page,
+  app,
+}) => {
+  await app.open('/connections?from=A&to=B', { at, prefs });
+  const days = page.getByRole('heading', { level: 2 });
+  await button(page, 'Later').click();
+  await expect(days.first()).toContainText('Jun 8');
+  await expect(days.first()).toBeInViewport();
+  await expect(page.getByTestId('option')).toHaveCount(8);
+  await button(page, 'Earlier').click();
+  await button(page, 'Earlier').click();
+  await expect(days.last()).toContainText('May 31');
+
+  await page.getByRole('tab', { name: 'Arrive by' }).click();
+  await expect(page.getByText('Too late to arrive by then')).toBeVisible();
+  await button(page, 'Date and time').click();
+  await field(page, 'Hour').fill('11');
+  await button(page, 'Done').click();
+  await expect(days).toHaveText([/Latest departure.*Today/]);
+});
+
 test('check 7: a saved route keeps its direction', async ({ page, app }) => {
   await app.open('/', { at, prefs });
   await expect(

@@ -22,6 +22,7 @@ export { ErrorBoundary } from './error-boundary';
 export { RoundButton } from './round-button';
 export { Row } from './row';
 export { List, Scroll } from './scrolling';
+export { useScrollToTop } from './use-scroll-to-top';
 export { SearchCard, SearchCardButton } from './search-card';
 export { Segments } from './segments';
 export { Sheet } from './sheet';

@@ -19,11 +19,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Keine Verbindung gefunden',
     after:
-      'Geprüft wurden nur Direktzüge und ein Umstieg in den {days} Tagen danach. Suche in zwei Teilen über einen größeren Bahnhof.',
+      'Geprüft wurden nur Direktzüge und ein Umstieg in den {days} Tagen danach.',
     before:
-      'Geprüft wurden nur Direktzüge und ein Umstieg in den {days} Tagen davor. Suche in zwei Teilen über einen größeren Bahnhof.',
+      'Geprüft wurden nur Direktzüge und ein Umstieg in den {days} Tagen davor.',
     outside: 'Kein Fahrplan für dieses Datum',
     span: 'Der Fahrplan gilt von {first} bis {last}.',
+    tooLate: 'Zu spät, um bis dahin anzukommen',
+    more: 'Keine weiteren Verbindungen',
   },
   direct: 'Direkt',
   changes: { one: '{count} Umstieg', other: '{count} Umstiege' },
@@ -47,11 +49,23 @@ export const connections: Messages['connections'] = {
       message: 'Diese Verbindung steht nicht mehr im Fahrplan.',
     },
     searchAgain: 'Neu suchen',
+    forbidden: 'Der Fahrplan lässt diesen Umstieg nicht mehr zu.',
   },
   route: {
     save: 'Strecke speichern',
     remove: 'Strecke von Start entfernen',
     removed: 'Strecke gelöscht',
     undo: 'Rückgängig',
+  },
+  earlier: 'Früher',
+  later: 'Später',
+  latest: 'Späteste Abfahrt: {day}',
+  offers: {
+    from: 'Ab {station}, {distance} km entfernt',
+    to: 'Bis {station}, {distance} km entfernt',
+    parts: '{first}, dann {second}',
+    ownWay:
+      'Auf eigenem Weg nach {station}, {distance} km entfernt. Zeit dafür: {duration}',
+    more: 'Weitere Zeiten anzeigen',
   },
 };

@@ -16,11 +16,13 @@ export const connections = {
   none: {
     title: 'No connection found',
     after:
-      'Only direct trains and journeys with one change were tried, over the {days} days after this time. Try searching in two parts, through a larger station.',
+      'Only direct trains and journeys with one change were tried, over the {days} days after this time.',
     before:
-      'Only direct trains and journeys with one change were tried, over the {days} days before this time. Try searching in two parts, through a larger station.',
+      'Only direct trains and journeys with one change were tried, over the {days} days before this time.',
     outside: 'No timetable for this date',
     span: 'The timetable runs from {first} to {last}.',
+    tooLate: 'Too late to arrive by then',
+    more: 'No more connections',
   },
   direct: 'Direct',
   changes: { one: '{count} change', other: '{count} changes' },
@@ -44,11 +46,23 @@ export const connections = {
       message: 'The timetable no longer has this connection.',
     },
     searchAgain: 'Search again',
+    forbidden: 'The timetable no longer allows this change.',
   },
   route: {
     save: 'Save this route',
     remove: 'Remove this route from Home',
     removed: 'Route deleted',
     undo: 'Undo',
+  },
+  earlier: 'Earlier',
+  later: 'Later',
+  latest: 'Latest departure: {day}',
+  offers: {
+    from: 'From {station}, {distance} km away',
+    to: 'To {station}, {distance} km away',
+    parts: '{first}, then {second}',
+    ownWay:
+      'Make your own way to {station}, {distance} km away. You have {duration}.',
+    more: 'Show more times',
   },
 } as const;

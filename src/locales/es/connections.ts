@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'No se han encontrado conexiones',
     after:
-      'Solo se han buscado trenes directos y viajes con un transbordo en los {days} días posteriores a esta hora. Prueba a buscar en dos tramos, pasando por una estación más grande.',
+      'Solo se han buscado trenes directos y viajes con un transbordo en los {days} días posteriores a esta hora.',
     before:
-      'Solo se han buscado trenes directos y viajes con un transbordo en los {days} días anteriores a esta hora. Prueba a buscar en dos tramos, pasando por una estación más grande.',
+      'Solo se han buscado trenes directos y viajes con un transbordo en los {days} días anteriores a esta hora.',
     outside: 'No hay horario para esta fecha',
     span: 'El horario es válido del {first} al {last}.',
+    tooLate: 'Ya no da tiempo a llegar a esa hora',
+    more: 'No hay más conexiones',
   },
   direct: 'Directo',
   changes: { one: '{count} transbordo', other: '{count} transbordos' },
@@ -47,11 +49,22 @@ export const connections: Messages['connections'] = {
       message: 'El horario ya no incluye esta conexión.',
     },
     searchAgain: 'Buscar de nuevo',
+    forbidden: 'El horario ya no permite este transbordo.',
   },
   route: {
     save: 'Guardar esta ruta',
     remove: 'Quitar esta ruta de Inicio',
     removed: 'Ruta eliminada',
     undo: 'Deshacer',
+  },
+  earlier: 'Antes',
+  later: 'Después',
+  latest: 'Última salida: {day}',
+  offers: {
+    from: 'Desde {station}, a {distance} km',
+    to: 'Hasta {station}, a {distance} km',
+    parts: '{first}. Después: {second}',
+    ownWay: 'Ve por tu cuenta a {station}, a {distance} km. Tienes {duration}.',
+    more: 'Ver más horarios',
   },
 };

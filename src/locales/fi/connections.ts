@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Yhteyttä ei löytynyt',
     after:
-      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta tästä ajankohdasta eteenpäin. Kokeile hakea kahdessa osassa suuremman aseman kautta.',
+      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta tästä ajankohdasta eteenpäin.',
     before:
-      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta ennen tätä ajankohtaa. Kokeile hakea kahdessa osassa suuremman aseman kautta.',
+      'Haku kattoi vain suorat ja yhden vaihdon yhteydet {days} päivän ajalta ennen tätä ajankohtaa.',
     outside: 'Tälle päivälle ei ole aikataulua',
     span: 'Aikataulu on voimassa {first} – {last}.',
+    tooLate: 'Siihen mennessä ei enää ehdi perille',
+    more: 'Ei enempää yhteyksiä',
   },
   direct: 'Suora',
   changes: { one: '{count} vaihto', other: '{count} vaihtoa' },
@@ -47,11 +49,23 @@ export const connections: Messages['connections'] = {
       message: 'Tätä yhteyttä ei ole enää aikataulussa.',
     },
     searchAgain: 'Hae uudelleen',
+    forbidden: 'Aikataulu ei enää salli tätä vaihtoa.',
   },
   route: {
     save: 'Tallenna reitti',
     remove: 'Poista reitti etusivulta',
     removed: 'Reitti poistettu',
     undo: 'Kumoa',
+  },
+  earlier: 'Aiemmat',
+  later: 'Myöhemmät',
+  latest: 'Myöhäisin lähtö: {day}',
+  offers: {
+    from: 'Asemalta {station}, {distance} km:n päässä',
+    to: 'Asemalle {station}, {distance} km:n päässä',
+    parts: '{first}, sitten {second}',
+    ownWay:
+      'Siirry itse asemalle {station}, {distance} km:n päähän. Aikaa on {duration}.',
+    more: 'Näytä lisää aikoja',
   },
 };

@@ -19,11 +19,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Aucun itinéraire trouvé',
     after:
-      'Seuls les trains directs et les trajets à une correspondance ont été recherchés, sur les {days} jours suivant cette heure. Essayez en deux étapes, via une plus grande gare.',
+      'Seuls les trains directs et les trajets à une correspondance ont été recherchés, sur les {days} jours suivant cette heure.',
     before:
-      'Seuls les trains directs et les trajets à une correspondance ont été recherchés, sur les {days} jours précédant cette heure. Essayez en deux étapes, via une plus grande gare.',
+      'Seuls les trains directs et les trajets à une correspondance ont été recherchés, sur les {days} jours précédant cette heure.',
     outside: 'Pas d’horaires pour cette date',
     span: 'Les horaires du {first} au {last} sont disponibles.',
+    tooLate: 'Trop tard pour arriver à cette heure',
+    more: 'Aucun autre trajet',
   },
   direct: 'Direct',
   changes: {
@@ -50,11 +52,23 @@ export const connections: Messages['connections'] = {
       message: 'Cet itinéraire ne figure plus dans les horaires.',
     },
     searchAgain: 'Nouvelle recherche',
+    forbidden: 'L’horaire ne permet plus cette correspondance.',
   },
   route: {
     save: 'Enregistrer ce trajet',
     remove: 'Retirer ce trajet de l’accueil',
     removed: 'Trajet supprimé',
     undo: 'Annuler',
+  },
+  earlier: 'Plus tôt',
+  later: 'Plus tard',
+  latest: 'Dernier départ : {day}',
+  offers: {
+    from: 'Depuis {station}, à {distance} km',
+    to: 'Jusqu’à {station}, à {distance} km',
+    parts: '{first}. Puis : {second}',
+    ownWay:
+      'Rejoignez {station} par vos propres moyens, à {distance} km. Vous avez {duration}.',
+    more: 'Voir d’autres horaires',
   },
 };

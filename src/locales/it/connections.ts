@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Nessuna soluzione trovata',
     after:
-      'Sono stati cercati solo treni diretti e viaggi con un cambio, nei {days} giorni successivi a quest’ora. Prova a dividere la ricerca in due, passando per una stazione più grande.',
+      'Sono stati cercati solo treni diretti e viaggi con un cambio, nei {days} giorni successivi a quest’ora.',
     before:
-      'Sono stati cercati solo treni diretti e viaggi con un cambio, nei {days} giorni precedenti a quest’ora. Prova a dividere la ricerca in due, passando per una stazione più grande.',
+      'Sono stati cercati solo treni diretti e viaggi con un cambio, nei {days} giorni precedenti a quest’ora.',
     outside: 'Nessun orario per questa data',
     span: 'L’orario è valido dal {first} al {last}.',
+    tooLate: 'Troppo tardi per arrivare entro quell’ora',
+    more: 'Nessun altro collegamento',
   },
   direct: 'Diretto',
   changes: { one: '{count} cambio', other: '{count} cambi' },
@@ -46,11 +48,23 @@ export const connections: Messages['connections'] = {
       message: 'Questa soluzione di viaggio non è più nell’orario.',
     },
     searchAgain: 'Cerca di nuovo',
+    forbidden: 'L’orario non consente più questo cambio.',
   },
   route: {
     save: 'Salva questa tratta',
     remove: 'Rimuovi questa tratta dalla Home',
     removed: 'Tratta eliminata',
     undo: 'Annulla',
+  },
+  earlier: 'Prima',
+  later: 'Dopo',
+  latest: 'Ultima partenza: {day}',
+  offers: {
+    from: 'Da {station}, a {distance} km',
+    to: 'Fino a {station}, a {distance} km',
+    parts: '{first}. Poi: {second}',
+    ownWay:
+      'Raggiungi {station} per conto tuo, a {distance} km. Hai {duration}.',
+    more: 'Mostra altri orari',
   },
 };

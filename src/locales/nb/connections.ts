@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Fant ingen reise',
     after:
-      'Søket omfattet bare direktetog og reiser med ett bytte, i de {days} dagene etter dette tidspunktet. Prøv å søke i to deler, via en større stasjon.',
+      'Søket omfattet bare direktetog og reiser med ett bytte, i de {days} dagene etter dette tidspunktet.',
     before:
-      'Søket omfattet bare direktetog og reiser med ett bytte, i de {days} dagene før dette tidspunktet. Prøv å søke i to deler, via en større stasjon.',
+      'Søket omfattet bare direktetog og reiser med ett bytte, i de {days} dagene før dette tidspunktet.',
     outside: 'Ingen rutetabell for denne datoen',
     span: 'Rutetabellen gjelder fra {first} til og med {last}.',
+    tooLate: 'For sent å rekke fram til da',
+    more: 'Ingen flere forbindelser',
   },
   direct: 'Direkte',
   changes: { one: '{count} bytte', other: '{count} bytter' },
@@ -47,11 +49,22 @@ export const connections: Messages['connections'] = {
       message: 'Denne reisen står ikke lenger i rutetabellen.',
     },
     searchAgain: 'Søk på nytt',
+    forbidden: 'Rutetabellen tillater ikke lenger dette byttet.',
   },
   route: {
     save: 'Lagre strekningen',
     remove: 'Fjern strekningen fra Hjem',
     removed: 'Strekningen er slettet',
     undo: 'Angre',
+  },
+  earlier: 'Tidligere',
+  later: 'Senere',
+  latest: 'Seneste avgang: {day}',
+  offers: {
+    from: 'Fra {station}, {distance} km unna',
+    to: 'Til {station}, {distance} km unna',
+    parts: '{first}, deretter {second}',
+    ownWay: 'Ta deg selv til {station}, {distance} km unna. Du har {duration}.',
+    more: 'Vis flere tider',
   },
 };

@@ -19,11 +19,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Geen verbinding gevonden',
     after:
-      'Er is alleen gezocht naar rechtstreekse treinen en reizen met één overstap, in de {days} dagen na dit tijdstip. Zoek in twee delen, via een groter station.',
+      'Er is alleen gezocht naar rechtstreekse treinen en reizen met één overstap, in de {days} dagen na dit tijdstip.',
     before:
-      'Er is alleen gezocht naar rechtstreekse treinen en reizen met één overstap, in de {days} dagen voor dit tijdstip. Zoek in twee delen, via een groter station.',
+      'Er is alleen gezocht naar rechtstreekse treinen en reizen met één overstap, in de {days} dagen voor dit tijdstip.',
     outside: 'Geen dienstregeling voor deze datum',
     span: 'De dienstregeling loopt van {first} tot en met {last}.',
+    tooLate: 'Te laat om dan aan te komen',
+    more: 'Geen verbindingen meer',
   },
   direct: 'Rechtstreeks',
   changes: { one: '{count} overstap', other: '{count} overstappen' },
@@ -47,11 +49,23 @@ export const connections: Messages['connections'] = {
       message: 'Deze verbinding staat niet meer in de dienstregeling.',
     },
     searchAgain: 'Opnieuw zoeken',
+    forbidden: 'De dienstregeling staat deze overstap niet meer toe.',
   },
   route: {
     save: 'Traject opslaan',
     remove: 'Traject van Home verwijderen',
     removed: 'Traject verwijderd',
     undo: 'Ongedaan maken',
+  },
+  earlier: 'Eerder',
+  later: 'Later',
+  latest: 'Laatste vertrek: {day}',
+  offers: {
+    from: 'Vanaf {station}, op {distance} km',
+    to: 'Naar {station}, op {distance} km',
+    parts: '{first}, daarna {second}',
+    ownWay:
+      'Ga op eigen gelegenheid naar {station}, op {distance} km. Je hebt {duration}.',
+    more: 'Meer tijden tonen',
   },
 };

@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Nie znaleziono połączenia',
     after:
-      'Sprawdzono tylko pociągi bezpośrednie i jedną przesiadkę w ciągu {days} dni po tej godzinie. Spróbuj szukać w dwóch częściach, przez większą stację.',
+      'Sprawdzono tylko pociągi bezpośrednie i jedną przesiadkę w ciągu {days} dni po tej godzinie.',
     before:
-      'Sprawdzono tylko pociągi bezpośrednie i jedną przesiadkę w ciągu {days} dni przed tą godziną. Spróbuj szukać w dwóch częściach, przez większą stację.',
+      'Sprawdzono tylko pociągi bezpośrednie i jedną przesiadkę w ciągu {days} dni przed tą godziną.',
     outside: 'Brak rozkładu na ten dzień',
     span: 'Rozkład obowiązuje od {first} do {last}.',
+    tooLate: 'Za późno, by dojechać na tę godzinę',
+    more: 'Brak kolejnych połączeń',
   },
   direct: 'Bezpośrednio',
   changes: {
@@ -53,11 +55,23 @@ export const connections: Messages['connections'] = {
       message: 'Tego połączenia nie ma już w rozkładzie.',
     },
     searchAgain: 'Szukaj ponownie',
+    forbidden: 'Rozkład nie pozwala już na tę przesiadkę.',
   },
   route: {
     save: 'Zapisz tę trasę',
     remove: 'Usuń tę trasę z ekranu Start',
     removed: 'Usunięto trasę',
     undo: 'Cofnij',
+  },
+  earlier: 'Wcześniej',
+  later: 'Później',
+  latest: 'Najpóźniejszy odjazd: {day}',
+  offers: {
+    from: 'Ze stacji {station}, {distance} km dalej',
+    to: 'Do stacji {station}, {distance} km dalej',
+    parts: '{first}, potem {second}',
+    ownWay:
+      'Dotrzyj we własnym zakresie na stację {station}, {distance} km dalej. Czas: {duration}',
+    more: 'Pokaż więcej godzin',
   },
 };

@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Nenhuma ligação encontrada',
     after:
-      'Só foram procurados comboios diretos e viagens com um transbordo, nos {days} dias após esta hora. Tente pesquisar em duas partes, passando por uma estação maior.',
+      'Só foram procurados comboios diretos e viagens com um transbordo, nos {days} dias após esta hora.',
     before:
-      'Só foram procurados comboios diretos e viagens com um transbordo, nos {days} dias antes desta hora. Tente pesquisar em duas partes, passando por uma estação maior.',
+      'Só foram procurados comboios diretos e viagens com um transbordo, nos {days} dias antes desta hora.',
     outside: 'Sem horário para esta data',
     span: 'O horário é válido de {first} a {last}.',
+    tooLate: 'Já não é possível chegar a essa hora',
+    more: 'Não há mais ligações',
   },
   direct: 'Direto',
   changes: { one: '{count} transbordo', other: '{count} transbordos' },
@@ -47,11 +49,23 @@ export const connections: Messages['connections'] = {
       message: 'O horário já não inclui esta ligação.',
     },
     searchAgain: 'Pesquisar de novo',
+    forbidden: 'O horário já não permite este transbordo.',
   },
   route: {
     save: 'Guardar este percurso',
     remove: 'Remover este percurso do Início',
     removed: 'Percurso eliminado',
     undo: 'Anular',
+  },
+  earlier: 'Mais cedo',
+  later: 'Mais tarde',
+  latest: 'Última partida: {day}',
+  offers: {
+    from: 'De {station}, a {distance} km',
+    to: 'Para {station}, a {distance} km',
+    parts: '{first}. Depois: {second}',
+    ownWay:
+      'Siga pelos seus meios até {station}, a {distance} km. Tem {duration}.',
+    more: 'Ver mais horários',
   },
 };

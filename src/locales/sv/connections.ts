@@ -18,11 +18,13 @@ export const connections: Messages['connections'] = {
   none: {
     title: 'Ingen resa hittades',
     after:
-      'Sökningen gällde bara direkttåg och resor med ett byte, under {days} dagar efter den här tiden. Sök i två delar, via en större station.',
+      'Sökningen gällde bara direkttåg och resor med ett byte, under {days} dagar efter den här tiden.',
     before:
-      'Sökningen gällde bara direkttåg och resor med ett byte, under {days} dagar före den här tiden. Sök i två delar, via en större station.',
+      'Sökningen gällde bara direkttåg och resor med ett byte, under {days} dagar före den här tiden.',
     outside: 'Ingen tidtabell för det här datumet',
     span: 'Tidtabellen gäller från {first} till {last}.',
+    tooLate: 'För sent att hinna fram till dess',
+    more: 'Inga fler förbindelser',
   },
   direct: 'Direkt',
   changes: { one: '{count} byte', other: '{count} byten' },
@@ -46,11 +48,23 @@ export const connections: Messages['connections'] = {
       message: 'Resan finns inte längre i tidtabellen.',
     },
     searchAgain: 'Sök igen',
+    forbidden: 'Tidtabellen tillåter inte längre det här bytet.',
   },
   route: {
     save: 'Spara sträckan',
     remove: 'Ta bort sträckan från Hem',
     removed: 'Sträckan har tagits bort',
     undo: 'Ångra',
+  },
+  earlier: 'Tidigare',
+  later: 'Senare',
+  latest: 'Senaste avgång: {day}',
+  offers: {
+    from: 'Från {station}, {distance} km bort',
+    to: 'Till {station}, {distance} km bort',
+    parts: '{first}, sedan {second}',
+    ownWay:
+      'Ta dig själv till {station}, {distance} km bort. Du har {duration}.',
+    more: 'Visa fler tider',
   },
 };

@@ -2,10 +2,11 @@ import {
   callOfLeg,
   changeOf,
   type Connection,
+  DAY,
   isWithdrawn,
   localDay,
   MINUTE,
-  SHORTEST_CHANGE,
+  shortestChangeOf,
   type Snapshot,
   type Train,
 } from '@train-timetable-map/timetable';
@@ -94,8 +95,10 @@ export function formatDisruption(
 ): string | null {
   if (isWithdrawn(snapshot, connection))
     return t('connections.details.withdrawn');
-  const duration = format.duration(SHORTEST_CHANGE);
-  return (changeOf(connection)?.waitSec ?? Infinity) < SHORTEST_CHANGE
+  const shortest = shortestChangeOf(snapshot, connection);
+  if (shortest > DAY) return t('connections.details.forbidden');
+  const duration = format.duration(shortest);
+  return (changeOf(connection)?.waitSec ?? Infinity) < shortest
     ? t('connections.details.missed', { duration })
     : null;
 }

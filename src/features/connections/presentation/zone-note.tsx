@@ -1,4 +1,8 @@
-import { type Connection, zoneLabel } from '@train-timetable-map/timetable';
+import {
+  type Connection,
+  endsOfConnection,
+  zoneLabel,
+} from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components';
@@ -7,12 +11,13 @@ import { differsFromDevice, shortName } from '@/features/train-ui/domain';
 
 /** Names the zones, unless both ends show what the device's clock does. */
 export function ZoneNote({
-  connection: { legs, dep, arr },
+  connection,
 }: {
   readonly connection: Connection;
 }): ReactNode {
   const t = useT();
-  const [from, to] = [legs[0]!.from, legs.at(-1)!.to];
+  const { dep, arr } = connection;
+  const { from, to } = endsOfConnection(connection);
   if (!differsFromDevice(from, dep) && !differsFromDevice(to, arr)) return null;
   const [fromZone, toZone] = [zoneLabel(from, dep), zoneLabel(to, arr)];
   return (

@@ -1,6 +1,7 @@
 import {
   changeOf,
   type Connection,
+  endsOfConnection,
   findConnection,
   localDay,
   ridesOf,
@@ -81,8 +82,8 @@ function Details({
     () => ridesOf(snapshot, connection),
     [snapshot, connection]
   );
-  const { legs, dep } = connection;
-  const [from, to] = [legs[0]!.from, legs.at(-1)!.to];
+  const { dep } = connection;
+  const { from, to } = endsOfConnection(connection);
   const { summary } = formatConnection(locale, snapshot, connection);
   const disruption = formatDisruption(locale, snapshot, connection);
   const change = changeOf(connection);

@@ -1,174 +1,91 @@
 import {
-  type Connection,
+  connectionPage,
   type ConnectionQuery,
-  coverageAt,
-  DAY,
-  findConnections,
   incompleteEdgeOfSearch,
-  localDay,
-  SEARCH_DAYS,
-  wallClock,
 } from '@train-timetable-map/timetable';
-import { router } from 'expo-router';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  Divider,
-  EmptyState,
-  Heading,
-  Icon,
-  Press,
-  Text,
-} from '@/core/components';
-import { useLocale } from '@/core/i18n';
-import { radius, size, space } from '@/core/theme';
-import { useMarket, useSnapshot } from '@/features/timetable';
-import { IncompleteNotice, TrainBadge } from '@/features/train-ui';
-import { sentence } from '@/features/train-ui/domain';
+import { Button, EmptyState, useScrollToTop } from '@/core/components';
+import { useT } from '@/core/i18n';
+import { space } from '@/core/theme';
+import { useSnapshot } from '@/features/timetable';
+import { IncompleteNotice } from '@/features/train-ui';
 
-import { formatConnection } from '../../domain/format-connection';
-import { detailsPath } from '../../domain/paths';
-import { TimeSpan } from '../time-span';
 import { ZoneNote } from '../zone-note';
-
-interface RowProps {
-  readonly connection: Connection;
-  readonly now: number;
-}
-
-function OptionRow({ connection, now }: RowProps): ReactNode {
-  const locale = useLocale();
-  const { code } = useMarket();
-  const texts = formatConnection(locale, useSnapshot(), connection);
-  const departed = connection.dep < now && locale.t('connections.departed');
-  const notes = [
-    texts.change,
-    texts.departure.pass,
-    texts.arrival.pass,
-    departed,
-  ];
-  return (
-    <Press
-      testID="option"
-      aria-label={sentence(texts.spoken, departed)}
-      onPress={() => router.push(detailsPath(code, connection))}
-      style={styles.row}
-    >
-      <View style={styles.lines}>
-        <View style={styles.head}>
-          <TimeSpan texts={texts} />
-          <Text variant="detail" tone="muted" tabular>
-            {texts.summary}
-          </Text>
-        </View>
-        {texts.trains.map((train, index) => (
-          <View key={index} style={styles.train}>
-            <TrainBadge train={train} small />
-            <Text variant="detail" style={styles.lines}>
-              {train.fullName}
-            </Text>
-          </View>
-        ))}
-        {notes.some(Boolean) && (
-          <Text variant="note" tone="muted">
-            {notes.filter(Boolean).join(' · ')}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevronRight" size={size.iconSmall} tone="muted" />
-    </Press>
-  );
-}
+import { NoOptions, Offers } from './_no-options';
+import { OptionList } from './_option-list';
 
 type Props = ConnectionQuery & { readonly now: number };
 
-function NoOptions({ now, ...query }: Props): ReactNode {
-  const { t, format } = useLocale();
-  const { timetable } = useSnapshot();
-  const { at, arriveBy } = query;
-  const hasEnded = coverageAt(timetable, Math.min(at, now)) === 'ended';
-  return coverageAt(timetable, at) === 'current' ? (
-    <>
-      <IncompleteNotice edge={incompleteEdgeOfSearch(timetable, query, [])} />
-      <EmptyState
-        icon="route"
-        title={t('connections.none.title')}
-        message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
-          days: SEARCH_DAYS,
-        })}
-      />
-    </>
-  ) : (
-    <EmptyState
-      icon="calendar"
-      title={t(hasEnded ? 'board.ended.title' : 'connections.none.outside')}
-      message={t('connections.none.span', {
-        first: format.dateWithYear(timetable.firstFullDay * DAY),
-        last: format.dateWithYear(timetable.lastDay * DAY),
-      })}
-    />
-  );
-}
-
-export function Options(props: Props): ReactNode {
-  const { format } = useLocale();
+/** Give it a new `key` for each search, to begin at the first page. */
+export function Options({
+  from,
+  to,
+  at,
+  arriveBy = false,
+  now,
+}: Props): ReactNode {
+  const t = useT();
   const snapshot = useSnapshot();
-  const { from, to, at, arriveBy, now } = props;
-  const { options, edge } = useMemo(() => {
-    const query = { from, to, at, arriveBy };
-    const found = findConnections(snapshot, query).unwrapOr([]);
+  const scrollToTop = useScrollToTop();
+  const [page, setPage] = useState(0);
+  // Who asks about a time in the past wants the trains that have gone.
+  const notBefore = arriveBy && at >= now ? now : undefined;
+  const query = useMemo(
+    () => ({ from, to, at, arriveBy, notBefore }),
+    [from, to, at, arriveBy, notBefore]
+  );
+  const { options, edge, isServed } = useMemo(() => {
+    const found = connectionPage(snapshot, query, page);
+    const withGone = { ...query, notBefore: undefined };
     return {
       options: found,
       edge: incompleteEdgeOfSearch(snapshot.timetable, query, found),
+      isServed:
+        page !== 0 ||
+        found.length > 0 ||
+        connectionPage(snapshot, withGone, 0).length > 0,
     };
-  }, [snapshot, from, to, at, arriveBy]);
-  if (!options[0]) return <NoOptions {...props} />;
+  }, [snapshot, query, page]);
+  if (!isServed) return <NoOptions query={query} now={now} />;
 
-  const days: Connection[][] = [];
-  for (const option of options) {
-    const last = days.at(-1);
-    const isSameDay =
-      last && localDay(from, last[0]!.dep) === localDay(from, option.dep);
-    if (isSameDay) last.push(option);
-    else days.push([option]);
-  }
+  const isEmpty = options.length === 0;
+  const turn = (step: 1 | -1): ReactNode =>
+    (!isEmpty || page * step <= 0) && (
+      <Button
+        icon={step > 0 ? 'chevronDown' : 'chevronUp'}
+        label={t(step > 0 ? 'connections.later' : 'connections.earlier')}
+        onPress={() => {
+          setPage(page + step);
+          if (step > 0) scrollToTop();
+        }}
+        style={styles.turn}
+      />
+    );
   return (
     <View>
       <IncompleteNotice edge={edge} />
-      <ZoneNote connection={options[0]} />
-      {days.map((day) => (
-        <Fragment key={day[0]!.id}>
-          <Heading>
-            {format.dayHeading(
-              wallClock(from, day[0]!.dep),
-              wallClock(from, now)
-            )}
-          </Heading>
-          <Card>
-            {day.map((option, index) => (
-              <Fragment key={option.id}>
-                {index > 0 && <Divider />}
-                <OptionRow connection={option} now={now} />
-              </Fragment>
-            ))}
-          </Card>
-        </Fragment>
-      ))}
+      {options[0] && <ZoneNote connection={options[0]} />}
+      {turn(-1)}
+      {isEmpty && (
+        <EmptyState
+          icon="clock"
+          title={t(
+            page === 0 ? 'connections.none.tooLate' : 'connections.none.more'
+          )}
+        />
+      )}
+      <OptionList
+        from={from}
+        options={options}
+        leadsWithLatest={arriveBy && page === 0}
+        now={now}
+      />
+      {turn(1)}
+      {isEmpty && page === 0 && at > now && <Offers query={query} now={now} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
-  },
-  lines: { flex: 1, gap: space.xs },
-  head: { gap: space.hair },
-  train: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-});
+const styles = StyleSheet.create({ turn: { marginTop: space.md } });

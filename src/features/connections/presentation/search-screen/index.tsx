@@ -88,7 +88,15 @@ function SearchPage({ ends }: { readonly ends: Ends }): ReactNode {
             })
           }
         />
-        {route && <Options {...route} at={at} arriveBy={arriveBy} now={now} />}
+        {route && (
+          <Options
+            key={[ends.from, ends.to, wall, arriveBy].join()}
+            {...route}
+            at={at}
+            arriveBy={arriveBy}
+            now={now}
+          />
+        )}
         {!(from && to) && (
           <EmptyState icon="route" title={t('connections.start')} />
         )}

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Press, RoundButton, Text } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { radius, size, space } from '@/core/theme';
-import { TimeSpan, ZoneNote } from '@/features/connections';
+import { ZoneNote } from '@/features/connections';
 import { type SavedRoute, searchPath } from '@/features/connections/domain';
 import { sentence } from '@/features/train-ui/domain';
 
+import { DepartureRow } from './_departure-row';
 import { RouteDialog } from './_route-dialog';
 import { useNextConnections } from './_use-next-connections';
 
@@ -29,7 +30,9 @@ export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
           route.label,
           spoken,
           note,
-          ...departures.map(({ day, texts }) => sentence(day, texts.spoken))
+          ...departures.map(({ day, countdown, texts }) =>
+            sentence(day, countdown?.spoken, texts.spoken)
+          )
         )}
         onPress={() => router.push(searchPath(route))}
         onLongPress={() => setEditing(true)}
@@ -43,13 +46,8 @@ export function RouteRow({ route }: { readonly route: SavedRoute }): ReactNode {
             </Text>
           ) : null}
         </View>
-        {departures.map(({ connection, day, texts }) => (
-          <View key={connection.id} testID="departure" style={styles.departure}>
-            <TimeSpan texts={texts} />
-            <Text variant="detail" tone="muted">
-              {day}
-            </Text>
-          </View>
+        {departures.map((departure) => (
+          <DepartureRow key={departure.connection.id} {...departure} />
         ))}
         {departures[0] && <ZoneNote connection={departures[0].connection} />}
         {note ? (
@@ -84,11 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   names: { gap: space.hair, paddingRight: size.target - space.sm },
-  departure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   more: { position: 'absolute', top: 0, right: -space.md },
 });

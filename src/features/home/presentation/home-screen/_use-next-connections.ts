@@ -1,9 +1,11 @@
 import {
+  callOfLeg,
   type Connection,
   coverageAt,
-  findConnections,
+  DAY,
   incompleteEdgeOfSearch,
   MINUTE,
+  nextDepartures,
   SEARCH_DAYS,
   type Station,
   wallClock,
@@ -18,14 +20,19 @@ import {
   type SavedRoute,
 } from '@/features/connections/domain';
 import { useMarket, useSnapshotIfReady } from '@/features/timetable';
-import { formatIncomplete, startOfMinute } from '@/features/train-ui/domain';
+import {
+  formatCountdown,
+  formatIncomplete,
+  startOfMinute,
+} from '@/features/train-ui/domain';
 
 const DEPARTURES = 3;
 
-interface Departure {
+export interface Departure {
   readonly connection: Connection;
   /** "Today", "Tomorrow" or a date. */
   readonly day: string;
+  readonly countdown: ReturnType<typeof formatCountdown>;
   readonly texts: ConnectionTexts;
 }
 
@@ -57,14 +64,18 @@ export function useNextConnections(route: SavedRoute): NextConnections {
       return { from, to, note: t('home.routes.gone', { station }) };
     }
     const query = { from, to, at: startOfMinute(now), count: DEPARTURES };
-    const found = findConnections(snapshot, query).unwrapOr([]);
-    const departures = found
-      .sort((a, b) => a.dep - b.dep)
-      .map((connection) => ({
-        connection,
-        day: format.day(wallClock(from, connection.dep), wallClock(from, now)),
-        texts: formatConnection(locale, snapshot, connection),
-      }));
+    const found = nextDepartures(snapshot, query);
+    const departures = found.map((connection) => ({
+      connection,
+      day: format.day(wallClock(from, connection.dep), wallClock(from, now)),
+      countdown: formatCountdown(
+        locale,
+        callOfLeg(snapshot, connection.legs[0]!, 'dep'),
+        now,
+        DAY
+      ),
+      texts: formatConnection(locale, snapshot, connection),
+    }));
     const coverage = coverageAt(snapshot.timetable, now);
     const edge = incompleteEdgeOfSearch(snapshot.timetable, query, found);
     const noting = (note?: string): NextConnections => ({

@@ -1,0 +1,64 @@
+import {
+  type ConnectionQuery,
+  coverageAt,
+  DAY,
+  findOffers,
+  incompleteEdgeOfSearch,
+  SEARCH_DAYS,
+} from '@train-timetable-map/timetable';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/core/components';
+import { useLocale } from '@/core/i18n';
+import { useSnapshot } from '@/features/timetable';
+import { IncompleteNotice } from '@/features/train-ui';
+
+import { OfferCard } from './_offer-card';
+
+interface Props {
+  readonly query: ConnectionQuery;
+  readonly now: number;
+}
+
+export function Offers({ query, now }: Props): ReactNode {
+  const snapshot = useSnapshot();
+  const offers = useMemo(() => findOffers(snapshot, query), [snapshot, query]);
+  return offers.map((offer) => (
+    <OfferCard
+      key={offer.parts.map(({ id }) => id).join()}
+      query={query}
+      offer={offer}
+      now={now}
+    />
+  ));
+}
+
+export function NoOptions({ query, now }: Props): ReactNode {
+  const { t, format } = useLocale();
+  const { timetable } = useSnapshot();
+  const { at, arriveBy } = query;
+  const hasEnded = coverageAt(timetable, Math.min(at, now)) === 'ended';
+  return coverageAt(timetable, at) === 'current' ? (
+    <View>
+      <IncompleteNotice edge={incompleteEdgeOfSearch(timetable, query, [])} />
+      <EmptyState
+        icon="route"
+        title={t('connections.none.title')}
+        message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
+          days: SEARCH_DAYS,
+        })}
+      />
+      <Offers query={query} now={now} />
+    </View>
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title={t(hasEnded ? 'board.ended.title' : 'connections.none.outside')}
+      message={t('connections.none.span', {
+        first: format.dateWithYear(timetable.firstFullDay * DAY),
+        last: format.dateWithYear(timetable.lastDay * DAY),
+      })}
+    />
+  );
+}
