@@ -123,68 +123,66 @@ const anyCase = fc.record({
 type Case = typeof anyCase extends fc.Arbitrary<infer T> ? T : never;
 
 async function setUp({ plans, sunday, tens, isLive, rules }: Case) {
-      const transfers: Row[] = rules.map(({ stop, trip, seconds }) => ({
-        from_stop_id: stop,
-        to_stop_id: stop,
-        from_trip_id: trip ? `t${trip}` : '',
-        transfer_type: seconds === Infinity ? 3 : 2,
-        min_transfer_time: seconds === Infinity ? '' : seconds,
-      }));
-      let [time, stop] = [0, ''];
-      const trips = plans.map(({ start, continues, service, calls }, i) => {
-        const isLinked = continues && i > 0 && time < 48 * 60;
-        if (isLinked) {
-          const ids = { from_trip_id: `t${i}`, to_trip_id: `t${i + 1}` };
-          transfers.push({ ...ids, transfer_type: 4 });
-        } else time = start;
-        const written = calls.map((call, n) => {
-          const other = call.stop === stop ? 'G' : call.stop;
-          if (n > 0 || !isLinked) stop = other;
-          const arrives = (time += n === 0 ? 0 : call.ride);
-          time += call.dwell;
-          return `${stop} ${clock(arrives)}-${clock(time)} ${call.mark}`;
-        });
-        return { service, calls: written.join(', ') };
-      });
-      const year = { from: '2026-01-01', to: '2026-12-31' };
-      const timetable = await importFixture({
-        trips: [...trips, { calls: 'Y 10:00, Z 11:00' }],
-        stops: { B: { tz: 'America/Chicago' }, D: { km: 94 }, E: { km: 96 } },
-        services: {
-          weekdays: { ...year, weekdays: '1111100' },
-          sundays: { ...year, weekdays: '0000001' },
-        },
-        tables: { 'transfers.txt': transfers },
-      });
-      const midnight = epochOf(`${sunday}T05:00Z`);
-      const updates = plans.map(({ calls, cancelled }, i) => ({
-        trip: {
-          tripId: `t${i + 1}`,
-          startDate: sunday.replaceAll('-', ''),
-          scheduleRelationship: cancelled ? 'CANCELED' : 'SCHEDULED',
-        },
-        stopTimeUpdate: calls.flatMap(({ live }, n) =>
-          live ? { stopSequence: n + 1, ...live } : []
-        ),
-      }));
-      const message = buildLive(`${sunday}T05:00Z`, isLive ? updates : []);
-      const live = readLiveData(timetable, message, midnight).unwrapOr(null);
-      const snapshot = { timetable, live: isLive ? live : null };
+  const transfers: Row[] = rules.map(({ stop, trip, seconds }) => ({
+    from_stop_id: stop,
+    to_stop_id: stop,
+    from_trip_id: trip ? `t${trip}` : '',
+    transfer_type: seconds === Infinity ? 3 : 2,
+    min_transfer_time: seconds === Infinity ? '' : seconds,
+  }));
+  let [time, stop] = [0, ''];
+  const trips = plans.map(({ start, continues, service, calls }, i) => {
+    const isLinked = continues && i > 0 && time < 48 * 60;
+    if (isLinked) {
+      const ids = { from_trip_id: `t${i}`, to_trip_id: `t${i + 1}` };
+      transfers.push({ ...ids, transfer_type: 4 });
+    } else time = start;
+    const written = calls.map((call, n) => {
+      const other = call.stop === stop ? 'G' : call.stop;
+      if (n > 0 || !isLinked) stop = other;
+      const arrives = (time += n === 0 ? 0 : call.ride);
+      time += call.dwell;
+      return `${stop} ${clock(arrives)}-${clock(time)} ${call.mark}`;
+    });
+    return { service, calls: written.join(', ') };
+  });
+  const year = { from: '2026-01-01', to: '2026-12-31' };
+  const timetable = await importFixture({
+    trips: [...trips, { calls: 'Y 10:00, Z 11:00' }],
+    stops: { B: { tz: 'America/Chicago' }, D: { km: 94 }, E: { km: 96 } },
+    services: {
+      weekdays: { ...year, weekdays: '1111100' },
+      sundays: { ...year, weekdays: '0000001' },
+    },
+    tables: { 'transfers.txt': transfers },
+  });
+  const midnight = epochOf(`${sunday}T05:00Z`);
+  const updates = plans.map(({ calls, cancelled }, i) => ({
+    trip: {
+      tripId: `t${i + 1}`,
+      startDate: sunday.replaceAll('-', ''),
+      scheduleRelationship: cancelled ? 'CANCELED' : 'SCHEDULED',
+    },
+    stopTimeUpdate: calls.flatMap(({ live }, n) =>
+      live ? { stopSequence: n + 1, ...live } : []
+    ),
+  }));
+  const message = buildLive(`${sunday}T05:00Z`, isLive ? updates : []);
+  const live = readLiveData(timetable, message, midnight).unwrapOr(null);
+  const snapshot = { timetable, live: isLive ? live : null };
 
-      const at = midnight + tens * 600;
-      const brute = bruteForce(
-        snapshot,
-        at - 20 * DAY,
-        at + 20 * DAY,
-        ({ run, station }) => {
-          const own = Number(trainOf(timetable, run.trip).number) - 100;
-          const ruleFor = (trip: number) =>
-            rules.find(
-              (rule) => rule.stop === station.id && rule.trip === trip
-            );
-          return (ruleFor(own) ?? ruleFor(0))?.seconds ?? 0;
-        }
-      );
+  const at = midnight + tens * 600;
+  const brute = bruteForce(
+    snapshot,
+    at - 20 * DAY,
+    at + 20 * DAY,
+    ({ run, station }) => {
+      const own = Number(trainOf(timetable, run.trip).number) - 100;
+      const ruleFor = (trip: number) =>
+        rules.find((rule) => rule.stop === station.id && rule.trip === trip);
+      return (ruleFor(own) ?? ruleFor(0))?.seconds ?? 0;
+    }
+  );
   return { snapshot, brute, at, stations: timetable.servedStations() };
 }
 
