@@ -29,6 +29,7 @@ const esbuild = '<rootDir>/test/esbuild-transform.js';
 // `*.test.ts` is plain TypeScript in Node; `*.test.tsx` runs as the phone app.
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/temporary-cache.js',
   // By default one core stays free, which on two is half of them.
   maxWorkers: '100%',
   projects: [

@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './e2e/support/chromium';
@@ -26,7 +28,10 @@ export default defineConfig({
     command: `npm run -s build:web && npm run -s cli -- serve --port ${port}`,
     url: baseURL,
     timeout: 600_000,
-    // Given any folder, even one without feeds, the server contacts no publisher.
-    env: { FEEDS_DIR: process.env.FEEDS_DIR ?? 'e2e/support' },
+    env: {
+      // Given any folder, even one without feeds, the server contacts no publisher.
+      FEEDS_DIR: process.env.FEEDS_DIR ?? 'e2e/support',
+      XDG_CACHE_HOME: resolve('dist/e2e-cache'),
+    },
   },
 });

@@ -9,6 +9,7 @@ import {
   readdirSync,
   readFileSync,
   rmSync,
+  statSync,
   truncateSync,
   writeFileSync,
 } from 'node:fs';
@@ -48,6 +49,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 const start = (line, stdout = 'pipe') =>
   spawn(process.execPath, [BIN, ...line.split(' ')], {
     cwd: folder,
+    env: { ...process.env, XDG_CACHE_HOME: folder },
     stdio: ['ignore', stdout, 'pipe'],
   });
 
@@ -78,6 +80,33 @@ it('reads an unzipped folder as its zip', async () => {
     err: '',
   });
   expect(folders).toEqual([zip, zip]);
+});
+
+it('answers again from its cache, until a table or the lines change', async () => {
+  const tables = feedTables({ trips: [{ calls: 'A 10:00, B 11:00' }] });
+  for (const [name, table] of Object.entries(tables))
+    write(`edited/${name}`, toCsv(table));
+  const line = {
+    type: 'LineString',
+    coordinates: [
+      [0, 0],
+      [0.1, 0],
+    ],
+  };
+  write('lines.geojson', JSON.stringify(line));
+  const query = () => run(`${BOARD} edited --rail lines.geojson`);
+  const imports = join(folder, 'train-timetable-map', 'imports');
+  const written = () =>
+    readdirSync(imports).map((name) => statSync(join(imports, name)).ino);
+
+  rmSync(imports, { recursive: true, force: true });
+  const first = [await query(), written()];
+  expect([await query(), written()]).toEqual(first);
+  const calls = toCsv(tables['stop_times.txt']);
+  write('edited/stop_times.txt', calls.replaceAll('10:00', '10:07'));
+  expect((await query()).out).toContain('10:07');
+  write('lines.geojson', JSON.stringify(line).replace('{', '['));
+  expect(await query()).toEqual(failure('no rail lines'));
 });
 
 it.each([

@@ -5,10 +5,9 @@ export {
   type RealtimeStore,
 } from './cache/realtime-cache';
 export { backOffSec } from './common/back-off';
-export { MEGABYTE } from './common/bytes';
 export { isFresh } from './common/freshness';
 export type { Edition } from './download/download-feed';
-export { downloadLive, MAX_LIVE_BYTES } from './download/download-live';
+export { downloadLive } from './download/download-live';
 export {
   downloadMarket,
   type DownloadOptions,

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
-import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 import {
@@ -27,6 +26,7 @@ import {
 import { ResultAsync } from 'neverthrow';
 
 import { realtimeFileStore, zipFileUpdater } from './cache-files';
+import { cacheFolder } from './cache-folder';
 import type { ZipOnDisk } from './import-zips';
 
 /** An app that polls on the dot must not find the last message still fresh. */
@@ -70,10 +70,7 @@ export interface FeedCache {
 
 /** FEEDS_DIR if it is set, and then nobody is contacted; else the publishers. */
 export function openFeedCache(env = process.env): FeedCache {
-  const cacheDir = join(
-    env.XDG_CACHE_HOME || join(homedir(), '.cache'),
-    'train-timetable-map'
-  );
+  const cacheDir = cacheFolder(env);
   return env.FEEDS_DIR
     ? folderCache(resolve(env.FEEDS_DIR), cacheDir)
     : publisherCache(createHttpGet(), systemClock, cacheDir);

@@ -3,9 +3,9 @@ import { type FileHandle, open, readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { crc32, createInflateRaw } from 'node:zlib';
 
-import { MEGABYTE } from '@train-timetable-map/feeds';
 import {
   type ByteSource,
+  MEGABYTE,
   type RailLoader,
   type Unpacker,
 } from '@train-timetable-map/timetable';

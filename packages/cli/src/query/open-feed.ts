@@ -64,8 +64,16 @@ async function openFolder(folder: string): Promise<OpenSource> {
   return byteSourceOf(file);
 }
 
+const isFolder = async (path: string): Promise<boolean> =>
+  (await stat(path)).isDirectory();
+
 /** A feed given as a zip or as an unzipped folder. */
 export async function openFeed(path: string): Promise<OpenSource> {
-  const isFolder = (await stat(path)).isDirectory();
-  return isFolder ? openFolder(path) : openByteSource(path);
+  return (await isFolder(path)) ? openFolder(path) : openByteSource(path);
+}
+
+/** The paths of the files that `openFeed` reads. */
+export async function filesOfFeed(path: string): Promise<string[]> {
+  if (!(await isFolder(path))) return [path];
+  return (await findTables(path)).map((table) => table.path);
 }

@@ -1,4 +1,3 @@
-import { MAX_LIVE_BYTES } from '@train-timetable-map/feeds';
 import {
   ALERT_EXPIRY_SEC,
   coverageAt,
@@ -6,32 +5,25 @@ import {
   isUpToDate,
   type LiveData,
   liveExpiresAt,
-  loadImporter,
-  type MarketCode,
   MARKETS,
+  MAX_LIVE_BYTES,
   MINUTE,
-  openTimetable,
   readAlerts,
   readLiveData,
   type Snapshot,
   type Station,
   systemClock,
   type Timetable,
-  unpaced,
   withLive,
 } from '@train-timetable-map/timetable';
 
-import { loadBundledRail, nodeUnpacker, readUpTo } from '../feeds/import-files';
-import { readRailFile } from '../rail/rail-file';
+import { readUpTo } from '../feeds/import-files';
 import { remark } from '../terminal';
-import { openFeed } from './open-feed';
+import { type FeedOptions, loadTimetable } from './load-timetable';
 
 /** The options that every query command takes. */
-export interface QueryOptions {
-  readonly feed: string;
-  readonly market?: MarketCode;
+export interface QueryOptions extends FeedOptions {
   readonly realtime?: string;
-  readonly rail?: string;
   readonly at?: number;
   readonly json?: boolean;
 }
@@ -39,23 +31,6 @@ export interface QueryOptions {
 export interface Query {
   readonly snapshot: Snapshot;
   readonly now: number;
-}
-
-async function importFeed(options: QueryOptions): Promise<Timetable> {
-  const { importTimetable } = await loadImporter();
-  const { feed, market = null, rail } = options;
-  const loadRail = rail ? await readRailFile(rail) : loadBundledRail;
-  const bytes = await openFeed(feed);
-  const packed = await importTimetable({
-    files: [{ id: market ?? 'feed', bytes }],
-    market,
-    loadRail,
-    pacer: unpaced,
-    unpacker: nodeUnpacker,
-  });
-  await bytes.close();
-  if (packed.isErr()) throw new Error(`${feed}: ${packed.error.detail}`);
-  return openTimetable(packed.value)!;
 }
 
 /** These trips were read, and leaving them out loses no ride. */
@@ -117,7 +92,7 @@ async function addRealtime(
 /** Imports the feed as the app would. Throws an error that names the cause. */
 export async function openQuery(options: QueryOptions): Promise<Query> {
   const now = options.at ?? Math.floor(systemClock());
-  const timetable = await importFeed(options);
+  const timetable = await loadTimetable(options);
   remarkOnUnreadableRows(timetable);
   return { snapshot: await addRealtime(timetable, options, now), now };
 }

@@ -1,7 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 
-import { MEGABYTE } from '@train-timetable-map/feeds';
-import { loadImporter, type RailLoader } from '@train-timetable-map/timetable';
+import {
+  loadImporter,
+  MEGABYTE,
+  type RailLoader,
+} from '@train-timetable-map/timetable';
 
 import { openByteSource, readUpTo } from '../feeds/import-files';
 

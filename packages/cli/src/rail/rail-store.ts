@@ -2,14 +2,14 @@ import { createHash } from 'node:crypto';
 import { type FileHandle, readFile, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { createHttpGet, type SurveyedLines } from '@train-timetable-map/feeds';
 import {
-  createHttpGet,
+  loadImporter,
   MEGABYTE,
-  type SurveyedLines,
-} from '@train-timetable-map/feeds';
-import { loadImporter, type RailRegion } from '@train-timetable-map/timetable';
+  type RailRegion,
+} from '@train-timetable-map/timetable';
 
-import { openFeedCache } from '../feeds/feed-cache';
+import { cacheFolder } from '../feeds/cache-folder';
 import { replaceFile } from '../feeds/replace-file';
 import { packRailFile } from './rail-file';
 import {
@@ -78,7 +78,7 @@ function download(
 }
 
 export function openRailStore(env: Env = process.env): RailStore {
-  const { cacheDir } = openFeedCache(env as NodeJS.ProcessEnv);
+  const cacheDir = cacheFolder(env);
   const pathOf = (region: RailRegion, { key }: RailSource): string =>
     join(cacheDir, 'rail', `v${PACKING_VERSION}.${region}.${hashOf(key)}.bin`);
 

@@ -1,6 +1,9 @@
-import { FeedError, type FeedSource } from '@train-timetable-map/timetable';
+import {
+  FeedError,
+  type FeedSource,
+  MEGABYTE,
+} from '@train-timetable-map/timetable';
 
-import { MEGABYTE } from '../common/bytes';
 import type { HttpGet, HttpHeaders, HttpReply } from '../http/http';
 import { isLocalFailure, toFailure } from './to-failure';
 import { watchZipEnds } from './zip-ends';

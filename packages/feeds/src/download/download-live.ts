@@ -3,13 +3,12 @@ import {
   FeedError,
   joinArrays,
   type LiveSource,
+  MAX_LIVE_BYTES,
+  MEGABYTE,
 } from '@train-timetable-map/timetable';
 
-import { MEGABYTE } from '../common/bytes';
 import type { HttpGet, HttpReply } from '../http/http';
 import { feedErrorOf } from './download-feed';
-
-export const MAX_LIVE_BYTES = 64 * MEGABYTE;
 
 /** The source's messages end to end. */
 export async function downloadLive(

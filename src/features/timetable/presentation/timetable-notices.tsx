@@ -1,9 +1,9 @@
-import { MEGABYTE } from '@train-timetable-map/feeds';
 import {
   coverageAt,
   DAY,
   isUpToDate,
   type Market,
+  MEGABYTE,
   MINUTE,
 } from '@train-timetable-map/timetable';
 import type { ComponentProps, ReactNode } from 'react';

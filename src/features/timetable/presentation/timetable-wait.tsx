@@ -1,5 +1,5 @@
-import { isOffline, MEGABYTE } from '@train-timetable-map/feeds';
-import type { FeedFailure } from '@train-timetable-map/timetable';
+import { isOffline } from '@train-timetable-map/feeds';
+import { type FeedFailure, MEGABYTE } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState, LoadingBar, Text } from '@/core/components';

@@ -1,1 +1,0 @@
-export const MEGABYTE = 1_000_000;
