@@ -47,6 +47,7 @@ const PACKAGES = {
   feeds: ['common', 'http', 'download', 'cache', 'repository', 'refresh'],
   cli: [
     'package-root',
+    'version',
     'terminal',
     'options',
     'sample',

@@ -1,8 +1,8 @@
 import { Command, Option } from 'commander';
 
-import { version } from '../../../package.json';
 import { toHours, toInstant, toMarket, toPort } from './options';
 import { fail, oneLine, watchOutput } from './terminal';
+import { version } from './version';
 
 // Each command is loaded when it is run, so none pays for another's libraries.
 

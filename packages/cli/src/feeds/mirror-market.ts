@@ -7,6 +7,7 @@ import {
   type Timetable,
 } from '@train-timetable-map/timetable';
 
+import { version } from '../version';
 import { type FeedCache, notesOn } from './feed-cache';
 import { importZips } from './import-zips';
 import { replaceFile } from './replace-file';
@@ -34,6 +35,7 @@ async function readMirrored(
   const { importTimetable } = await loadImporter();
   return importZips(importTimetable, [{ id: code, path }], {
     market: code,
+    release: version,
   }).then(
     (bytes) => openTimetable(bytes)!,
     () => undefined
@@ -46,7 +48,7 @@ export async function mirrorMarket(
   path: string,
   { feedCache, loadRail, surveyedLines, clock, show }: MirrorJob
 ): Promise<Mirrored> {
-  const { readSchedule } = await loadImporter();
+  const { readSchedule, writePackedMirror } = await loadImporter();
   const fetched = await feedCache.fetchZips(market, {
     onProgress: (received, total) =>
       show('download', total ? received / total : 0),
@@ -82,9 +84,12 @@ export async function mirrorMarket(
     ...schedule.report,
   };
   const bytes = await replaceFile(path, async (file) => {
-    const { writeMirror } = await loadImporter();
-    for (const piece of writeMirror({ ...schedule, report }, market))
-      await file.appendFile(piece);
+    const pieces = await writePackedMirror(
+      { ...schedule, report },
+      market,
+      version
+    );
+    for (const piece of pieces) await file.appendFile(piece);
     return (await file.stat()).size;
   });
   const failedFeeds = [...causes.keys()].map((id) => {

@@ -13,6 +13,7 @@ import { cacheFolder } from '../feeds/cache-folder';
 import { loadBundledRail, nodeUnpacker } from '../feeds/import-files';
 import { inPackage } from '../package-root';
 import { readRailFile } from '../rail/rail-file';
+import { version } from '../version';
 import { cachedImport, type ImportInputs } from './import-cache';
 import { filesOfFeed, openFeed } from './open-feed';
 
@@ -48,6 +49,7 @@ async function importFeed(options: FeedOptions): Promise<Uint8Array> {
   const packed = await importTimetable({
     files: [{ id: market ?? 'feed', bytes }],
     market,
+    release: version,
     loadRail,
     pacer: unpaced,
     unpacker: nodeUnpacker,

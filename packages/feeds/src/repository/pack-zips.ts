@@ -38,7 +38,7 @@ function absentFrom(zips: readonly CachedZip[], market: Market): string[] {
 
 /** Imports the zips in short slices, and throws the import's failure. */
 export async function packZips(
-  { files, loadRail, yieldThread }: RepositoryDeps,
+  { files, loadRail, yieldThread, revision }: RepositoryDeps,
   market: Market,
   cache: MarketCache,
   { zips, lastGood = [], downloadedAt, timetableAt }: PackInput,
@@ -59,6 +59,7 @@ export async function packZips(
   const packed = await importTimetable({
     files: zips.map(open),
     market: market.code,
+    release: revision,
     loadRail,
     pacer,
     onProgress,

@@ -3,7 +3,7 @@
  * out the trains that are under way then. These come from the older timetable.
  */
 import { DAY, HOUR } from '../common/clock';
-import { eachPaced } from '../common/paced';
+import { eachPaced, rangesPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { endOf, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
@@ -13,7 +13,7 @@ import { writeQuickMirror } from '../mirror/write-mirror';
 import { COMPLETE_SHARE } from '../queries/incomplete-days';
 import { legsOf, linkedRuns } from '../queries/links';
 import type { DraftTrip } from '../schedule/draft';
-import type { Schedule, ScheduleTrip } from '../schedule/schedule';
+import type { Schedule } from '../schedule/schedule';
 import { firstDayIn, hasDay } from '../time/day-sets';
 import type { Day } from '../time/days';
 import { appendRuns, emptied } from './append-runs';
@@ -27,6 +27,15 @@ const KEPT_AFTER_ARRIVAL = DAY;
 
 /** By a train's full name, the first day of the feed that lists it. */
 type FeedStarts = ReadonlyMap<string, Day>;
+
+/** What tells which runs a schedule, or a packed timetable, leaves out. */
+interface NewEdition extends Pick<Schedule, 'firstDay' | 'report'> {
+  readonly zone: string;
+  readonly tripCount: number;
+  /** `day` counts from `firstDay`. */
+  readonly runsOn: (trip: number, day: number) => boolean;
+  readonly numberOf: (trip: number) => string;
+}
 
 /** Empty for a single feed, whose first day is the schedule's. */
 export async function feedStartsOf(
@@ -52,25 +61,38 @@ export async function feedStartsOf(
  * The numbers of the first day's trains, if it has far fewer than a week later.
  * A publisher may start some services a day after the others.
  */
-function trainsOfIncompleteFirstDay({ trips }: Schedule): Set<string> | null {
-  const on = (day: number): ScheduleTrip[] =>
-    trips.filter(({ days }) => hasDay(days, day));
-  const first = on(0);
-  return first.length < on(7).length * COMPLETE_SHARE
-    ? new Set(first.map(({ number }) => number))
+async function trainsOfIncompleteFirstDay(
+  { tripCount, runsOn, numberOf }: NewEdition,
+  pacer: Pacer
+): Promise<Set<string> | null> {
+  const first: number[] = [];
+  let weekLater = 0;
+  await rangesPaced(tripCount, pacer, (from, end) => {
+    for (let trip = from; trip < end; trip++) {
+      if (runsOn(trip, 0)) first.push(trip);
+      if (runsOn(trip, 7)) weekLater++;
+    }
+  });
+  return first.length < weekLater * COMPLETE_SHARE
+    ? new Set(first.map(numberOf))
     : null;
 }
 
-/** The runs that last until `since`, of days that their new feed lacks. */
+/** The older runs that reach into the edition, of days that their new feed lacks. */
 async function runsLeftOut(
-  older: Timetable,
-  since: number,
-  schedule: Schedule,
+  edition: NewEdition,
   feedStarts: FeedStarts,
-  pacer: Pacer
-): Promise<Run[]> {
-  const { firstDay } = schedule;
-  const listed = trainsOfIncompleteFirstDay(schedule);
+  { replaces, pacer }: ImportRequest
+): Promise<{ readonly older: Timetable; readonly runs: Run[] } | null> {
+  const { firstDay, report, zone } = edition;
+  if (!replaces || report.isSample) return null;
+  const { now } = replaces;
+  const startsAt = dayStartIn(zone, firstDay + (report.earlierDays ?? 0));
+  const older = replaces.timetableAt(Math.max(now, startsAt - LONGEST_DELAY));
+  if (!older || older.report.isSample) return null;
+
+  const since = Math.max(startsAt - LONGEST_DELAY, now - KEPT_AFTER_ARRIVAL);
+  const listed = await trainsOfIncompleteFirstDay(edition, pacer);
   const runs: Run[] = [];
   const [first] = older.serviceDays(since - DAY, since);
   await eachPaced(older.columns.tripFullName, pacer, (name, trip) => {
@@ -84,26 +106,45 @@ async function runsLeftOut(
       if (endOf(older, legsOf(older, run).at(-1)!) >= since) runs.push(run);
     }
   });
-  return runs;
+  return runs.length > 0 ? { older, runs } : null;
+}
+
+/** Whether `keepEarlierRuns` might add to this timetable of a single feed. */
+export async function lacksEarlierRuns(
+  timetable: Timetable,
+  request: ImportRequest
+): Promise<boolean> {
+  const { firstDay, report, columns } = timetable;
+  const edition: NewEdition = {
+    firstDay,
+    report,
+    zone: timetable.text(columns.zoneName[columns.tripZone[0]!]!),
+    tripCount: timetable.tripCount,
+    runsOn: (trip, day) => timetable.runsOn(trip, firstDay + day),
+    numberOf: (trip) => timetable.text(columns.tripNumber[trip]!),
+  };
+  return (await runsLeftOut(edition, new Map(), request)) !== null;
 }
 
 /** The schedule, with the older timetable's runs that reach into it. */
 export async function keepEarlierRuns(
   schedule: Schedule,
   feedStarts: FeedStarts,
-  { replaces, market, pacer }: ImportRequest
+  request: ImportRequest
 ): Promise<Schedule> {
-  if (!replaces || schedule.report.isSample) return schedule;
-  const { firstDay, trips, report } = schedule;
-  const { now } = replaces;
-  const firstFullDay = firstDay + (report.earlierDays ?? 0);
-  const startsAt = dayStartIn(trips[0]!.zone, firstFullDay);
-  const older = replaces.timetableAt(Math.max(now, startsAt - LONGEST_DELAY));
-  if (!older || older.report.isSample) return schedule;
-
-  const since = Math.max(startsAt - LONGEST_DELAY, now - KEPT_AFTER_ARRIVAL);
-  const leftOut = await runsLeftOut(older, since, schedule, feedStarts, pacer);
-  if (leftOut.length === 0) return schedule;
+  const { replaces, market, pacer } = request;
+  const { firstDay, report, trips } = schedule;
+  const edition: NewEdition = {
+    firstDay,
+    report,
+    zone: trips[0]!.zone,
+    tripCount: trips.length,
+    runsOn: (trip, day) => hasDay(trips[trip]!.days, day),
+    numberOf: (trip) => trips[trip]!.number,
+  };
+  const found = await runsLeftOut(edition, feedStarts, request);
+  if (!found) return schedule;
+  const { older, runs: leftOut } = found;
   const onward = leftOut.flatMap((run) => linkedRuns(older, run, 'onward'));
   const twinOf = await findTwins(
     schedule,
@@ -114,7 +155,7 @@ export async function keepEarlierRuns(
   const runs = leftOut.filter((run) => !twinOf(run));
   if (runs.length === 0) return schedule;
 
-  if (replaces.onKept && market) {
+  if (replaces?.onKept && market) {
     const alone = await appendRuns(emptied(schedule), { older, runs }, pacer);
     replaces.onKept(writeQuickMirror(alone, MARKETS[market]));
   }

@@ -47,6 +47,8 @@ export interface ImportRequest {
   readonly market: MarketCode | null;
   readonly loadRail: RailLoader;
   readonly pacer: Pacer;
+  /** The caller's version. A mirror that it wrote opens without an import. */
+  readonly release?: string;
   readonly fallback?: Fallback;
   readonly replaces?: Replaced;
   /** A faster one than the portable, where the platform has it. */

@@ -5,8 +5,11 @@ import {
   type FeedFailure,
   type FeedFailureCode,
 } from '../common/feed-failure';
+import { lacksEarlierRuns } from '../editions/earlier-runs';
 import { packSchedule } from '../format/pack';
+import { openTimetable } from '../format/timetable';
 import type { ImportRequest } from '../gtfs/import-request';
+import { readPackedMember } from '../mirror/packed-member';
 import type { Schedule } from '../schedule/schedule';
 import { buildSchedule } from './build-schedule';
 
@@ -57,6 +60,13 @@ export function importTimetable(
   request: ImportRequest
 ): ResultAsync<Uint8Array, FeedFailure> {
   return attempt(request, async (guarded) => {
+    const mirrored = await readPackedMember(guarded);
+    if (
+      mirrored &&
+      !(await lacksEarlierRuns(openTimetable(mirrored)!, guarded))
+    ) {
+      return mirrored;
+    }
     const schedule = await buildSchedule(guarded);
     guarded.onProgress?.('packing', 0);
     const bytes = await packSchedule(schedule, guarded.pacer);

@@ -2,11 +2,18 @@ import { strToU8, Zip, ZipDeflate, type ZipPassThrough } from 'fflate';
 import Papa from 'papaparse';
 
 import { escapeCell } from '../gtfs/files/escape-cell';
+import type { ZipMember } from '../gtfs/files/zip-directory';
 
 export type Row = readonly (string | number)[];
 
 /** The header, then the rows. */
 export type Table = Iterable<Row>;
+
+export type MemberSummary = Pick<ZipMember, 'path' | 'unpackedSize' | 'crc'>;
+
+/** A function makes its bytes from the members before it. */
+type Content =
+  Table | Uint8Array | ((before: readonly MemberSummary[]) => Uint8Array);
 
 const ROWS_AT_ONCE = 10_000;
 
@@ -31,7 +38,7 @@ function* csvPieces(table: Table): Generator<Uint8Array> {
 
 /** A zip of the files, in pieces, so that no table is ever whole in memory. */
 export function* zipPieces(
-  files: Readonly<Record<string, Table | Uint8Array>>,
+  files: Readonly<Record<string, Content>>,
   Member: new (name: string) => ZipDeflate | ZipPassThrough = ZipDeflate
 ): Generator<Uint8Array> {
   const ready: Uint8Array[] = [];
@@ -39,7 +46,9 @@ export function* zipPieces(
     if (error) throw error;
     ready.push(piece);
   });
-  for (const [name, content] of Object.entries(files)) {
+  const written: MemberSummary[] = [];
+  for (const [name, given] of Object.entries(files)) {
+    const content = typeof given === 'function' ? given(written) : given;
     const member = new Member(name);
     member.mtime = MODIFIED;
     zip.add(member);
@@ -49,6 +58,11 @@ export function* zipPieces(
       yield* ready.splice(0);
     }
     member.push(new Uint8Array(0), true);
+    written.push({
+      path: name,
+      unpackedSize: member.size,
+      crc: member.crc >>> 0,
+    });
   }
   zip.end();
   yield* ready;

@@ -180,7 +180,7 @@ function writable(trip: ScheduleTrip): ScheduleTrip {
   return { ...trip, times, corrections };
 }
 
-function mirrorFiles(
+export function mirrorFiles(
   published: Schedule,
   market: Market
 ): Record<string, Table | Uint8Array> {
