@@ -118,3 +118,40 @@ test('settings from a newer version are kept aside', async ({ page, app }) => {
     await page.evaluate(() => localStorage.getItem('preferences.unreadable.1'))
   ).toBe(JSON.stringify(newer));
 });
+
+test('removes markets, and keeps saved routes and follows', async ({
+  page,
+  app,
+}) => {
+  const press = (name: string) =>
+    page.getByRole('button', { name, exact: true }).click();
+  const stored = page.getByTestId('stored-market');
+  await app.open('/connections?market=SE&from=STO&to=GBG', {
+    at,
+    prefs: { marketCode: 'SE' },
+  });
+  await press('Save this route');
+  await page.goto('/train?market=SE&id=425&date=2027-01-06');
+  await press('Follow');
+  await expect(page.getByRole('button', { name: 'Unfollow' })).toBeVisible();
+  await page.goto('/settings');
+  await choose(page, 'Market', 'United States');
+  await expect(stored).toHaveText(['Sweden0.1 MB', 'United States0.1 MB']);
+  await choose(page, 'Market', 'Sweden');
+
+  await press('Remove timetable: United States');
+  await expectAccessible(page);
+  await press('Remove');
+  await expect(stored).toHaveText(['Sweden0.1 MB']);
+  await press('Remove timetable: Sweden');
+  await press('Remove');
+  await expect(stored).toHaveCount(0);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await press('Download');
+  const route = page.getByTestId('saved-route');
+  await expect(route.getByTestId('departure')).toHaveCount(3);
+  await expect(
+    page.getByRole('heading', { name: 'Followed trains' })
+  ).toBeVisible();
+});

@@ -7,6 +7,7 @@ export interface Quirks {
   noRanges?: boolean;
   noLength?: boolean;
   noEtag?: boolean;
+  etag?: string;
   ignoresConditions?: boolean;
   /** The connection drops after this many bytes of each body. */
   cutAfter?: number;
@@ -16,7 +17,8 @@ export type Handler = (request: IncomingMessage, reply: ServerResponse) => void;
 
 /** Serves `bytes` as a static host does, but for the quirks. */
 export function file(bytes: Uint8Array, quirks: Quirks = {}): Handler {
-  const etag = `"${createHash('md5').update(bytes).digest('hex')}"`;
+  const etag =
+    quirks.etag ?? `"${createHash('md5').update(bytes).digest('hex')}"`;
   return ({ headers }, reply) => {
     if (!quirks.noEtag) reply.setHeader('ETag', etag);
     if (headers['if-none-match'] === etag && !quirks.ignoresConditions) {
@@ -24,6 +26,7 @@ export function file(bytes: Uint8Array, quirks: Quirks = {}): Handler {
     }
     const range = !quirks.noRanges && /(\d+)-(\d+)/.exec(headers.range ?? '');
     const start = range ? Number(range[1]) : 0;
+    if (start > 0 && start >= bytes.length) return reply.writeHead(416).end();
     const body = range ? bytes.subarray(start, Number(range[2]) + 1) : bytes;
     if (range) {
       reply.statusCode = 206;

@@ -22,6 +22,7 @@ export function readyTimetableStore(snapshot, code = 'US') {
     repository: {
       readCached: async (asked) => inMarket(asked, snapshot.timetable),
       readLive: async (asked) => inMarket(asked, snapshot.live),
+      storedBytes: async () => ({}),
       summaries: async () => ({}),
     },
     select: jest.fn(),

@@ -67,6 +67,7 @@ export function memoryFiles(
     withLock: createLocalLock(),
     list: async () => [...disk.keys()],
     read: async (name: string) => disk.get(name)?.slice() ?? null,
+    sizeOf: async (name: string) => disk.get(name)?.length ?? 0,
     async write(name: string, bytes: Uint8Array) {
       const step = changes++;
       if (step < failAt) return void disk.set(name, bytes.slice());

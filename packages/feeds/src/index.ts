@@ -1,4 +1,5 @@
 export { createLocalLock, type FileStore } from './cache/file-store';
+export type { StoredBytes } from './cache/market-storage';
 export {
   createRealtimeCache,
   type RealtimeCache,

@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Wenn du dich anmeldest, können deine Konto-ID und ein Token für Mitteilungen an den Server der App gesendet werden. Beim Abmelden werden sie dort gelöscht.',
   },
+  storage: {
+    title: 'Speicher',
+    size: '{megabytes} MB',
+    remove: 'Entfernen',
+    removeMarket: 'Fahrplan entfernen: {market}',
+    frees:
+      'Das gibt {size} frei. Gespeicherte Strecken, Bahnhöfe und verfolgte Züge bleiben erhalten, aber ohne Verspätungsmeldungen.',
+    returns:
+      'Beim nächsten Öffnen dieses Landes wird der Fahrplan neu geladen.',
+    inUse:
+      'Dieser Fahrplan wird gerade verwendet: Züge erscheinen erst wieder, wenn er neu geladen ist, spätestens beim nächsten Start.',
+  },
 };

@@ -58,4 +58,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Dieser Zusatzzug steht nur in den Echtzeitdaten und fehlt dort gerade. Vielleicht ist er angekommen, oder du bist offline.',
+  removed: {
+    title: 'Fahrplan entfernt',
+    message: 'Nach einem neuen Download sind die Züge wieder zu sehen.',
+    failed: 'Der Fahrplan konnte nicht entfernt werden.',
+  },
 };

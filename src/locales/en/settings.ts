@@ -57,4 +57,16 @@ export const settings = {
     account:
       'If you sign in, your account ID and a notification token may be sent to the app’s server. Signing out deletes them there.',
   },
+  storage: {
+    title: 'Storage',
+    size: '{megabytes} MB',
+    remove: 'Remove',
+    removeMarket: 'Remove timetable: {market}',
+    frees:
+      'This frees {size}. Your saved routes, stations and followed trains stay, but without delay alerts.',
+    returns:
+      'The timetable is downloaded again when you next open this market.',
+    inUse:
+      'This timetable is in use: no trains are shown until it is downloaded again, at the next start at the latest.',
+  },
 } as const;

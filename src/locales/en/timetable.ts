@@ -56,4 +56,9 @@ export const timetable = {
   },
   addedTrainGone:
     'This extra train is known only from live data, which does not list it now. It may have arrived, or you may be offline.',
+  removed: {
+    title: 'Timetable removed',
+    message: 'Download it again to see the trains.',
+    failed: 'The timetable could not be removed.',
+  },
 } as const;

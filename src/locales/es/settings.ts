@@ -59,4 +59,15 @@ export const settings: Messages['settings'] = {
     account:
       'Si inicias sesión, el ID de tu cuenta y un token de notificaciones pueden enviarse al servidor de la app. Al cerrar sesión se borran de allí.',
   },
+  storage: {
+    title: 'Almacenamiento',
+    size: '{megabytes} MB',
+    remove: 'Eliminar',
+    removeMarket: 'Eliminar el horario: {market}',
+    frees:
+      'Se liberan {size}. Las rutas y estaciones guardadas y los trenes seguidos se conservan, pero sin avisos de retraso.',
+    returns: 'El horario se descargará de nuevo al volver a abrir este país.',
+    inUse:
+      'Este horario está en uso: no se mostrarán trenes hasta que se descargue de nuevo, a más tardar en el próximo inicio.',
+  },
 };

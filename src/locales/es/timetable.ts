@@ -59,4 +59,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Este tren especial solo figura en los datos en tiempo real, que ahora no lo incluyen. Puede que haya llegado o que no haya conexión.',
+  removed: {
+    title: 'Horario eliminado',
+    message: 'Los trenes volverán a aparecer tras una nueva descarga.',
+    failed: 'No se pudo eliminar el horario.',
+  },
 };

@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Jos kirjaudut sisään, tilisi tunnus ja ilmoitustunniste voidaan lähettää sovelluksen palvelimelle. Uloskirjautuminen poistaa ne sieltä.',
   },
+  storage: {
+    title: 'Tallennustila',
+    size: '{megabytes} Mt',
+    remove: 'Poista',
+    removeMarket: 'Poista aikataulu: {market}',
+    frees:
+      'Tilaa vapautuu {size}. Tallennetut reitit, asemat ja seuratut junat säilyvät, mutta ilman myöhästymisilmoituksia.',
+    returns:
+      'Aikataulu ladataan uudelleen, kun seuraavan kerran avaat tämän maan.',
+    inUse:
+      'Tämä aikataulu on käytössä: junia ei näytetä ennen kuin se ladataan uudelleen, viimeistään seuraavalla käynnistyskerralla.',
+  },
 };

@@ -58,4 +58,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Tämä lisäjuna näkyy vain reaaliaikatiedoissa, eikä se ole niissä nyt. Se on ehkä jo perillä, tai verkkoyhteyttä ei ole.',
+  removed: {
+    title: 'Aikataulu poistettu',
+    message: 'Lataa se uudelleen, niin näet junat.',
+    failed: 'Aikataulua ei voitu poistaa.',
+  },
 };

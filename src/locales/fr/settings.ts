@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Si vous vous connectez, l’identifiant de votre compte et un jeton de notification peuvent être envoyés au serveur de l’app. La déconnexion les y supprime.',
   },
+  storage: {
+    title: 'Stockage',
+    size: '{megabytes} Mo',
+    remove: 'Supprimer',
+    removeMarket: 'Supprimer les horaires : {market}',
+    frees:
+      'Cela libère {size}. Vos trajets, gares et trains suivis sont conservés, mais sans alertes de retard.',
+    returns:
+      'Les horaires seront de nouveau téléchargés à la prochaine ouverture de ce pays.',
+    inUse:
+      'Ces horaires sont utilisés : aucun train ne s’affichera avant leur nouveau téléchargement, au plus tard au prochain démarrage.',
+  },
 };

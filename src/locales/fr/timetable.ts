@@ -59,4 +59,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Ce train supplémentaire n’est connu que par le temps réel, où il ne figure pas actuellement. Il est peut-être arrivé, ou vous êtes hors ligne.',
+  removed: {
+    title: 'Horaires supprimés',
+    message: 'Téléchargez-les de nouveau pour voir les trains.',
+    failed: 'Les horaires n’ont pas pu être supprimés.',
+  },
 };

@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Se accedi, l’ID del tuo account e un token per le notifiche possono essere inviati al server dell’app. Uscendo vengono eliminati dal server.',
   },
+  storage: {
+    title: 'Spazio occupato',
+    size: '{megabytes} MB',
+    remove: 'Rimuovi',
+    removeMarket: 'Rimuovi l’orario: {market}',
+    frees:
+      'Si liberano {size}. Tratte, stazioni e treni seguiti restano salvati, ma senza avvisi di ritardo.',
+    returns:
+      'L’orario sarà scaricato di nuovo alla prossima apertura di questo paese.',
+    inUse:
+      'Questo orario è in uso: non compariranno treni finché non sarà scaricato di nuovo, al più tardi al prossimo avvio.',
+  },
 };

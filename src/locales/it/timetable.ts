@@ -59,4 +59,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Questo treno straordinario compare solo nei dati in tempo reale, che ora non lo riportano. Forse è arrivato, o manca la connessione.',
+  removed: {
+    title: 'Orario rimosso',
+    message: 'Scaricalo di nuovo per vedere i treni.',
+    failed: 'Impossibile rimuovere l’orario.',
+  },
 };

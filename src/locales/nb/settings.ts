@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Hvis du logger på, kan konto-ID-en din og et varslingstoken sendes til appens server. De slettes der når du logger av.',
   },
+  storage: {
+    title: 'Lagring',
+    size: '{megabytes} MB',
+    remove: 'Fjern',
+    removeMarket: 'Fjern rutetabell: {market}',
+    frees:
+      'Dette frigjør {size}. Lagrede strekninger, stasjoner og tog du følger, beholdes, men uten varsler om forsinkelser.',
+    returns:
+      'Rutetabellen lastes ned på nytt neste gang du åpner dette landet.',
+    inUse:
+      'Denne rutetabellen er i bruk: Ingen tog vises før den er lastet ned på nytt, senest ved neste oppstart.',
+  },
 };

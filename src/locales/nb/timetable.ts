@@ -57,4 +57,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Dette ekstratoget finnes bare i sanntidsdata, og står ikke der nå. Det kan ha kommet fram, eller du kan være frakoblet.',
+  removed: {
+    title: 'Rutetabellen er fjernet',
+    message: 'Last den ned på nytt for å se togene.',
+    failed: 'Rutetabellen kunne ikke fjernes.',
+  },
 };

@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Als je inlogt, kunnen je account-ID en een meldingstoken naar de server van de app worden gestuurd. Bij uitloggen worden ze daar gewist.',
   },
+  storage: {
+    title: 'Opslag',
+    size: '{megabytes} MB',
+    remove: 'Verwijderen',
+    removeMarket: 'Dienstregeling verwijderen: {market}',
+    frees:
+      'Dit maakt {size} vrij. Opgeslagen trajecten, stations en gevolgde treinen blijven bewaard, maar zonder vertragingsmeldingen.',
+    returns:
+      'De dienstregeling wordt opnieuw gedownload zodra dit land weer wordt geopend.',
+    inUse:
+      'Deze dienstregeling is in gebruik: er verschijnen pas weer treinen na een nieuwe download, uiterlijk bij de volgende start.',
+  },
 };

@@ -59,4 +59,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Deze extra trein staat alleen in de livegegevens en ontbreekt daar nu. Misschien is hij aangekomen, of is er geen verbinding.',
+  removed: {
+    title: 'Dienstregeling verwijderd',
+    message: 'Download deze opnieuw om de treinen te zien.',
+    failed: 'De dienstregeling kon niet worden verwijderd.',
+  },
 };

@@ -59,4 +59,16 @@ export const settings: Messages['settings'] = {
     account:
       'Po zalogowaniu identyfikator konta i token powiadomień mogą zostać wysłane na serwer aplikacji. Wylogowanie je stamtąd usuwa.',
   },
+  storage: {
+    title: 'Pamięć',
+    size: '{megabytes} MB',
+    remove: 'Usuń',
+    removeMarket: 'Usuń rozkład: {market}',
+    frees:
+      'Zwolni to {size}. Zapisane trasy, stacje i obserwowane pociągi pozostaną, ale bez powiadomień o opóźnieniach.',
+    returns:
+      'Rozkład zostanie pobrany ponownie przy następnym otwarciu tego kraju.',
+    inUse:
+      'Ten rozkład jest w użyciu: pociągi pojawią się dopiero po jego ponownym pobraniu, najpóźniej przy następnym uruchomieniu.',
+  },
 };

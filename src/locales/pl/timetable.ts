@@ -58,4 +58,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Ten dodatkowy pociąg jest znany tylko z danych na żywo, w których teraz go nie ma. Mógł już dojechać albo brak połączenia z siecią.',
+  removed: {
+    title: 'Rozkład usunięty',
+    message: 'Pobierz go ponownie, aby zobaczyć pociągi.',
+    failed: 'Nie udało się usunąć rozkładu.',
+  },
 };

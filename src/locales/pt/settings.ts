@@ -59,4 +59,15 @@ export const settings: Messages['settings'] = {
     account:
       'Se iniciar sessão, o ID da sua conta e um token de notificações podem ser enviados para o servidor da app. Ao terminar a sessão, são apagados de lá.',
   },
+  storage: {
+    title: 'Armazenamento',
+    size: '{megabytes} MB',
+    remove: 'Remover',
+    removeMarket: 'Remover o horário: {market}',
+    frees:
+      'Liberta {size}. Os percursos, as estações e os comboios seguidos mantêm-se, mas sem alertas de atraso.',
+    returns: 'O horário é transferido de novo quando voltar a abrir este país.',
+    inUse:
+      'Este horário está em uso: não são mostrados comboios até ser transferido de novo, o mais tardar no próximo arranque.',
+  },
 };

@@ -59,4 +59,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Este comboio especial só consta dos dados em tempo real, que agora não o incluem. Pode já ter chegado, ou não haver ligação à rede.',
+  removed: {
+    title: 'Horário removido',
+    message: 'Transfira-o de novo para ver os comboios.',
+    failed: 'Não foi possível remover o horário.',
+  },
 };

@@ -59,4 +59,15 @@ export const settings: Messages['settings'] = {
     account:
       'Om du loggar in kan ditt konto-id och en aviseringstoken skickas till appens server. De raderas där när du loggar ut.',
   },
+  storage: {
+    title: 'Lagring',
+    size: '{megabytes} MB',
+    remove: 'Ta bort',
+    removeMarket: 'Ta bort tidtabell: {market}',
+    frees:
+      'Det frigör {size}. Sparade sträckor, stationer och tåg du följer finns kvar, men utan aviseringar om förseningar.',
+    returns: 'Tidtabellen hämtas igen nästa gång du öppnar det här landet.',
+    inUse:
+      'Den här tidtabellen används: inga tåg visas förrän den har hämtats igen, senast vid nästa start.',
+  },
 };

@@ -58,4 +58,9 @@ export const timetable: Messages['timetable'] = {
   },
   addedTrainGone:
     'Det här extratåget finns bara i realtidsdata och saknas där just nu. Det kan ha kommit fram, eller så är du offline.',
+  removed: {
+    title: 'Tidtabellen är borttagen',
+    message: 'Hämta den igen för att se tågen.',
+    failed: 'Tidtabellen kunde inte tas bort.',
+  },
 };

@@ -5,12 +5,11 @@ import {
   type Pacer,
 } from '@train-timetable-map/timetable';
 
-import type { Edition, FeedSink } from '../download/download-feed';
-import type { ZipUpdater } from '../download/download-market';
+import type { Edition } from '../download/download-feed';
 import { readChecksummed, writeChecksummed } from './checksummed-file';
 import type { FileStore } from './file-store';
 
-const PART_BYTES = 1 << 20;
+export const PART_BYTES = 1 << 20;
 
 /** A downloaded zip, stored as the files `<stem>.0`, `<stem>.1` and so on. */
 export interface CachedZip {
@@ -25,26 +24,26 @@ export function partNames({ stem, size }: CachedZip): string[] {
   return Array.from({ length }, (_, part) => `${stem}.${part}`);
 }
 
-interface PartSink extends FeedSink {
-  /** Writes the last part, and resolves to the size of the whole. */
-  readonly end: () => Promise<number>;
+export interface PartSink {
+  readonly write: (piece: Uint8Array) => Promise<void>;
+  /** Writes the last part. */
+  readonly end: () => Promise<Pick<CachedZip, 'stem' | 'size'>>;
 }
 
+/** `start` is the size of the whole parts that the stem already has. */
 export function createPartSink(
   files: FileStore,
   stem: string,
-  pacer: Pacer
+  pacer: Pacer,
+  start = 0
 ): PartSink {
   const part = new Uint8Array(PART_BYTES);
-  let size = 0;
+  let size = start;
   const save = (length: number): Promise<void> => {
     const name = `${stem}.${(size - length) / PART_BYTES}`;
     return writeChecksummed(files, name, part.subarray(0, length));
   };
   return {
-    async begin() {
-      size = 0;
-    },
     async write(piece) {
       for (let rest = piece; rest.length > 0;) {
         const filled = size % PART_BYTES;
@@ -58,25 +57,10 @@ export function createPartSink(
     },
     async end() {
       if (size % PART_BYTES > 0) await save(size % PART_BYTES);
-      return size;
+      return { stem, size };
     },
   };
 }
-
-/** Writes each new edition under a new stem, and enters it in `zips` by id. */
-export const cachedZipUpdater =
-  (
-    files: FileStore,
-    zips: Map<string, CachedZip>,
-    newStem: () => Promise<string>,
-    pacer: Pacer
-  ): ZipUpdater =>
-  async (id, download) => {
-    const stem = await newStem();
-    const sink = createPartSink(files, stem, pacer);
-    const edition = await download(zips.get(id)?.edition ?? null, sink);
-    if (edition) zips.set(id, { id, edition, stem, size: await sink.end() });
-  };
 
 /** Holds one part in memory at a time. */
 export function openCachedZip(files: FileStore, zip: CachedZip): ByteSource {

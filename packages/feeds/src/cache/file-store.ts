@@ -4,6 +4,8 @@ export interface FileStore {
   readonly read: (name: string) => Promise<Uint8Array | null>;
   readonly write: (name: string, bytes: Uint8Array) => Promise<void>;
   readonly remove: (name: string) => Promise<void>;
+  /** Zero if there is no such file. */
+  readonly sizeOf: (name: string) => Promise<number>;
   readonly list: () => Promise<readonly string[]>;
   readonly withLock: Lock;
 }

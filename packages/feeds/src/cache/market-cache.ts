@@ -15,6 +15,14 @@ export const CACHE_VERSION = 'v1';
 /** Version 1 has no number, and none of the optional fields. */
 const INDEX_VERSION = 2;
 
+/** Ends the name of the note that keeps an unfinished download's parts. */
+export const RESUME_SUFFIX = '.resume';
+
+export const prefixOf = (code: MarketCode): string =>
+  `${CACHE_VERSION}.${code}.`;
+
+export const isIndex = (name: string): boolean => name.includes('.index.');
+
 /** All that is needed to pack a timetable again. */
 export interface EntrySources {
   /** The newest download of each feed, also of one that the import refused. */
@@ -49,12 +57,13 @@ export interface CacheIndex {
 }
 
 export interface MarketCache {
+  readonly list: () => Promise<readonly string[]>;
   readonly readIndex: () => Promise<CacheIndex | null>;
   /** A name that no file has, for a write that must disturb nothing. */
   readonly newName: (kind: 'zip' | 'packed') => Promise<string>;
   /** Switches to the index in one step. Call with the lock readable. */
   readonly commit: (index: CacheIndex) => Promise<void>;
-  /** Removes what neither the index nor `pending` names. Needs the lock. */
+  /** Removes what no index, resume note or `pending` names. Needs the lock. */
   readonly removeUnused: (pending: readonly CachedZip[]) => Promise<void>;
   readonly withLock: <T>(work: () => Promise<T>) => Promise<T>;
 }
@@ -67,7 +76,7 @@ export function openMarketCache(
   files: FileStore,
   code: MarketCode
 ): MarketCache {
-  const prefix = `${CACHE_VERSION}.${code}.`;
+  const prefix = prefixOf(code);
   const serialOf = (name: string): number => Number(name.split('.')[2]);
   const listNewestFirst = async (): Promise<string[]> =>
     (await files.list())
@@ -82,7 +91,7 @@ export function openMarketCache(
   async function findIndex(
     names: readonly string[]
   ): Promise<{ readonly serial: number; readonly index: CacheIndex } | null> {
-    for (const name of names.filter((each) => each.includes('.index.'))) {
+    for (const name of names.filter(isIndex)) {
       const index = await readChecksummedJson<CacheIndex>(files, name);
       if (index) return { serial: serialOf(name), index };
     }
@@ -90,6 +99,7 @@ export function openMarketCache(
   }
 
   return {
+    list: listNewestFirst,
     newName,
     withLock: (work) => files.withLock(prefix, work),
     readIndex: async () =>
@@ -112,8 +122,10 @@ export function openMarketCache(
         ...entries.map((entry) => entry.packed),
         ...zips.flatMap(partNames),
       ]);
+      const notes = names.filter((name) => name.endsWith(RESUME_SUFFIX));
+      const serials = [found?.serial, ...notes.map(serialOf)];
       for (const name of names) {
-        if (!used.has(name) && serialOf(name) !== found?.serial) {
+        if (!used.has(name) && !serials.includes(serialOf(name))) {
           await files.remove(name);
         }
       }

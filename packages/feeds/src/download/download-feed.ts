@@ -28,9 +28,26 @@ export interface Edition {
   readonly modified: string | null;
 }
 
+/** A file that its server gives in ranges. */
+export interface RangedFile {
+  readonly edition: Edition;
+  readonly total: number;
+}
+
+/** The first `size` bytes of a file, from a download that broke off. */
+export interface HeldBytes extends RangedFile {
+  readonly size: number;
+  /** In place of `begin`: what is written next follows these bytes. */
+  readonly resume: () => void;
+}
+
 export interface FeedSink {
-  /** Called before the first byte, and again if the download starts over. */
-  readonly begin: () => Promise<void>;
+  /**
+   * Called before the first byte, and again if the download starts over. Gets
+   * the file if its download is worth resuming, and can be.
+   */
+  readonly begin: (file: RangedFile | null) => Promise<void>;
+  readonly held?: () => Promise<HeldBytes | null>;
   readonly write: (piece: Uint8Array) => Promise<void>;
 }
 
@@ -54,7 +71,10 @@ export interface FeedDownload {
 type Outcome =
   | { readonly kind: 'complete'; readonly edition: Edition }
   | { readonly kind: 'needsConsent'; readonly bytes: number }
-  | { readonly kind: 'unchanged' | 'changedMidway' | 'rangesUnusable' };
+  | {
+      readonly kind:
+        'unchanged' | 'changedMidway' | 'changedSinceHeld' | 'rangesUnusable';
+    };
 
 /**
  * Streams a zip into the sink from the first address that gives one. Resolves
@@ -77,27 +97,35 @@ async function downloadFrom(
   url: string,
   job: FeedDownload
 ): Promise<Edition | null> {
-  for (let inRanges = true; ;) {
-    const outcome = await transfer(url, job, inRanges);
+  for (let inRanges = true, mayResume = true; ;) {
+    const held = inRanges && mayResume ? await job.sink.held?.() : null;
+    const outcome = await transfer(
+      url,
+      job,
+      inRanges,
+      held?.edition.url === url ? held : null
+    );
     if (outcome.kind === 'complete') return outcome.edition;
     if (outcome.kind === 'unchanged') return null;
     if (outcome.kind === 'needsConsent') await job.consent?.ask(outcome.bytes);
+    else if (outcome.kind === 'changedSinceHeld') mayResume = false;
     // One request cannot mix two editions, so it serves for both other cases.
     else inRanges = false;
   }
 }
 
-/** One pass over the file, from its first byte. */
+/** One pass over the file, from its first byte or the first that is not held. */
 async function transfer(
   url: string,
   { get, source, known, sink, consent, signal, onProgress }: FeedDownload,
-  inRanges: boolean
+  inRanges: boolean,
+  held: HeldBytes | null
 ): Promise<Outcome> {
-  const ends = watchZipEnds();
+  const ends = watchZipEnds(held !== null);
   const cached = known?.url === url ? known : null;
   let edition: Edition | null = null;
   let total: number | null = null;
-  let received = 0;
+  let received = held?.size ?? 0;
   let resumable = false;
 
   const checkSize = (bytes: number): Outcome | null => {
@@ -105,9 +133,10 @@ async function transfer(
       const limit = MAX_DOWNLOAD_BYTES / MEGABYTE;
       throw new FeedError('tooLarge', `The download is over ${limit} MB`);
     }
-    return !consent || consent.covers(bytes)
+    const toFetch = resumable ? bytes - received : bytes;
+    return !consent || consent.covers(toFetch)
       ? null
-      : { kind: 'needsConsent', bytes };
+      : { kind: 'needsConsent', bytes: toFetch };
   };
 
   /** Resolves to null if another request is to follow. */
@@ -115,7 +144,7 @@ async function transfer(
     const { status } = reply;
     if (status === 304 && cached) return { kind: 'unchanged' };
     if (inRanges && RANGE_ERROR_STATUSES.includes(status)) {
-      return { kind: 'rangesUnusable' };
+      return { kind: held ? 'changedSinceHeld' : 'rangesUnusable' };
     }
     if (status !== 200 && !(status === 206 && inRanges))
       throw feedErrorOf(reply);
@@ -128,6 +157,12 @@ async function transfer(
     } else {
       if (cached && isSame(cached, seen)) return { kind: 'unchanged' };
       resumable = status === 206;
+      if (
+        held &&
+        !(resumable && size === held.total && isSame(held.edition, seen))
+      ) {
+        return { kind: 'changedSinceHeld' };
+      }
       if (resumable && (size === null || !hasValidator(seen))) {
         return { kind: 'rangesUnusable' };
       }
@@ -135,11 +170,13 @@ async function transfer(
       if (oversize) return oversize;
       edition = seen;
       total = size;
-      await sink.begin();
+      const isLong = resumable && size! > RANGE_BYTES;
+      if (held) held.resume();
+      else await sink.begin(isLong ? { edition, total: size! } : null);
     }
     const start = received;
     for (let piece; (piece = await reply.next());) {
-      const oversize = checkSize(received + piece.length);
+      const oversize = checkSize(Math.max(total ?? 0, received + piece.length));
       if (oversize) return oversize;
       ends.see(piece);
       await sink.write(piece);
@@ -153,7 +190,7 @@ async function transfer(
     return { kind: 'complete', edition };
   };
 
-  for (let breaks = 0, brokeAt = 0; ;) {
+  for (let breaks = 0, brokeAt = received; ;) {
     const headers = {
       ...source.headers,
       ...(inRanges && rangeFrom(received)),

@@ -6,6 +6,7 @@ import {
   downloadFeed,
   type Edition,
   type FeedSink,
+  RANGE_BYTES,
   type SizeConsent,
 } from './download-feed';
 import type { ZipSource } from './feed-addresses';
@@ -25,7 +26,9 @@ export interface DownloadOptions {
     total: number | null,
     index: number
   ) => void;
-  /** Asked once, when the feeds together come to a large download. */
+  /** The size from which a download is large. It may change on the way. */
+  readonly askAboveBytes?: () => number;
+  /** Asked when the feeds together are large, and again if one starts over. */
   readonly confirm?: (bytes: number) => Promise<boolean>;
 }
 
@@ -43,13 +46,21 @@ export async function downloadMarket(
   { get, download = downloadFeed }: Transport,
   sources: readonly ZipSource[],
   updateZip: ZipUpdater,
-  { signal, onProgress, confirm }: DownloadOptions = {}
+  {
+    signal,
+    onProgress,
+    confirm,
+    askAboveBytes = () => ASK_ABOVE_BYTES,
+  }: DownloadOptions = {}
 ): Promise<Map<string, FeedFailure>> {
   let downloadedBytes = 0;
+  /** Of the feed under way, since it began or the user was asked. */
+  let written = 0;
   let agreed = false;
   const consent: SizeConsent | undefined = confirm && {
-    covers: (bytes) => agreed || downloadedBytes + bytes <= ASK_ABOVE_BYTES,
+    covers: (bytes) => agreed || downloadedBytes + bytes <= askAboveBytes(),
     async ask(bytes) {
+      written = 0;
       agreed = await confirm(downloadedBytes + bytes);
       if (!agreed) throw new FeedError('cancelled', 'It was declined');
     },
@@ -60,20 +71,28 @@ export async function downloadMarket(
   for (const [index, source] of sources.entries()) {
     try {
       await updateZip(source.id, async (known, sink) => {
-        let size = 0;
+        written = 0;
         const edition = await download({
           get,
           source,
           known,
-          sink,
+          sink: {
+            held: sink.held,
+            begin(file) {
+              if (written > RANGE_BYTES) agreed = false;
+              written = 0;
+              return sink.begin(file);
+            },
+            write(piece) {
+              written += piece.length;
+              return sink.write(piece);
+            },
+          },
           consent,
           signal,
-          onProgress(received, total) {
-            size = received;
-            onProgress?.(received, total, index);
-          },
+          onProgress: (received, total) => onProgress?.(received, total, index),
         });
-        if (edition) downloadedBytes += size;
+        if (edition) downloadedBytes += written;
         return edition;
       });
     } catch (error) {

@@ -13,10 +13,10 @@ export interface ZipEnds {
  * Refuses a stream that does not start and end as a zip does, so that an error
  * page or half a file counts as a failed address and the next one is tried.
  */
-export function watchZipEnds(): ZipEnds {
+export function watchZipEnds(isStartChecked: boolean): ZipEnds {
   const tail: Uint8Array[] = [];
   let tailSize = 0;
-  let isZip = false;
+  let isZip = isStartChecked;
   const refuse = (): never => {
     throw new FeedError('notZip', 'The server sent something else than a zip');
   };

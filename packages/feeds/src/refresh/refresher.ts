@@ -2,11 +2,13 @@ import {
   type Clock,
   DAY,
   type FeedFailure,
+  MEGABYTE,
   MINUTE,
 } from '@train-timetable-map/timetable';
 
 import { backOffSec } from '../common/back-off';
 import { isFresh } from '../common/freshness';
+import { ASK_ABOVE_BYTES } from '../download/download-feed';
 import { isOffline } from '../download/to-failure';
 import type { CachedTimetables } from '../repository/cached-timetables';
 import { hasFailedFeeds } from '../repository/failed-feeds';
@@ -25,6 +27,9 @@ const FAILED_FEED_CHECK_SEC = 2 * MINUTE;
 /** While the server is still getting its surveyed rail lines. */
 const RAIL_CHECK_SEC = 15;
 
+/** On mobile data, for an update or another try at a first download. */
+const ASK_ABOVE_METERED_BYTES = 10 * MEGABYTE;
+
 /** Progress within a stage is passed on this often, to spare renders. */
 const PROGRESS_MS = 200;
 
@@ -39,6 +44,7 @@ export type UpdateState =
       readonly agreed?: boolean;
     }
   | { readonly status: 'asking'; readonly bytes: number }
+  | { readonly status: 'removed' }
   | { readonly status: 'failed'; readonly failure: FeedFailure };
 
 interface RefreshState {
@@ -57,13 +63,18 @@ export interface Refresher {
   /** Runs as if nothing had failed before. */
   readonly retry: () => void;
   readonly onReconnect: () => void;
+  /** Drops a question that only mobile data gave rise to. */
+  readonly onNetworkChange: () => void;
   readonly accept: () => void;
   readonly cancel: () => void;
+  /** For a market that is being removed: has nothing, and waits for `retry`. */
+  readonly forget: () => void;
 }
 
 interface RefresherDeps {
   readonly marketRepository: MarketRepository;
   readonly clock: Clock;
+  readonly isMetered: () => boolean;
   readonly onChange: () => void;
   /** Called for the first of a series of failures. */
   readonly onFailure: (failure: FeedFailure) => void;
@@ -79,6 +90,8 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   let opened = false;
   let running: AbortController | null = null;
   let answer: ((agreed: boolean) => void) | undefined;
+  /** What is left of the download that the user agreed to. */
+  let agreedBytes = 0;
   let failures = 0;
   let reportedAt = 0;
   /** The next refresh is due `seconds` after `since`. */
@@ -91,6 +104,33 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     deps.onChange();
   }
 
+  function askAboveBytes(): number {
+    const isRepeat = failures > 0 || state.cached.readable.length > 0;
+    return isRepeat && deps.isMetered()
+      ? ASK_ABOVE_METERED_BYTES
+      : ASK_ABOVE_BYTES;
+  }
+
+  function agree(bytes: number): void {
+    agreedBytes = bytes;
+    answer?.(true);
+    change({
+      update: {
+        status: 'loading',
+        stage: 'downloading',
+        share: 0,
+        agreed: true,
+      },
+    });
+  }
+
+  function stop(): void {
+    running?.abort();
+    running = null;
+    agreedBytes = 0;
+    answer?.(false);
+  }
+
   const jobOf = ({ signal }: AbortController): UpdateJob => ({
     signal,
     onProgress(stage, share) {
@@ -101,11 +141,13 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       const agreed = old?.agreed;
       change({ update: { status: 'loading', stage, share, agreed } });
     },
+    askAboveBytes,
     confirm: (bytes) =>
       new Promise((resolve) => {
         if (signal.aborted) return resolve(false);
         answer = resolve;
-        change({ update: { status: 'asking', bytes } });
+        if (bytes < agreedBytes && !deps.isMetered()) agree(bytes);
+        else change({ update: { status: 'asking', bytes } });
       }),
   });
 
@@ -123,6 +165,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   function settle(cached: CachedTimetables): void {
     running = null;
     failures = 0;
+    agreedBytes = 0;
     wait = {
       since: cached.checkedAt,
       seconds: periodOf(cached),
@@ -135,7 +178,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
   async function lookForRail(): Promise<void> {
     railDueAt = Infinity;
     const news = await marketRepository.lookForRail(state.cached);
-    if (news === 'none') return;
+    if (news === 'none' || state.update?.status === 'removed') return;
     if (news === 'pending') railDueAt = clock() + RAIL_CHECK_SEC;
     // A rebuild that has just failed is not tried again before the next refresh.
     else if (!state.cached.needsRebuild) {
@@ -203,23 +246,29 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       if (state.failure && isOffline(state.failure))
         wait = { since: 0, seconds: 0 };
     },
-    accept() {
+    onNetworkChange() {
       if (state.update?.status !== 'asking') return;
-      answer?.(true);
+      if (state.update.bytes > askAboveBytes()) return;
+      stop();
+      run(true);
+    },
+    accept() {
+      if (state.update?.status === 'asking') agree(state.update.bytes);
+    },
+    forget() {
+      stop();
+      opened = true;
+      wait = { since: 0, seconds: Infinity };
+      railDueAt = Infinity;
       change({
-        update: {
-          status: 'loading',
-          stage: 'downloading',
-          share: 0,
-          agreed: true,
-        },
+        cached: NO_TIMETABLES,
+        update: { status: 'removed' },
+        failure: null,
       });
     },
     cancel() {
       if (!running) return;
-      running.abort();
-      running = null;
-      answer?.(false);
+      stop();
       const hasTimetable = state.cached.readable.length > 0;
       wait = { since: clock(), seconds: hasTimetable ? DAY : Infinity };
       const failure = { code: 'cancelled', detail: '' } as const;

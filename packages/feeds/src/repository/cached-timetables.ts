@@ -5,13 +5,15 @@ import {
   type Timetable,
 } from '@train-timetable-map/timetable';
 
-import { type CachedZip, cachedZipUpdater } from '../cache/cached-zip';
+import type { CachedZip } from '../cache/cached-zip';
 import { readChecksummed, writeChecksummed } from '../cache/checksummed-file';
 import {
   type CacheEntry,
   openMarketCache,
   type RailLinesUsed,
 } from '../cache/market-cache';
+import { removeMarket } from '../cache/market-storage';
+import { openResumableZips } from '../cache/resumable-zips';
 import { createSlicePacer } from '../common/slice-pacer';
 import { downloadMarket } from '../download/download-market';
 import { zipSourcesOf } from '../download/feed-addresses';
@@ -44,6 +46,8 @@ export interface TimetableCache {
   readonly rebuild: (job: UpdateJob) => Promise<CachedTimetables>;
   /** Asks the server for a newer timetable, and takes it in. */
   readonly update: (job: UpdateJob) => Promise<CachedTimetables>;
+  /** Deletes all that the device has of the market. */
+  readonly remove: () => Promise<void>;
   /** Whether a rebuild would lay them on better rail lines, now or soon. */
   readonly lookForRail: (
     cached: CachedTimetables
@@ -64,9 +68,12 @@ export function createTimetableCache(
 ): TimetableCache {
   const { files, clock, revision } = deps;
   const cache = openMarketCache(files, market.code);
+  const resumable = openResumableZips(files, cache);
   const rail = createRailChooser(deps);
   /** Zips that arrived in an update that then failed. */
   const pendingZips = new Map<string, CachedZip>();
+  /** Whether one of them was put together from two downloads. */
+  let hasResumed = false;
   /** Why the import refused those zips, so that it need not read them again. */
   let failedImport:
     { readonly key: string; readonly error: unknown } | undefined;
@@ -184,7 +191,7 @@ export function createTimetableCache(
     const failures = await downloadMarket(
       deps,
       sources,
-      cachedZipUpdater(files, pendingZips, () => cache.newName('zip'), pacer),
+      resumable.updater(pendingZips, pacer, () => (hasResumed = true)),
       {
         ...job,
         onProgress: (received, total, index) =>
@@ -240,12 +247,16 @@ export function createTimetableCache(
     const checkedAt = clock();
     await commit(checkedAt, next);
     clearPending();
+    await resumable
+      .giveUp((id) => !unreached.includes(id))
+      .catch(() => undefined);
     return summarize(checkedAt, next);
   }
 
   function clearPending(): void {
     pendingZips.clear();
     failedImport = undefined;
+    hasResumed = false;
   }
 
   async function update(
@@ -256,11 +267,15 @@ export function createTimetableCache(
       return await downloadAndPack(job, reuse);
     } catch (error) {
       const failure = toFailure(error);
-      if (isLocalFailure(failure)) clearPending();
-      if (reuse && error instanceof FeedError && failure.code === 'storage') {
-        // A zip that was not downloaded again has turned out to be damaged.
-        return update(job, false);
-      }
+      const isRefused = error === failedImport?.error;
+      const isStorage = failure.code === 'storage';
+      // Bytes that were not downloaded again may be what is at fault.
+      const mayBeKeptBytes = isRefused
+        ? hasResumed
+        : isStorage && error instanceof FeedError;
+      if (isLocalFailure(failure) || mayBeKeptBytes) clearPending();
+      if (isRefused || isStorage) await resumable.giveUp(() => true);
+      if (reuse && mayBeKeptBytes) return update(job, false);
       throw error;
     }
   }
@@ -269,6 +284,11 @@ export function createTimetableCache(
     open: async () => summarize(...(await load())),
     rebuild: (job) => exclusively(() => rebuild(job)),
     update: (job) => exclusively(() => update(job, true)),
+    remove: () =>
+      cache.withLock(() => {
+        clearPending();
+        return removeMarket(files, market.code);
+      }),
     async lookForRail({ readable }) {
       const used = readable.map(({ entry }) => entry.railLines ?? {});
       if (used.flatMap(Object.keys).length === 0) return 'none';

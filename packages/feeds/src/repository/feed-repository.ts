@@ -9,6 +9,7 @@ import {
 import { ResultAsync } from 'neverthrow';
 
 import { openMarketCache, type RailLinesUsed } from '../cache/market-cache';
+import { measureMarkets, type StoredBytes } from '../cache/market-storage';
 import { toFailure } from '../download/to-failure';
 import {
   type CachedTimetables,
@@ -37,6 +38,7 @@ export interface MarketRepository extends LiveRepository {
   readonly update: (
     job: UpdateJob
   ) => ResultAsync<CachedTimetables, FeedFailure>;
+  readonly remove: () => ResultAsync<void, FeedFailure>;
   readonly lookForRail: TimetableCache['lookForRail'];
   /** Fails if the server cannot be reached. Downloads nothing. */
   readonly probe: (
@@ -57,6 +59,8 @@ export interface FeedRepository {
   ) => Promise<LiveData | null>;
   /** The newest download of each market that has one. */
   readonly summaries: () => Promise<Partial<Record<MarketCode, CacheSummary>>>;
+  /** The room that each market takes on the device. */
+  readonly storedBytes: () => Promise<StoredBytes>;
 }
 
 export const NO_TIMETABLES: CachedTimetables = {
@@ -75,6 +79,7 @@ function createMarketRepository(
     open: () => cache.open().catch(() => NO_TIMETABLES),
     rebuild: ResultAsync.fromThrowable(cache.rebuild, toFailure),
     update: ResultAsync.fromThrowable(cache.update, toFailure),
+    remove: ResultAsync.fromThrowable(cache.remove, toFailure),
     lookForRail: cache.lookForRail,
     probe: ResultAsync.fromThrowable(
       ({ readable }, { signal }) =>
@@ -108,6 +113,7 @@ export function createFeedRepository(deps: RepositoryDeps): FeedRepository {
     },
     readLive: async (code, timetable) =>
       (await forMarket(code).pollLive(timetable)).data,
+    storedBytes: () => measureMarkets(deps.files).catch(() => ({})),
     async summaries() {
       const found: Partial<Record<MarketCode, CacheSummary>> = {};
       for (const { code } of Object.values(deps.markets)) {

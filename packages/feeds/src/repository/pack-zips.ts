@@ -82,8 +82,7 @@ export async function packZips(
     const stem = await cache.newName('zip');
     const sink = createPartSink(files, stem, pacer);
     for (const piece of pieces) await sink.write(piece);
-    const size = await sink.end();
-    return { id: market.code, edition: NOT_DOWNLOADED, stem, size };
+    return { id: market.code, edition: NOT_DOWNLOADED, ...(await sink.end()) };
   }
   return {
     bytes: packed.value,

@@ -6,7 +6,7 @@ import type {
 } from '@train-timetable-map/timetable';
 
 import type { FileStore } from '../cache/file-store';
-import type { Transport } from '../download/download-market';
+import type { DownloadOptions, Transport } from '../download/download-market';
 import type { SurveyedRail } from '../download/surveyed-rail';
 
 export interface FeedHost extends Transport {
@@ -35,6 +35,7 @@ export interface UpdateJob {
   readonly signal: AbortSignal;
   /** `share` runs from 0 to 1 within a stage, or is null if unknown. */
   readonly onProgress: (stage: UpdateStage, share: number | null) => void;
+  readonly askAboveBytes?: DownloadOptions['askAboveBytes'];
   /** Asks whether to go on with a large download of at least `bytes`. */
   readonly confirm: (bytes: number) => Promise<boolean>;
 }

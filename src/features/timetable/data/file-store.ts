@@ -23,6 +23,10 @@ export function createFileStore(): FileStore {
       // Android makes one call to write and ignores how much of it fitted.
       if (file.size !== bytes.length) throw new Error('The disk is full');
     },
+    async sizeOf(name) {
+      const file = new File(folder, name);
+      return file.exists ? file.size : 0;
+    },
     async remove(name) {
       const file = new File(folder, name);
       if (file.exists) file.delete();

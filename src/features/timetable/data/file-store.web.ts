@@ -11,6 +11,7 @@ export function createFileStore(): FileStore {
     list: () => keys<string>(store),
     read: async (name) => (await get<Uint8Array>(name, store)) ?? null,
     write: (name, bytes) => set(name, bytes, store),
+    sizeOf: async (name) => (await get<Uint8Array>(name, store))?.length ?? 0,
     remove: (name) => del(name, store),
   };
 }

@@ -32,7 +32,9 @@ describe('the file store', () => {
     const files = createFileStore();
     expect(await files.list()).toEqual(['v1.US.1.index.0']);
     expect(await readChecksummedJson(files, 'v1.US.1.index.0')).toBe('Łódź');
+    expect(await files.sizeOf('v1.US.1.index.0')).toBe(24);
     await files.remove('v1.US.1.index.0');
+    expect(await files.sizeOf('v1.US.1.index.0')).toBe(0);
     await files.remove('v1.US.1.index.0');
     expect(await files.list()).toEqual([]);
   });
@@ -71,6 +73,9 @@ test('the status follows the network and the app’s state', async () => {
     isInternetReachable: true,
   });
   expect(appStatus.isOnline()).toBe(true);
+  expect(appStatus.isMetered()).toBe(false);
+  jest.mocked(addNetworkStateListener).mock.calls[0][0]({ type: 'CELLULAR' });
+  expect(appStatus.isMetered()).toBe(true);
   AppState.currentState = 'background';
   expect(appStatus.isForeground()).toBe(false);
   stop();

@@ -18,6 +18,7 @@ import {
   memoryFiles,
   nameOf,
   NOW,
+  padded,
   SAMPLE,
 } from '../../../../test/repository-fixture';
 import { createTimetableStore } from './timetable-store';
@@ -50,15 +51,16 @@ function get(request, read) {
   return reply;
 }
 
-function launch(code = 'FI', deps = {}) {
+function launch(code = 'FI', { metered = false, ...deps } = {}) {
   stores.at(-1)?.stop();
   const clock = () => now;
-  const device = { front: true, online: true };
+  const device = { front: true, online: true, metered };
   const toasts = { show: jest.fn() };
   let notify;
   const appStatus = {
     isForeground: () => device.front,
     isOnline: () => device.online,
+    isMetered: () => device.metered,
     subscribe: (listener) => ((notify = listener), () => undefined),
   };
   const repository = launchRepository({
@@ -306,6 +308,47 @@ describe('a download over 50 MB', () => {
     app.select('FI');
     await app.until((state) => shown(state) === 'New');
   });
+
+  test('on mobile data is asked about from 10 MB, unless it is the first', async () => {
+    publisher.routes['/FI.zip'] = file(padded(feedNamed('Old'), 10e6));
+    const app = launch('FI', { metered: true });
+    expect(shown(await app.settled())).toBe('Old');
+    publisher.routes['/FI.zip'] = file(padded(feedNamed('New'), 10e6));
+    expect(await app.pass(DAY)).toMatchObject({
+      refresh: { status: 'asking' },
+    });
+    expect(await app.pass(1)).toMatchObject({ refresh: { status: 'asking' } });
+    expect(shown(await app.pass(1, { metered: false }))).toBe('New');
+  });
+
+  test('that broke off goes on by itself, but not on mobile data', async () => {
+    const whole = file(Buffer.alloc(70e6, 'PK'));
+    publisher.routes['/FI.zip'] = (request, reply) =>
+      ([3, 6].includes(calls()) ? status(503) : whole)(request, reply);
+    const app = launch();
+    await app.settled();
+    app.accept();
+    await app.settled();
+    expect(await app.pass(30)).toMatchObject({ status: 'failed' });
+    expect(await app.pass(60, { metered: true })).toMatchObject({
+      status: 'asking',
+      bytes: 70e6 - 6 * 2 ** 20,
+    });
+  });
+});
+
+test('a market that is removed while on show stays away until it is asked for', async () => {
+  const app = await synced();
+  await app.remove('FI');
+  const before = calls();
+  await app.pass(1, { online: false });
+  expect(await app.pass(2 * DAY, { online: true })).toMatchObject({
+    status: 'removed',
+  });
+  expect([calls(), await app.repository.storedBytes()]).toEqual([before, {}]);
+  publisher.routes['/FI.zip'] = OLD;
+  app.retry();
+  expect(shown(await app.settled())).toBe('Old');
 });
 
 describe('live data', () => {

@@ -40,6 +40,8 @@ export interface TimetableStore extends Omit<
   readonly accept: () => void;
   /** Declines or stops the download. */
   readonly cancel: () => void;
+  /** Deletes a market's timetable. The one on show then waits for `retry`. */
+  readonly remove: (code: MarketCode) => Promise<void>;
   /** Ends all work and timers, until the next `select`. */
   readonly stop: () => void;
 }
@@ -91,6 +93,12 @@ export function createTimetableStore(deps: TimetableStoreDeps): TimetableStore {
     retry: () => session?.refresher.retry(),
     accept: () => session?.refresher.accept(),
     cancel: () => session?.refresher.cancel(),
+    async remove(code) {
+      if (session?.code === code) session.refresher.forget();
+      const removed = await deps.repository.forMarket(code).remove();
+      if (removed.isErr())
+        deps.toasts.show({ text: (t) => t('timetable.removed.failed') });
+    },
     stop: () => select(undefined),
   };
 }
@@ -112,6 +120,7 @@ function startSession(
   const refresher = createRefresher({
     marketRepository,
     clock,
+    isMetered: appStatus.isMetered,
     onChange: review,
     onFailure(failure) {
       // Without a timetable, the screens themselves show the cause and Retry.
@@ -151,7 +160,8 @@ function startSession(
   function review(): void {
     if (ended) return;
     const now = clock();
-    const { cached } = refresher.getState();
+    const { cached, update } = refresher.getState();
+    if (update?.status === 'removed') shown = undefined;
     const current = selectTimetable(cached.readable, now);
     if (current && !(shown && isSame(current, shown.current))) {
       const poller = createLivePoller(
@@ -180,6 +190,7 @@ function startSession(
   const unsubscribe = appStatus.subscribe(() => {
     if (appStatus.isOnline() && !wasOnline) refresher.onReconnect();
     wasOnline = appStatus.isOnline();
+    refresher.onNetworkChange();
     review();
   });
   review();

@@ -41,6 +41,17 @@ export function TimetableWait(): ReactNode {
     );
   }
 
+  if (state.status === 'removed') {
+    return (
+      <EmptyState
+        icon="download"
+        title={t('timetable.removed.title')}
+        message={t('timetable.removed.message')}
+        action={{ label: t('timetable.large.accept'), onPress: retry }}
+      />
+    );
+  }
+
   if (state.status === 'failed') {
     const { failure } = state;
     const kind = kindOf(failure);

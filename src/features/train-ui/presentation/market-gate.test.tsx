@@ -39,6 +39,7 @@ test('Back from another market’s link finds the market and the screen as befor
     appStatus: {
       isForeground: () => true,
       isOnline: () => true,
+      isMetered: () => false,
       subscribe: () => () => undefined,
     },
     repository: {

@@ -25,6 +25,7 @@ import { MarketSources } from '../market-sources';
 import { useDownloads } from '../use-downloads';
 import { ChoiceRow } from './_choice-row';
 import { PrivacyStatement } from './_privacy-statement';
+import { StorageSection } from './_storage-section';
 
 const FROM_DEVICE = 'device' as const;
 
@@ -84,6 +85,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/sources')}
         />
       </Section>
+      <StorageSection />
       <PrivacyStatement />
       <View>
         <Heading>{t('settings.about')}</Heading>
