@@ -5,4 +5,4 @@ export { writeMirror } from './mirror/write-mirror';
 export { PROFILES } from './profiles/profiles';
 export { packRailLines } from './track/rail/rail-lines';
 export { packOsmLines } from './track/osm/pack-osm';
-export { readRailGraph } from './track/rail/rail-format';
+export { isRailGraph } from './track/rail/rail-format';

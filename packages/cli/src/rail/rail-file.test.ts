@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { scheduleFixture } from '../../../../test/feed-builder';
 import { osmOf } from '../../../../test/osm-builder';
 import { degrees, path, places, railOf } from '../../../../test/track-fixtures';
-import { readRailGraph } from '../../../timetable/src/importer';
+import { readRailGraph } from '../../../timetable/src/track/rail/rail-format';
 import { hopLength } from '../../../timetable/src/track/track';
 import { packRailFile } from './rail-file';
 
@@ -19,7 +19,7 @@ function pack(bytes) {
 
 const edgeKms = async (ways, isRaw = false) =>
   Array.from(
-    readRailGraph(await pack(osmOf(ways, isRaw))).edgeMetres,
+    (await readRailGraph(await pack(osmOf(ways, isRaw)))).edgeMetres,
     (metres) => Math.round(metres / 1000)
   ).sort((a, b) => a - b);
 

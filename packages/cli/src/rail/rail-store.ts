@@ -101,7 +101,7 @@ export function openRailStore(env: Env = process.env): RailStore {
       if (!source) return;
       const path = pathOf(region, source);
       const kept = await readFile(path).catch(() => null);
-      if (kept && !(await loadImporter()).readRailGraph(kept))
+      if (kept && !(await loadImporter()).isRailGraph(kept))
         await rm(path, { force: true });
       else if (kept && !refresh) return;
       const ban = 'url' in source && downloadBan(env);

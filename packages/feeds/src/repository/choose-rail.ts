@@ -51,9 +51,9 @@ export function createRailChooser({
       await look();
       const lines = offered(region);
       if (lines) {
-        const { readRailGraph } = await loadImporter();
+        const { isRailGraph } = await loadImporter();
         const bytes = await surveyedRail?.load(region).catch(() => null);
-        if (bytes && readRailGraph(bytes)) {
+        if (bytes && isRailGraph(bytes)) {
           used[region] = lines;
           return [bytes, await loadRail(region)].flat();
         }

@@ -1,7 +1,8 @@
 import type { LatLon } from '../common/geo';
+import { eachPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { withoutKinks, withoutStubs } from './geometry/kinks';
-import { compareLists, type Coord, type Coords } from './geometry/polyline';
+import { compareLists, type Coords } from './geometry/polyline';
 import { drawnLines } from './hops/drawn-lines';
 import {
   needsPath,
@@ -27,15 +28,24 @@ interface RequestedPattern extends TrackPattern {
 }
 
 /** Numbers the stations by position, and gives them in the request's order. */
-function numberStations(positions: readonly LatLon[]): TrackStation[] {
-  const coords = positions.map(({ lat, lon }): Coord => [
-    Math.round(lat * MICRODEGREES),
-    Math.round(lon * MICRODEGREES),
-  ]);
-  const stations = new Array<TrackStation>(coords.length);
-  [...coords.keys()]
-    .sort((a, b) => compareLists(coords[a]!, coords[b]!) || a - b)
-    .forEach((index, id) => (stations[index] = { id, coord: coords[index]! }));
+async function numberStations(
+  positions: readonly LatLon[],
+  pacer: Pacer
+): Promise<TrackStation[]> {
+  const places = positions.map(({ lat, lon }, index) => ({
+    index,
+    lat: Math.round(lat * MICRODEGREES),
+    lon: Math.round(lon * MICRODEGREES),
+  }));
+  const sorted = await sortPaced(
+    places,
+    pacer,
+    (a, b) => a.lat - b.lat || a.lon - b.lon || a.index - b.index
+  );
+  const stations = new Array<TrackStation>(places.length);
+  await eachPaced(sorted, pacer, ({ index, lat, lon }, id) => {
+    stations[index] = { id, coord: [lat, lon] };
+  });
   return stations;
 }
 
@@ -98,29 +108,34 @@ export async function buildTrack(
   request: TrackRequest,
   pacer: Pacer
 ): Promise<BuiltTrack> {
-  const stations = numberStations(request.stations);
+  const stations = await numberStations(request.stations, pacer);
   const { shapes, indexes } = await shapesOf(request.shapes, pacer);
-  const patterns: RequestedPattern[] = [];
-  for (const itinerary of request.itineraries) {
-    if (pacer.isDue()) await pacer.rest();
-    const calls = Array.from(itinerary.stations, (i) => stations[i]!);
-    patterns.push({
-      itinerary: patterns.length,
+  const requested: RequestedPattern[] = [];
+  await eachPaced(request.itineraries, pacer, (itinerary, index) => {
+    const calls = itinerary.stations.map((i) => stations[i]!);
+    requested.push({
+      itinerary: index,
       shape: indexes[itinerary.shape] ?? -1,
       stations: calls,
       fastHops: itinerary.fastHops,
       stationIds: calls.map((station) => station.id),
       paths: new Array<undefined>(calls.length - 1).fill(undefined),
     });
-  }
-  patterns.sort(
+  });
+  const patterns = await sortPaced(
+    requested,
+    pacer,
     (a, b) => b.shape - a.shape || compareLists(a.stationIds, b.stationIds)
   );
 
-  if (shapes.length > 0) await fitShapes(patterns, shapes, stations, pacer);
-  await fillShapeGaps(patterns, (gaps) =>
-    routeOverRail([...patterns, ...gaps], request.loadRail, pacer)
-  );
+  if (shapes.length > 0) {
+    await fitShapes(patterns, shapes, stations, pacer);
+    await fillShapeGaps(patterns, pacer, (gaps) =>
+      routeOverRail([...patterns, ...gaps], request.loadRail, pacer)
+    );
+  } else {
+    await routeOverRail(patterns, request.loadRail, pacer);
+  }
 
   const joiner = new HopPathJoiner();
   const store = new HopStore();
@@ -138,6 +153,7 @@ export async function buildTrack(
       );
     }
   }
-  const track = trackOf(store.hops, await drawnLines(store.hops, pacer));
+  const drawn = await drawnLines(store.hops, pacer);
+  const track = await trackOf(store.hops, drawn, pacer);
   return { track, hops, counts: store.counts() };
 }

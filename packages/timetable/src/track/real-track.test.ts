@@ -78,8 +78,8 @@ function worstGaps({ patterns, stations, track }: Schedule) {
 }
 
 /** Searches rail lines by brute force, with none of the router's code. */
-function plainSearch(bytes: Uint8Array) {
-  const graph = readRailGraph(bytes);
+async function plainSearch(bytes: Uint8Array) {
+  const graph = await readRailGraph(bytes);
   const edges = Array.from(graph.edgeMetres, (metres, i) => {
     const coords = edgeCoords(graph, i);
     const point = (n) => ({
@@ -182,7 +182,7 @@ describeRealFeeds('track of real feeds', () => {
       expect(jump).toBeLessThanOrEqual(HOPS_MEET + 2 * SAME_HOP);
       expectStraightOnlyWithoutPath(
         schedule,
-        plainSearch(await loadBundledRail(region))
+        await plainSearch(await loadBundledRail(region))
       );
     }
   );

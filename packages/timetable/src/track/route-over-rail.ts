@@ -1,4 +1,5 @@
 import { addTo } from '../common/collections';
+import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { movedBy } from './geometry/offset';
 import {
@@ -58,10 +59,14 @@ async function shareCovered(
 }
 
 /** The places on the lines where trains call, and the station of each. */
-function stopsOf(routes: Routes): Map<StopOnEdge, TrackStation> {
+async function stopsOf(
+  routes: Routes,
+  pacer: Pacer
+): Promise<Map<StopOnEdge, TrackStation>> {
   const stops = new Map<StopOnEdge, TrackStation>();
-  routes.forEach((hops, { start, end }) => {
-    const { pattern, hop, backwards } = hops[0]!;
+  await eachPaced(routes.values(), pacer, (hops) => {
+    const { pattern, hop, backwards, path } = hops[0]!;
+    const { start, end } = path;
     stops.set(backwards ? end : start, pattern.stations[hop]!);
     stops.set(backwards ? start : end, pattern.stations[hop + 1]!);
   });
@@ -93,7 +98,7 @@ async function routeRegion(
   [bytes, ...others]: readonly Uint8Array[],
   pacer: Pacer
 ): Promise<PartialRoutes> {
-  const graph = readRailGraph(bytes!);
+  const graph = await readRailGraph(bytes!, pacer);
   if (!graph) {
     throw new Error('The rail lines are damaged or of another version.');
   }
@@ -115,7 +120,7 @@ async function routeRegion(
     for (const hop of await router.route(pattern, pacer))
       addTo(routes, hop.path, hop);
   }
-  const stops = stopsOf(routes);
+  const stops = await stopsOf(routes, pacer);
   const bent = new BentLines(lines, shiftAt);
   await bent.bend(routes.keys(), stops, pacer);
   await traceRoutes(routes, bent, pacer);
@@ -138,11 +143,11 @@ export async function routeOverRail(
   pacer: Pacer
 ): Promise<void> {
   const byRegion = new Map<RailRegion, TrackPattern[]>();
-  for (const pattern of patterns) {
+  await eachPaced(patterns, pacer, (pattern) => {
     const first = pattern.paths.findIndex((_, hop) => needsPath(pattern, hop));
     if (first >= 0)
       addTo(byRegion, regionOf(pattern.stations[first]!), pattern);
-  }
+  });
   if (byRegion.size === 0) return;
   const partials = new Map<RailRegion, PartialRoutes>();
   for (const [region, some] of byRegion) {

@@ -20,7 +20,7 @@ export type RailLoader = (
 /** A sequence of stations that some trip calls at. */
 export interface Itinerary {
   /** Indexes into the request's stations; at least two. */
-  readonly stations: ArrayLike<number>;
+  readonly stations: readonly number[];
   /** Index into the request's shapes, or -1. */
   readonly shape: number;
   /** The hops that are run quickly enough to prefer fast lines. */

@@ -151,12 +151,6 @@ export function pointAtMetres(metres: Float64Array, target: number): number {
   return next - 1 + (target - before) / (metres[next]! - before);
 }
 
-/** Where each of several lists starts when joined end to end, and their total. */
-export function startsOf(counts: readonly number[]): number[] {
-  let total = 0;
-  return [0, ...counts.map((count) => (total += count))];
-}
-
 /** Orders lists by length, then by content. */
 export function compareLists(
   a: ArrayLike<number>,

@@ -1,4 +1,5 @@
 import { addTo } from '../../common/collections';
+import { joinArrays } from '../../common/typed-arrays';
 import {
   type Coord,
   type Coords,
@@ -16,7 +17,8 @@ export const NO_SEGMENT = -1;
 /** Finds the segments near a position, while more are being added. */
 export class SegmentGrid {
   /** Per segment: the latitude and longitude of both ends. */
-  private readonly ends: number[] = [];
+  private ends = new Int32Array(0);
+  private count = 0;
   private readonly cells = new Map<number, number[]>();
   private readonly reach: number;
 
@@ -25,6 +27,10 @@ export class SegmentGrid {
   }
 
   add(line: Coords): void {
+    const needed = this.count * 4 + line.length * 2;
+    if (needed > this.ends.length) {
+      this.ends = joinArrays(Int32Array, [this.ends, new Int32Array(needed)]);
+    }
     const { ends, reach } = this;
     const lonReach = reach / Math.max(0.1, longitudeScaleAt(line[0]!));
     for (let i = 0, end = line.length - 2; i < end; i += 2) {
@@ -35,7 +41,8 @@ export class SegmentGrid {
       const high = north < 0 ? -north : north;
       const wide = east < 0 ? -east : east;
       const parts = ((high > wide ? high : wide) >> CELL_BITS) + 1;
-      const segment = ends.push(lat, lon, lat + north, lon + east) / 4 - 1;
+      const segment = this.count++;
+      for (let n = 0; n < 4; n++) ends[segment * 4 + n] = line[i + n]!;
       for (let part = 0.5; part < parts; part++) {
         this.note(
           segment,
@@ -61,8 +68,7 @@ export class SegmentGrid {
     const reach = metres / METRES_PER_UNIT;
     const limit = reach * reach;
     for (let i = likely - 1; likely > 0 && i <= likely + 1; i++) {
-      if (i * 4 < this.ends.length && this.squared(i, lat, lon, scale) <= limit)
-        return i;
+      if (i < this.count && this.squared(i, lat, lon, scale) <= limit) return i;
     }
     for (let i = 0; i < segments.length; i++) {
       const segment = segments[i]!;

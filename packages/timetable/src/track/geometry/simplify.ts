@@ -13,12 +13,16 @@ export function simplify(coords: Coords, tolerance: number): Simplified {
   const ranks = new Uint16Array(count);
   ranks[0] = ranks[count - 1] = END_SIGNIFICANCE;
   const limit = (tolerance / METRES_PER_UNIT) ** 2;
-  const stack = [0, count - 1, END_SIGNIFICANCE - 1];
+  // The kept points as a linked list: in Hermes, a stack's push and pop are slow.
+  const nextKept = new Int32Array(count);
+  nextKept[0] = count - 1;
   let kept = 2;
-  while (stack.length > 0) {
-    const ceiling = stack.pop()!;
-    const last = stack.pop()!;
-    const first = stack.pop()!;
+  for (let first = 0; first < count - 1;) {
+    const last: number = nextKept[first]!;
+    if (last === first + 1) {
+      first = last;
+      continue;
+    }
     const lat = coords[first * 2]!;
     const lon = coords[first * 2 + 1]!;
     const lonScale = longitudeScaleAt(lat);
@@ -42,18 +46,25 @@ export function simplify(coords: Coords, tolerance: number): Simplified {
         split = i / 2;
       }
     }
-    if (split < 0) continue;
+    if (split < 0) {
+      first = last;
+      continue;
+    }
     const metres = Math.ceil(Math.sqrt(worst) * METRES_PER_UNIT);
-    const rank = metres < ceiling ? metres : ceiling;
-    ranks[split] = rank;
+    // No point outranks those that it was found between.
+    ranks[split] = Math.min(
+      metres,
+      ranks[first]!,
+      ranks[last]!,
+      END_SIGNIFICANCE - 1
+    );
     kept++;
-    if (split - first > 1) stack.push(first, split, rank);
-    if (last - split > 1) stack.push(split, last, rank);
+    nextKept[first] = split;
+    nextKept[split] = last;
   }
   const result = new Int32Array(kept * 2);
   const significance = new Uint16Array(kept);
-  for (let point = 0, next = 0; point < count; point++) {
-    if (ranks[point] === 0) continue;
+  for (let point = 0, next = 0; next < kept; point = nextKept[point]!) {
     result[next * 2] = coords[point * 2]!;
     result[next * 2 + 1] = coords[point * 2 + 1]!;
     significance[next++] = ranks[point]!;

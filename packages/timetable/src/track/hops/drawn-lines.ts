@@ -1,4 +1,5 @@
 import { addTo } from '../../common/collections';
+import { sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import {
   type Coords,
@@ -30,22 +31,19 @@ interface Exit {
   readonly isExact: boolean;
 }
 
-const lengthOfHop = ({ metres }: StoredHop): number =>
-  metres[metres.length - 1]!;
-
 /** The mean length of its segments. */
 const coarseness = (hop: StoredHop): number =>
-  lengthOfHop(hop) / (hop.metres.length - 1);
+  hop.length / (hop.metres.length - 1);
 
 const byLength = (a: StoredHop, b: StoredHop): number =>
-  lengthOfHop(a) - lengthOfHop(b) || a.index - b.index;
+  a.length - b.length || a.index - b.index;
 
 const isExact = (hop: StoredHop): boolean =>
   hop.stretches.every(({ isInvented }) => !isInvented);
 
 /** Whether a chain of drawn hops runs along the whole of this one. */
 function isCovered(hop: StoredHop, exits: Map<TrackStation, Exit[]>): boolean {
-  const length = lengthOfHop(hop);
+  const { length } = hop;
   const margin = SAME_RAILWAY * 2 + length * LENGTH_MARGIN;
   const goal = lastCoord(hop.coords);
   const seen = new Set([hop.from]);
@@ -83,7 +81,7 @@ async function uncoveredHops(
 ): Promise<StoredHop[]> {
   const uncovered: StoredHop[] = [];
   const exits = new Map<TrackStation, Exit[]>();
-  for (const hop of [...hops].sort(byLength)) {
+  for (const hop of await sortPaced(hops, pacer, byLength)) {
     if (pacer.isDue()) await pacer.rest();
     if (isCovered(hop, exits)) continue;
     uncovered.push(hop);
@@ -96,7 +94,7 @@ async function uncoveredHops(
       addTo(exits, from, {
         to,
         coords,
-        metres: lengthOfHop(hop),
+        metres: hop.length,
         isExact: isExact(hop),
       });
     };
@@ -114,8 +112,9 @@ export async function drawnLines(
   hops: readonly StoredHop[],
   pacer: Pacer
 ): Promise<Set<StoredLine>> {
-  const uncovered = await uncoveredHops(hops, pacer);
-  uncovered.sort(
+  const uncovered = await sortPaced(
+    await uncoveredHops(hops, pacer),
+    pacer,
     (a, b) =>
       a.source - b.source || coarseness(a) - coarseness(b) || a.index - b.index
   );

@@ -1,11 +1,7 @@
+import { eachPaced } from '../../common/paced';
+import type { Pacer } from '../../common/pacer';
 import { joinArrays } from '../../common/typed-arrays';
-import {
-  boxOf,
-  type Coords,
-  lengthOf,
-  measure,
-  startsOf,
-} from '../geometry/polyline';
+import { boxOf, type Coords, lengthOf, measure } from '../geometry/polyline';
 import { type Simplified, simplify } from '../geometry/simplify';
 import type { Track } from '../track';
 import type { Stretch } from './hop-path';
@@ -17,6 +13,7 @@ export interface StoredLine extends Simplified {
   /** An index into `HOP_SOURCES`. */
   readonly source: number;
   readonly metres: Float64Array;
+  readonly length: number;
   /** Each starts at the last point of the one before. */
   readonly stretches: readonly Stretch[];
 }
@@ -28,24 +25,32 @@ function simplified(line: Coords): Simplified {
   return isPoint ? simplify(line, 0) : result;
 }
 
+const endToEnd = (parts: readonly Simplified[]): Simplified => ({
+  coords: joinArrays(
+    Int32Array,
+    parts.map((part, i) => part.coords.subarray(i > 0 ? 2 : 0))
+  ),
+  significance: joinArrays(
+    Uint16Array,
+    parts.map((part, i) => part.significance.subarray(i > 0 ? 1 : 0))
+  ),
+});
+
 export function storedLine(
   stretches: readonly Stretch[],
   source: number
 ): StoredLine {
   const parts = stretches.map(({ coords }) => simplified(coords));
-  const coords = joinArrays(
-    Int32Array,
-    parts.map((part, i) => part.coords.subarray(i > 0 ? 2 : 0))
-  );
+  const { coords, significance } =
+    parts.length === 1 ? parts[0]! : endToEnd(parts);
+  const metres = measure(coords);
   let end = 2;
   return {
     source,
     coords,
-    significance: joinArrays(
-      Uint16Array,
-      parts.map((part, i) => part.significance.subarray(i > 0 ? 1 : 0))
-    ),
-    metres: measure(coords),
+    significance,
+    metres,
+    length: metres[metres.length - 1]!,
     stretches: stretches.map(({ isInvented }, i) => ({
       coords: coords.subarray(end - 2, (end += parts[i]!.coords.length - 2)),
       isInvented,
@@ -54,35 +59,41 @@ export function storedLine(
 }
 
 /** The columns of the hops, followed by the drawn lines that are no whole hop. */
-export function trackOf(
+export async function trackOf(
   hops: readonly StoredLine[],
-  drawn: ReadonlySet<StoredLine>
-): Track {
-  const lines = [...new Set([...hops, ...drawn])];
-  const starts = startsOf(lines.map((line) => line.metres.length));
-  const pointInvented = new Uint8Array(starts[lines.length]!);
-  lines.forEach(({ stretches }, i) => {
-    let point = starts[i]!;
-    for (const { coords, isInvented } of stretches) {
+  drawn: ReadonlySet<StoredLine>,
+  pacer: Pacer
+): Promise<Track> {
+  const lines = new Set<StoredLine>();
+  let points = 0;
+  await eachPaced([...hops, ...drawn], pacer, (line) => {
+    if (!lines.has(line)) points += line.metres.length;
+    lines.add(line);
+  });
+  const track: Track = {
+    hopPoints: new Uint32Array(lines.size + 1),
+    hopSource: new Uint8Array(lines.size),
+    hopDrawn: new Uint8Array(lines.size),
+    hopBoxes: new Int32Array(lines.size * 4),
+    pointCoords: new Int32Array(points * 2),
+    pointMetres: new Float32Array(points),
+    pointSignificance: new Uint16Array(points),
+    pointInvented: new Uint8Array(points),
+  };
+  await eachPaced(lines, pacer, (line, i) => {
+    let point = track.hopPoints[i]!;
+    track.hopPoints[i + 1] = point + line.metres.length;
+    track.hopSource[i] = line.source;
+    track.hopDrawn[i] = Number(drawn.has(line));
+    track.hopBoxes.set(boxOf(line.coords), i * 4);
+    track.pointCoords.set(line.coords, point * 2);
+    track.pointMetres.set(line.metres, point);
+    track.pointSignificance.set(line.significance, point);
+    for (const { coords, isInvented } of line.stretches) {
       const first = point;
       point += coords.length / 2 - 1;
-      pointInvented.fill(Number(isInvented), first, point + 1);
+      track.pointInvented.fill(Number(isInvented), first, point + 1);
     }
   });
-  const column = (
-    name: 'coords' | 'metres' | 'significance'
-  ): ArrayLike<number>[] => lines.map((line) => line[name]);
-  return {
-    hopPoints: Uint32Array.from(starts),
-    hopSource: Uint8Array.from(lines, (line) => line.source),
-    hopDrawn: Uint8Array.from(lines, (line) => Number(drawn.has(line))),
-    hopBoxes: joinArrays(
-      Int32Array,
-      lines.map((line) => boxOf(line.coords))
-    ),
-    pointCoords: joinArrays(Int32Array, column('coords')),
-    pointMetres: joinArrays(Float32Array, column('metres')),
-    pointSignificance: joinArrays(Uint16Array, column('significance')),
-    pointInvented,
-  };
+  return track;
 }

@@ -20,18 +20,21 @@ export function viterbi(
   hops: readonly HopCosts[],
   skipCost: number
 ): ViterbiResult {
-  const sources: number[] = [];
-  const starts: number[] = [];
-  const cheapest: number[] = [];
-  let totals: number[] = [];
+  const starts = new Int32Array(hops.length + 1);
+  for (let hop = 0; hop < hops.length; hop++) {
+    starts[hop + 1] = starts[hop]! + hops[hop]!.columns;
+  }
+  const sources = new Int32Array(starts[hops.length]!);
+  const totals = new Float64Array(sources.length);
+  const cheapest = new Int32Array(hops.length);
   let least = 0;
   let leastAt = 0;
   for (let hop = 0; hop < hops.length; hop++) {
     const { rows, columns, costs } = hops[hop]!;
     const skipped = least + skipCost;
-    const next: number[] = [];
-    starts.push(sources.length);
-    cheapest.push(leastAt);
+    const start = starts[hop]!;
+    const previous = hop > 0 ? starts[hop - 1]! : start;
+    cheapest[hop] = leastAt;
     const before = least;
     least = skipped;
     leastAt = 0;
@@ -39,20 +42,20 @@ export function viterbi(
       let best = skipped;
       let source = -1;
       for (let row = 0; row < rows; row++) {
-        const total = (totals[row] ?? before) + costs[row * columns + column]!;
+        const soFar = previous + row < start ? totals[previous + row]! : before;
+        const total = soFar + costs[row * columns + column]!;
         if (total < best) {
           best = total;
           source = row;
         }
       }
-      next.push(best);
-      sources.push(source);
+      totals[start + column] = best;
+      sources[start + column] = source;
       if (best < least) {
         least = best;
         leastAt = column;
       }
     }
-    totals = next;
   }
 
   const choices = new Array<number>(hops.length);

@@ -1,3 +1,4 @@
+import { sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import { metresApart } from '../geometry/polyline';
 import {
@@ -63,12 +64,12 @@ async function pairsOf(
       pair.uses.push({ paths, hop, backwards });
     }
   }
-  return [...pairs.values()]
-    .filter(({ straight }) => straight >= 2)
-    .sort(
-      (a, b) =>
-        a.straight - b.straight || a.from.id - b.from.id || a.to.id - b.to.id
-    );
+  return sortPaced(
+    [...pairs.values()].filter(({ straight }) => straight >= 2),
+    pacer,
+    (a, b) =>
+      a.straight - b.straight || a.from.id - b.from.id || a.to.id - b.to.id
+  );
 }
 
 /** The cheapest of a chain of other hops, a partial route and a straight line. */

@@ -1,3 +1,5 @@
+import { rangesPaced } from '../../common/paced';
+import { unpaced } from '../../common/pacer';
 import {
   type Format,
   readSections,
@@ -92,18 +94,28 @@ export function writeRailGraph(
   return writeSections(RAIL_FORMAT, { ...graph, pointCoords, pointSteps });
 }
 
-/** Null if the bytes are damaged, or of a later version. */
-export function readRailGraph(bytes: Uint8Array): RailGraph | null {
+/** False if the bytes are damaged, or of a later version. */
+export const isRailGraph = (bytes: Uint8Array): boolean =>
+  (readSections(RAIL_FORMAT, bytes) ?? readVersion1(bytes)) !== null;
+
+/** Null unless `isRailGraph`. */
+export async function readRailGraph(
+  bytes: Uint8Array,
+  pacer = unpaced
+): Promise<RailGraph | null> {
   const stored = readSections(RAIL_FORMAT, bytes);
   if (!stored) return readVersion1(bytes);
   if (stored.pointSteps.length === 0) return stored;
   const { pointSteps, pointCoords: whole, ...graph } = stored;
   const pointCoords = new Int32Array(pointSteps.length);
-  for (let i = 0, next = 0, end = pointSteps.length; i < end; i++) {
-    const step = pointSteps[i]!;
-    pointCoords[i] =
-      step === LONG_STEP ? whole[next++]! : pointCoords[i - 2]! + step;
-  }
+  let next = 0;
+  await rangesPaced(pointSteps.length, pacer, (first, end) => {
+    for (let i = first; i < end; i++) {
+      const step = pointSteps[i]!;
+      pointCoords[i] =
+        step === LONG_STEP ? whole[next++]! : pointCoords[i - 2]! + step;
+    }
+  });
   return { ...graph, pointCoords };
 }
 

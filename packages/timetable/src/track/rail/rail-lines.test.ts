@@ -2,8 +2,8 @@ import { path, railOf } from '../../../../../test/track-fixtures';
 import { readRailGraph, ROUGH, SURVEYED } from './rail-format';
 import { packRailLines } from './rail-lines';
 
-const edgeKms = (bytes: Uint8Array) =>
-  Array.from(readRailGraph(bytes).edgeMetres, (metres) =>
+const edgeKms = async (bytes: Uint8Array) =>
+  Array.from((await readRailGraph(bytes)).edgeMetres, (metres) =>
     Math.round(metres / 1000)
   ).sort((a, b) => a - b);
 
@@ -15,11 +15,11 @@ test.each([
   ['keeps a ring', ['0,0 1,0 1,1 0,1 0,0'], [4]],
   ['keeps a balloon loop', ['-2,0 0,0 1,0 1,1 0,1 0,0'], [2, 4]],
   ['accepts no lines at all', [], []],
-])('%s', (_, lines, kms) => {
-  expect(edgeKms(railOf(lines.map(path)))).toEqual(kms);
+])('%s', async (_, lines, kms) => {
+  expect(await edgeKms(railOf(lines.map(path)))).toEqual(kms);
 });
 
-test('ends an edge where surveyed lines meet rough ones', () => {
+test('ends an edge where surveyed lines meet rough ones', async () => {
   const features = [
     ['0,0 1,0', 'egm'],
     ['1,0 3,0', 'ne'],
@@ -28,14 +28,14 @@ test('ends an edge where surveyed lines meet rough ones', () => {
     properties: { src },
     geometry: { type: 'LineString', coordinates: path(line) },
   }));
-  const graph = readRailGraph(
+  const graph = await readRailGraph(
     packRailLines({ type: 'FeatureCollection', features })
   );
   expect([...graph.edgeKinds]).toEqual([SURVEYED, ROUGH]);
   expect([...graph.pointCoords]).toEqual([0, 0, 0, 1e6, 0, 1e6, 0, 3e6]);
 });
 
-test('reads lines among other features', () => {
+test('reads lines among other features', async () => {
   const line = { type: 'LineString', coordinates: path('0,0,12 1,0,15') };
   const features = [
     null,
@@ -43,7 +43,7 @@ test('reads lines among other features', () => {
     { type: 'GeometryCollection', geometries: [line] },
   ].map((geometry) => ({ type: 'Feature', geometry }));
   const bytes = packRailLines({ type: 'FeatureCollection', features });
-  expect(edgeKms(bytes)).toEqual([111]);
+  expect(await edgeKms(bytes)).toEqual([111]);
 });
 
 test.each([

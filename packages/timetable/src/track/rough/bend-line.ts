@@ -85,9 +85,16 @@ export function bendLine(
   shiftAt: RegionalShift
 ): BentLine {
   const metres = measure(line);
-  const coords: number[] = [];
-  const origins: number[] = [];
-  movesOf(line, metres, marks, shiftAt).forEach((to, i, moves) => {
+  const moves = movesOf(line, metres, marks, shiftAt);
+  const origins = new Float64Array(metres.length + moves.length);
+  const coords = new Int32Array(origins.length * 2);
+  let count = 0;
+  const add = (at: number, lat: number, lon: number): void => {
+    coords[count * 2] = lat;
+    coords[count * 2 + 1] = lon;
+    origins[count++] = at;
+  };
+  moves.forEach((to, i) => {
     const from = moves[i - 1] ?? to;
     for (
       let point =
@@ -96,16 +103,18 @@ export function bendLine(
       point++
     ) {
       const share = (metres[point]! - from.metres) / (to.metres - from.metres);
-      coords.push(
+      add(
+        point,
         line[point * 2]! + from.lat + (to.lat - from.lat) * share,
         line[point * 2 + 1]! + from.lon + (to.lon - from.lon) * share
       );
-      origins.push(point);
     }
     if (!to.isPoint) return;
     const [lat, lon] = coordAlong(line, to.at);
-    coords.push(Math.round(lat + to.lat), Math.round(lon + to.lon));
-    origins.push(to.at);
+    add(to.at, Math.round(lat + to.lat), Math.round(lon + to.lon));
   });
-  return { coords: new Int32Array(coords), origins: new Float64Array(origins) };
+  return {
+    coords: coords.subarray(0, count * 2),
+    origins: origins.subarray(0, count),
+  };
 }

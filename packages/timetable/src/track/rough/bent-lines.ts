@@ -1,4 +1,5 @@
 import { addTo, remember } from '../../common/collections';
+import { eachPaced, sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import { withoutKinks } from '../geometry/kinks';
 import {
@@ -82,9 +83,12 @@ export class BentLines {
       });
     }
     const calls = [...this.calls.values()];
-    const median = Float64Array.from(calls, sizeOf).sort()[calls.length >> 1]!;
+    const sizes = await sortPaced(calls.map(sizeOf), pacer, (a, b) => a - b);
+    const median = sizes[sizes.length >> 1]!;
     const farthest = Math.max(FARTHEST_BEND, median * FARTHEST_BEND_RATIO);
-    for (const call of calls) call.isFixed &&= sizeOf(call) <= farthest;
+    await eachPaced(calls, pacer, (call) => {
+      call.isFixed &&= sizeOf(call) <= farthest;
+    });
     await settle([...calls, ...this.nodes.values()], pacer);
     await freeOutliers(calls, pacer);
   }

@@ -2,6 +2,7 @@
  * Spreads the stations' offsets over the network. An offset fades along the
  * line as exp(-metres / FADE), and through junctions, so lines stay joined.
  */
+import { eachPaced, sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import { type Offset, sizeOf } from '../geometry/offset';
 
@@ -97,14 +98,16 @@ export async function freeOutliers(
   stations: readonly ControlPoint[],
   pacer: Pacer
 ): Promise<void> {
-  const doubtful = stations
-    .filter((point) => point.isFixed && sizeOf(point) > SURELY_ON_LINE)
-    .sort((a, b) => sizeOf(b) - sizeOf(a));
+  const far: ControlPoint[] = [];
+  await eachPaced(stations, pacer, (point) => {
+    if (point.isFixed && sizeOf(point) > SURELY_ON_LINE) far.push(point);
+  });
+  const doubtful = await sortPaced(far, pacer, (a, b) => sizeOf(b) - sizeOf(a));
   for (let hasChanged = true; hasChanged;) {
     hasChanged = false;
     for (const point of doubtful) {
-      if (!point.isFixed || bendAt(point) <= SHARPEST_BEND) continue;
       if (pacer.isDue()) await pacer.rest();
+      if (!point.isFixed || bendAt(point) <= SHARPEST_BEND) continue;
       point.isFixed = false;
       hasChanged = true;
       await settle([point], pacer);

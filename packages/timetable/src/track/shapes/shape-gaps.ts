@@ -1,4 +1,6 @@
 import { remember } from '../../common/collections';
+import { eachPaced } from '../../common/paced';
+import type { Pacer } from '../../common/pacer';
 import { coordAt, lastCoord } from '../geometry/polyline';
 import { follow } from '../geometry/proximity';
 import { type HopPath, STRAIGHT, type TrackPattern } from '../hops/hop-path';
@@ -24,11 +26,12 @@ function choosePath(
  */
 export async function fillShapeGaps(
   patterns: readonly TrackPattern[],
+  pacer: Pacer,
   route: (gaps: readonly TrackPattern[]) => Promise<void>
 ): Promise<void> {
   const gaps = new Map<HopPath, TrackPattern>();
   const uses: { paths: TrackPattern['paths']; hop: number }[] = [];
-  for (const { stations, paths } of patterns) {
+  await eachPaced(patterns, pacer, ({ stations, paths }) => {
     for (let hop = 0; hop < paths.length; hop++) {
       if (!paths[hop]?.isGap) continue;
       uses.push({ paths, hop });
@@ -37,7 +40,7 @@ export async function fillShapeGaps(
         paths: [undefined],
       }));
     }
-  }
+  });
   await route([...gaps.values()]);
   const chosen = new Map<HopPath, HopPath | undefined>();
   gaps.forEach(({ paths }, gap) => chosen.set(gap, choosePath(gap, paths[0])));
