@@ -1,15 +1,15 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 
 import { Argument, program } from 'commander';
 
+import { packRailFile } from '../packages/cli/src/rail/rail-file';
 import { buildBasemap } from './basemap';
 import { buildRelief } from './basemap/relief';
 import { buildGazetteer } from './gazetteer';
 import { buildGlyphs } from './glyphs';
 import { buildRailLines } from './rail';
-import { readNaturalEarth } from './sources/natural-earth';
+import { readRailways } from './sources/natural-earth';
 
 const ROOT = path.join(__dirname, '..');
 
@@ -17,11 +17,9 @@ interface Options {
   readonly rail?: string;
 }
 
-function readGeoJson(file: string): unknown {
-  // npm runs this from tools/, and notes where the command was typed.
-  const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file));
-  return JSON.parse(String(file.endsWith('.gz') ? gunzipSync(bytes) : bytes));
-}
+/** npm runs this from tools/, and notes where the command was typed. */
+const asTyped = (file: string): string =>
+  path.resolve(process.env.INIT_CWD ?? '', file);
 
 function save(file: string, content: Uint8Array | string): void {
   const target = path.join(ROOT, file);
@@ -40,11 +38,9 @@ const PARTS = {
     ),
   rail: async ({ rail }: Options) =>
     buildRailLines({
-      railways: {
-        type: 'FeatureCollection',
-        features: await readNaturalEarth('cultural/ne_10m_railroads'),
-      },
-      better: rail === undefined ? undefined : readGeoJson(rail),
+      better:
+        rail === undefined ? undefined : await packRailFile(asTyped(rail)),
+      railways: { type: 'FeatureCollection', features: await readRailways() },
       outDir: path.join(ROOT, 'assets/rail'),
     }),
   relief: async () => save('assets/map/relief.pmtiles', await buildRelief()),
@@ -59,7 +55,10 @@ program
   .addArgument(
     new Argument('[parts...]', 'what to build').choices(ALL).default(ALL)
   )
-  .option('--rail <file>', 'better rail lines, as GeoJSON (may be gzipped)')
+  .option(
+    '--rail <file>',
+    'better rail lines, as .osm.pbf, .geojson or .geojson.gz'
+  )
   .action(async (parts: Part[], options: Options) => {
     for (const part of parts) await PARTS[part](options);
   })

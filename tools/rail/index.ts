@@ -8,7 +8,13 @@ import {
   type Coords,
 } from '../../packages/timetable/src/track/geometry/polyline';
 import { linesOf } from '../../packages/timetable/src/track/rail/geojson-lines';
-import { SURVEYED } from '../../packages/timetable/src/track/rail/rail-format';
+import {
+  edgeCoords,
+  type EdgeKind,
+  type RailLine,
+  readRailGraph,
+  SPEED_UNIT,
+} from '../../packages/timetable/src/track/rail/rail-format';
 import { packLines } from '../../packages/timetable/src/track/rail/rail-lines';
 import { MICRODEGREES } from '../../packages/timetable/src/track/track';
 import { connectLines } from './connect-lines';
@@ -26,22 +32,25 @@ const ROUGH_TOLERANCE = 25;
 export interface RailSources {
   /** Natural Earth's railways, as GeoJSON. */
   readonly railways: unknown;
-  /**
-   * Lines that share a position wherever they connect, as OpenStreetMap's do.
-   * They replace Natural Earth's in each region where there are any.
-   */
-  readonly better?: unknown;
+  /** Packed lines, which replace those in each region where there are any. */
+  readonly better?: Uint8Array;
   readonly outDir: string;
 }
 
-function within(lines: readonly Coords[], bounds: Bounds): Coords[] {
-  return lines.filter((line) => {
-    const box = boxOf(line).map((units) => units / MICRODEGREES);
-    const [west, south, east, north] = bounds;
-    return (
-      box[0]! <= east && box[1]! <= north && box[2]! >= west && box[3]! >= south
-    );
-  });
+function touches(line: Coords, [west, south, east, north]: Bounds): boolean {
+  const box = boxOf(line).map((units) => units / MICRODEGREES);
+  return (
+    box[0]! <= east && box[1]! <= north && box[2]! >= west && box[3]! >= south
+  );
+}
+
+async function unpackLines(packed: Uint8Array): Promise<RailLine[]> {
+  const graph = (await readRailGraph(packed))!;
+  return Array.from(graph.edgeKinds, (kind, edge) => ({
+    coords: edgeCoords(graph, edge),
+    kind: kind as EdgeKind,
+    speed: graph.edgeSpeeds[edge]! * SPEED_UNIT,
+  }));
 }
 
 /** Writes each region's packed rail lines as `<region>.bin`. */
@@ -51,14 +60,17 @@ export async function buildRailLines({
   outDir,
 }: RailSources): Promise<void> {
   const rough = linesOf(railways);
-  const exact = better === undefined ? [] : linesOf(better);
+  const exact = better ? await unpackLines(better) : [];
   await mkdir(outDir, { recursive: true });
   for (const [region, bounds] of Object.entries(REGIONS)) {
-    const given = within(exact, bounds);
+    const given = exact.filter(({ coords }) => touches(coords, bounds));
     const bytes =
       given.length > 0
-        ? packLines(given.map((coords) => ({ coords, kind: SURVEYED })))
-        : packLines(connectLines(within(rough, bounds)), ROUGH_TOLERANCE);
+        ? packLines(given)
+        : packLines(
+            connectLines(rough.filter((line) => touches(line, bounds))),
+            ROUGH_TOLERANCE
+          );
     await writeFile(join(outDir, `${region}.bin`), bytes);
   }
 }

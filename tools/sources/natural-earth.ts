@@ -30,3 +30,6 @@ export async function readNaturalEarth<
     Properties
   >[];
 }
+
+export const readRailways = (): Promise<Feature[]> =>
+  readNaturalEarth('cultural/ne_10m_railroads');
