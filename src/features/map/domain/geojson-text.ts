@@ -6,7 +6,7 @@
 export type Line = readonly (readonly [number, number])[];
 
 /** "-73993456e-6": Hermes prints an integer far faster than a fraction. */
-const coordinates = (lon: number, lat: number): string =>
+export const coordinates = (lon: number, lat: number): string =>
   `[${Math.round(lon * 1e6)}e-6,${Math.round(lat * 1e6)}e-6]`;
 
 export const pointFeature = (
@@ -23,6 +23,13 @@ export function lineText(line: Line): string {
   }
   return `[${points.join(',')}]`;
 }
+
+/** Many places that look alike, from their `coordinates`. */
+export const pointsFeature = (
+  points: readonly string[],
+  properties: object
+): string =>
+  `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":{"type":"MultiPoint","coordinates":[${points.join(',')}]}}`;
 
 /** One feature from `lineText`s, or none if there are no lines. */
 export const linesFeature = (

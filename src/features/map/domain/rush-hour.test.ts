@@ -143,6 +143,28 @@ describe('a dot', () => {
     ]);
   });
 
+  test('in a crowd is a speck of its colour, unless main-line or chosen', () => {
+    const serialize = createDotSerializer(timetable, String);
+    const [s2, s10, ic] = dots;
+    const among = (count) =>
+      JSON.parse(serialize([...Array(count).fill(s2), s10, ic], s10)).features;
+    expect(among(1800)).toHaveLength(1802);
+    const [chosen, main, specks, ...more] = among(2100);
+    expect([chosen.properties.label, main.properties.label, ...more]).toEqual([
+      'S10 10',
+      'IC 2417',
+    ]);
+    expect(specks.properties).toEqual({
+      colour: drawn({ timetable }, now)[0].colour,
+      rank: 0,
+      dotZoom: 14,
+      labelZoom: 14,
+    });
+    expect(specks.geometry.coordinates[2099][0]).toBeCloseTo(s2[0].lon, 5);
+    expect(among(1800)[2].geometry.coordinates).toHaveLength(1800);
+    expect(among(1500)).toHaveLength(1502);
+  });
+
   test('is a speck if local, until a region fills the view or it is asked for', () => {
     expect(dotZooms('BE')).toEqual([9, 9, 0]);
     expect(dotZooms('US')).toEqual([5, 5, 0]);

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification as Expression } from 'maplibre-gl';
 
-import { RANK } from '../../domain/dots';
+import { RANK, VERY_LATE } from '../../domain/dots';
 import type { LayerColors } from './layer-colors';
 import { fromZoom } from './layer-parts';
 
@@ -13,9 +13,6 @@ export const IS_DOT: Expression = [
   IS_CHOSEN,
   fromZoom(['get', 'dotZoom']),
 ];
-
-/** The delay that also raises an alert, in minutes. */
-const VERY_LATE = 5;
 
 export const MINUTES_LATE: Expression = ['coalesce', ['get', 'late'], 0];
 export const IS_LATE: Expression = ['>', MINUTES_LATE, 0];
