@@ -1,5 +1,5 @@
 import type { Clock } from '@train-timetable-map/timetable';
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useReducer } from 'react';
 
 import { createService } from '../service';
 import type { ShownTime } from './shown-time';
@@ -39,7 +39,11 @@ function useTicks(
         : createClockTicker(clock, periodSec, isActive),
     [chosen, restMs, clock, periodSec, isActive]
   );
-  return useSyncExternalStore(ticker.subscribe, ticker.read);
+  // With `useSyncExternalStore` each tick would start all deferred rendering
+  // anew, and what takes longer than a frame of the map would never end.
+  const [, render] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => ticker.subscribe(render), [ticker]);
+  return ticker.read();
 }
 
 /**

@@ -24,9 +24,10 @@ export const FRAME_PERIOD = 1 / 32;
 /** The shortest where motion is reduced. */
 export const STEP_PERIOD = 1;
 
-/** Gliding, a train at 300 km/h moves about a tenth of a point a tick up to zoom 11. */
+/** Gliding, a train at 300 km/h moves under half a point a tick. */
 export function tickPeriod(zoom: number, isMotionReduced: boolean): number {
   if (zoom < ZOOM.stations) return SLOW_TICK;
   if (isMotionReduced) return STEP_PERIOD;
-  return FRAME_PERIOD * 2 ** Math.max(Math.ceil(ZOOM.town - zoom), 0);
+  if (zoom < ZOOM.town) return FRAME_PERIOD * 4;
+  return zoom < ZOOM.town + 1 ? FRAME_PERIOD * 2 : FRAME_PERIOD;
 }
