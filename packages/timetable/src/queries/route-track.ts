@@ -15,23 +15,36 @@ export interface RouteTrack {
   readonly stations: readonly Station[];
 }
 
-/** The routes of the chosen trains whose service days touch a span of time. */
+/** The routes of one kind or name, on the service days that touch a span of time. */
 export function routeTracks(
   timetable: Timetable,
-  isChosen: (train: Train) => boolean,
+  { kind, routeName }: Partial<Pick<Train, 'kind' | 'routeName'>>,
   from: number,
   to: number
 ): RouteTrack[] {
   const { callFlags, callHop, callStation, patternCalls, tripPattern } =
     timetable.columns;
+  const { tripColour, tripRouteName } = timetable.columns;
+  /** Per pattern, the last trip taken. Its like add nothing, and reading a train is slow. */
+  const taken = new Map<number, number>();
   const [firstDay, lastDay] = timetable.serviceDays(from, to);
   const routes = new Map<string, { train: Train; patterns: Set<number> }>();
   for (let trip = 0; trip < timetable.tripCount; trip++) {
+    const name = tripRouteName[trip]!;
+    if (routeName !== undefined && timetable.text(name) !== routeName) continue;
+    const like = taken.get(tripPattern[trip]!);
+    if (
+      like !== undefined &&
+      tripRouteName[like] === name &&
+      tripColour[like] === tripColour[trip]
+    )
+      continue;
     let day = firstDay;
     while (day <= lastDay && !timetable.runsOn(trip, day)) day++;
     if (day > lastDay) continue;
     const train = trainOf(timetable, trip);
-    if (!isChosen(train)) continue;
+    if (kind !== undefined && train.kind !== kind) continue;
+    taken.set(tripPattern[trip]!, trip);
     remember(routes, `${train.colour}/${train.routeName}`, () => ({
       train,
       patterns: new Set<number>(),

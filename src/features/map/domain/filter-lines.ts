@@ -19,7 +19,7 @@ import {
 import type { CameraTarget } from './camera-controller';
 import { collection, linesFeature, lineText } from './geojson-text';
 import { type Patch, WHOLE_NETWORK } from './network';
-import { matches, type TrainFilter } from './train-filter';
+import type { TrainFilter } from './train-filter';
 
 /** Where a filter's trains go in the day from `from`, without other days' diversions. */
 export const tracksOf = (
@@ -27,7 +27,7 @@ export const tracksOf = (
   filter: TrainFilter,
   from: number
 ): RouteTrack[] =>
-  routeTracks(timetable, (train) => matches(filter, train), from, from + DAY);
+  routeTracks(timetable, { [filter.by]: filter.value }, from, from + DAY);
 
 const overlap = (a: Bounds, b: Bounds): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
@@ -43,9 +43,13 @@ export function tracksText(
       bounds[1],
       (patch && overlap(patch.bounds, bounds) ? patch : WHOLE_NETWORK).zoom
     );
+  // Routes that share a hop would only cover each other.
+  const drawn = new Set<number>();
   return collection(
     tracks.flatMap((track) => {
-      const lines = routeLines(timetable, track, toleranceIn);
+      const hops = new Set([...track.hops].filter((hop) => !drawn.has(hop)));
+      hops.forEach((hop) => drawn.add(hop));
+      const lines = routeLines(timetable, { ...track, hops }, toleranceIn);
       return [false, true].flatMap((approximate) =>
         linesFeature(
           lines

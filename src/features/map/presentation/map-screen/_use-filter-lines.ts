@@ -22,10 +22,12 @@ const RENEWAL = 12 * HOUR;
 /** The lines of the chosen chip, with the stops if it is one line. */
 export function useFilterLines(
   controller: CameraController,
-  filter: TrainFilter | null,
+  chosen: TrainFilter | null,
   now: number
 ): FilterLines | null {
   const timetable = useSnapshotIfReady()?.timetable;
+  // The chip and the dots answer a tap first.
+  const filter = useDeferredValue(chosen) === chosen ? chosen : null;
   const patch = useDeferredValue(useStore(controller, (state) => state.patch));
   const from = Math.floor(now / RENEWAL) * RENEWAL;
   const tracks = useMemo(
