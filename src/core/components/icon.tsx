@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { size as sizes, type Tone, useColors } from '../theme';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = sizes.icon,
   tone = 'text',
@@ -41,6 +41,6 @@ export function Icon({
       />
     </Svg>
   );
-}
+});
 
 const NO_SHRINK = { flexShrink: 0 };

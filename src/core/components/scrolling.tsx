@@ -58,7 +58,8 @@ export function List<T>(
     <Rows
       initialNumToRender={isInSheet ? VISIBLE_ROWS / 2 : VISIBLE_ROWS}
       maxToRenderPerBatch={VISIBLE_ROWS}
-      windowSize={5}
+      // The sheet lays its list out at full height, of which it mostly shows a part.
+      windowSize={isInSheet ? 3 : 5}
       {...props}
       {...useScrollProps(props)}
     />

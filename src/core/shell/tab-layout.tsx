@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -45,52 +45,73 @@ export function TabLayout(): ReactNode {
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const t = useT();
   const styles = useStyles();
-  const isShort = useIsShortLandscape();
   return (
     <View
       role="navigation"
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const tab = TABS[route.name as keyof typeof TABS];
-          const isCurrent = index === state.index;
-          const tone = isCurrent ? 'primary' : 'muted';
-          return (
-            <Press
-              key={route.key}
-              role="tab"
-              aria-selected={isCurrent}
-              onPress={() => navigation.navigate(route.name, route.params)}
-              style={[styles.tab, isShort && styles.shortTab]}
-            >
-              <View
-                style={[
-                  styles.pill,
-                  isShort && styles.shortPill,
-                  isCurrent && styles.current,
-                ]}
-              >
-                <Icon name={tab} tone={tone} />
-              </View>
-              <Text
-                variant="caption"
-                tone={tone}
-                strong={isCurrent}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {t(`common.tabs.${tab}`)}
-              </Text>
-            </Press>
-          );
-        })}
+        {state.routes.map(({ key, name, params }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            params={params}
+            isCurrent={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  readonly name: string;
+  readonly params?: object;
+  readonly isCurrent: boolean;
+}
+
+/** The bar renders at each step within a tab too, and its buttons need not. */
+const Tab = memo(function Tab({
+  name,
+  params,
+  isCurrent,
+  navigation,
+}: TabProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const isShort = useIsShortLandscape();
+  const tab = TABS[name as keyof typeof TABS];
+  const tone = isCurrent ? 'primary' : 'muted';
+  return (
+    <Press
+      role="tab"
+      aria-selected={isCurrent}
+      onPress={() => navigation.navigate(name, params)}
+      style={[styles.tab, isShort && styles.shortTab]}
+    >
+      <View
+        style={[
+          styles.pill,
+          isShort && styles.shortPill,
+          isCurrent && styles.current,
+        ]}
+      >
+        <Icon name={tab} tone={tone} />
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        strong={isCurrent}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`common.tabs.${tab}`)}
+      </Text>
+    </Press>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   scene: { backgroundColor: colors.background },

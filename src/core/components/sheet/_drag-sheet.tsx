@@ -3,8 +3,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { selectionAsync } from 'expo-haptics';
 import {
+  createContext,
   type ReactNode,
   useCallback,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -24,6 +26,11 @@ import { InSheetContext } from '../scrolling';
 import { Content } from './_content';
 import { FLOATING_HEIGHT, sheetHeights } from './_heights';
 import { SHEET_LEVELS, type SheetProps } from './sheet-props';
+
+/** Hands the content past the library, which new children would render again. */
+const BodyContext = createContext<ReactNode>(null);
+const Body = (): ReactNode => useContext(BodyContext);
+const BODY = <Body />;
 
 export function DragSheet({
   level,
@@ -67,6 +74,22 @@ export function DragSheet({
     [level, onLevelChange]
   );
 
+  const body = (
+    <>
+      <Press
+        aria-label={t(
+          level === 'high' ? 'common.sheet.collapse' : 'common.sheet.expand'
+        )}
+        onPress={() => snapTo((index + 1) % SHEET_LEVELS.length)}
+        style={styles.handle}
+      >
+        <View style={styles.grip} />
+      </Press>
+      <Content style={styles.content} onExpand={() => onLevelChange('high')}>
+        <InSheetContext value>{children}</InSheetContext>
+      </Content>
+    </>
+  );
   return (
     <View
       style={styles.overlay}
@@ -78,33 +101,24 @@ export function DragSheet({
           {floating}
         </Animated.View>
       )}
-      <BottomSheet
-        animatedPosition={edge}
-        index={index}
-        snapPoints={heights}
-        onChange={snapTo}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        backgroundComponent={Background}
-        handleComponent={null}
-        // By default a screen reader would meet the whole sheet as one slider.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <Press
-          aria-label={t(
-            level === 'high' ? 'common.sheet.collapse' : 'common.sheet.expand'
-          )}
-          onPress={() => snapTo((index + 1) % SHEET_LEVELS.length)}
-          style={styles.handle}
+      <BodyContext value={body}>
+        <BottomSheet
+          animatedPosition={edge}
+          index={index}
+          snapPoints={heights}
+          onChange={snapTo}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          backgroundComponent={Background}
+          handleComponent={null}
+          // By default a screen reader would meet the whole sheet as one slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
         >
-          <View style={styles.grip} />
-        </Press>
-        <Content style={styles.content} onExpand={() => onLevelChange('high')}>
-          <InSheetContext value>{children}</InSheetContext>
-        </Content>
-      </BottomSheet>
+          {BODY}
+        </BottomSheet>
+      </BodyContext>
     </View>
   );
 }

@@ -20,6 +20,8 @@ interface Props {
   readonly current?: { readonly stop: number; readonly isAtStop: boolean };
   /** The user's stops. The part between them is marked. */
   readonly mine?: ByEnd<StopTime>;
+  /** The sheet opens too low to show any stop, so they can follow a frame later. */
+  readonly isBelowFold?: boolean;
   readonly onOpenStation?: (station: Station, board: BoardStart) => void;
 }
 
@@ -36,6 +38,7 @@ export function StopTimeline({
   baseDay,
   current,
   mine = {},
+  isBelowFold,
   onOpenStation,
 }: Props): ReactNode {
   const locale = useLocale();
@@ -44,7 +47,7 @@ export function StopTimeline({
     () => formatStops(locale, stops, baseDay, currentStop),
     [locale, stops, baseDay, currentStop]
   );
-  const limit = useDeferredValue(Infinity, FIRST_PAINT_STOPS);
+  const limit = useDeferredValue(Infinity, isBelowFold ? 1 : FIRST_PAINT_STOPS);
   const timeColumnWidth = useTimeColumnWidth(
     texts.some(({ time }) => time.dayMark)
   );

@@ -25,7 +25,11 @@ const firstLevel = (selection: Selection): SheetLevel =>
 export function useSheetLevel({
   key,
   selection,
-}: SelectionHistory): [SheetLevel, (level: SheetLevel) => void] {
+}: SelectionHistory): [
+  level: SheetLevel,
+  setLevel: (level: SheetLevel) => void,
+  raiseIfLow: () => void,
+] {
   // A link can give a step that is already there another query.
   const id = JSON.stringify([key, toQuery(selection)]);
   const [step, setStep] = useState<Step>({
@@ -46,5 +50,12 @@ export function useSheetLevel({
       setStep((now) => (now.level === level ? now : { ...now, level })),
     []
   );
-  return [step.level, setLevel];
+  const raiseIfLow = useCallback(
+    () =>
+      setStep((now) =>
+        now.level === 'low' ? { ...now, level: 'middle' } : now
+      ),
+    []
+  );
+  return [step.level, setLevel, raiseIfLow];
 }

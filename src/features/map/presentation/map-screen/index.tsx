@@ -54,7 +54,7 @@ function MapWithSheet(): ReactNode {
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [sheetInsets, setSheetInsets] = useState<SheetInsets | null>(null);
-  const [level, setLevel] = useSheetLevel(history);
+  const [level, setLevel, raise] = useSheetLevel(history);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const [isTimeOpen, setTimeOpen] = useState(false);
 
@@ -79,9 +79,6 @@ function MapWithSheet(): ReactNode {
     close();
     chooseFilter(null);
   }, [close, chooseFilter]);
-  const raise = useCallback(() => {
-    if (level === 'low') setLevel('middle');
-  }, [level, setLevel]);
 
   return (
     <TrainFilterContext value={filter}>

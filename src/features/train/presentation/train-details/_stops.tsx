@@ -15,7 +15,7 @@ import {
 
 interface Props extends Pick<
   ComponentProps<typeof StopTimeline>,
-  'baseDay' | 'current' | 'mine' | 'onOpenStation'
+  'baseDay' | 'current' | 'isBelowFold' | 'mine' | 'onOpenStation'
 > {
   readonly trainRun: TrainRun;
 }

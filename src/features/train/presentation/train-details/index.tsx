@@ -152,6 +152,7 @@ export function TrainDetails({
           }
           mine={mine.stops}
           baseDay={mine.day}
+          isBelowFold={besideMap}
           onOpenStation={openStop}
         />
         {trainRun.corrections.map((correction) => (

@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 // React Native's own would lose the drag to the sheet on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { FlatList } from 'react-native-gesture-handler';
 
 import { Chip, RoundButton, Scroll } from '@/core/components';
 import { useT } from '@/core/i18n';
@@ -19,6 +19,9 @@ interface Props {
   readonly onChoose: ChooseFilter;
 }
 
+/** On a phone's line. The rest are mounted as they scroll near. */
+const VISIBLE_CHIPS = 5;
+
 /** The chips that filter the trains and explain their colours. */
 export function Legend({
   entries,
@@ -28,11 +31,11 @@ export function Legend({
 }: Props): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const line = useRef<ScrollView>(null);
+  const line = useRef<FlatList<ReactElement>>(null);
   // A chosen route moves to the front.
   const first = entries[0]?.isChosen ? entries[0].value : null;
   useEffect(() => {
-    if (first) line.current?.scrollTo({ x: 0, animated: false });
+    if (first) line.current?.scrollToOffset({ offset: 0, animated: false });
   }, [first]);
 
   const chips = entries.map(({ by, value, colours, isChosen }) => (
@@ -67,15 +70,17 @@ export function Legend({
           <View style={wrappingRow}>{chips}</View>
         </Scroll>
       ) : (
-        <ScrollView
+        <FlatList
           ref={line}
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.line}
           contentContainerStyle={styles.lineContent}
-        >
-          {chips}
-        </ScrollView>
+          data={chips}
+          renderItem={({ item }) => item}
+          initialNumToRender={VISIBLE_CHIPS}
+          windowSize={3}
+        />
       )}
       <RoundButton
         kind="bare"

@@ -1,5 +1,10 @@
-import { useContext, useDeferredValue, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import {
+  startTransition,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 
 import { useIsActive } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
@@ -22,10 +27,18 @@ export interface ListedDots extends Dots, SortedDots {
 /** A hidden list does not follow the camera, which may be following a train. */
 function useViewport(controller: CameraController): MapViewport {
   const isActive = useIsActive();
-  const latest = useStore(controller, (state) => isActive && state.viewport);
-  const [kept, setKept] = useState(controller.getState().viewport);
-  if (latest && latest !== kept) setKept(latest);
-  return useDeferredValue(kept);
+  const [viewport, setViewport] = useState(controller.getState().viewport);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    // As a transition, or opening something would first render the list it hides.
+    const follow = (): void =>
+      startTransition(() => setViewport(controller.getState().viewport));
+    follow();
+    return controller.subscribe((state, before) => {
+      if (state.viewport !== before.viewport) follow();
+    });
+  }, [controller, isActive]);
+  return viewport;
 }
 
 /** The running trains that the chosen chip lets through, by where the map looks. */
@@ -34,13 +47,17 @@ export function useListedDots(controller: CameraController): ListedDots {
   const running = useDots();
   const filter = useContext(TrainFilterContext);
   const viewport = useViewport(controller);
-  return useMemo(() => {
-    const { inView, outside } = sortByView(running.dots, viewport);
-    return {
+  const { inView, outside } = useMemo(
+    () => sortByView(running.dots, viewport),
+    [running, viewport]
+  );
+  return useMemo(
+    () => ({
       ...running,
       inView: filterDots(timetable, inView, filter),
       outside: filterDots(timetable, outside, filter),
       legend: legendOf(timetable, running.dots, inView, filter),
-    };
-  }, [timetable, running, filter, viewport]);
+    }),
+    [timetable, running, filter, inView, outside]
+  );
 }

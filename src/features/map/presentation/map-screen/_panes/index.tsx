@@ -1,5 +1,11 @@
 import type { RunName } from '@train-timetable-map/timetable';
-import { memo, type ReactNode, useCallback, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimetableGate } from '@/features/timetable';
@@ -34,6 +40,8 @@ export const Panes = memo(function Panes({
   // A link that opens a train need not wait for a list that it hides.
   const [hasList, setHasList] = useState(!isOpen);
   if (!isOpen && !hasList) setHasList(true);
+  // The map is started first, and loads while the list is made.
+  const hasMap = useDeferredValue(controller !== null);
 
   const openRun = useCallback(
     (name: RunName) => open({ kind: 'train', name }),
@@ -44,7 +52,7 @@ export const Panes = memo(function Panes({
   return (
     <TimetableGate>
       <View style={styles.panes}>
-        {hasList && controller && (
+        {hasList && hasMap && controller && (
           <Pane isShown={!isOpen}>
             <RunningTrains
               {...actions}
