@@ -55,7 +55,7 @@ export function StorageSection(): ReactNode {
           message={[
             t('settings.storage.frees', { size: sizeOf(asked) }),
             t(`settings.storage.${asked === marketCode ? 'inUse' : 'returns'}`),
-          ].join(' ')}
+          ].join('\n\n')}
           onClose={() => setAsked(null)}
           actions={[
             { label: t('common.cancel'), onPress: () => setAsked(null) },
