@@ -62,11 +62,19 @@ function countBy(feeders: readonly Feeder[], time: number): number {
   return low;
 }
 
+/** The feeders of one station that the same rules of transfers.txt name. */
+interface FeederGroup {
+  readonly ends: readonly string[];
+  readonly feeders: Feeder[];
+}
+
 /** The rides that lead to one kind of change, by station and time. */
 export class Feeders {
   private readonly underWay = new FlatQueue<Feeder>();
   private readonly arrived: (Feeder[] | undefined)[];
-  private readonly searched = new Map<string, Feeder | null>();
+  private readonly groups = new Map<number, Map<string, FeederGroup>>();
+  /** By the last feeder in, and the earliest time that counts. */
+  private readonly searched = new Map<Feeder, Map<number, Feeder | null>>();
 
   constructor(
     private readonly timetable: Timetable,
@@ -99,13 +107,10 @@ export class Feeders {
     const { arrived, underWay } = this;
     while (underWay.length > 0 && underWay.peekValue()! <= time) {
       const feeder = underWay.pop()!;
-      const feeders = (arrived[feeder.station] ??= []);
-      if (feeders.length > 0) {
-        const last = feeders[feeders.length - 1]!;
-        const best = last.better ?? last;
-        if (!this.isBetter(feeder, best)) feeder.better = best;
-      }
-      feeders.push(feeder);
+      const { entered, call, station } = feeder;
+      const ends = this.rulesAt(station)?.endsOf(entered.trip, call);
+      if (ends) this.append(this.groupOf(station, ends), { ...feeder });
+      this.append((arrived[station] ??= []), feeder);
     }
   }
 
@@ -121,14 +126,10 @@ export class Feeders {
     if (!feeders) return null;
     const { kind, timetable } = this;
     const rules = this.rulesAt(station);
-    const count = countBy(feeders, time - (rules ?? kind).shortest);
-    if (count === 0) return null;
-    let feeder: Feeder | null = feeders[count - 1]!;
-    feeder = feeder.better ?? feeder;
-    if (feeder.approach.start <= after) return null;
-    const wait = time - feeder.time;
-    if (wait > kind.longest || (rules && wait < rules.longest)) {
-      feeder = this.search(station, count, time, rules?.endsOf(trip, call));
+    let feeder = this.bestOf(feeders, time, (rules ?? kind).shortest);
+    if (!feeder || feeder.approach.start <= after) return null;
+    if (rules && time - feeder.time < rules.longest) {
+      feeder = this.bestAllowed(feeder, rules, rules.endsOf(trip, call), time);
       if (!feeder || feeder.approach.start <= after) return null;
     }
     const { start, effort, partTraffic, partStart } = feeder.approach;
@@ -171,32 +172,65 @@ export class Feeders {
     return order > 0;
   }
 
-  /** Tries the first `count` feeders one by one, once for calls that are alike. */
-  private search(
-    station: number,
-    count: number,
+  private groupOf(station: number, ends: readonly string[]): Feeder[] {
+    const groups = remember(this.groups, station, () => new Map());
+    return remember(groups, ends.join(), () => ({ ends, feeders: [] })).feeders;
+  }
+
+  private append(feeders: Feeder[], feeder: Feeder): void {
+    if (feeders.length > 0) {
+      const last = feeders[feeders.length - 1]!;
+      const best = last.better ?? last;
+      if (!this.isBetter(feeder, best)) feeder.better = best;
+    }
+    feeders.push(feeder);
+  }
+
+  /** The best that is in `shortest` before `time`, and not too long before. */
+  private bestOf(
+    feeders: readonly Feeder[],
     time: number,
-    ends: readonly string[] = []
+    shortest: number
   ): Feeder | null {
-    const feeders = this.arrived[station]!;
-    const rules = this.rulesAt(station);
-    const isAllowed = ({ entered, call, time: exit }: Feeder): boolean => {
-      if (!rules || time - exit >= rules.longest) return true;
-      const own = rules.endsOf(entered.trip, call);
-      const least =
-        this.sign > 0 ? rules.between(own, ends) : rules.between(ends, own);
-      return time - exit >= least;
-    };
-    return remember(this.searched, `${station} ${time} ${ends.join()}`, () => {
-      let best: Feeder | null = null;
-      for (let i = count - 1; i >= 0; i--) {
-        const feeder = feeders[i]!;
-        if (time - feeder.time > this.kind.longest) break;
-        if (best && !this.isBetter(feeder.better ?? feeder, best)) break;
-        if ((!best || this.isBetter(feeder, best)) && isAllowed(feeder))
-          best = feeder;
-      }
-      return best;
-    });
+    const count = countBy(feeders, time - shortest);
+    if (count === 0) return null;
+    const last = feeders[count - 1]!;
+    const best = last.better ?? last;
+    const earliest = time - this.kind.longest;
+    if (best.time >= earliest) return best;
+    return last.time < earliest ? null : this.search(feeders, count, earliest);
+  }
+
+  /** Tries the first `count` feeders one by one, once for trains of one time. */
+  private search(
+    feeders: readonly Feeder[],
+    count: number,
+    earliest: number
+  ): Feeder | null {
+    const known = remember(this.searched, feeders[count - 1]!, () => new Map());
+    return remember(known, earliest, () =>
+      feeders
+        .slice(countBy(feeders, earliest - 1), count)
+        .reduce((best, next) => (this.isBetter(next, best) ? next : best))
+    );
+  }
+
+  /** `first` if the rules allow it, else the best that they do allow. */
+  private bestAllowed(
+    first: Feeder,
+    rules: ChangeTimes,
+    next: readonly string[],
+    time: number
+  ): Feeder | null {
+    const shortestFrom = (ends: readonly string[]): number =>
+      this.sign > 0 ? rules.between(ends, next) : rules.between(next, ends);
+    const own = rules.endsOf(first.entered.trip, first.call);
+    if (time - first.time >= shortestFrom(own)) return first;
+    let best: Feeder | null = null;
+    for (const { ends, feeders } of this.groups.get(first.station)!.values()) {
+      const feeder = this.bestOf(feeders, time, shortestFrom(ends));
+      if (feeder && (!best || this.isBetter(feeder, best))) best = feeder;
+    }
+    return best;
   }
 }

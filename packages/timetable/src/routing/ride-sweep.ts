@@ -41,13 +41,14 @@ interface SweepOptions {
 
 /**
  * Makes a function that rides every run which can be entered by a time, and
- * hands the exits to the changes that follow.
+ * hands the exits to the changes that follow. Journeys that start no later than
+ * `latest` are beaten already, and go no further.
  */
 export function createRideSweep(
   snapshot: Snapshot,
   { entries, targets, after, before }: PlannedRide,
   { direction, window, far, onFar }: SweepOptions
-): (until: number) => void {
+): (until: number, latest: number) => void {
   const { timetable } = snapshot;
   const { callStation, patternCalls, tripPattern } = timetable.columns;
   const queue = new EntryQueue(snapshot, entries, direction, window);
@@ -67,7 +68,7 @@ export function createRideSweep(
     },
   });
 
-  return (until) => {
+  return (until, latest) => {
     for (let i = 0; i < after.length; i++) after[i]!.advance(until);
     for (let entry; (entry = queue.take(until));) {
       const { trip, day, call, time } = entry;
@@ -79,7 +80,7 @@ export function createRideSweep(
         const known = ridden.get(key);
         const rival = known && known.call <= call ? known.approach : null;
         const station = callStation[patternCalls[tripPattern[trip]!]! + call]!;
-        const least = (rival?.start ?? window.from) - 1;
+        const least = rival && rival.start > latest ? rival.start - 1 : latest;
         const approach = bestApproach(after, trip, call, station, time, least);
         if (!approach || (rival && compareApproaches(approach, rival) <= 0))
           continue;

@@ -92,6 +92,12 @@ export function findJourneys(
   const request = { timetable, near, far, nearDirection, farDirection, days };
   const { rides, last } = (inParts ? planParts : planConnection)(request);
   if (last.entries.length === 0) return [];
+  if (inParts) {
+    // Without a first train, weeks of the others would be read in vain.
+    const { entries } = rides[0]!;
+    const starts = new EntryQueue(snapshot, entries, nearDirection, window);
+    if (!starts.take(Infinity)) return [];
+  }
 
   /** By their start, when the direct trains that have left will be in. */
   const directEnds = new Map<number, number>();
@@ -149,7 +155,7 @@ export function findJourneys(
   let until = Infinity;
   for (let end = ends.take(until); end; end = ends.take(until)) {
     const { time } = end;
-    for (const sweep of sweeps) sweep(time);
+    for (const sweep of sweeps) sweep(time, latest);
     for (const feeders of last.after) feeders.advance(time);
     const byStart = new Map<number, Journey>();
     for (; end; end = ends.take(time)) {
