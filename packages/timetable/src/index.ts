@@ -125,7 +125,7 @@ export {
 } from './routing/connection';
 export { connectionPage } from './routing/connection-pages';
 export { findJourneysInParts, type JourneyInParts } from './routing/in-parts';
-export { findOffers, type Offer } from './routing/offers';
+export { endsOfOffer, findOffers, type Offer } from './routing/offers';
 export { findNearbyConnections } from './routing/nearby-connections';
 export { findConnection } from './routing/connection-by-id';
 export {

@@ -18,5 +18,6 @@ export const home: Messages['home'] = {
     editTitle: 'Gespeicherte Strecke',
     name: 'Name',
     delete: 'Löschen',
+    otherWays: 'Tippe, um andere Wege zu suchen.',
   },
 };

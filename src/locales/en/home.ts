@@ -17,5 +17,6 @@ export const home = {
     editTitle: 'Saved route',
     name: 'Name',
     delete: 'Delete',
+    otherWays: 'Tap to look for other ways.',
   },
 } as const;

@@ -21,5 +21,6 @@ export const home: Messages['home'] = {
     editTitle: 'Ruta guardada',
     name: 'Nombre',
     delete: 'Eliminar',
+    otherWays: 'Toca para buscar alternativas.',
   },
 };

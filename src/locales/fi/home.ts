@@ -18,5 +18,6 @@ export const home: Messages['home'] = {
     editTitle: 'Tallennettu reitti',
     name: 'Nimi',
     delete: 'Poista',
+    otherWays: 'Etsi muita vaihtoehtoja napauttamalla.',
   },
 };

@@ -21,5 +21,6 @@ export const home: Messages['home'] = {
     editTitle: 'Trajet enregistré',
     name: 'Nom',
     delete: 'Supprimer',
+    otherWays: 'Touchez pour chercher d’autres solutions.',
   },
 };

@@ -21,5 +21,6 @@ export const home: Messages['home'] = {
     editTitle: 'Tratta salvata',
     name: 'Nome',
     delete: 'Elimina',
+    otherWays: 'Tocca per cercare alternative.',
   },
 };

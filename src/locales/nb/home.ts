@@ -18,5 +18,6 @@ export const home: Messages['home'] = {
     editTitle: 'Lagret strekning',
     name: 'Navn',
     delete: 'Slett',
+    otherWays: 'Trykk for å se etter andre muligheter.',
   },
 };

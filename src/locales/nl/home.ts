@@ -21,5 +21,6 @@ export const home: Messages['home'] = {
     editTitle: 'Opgeslagen traject',
     name: 'Naam',
     delete: 'Verwijderen',
+    otherWays: 'Tik om andere mogelijkheden te zoeken.',
   },
 };

@@ -23,5 +23,6 @@ export const home: Messages['home'] = {
     editTitle: 'Zapisana trasa',
     name: 'Nazwa',
     delete: 'Usuń',
+    otherWays: 'Dotknij, aby poszukać innych możliwości.',
   },
 };

@@ -21,5 +21,6 @@ export const home: Messages['home'] = {
     editTitle: 'Percurso guardado',
     name: 'Nome',
     delete: 'Eliminar',
+    otherWays: 'Toque para procurar alternativas.',
   },
 };

@@ -18,5 +18,6 @@ export const home: Messages['home'] = {
     editTitle: 'Sparad sträcka',
     name: 'Namn',
     delete: 'Ta bort',
+    otherWays: 'Tryck för att söka andra vägar.',
   },
 };

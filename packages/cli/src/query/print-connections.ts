@@ -3,6 +3,7 @@ import {
   type Connection,
   type ConnectionQuery,
   endsOfConnection,
+  endsOfOffer,
   metresBetween,
   MINUTE,
   type Offer,
@@ -43,21 +44,21 @@ export const printConnections = (connections: readonly Connection[]): void =>
 const away = (station: Station, other: Station): string =>
   `${station.name}, ${(metresBetween(station, other) / 1000).toFixed(1)} km away`;
 
-export function printOffer(query: ConnectionQuery, { parts }: Offer): void {
-  const first = endsOfConnection(parts[0]);
-  const second = parts[1] && endsOfConnection(parts[1]);
+export function printOffer(query: ConnectionQuery, offer: Offer): void {
+  const whole = endsOfOffer(offer);
+  const parts = offer.parts.map(endsOfConnection);
   printLine('');
-  if (second) {
-    const names = [first, second].map(
-      ({ from, to }) => `${from.name} to ${to.name}`
-    );
-    printLine(`In two parts: ${names.join(', then ')}`);
-    if (first.to !== second.from)
-      printLine(`Make your own way to ${away(second.from, first.to)}`);
-  } else {
-    if (first.from !== query.from)
-      printLine(`From ${away(first.from, query.from)}`);
-    if (first.to !== query.to) printLine(`To ${away(first.to, query.to)}`);
+  if (whole.from !== query.from)
+    printLine(`From ${away(whole.from, query.from)}`);
+  if (whole.to !== query.to) printLine(`To ${away(whole.to, query.to)}`);
+  if (parts.length > 1) {
+    const count = parts.length === 2 ? 'two' : parts.length;
+    const names = parts.map(({ from, to }) => `${from.name} to ${to.name}`);
+    printLine(`In ${count} parts: ${names.join(', then ')}`);
   }
-  printConnections(parts);
+  parts.slice(1).forEach(({ from }, before) => {
+    const { to } = parts[before]!;
+    if (from !== to) printLine(`Make your own way to ${away(from, to)}`);
+  });
+  printConnections(offer.parts);
 }

@@ -7,15 +7,16 @@ export interface NearStation {
   readonly metres: number;
 }
 
-/** The served stations nearest to a place, however far, the nearest first. */
+/** The served stations nearest to a place, the nearest first. */
 export function nearestStations(
   timetable: Timetable,
   place: LatLon,
-  count = 6
+  count = 6,
+  radius = Infinity
 ): NearStation[] {
   const { stationCoords, stationTraffic } = timetable.columns;
   const nearest: NearStation[] = [];
-  let reach = Infinity;
+  let reach = radius;
   for (let i = 0; i < stationTraffic.length; i++) {
     const north = (stationCoords[2 * i]! - place.lat) * METRES_PER_DEGREE;
     if (north > reach || north < -reach || stationTraffic[i] === 0) continue;
@@ -24,7 +25,7 @@ export function nearestStations(
     if (metres >= reach) continue;
     nearest.push({ station, metres });
     nearest.sort((a, b) => a.metres - b.metres).splice(count);
-    reach = nearest[count - 1]?.metres ?? Infinity;
+    reach = nearest[count - 1]?.metres ?? radius;
   }
   return nearest;
 }

@@ -5,6 +5,7 @@ import {
   expectRideable,
   outline,
 } from '../../../../test/brute-connections';
+import { namesOf } from '../../../../test/connection-fixtures';
 import { importFixture, type Row } from '../../../../test/feed-builder';
 import { buildLive, epochOf } from '../../../../test/live-builder';
 import {
@@ -13,13 +14,15 @@ import {
   readReal,
 } from '../../../../test/real-feeds';
 import { DAY, HOUR } from '../common/clock';
+import { remember } from '../common/collections';
 import { trainOf } from '../queries/trains';
 import type { Snapshot } from '../realtime/live-data';
 import { readLiveData } from '../realtime/read-live-data';
 import { endsOfConnection } from './connection';
 import { findConnection } from './connection-by-id';
-import { findConnections } from './find-connections';
+import { findConnections, nextDepartures } from './find-connections';
 import { findJourneysInParts } from './in-parts';
+import { findOffers } from './offers';
 
 const SEED = 5;
 
@@ -246,6 +249,37 @@ test('no journey in parts is better than the first, either way', async () => {
 });
 
 describeRealFeeds('on published feeds', () => {
+  const imported = new Map();
+  const load = (market: Parameters<typeof importReal>[0]) =>
+    remember(imported, market, () => importReal(market));
+
+  async function onAmtrak(pair: string) {
+    const timetable = await load('US');
+    const [from, to] = pair.split(' ').map((id) => timetable.findStation(id));
+    const at = epochOf('2027-01-06T13:55-05:00');
+    return [
+      { timetable, live: null },
+      { from, to, at },
+    ] as const;
+  }
+
+  test('New York to Washington begins with two overtaken trains', async () => {
+    const found = nextDepartures(...(await onAmtrak('NYP WAS')));
+    expect(found.slice(0, 3).map(namesOf)).toEqual(['19', '93', '2121']);
+  });
+
+  test.each([
+    ['BOS POR', /^BON-POR$/],
+    ['BTN LAX', /^BTN-CHI CHI-LAX$/],
+    ['SAO CIC', /^SAO-BON (BOS|BBY)-NYP NYP-.*-CIC$/],
+  ])('the first offer for %s is %p', async (pair, expected) => {
+    const [offer] = findOffers(...(await onAmtrak(pair)));
+    const parts = offer!.parts.map(endsOfConnection);
+    expect(
+      parts.map(({ from, to }) => `${from.id}-${to.id}`).join(' ')
+    ).toMatch(expected);
+  });
+
   test.each([
     ['US', '2026-03-07T15:00:00Z', 16, 40],
     ['BE', '2019-06-04T15:14:08Z', 9, 10],
@@ -254,7 +288,7 @@ describeRealFeeds('on published feeds', () => {
   ] as const)(
     '%s agrees with brute force',
     async (market, instant, days, pairs) => {
-      const timetable = await importReal(market);
+      const timetable = await load(market);
       const now = epochOf(instant);
       const live =
         market === 'BE'

@@ -19,7 +19,7 @@ const TOWN = /^(?:(?:\S{1,3}|saint|sainte|sankt|santa|sint)[\s-]+)?[^\s,/-]+/i;
 const townOf = ({ name }: Station): string =>
   (TOWN.exec(name)?.[0] ?? name).toLowerCase();
 
-function shareCity(a: Station, b: Station): boolean {
+export function shareCity(a: Station, b: Station): boolean {
   const metres = metresBetween(a, b);
   return (
     metres <= WALKING_METRES ||

@@ -89,3 +89,57 @@ test.each([
     expect(offers.map(({ parts }) => parts.length)).toEqual(counts);
   }
 );
+
+const offers = (snapshot, ...query) =>
+  findOffers(snapshot, queryOf(snapshot, ...query)).map(({ parts }) =>
+    parts.map(namesOf).join(' | ')
+  );
+
+test('a nearby station’s train leaves time to get there, or back', async () => {
+  const snapshot = await feed(
+    ['N 9:00, P 11:00', 'N 10:00, P 12:00', 'S 5:00, Q 6:00'],
+    { stops: { S: { km: 0 }, N: { km: 20 }, P: { km: 200 }, Q: { km: 220 } } }
+  );
+  expect(offers(snapshot, 'SP', '2026-06-01T08:00-04:00')).toEqual(['101']);
+  expect(offers(snapshot, 'SP', '2026-06-01T08:10-04:00')).toEqual(['102']);
+  const by = (time) => offers(snapshot, 'NQ', `2026-06-01T${time}-04:00`, true);
+  expect([by('12:50')[0], by('13:00')[0]]).toEqual(['101', '102']);
+});
+
+test('no offer rides across town first, or goes farther for the same train', async () => {
+  const snapshot = await feed(['S 7:00, B 7:05', 'N 9:00, W 9:20, P 11:00'], {
+    stops: {
+      B: { km: 0 },
+      S: { km: 0.5 },
+      N: { km: 2 },
+      W: { km: 20 },
+      P: { km: 200 },
+    },
+  });
+  expect(inParts(snapshot, 'SP')).toEqual(['101 | 102']);
+  expect(offers(snapshot, 'SP')).toEqual(['102']);
+});
+
+test('past three changes, the offer leads through a busy station', async () => {
+  const snapshot = await feed([...CHAIN, 'C 5:00, Z 6:00']);
+  const expected = [expect.stringMatching(/^101\+102 \| 103.+104.+105$/)];
+  expect(offers(snapshot, 'AF')).toEqual(expected);
+  expect(offers(snapshot, 'AF', '2026-06-02T00:00Z', true)).toEqual(expected);
+});
+
+test.each([
+  ['2,601', ['108 101 102 106 107']],
+  ['3,', []],
+])('the change there obeys the rule %s', async (rule, expected) => {
+  const snapshot = await feed(
+    [...CHAIN, 'C 15:00, G 16:00', 'G 17:00, F 18:00', 'Z 7:00, A 8:00'],
+    {
+      stops: { Z: { km: -100 } },
+      tables: {
+        'transfers.txt': `from_stop_id,to_stop_id,transfer_type,min_transfer_time\nC,C,${rule}\n`,
+      },
+    }
+  );
+  const rides = (text) => text.replace(/\D+/g, ' ');
+  expect(offers(snapshot, 'ZF').map(rides)).toEqual(expected);
+});

@@ -1,66 +1,92 @@
+import { MINUTE } from '../common/clock';
 import { metresBetween } from '../common/geo';
 import type { Station } from '../format/timetable';
+import { nearestStations } from '../queries/nearest-stations';
 import type { Snapshot } from '../realtime/live-data';
-import type { Connection } from './connection';
+import { type Connection, endsOfConnection } from './connection';
 import { type ConnectionQuery, findConnections } from './find-connections';
 
 const NEARBY_METRES = 30_000;
+const MOST_NEARBY = 40;
 
-/** At each end this many of the nearest stations are tried, and of the busiest. */
-const TRIED = 4;
-const OFFERS_PER_END = 2;
+/** This many of the nearest stations are tried, and of the busiest. */
+const TRIED = { oneEnd: 4, bothEnds: 2 };
 
-/** Stations to try in place of `station`, nearest first. */
-function substitutesFor(
-  all: readonly Station[],
-  station: Station,
-  radius: number
-): Station[] {
-  const metresTo = (other: Station): number => metresBetween(station, other);
-  const around = all
-    .filter((other) => other !== station && metresTo(other) <= radius)
-    .sort((a, b) => metresTo(a) - metresTo(b));
+/** Time to get to a nearby station: a quarter of an hour, and 30 km/h. */
+const timeBetween = (a: Station, b: Station): number =>
+  a === b ? 0 : Math.round(15 + metresBetween(a, b) / 500) * MINUTE;
+
+/**
+ * When the traveller is at the station that was asked for; with `arriveBy`,
+ * minus the time to set out. Less is better.
+ */
+export function finishOf(
+  query: ConnectionQuery,
+  parts: readonly Connection[]
+): number {
+  const [first, last] = [parts[0]!, parts.at(-1)!];
+  return query.arriveBy
+    ? timeBetween(query.from, endsOfConnection(first).from) - first.dep
+    : last.arr + timeBetween(endsOfConnection(last).to, query.to);
+}
+
+function nearestAndBusiest(around: Station[], count: number): Station[] {
   const busiest = [...around]
     .sort((a, b) => b.traffic - a.traffic)
-    .slice(0, TRIED);
-  return around.filter((other, i) => i < TRIED || busiest.includes(other));
+    .slice(0, count);
+  return around.filter((other, i) => i < count || busiest.includes(other));
 }
 
 /**
- * The best connection from each of a few stations near the origin, and to a few
- * near the destination. Only if there is none are both ends replaced.
+ * The best connection from the nearest station to the origin that has one, and
+ * from the next if that is better; likewise at the destination. Only if there
+ * is none are both ends replaced.
  */
 export function findNearbyConnections(
   snapshot: Snapshot,
   query: ConnectionQuery
 ): Connection[] {
-  const all = snapshot.timetable.servedStations();
   // The train must still cover the greater part of the way.
   const radius = Math.min(
     NEARBY_METRES,
     metresBetween(query.from, query.to) / 3
   );
-  const origins = substitutesFor(all, query.from, radius);
-  const destinations = substitutesFor(all, query.to, radius);
-  function firstOf(
-    ends: readonly Partial<ConnectionQuery>[],
-    count: number
-  ): Connection[] {
-    const found: Connection[] = [];
-    for (const end of ends) {
-      if (found.length === count) break;
-      const search = { ...query, ...end, count: 1 };
-      found.push(...findConnections(snapshot, search).unwrapOr([]));
+  const around = (end: Station): Station[] =>
+    nearestStations(snapshot.timetable, end, MOST_NEARBY, radius)
+      .map(({ station }) => station)
+      .filter((station) => station !== end);
+  const [origins, destinations] = [around(query.from), around(query.to)];
+
+  function bestOf(starts: Station[], ends: Station[]): Connection[] {
+    let nearest: Connection | undefined;
+    for (const from of starts) {
+      for (const to of ends) {
+        const lead = timeBetween(query.from, from);
+        const [found] = findConnections(snapshot, {
+          ...query,
+          from,
+          to,
+          at: query.at + (query.arriveBy ? -timeBetween(to, query.to) : lead),
+          notBefore: (query.notBefore ?? -Infinity) + lead,
+          count: 1,
+        }).unwrapOr([]);
+        if (found && nearest) {
+          return finishOf(query, [found]) < finishOf(query, [nearest])
+            ? [nearest, found]
+            : [nearest];
+        }
+        nearest ??= found;
+      }
     }
-    return found;
+    return nearest ? [nearest] : [];
   }
   const offers = [
-    origins.map((from) => ({ from })),
-    destinations.map((to) => ({ to })),
-  ].flatMap((ends) => firstOf(ends, OFFERS_PER_END));
+    ...bestOf(nearestAndBusiest(origins, TRIED.oneEnd), [query.to]),
+    ...bestOf([query.from], nearestAndBusiest(destinations, TRIED.oneEnd)),
+  ];
   if (offers.length > 0) return offers;
-  return firstOf(
-    origins.flatMap((from) => destinations.map((to) => ({ from, to }))),
-    1
+  return bestOf(
+    nearestAndBusiest(origins, TRIED.bothEnds),
+    nearestAndBusiest(destinations, TRIED.bothEnds)
   );
 }

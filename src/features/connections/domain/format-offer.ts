@@ -2,6 +2,7 @@ import {
   type Connection,
   type ConnectionQuery,
   endsOfConnection,
+  endsOfOffer,
   metresBetween,
   type Offer,
   type Station,
@@ -9,12 +10,6 @@ import {
 
 import type { Locale } from '@/core/i18n/locale';
 import { shortName } from '@/features/train-ui/domain';
-
-interface OfferTexts {
-  readonly title: string;
-  /** What happens between two parts. */
-  readonly between?: string;
-}
 
 function kilometres({ format }: Locale, a: Station, b: Station): string {
   const km = metresBetween(a, b) / 1000;
@@ -27,40 +22,51 @@ export function formatEnds({ t }: Locale, connection: Connection): string {
   return t('train.journey', { from: shortName(from), to: shortName(to) });
 }
 
+/** Its nearby stations, and its parts if it has several. */
 export function formatOffer(
   locale: Locale,
   query: ConnectionQuery,
-  { parts: [first, second] }: Offer
-): OfferTexts {
-  const { t, format } = locale;
-  const ends = endsOfConnection(first);
-  if (!second) {
-    const moved = (['from', 'to'] as const)
-      .filter((side) => ends[side] !== query[side])
-      .map((side) =>
-        t(`connections.offers.${side}`, {
-          station: shortName(ends[side]),
-          distance: kilometres(locale, ends[side], query[side]),
-        })
-      );
-    return { title: moved.join(' · ') };
+  offer: Offer
+): string {
+  const { t } = locale;
+  const ends = endsOfOffer(offer);
+  const texts = (['from', 'to'] as const)
+    .filter((side) => ends[side] !== query[side])
+    .map((side) =>
+      t(`connections.offers.${side}`, {
+        station: shortName(ends[side]),
+        distance: kilometres(locale, ends[side], query[side]),
+      })
+    );
+  if (offer.parts.length > 1) {
+    texts.push(
+      offer.parts
+        .map((part) => formatEnds(locale, part))
+        .reduce((first, second) =>
+          t('connections.offers.parts', { first, second })
+        )
+    );
   }
-  const next = endsOfConnection(second).from;
+  return texts.join(' · ');
+}
+
+/** What happens between two parts. */
+export function formatBetween(
+  locale: Locale,
+  first: Connection,
+  second: Connection
+): string {
+  const { t, format } = locale;
+  const { to } = endsOfConnection(first);
+  const { from } = endsOfConnection(second);
   const wait = {
     duration: format.duration(second.dep - first.arr),
-    station: shortName(next),
+    station: shortName(from),
   };
-  return {
-    title: t('connections.offers.parts', {
-      first: formatEnds(locale, first),
-      second: formatEnds(locale, second),
-    }),
-    between:
-      next === ends.to
-        ? t('connections.changeAt', wait)
-        : t('connections.offers.ownWay', {
-            ...wait,
-            distance: kilometres(locale, ends.to, next),
-          }),
-  };
+  return from === to
+    ? t('connections.changeAt', wait)
+    : t('connections.offers.ownWay', {
+        ...wait,
+        distance: kilometres(locale, to, from),
+      });
 }

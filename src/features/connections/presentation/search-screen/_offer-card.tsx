@@ -2,18 +2,23 @@ import {
   type Connection,
   type ConnectionQuery,
   endsOfConnection,
+  endsOfOffer,
   type Offer,
   wallClock,
 } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Divider, Icon, Section, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { size, space } from '@/core/theme';
 
-import { formatEnds, formatOffer } from '../../domain/format-offer';
+import {
+  formatBetween,
+  formatEnds,
+  formatOffer,
+} from '../../domain/format-offer';
 import { ZoneNote } from '../zone-note';
 import { OptionRow } from './_option-row';
 import { SaveStar } from './_save-star';
@@ -55,31 +60,37 @@ interface Props {
 
 export function OfferCard({ query, offer, now }: Props): ReactNode {
   const locale = useLocale();
-  const [first, second] = offer.parts;
-  const { title, between } = formatOffer(locale, query, offer);
-  const { from, to } = endsOfConnection(first);
+  const { parts } = offer;
+  const { from, to } = endsOfOffer(offer);
   return (
     <View testID="offer">
-      <Section title={title}>
-        <Part connection={first} now={now} />
-        <Divider />
-        {second ? (
+      <Section title={formatOffer(locale, query, offer)}>
+        {parts.map((part, index) => (
+          <Fragment key={part.id}>
+            {index > 0 && (
+              <>
+                <Divider />
+                <View style={[styles.line, styles.between]}>
+                  <Icon name="swap" size={size.iconMedium} tone="accent" />
+                  <Text variant="detail" style={styles.texts}>
+                    {formatBetween(locale, parts[index - 1]!, part)}
+                  </Text>
+                </View>
+                <Divider />
+              </>
+            )}
+            <Part connection={part} now={now} />
+          </Fragment>
+        ))}
+        {parts.length === 1 && (
           <>
-            <View style={[styles.line, styles.between]}>
-              <Icon name="swap" size={size.iconMedium} tone="accent" />
-              <Text variant="detail" style={styles.texts}>
-                {between}
-              </Text>
-            </View>
             <Divider />
-            <Part connection={second} now={now} />
+            <Button
+              kind="link"
+              label={locale.t('connections.offers.more')}
+              onPress={() => router.setParams({ from: from.id, to: to.id })}
+            />
           </>
-        ) : (
-          <Button
-            kind="link"
-            label={locale.t('connections.offers.more')}
-            onPress={() => router.setParams({ from: from.id, to: to.id })}
-          />
         )}
       </Section>
     </View>

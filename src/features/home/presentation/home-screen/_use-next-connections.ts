@@ -87,6 +87,7 @@ export function useNextConnections(route: SavedRoute): NextConnections {
     if (coverage !== 'current') return noting(t(`map.empty.${coverage}.title`));
     if (edge) return noting(formatIncomplete(locale, edge));
     if (found.length > 0) return noting();
-    return noting(t('home.routes.noDepartures', { days: SEARCH_DAYS }));
+    const none = t('home.routes.noDepartures', { days: SEARCH_DAYS });
+    return noting(`${none}. ${t('home.routes.otherWays')}`);
   }, [locale, isActive, snapshot, now, route]);
 }
