@@ -4,12 +4,14 @@ import path from 'node:path';
 import { Argument, program } from 'commander';
 
 import { packRailFile } from '../packages/cli/src/rail/rail-file';
+import { MARKET_CODES } from '../packages/timetable/src/markets/market';
 import { buildBasemap } from './basemap';
 import { buildRelief } from './basemap/relief';
 import { buildGazetteer } from './gazetteer';
 import { buildGlyphs } from './glyphs';
 import { buildRailLines } from './rail';
 import { readRailways } from './sources/natural-earth';
+import { buildTownList } from './towns';
 
 const ROOT = path.join(__dirname, '..');
 
@@ -36,6 +38,12 @@ const PARTS = {
       'packages/timetable/assets/gazetteer.json',
       JSON.stringify(await buildGazetteer())
     ),
+  towns: async () => {
+    for (const code of MARKET_CODES) {
+      const file = `packages/timetable/assets/towns/${code}.json`;
+      save(file, JSON.stringify(buildTownList(code)));
+    }
+  },
   rail: async ({ rail }: Options) =>
     buildRailLines({
       better:

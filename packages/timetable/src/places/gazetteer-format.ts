@@ -19,3 +19,13 @@ export interface Gazetteer {
     readonly lats: readonly number[];
   };
 }
+
+/** One country's towns for search, as columns, largest first. */
+export interface TownList {
+  /** Joined by "|". In the United States with the state: "Phoenix, AZ". */
+  readonly names: string;
+  readonly lons: readonly number[];
+  readonly lats: readonly number[];
+  /** How many of the first have 50,000 people or more. */
+  readonly cityCount: number;
+}
