@@ -90,3 +90,23 @@ test('no match names the market, and a long list goes on', async ({
     await expect(page.getByText('Shuttle 649')).toBeVisible({ timeout: 200 });
   }).toPass();
 });
+
+test('a town fills the connection form, and its station is offered again', async ({
+  page,
+  app,
+}) => {
+  await app.open('/connections', { at });
+  const rows = page.getByTestId('station-row').filter({ visible: true });
+  const from = page.getByRole('textbox', { name: 'From' });
+  await from.pressSequentially('Hobokn');
+  await expect(rows.first()).toHaveText(/NYP.*km from Hoboken, NJ/);
+  await rows.first().click();
+  await expect(page).toHaveURL(/from=NYP/);
+
+  await from.clear();
+  await page.reload();
+  await expect(page.getByText('Recent stations')).toBeVisible();
+  await expectAccessible(page);
+  await rows.click();
+  await expect(page).toHaveURL(/from=NYP/);
+});

@@ -44,11 +44,17 @@ import {
   type PreferencesStore,
 } from '@/features/preferences';
 import {
+  createRecentStations,
+  SearchProvider,
+  type SearchServices,
+} from '@/features/search';
+import {
   createAppStatus,
   createDeviceRepository,
   createTimetableStore,
   TimetableProvider,
   type TimetableStore,
+  yieldThread,
 } from '@/features/timetable';
 
 interface Services {
@@ -61,6 +67,7 @@ interface Services {
   readonly follows: Follows;
   readonly savedRoutes: SavedRoutesStore;
   readonly stars: StarsStore;
+  readonly search: SearchServices;
 }
 
 /** The one place that knows which implementation stands behind each service. */
@@ -127,6 +134,7 @@ function buildServices(): Services {
     follows,
     savedRoutes,
     stars: createStars(saving),
+    search: { recents: createRecentStations(saving), yieldThread },
   };
 }
 
@@ -168,7 +176,9 @@ export function Wiring({ children }: PropsWithChildren): ReactNode {
                   <SavedRoutesProvider value={app.savedRoutes}>
                     <StarsProvider value={app.stars}>
                       <AdsProvider value={placeholderAds}>
-                        {children}
+                        <SearchProvider value={app.search}>
+                          {children}
+                        </SearchProvider>
                       </AdsProvider>
                     </StarsProvider>
                   </SavedRoutesProvider>

@@ -201,11 +201,21 @@ it.each([
       { id: '486', number: '486', fullName: 'Coast 486' },
     ],
   ],
+  [
+    'station Hoboken --market US',
+    Array(3).fill({ near: { town: 'Hoboken, NJ', km: expect.any(Number) } }),
+  ],
   ['number 01', [{ number: '1' }]],
   ['number 1', []],
   ['route coa', [{ fullName: 'Coast 486' }]],
 ])('searches by %s', async (query, hits) => {
   expect(await json(`search ${NETWORK} --by ${query}`)).toMatchObject(hits);
+});
+
+it('takes a station by its code in any case, or by its name', async () => {
+  expect(await json(`connections ${NETWORK} --from lodz --to b`)).toMatchObject(
+    [{ legs: [{ fromStationId: 'A', toStationId: 'B' }] }]
+  );
 });
 
 it('tells its version', async () => {
@@ -247,6 +257,7 @@ it.each([
   [`check ${FEED} --realtime ..`, '.. is not a file'],
   [`connections ${FEED} --from A --to A`, 'two different stations'],
   [`connections ${FEED} --from A --to Z`, '"Z"'],
+  [`board ${NETWORK} --station Lodo`, 'Lodi (C)'],
   [`search ${FEED} --by town ab`, 'station, number, route'],
   ['serve --port 70000', '65535'],
   ['devices --port 0 --db page.zip', 'not a database'],

@@ -44,11 +44,11 @@ query('positions', 'list the runs under way').action(async (options) =>
 );
 
 query('board', "list a station's departures or arrivals")
-  .requiredOption('--station <id>', "the station's stop_id")
+  .requiredOption('--station <id>', "the station's id, code or name")
   .option('--arrivals', 'list arrivals')
   .option(
     '--calls-at <id>',
-    'only trains that go on to, or come from, this stop_id'
+    'only trains that go on to, or come from, this station'
   )
   .option(
     '--kind <kinds...>',
@@ -58,8 +58,8 @@ query('board', "list a station's departures or arrivals")
   .action(async (options) => (await import('./commands/board')).board(options));
 
 query('connections', 'find up to 8 connections with at most one change')
-  .requiredOption('--from <id>', "the first station's stop_id")
-  .requiredOption('--to <id>', "the last station's stop_id")
+  .requiredOption('--from <id>', "the first station's id, code or name")
+  .requiredOption('--to <id>', "the last station's id, code or name")
   .option('--arrive-by', 'read --at as the latest arrival')
   .option('--in-parts', 'find journeys of two connections instead')
   .action(async (options) =>

@@ -7,6 +7,7 @@ export {
 } from './cache/realtime-cache';
 export { backOffSec } from './common/back-off';
 export { isFresh } from './common/freshness';
+export { createSlicePacer } from './common/slice-pacer';
 export type { Edition } from './download/download-feed';
 export { downloadLive } from './download/download-live';
 export {

@@ -139,9 +139,16 @@ export { type Ride, ridesOf } from './routing/rides';
 export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';
 export { type Correction, type FeedReport } from './schedule/schedule';
 export { isAddedTrain } from './schedule/train-id';
+export { identifyStation } from './search/identify-station';
 export { isSearchable } from './search/match';
+export { prepareStationSearch, prepareTrainSearch } from './search/prepare';
 export { SEARCH_KINDS, searchBy, type SearchKind } from './search/search';
-export { searchStations } from './search/stations';
+export {
+  searchPlaces,
+  searchStations,
+  type StationHit,
+} from './search/stations';
+export type { TownIndex } from './search/towns';
 export { searchTrains, type TrainHit } from './search/trains';
 export { type Day, formatDay, parseDay } from './time/days';
 export { instantOf, localDay, offsetAt, wallClock } from './time/zone';

@@ -36,6 +36,8 @@ export interface Formats {
   readonly list: (items: readonly string[]) => string;
   /** "1,234.5". */
   readonly number: (value: number, decimals?: number) => string;
+  /** "2.4", or from ten on "12", without the unit. */
+  readonly kilometres: (metres: number) => string;
 }
 
 type DateForm = 'short' | 'long' | 'withYear';
@@ -85,6 +87,16 @@ export function createFormats(
     return hour12
       ? [`${hour % 12 || 12}:${minute}`, hour < 12 ? names.am : names.pm]
       : [`${twoDigits(hour)}:${minute}`, ''];
+  }
+
+  function number(value: number, decimals = 0): string {
+    numberFormats[decimals] ??= new Intl.NumberFormat(tag, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+      useGrouping: true,
+    });
+    // Rounded here, so that halves go the same way on every system.
+    return numberFormats[decimals].format(Number(value.toFixed(decimals)));
   }
 
   // 1970-01-01 was a Thursday, and the list starts on Monday.
@@ -152,14 +164,7 @@ export function createFormats(
       const others = items.slice(0, -1).join(', ');
       return t('common.list.last', { others, last: items[items.length - 1]! });
     },
-    number(value, decimals = 0) {
-      numberFormats[decimals] ??= new Intl.NumberFormat(tag, {
-        minimumFractionDigits: decimals,
-        maximumFractionDigits: decimals,
-        useGrouping: true,
-      });
-      // Rounded here, so that halves go the same way on every system.
-      return numberFormats[decimals].format(Number(value.toFixed(decimals)));
-    },
+    number,
+    kilometres: (metres) => number(metres / 1000, metres < 9_950 ? 1 : 0),
   };
 }

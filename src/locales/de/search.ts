@@ -34,4 +34,6 @@ export const search: Messages['search'] = {
     title: 'Verbindung suchen',
     subtitle: 'Direkt oder mit einem Umstieg',
   },
+  recent: 'Zuletzt gewählt',
+  fromTown: '{distance} km von {town}',
 };

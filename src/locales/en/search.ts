@@ -33,4 +33,6 @@ export const search = {
     title: 'Find a connection',
     subtitle: 'Direct, or with one change',
   },
+  recent: 'Recent stations',
+  fromTown: '{distance} km from {town}',
 } as const;

@@ -33,4 +33,6 @@ export const search: Messages['search'] = {
     title: 'Buscar una conexión',
     subtitle: 'Directa o con un transbordo',
   },
+  recent: 'Estaciones recientes',
+  fromTown: 'A {distance} km de {town}',
 };

@@ -33,4 +33,6 @@ export const search: Messages['search'] = {
     title: 'Etsi yhteys',
     subtitle: 'Suora tai yhdellä vaihdolla',
   },
+  recent: 'Viimeisimmät asemat',
+  fromTown: '{town}: {distance} km:n päässä',
 };

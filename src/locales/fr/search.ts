@@ -34,4 +34,6 @@ export const search: Messages['search'] = {
     title: 'Trouver un itinéraire',
     subtitle: 'Direct ou avec une correspondance',
   },
+  recent: 'Gares récentes',
+  fromTown: 'À {distance} km de {town}',
 };

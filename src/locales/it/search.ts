@@ -34,4 +34,6 @@ export const search: Messages['search'] = {
     title: 'Cerca un viaggio',
     subtitle: 'Diretto o con un cambio',
   },
+  recent: 'Stazioni recenti',
+  fromTown: 'A {distance} km da {town}',
 };

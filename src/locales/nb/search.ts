@@ -33,4 +33,6 @@ export const search: Messages['search'] = {
     title: 'Finn en reise',
     subtitle: 'Direkte eller med ett bytte',
   },
+  recent: 'Nylige stasjoner',
+  fromTown: '{distance} km fra {town}',
 };

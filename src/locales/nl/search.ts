@@ -34,4 +34,6 @@ export const search: Messages['search'] = {
     title: 'Plan een reis',
     subtitle: 'Rechtstreeks of met één overstap',
   },
+  recent: 'Recente stations',
+  fromTown: '{distance} km van {town}',
 };

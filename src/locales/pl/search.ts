@@ -33,4 +33,6 @@ export const search: Messages['search'] = {
     title: 'Znajdź połączenie',
     subtitle: 'Bezpośrednie lub z jedną przesiadką',
   },
+  recent: 'Ostatnio wybrane',
+  fromTown: '{distance} km od: {town}',
 };

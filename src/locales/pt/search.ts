@@ -33,4 +33,6 @@ export const search: Messages['search'] = {
     title: 'Procurar uma ligação',
     subtitle: 'Direta ou com um transbordo',
   },
+  recent: 'Estações recentes',
+  fromTown: 'A {distance} km de {town}',
 };

@@ -31,4 +31,6 @@ export const search: Messages['search'] = {
     last: 'Sista tur: {day}, {time}',
   },
   connections: { title: 'Sök resa', subtitle: 'Direkt eller med ett byte' },
+  recent: 'Senaste stationer',
+  fromTown: '{distance} km från {town}',
 };

@@ -1,10 +1,12 @@
 import {
   currentOrNextRun,
   isSearchable,
+  prepareStationSearch,
   type SearchKind,
-  searchStations,
+  searchPlaces,
   searchTrains,
   trainRunOf,
+  unpaced,
 } from '@train-timetable-map/timetable';
 
 import { openQuery, type QueryOptions } from '../query/open-query';
@@ -24,22 +26,34 @@ export async function search(
     remark('Type at least 2 characters; "01" finds train 1.');
   }
 
-  function print(headings: string[], hits: Record<string, Cell>[]): void {
+  function print<Hit extends object>(
+    headings: string[],
+    hits: Hit[],
+    cellsOf: (hit: Hit) => Cell[] = Object.values
+  ): void {
     if (options.json) printJson(hits);
-    else if (hits.length > 0) printTable(headings, hits.map(Object.values));
+    else if (hits.length > 0) printTable(headings, hits.map(cellsOf));
     else if (isSearchable(text)) console.log('No matches.');
   }
 
+  const towns =
+    by === 'number'
+      ? undefined
+      : await prepareStationSearch(snapshot.timetable, unpaced);
   if (by === 'station') {
-    const stations = searchStations(snapshot.timetable, text);
+    const hits = searchPlaces(snapshot.timetable, { text, towns }).map(
+      ({ station: { id, name }, near }) => ({ id, name, near })
+    );
     return print(
-      ['Id', 'Station'],
-      stations.map(({ id, name }) => ({ id, name }))
+      ['Id', 'Station', ...(hits.some(({ near }) => near) ? ['Distance'] : [])],
+      hits,
+      ({ id, name, near }) =>
+        near ? [id, name, `${near.km} km from ${near.town}`] : [id, name]
     );
   }
   print(
     ['Id', 'Number', 'Train', 'From', 'To', 'Current or next run'],
-    searchTrains(snapshot.timetable, { by, text }).map((trips) => {
+    searchTrains(snapshot.timetable, { by, text, towns }).map((trips) => {
       const run = trainRunOf(snapshot, currentOrNextRun(snapshot, trips, now)!);
       return {
         id: run.trainId,

@@ -2,6 +2,7 @@ import {
   ALERT_EXPIRY_SEC,
   coverageAt,
   formatDay,
+  identifyStation,
   isUpToDate,
   type LiveData,
   liveExpiresAt,
@@ -10,6 +11,7 @@ import {
   MINUTE,
   readAlerts,
   readLiveData,
+  searchStations,
   type Snapshot,
   type Station,
   systemClock,
@@ -97,12 +99,24 @@ export async function openQuery(options: QueryOptions): Promise<Query> {
   return { snapshot: await addRealtime(timetable, options, now), now };
 }
 
-export function requireStation(timetable: Timetable, id: string): Station {
-  const station = timetable.findStation(id);
-  if (station) return station;
-  throw new Error(
-    `No train calls at a station with the id "${id}". Find ids with "search --by station".`
-  );
+const STATIONS_NAMED = 8;
+
+/** By its id, its code in any case, or a name that only it has. */
+export function requireStation(timetable: Timetable, text: string): Station {
+  const meant = identifyStation(timetable, text);
+  if (meant.length === 1) return meant[0]!;
+  const likely = (meant.length > 0 ? meant : searchStations(timetable, text))
+    .slice(0, STATIONS_NAMED)
+    .map(({ id, name }) => `${name} (${id})`);
+  const fault =
+    meant.length > 0
+      ? `"${text}" fits ${meant.length} stations.`
+      : `No train calls at a station with the id, code or name "${text}".`;
+  const hint =
+    likely.length > 0
+      ? `Did you mean ${likely.join('; ')}?`
+      : 'Find ids with "search --by station".';
+  throw new Error(`${fault} ${hint}`);
 }
 
 /** Why a query found nothing: the timetable's span if that is it, or `usual`. */

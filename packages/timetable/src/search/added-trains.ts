@@ -1,5 +1,6 @@
 import type { Timetable } from '../format/timetable';
-import { keyOf, match } from './match';
+import { finderOf, keyOf } from './match';
+import { trainReadings } from './readings';
 import { findableText } from './words';
 
 type Hit = readonly number[];
@@ -26,19 +27,17 @@ export function withAddedTrains(
     own.forEach((trip) => rest.delete(trip));
     return [...hit, ...own];
   });
-  const added = [...rest];
-  const textsOf = (column: Uint32Array): string[] =>
-    added.map((trip) => timetable.text(column[trip]!));
-  const index = {
-    texts: textsOf(by === 'number' ? tripFullName : tripRouteName).map((name) =>
-      findableText(name)
-    ),
-    keys: textsOf(tripNumber).map(keyOf),
-  };
-  const { entries } = match(index, { text, limit: Infinity });
+  const readings = trainReadings(text);
+  const finders = readings.map(finderOf);
+  const names = by === 'number' ? tripFullName : tripRouteName;
+  const added = [...rest].filter((trip) => {
+    const name = findableText(timetable.text(names[trip]!));
+    return finders.some((finds) => finds(name));
+  });
+  const keys = readings.map((words) => words.join(' '));
+  const hasNumber = (trip: number): boolean =>
+    keys.includes(keyOf(timetable.text(tripNumber[trip]!)));
   const found = (isExact: boolean): Hit[] =>
-    entries
-      .filter((i) => (index.keys[i] === keyOf(text)) === isExact)
-      .map((i) => [added[i]!]);
+    added.filter((trip) => hasNumber(trip) === isExact).map((trip) => [trip]);
   return [...found(true), ...withDiverted, ...found(false)];
 }

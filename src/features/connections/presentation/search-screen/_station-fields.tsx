@@ -1,6 +1,6 @@
 import {
   isSearchable,
-  searchStations,
+  searchPlaces,
   type Station,
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useRef, useState } from 'react';
@@ -15,8 +15,13 @@ import {
 } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { space } from '@/core/theme';
+import {
+  OfferedStations,
+  StationHitRow,
+  usePreparedSearch,
+  useRememberStation,
+} from '@/features/search';
 import { useMarket, useSnapshot } from '@/features/timetable';
-import { StationRow } from '@/features/train-ui';
 
 type Side = 'from' | 'to';
 
@@ -24,6 +29,7 @@ type Side = 'from' | 'to';
 export type Ends = Readonly<Record<Side, string | undefined>>;
 
 const SIDES = ['from', 'to'] as const;
+const OTHER = { from: 'to', to: 'from' } as const;
 const SUGGESTIONS = 6;
 
 interface Props {
@@ -36,16 +42,26 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
   const t = useT();
   const { code } = useMarket();
   const { timetable } = useSnapshot();
+  const remember = useRememberStation();
   /** What is typed in a field, until a station is picked for it. */
   const [drafts, setDrafts] = useState<Partial<Ends>>({});
   const [active, setActive] = useState<Side | null>(null);
+  const { readyKinds, towns } = usePreparedSearch(
+    active ? timetable : undefined,
+    'stations'
+  );
   const inputs = useRef<Partial<Record<Side, TextInput | null>>>({});
 
   const stationOf = (side: Side): Station | undefined =>
     ends[side] === undefined ? undefined : timetable.findStation(ends[side]);
   const typed = (active && drafts[active]) ?? '';
-  const suggestions = searchStations(timetable, typed, SUGGESTIONS);
-  const isOpen = (side: Side): boolean => side === active && typed !== '';
+  const suggestions = searchPlaces(timetable, {
+    text: typed,
+    towns,
+    limit: SUGGESTIONS,
+  });
+  const isOpen = (side: Side): boolean =>
+    side === active && (typed !== '' || !stationOf(side));
 
   function type(side: Side, text: string): void {
     setDrafts({ ...drafts, [side]: text });
@@ -56,7 +72,8 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
   function pick(side: Side, station: Station): void {
     setDrafts({ ...drafts, [side]: undefined });
     onChange({ ...ends, [side]: station.id });
-    const other = side === 'from' ? 'to' : 'from';
+    remember(station);
+    const other = OTHER[side];
     if (stationOf(other)) inputs.current[side]?.blur();
     else inputs.current[other]?.focus();
   }
@@ -80,23 +97,31 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
   }
 
   const list = (side: Side): ReactNode =>
-    suggestions.length > 0 ? (
+    typed === '' ? (
+      <OfferedStations
+        small
+        except={stationOf(OTHER[side])}
+        onPick={(station) => pick(side, station)}
+      />
+    ) : suggestions.length > 0 ? (
       <Card>
-        {suggestions.map((station) => (
-          <StationRow
-            key={station.id}
-            station={station}
+        {suggestions.map((hit) => (
+          <StationHitRow
+            key={hit.station.id}
+            {...hit}
             small
-            onPress={() => pick(side, station)}
+            onPick={(station) => pick(side, station)}
           />
         ))}
       </Card>
     ) : (
-      <Text role="status" variant="note" tone="muted">
-        {isSearchable(typed)
-          ? t('search.noMatches', { market: t(`settings.markets.${code}`) })
-          : t('search.keepTyping')}
-      </Text>
+      readyKinds.includes('station') && (
+        <Text role="status" variant="note" tone="muted">
+          {isSearchable(typed)
+            ? t('search.noMatches', { market: t(`settings.markets.${code}`) })
+            : t('search.keepTyping')}
+        </Text>
+      )
     );
 
   return (
@@ -115,7 +140,9 @@ export function StationFields({ ends, onChange }: Props): ReactNode {
             blurOnSubmit={false}
             onFocus={() => setActive(side)}
             onChangeText={(text) => type(side, text)}
-            onSubmitEditing={() => suggestions[0] && pick(side, suggestions[0])}
+            onSubmitEditing={() =>
+              suggestions[0] && pick(side, suggestions[0].station)
+            }
             trailing={
               side === 'from' && (
                 <RoundButton

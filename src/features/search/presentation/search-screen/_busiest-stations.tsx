@@ -1,18 +1,20 @@
-import { router } from 'expo-router';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import type { Station } from '@train-timetable-map/timetable';
+import { type ReactNode, useMemo } from 'react';
 
-import { Divider, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { useMarket, useSnapshot } from '@/features/timetable';
-import { stationPath } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-ui';
+import { useSnapshot } from '@/features/timetable';
+
+import { StationSection } from '../station-section';
 
 const SHOWN = 5;
 
+interface Props {
+  readonly onPick: (station: Station) => void;
+}
+
 /** Puts the boards that most people want one tap away, before any typing. */
-export function BusiestStations(): ReactNode {
+export function BusiestStations({ onPick }: Props): ReactNode {
   const t = useT();
-  const { code } = useMarket();
   const { timetable } = useSnapshot();
   const stations = useMemo(
     () =>
@@ -23,16 +25,10 @@ export function BusiestStations(): ReactNode {
     [timetable]
   );
   return (
-    <Section title={t('search.busiest')}>
-      {stations.map((station, index) => (
-        <Fragment key={station.id}>
-          {index > 0 && <Divider />}
-          <StationRow
-            station={station}
-            onPress={() => router.push(stationPath(code, station.id))}
-          />
-        </Fragment>
-      ))}
-    </Section>
+    <StationSection
+      title={t('search.busiest')}
+      stations={stations}
+      onPick={onPick}
+    />
   );
 }

@@ -1,41 +1,50 @@
 import {
   MINUTE,
-  SEARCH_KINDS,
   searchBy,
   type SearchKind,
   type Snapshot,
+  type Station,
 } from '@train-timetable-map/timetable';
-import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { Divider, EmptyState, List } from '@/core/components';
+import { Divider, EmptyState, List, LoadingBar } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useMarket } from '@/features/timetable';
-import { stationPath } from '@/features/timetable/domain';
-import { StationRow } from '@/features/train-ui';
 
+import { StationHitRow } from '../station-hit-row';
+import type { PreparedSearch } from '../use-prepared-search';
 import { TrainRow } from './_train-row';
 
 const PAGE = 40;
 
-interface Props {
+interface Props extends PreparedSearch {
   readonly snapshot: Snapshot;
   readonly by: SearchKind;
   readonly text: string;
+  readonly onPick: (station: Station) => void;
   readonly onChangeKind: (by: SearchKind) => void;
 }
 
-function NoMatches({ snapshot, by, text, onChangeKind }: Props): ReactNode {
+function NoMatches({
+  snapshot,
+  by,
+  text,
+  towns,
+  readyKinds,
+  onChangeKind,
+}: Props): ReactNode {
   const t = useT();
   const { code } = useMarket();
   const { timetable } = snapshot;
   const other = useMemo(
     () =>
-      SEARCH_KINDS.find(
-        (kind) => kind !== by && searchBy(timetable, kind, text, 1).length > 0
+      readyKinds.find(
+        (kind) =>
+          kind !== by &&
+          searchBy(timetable, kind, { text, towns, limit: 1 }).length > 0
       ),
-    [timetable, by, text]
+    [timetable, by, text, towns, readyKinds]
   );
   return (
     <EmptyState
@@ -53,14 +62,18 @@ function NoMatches({ snapshot, by, text, onChangeKind }: Props): ReactNode {
 }
 
 export function Hits(props: Props): ReactNode {
-  const { snapshot, by, text } = props;
+  const { snapshot, by, text, towns, readyKinds, onPick } = props;
+  const isReady = readyKinds.includes(by);
   const { timetable } = snapshot;
-  const { code } = useMarket();
   const now = useNow(MINUTE);
   const [limit, setLimit] = useState(PAGE);
   const hits = useMemo(
-    () => searchBy(timetable, by, text, limit),
-    [timetable, by, text, limit]
+    // Stations are few, and need not wait for a slow download of the towns.
+    () =>
+      isReady || by === 'station'
+        ? searchBy(timetable, by, { text, towns, limit })
+        : [],
+    [timetable, by, text, towns, limit, isReady]
   );
   return (
     <List
@@ -71,10 +84,7 @@ export function Hits(props: Props): ReactNode {
       }
       renderItem={({ item }) =>
         'station' in item ? (
-          <StationRow
-            station={item.station}
-            onPress={() => router.push(stationPath(code, item.station.id))}
-          />
+          <StationHitRow {...item} onPick={onPick} />
         ) : (
           <TrainRow snapshot={snapshot} trips={item.trips} now={now} />
         )
@@ -82,7 +92,7 @@ export function Hits(props: Props): ReactNode {
       onEndReached={() => setLimit(Math.max(limit, hits.length + PAGE))}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={<TimetableNotices />}
-      ListEmptyComponent={<NoMatches {...props} />}
+      ListEmptyComponent={isReady ? <NoMatches {...props} /> : <LoadingBar />}
     />
   );
 }

@@ -2,6 +2,7 @@ import {
   isSearchable,
   SEARCH_KINDS,
   type SearchKind,
+  type Station,
 } from '@train-timetable-map/timetable';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -23,10 +24,15 @@ import {
   TimetableGate,
   TimetableNotices,
   useIsRefreshing,
+  useMarket,
   useSnapshotIfReady,
 } from '@/features/timetable';
+import { stationPath } from '@/features/timetable/domain';
 
 import { FindConnectionRow } from '../find-connection-row';
+import { OfferedStations } from '../offered-stations';
+import { usePreparedSearch } from '../use-prepared-search';
+import { useRememberStation } from '../use-search';
 import { BusiestStations } from './_busiest-stations';
 import { Hits } from './_hits';
 import { useDebounced } from './_use-debounced';
@@ -40,6 +46,14 @@ export function SearchScreen(): ReactNode {
   const [text, setText] = useState('');
   const settled = useDebounced(text, DEBOUNCE_MS);
   const hasQuery = isSearchable(text) && isSearchable(settled);
+  const prepared = usePreparedSearch(snapshot?.timetable, 'all');
+  const { code } = useMarket();
+  const remember = useRememberStation();
+
+  function open(station: Station): void {
+    router.push(stationPath(code, station.id));
+    remember(station);
+  }
 
   // Home's search card asks for the keyboard; the tab bar does not.
   const input = useRef<TextInput>(null);
@@ -76,7 +90,9 @@ export function SearchScreen(): ReactNode {
           snapshot={snapshot}
           by={by}
           text={settled}
+          {...prepared}
           onChangeKind={setBy}
+          onPick={open}
         />
       ) : (
         <Scroll>
@@ -87,7 +103,12 @@ export function SearchScreen(): ReactNode {
                 <FindConnectionRow />
               </Card>
             )}
-            {text === '' && by === 'station' && <BusiestStations />}
+            {text === '' && by === 'station' && (
+              <>
+                <OfferedStations onPick={open} />
+                <BusiestStations onPick={open} />
+              </>
+            )}
             {text !== '' && !isSearchable(text) && (
               <EmptyState
                 icon="search"
