@@ -134,6 +134,7 @@ export {
   nextDepartures,
   SEARCH_DAYS,
 } from './routing/find-connections';
+export { unservedEndOf } from './routing/unserved-end';
 export { incompleteEdgeOfSearch } from './routing/incomplete-search';
 export { type Ride, ridesOf } from './routing/rides';
 export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';

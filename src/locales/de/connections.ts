@@ -68,4 +68,8 @@ export const connections: Messages['connections'] = {
       'Auf eigenem Weg nach {station}, {distance} km entfernt. Zeit dafür: {duration}',
     more: 'Weitere Zeiten anzeigen',
   },
+  unserved: {
+    from: 'An diesen Tagen fährt kein Zug ab {station}.',
+    to: 'An diesen Tagen fährt kein Zug nach {station}.',
+  },
 };

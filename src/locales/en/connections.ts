@@ -65,4 +65,8 @@ export const connections = {
       'Make your own way to {station}, {distance} km away. You have {duration}.',
     more: 'Show more times',
   },
+  unserved: {
+    from: 'No train takes passengers from {station} on those days.',
+    to: 'No train takes passengers to {station} on those days.',
+  },
 } as const;

@@ -67,4 +67,8 @@ export const connections: Messages['connections'] = {
     ownWay: 'Ve por tu cuenta a {station}, a {distance} km. Tienes {duration}.',
     more: 'Ver más horarios',
   },
+  unserved: {
+    from: 'Esos días no sale ningún tren de {station}.',
+    to: 'Esos días no llega ningún tren a {station}.',
+  },
 };

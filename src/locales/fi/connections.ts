@@ -68,4 +68,8 @@ export const connections: Messages['connections'] = {
       'Siirry itse asemalle {station}, {distance} km:n päähän. Aikaa on {duration}.',
     more: 'Näytä lisää aikoja',
   },
+  unserved: {
+    from: 'Asemalta {station} ei lähde junia noina päivinä.',
+    to: 'Asemalle {station} ei saavu junia noina päivinä.',
+  },
 };

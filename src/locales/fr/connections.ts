@@ -71,4 +71,8 @@ export const connections: Messages['connections'] = {
       'Rejoignez {station} par vos propres moyens, à {distance} km. Vous avez {duration}.',
     more: 'Voir d’autres horaires',
   },
+  unserved: {
+    from: 'Aucun train ne part de {station} ces jours-là.',
+    to: 'Aucun train ne dessert {station} ces jours-là.',
+  },
 };

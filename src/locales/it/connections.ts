@@ -67,4 +67,8 @@ export const connections: Messages['connections'] = {
       'Raggiungi {station} per conto tuo, a {distance} km. Hai {duration}.',
     more: 'Mostra altri orari',
   },
+  unserved: {
+    from: 'In quei giorni nessun treno parte da {station}.',
+    to: 'In quei giorni nessun treno arriva a {station}.',
+  },
 };

@@ -67,4 +67,8 @@ export const connections: Messages['connections'] = {
     ownWay: 'Ta deg selv til {station}, {distance} km unna. Du har {duration}.',
     more: 'Vis flere tider',
   },
+  unserved: {
+    from: 'Ingen tog går fra {station} disse dagene.',
+    to: 'Ingen tog går til {station} disse dagene.',
+  },
 };

@@ -68,4 +68,8 @@ export const connections: Messages['connections'] = {
       'Ga op eigen gelegenheid naar {station}, op {distance} km. Je hebt {duration}.',
     more: 'Meer tijden tonen',
   },
+  unserved: {
+    from: 'Op die dagen vertrekt er geen trein uit {station}.',
+    to: 'Op die dagen rijdt er geen trein naar {station}.',
+  },
 };

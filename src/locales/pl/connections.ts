@@ -74,4 +74,8 @@ export const connections: Messages['connections'] = {
       'Dotrzyj we własnym zakresie na stację {station}, {distance} km dalej. Czas: {duration}',
     more: 'Pokaż więcej godzin',
   },
+  unserved: {
+    from: 'W tych dniach żaden pociąg nie odjeżdża ze stacji {station}.',
+    to: 'W tych dniach żaden pociąg nie dojeżdża do stacji {station}.',
+  },
 };

@@ -68,4 +68,8 @@ export const connections: Messages['connections'] = {
       'Siga pelos seus meios até {station}, a {distance} km. Tem {duration}.',
     more: 'Ver mais horários',
   },
+  unserved: {
+    from: 'Nesses dias não parte nenhum comboio de {station}.',
+    to: 'Nesses dias não chega nenhum comboio a {station}.',
+  },
 };

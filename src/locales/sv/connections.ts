@@ -67,4 +67,8 @@ export const connections: Messages['connections'] = {
       'Ta dig själv till {station}, {distance} km bort. Du har {duration}.',
     more: 'Visa fler tider',
   },
+  unserved: {
+    from: 'Inget tåg går från {station} de dagarna.',
+    to: 'Inget tåg går till {station} de dagarna.',
+  },
 };

@@ -3,6 +3,7 @@ import { endsOfConnection } from './connection';
 import { findJourneysInParts } from './in-parts';
 import { findNearbyConnections } from './nearby-connections';
 import { findOffers } from './offers';
+import { unservedEndOf } from './unserved-end';
 
 const inParts = (snapshot, ...query) =>
   findJourneysInParts(snapshot, queryOf(snapshot, ...query))
@@ -89,6 +90,21 @@ test.each([
     expect(offers.map(({ parts }) => parts.length)).toEqual(counts);
   }
 );
+
+test.each([
+  ['AC', undefined],
+  ['BC', 'from'],
+  ['AS', 'to'],
+])('of %s, the end without trains is %s', async (pair, end) => {
+  const snapshot = await feed(
+    ['A 9:00, B 10:00 noPickup, C 11:00', 'A 9:00, S 10:00'],
+    {
+      trips: [{}, { service: 'summer' }],
+      services: { summer: { add: ['2026-06-09'] } },
+    }
+  );
+  expect(unservedEndOf(snapshot, queryOf(snapshot, pair))).toBe(end);
+});
 
 const offers = (snapshot, ...query) =>
   findOffers(snapshot, queryOf(snapshot, ...query)).map(({ parts }) =>

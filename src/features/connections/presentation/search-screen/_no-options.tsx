@@ -5,6 +5,7 @@ import {
   findOffers,
   incompleteEdgeOfSearch,
   SEARCH_DAYS,
+  unservedEndOf,
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { EmptyState } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
+import { shortName } from '@/features/train-ui/domain';
 
 import { OfferCard } from './_offer-card';
 
@@ -36,18 +38,23 @@ export function Offers({ query, now }: Props): ReactNode {
 
 export function NoOptions({ query, now }: Props): ReactNode {
   const { t, format } = useLocale();
-  const { timetable } = useSnapshot();
+  const snapshot = useSnapshot();
+  const { timetable } = snapshot;
   const { at, arriveBy } = query;
   const hasEnded = coverageAt(timetable, Math.min(at, now)) === 'ended';
+  const tried = t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
+    days: SEARCH_DAYS,
+  });
+  const end = unservedEndOf(snapshot, query);
+  const reason =
+    end && t(`connections.unserved.${end}`, { station: shortName(query[end]) });
   return coverageAt(timetable, at) === 'current' ? (
     <View>
       <IncompleteNotice edge={incompleteEdgeOfSearch(timetable, query, [])} />
       <EmptyState
         icon="route"
         title={t('connections.none.title')}
-        message={t(`connections.none.${arriveBy ? 'before' : 'after'}`, {
-          days: SEARCH_DAYS,
-        })}
+        message={reason ? `${tried} ${reason}` : tried}
       />
       <Offers query={query} now={now} />
     </View>
