@@ -32,7 +32,9 @@ export function* busiestFirst(timetable: Timetable): Steps<Station[]> {
     yield;
   }
   const groups: Station[][] = [];
-  for (const traffic of Float32Array.from(byTraffic.keys()).sort().reverse()) {
+  // In Hermes a typed array's `from` takes no iterator.
+  const traffics = Float32Array.from(Array.from(byTraffic.keys()));
+  for (const traffic of traffics.sort().reverse()) {
     groups.push(
       byTraffic
         .get(traffic)!
