@@ -3,15 +3,14 @@ import { ListPool, remember, sameItems } from '../common/collections';
 import type { TripCalls } from '../schedule/draft';
 import { ESTIMATED_TIME } from '../schedule/schedule';
 import {
-  ARRIVAL,
   CALL_WIDTH,
-  DEPARTURE,
+  type CallList,
   FLAGS,
   HEADSIGN,
   PLATFORM,
   SEQUENCE,
   STOP,
-} from './tables/stop-times';
+} from './tables/call-lists';
 import type { Stop } from './tables/stops';
 import { BLANK } from './tables/values';
 
@@ -22,31 +21,40 @@ export type CallFault =
   | 'no time at the end of a trip'
   | 'time goes backwards';
 
-/** Each is the offset of a call in its list. */
+/** Each is the index of a call in its list. */
 type Rows = number[];
 
 /** The longest gap that is read as a clock starting again at midnight. */
 const LONGEST_WRAP = 4 * HOUR;
 
 const NO_CORRECTIONS = [] as const;
+const NO_FAULTS = [] as const;
 
 /** In sequence. Of rows with one sequence, one is kept if they all agree. */
-function inSequence(calls: readonly number[], faults: CallFault[]): Rows {
+function inSequence({ pattern, times }: CallList, faults: CallFault[]): Rows {
+  const sequenceOf = (row: number): number =>
+    pattern[row * CALL_WIDTH + SEQUENCE]!;
   const rows: Rows = [];
   let isSorted = true;
-  for (let row = 0; row < calls.length; row += CALL_WIDTH) {
-    if (row > 0 && calls[row]! <= calls[row - CALL_WIDTH]!) isSorted = false;
+  for (let row = 0; row * 2 < times.length; row++) {
+    if (row > 0 && sequenceOf(row) <= sequenceOf(row - 1)) isSorted = false;
     rows.push(row);
   }
   if (isSorted) return rows;
-  rows.sort((a, b) => calls[a + SEQUENCE]! - calls[b + SEQUENCE]!);
+  rows.sort((a, b) => sequenceOf(a) - sequenceOf(b));
   const valuesAt = (row: number): number[] =>
-    calls.slice(row, row + CALL_WIDTH);
+    pattern
+      .slice(row * CALL_WIDTH, (row + 1) * CALL_WIDTH)
+      .concat(times[row * 2]!, times[row * 2 + 1]!);
   const kept: Rows = [];
   for (let first = 0, next = 1; first < rows.length; first = next++) {
     const row = rows[first]!;
     let agree = true;
-    for (; next < rows.length && calls[rows[next]!] === calls[row]; next++) {
+    for (
+      ;
+      next < rows.length && sequenceOf(rows[next]!) === sequenceOf(row);
+      next++
+    ) {
       agree &&= sameItems(valuesAt(row), valuesAt(rows[next]!));
       faults.push('repeated stop_sequence');
     }
@@ -57,14 +65,14 @@ function inSequence(calls: readonly number[], faults: CallFault[]): Rows {
 }
 
 /** Reads 23:50 then 00:10 as 23:50 then 24:10. */
-function unwrapMidnight(calls: number[], rows: Rows): void {
+function unwrapMidnight(times: number[], rows: Rows): void {
   let latest = 0;
   for (const row of rows) {
-    for (let at = row + ARRIVAL; at <= row + DEPARTURE; at++) {
-      if (calls[at] === BLANK) continue;
-      const gap = calls[at]! + DAY - latest;
-      if (gap >= 0 && gap <= LONGEST_WRAP) calls[at]! += DAY;
-      latest = calls[at]!;
+    for (let at = row * 2; at <= row * 2 + 1; at++) {
+      if (times[at] === BLANK) continue;
+      const gap = times[at]! + DAY - latest;
+      if (gap >= 0 && gap <= LONGEST_WRAP) times[at]! += DAY;
+      latest = times[at]!;
     }
   }
 }
@@ -74,14 +82,10 @@ function unwrapMidnight(calls: number[], rows: Rows): void {
  * that also fails to fit its other neighbours goes, or both if either could be
  * the wrong one. Where dropping neither helps, no time can be trusted.
  */
-function risingRows(calls: readonly number[], timed: Rows): Rows {
+function risingRows(times: readonly number[], timed: Rows): Rows {
   const fits = (a: number | undefined, b: number | undefined): boolean =>
-    a === undefined ||
-    b === undefined ||
-    calls[a + DEPARTURE]! <= calls[b + ARRIVAL]!;
-  const rows = timed.filter(
-    (row) => calls[row + ARRIVAL]! <= calls[row + DEPARTURE]!
-  );
+    a === undefined || b === undefined || times[a * 2 + 1]! <= times[b * 2]!;
+  const rows = timed.filter((row) => times[row * 2]! <= times[row * 2 + 1]!);
   const kept: Rows = [];
   for (let i = 0; i < rows.length; i++) {
     const last = kept[kept.length - 1];
@@ -98,24 +102,29 @@ function risingRows(calls: readonly number[], timed: Rows): Rows {
   return kept;
 }
 
-function isRising(calls: readonly number[], rows: Rows): boolean {
-  let latest = 0;
-  for (let i = 0; i < rows.length; i++) {
-    const arrival = calls[rows[i]! + ARRIVAL]!;
-    if (arrival === BLANK && i > 0 && i < rows.length - 1) continue;
-    if (arrival < latest) return false;
-    latest = calls[rows[i]! + DEPARTURE]!;
-    if (latest < arrival) return false;
+/** Whether none is blank, and none is before the one before it. */
+function isRising(times: readonly number[]): boolean {
+  for (let i = 0, latest = 0; i < times.length; latest = times[i++]!) {
+    if (times[i]! < latest) return false;
   }
   return true;
 }
 
+function timesAt(times: readonly number[], rows: Rows): readonly number[] {
+  const picked = new Array<number>(rows.length * 2);
+  for (let call = 0; call < rows.length; call++) {
+    picked[call * 2] = times[rows[call]! * 2]!;
+    picked[call * 2 + 1] = times[rows[call]! * 2 + 1]!;
+  }
+  return picked;
+}
+
 /** The rows with a sound time, and the blank ones between those. */
-function correctTimes(calls: number[], rows: Rows, faults: CallFault[]): Rows {
-  unwrapMidnight(calls, rows);
-  const isBlank = (row: number): boolean => calls[row + ARRIVAL] === BLANK;
+function correctTimes(times: number[], rows: Rows, faults: CallFault[]): Rows {
+  unwrapMidnight(times, rows);
+  const isBlank = (row: number): boolean => times[row * 2] === BLANK;
   const sound = risingRows(
-    calls,
+    times,
     rows.filter((row) => !isBlank(row))
   );
   const isSound = new Set(sound);
@@ -142,49 +151,59 @@ export interface CheckedCalls {
   readonly faults: readonly CallFault[];
 }
 
+/** What a pattern gives with any times that rise, if none of its rows is left out. */
+interface SoundPattern {
+  /** Absent if the file has them in sequence. */
+  readonly rows: Rows | undefined;
+  readonly calls: TripCalls;
+}
+
 /** Gives the function that checks a feed's call lists, each of them once. */
 export function callChecker(
   texts: readonly string[],
   stops: readonly (Stop | undefined)[]
-): (calls: readonly number[]) => CheckedCalls {
-  const checked = new Map<readonly number[], CheckedCalls>();
+): (calls: CallList) => CheckedCalls {
+  const checked = new Map<CallList, CheckedCalls>();
+  const soundPatterns = new Map<readonly number[], SoundPattern>();
   const stopListKeys = new ListPool();
   const stopLists: StopList[] = [];
   const flagLists = new ListPool();
 
-  const stopListOf = (calls: readonly number[], rows: Rows): StopList => {
-    const stopOf = (row: number): Stop => stops[calls[row + STOP]!]!;
-    const headsigns = rows.map((row) => texts[calls[row + HEADSIGN]!]!);
+  const stopListOf = (pattern: readonly number[], rows: Rows): StopList => {
+    const starts = rows.map((row) => row * CALL_WIDTH);
+    const stopOf = (at: number): Stop => stops[pattern[at + STOP]!]!;
+    const headsigns = starts.map((at) => texts[pattern[at + HEADSIGN]!]!);
     return {
-      stations: rows.map((row) => stopOf(row).station),
+      stations: starts.map((at) => stopOf(at).station),
       labels: {
-        stopIds: rows.map((row) => stopOf(row).id),
-        sequences: rows.map((row) => calls[row + SEQUENCE]!),
-        platforms: rows.map(
-          (row) => texts[calls[row + PLATFORM]!] || stopOf(row).platform
+        stopIds: starts.map((at) => stopOf(at).id),
+        sequences: starts.map((at) => pattern[at + SEQUENCE]!),
+        platforms: starts.map(
+          (at) => texts[pattern[at + PLATFORM]!] || stopOf(at).platform
         ),
         ...(headsigns.some(Boolean) && { headsigns }),
       },
     };
   };
 
-  const tripCallsOf = (calls: readonly number[], rows: Rows): TripCalls => {
-    const times = new Array<number>(rows.length * 2);
+  const tripCallsOf = (
+    pattern: readonly number[],
+    rows: Rows,
+    times: readonly number[]
+  ): TripCalls => {
     const flags: number[] = [];
     const key: number[] = [];
     for (let call = 0; call < rows.length; call++) {
-      const row = rows[call]!;
-      const arrival = (times[call * 2] = calls[row + ARRIVAL]!);
-      times[call * 2 + 1] = calls[row + DEPARTURE]!;
+      const at = rows[call]! * CALL_WIDTH;
       flags[call] =
-        calls[row + FLAGS]! | (arrival === BLANK ? ESTIMATED_TIME : 0);
-      key[call * 4] = calls[row + SEQUENCE]!;
-      key[call * 4 + 1] = calls[row + STOP]!;
-      key[call * 4 + 2] = calls[row + PLATFORM]!;
-      key[call * 4 + 3] = calls[row + HEADSIGN]!;
+        pattern[at + FLAGS]! | (times[call * 2] === BLANK ? ESTIMATED_TIME : 0);
+      key[call * 4] = pattern[at + SEQUENCE]!;
+      key[call * 4 + 1] = pattern[at + STOP]!;
+      key[call * 4 + 2] = pattern[at + PLATFORM]!;
+      key[call * 4 + 3] = pattern[at + HEADSIGN]!;
     }
     const { stations, labels } = (stopLists[stopListKeys.add(key)] ??=
-      stopListOf(calls, rows));
+      stopListOf(pattern, rows));
     return {
       stations,
       flags: flagLists.lists[flagLists.add(flags)]!,
@@ -194,20 +213,42 @@ export function callChecker(
     };
   };
 
-  const check = (published: readonly number[]): CheckedCalls => {
+  const checkRows = (published: CallList): CheckedCalls => {
+    const { pattern } = published;
     const faults: CallFault[] = [];
-    let calls = published;
-    let rows = inSequence(calls, faults).filter((row) => {
-      const isKnown = stops[published[row + STOP]!] !== undefined;
+    let rows = inSequence(published, faults).filter((row) => {
+      const isKnown = stops[pattern[row * CALL_WIDTH + STOP]!] !== undefined;
       if (!isKnown) faults.push('unknown stop_id');
       return isKnown;
     });
-    if (!isRising(calls, rows)) {
-      const mended = published.slice();
+    let times = timesAt(published.times, rows);
+    const rises = isRising(times);
+    if (!rises) {
+      const mended = published.times.slice();
       rows = correctTimes(mended, rows, faults);
-      calls = mended;
+      times = timesAt(mended, rows);
     }
-    return { calls: rows.length < 2 ? null : tripCallsOf(calls, rows), faults };
+    const calls = rows.length < 2 ? null : tripCallsOf(pattern, rows, times);
+    if (calls && rises && faults.length === 0) {
+      const isInSequence = rows.every((row, call) => row === call);
+      soundPatterns.set(pattern, {
+        rows: isInSequence ? undefined : rows,
+        calls,
+      });
+    }
+    return { calls, faults };
+  };
+
+  const check = (published: CallList): CheckedCalls => {
+    const sound = soundPatterns.get(published.pattern);
+    if (!sound) return checkRows(published);
+    const times = sound.rows
+      ? timesAt(published.times, sound.rows)
+      : published.times;
+    if (!isRising(times)) return checkRows(published);
+    const { stations, flags, labels, corrections } = sound.calls;
+    const calls = { stations, flags, times, labels, corrections };
+    return { calls, faults: NO_FAULTS };
   };
 
   return (calls) => remember(checked, calls, check);

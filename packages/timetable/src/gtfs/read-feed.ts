@@ -17,6 +17,7 @@ import {
   readMirrorExtras,
 } from './read-mirror';
 import { type About, readAbout } from './tables/about';
+import { NO_CALLS } from './tables/call-lists';
 import { readFrequencies } from './tables/frequencies';
 import {
   checkOverrideIds,
@@ -104,7 +105,7 @@ export async function readFeed(
   await eachPaced(rows.values(), reading.pacer, (row) => {
     const service = services[row.service];
     if (!service) return reportService(row.service);
-    const published = stopTimes.calls.get(row) ?? [];
+    const published = stopTimes.calls.get(row) ?? NO_CALLS;
     const checked = check(published);
     reportCalls(tables, row.id, published, checked, stopTable);
     const { calls } = checked;

@@ -1,8 +1,8 @@
 import type { Service } from '../schedule/draft';
 import type { CallFault, CheckedCalls } from './check-calls';
 import type { FeedTables } from './files/feed-tables';
+import { CALL_WIDTH, type CallList, STOP } from './tables/call-lists';
 import { twinFinder, unmatchedId } from './tables/rewritten-ids';
-import { CALL_WIDTH, STOP } from './tables/stop-times';
 import type { Stops } from './tables/stops';
 
 const TABLE = 'stop_times.txt';
@@ -35,7 +35,7 @@ export function serviceReporter(
 export function reportCalls(
   { faults, reading }: FeedTables,
   tripId: string,
-  calls: readonly number[],
+  { pattern }: CallList,
   checked: CheckedCalls,
   { stops, unknown }: Stops
 ): void {
@@ -47,15 +47,15 @@ export function reportCalls(
     else reading.skip(`${TABLE}: ${reason}`);
   }
   if (checked.faults.includes('unknown stop_id')) {
-    for (let at = STOP; at < calls.length; at += CALL_WIDTH) {
-      if (stops[calls[at]!]) continue;
+    for (let at = STOP; at < pattern.length; at += CALL_WIDTH) {
+      if (stops[pattern[at]!]) continue;
       // A stop without a position is already a fault of stops.txt.
-      const fault = unknown.get(calls[at]!);
+      const fault = unknown.get(pattern[at]!);
       if (fault) faults.add(TABLE, fault);
       else reading.skip(`${TABLE}: unknown stop_id`);
     }
   }
-  if (calls.length === 0) {
+  if (pattern.length === 0) {
     const fault = unmatchedId('trip_id', tripId, TABLE);
     faults.add('trips.txt', { ...fault, reason: TOO_SHORT });
   } else if (!checked.calls) reading.skip(`trips.txt: ${TOO_SHORT}`);

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { detach } from '../../common/collections';
 import { LIMITS, refuseOver } from '../limits';
 
 export type Cells = readonly string[];
@@ -66,8 +67,12 @@ export class RowSplitter {
     );
   }
 
-  /** The rows that `more` completes. */
-  push(more: string, isLast: boolean): Cells[] {
+  /** The rows that `more` completes, of the lines that `filter` leaves. */
+  push(
+    more: string,
+    isLast: boolean,
+    filter?: (lines: string) => string
+  ): Cells[] {
     const text = this.unfinished + more + (isLast ? '\n' : '');
     const end = text.lastIndexOf('\n') + 1;
     this.unfinished = text.slice(end);
@@ -77,6 +82,7 @@ export class RowSplitter {
     if (hasQuotes && (lines.includes(' "') || lines.includes('\t"'))) {
       lines = lines.replace(this.paddedQuote, '$1$2');
     }
+    if (filter) lines = filter(lines);
     const { data, errors }: Parsed = this.parser.parse(lines, 0, true);
     const isRowPerLine =
       !hasQuotes ||
@@ -150,19 +156,28 @@ export class RowSplitter {
 export const cell = (cells: Cells, column: number): string =>
   column >= 0 && column < cells.length ? cells[column]!.trim() : '';
 
-/** Reads a large table's column, parsing a cell only if the one above differs. */
+/** More than the seconds of a day, and than the stops of any country's trains. */
+const MOST_REMEMBERED_CELLS = 100_000;
+
+/** Reads a large table's column, parsing each distinct cell once. */
 export function columnReader<T>(
   column: number,
   parse: (text: string) => T
 ): (cells: Cells) => T {
-  let above: string | undefined = '';
-  let value = parse('');
-  if (column < 0) return () => value;
+  if (column < 0) {
+    const absent = parse('');
+    return () => absent;
+  }
+  const parsed = new Map<string, T>();
+  let above: string | undefined;
+  let value: T | undefined;
   return (cells) => {
-    const text = cells[column];
-    if (text !== above) {
-      above = text;
-      value = parse(text === undefined ? '' : text.trim());
+    const text = cells[column] ?? '';
+    if (text === above) return value as T;
+    value = parsed.get((above = text));
+    if (value === undefined) {
+      value = parse(text.trim());
+      if (parsed.size < MOST_REMEMBERED_CELLS) parsed.set(detach(text), value);
     }
     return value;
   };

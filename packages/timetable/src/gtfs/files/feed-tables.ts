@@ -6,6 +6,7 @@ import { RowFaults } from '../row-faults';
 import { cell, type Cells, RowSplitter, withLineFeeds } from './csv';
 import { mayHoldEscapes, unescapeCell } from './escape-cell';
 import { type ColumnOf, type Header, HeaderFinder } from './header';
+import { filtered, type RowFilter } from './row-filter';
 import type { ZipMember } from './zip-directory';
 import { streamMember, unpackMember } from './zip-member';
 
@@ -13,6 +14,8 @@ type TextReader = (text: string, isLast: boolean) => void;
 
 /** A row's value in a column, or empty. */
 export type Field = (column: string) => string;
+
+export type RowReaderOf = (columnOf: ColumnOf) => (cells: Cells) => void;
 
 const SPACE = 32;
 const NOT_ASCII = 0x80;
@@ -50,11 +53,15 @@ export class FeedTables {
     return this.members.get(table)?.unpackedSize ?? 0;
   }
 
-  /** For large tables: `start` gets the header and returns the row reader. */
+  /**
+   * For large tables: `start` gets the header and returns the row reader. A
+   * `filter` spares it most of the unwanted rows, though not all.
+   */
   async scan(
     table: string,
     required: readonly string[],
-    start: (columnOf: ColumnOf) => (cells: Cells) => void
+    start: RowReaderOf,
+    filter?: RowFilter
   ): Promise<void> {
     const member = this.members.get(table);
     if (!member) return;
@@ -63,7 +70,7 @@ export class FeedTables {
     let readText: TextReader = (text, isLast) => {
       const header = finder.push(text, isLast);
       if (!header) return;
-      readText = this.bodyReader(table, header, start(header.columnOf));
+      readText = this.bodyReader(table, header, start(header.columnOf), filter);
       readText(header.rest, isLast);
     };
     await streamMember(member, this.reading, (piece) => {
@@ -76,10 +83,13 @@ export class FeedTables {
 
   private bodyReader(
     table: string,
-    { delimiter, width }: Header,
-    readRow: (cells: Cells) => void
+    header: Header,
+    readRow: (cells: Cells) => void,
+    filter?: RowFilter
   ): TextReader {
-    const splitter = new RowSplitter(table, delimiter, width);
+    const all = new RowSplitter(table, header.delimiter, header.width);
+    const splitter =
+      filter && !this.isEscaped ? filtered(all, header, filter) : all;
     let hasEscapes = false;
     return (text, isLast) => {
       hasEscapes ||= this.isEscaped && mayHoldEscapes(text);
@@ -95,16 +105,18 @@ export class FeedTables {
   each(
     table: string,
     required: readonly string[],
-    visit: (field: Field) => void
+    visit: (field: Field) => void,
+    filter?: RowFilter
   ): Promise<void> {
-    return this.scan(table, required, (columnOf) => {
+    const start: RowReaderOf = (columnOf) => {
       let current: Cells = [];
       const field: Field = (column) => cell(current, columnOf(column));
       return (cells) => {
         current = cells;
         visit(field);
       };
-    });
+    };
+    return this.scan(table, required, start, filter);
   }
 
   /**

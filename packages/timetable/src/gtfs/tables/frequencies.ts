@@ -2,7 +2,7 @@ import type { FeedTables } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import { badValue } from '../row-faults';
 import { PassedIds } from './rewritten-ids';
-import { CALL_WIDTH, type StopTimes } from './stop-times';
+import type { StopTimes } from './stop-times';
 import { TRIP_IDS, type TripRow } from './trips';
 import { EXPECTED, isDatedTime, parseCount, parseTime } from './values';
 
@@ -43,7 +43,7 @@ export async function readFrequencies(
     if (headway <= 0) return reject('headway_secs', 'a whole number above 0');
     const added = Math.max(1, Math.ceil((end - start) / headway));
     runs += added;
-    runCalls += (added * (calls.get(trip)?.length ?? 0)) / CALL_WIDTH;
+    runCalls += (added * (calls.get(trip)?.times.length ?? 0)) / 2;
     refuseOver(LIMITS.repeatedRuns, runs, `runs in ${TABLE}`);
     refuseOver(LIMITS.repeatedCalls, runCalls, `calls in the runs of ${TABLE}`);
     let time = start;

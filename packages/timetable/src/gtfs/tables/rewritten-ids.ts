@@ -5,6 +5,7 @@
  */
 import { detach, remember } from '../../common/collections';
 import type { FeedTables } from '../files/feed-tables';
+import type { RowFilter } from '../files/row-filter';
 import {
   isGarbled,
   NOT_UTF8,
@@ -104,15 +105,22 @@ export class PassedIds {
     this.twinOf = twinFinder(trainIds);
   }
 
+  /** Keeps the rows of trains, and those that `add` would count. */
+  filter(isTrain: (id: string) => boolean): RowFilter {
+    return {
+      column: this.column[1],
+      keeps: (id) => isTrain(id) || this.isSuspect(id),
+    };
+  }
+
   /** Notes the id cell of a row that is passed over. */
   add(text = ''): void {
     if (text !== this.lastId) {
       this.lastId = text;
       const id = text.trim();
-      this.lastSuspect =
-        id.includes('"') || isGarbled(id) || this.twinOf(id)
-          ? remember(this.suspects, detach(id), () => ({ rows: 0 }))
-          : undefined;
+      this.lastSuspect = this.isSuspect(id)
+        ? remember(this.suspects, detach(id), () => ({ rows: 0 }))
+        : undefined;
     }
     if (this.lastSuspect) this.lastSuspect.rows++;
   }
@@ -140,5 +148,9 @@ export class PassedIds {
       tables.faults.countRows(table, rows);
       tables.faults.add(table, unknownId(column, id, source, twin), rows);
     }
+  }
+
+  private isSuspect(id: string): boolean {
+    return id.includes('"') || isGarbled(id) || Boolean(this.twinOf(id));
   }
 }

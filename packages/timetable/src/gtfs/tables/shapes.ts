@@ -2,7 +2,7 @@ import { detach } from '../../common/collections';
 import type { Coords } from '../../track/geometry/polyline';
 import { MICRODEGREES } from '../../track/track';
 import { cell } from '../files/csv';
-import type { FeedTables } from '../files/feed-tables';
+import type { FeedTables, RowReaderOf } from '../files/feed-tables';
 import { badValue, type RowFault } from '../row-faults';
 import { PassedIds } from './rewritten-ids';
 import { ShapePoints } from './shape-points';
@@ -46,7 +46,7 @@ async function scanPoints(
   if (wanted.size === 0) return read;
   const passed = new PassedIds(tables, [TABLE, 'shape_id'], () => wanted);
   let railRows = 0;
-  await tables.scan(TABLE, COLUMNS, (columnOf) => {
+  const readerOf: RowReaderOf = (columnOf) => {
     const idColumn = columnOf('shape_id');
     const latColumn = columnOf('shape_pt_lat');
     const lonColumn = columnOf('shape_pt_lon');
@@ -87,7 +87,13 @@ async function scanPoints(
         addBadPoint(tables, badValue(column, value, expected, 'bad point'));
       }
     };
-  });
+  };
+  await tables.scan(
+    TABLE,
+    COLUMNS,
+    readerOf,
+    passed.filter((id) => wanted.has(id))
+  );
   if (reports) {
     tables.faults.countRows(TABLE, railRows);
     await passed.report([['trips.txt', 'shape_id']]);

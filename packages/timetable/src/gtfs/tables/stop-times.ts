@@ -1,4 +1,4 @@
-import { ListPool, TextPool } from '../../common/collections';
+import { TextPool } from '../../common/collections';
 import { eachPaced } from '../../common/paced';
 import {
   NO_DROP_OFF,
@@ -7,9 +7,10 @@ import {
   REQUEST_PICKUP,
 } from '../../schedule/schedule';
 import { cell, type Cells, columnReader } from '../files/csv';
-import type { FeedTables } from '../files/feed-tables';
+import type { FeedTables, RowReaderOf } from '../files/feed-tables';
 import { LIMITS, refuseOver } from '../limits';
 import { badValue, isGarbled, type RowFault } from '../row-faults';
+import { type CallList, callListPool, CallListWriter } from './call-lists';
 import { PassedIds } from './rewritten-ids';
 import { TRIP_IDS, type TripRow } from './trips';
 import {
@@ -21,19 +22,9 @@ import {
   parseTime,
 } from './values';
 
-/** A call list holds `CALL_WIDTH` numbers for each row, at these offsets. */
-export const SEQUENCE = 0;
-export const STOP = 1;
-export const ARRIVAL = 2;
-export const DEPARTURE = 3;
-export const FLAGS = 4;
-export const PLATFORM = 5;
-export const HEADSIGN = 6;
-export const CALL_WIDTH = 7;
-
 export interface StopTimes {
-  /** Each trip's rows in the file's order. Equal lists are one object. */
-  readonly calls: ReadonlyMap<TripRow, readonly number[]>;
+  /** Equal lists are one object. */
+  readonly calls: ReadonlyMap<TripRow, CallList>;
   /** What a call's `PLATFORM` and `HEADSIGN` index. */
   readonly texts: readonly string[];
 }
@@ -86,29 +77,29 @@ export async function readStopTimes(
   const { faults, reading } = tables;
   const passed = new PassedIds(tables, [TABLE, 'trip_id'], () => trips.keys());
   const texts = new TextPool();
-  const pool = new ListPool();
-  const calls = new Map<TripRow, readonly number[]>();
-  const scattered = new Map<TripRow, number[]>();
-  const longest = LIMITS.callsPerTrip * CALL_WIDTH;
+  const pooled = callListPool();
+  const calls = new Map<TripRow, CallList>();
+  const scattered = new Map<TripRow, CallListWriter>();
+  const reused = new CallListWriter();
   let trip: TripRow | undefined;
-  let rows: number[] = [];
+  let rows = reused;
   let rowCount = 0;
   let earliest = { time: LIMITS.latestTime, text: '' };
 
-  const keep = (owner: TripRow, list: number[]): void => {
-    calls.set(owner, pool.lists[pool.add(list)]!);
-  };
   const turnTo = (next: TripRow | undefined): void => {
-    if (trip && !scattered.has(trip)) keep(trip, rows);
+    if (trip && !scattered.has(trip)) calls.set(trip, pooled(rows.list()));
     trip = next;
     if (!next) return;
     refuseOver(LIMITS.trainCalls, rowCount, 'stop times of trains');
     const earlier = calls.get(next);
-    rows = earlier ? (scattered.get(next) ?? earlier.slice()) : [];
+    reused.count = 0;
+    rows = earlier
+      ? (scattered.get(next) ?? new CallListWriter(earlier))
+      : reused;
     if (earlier) scattered.set(next, rows);
   };
 
-  await tables.scan(TABLE, REQUIRED, (columnOf) => {
+  const readerOf: RowReaderOf = (columnOf) => {
     const tripColumn = columnOf('trip_id');
     const flagOf = (
       name: string,
@@ -118,10 +109,12 @@ export async function readStopTimes(
       columnReader(columnOf(name), (type) =>
         parseBoarding(type, barred, request)
       );
-    const sequenceColumn = columnOf('stop_sequence');
+    const sequenceOf = columnReader(columnOf('stop_sequence'), parseCount);
     const arrivalColumn = columnOf('arrival_time');
     const departureColumn = columnOf('departure_time');
-    const stopColumn = columnOf('stop_id');
+    const arrivalOf = columnReader(arrivalColumn, parseTime);
+    const departureOf = columnReader(departureColumn, parseTime);
+    const stopOf = columnReader(columnOf('stop_id'), (id) => stopIds.add(id));
     const pickupOf = flagOf('pickup_type', NO_PICKUP, REQUEST_PICKUP);
     const dropOffOf = flagOf('drop_off_type', NO_DROP_OFF, REQUEST_DROP_OFF);
     const platformOf = columnReader(
@@ -141,13 +134,13 @@ export async function readStopTimes(
       }
       if (!trip) return passed.add(lastId);
       rowCount++;
-      const sequence = parseCount(cell(cells, sequenceColumn));
+      const sequence = sequenceOf(cells);
       if (sequence < 0) return report(cells, 'stop_sequence');
-      const arrival = parseTime(cell(cells, arrivalColumn));
+      const arrival = arrivalOf(cells);
       const departure =
         cells[departureColumn] === cells[arrivalColumn]
           ? arrival
-          : parseTime(cell(cells, departureColumn));
+          : departureOf(cells);
       if (arrival === MALFORMED) return report(cells, 'arrival_time', badTime);
       if (departure === MALFORMED) {
         return report(cells, 'departure_time', badTime);
@@ -159,28 +152,34 @@ export async function readStopTimes(
       const dropOff = dropOffOf(cells);
       if (pickup < 0) report(cells, 'pickup_type');
       else if (dropOff < 0) report(cells, 'drop_off_type');
-      rows.push(
+      rows.add(
         sequence,
-        stopIds.add(cell(cells, stopColumn)),
+        stopOf(cells),
         arrival < 0 ? departure : arrival,
         departure < 0 ? arrival : departure,
         (pickup < 0 ? 0 : pickup) | (dropOff < 0 ? 0 : dropOff),
         platformOf(cells),
         headsignOf(cells)
       );
-      if (rows.length > longest) {
+      if (rows.count > LIMITS.callsPerTrip) {
         refuseOver(LIMITS.callsPerTrip, Infinity, `calls in trip ${trip.id}`);
       }
     };
-  });
+  };
+  await tables.scan(
+    TABLE,
+    REQUIRED,
+    readerOf,
+    passed.filter((id) => trips.has(id))
+  );
   turnTo(undefined);
   faults.countRows(TABLE, rowCount);
   if (isDatedTime(earliest.text)) {
     faults.add(TABLE, badTime('departure_time', earliest.text), rowCount);
   }
   await passed.report([TRIP_IDS]);
-  await eachPaced(scattered, reading.pacer, ([owner, list]) =>
-    keep(owner, list)
+  await eachPaced(scattered, reading.pacer, ([owner, writer]) =>
+    calls.set(owner, pooled(writer.list()))
   );
   return { calls, texts: texts.texts };
 }

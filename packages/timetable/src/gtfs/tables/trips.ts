@@ -93,7 +93,8 @@ export async function readTrips(
       if (twin && !sameTrip(twin, trip)) contradicted.add(id);
       trips.set(id, trip);
       refuseOver(LIMITS.trainTrips, trips.size, 'train trips');
-    }
+    },
+    { column: 'route_id', keeps: (id) => routes.get(id) !== null }
   );
   faults.countRows('trips.txt', railRows);
   for (const id of contradicted) trips.delete(id);
