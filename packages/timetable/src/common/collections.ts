@@ -5,8 +5,9 @@ export class ListPool {
 
   /** The list's number. It is copied, so the caller may reuse it. */
   add(list: readonly number[]): number {
-    let hash = list.length;
-    for (let i = 0; i < list.length; i++) {
+    const { length } = list;
+    let hash = length;
+    for (let i = 0; i < length; i++) {
       hash = ((hash << 5) + hash + (hash >>> 19) + list[i]!) | 0;
     }
     // 30 bits stay a small integer; a collision moves on to the next key.
@@ -48,7 +49,7 @@ export const detach = (text: string): string =>
 
 export function sameItems<T>(a: ArrayLike<T>, b: ArrayLike<T>): boolean {
   if (a.length !== b.length) return false;
-  for (let i = 0; i < a.length; i++) if (a[i] !== b[i]) return false;
+  for (let i = a.length - 1; i >= 0; i--) if (a[i] !== b[i]) return false;
   return true;
 }
 

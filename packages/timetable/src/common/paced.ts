@@ -16,6 +16,16 @@ export async function eachPaced<T>(
   }
 }
 
+export async function mapPaced<T, U>(
+  items: Iterable<T>,
+  pacer: Pacer,
+  convert: (item: T, index: number) => U
+): Promise<U[]> {
+  const converted: U[] = [];
+  await eachPaced(items, pacer, (item, i) => converted.push(convert(item, i)));
+  return converted;
+}
+
 /** For loops too tight for a call per item: `visit` gets each stretch's ends. */
 export async function rangesPaced(
   count: number,

@@ -38,12 +38,14 @@ export async function packTexts(
 export class SequencePool {
   private readonly pool = new ListPool();
   private readonly starts = [0];
+  /** Reused, since Hermes overwrites an item faster than it adds one. */
+  private readonly list: number[] = [];
 
   /** Stores `sequence` less `base`, and says where it begins. */
   add(sequence: ArrayLike<number>, base = 0): number {
-    const { starts } = this;
-    const list: number[] = [];
-    for (let i = 0; i < sequence.length; i++) list[i] = sequence[i]! - base;
+    const { starts, list } = this;
+    const length = (list.length = sequence.length);
+    for (let i = 0; i < length; i++) list[i] = sequence[i]! - base;
     const index = this.pool.add(list);
     starts[index + 1] ??= starts[index]! + list.length;
     return starts[index]!;

@@ -1,12 +1,13 @@
 import { ListPool, remember, rememberPairs } from '../common/collections';
-import { compareText, eachPaced, sortPaced } from '../common/paced';
+import { compareText, eachPaced, mapPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { BLANK } from '../gtfs/tables/values';
-import type {
-  DraftShape,
-  DraftStation,
-  DraftTrip,
-  TrackBuilder,
+import {
+  type DraftShape,
+  type DraftStation,
+  type DraftTrip,
+  NO_LINKS,
+  type TrackBuilder,
 } from '../schedule/draft';
 import type {
   Schedule,
@@ -84,9 +85,9 @@ function fillBlankTimes(
 
 function finishLinks(
   { links }: DraftTrip,
-  tripIndexes: ReadonlyMap<DraftTrip | undefined, number>
-): TripLink[] {
-  if (links.length === 0) return [];
+  tripIndexes: ReadonlyMap<DraftTrip, number>
+): readonly TripLink[] {
+  if (links.length === 0) return NO_LINKS;
   const distinct = new Map<string, TripLink>();
   for (const { trip: next, dayShift } of links) {
     const trip = tripIndexes.get(next)!;
@@ -136,7 +137,7 @@ export async function assemble(
     first = Math.min(first, firstDayIn(days));
     last = Math.max(last, lastDayIn(days));
   });
-  const itineraries = itineraryKeys.lists.map((key) => {
+  const itineraries = await mapPaced(itineraryKeys.lists, pacer, (key) => {
     const calls = callKeys.lists[key[key.length - 1]!]!;
     return {
       shape: calls[0]!,
@@ -146,7 +147,14 @@ export async function assemble(
   });
   const built = await buildTrack(stations, itineraries, shapes);
 
-  const tripIndexes = indexesOf(drafts);
+  const linked = new Set<DraftTrip>();
+  await eachPaced(drafts, pacer, ({ links }) => {
+    for (const { trip } of links) linked.add(trip);
+  });
+  const tripIndexes = new Map<DraftTrip, number>();
+  await eachPaced(drafts, pacer, (draft, index) => {
+    if (linked.has(draft)) tripIndexes.set(draft, index);
+  });
   const trimmed = new Map<DaySet, DaySet>();
   const trim = (days: DaySet): DaySet =>
     slide(days, first, ((last - first) >> 3) + 1);
@@ -161,12 +169,11 @@ export async function assemble(
       return pattern;
     }
   );
-  const trips: ScheduleTrip[] = [];
-  await eachPaced(drafts, pacer, (draft, index) => {
+  const trips = await mapPaced(drafts, pacer, (draft, index): ScheduleTrip => {
     const { calls, source } = draft;
     const pattern = patternOf(itineraryOf[index]!, calls.flags);
     const { hops } = patterns[pattern]!;
-    trips.push({
+    return {
       pattern,
       labels: calls.labels,
       zone: source.zone,
@@ -180,12 +187,12 @@ export async function assemble(
       route: source.route,
       corrections: calls.corrections,
       links: finishLinks(draft, tripIndexes),
-    });
+    };
   });
   return {
     firstDay: calendarStart + first,
     dayCount: last - first + 1,
-    stations: stations.map(finishStation),
+    stations: await mapPaced(stations, pacer, finishStation),
     patterns,
     trips,
     track: built.track,

@@ -1,4 +1,4 @@
-import { compareText } from '../common/paced';
+import { compareText, eachPaced } from '../common/paced';
 import { feedStartsOf, keepEarlierRuns } from '../editions/earlier-runs';
 import { portableUnpacker } from '../gtfs/files/unpacker';
 import type { ImportContext } from '../gtfs/import-context';
@@ -6,7 +6,11 @@ import type { ImportRequest } from '../gtfs/import-request';
 import { noTrains, readMarket } from '../gtfs/read-market';
 import { PLAIN_PROFILE, PROFILES } from '../profiles/profiles';
 import type { TrackBuilder } from '../schedule/draft';
-import { CORRECTIONS, type Schedule } from '../schedule/schedule';
+import {
+  type Correction,
+  CORRECTIONS,
+  type Schedule,
+} from '../schedule/schedule';
 import { buildTrack } from '../track/build-track';
 import { assemble } from './assemble';
 import { dateTrips } from './date-trips';
@@ -74,6 +78,10 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
     ? { ...assembled, trips: await correctRuns(assembled, pacer) }
     : assembled;
   onProgress?.('track', 1);
+  const made = new Set<Correction>();
+  await eachPaced(schedule.trips, pacer, ({ corrections }) => {
+    for (const correction of corrections) made.add(correction);
+  });
   const own: Schedule = {
     ...schedule,
     report: {
@@ -83,9 +91,7 @@ export async function buildSchedule(request: ImportRequest): Promise<Schedule> {
         [...skipped].sort((a, b) => compareText(a[0], b[0]))
       ),
       hops,
-      corrections: CORRECTIONS.filter((correction) =>
-        schedule.trips.some((trip) => trip.corrections.includes(correction))
-      ),
+      corrections: CORRECTIONS.filter((correction) => made.has(correction)),
       ...(misplacedStops.length > 0 && { misplacedStops }),
       attributions: [...new Set(feeds.flatMap((f) => f.attributions))].sort(),
       isSample: feeds.some((feed) => feed.isSample),

@@ -2,7 +2,12 @@ import { addTo, remember, rememberPairs } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import type { Feed } from '../gtfs/read-feed';
-import type { DraftTrip, FeedTrip, TripCalls } from '../schedule/draft';
+import {
+  type DraftTrip,
+  type FeedTrip,
+  NO_LINKS,
+  type TripCalls,
+} from '../schedule/draft';
 import type { CallLabels } from '../schedule/schedule';
 import {
   type DaySet,
@@ -24,8 +29,6 @@ interface Override {
   readonly call: number;
   readonly platform: string;
 }
-
-const NO_LINKS = [] as const;
 
 /** A trip's overrides, by the days on which they apply. */
 function overridesOf(

@@ -7,6 +7,7 @@ import {
   TextPool,
 } from '../common/collections';
 import { eachPaced } from '../common/paced';
+import type { Pacer } from '../common/pacer';
 import type { ImportContext } from '../gtfs/import-context';
 import {
   departureOf,
@@ -50,6 +51,29 @@ function runKey(trip: DraftTrip, texts: TextPool): number[] {
   return key;
 }
 
+/** The few trips that share their number and their start with another. */
+async function possibleDuplicates(
+  trips: readonly DraftTrip[],
+  pacer: Pacer
+): Promise<Set<DraftTrip>> {
+  const byTime = new Map<number, DraftTrip[]>();
+  await eachPaced(trips, pacer, (trip) =>
+    addTo(byTime, departureOf(trip.calls) - daysLate(trip) * DAY, trip)
+  );
+  const possible = new Set<DraftTrip>();
+  for (const leaving of byTime.values()) {
+    const firsts = new Map<string, DraftTrip>();
+    await eachPaced(leaving, pacer, (trip) => {
+      const start = `${trip.source.name.number} ${trip.calls.stations[0]!.id}`;
+      const first = firsts.get(start);
+      if (first) possible.add(first).add(trip);
+      else firsts.set(start, trip);
+    });
+    if (pacer.isDue()) await pacer.rest();
+  }
+  return possible;
+}
+
 /**
  * The calls with what their duplicate adds: boarding or alighting that only the
  * other allows, and platforms that only the other knows. Itself if nothing.
@@ -89,7 +113,9 @@ export async function dropDuplicateRuns(
   const idsOf = (trip: DraftTrip): Set<string> =>
     remember(ids, trip, () => new Set(trip.ids));
   const kept: DraftTrip[] = [];
+  const possible = await possibleDuplicates(trips, pacer);
   await eachPaced(trips, pacer, (trip) => {
+    if (!possible.has(trip)) return void kept.push(trip);
     const key = keys.add(runKey(trip, texts));
     for (const first of alike.get(key) ?? []) {
       const dayShift = daysLate(trip) - daysLate(first);

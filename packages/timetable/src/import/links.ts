@@ -9,6 +9,7 @@ import { LIMITS, refuseOver } from '../gtfs/limits';
 import {
   arrivalOf,
   departureOf,
+  type DraftStation,
   type DraftTrip,
   type FeedTrip,
   lastStationOf,
@@ -217,20 +218,20 @@ async function linkLegs(
   cutsTrains: boolean,
   pacer: Pacer
 ): Promise<void> {
-  const starts = new Map<string, DraftTrip[]>();
+  const starts = new Map<string, Map<string, DraftTrip[]>>();
+  const startsAt = ({ id }: DraftStation): Map<string, DraftTrip[]> =>
+    remember(starts, id, () => new Map());
   await eachPaced(trips, pacer, (trip) => {
     const { number } = trip.source.name;
-    if (number) addTo(starts, `${number} ${trip.calls.stations[0]!.id}`, trip);
+    if (number) addTo(startsAt(trip.calls.stations[0]!), number, trip);
   });
   const sorted = new Map<DraftTrip[], DailyDepartures<DraftTrip>>();
   const isLine = memoize(repeatsInADay);
   await eachPaced(trips, pacer, (trip) => {
     const { calls, source } = trip;
-    const leaving = starts.get(
-      `${source.name.number} ${lastStationOf(calls).id}`
-    );
+    const leaving = startsAt(lastStationOf(calls)).get(source.name.number);
     if (!leaving) return;
-    const own = starts.get(`${source.name.number} ${calls.stations[0]!.id}`)!;
+    const own = startsAt(calls.stations[0]!).get(source.name.number)!;
     if (!cutsTrains && (isLine(own) || isLine(leaving))) return;
     const departures = remember(
       sorted,

@@ -1,7 +1,7 @@
-import { addTo, ListPool } from '../common/collections';
+import { addTo, ListPool, remember } from '../common/collections';
 import { compareText, eachPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import { departureOf, type DraftTrip } from '../schedule/draft';
+import { departureOf, type DraftTrip, type TripCalls } from '../schedule/draft';
 import { addDays, firstDayIn } from '../time/day-sets';
 
 /** Numbers values by identity. */
@@ -39,13 +39,21 @@ async function groupEquals(
       addTo(ties, next, `from ${kindOf(trip)} ${dayShift}`);
     }
   });
-  const groups = new Map<number | string, DraftTrip[]>();
+  const uses = new Map<TripCalls, number>();
+  await eachPaced(trips, pacer, ({ calls }) =>
+    uses.set(calls, (uses.get(calls) ?? 0) + 1)
+  );
+  const groups: DraftTrip[][] = [];
+  const byKind = new Map<number | string, DraftTrip[]>();
+  const newGroup = (): DraftTrip[] => (groups[groups.length] = []);
   await eachPaced(trips, pacer, (trip) => {
+    if (uses.get(trip.calls) === 1) return void groups.push([trip]);
     const tied = ties.get(trip);
     const kind = kindOf(trip);
-    addTo(groups, tied ? `${kind} ${[...new Set(tied)].sort()}` : kind, trip);
+    const key = tied ? `${kind} ${[...new Set(tied)].sort()}` : kind;
+    remember(byKind, key, newGroup).push(trip);
   });
-  return groups.values();
+  return groups;
 }
 
 const canonically = (a: DraftTrip, b: DraftTrip): number =>

@@ -90,6 +90,8 @@ export interface DraftTrip {
   links: readonly DraftLink[];
 }
 
+export const NO_LINKS = [] as const;
+
 export const departureOf = ({ times }: TripCalls): number => times[1]!;
 export const arrivalOf = ({ times }: TripCalls): number =>
   times[times.length - 2]!;

@@ -8,7 +8,7 @@ export const hasDay = (days: DaySet, day: number): boolean =>
 
 /** The set's first day, or -1 if it is empty. */
 export function firstDayIn(days: DaySet): number {
-  for (let byte = 0; byte < days.length; byte++) {
+  for (let byte = 0, end = days.length; byte < end; byte++) {
     const bits = days[byte]!;
     if (bits !== 0) return byte * 8 + 31 - Math.clz32(bits & -bits);
   }
@@ -35,18 +35,22 @@ export function slide(days: DaySet, by: number, bytes = days.length): DaySet {
   return slid;
 }
 
+// These count down, since a typed array's length is a slow getter in Hermes.
+
 export function overlap(a: DaySet, b: DaySet): boolean {
-  for (let i = 0; i < a.length; i++) if ((a[i]! & b[i]!) !== 0) return true;
+  for (let i = a.length - 1; i >= 0; i--)
+    if ((a[i]! & b[i]!) !== 0) return true;
   return false;
 }
 
 /** Adds the days of `more` to `days`, in place. */
 export function addDays(days: DaySet, more: DaySet): void {
-  for (let i = 0; i < days.length; i++) days[i]! |= more[i]!;
+  for (let i = days.length - 1; i >= 0; i--) days[i]! |= more[i]!;
 }
 
 export function isWithin(days: DaySet, other: DaySet): boolean {
-  for (let i = 0; i < days.length; i++) if (days[i]! & ~other[i]!) return false;
+  for (let i = days.length - 1; i >= 0; i--)
+    if (days[i]! & ~other[i]!) return false;
   return true;
 }
 
