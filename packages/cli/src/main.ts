@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 
+import { limitHeapGrowth } from './heap';
 import { toHours, toInstant, toMarket, toPort } from './options';
 import { fail, oneLine, watchOutput } from './terminal';
 import { version } from './version';
@@ -112,5 +113,6 @@ program
     (await import('./commands/devices')).devices(options)
   );
 
+limitHeapGrowth();
 watchOutput();
 program.parseAsync().catch((error: Error) => fail(error.message));
