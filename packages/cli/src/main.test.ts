@@ -72,6 +72,28 @@ it('checks a feed', async () => {
   });
 });
 
+it('lists what passes a place', async () => {
+  const [passing, far, bad] = await Promise.all([
+    json(`passing ${FEED} --near ${atKm(15)}`),
+    run(`passing ${FEED} --near -33.9,151.2 --json`),
+    run(`passing ${FEED} --near 91,0`),
+  ]);
+  expect(passing).toMatchObject([
+    {
+      number: '101',
+      serviceDate: '2026-06-01',
+      fullName: 'Coast 101',
+      time: epochOf('2026-06-01T10:15:00-04:00'),
+      heading: expect.closeTo(90),
+      stops: false,
+    },
+  ]);
+  expect(JSON.parse(far.out)).toEqual([]);
+  expect(far.err).toMatch(/No train runs within 2 km/);
+  expect(bad).toMatchObject({ status: 1, out: '' });
+  expect(bad.err).toMatch(/Give a latitude/);
+});
+
 it('lists positions', async () => {
   expect(await json(`positions ${FEED}`)).toMatchObject([
     {

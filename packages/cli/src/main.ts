@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 
 import { limitHeapGrowth } from './heap';
-import { toHours, toInstant, toMarket, toPort } from './options';
+import { toHours, toInstant, toMarket, toPlace, toPort } from './options';
 import { fail, oneLine, watchOutput } from './terminal';
 import { version } from './version';
 
@@ -47,6 +47,7 @@ query('positions', 'list the runs under way').action(async (options) =>
 query('board', "list a station's departures or arrivals")
   .requiredOption('--station <id>', "the station's id, code or name")
   .option('--arrivals', 'list arrivals')
+  .option('--through', 'add the trains that run through without stopping')
   .option(
     '--calls-at <id>',
     'only trains that go on to, or come from, this station'
@@ -65,6 +66,17 @@ query('connections', 'find up to 8 connections with at most one change')
   .option('--in-parts', 'find journeys of two connections instead')
   .action(async (options) =>
     (await import('./commands/connections')).connections(options)
+  );
+
+query('passing', 'list the trains that pass a spot on the track')
+  .requiredOption(
+    '--near <lat,lon>',
+    'a place within 2 km of the track',
+    toPlace
+  )
+  .option('--hours <number>', 'how far to look ahead', toHours, 24)
+  .action(async (options) =>
+    (await import('./commands/passing')).passing(options)
   );
 
 query('search', 'find stations or trains')

@@ -1,7 +1,9 @@
 import {
+  type LatLon,
   MARKET_CODES,
   type MarketCode,
   parseDay,
+  parseLatLon,
 } from '@train-timetable-map/timetable';
 import { InvalidArgumentError } from 'commander';
 
@@ -22,6 +24,14 @@ export function toInstant(text: string): number {
   if (parseDay(date) !== null && !Number.isNaN(time)) return time / 1000;
   throw new InvalidArgumentError(
     'Give a date and time with Z or an offset, such as 2027-01-06T17:07:30-05:00.'
+  );
+}
+
+export function toPlace(text: string): LatLon {
+  const place = parseLatLon(text);
+  if (place) return place;
+  throw new InvalidArgumentError(
+    'Give a latitude (-90 to 90) and a longitude (-180 to 180), such as 40.3167,-74.6233.'
   );
 }
 

@@ -89,3 +89,9 @@ export function formatDuration(seconds: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+export function signedMinutes(delaySec: number | null): string | null {
+  if (delaySec === null) return null;
+  const minutes = Math.trunc(delaySec / MINUTE);
+  return `${minutes < 0 ? '' : '+'}${minutes} min`;
+}

@@ -14,9 +14,11 @@ export {
   METRES_PER_DEGREE,
   metresBetween,
   northing,
+  parseLatLon,
   RADIANS_PER_DEGREE,
 } from './common/geo';
 export { type Pacer, unpaced } from './common/pacer';
+export { encloses, squaredGap } from './common/ring';
 export { joinArrays } from './common/typed-arrays';
 export { isSameRun, type Run, type Train } from './format/run';
 export { openTimetable, type Station, Timetable } from './format/timetable';
@@ -70,6 +72,9 @@ export {
   gatherDots,
 } from './queries/dots';
 export { nextStation, type Position, positionsAt } from './queries/positions';
+export { type Passing, passingAt } from './queries/passing';
+export { type Spot, SPOT_REACH, spotNear } from './queries/spot';
+export { nearestTrack } from './queries/track-near';
 export { delayOfPosition } from './queries/position-delay';
 export { relatedRuns } from './queries/related-runs';
 export {

@@ -4,7 +4,6 @@ import {
   formatDay,
   HOUR,
   incompleteEdgeIn,
-  MINUTE,
   type Train,
   trainsOnBoard,
   zoneLabel,
@@ -28,11 +27,13 @@ import {
   printJson,
   printLine,
   printTable,
+  signedMinutes,
 } from '../terminal';
 
 export interface BoardOptions extends QueryOptions {
   readonly station: string;
   readonly arrivals?: boolean;
+  readonly through?: boolean;
   readonly hours: number;
   readonly callsAt?: string;
   readonly kind?: readonly string[];
@@ -49,7 +50,10 @@ export async function board(options: BoardOptions): Promise<void> {
       ? undefined
       : requireStation(snapshot.timetable, options.callsAt);
   const trainKinds = options.kind?.map((name) =>
-    requireKind(trainsOnBoard(snapshot.timetable, station, kind), name)
+    requireKind(
+      trainsOnBoard(snapshot.timetable, station, kind, options.through),
+      name
+    )
   );
   const rows = boardByRun(snapshot, {
     station,
@@ -58,6 +62,7 @@ export async function board(options: BoardOptions): Promise<void> {
     until,
     otherStation,
     trainKinds,
+    withThrough: options.through,
   }).map(({ run, time, platform, delaySec, withdrawn, estimated, ...row }) => {
     const { train, ends, headsign, otherCall } = row.sections[0]!;
     const { id, number, fullName } = train;
@@ -78,6 +83,7 @@ export async function board(options: BoardOptions): Promise<void> {
       origin: options.arrivals ? shown : opposite,
       destination: options.arrivals ? opposite : shown,
       onRequest: row.onRequest,
+      stops: !row.passing,
       category: train.category,
       kind: train.kind,
       alerts: trainAlerts(snapshot, run),
@@ -124,7 +130,7 @@ export async function board(options: BoardOptions): Promise<void> {
     ],
     rows.map((row) => [
       localDate(station, row.time),
-      `${row.approximate ? '~' : ''}${row.localTime}${row.onRequest ? ' on request' : ''}`,
+      `${row.approximate ? '~' : ''}${row.localTime}${row.onRequest ? ' on request' : ''}${row.stops ? '' : ' no stop'}`,
       row.fullName,
       options.arrivals ? row.origin : row.destination,
       ...(row.callsAt ? [row.callsAt.localTime] : []),
@@ -141,10 +147,4 @@ function requireKind(trains: readonly Train[], name: string): string {
   throw new Error(
     `No train of kind "${name}" on this board, which has: ${kinds.join(', ') || 'none'}.`
   );
-}
-
-function signedMinutes(delaySec: number | null): string | null {
-  if (delaySec === null) return null;
-  const minutes = Math.trunc(delaySec / MINUTE);
-  return `${minutes < 0 ? '' : '+'}${minutes} min`;
 }

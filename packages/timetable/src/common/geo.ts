@@ -27,3 +27,13 @@ export const northing = (lat: number): number =>
 
 export const latitudeAt = (north: number): number =>
   Math.atan(Math.sinh(north * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+
+/** Reads "40.3,-74.6". Null for other text, or a place that is not on Earth. */
+export function parseLatLon(text: string): LatLon | null {
+  const parts = text.split(',');
+  const [lat = NaN, lon = NaN] = parts.map((part) =>
+    /^\s*[+-]?[\d.]+(e-?\d+)?\s*$/.test(part) ? Number(part) : NaN
+  );
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return parts.length === 2 && isOnEarth ? { lat, lon } : null;
+}

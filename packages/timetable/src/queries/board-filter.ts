@@ -12,6 +12,7 @@ import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
 import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
 import type { RunCall } from './coupling';
 import { linkedCalls } from './onward-stops';
+import { tripsThrough } from './passing-calls';
 import type { BoardKind, StationCall } from './station-calls';
 import { tripsAt, tripsServing } from './station-trips';
 import { trainOf } from './trains';
@@ -21,6 +22,8 @@ export interface BoardFilter {
   readonly otherStation?: Station;
   /** Values of `Train.kind`. None means all. */
   readonly trainKinds?: readonly string[];
+  /** Adds the trains that run through without stopping. */
+  readonly withThrough?: boolean;
 }
 
 /** A row's arrival at the filter's station, or its departure from there. */
@@ -45,8 +48,12 @@ function trainReader(timetable: Timetable): (trip: number) => Train {
 export const trainsOnBoard = (
   timetable: Timetable,
   station: Station,
-  kind: BoardKind
-): Train[] => tripsAt(timetable, station, kind).map(trainReader(timetable));
+  kind: BoardKind,
+  withThrough = false
+): Train[] =>
+  tripsAt(timetable, station, kind)
+    .concat(withThrough ? tripsThrough(timetable, station) : [])
+    .map(trainReader(timetable));
 
 /** The trips that may pass the filter on some day; undefined without a filter. */
 export function filterTrips(
@@ -59,9 +66,17 @@ export function filterTrips(
   const trips = otherStation
     ? tripsServing(timetable, station, kind, otherStation)
     : tripsAt(timetable, station, kind);
-  if (trainKinds.length === 0) return new Set(trips);
+  return new Set(trips.filter(kindTest(timetable, trainKinds)));
+}
+
+/** Gives the test of whether a trip is of one of the kinds, if any are given. */
+export function kindTest(
+  timetable: Timetable,
+  trainKinds: readonly string[] = []
+): (trip: number) => boolean {
   const train = trainReader(timetable);
-  return new Set(trips.filter((trip) => trainKinds.includes(train(trip).kind)));
+  return (trip) =>
+    trainKinds.length === 0 || trainKinds.includes(train(trip).kind);
 }
 
 /**

@@ -32,7 +32,7 @@ export interface Section {
 
 export interface BoardRow extends Pick<
   StationCall,
-  'time' | 'delaySec' | 'estimated' | 'onRequest' | 'withdrawn'
+  'time' | 'delaySec' | 'estimated' | 'onRequest' | 'withdrawn' | 'passing'
 > {
   readonly station: Station;
   readonly key: string;
@@ -103,17 +103,27 @@ export function boardRow(
         )
       : between;
   }
-  const { run, call, time, delaySec, estimated, onRequest, withdrawn } =
-    calls[0]!;
+  const {
+    run,
+    call,
+    time,
+    delaySec,
+    estimated,
+    onRequest,
+    withdrawn,
+    passing,
+  } = calls[0]!;
   const via = pickVia(shared!);
   return {
-    key: `${run.trip}:${run.day}:${call}`,
+    // A train can come past again before its next call.
+    key: `${run.trip}:${run.day}:${call + (passing?.share ?? 0)}`,
     station,
     time,
     delaySec,
     estimated,
     onRequest,
     withdrawn,
+    passing,
     platform: calls.find(({ platform }) => platform)?.platform ?? null,
     sections,
     via: kind === 'departures' ? via : via.reverse(),

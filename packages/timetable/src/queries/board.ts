@@ -1,10 +1,18 @@
 import { DAY, HOUR } from '../common/clock';
-import type { Run } from '../format/run';
+import { type Run, stationAt } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
-import { type BoardFilter, filterTrips, otherCallOf } from './board-filter';
+import {
+  type BoardFilter,
+  filterTrips,
+  kindTest,
+  otherCallOf,
+} from './board-filter';
 import { type BoardRow, boardRow } from './board-row';
 import { oppositeEnd } from './onward-stops';
+import { passingAt } from './passing';
+import { callOfPassing, throughCalls } from './passing-calls';
+import type { Spot } from './spot';
 import {
   type BoardKind,
   type CallQuery,
@@ -16,6 +24,8 @@ import {
 export interface BoardQuery extends BoardFilter {
   readonly station: Station;
   readonly kind: BoardKind;
+  /** Lists all that passes this spot near the station, and nothing else. */
+  readonly spot?: Spot;
   readonly at: number;
   /** How many rows are wanted before `at`, and from it on. */
   readonly before: number;
@@ -43,13 +53,27 @@ type CallFinder = (from: number, until: number) => StationCall[];
 /** Gives the function that finds the calls which pass the query's filter. */
 function callFinder(
   snapshot: Snapshot,
-  query: BoardFilter & Pick<CallQuery, 'station' | 'kind'>
+  query: BoardFilter & Pick<BoardQuery, 'station' | 'kind' | 'spot'>
 ): CallFinder {
-  const { station, kind, otherStation } = query;
+  const { station, kind, otherStation, spot } = query;
+  if (spot) {
+    return (from, until) =>
+      passingAt(snapshot, spot, from, until).map((passing) =>
+        callOfPassing(snapshot, passing)
+      );
+  }
+  const isOfKind = kindTest(snapshot.timetable, query.trainKinds);
   const trips = filterTrips(snapshot.timetable, station, kind, query);
   return (from, until) => {
-    if (trips?.size === 0) return [];
-    const calls = callsAt(snapshot, { station, kind, from, until, trips });
+    const span = { station, kind, from, until, trips };
+    const stopping = trips?.size === 0 ? [] : callsAt(snapshot, span);
+    const calls = query.withThrough
+      ? stopping
+          .concat(
+            throughCalls(snapshot, span).filter(({ run }) => isOfKind(run.trip))
+          )
+          .sort((a, b) => a.time - b.time)
+      : stopping;
     return otherStation
       ? calls.filter((call) => otherCallOf(snapshot, call, kind, otherStation))
       : calls;
@@ -59,7 +83,7 @@ function callFinder(
 /** The rows nearest to `at` on one side, however many days off they are. */
 function nearestRows(
   snapshot: Snapshot,
-  { station, kind, at }: BoardQuery,
+  { station, kind, at, spot, withThrough }: BoardQuery,
   findCalls: CallFinder,
   count: number,
   direction: 1 | -1
@@ -69,6 +93,8 @@ function nearestRows(
     direction > 0 ? endsAt + LONGEST_RUN - at : at - startsAt + LONGEST_RUN;
   // Mostly enough at the first try, as each try scans all of the station's trips.
   let span = Math.max(HOUR, (2 * count * DAY) / Math.max(station.traffic, 1));
+  // A station's traffic says nothing of the trains that pass it.
+  if (spot || withThrough) span = Math.min(span, 2 * HOUR);
   for (; ; span *= 4) {
     const [from, until] = direction > 0 ? [at, at + span] : [at - span, at];
     const calls = findCalls(from, until);
@@ -82,8 +108,16 @@ function nearestRows(
 /** A station's rows around an instant, in the order in which they are expected. */
 export function buildBoard(snapshot: Snapshot, query: BoardQuery): Board {
   const { station, kind, at, before, after } = query;
-  const toRow = (calls: StationCall[]): BoardRow =>
-    boardRow(snapshot, station, kind, calls, query.otherStation);
+  const toRow = (calls: StationCall[]): BoardRow => {
+    const { run, call, passing } = calls[0]!;
+    return boardRow(
+      snapshot,
+      passing?.stops ? stationAt(snapshot.timetable, run.trip, call) : station,
+      passing?.ends ? 'arrivals' : kind,
+      calls,
+      query.otherStation
+    );
+  };
   const findCalls = callFinder(snapshot, query);
   const upcoming = nearestRows(snapshot, query, findCalls, after + 1, 1);
   const earlier =

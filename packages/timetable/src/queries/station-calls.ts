@@ -13,6 +13,7 @@ import {
   REQUEST_PICKUP,
 } from '../schedule/schedule';
 import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
+import type { Passing } from './passing';
 
 export type BoardKind = 'departures' | 'arrivals';
 
@@ -29,6 +30,8 @@ export interface StationCall extends RunCall {
   readonly onRequest: boolean;
   /** The whole run is cancelled, or it does not make this call today. */
   readonly withdrawn: 'cancelled' | 'skipped' | null;
+  /** On the board of a spot, and for a train that runs through a station. */
+  readonly passing?: Passing;
 }
 
 export interface CallQuery {
@@ -128,6 +131,11 @@ export function gatherRows(
     (a, b) =>
       a.withdrawn === b.withdrawn &&
       a.delaySec === b.delaySec &&
-      areCoupled(timetable, a, b, kind === 'departures' ? 0 : -1)
+      areCoupled(
+        timetable,
+        a,
+        b,
+        kind === 'departures' && !a.passing?.ends ? 0 : -1
+      )
   );
 }

@@ -1,0 +1,84 @@
+/** Passing trains in the form that a board lists. */
+import { MINUTE } from '../common/clock';
+import { remember } from '../common/collections';
+import { memoize } from '../common/memoize';
+import { firstCallOf } from '../format/run';
+import type { Station, Timetable } from '../format/timetable';
+import { platformAt, type Snapshot, updateOf } from '../realtime/live-data';
+import {
+  ESTIMATED_TIME,
+  PASSING_POINT,
+  REQUEST_PICKUP,
+} from '../schedule/schedule';
+import { type Passing, passingAt } from './passing';
+import { type Passage, spotNear } from './spot';
+import type { CallQuery, StationCall } from './station-calls';
+
+export function callOfPassing(
+  snapshot: Snapshot,
+  passing: Passing
+): StationCall {
+  const { timetable } = snapshot;
+  const { run, call, stops } = passing;
+  const flags =
+    timetable.columns.callFlags[firstCallOf(timetable, run.trip) + call]!;
+  // Boards add only a delay's whole minutes, and must still arrive at `time`.
+  const delaySec =
+    passing.delaySec && !stops
+      ? passing.delaySec - (passing.delaySec % MINUTE)
+      : passing.delaySec;
+  const update = updateOf(snapshot, run.trip, run.day);
+  return {
+    run,
+    call,
+    time: passing.time - (delaySec ?? 0),
+    delaySec,
+    platform: stops ? platformAt(timetable, run.trip, call, update) : null,
+    estimated: !stops || (flags & ESTIMATED_TIME) !== 0,
+    onRequest: stops && (flags & REQUEST_PICKUP) !== 0,
+    withdrawn: null,
+    passing,
+  };
+}
+
+const knownPassages = memoize(
+  (_timetable: Timetable) => new Map<Station, Passage[]>()
+);
+
+/** Those with no planned stop there: a skipped stop has its row already. */
+function passagesThrough(timetable: Timetable, station: Station): Passage[] {
+  const { callFlags } = timetable.columns;
+  return remember(knownPassages(timetable), station, () =>
+    (spotNear(timetable, station)?.passages ?? []).filter(
+      ({ at, share }) =>
+        share > 0 || (callFlags[at]! & PASSING_POINT) === PASSING_POINT
+    )
+  );
+}
+
+/** The trips that run through a station on any day. */
+export function tripsThrough(timetable: Timetable, station: Station): number[] {
+  const { callPattern, patternTrips } = timetable.columns;
+  return passagesThrough(timetable, station).flatMap(({ at }) => {
+    const first = patternTrips[callPattern[at]!]!;
+    const length = patternTrips[callPattern[at]! + 1]! - first;
+    return Array.from({ length }, (_, i) => first + i);
+  });
+}
+
+/** The trains that run through a station without stopping. */
+export function throughCalls(
+  snapshot: Snapshot,
+  { station, kind, from, until }: Omit<CallQuery, 'trips'>
+): StationCall[] {
+  const passages = passagesThrough(snapshot.timetable, station);
+  return passingAt(snapshot, { passages }, from, until)
+    .filter(({ ends }) => !ends)
+    .map((passing) => {
+      const call = callOfPassing(snapshot, passing);
+      // An arrival's origin is sought among the calls before its own.
+      return kind === 'arrivals' && passing.share > 0
+        ? { ...call, call: call.call + 1 }
+        : call;
+    });
+}
