@@ -169,6 +169,30 @@ test('taps open a train, a station or a choice, and Back steps through them', as
   await expect.poll(() => map.drawn('piece')).toEqual([]);
 });
 
+test('the track says what passes, at the time shown, and also under a train', async ({
+  page,
+  app,
+}) => {
+  const map = await openMap(page, app, `/map?at=${at('11:45:00')}`);
+  const rows = page.getByTestId('board-row').filter({ visible: true });
+  const { x, y } = await map.pointOf({ lat: 35, lon: -89.25 });
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(title(page)).toHaveText('What passes here');
+  await page.mouse.up();
+  await expect.poll(() => map.values('marks', 'spot')).toEqual([true]);
+  await expect(title(page)).toHaveText('What passes here');
+
+  await expect.poll(() => map.zoom()).toBe(9);
+  await map.tap({ lat: 35, lon: -89.16 });
+  await expect(rows.first()).toHaveAccessibleName(
+    /^about 11:50.AM, River 40 to Fir.*, Does not stop, Heading east, in 5 minutes/i
+  );
+  await expectAccessible(page);
+  await rows.nth(1).click();
+  await expect(title(page)).toHaveText('River 41');
+});
+
 test('follows a train each second, clear of the sheet, until the user pans', async ({
   page,
   app,

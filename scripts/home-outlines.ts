@@ -15,10 +15,10 @@ import { feature } from 'topojson-client';
 import {
   OVERVIEW,
   overviewFrame,
-} from '../src/features/home/domain/overview-frame';
+} from '../src/features/map/domain/overview-frame';
 import type { MiniMapFrame } from '../src/features/train/domain';
 
-const OUTPUT = 'src/features/home/domain/outlines.json';
+const OUTPUT = 'src/features/map/domain/outlines.json';
 
 /** Natural Earth's names, where they differ from the market's. */
 const COUNTRY_NAMES: Record<string, string> = {

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Keine Abfahrten mehr an diesem Tag.',
     arrivals: 'Keine Ankünfte mehr an diesem Tag.',
+    passing: 'An diesem Tag sind keine Züge mehr geplant.',
   },
   lastTrain: 'Keine späteren Züge in diesem Fahrplan, der am {date} endet.',
   noTrains: {
@@ -75,5 +76,16 @@ export const board: Messages['board'] = {
     notDirect: 'Kein direkter Zug',
     clear: 'Alle Züge zeigen',
     noMatch: 'Kein Zug passt zu diesem Filter',
+    through: 'Mit durchfahrenden Zügen',
+  },
+  passing: {
+    title: 'Was hier vorbeifährt',
+    near: 'Auf freier Strecke. Nächster Bahnhof: {station}',
+    estimated:
+      'Zeiten mit ~ sind geschätzt. Andere Züge können jederzeit kommen: Gleise nicht betreten.',
+    stops: 'Hält hier',
+    noStop: 'Hält nicht',
+    noTrack: 'Hier fährt kein Zug dieses Fahrplans',
+    noTrackHint: 'Eine Strecke auf der Karte antippen.',
   },
 };

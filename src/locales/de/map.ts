@@ -34,10 +34,12 @@ export const map: Messages['map'] = {
   choice: { title: 'Welcher?', gone: 'Diese Züge fahren nicht mehr' },
   nearby: {
     title: 'Nächste Bahnhöfe',
-    away: '{distance} km entfernt',
+    away: '{distance} {unit} entfernt',
     searching: 'Standort wird gesucht',
     failed: 'Standort nicht gefunden',
     failedHint: 'Prüfe, ob die Ortung eingeschaltet ist.',
+    far: 'Dieser Fahrplan hat keinen Bahnhof in der Nähe',
+    switch: 'Land wechseln: {market}',
   },
   controls: {
     resume: 'Zug im Blick behalten',
@@ -69,4 +71,5 @@ export const map: Messages['map'] = {
     all: 'Alle Zugarten und Linien',
     none: 'Zu dieser Zeit kein solcher Zug',
   },
+  spot: { hint: 'In der Kartenmitte, oder Strecke antippen' },
 };

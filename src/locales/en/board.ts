@@ -23,6 +23,7 @@ export const board = {
   quietDay: {
     departures: 'No more departures on this day.',
     arrivals: 'No more arrivals on this day.',
+    passing: 'No more trains are scheduled on this day.',
   },
   lastTrain: 'No later trains in this timetable, which ends on {date}.',
   noTrains: {
@@ -74,5 +75,16 @@ export const board = {
     notDirect: 'No direct train',
     clear: 'Show all trains',
     noMatch: 'No trains match this filter',
+    through: 'With trains that do not stop',
+  },
+  passing: {
+    title: 'What passes here',
+    near: 'Between stations. Nearest: {station}',
+    estimated:
+      'Times with ~ are estimated. Other trains can pass at any time: keep off the track.',
+    stops: 'Stops here',
+    noStop: 'Does not stop',
+    noTrack: 'No train of this timetable runs here',
+    noTrackHint: 'Tap a track on the map.',
   },
 } as const;

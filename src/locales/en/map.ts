@@ -36,10 +36,12 @@ export const map = {
   },
   nearby: {
     title: 'Nearest stations',
-    away: '{distance} km away',
+    away: '{distance} {unit} away',
     searching: 'Finding your location',
     failed: 'Your location could not be found',
     failedHint: 'Check that location is switched on for this device.',
+    far: 'This timetable has no station near you',
+    switch: 'Switch to {market}',
   },
   controls: {
     resume: 'Keep the train in view',
@@ -71,4 +73,5 @@ export const map = {
     all: 'All kinds and routes',
     none: 'No such train at this time',
   },
+  spot: { hint: 'At the map’s centre, or tap any track' },
 } as const;

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'No hay más salidas este día.',
     arrivals: 'No hay más llegadas este día.',
+    passing: 'No hay más trenes previstos este día.',
   },
   lastTrain:
     'No hay trenes posteriores en este horario, que termina el {date}.',
@@ -78,5 +79,16 @@ export const board: Messages['board'] = {
     notDirect: 'Sin tren directo',
     clear: 'Mostrar todos los trenes',
     noMatch: 'Ningún tren coincide con el filtro',
+    through: 'Con trenes que no paran',
+  },
+  passing: {
+    title: 'Qué pasa por aquí',
+    near: 'Entre estaciones. La más cercana: {station}',
+    estimated:
+      'Las horas con ~ son estimadas. Pueden pasar otros trenes en cualquier momento: no pisar la vía.',
+    stops: 'Para aquí',
+    noStop: 'No para',
+    noTrack: 'Ningún tren de este horario pasa por aquí',
+    noTrackHint: 'Toca una vía en el mapa.',
   },
 };

@@ -34,10 +34,12 @@ export const map: Messages['map'] = {
   choice: { title: '¿Cuál?', gone: 'Estos trenes ya no están circulando' },
   nearby: {
     title: 'Estaciones más cercanas',
-    away: 'A {distance} km',
+    away: 'A {distance} {unit}',
     searching: 'Buscando tu ubicación',
     failed: 'No se ha encontrado tu ubicación',
     failedHint: 'Comprueba que la ubicación está activada en este dispositivo.',
+    far: 'Este horario no tiene estaciones cerca',
+    switch: 'Cambiar a {market}',
   },
   controls: {
     resume: 'Mantener el tren a la vista',
@@ -70,4 +72,5 @@ export const map: Messages['map'] = {
     all: 'Todos los tipos y rutas',
     none: 'Ningún tren de este tipo a esta hora',
   },
+  spot: { hint: 'En el centro del mapa, o toca una vía' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Ei enää lähteviä junia tänä päivänä.',
     arrivals: 'Ei enää saapuvia junia tänä päivänä.',
+    passing: 'Tälle päivälle ei ole aikataulussa enää junia.',
   },
   lastTrain: 'Ei myöhempiä junia tässä aikataulussa, joka päättyy {date}.',
   noTrains: {
@@ -76,5 +77,16 @@ export const board: Messages['board'] = {
     notDirect: 'Ei suoraa junaa',
     clear: 'Näytä kaikki junat',
     noMatch: 'Yksikään juna ei vastaa suodatinta',
+    through: 'Myös ohittavat junat',
+  },
+  passing: {
+    title: 'Mitä tästä kulkee',
+    near: 'Asemien välillä. Lähin: {station}',
+    estimated:
+      'Merkillä ~ merkityt ajat ovat arvioita. Muita junia voi kulkea milloin tahansa: pysy poissa radalta.',
+    stops: 'Pysähtyy tässä',
+    noStop: 'Ei pysähdy',
+    noTrack: 'Tämän aikataulun junia ei kulje tästä',
+    noTrackHint: 'Napauta rataa kartalla.',
   },
 };

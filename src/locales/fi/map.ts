@@ -36,10 +36,12 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Lähimmät asemat',
-    away: '{distance} km:n päässä',
+    away: '{distance} {unit}:n päässä',
     searching: 'Haetaan sijaintiasi',
     failed: 'Sijaintiasi ei löytynyt',
     failedHint: 'Tarkista, että laitteen sijainti on käytössä.',
+    far: 'Tässä aikataulussa ei ole asemia lähelläsi',
+    switch: 'Vaihda maaksi {market}',
   },
   controls: {
     resume: 'Pidä juna näkyvissä',
@@ -72,4 +74,5 @@ export const map: Messages['map'] = {
     all: 'Kaikki tyypit ja linjat',
     none: 'Ei tällaisia junia tähän aikaan',
   },
+  spot: { hint: 'Kartan keskellä, tai napauta rataa' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Plus aucun départ ce jour-là.',
     arrivals: 'Plus aucune arrivée ce jour-là.',
+    passing: 'Plus aucun train n’est prévu ce jour-là.',
   },
   lastTrain: 'Aucun autre train dans ces horaires, valables jusqu’au {date}.',
   noTrains: {
@@ -79,5 +80,16 @@ export const board: Messages['board'] = {
     notDirect: 'Aucun train direct',
     clear: 'Afficher tous les trains',
     noMatch: 'Aucun train ne correspond à ce filtre',
+    through: 'Avec les trains sans arrêt',
+  },
+  passing: {
+    title: 'Ce qui passe ici',
+    near: 'Entre deux gares. La plus proche : {station}',
+    estimated:
+      'Les heures avec ~ sont estimées. D’autres trains peuvent passer à tout moment : restez à l’écart des voies.',
+    stops: 'S’arrête ici',
+    noStop: 'Ne s’arrête pas',
+    noTrack: 'Aucun train de cet horaire ne passe ici',
+    noTrackHint: 'Touchez une voie sur la carte.',
   },
 };

@@ -33,10 +33,12 @@ export const map: Messages['map'] = {
   choice: { title: 'Lequel ?', gone: 'Ces trains ne sont plus en route' },
   nearby: {
     title: 'Gares les plus proches',
-    away: 'À {distance} km',
+    away: 'À {distance} {unit}',
     searching: 'Recherche de votre position',
     failed: 'Votre position est introuvable',
     failedHint: 'Vérifiez que la localisation est activée sur cet appareil.',
+    far: 'Cet horaire n’a aucune gare près de vous',
+    switch: 'Changer de pays : {market}',
   },
   controls: {
     resume: 'Garder le train en vue',
@@ -70,4 +72,5 @@ export const map: Messages['map'] = {
     all: 'Tous les types et toutes les lignes',
     none: 'Aucun train de ce type à cette heure',
   },
+  spot: { hint: 'Au centre de la carte, ou touchez une voie' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Nessun’altra partenza in questo giorno.',
     arrivals: 'Nessun altro arrivo in questo giorno.',
+    passing: 'Non sono previsti altri treni in questo giorno.',
   },
   lastTrain: 'Nessun treno successivo in questo orario, valido fino al {date}.',
   noTrains: {
@@ -77,5 +78,16 @@ export const board: Messages['board'] = {
     notDirect: 'Nessun treno diretto',
     clear: 'Mostra tutti i treni',
     noMatch: 'Nessun treno corrisponde al filtro',
+    through: 'Con i treni in transito',
+  },
+  passing: {
+    title: 'Cosa passa di qui',
+    near: 'Tra due stazioni. La più vicina: {station}',
+    estimated:
+      'Gli orari con ~ sono stimati. Altri treni possono passare in ogni momento: stai lontano dai binari.',
+    stops: 'Ferma qui',
+    noStop: 'Non ferma',
+    noTrack: 'Nessun treno di questo orario passa di qui',
+    noTrackHint: 'Tocca una linea sulla mappa.',
   },
 };

@@ -34,11 +34,13 @@ export const map: Messages['map'] = {
   choice: { title: 'Quale?', gone: 'Questi treni non sono più in viaggio' },
   nearby: {
     title: 'Stazioni più vicine',
-    away: 'A {distance} km',
+    away: 'A {distance} {unit}',
     searching: 'Ricerca della tua posizione',
     failed: 'Impossibile trovare la tua posizione',
     failedHint:
       'Verifica che la localizzazione sia attiva su questo dispositivo.',
+    far: 'Questo orario non ha stazioni vicine',
+    switch: 'Cambia paese: {market}',
   },
   controls: {
     resume: 'Mantieni il treno in vista',
@@ -71,4 +73,5 @@ export const map: Messages['map'] = {
     all: 'Tutti i tipi e le linee',
     none: 'Nessun treno di questo tipo a quest’ora',
   },
+  spot: { hint: 'Al centro della mappa, o tocca una linea' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Ingen flere avganger denne dagen.',
     arrivals: 'Ingen flere ankomster denne dagen.',
+    passing: 'Ingen flere tog er planlagt denne dagen.',
   },
   lastTrain:
     'Ingen senere tog i denne rutetabellen, som gjelder til og med {date}.',
@@ -76,5 +77,16 @@ export const board: Messages['board'] = {
     notDirect: 'Ingen direktetog',
     clear: 'Vis alle tog',
     noMatch: 'Ingen tog passer til filteret',
+    through: 'Med tog som ikke stopper',
+  },
+  passing: {
+    title: 'Hva passerer her',
+    near: 'Mellom stasjoner. Nærmest: {station}',
+    estimated:
+      'Tider med ~ er anslått. Andre tog kan passere når som helst: hold deg unna sporet.',
+    stops: 'Stopper her',
+    noStop: 'Stopper ikke',
+    noTrack: 'Ingen tog i denne ruteplanen går her',
+    noTrackHint: 'Trykk på et spor i kartet.',
   },
 };

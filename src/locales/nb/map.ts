@@ -36,10 +36,12 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Nærmeste stasjoner',
-    away: '{distance} km unna',
+    away: '{distance} {unit} unna',
     searching: 'Finner posisjonen din',
     failed: 'Fant ikke posisjonen din',
     failedHint: 'Sjekk at posisjon er slått på for denne enheten.',
+    far: 'Denne ruteplanen har ingen stasjon nær deg',
+    switch: 'Bytt til {market}',
   },
   controls: {
     resume: 'Hold toget i bildet',
@@ -72,4 +74,5 @@ export const map: Messages['map'] = {
     all: 'Alle typer og linjer',
     none: 'Ingen slike tog på dette tidspunktet',
   },
+  spot: { hint: 'Midt i kartet, eller trykk på et spor' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Op deze dag vertrekken geen treinen meer.',
     arrivals: 'Op deze dag komen geen treinen meer aan.',
+    passing: 'Op deze dag zijn geen treinen meer gepland.',
   },
   lastTrain:
     'Geen latere treinen in deze dienstregeling, die afloopt op {date}.',
@@ -79,5 +80,16 @@ export const board: Messages['board'] = {
     notDirect: 'Geen rechtstreekse trein',
     clear: 'Alle treinen tonen',
     noMatch: 'Geen treinen voor dit filter',
+    through: 'Met treinen die niet stoppen',
+  },
+  passing: {
+    title: 'Wat hier langskomt',
+    near: 'Tussen stations. Dichtstbij: {station}',
+    estimated:
+      'Tijden met ~ zijn geschat. Er kunnen altijd andere treinen komen: blijf van het spoor.',
+    stops: 'Stopt hier',
+    noStop: 'Stopt niet',
+    noTrack: 'Hier rijdt geen trein uit deze dienstregeling',
+    noTrackHint: 'Tik op een spoor op de kaart.',
   },
 };

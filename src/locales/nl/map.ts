@@ -33,10 +33,12 @@ export const map: Messages['map'] = {
   choice: { title: 'Welke?', gone: 'Deze treinen zijn niet meer onderweg' },
   nearby: {
     title: 'Stations in de buurt',
-    away: 'Op {distance} km',
+    away: 'Op {distance} {unit}',
     searching: 'Je locatie bepalen',
     failed: 'Je locatie is niet gevonden',
     failedHint: 'Controleer of locatie aanstaat op dit apparaat.',
+    far: 'Deze dienstregeling heeft geen station in de buurt',
+    switch: 'Wissel van land: {market}',
   },
   controls: {
     resume: 'Trein in beeld houden',
@@ -69,4 +71,5 @@ export const map: Messages['map'] = {
     all: 'Alle soorten en lijnen',
     none: 'Op dit tijdstip rijdt zo’n trein niet',
   },
+  spot: { hint: 'Midden op de kaart, of tik op een spoor' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Tego dnia nie ma już odjazdów.',
     arrivals: 'Tego dnia nie ma już przyjazdów.',
+    passing: 'Tego dnia nie ma już pociągów w rozkładzie.',
   },
   lastTrain: 'Brak późniejszych pociągów w rozkładzie ważnym do {date}.',
   noTrains: {
@@ -78,5 +79,16 @@ export const board: Messages['board'] = {
     notDirect: 'Brak bezpośredniego pociągu',
     clear: 'Pokaż wszystkie pociągi',
     noMatch: 'Żaden pociąg nie pasuje do filtra',
+    through: 'Z pociągami bez postoju',
+  },
+  passing: {
+    title: 'Co tędy jedzie',
+    near: 'Między stacjami. Najbliższa: {station}',
+    estimated:
+      'Godziny ze znakiem ~ są szacunkowe. Inne pociągi mogą nadjechać w każdej chwili: nie wchodź na tory.',
+    stops: 'Zatrzymuje się',
+    noStop: 'Nie zatrzymuje się',
+    noTrack: 'Żaden pociąg z tego rozkładu tędy nie jeździ',
+    noTrackHint: 'Dotknij toru na mapie.',
   },
 };

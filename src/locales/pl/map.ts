@@ -38,10 +38,12 @@ export const map: Messages['map'] = {
   choice: { title: 'Który?', gone: 'Te pociągi nie są już w trasie' },
   nearby: {
     title: 'Najbliższe stacje',
-    away: '{distance} km stąd',
+    away: '{distance} {unit} stąd',
     searching: 'Ustalanie lokalizacji',
     failed: 'Nie udało się ustalić lokalizacji',
     failedHint: 'Sprawdź, czy lokalizacja jest włączona.',
+    far: 'W tym rozkładzie nie ma stacji w pobliżu',
+    switch: 'Zmień kraj: {market}',
   },
   controls: {
     resume: 'Trzymaj pociąg w widoku',
@@ -74,4 +76,5 @@ export const map: Messages['map'] = {
     all: 'Wszystkie rodzaje i linie',
     none: 'O tej porze nie ma takiego pociągu',
   },
+  spot: { hint: 'Na środku mapy lub dotknij toru' },
 };

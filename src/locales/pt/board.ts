@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Não há mais partidas neste dia.',
     arrivals: 'Não há mais chegadas neste dia.',
+    passing: 'Não há mais comboios previstos neste dia.',
   },
   lastTrain: 'Não há mais comboios neste horário, que termina em {date}.',
   noTrains: {
@@ -73,5 +74,16 @@ export const board: Messages['board'] = {
     notDirect: 'Sem comboio direto',
     clear: 'Mostrar todos os comboios',
     noMatch: 'Nenhum comboio corresponde ao filtro',
+    through: 'Com comboios que não param',
+  },
+  passing: {
+    title: 'O que passa aqui',
+    near: 'Entre estações. A mais próxima: {station}',
+    estimated:
+      'As horas com ~ são estimadas. Podem passar outros comboios a qualquer momento: afaste-se da via.',
+    stops: 'Para aqui',
+    noStop: 'Não para',
+    noTrack: 'Nenhum comboio deste horário passa aqui',
+    noTrackHint: 'Toque numa via no mapa.',
   },
 };

@@ -37,10 +37,12 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Estações mais próximas',
-    away: 'A {distance} km',
+    away: 'A {distance} {unit}',
     searching: 'A obter a sua localização',
     failed: 'Não foi possível obter a sua localização',
     failedHint: 'Verifique se a localização está ativada neste dispositivo.',
+    far: 'Este horário não tem estações por perto',
+    switch: 'Mudar de país: {market}',
   },
   controls: {
     resume: 'Manter o comboio à vista',
@@ -73,4 +75,5 @@ export const map: Messages['map'] = {
     all: 'Todos os tipos e linhas',
     none: 'Nenhum comboio deste tipo a esta hora',
   },
+  spot: { hint: 'No centro do mapa, ou toque numa via' },
 };

@@ -24,6 +24,7 @@ export const board: Messages['board'] = {
   quietDay: {
     departures: 'Inga fler avgångar den här dagen.',
     arrivals: 'Inga fler ankomster den här dagen.',
+    passing: 'Inga fler tåg är planerade den här dagen.',
   },
   lastTrain: 'Inga senare tåg i tidtabellen, som gäller till och med {date}.',
   noTrains: {
@@ -75,5 +76,16 @@ export const board: Messages['board'] = {
     notDirect: 'Inget direkttåg',
     clear: 'Visa alla tåg',
     noMatch: 'Inga tåg matchar filtret',
+    through: 'Med tåg som inte stannar',
+  },
+  passing: {
+    title: 'Vad passerar här',
+    near: 'Mellan stationer. Närmast: {station}',
+    estimated:
+      'Tider med ~ är uppskattade. Andra tåg kan passera när som helst: håll dig borta från spåret.',
+    stops: 'Stannar här',
+    noStop: 'Stannar inte',
+    noTrack: 'Inget tåg i den här tidtabellen går här',
+    noTrackHint: 'Tryck på ett spår på kartan.',
   },
 };

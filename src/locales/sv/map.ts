@@ -36,10 +36,12 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Närmaste stationer',
-    away: '{distance} km bort',
+    away: '{distance} {unit} bort',
     searching: 'Söker din plats',
     failed: 'Din plats kunde inte hittas',
     failedHint: 'Kontrollera att platstjänster är på för enheten.',
+    far: 'Den här tidtabellen har ingen station nära dig',
+    switch: 'Byt till {market}',
   },
   controls: {
     resume: 'Håll tåget i bild',
@@ -72,4 +74,5 @@ export const map: Messages['map'] = {
     all: 'Alla typer och linjer',
     none: 'Inga sådana tåg vid den här tiden',
   },
+  spot: { hint: 'Mitt på kartan, eller tryck på ett spår' },
 };

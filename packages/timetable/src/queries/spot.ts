@@ -8,6 +8,7 @@ import {
 } from '../common/geo';
 import type { Station, Timetable } from '../format/timetable';
 import { hopLength, pointOnHop, type TrackPoint } from '../track/track';
+import { nearestStations } from './nearest-stations';
 import { callsOntoHop, hopsNear, nearestTrack } from './track-near';
 
 /** A place may lie as many metres from the track as a stop may. */
@@ -34,6 +35,7 @@ export interface Passage {
 export interface Spot extends LatLon {
   /** The nearest, whose clock it shares. */
   readonly station: Station;
+  readonly isAtStation: boolean;
   readonly passages: readonly Passage[];
 }
 
@@ -47,22 +49,6 @@ interface Candidate {
   readonly isAlongside: boolean;
   /** A call at the station in which the spot lies. */
   readonly isCall: boolean;
-}
-
-function nearestStation(timetable: Timetable, { lat, lon }: LatLon): Station {
-  const { stationCoords, stationTraffic } = timetable.columns;
-  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
-  let nearest = 0;
-  let least = Infinity;
-  for (let i = 0, count = timetable.stationCount; i < count; i++) {
-    const north = stationCoords[i * 2]! - lat;
-    const east = (stationCoords[i * 2 + 1]! - lon) * narrowing;
-    const squared = north * north + east * east;
-    if (squared >= least || stationTraffic[i] === 0) continue;
-    least = squared;
-    nearest = i;
-  }
-  return timetable.station(nearest);
 }
 
 /** False for a line that crosses nearby, or that ends short of the spot. */
@@ -122,20 +108,23 @@ const WINDING = 1.5;
 const STATION_APPROACH = 4000;
 
 /** The best candidate of each passage: between two, a train goes away and returns. */
-function onePerPassage(candidates: Candidate[]): Candidate[] {
-  if (candidates.length === 1) return candidates;
-  candidates.sort((a, b) => a.metres - b.metres);
+function onePerPassage(all: Candidate[]): Candidate[] {
+  if (all.length === 1) return all;
+  const isApproach = ({ metres }: Candidate): boolean =>
+    all.some(
+      (it) => it.isCall && Math.abs(it.metres - metres) <= STATION_APPROACH
+    );
+  const candidates = all
+    .filter((it) => it.isCall || !isApproach(it))
+    .sort((a, b) => a.metres - b.metres);
   const kept = [candidates[0]!];
   for (let i = 1; i < candidates.length; i++) {
     const next = candidates[i]!;
     const best = kept[kept.length - 1]!;
-    const direct =
-      best.isCall || next.isCall
-        ? STATION_APPROACH
-        : (best.offset + next.offset) * WINDING + SAME_PLACE;
-    if (next.metres - best.metres > direct || (best.isCall && next.isCall)) {
+    const direct = (best.offset + next.offset) * WINDING + SAME_PLACE;
+    if (next.metres - best.metres > direct || next.isCall) {
       kept.push(next);
-    } else if (next.isCall || (!best.isCall && next.offset < best.offset)) {
+    } else if (next.offset < best.offset) {
       kept[kept.length - 1] = next;
     }
   }
@@ -168,9 +157,11 @@ function passageOf(timetable: Timetable, candidate: Candidate): Passage | null {
 /** The spot on the track nearest to a place; null if none is within reach. */
 export function spotNear(timetable: Timetable, place: LatLon): Spot | null {
   const point = nearestTrack(timetable, place, SPOT_REACH);
-  if (!point) return null;
-  const station = nearestStation(timetable, place);
-  const within = metresBetween(place, station) <= AT_STATION ? station : null;
+  const [nearest] = nearestStations(timetable, place, 1);
+  if (!point || !nearest) return null;
+  const { station, metres } = nearest;
+  const isAtStation = metres <= AT_STATION;
+  const within = isAtStation ? station : null;
   const passages: Passage[] = [];
   candidatesByPattern(timetable, point, within).forEach((candidates) => {
     for (const candidate of onePerPassage(candidates)) {
@@ -184,5 +175,5 @@ export function spotNear(timetable: Timetable, place: LatLon): Spot | null {
       }
     }
   });
-  return { lat: point.lat, lon: point.lon, station, passages };
+  return { lat: point.lat, lon: point.lon, station, isAtStation, passages };
 }

@@ -8,6 +8,7 @@ import {
 
 import type { Locale } from '@/core/i18n/locale';
 import {
+  compassPoint,
   distinct,
   expectedAt,
   formatCountdown,
@@ -30,6 +31,8 @@ export interface RowTexts {
   readonly via: string | null;
   /** "Arrives Philadelphia 4:05 PM", on a board filtered by that station. */
   readonly otherCall: string | null;
+  /** "Does not stop here · Heading north", for a passing train. */
+  readonly passing: string | null;
   /** Of a request stop or a clock change; else empty. */
   readonly warning: string;
   /** One for each section where their ends differ: "27 to Portland". */
@@ -81,9 +84,10 @@ function formatOtherCall(
 export function formatRow(
   locale: Locale,
   row: BoardRow,
-  kind: BoardKind,
+  boardKind: BoardKind,
   now: number
 ): RowTexts {
+  const kind = row.passing?.ends ? 'arrivals' : boardKind;
   const { t, format } = locale;
   const { sections, platform } = row;
   const first = sections[0]!;
@@ -107,6 +111,12 @@ export function formatRow(
   const room = first.train.category ? LINE_LETTERS - taken : Infinity;
   const otherCall = formatOtherCall(locale, row, kind);
   const request = row.onRequest && !row.withdrawn && t('board.onRequest');
+  const passing = row.passing
+    ? [
+        t(row.passing.stops ? 'board.passing.stops' : 'board.passing.noStop'),
+        t(`three.heading.${compassPoint(row.passing.heading)}`),
+      ]
+    : [];
   const isSplit = places.length > 1 && sections.length > 1;
   return {
     time,
@@ -119,6 +129,7 @@ export function formatRow(
     name,
     via: otherCall ? null : viaOf(fitting(via, room)),
     otherCall: otherCall?.text ?? null,
+    passing: passing.join(' · ') || null,
     warning: sentence(request, time.pass),
     sections: (isSplit ? sections : []).map((section) => {
       const { number, fullName: spoken } = section.train;
@@ -131,6 +142,7 @@ export function formatRow(
     }),
     spoken: sentence(
       t(`board.spoken.${kind}`, { time: time.spoken, train: fullName, place }),
+      ...passing,
       countdown?.spoken,
       platform && t('train.platform', { platform }),
       request,

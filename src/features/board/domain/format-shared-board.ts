@@ -25,10 +25,16 @@ export function formatSharedBoard(
     const at = expectedAt(row);
     const day = `${locale.format.date(wallClock(station, at))} (${zoneLabel(station, at)})`;
     if (!lines.includes(day)) lines.push(day);
-    const { time, place, platform } = formatRow(locale, row, kind, at);
+    const { time, place, platform, passing } = formatRow(locale, row, kind, at);
     const name = sectionsName(row.sections.map(({ train }) => train));
     lines.push(
-      sentence(`${time.clock} ${place}`, name, platform, time.status?.text)
+      sentence(
+        `${time.clock} ${place}`,
+        name,
+        platform,
+        passing,
+        time.status?.text
+      )
     );
   }
   return lines.join('\n');

@@ -9,6 +9,7 @@ export function rideOfRow(
   section = 0
 ): RideName {
   const { name, otherCall } = row.sections[section]!;
+  if (row.passing) return name;
   const stop = { stationId: row.station.id, time: row.time };
   const other = otherCall?.isSameTrain
     ? { stationId: otherCall.station.id, time: otherCall.time }

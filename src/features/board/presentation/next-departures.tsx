@@ -8,29 +8,42 @@ import {
   wallClock,
   zoneLabel,
 } from '@train-timetable-map/timetable';
-import { router } from 'expo-router';
 import { Fragment, type ReactNode, useMemo } from 'react';
 
 import { Row, Text } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useNow } from '@/core/time';
-import { useMarket, useSnapshot } from '@/features/timetable';
-import { runPath, stationPath } from '@/features/timetable/domain';
+import { useSnapshot } from '@/features/timetable';
+import type { RideName } from '@/features/timetable/domain';
 import { IncompleteNotice } from '@/features/train-ui';
-import { differsFromDevice, startOfMinute } from '@/features/train-ui/domain';
+import {
+  differsFromDevice,
+  sentence,
+  startOfMinute,
+} from '@/features/train-ui/domain';
 
-import { type BoardLine, boardLines } from '../../domain/board-lines';
-import { TrainRow } from '../train-row';
+import { type BoardLine, boardLines } from '../domain/board-lines';
+import { TrainRow } from './train-row';
 
-const DEPARTURES = 3;
+interface Props {
+  readonly station: Station;
+  readonly count: number;
+  readonly leading?: ReactNode;
+  readonly subtitle?: string;
+  readonly onPress: () => void;
+  readonly onOpenRun: (ride: RideName) => void;
+  readonly testID?: string;
+}
 
+/** A station's row, and under it the first rows of its board. */
 export function NextDepartures({
   station,
-}: {
-  readonly station: Station;
-}): ReactNode {
+  count,
+  subtitle,
+  onOpenRun,
+  ...row
+}: Props): ReactNode {
   const { t, format } = useLocale();
-  const { code } = useMarket();
   const snapshot = useSnapshot();
   const now = startOfMinute(useNow(MINUTE));
   const lines = useMemo(() => {
@@ -39,7 +52,7 @@ export function NextDepartures({
       kind: 'departures',
       at: now,
       before: 0,
-      after: DEPARTURES,
+      after: count,
     };
     return boardLines(
       snapshot.timetable,
@@ -47,7 +60,7 @@ export function NextDepartures({
       query,
       now
     );
-  }, [snapshot, station, now]);
+  }, [snapshot, station, count, now]);
   const gap = lines.find((line) => line.type === 'gap')?.gap;
 
   function renderLine(line: BoardLine): ReactNode {
@@ -67,7 +80,7 @@ export function NextDepartures({
           row={line.row}
           kind="departures"
           now={now}
-          onOpen={(ride) => router.push(runPath(code, ride))}
+          onOpen={onOpenRun}
         />
       )
     );
@@ -80,8 +93,8 @@ export function NextDepartures({
         detail={
           differsFromDevice(station, now) ? zoneLabel(station, now) : undefined
         }
-        subtitle={gap && t(`board.${gap}.title`)}
-        onPress={() => router.push(stationPath(code, station.id))}
+        subtitle={sentence(subtitle, gap && t(`board.${gap}.title`))}
+        {...row}
       />
       {lines.map((line) => (
         <Fragment key={line.key}>{renderLine(line)}</Fragment>

@@ -94,6 +94,14 @@ export const TrainRow = memo(function TrainRow({
             </Text>
             {texts.time.status && <StatusTag texts={texts.time} />}
           </View>
+          {texts.passing ? (
+            <Text
+              variant="note"
+              tone={row.passing?.stops ? 'primary' : 'warning'}
+            >
+              {texts.passing}
+            </Text>
+          ) : null}
           {texts.otherCall ? (
             <Text variant="note" tone="accent" strong>
               {texts.otherCall}

@@ -1,5 +1,6 @@
 import {
   type LatLon,
+  type MarketCode,
   namedRun,
   progressOf,
   type Snapshot,
@@ -15,8 +16,8 @@ import {
   visibleCentreOf,
 } from './camera';
 import type { CameraTarget } from './camera-controller';
+import { nearbyOf } from './nearby';
 import type { Selection } from './selection';
-import { nearestStations } from './stations';
 import { ZOOM } from './zooms';
 
 function placeOf(
@@ -41,6 +42,7 @@ const over = (places: readonly LatLon[]): CameraTarget | null =>
 
 interface MapContext {
   readonly snapshot: Snapshot;
+  readonly market: MarketCode;
   readonly now: number;
   readonly camera: Camera;
   readonly frame: Frame;
@@ -78,6 +80,11 @@ export function cameraTargetFor(
       const zoom = camera.zoom >= ZOOM.stations ? camera.zoom : ZOOM.town;
       return place ? { kind: 'place', place, zoom } : null;
     }
+    case 'spot': {
+      // Close enough to tell which line was hit, and between which stations.
+      const zoom = Math.max(camera.zoom, ZOOM.stations);
+      return { kind: 'place', place: selection.place, zoom };
+    }
     case 'choice': {
       const places = [
         ...selection.trains.flatMap((name) =>
@@ -107,8 +114,8 @@ export function cameraTargetFor(
       if (!user) return null;
       return over([
         user,
-        ...nearestStations(timetable, user)
-          .slice(0, STATIONS_SHOWN)
+        ...nearbyOf(timetable, map.market, user)
+          .stations.slice(0, STATIONS_SHOWN)
           .map(({ station }) => station),
       ]);
   }

@@ -2,6 +2,7 @@ import {
   dotsAt,
   dotsSharingNumber,
   namedRun,
+  nearestStations,
   progressOf,
 } from '@train-timetable-map/timetable';
 
@@ -24,7 +25,6 @@ import { formatDot } from './format-dot';
 import { networkText, WHOLE_NETWORK } from './network';
 import { pieceInUse, pieceText, routeOf, routeText } from './route';
 import { fromQuery, toQuery } from './selection';
-import { nearestStations } from './stations';
 import { selectionAt } from './tap';
 
 const locale = createLocale('en', true);
@@ -230,6 +230,7 @@ test('the nearest stations come nearest first', () => {
 test.each([
   { kind: 'none' },
   { kind: 'nearby' },
+  { kind: 'spot', place: { lat: -33.88312, lon: 151.2 } },
   { kind: 'station', id: 'a&b,c' },
   { kind: 'station', id: 'A', start: { kind: 'arrivals', at: 1802181600 } },
   { kind: 'train', name: run('106~88') },

@@ -1,4 +1,8 @@
-import type { RunName } from '@train-timetable-map/timetable';
+import {
+  type LatLon,
+  parseLatLon,
+  type RunName,
+} from '@train-timetable-map/timetable';
 import { fromThrowable } from 'neverthrow';
 import * as z from 'zod';
 
@@ -13,6 +17,7 @@ import {
 /** What is open in the map's sheet. Names, since a timetable can be replaced. */
 export type Selection =
   | { readonly kind: 'none' | 'nearby' }
+  | { readonly kind: 'spot'; readonly place: LatLon }
   | { readonly kind: 'train'; readonly name: RideName }
   | {
       readonly kind: 'station';
@@ -66,6 +71,8 @@ export function fromQuery(query: SelectionQuery): Selection {
   if (query.choice) {
     return readChoice(firstOf(query.choice)).unwrapOr({ kind: 'none' });
   }
+  const place = parseLatLon([query.spot].flat().join());
+  if (place) return { kind: 'spot', place };
   const name = {
     trainId: firstOf(query.train),
     serviceDate: firstOf(query.date),
@@ -85,6 +92,10 @@ export function toQuery(selection: Selection): SelectionQuery {
       return {};
     case 'nearby':
       return { nearby: '1' };
+    case 'spot': {
+      const { lat, lon } = selection.place;
+      return { spot: `${lat.toFixed(5)},${lon.toFixed(5)}` };
+    }
     case 'station': {
       const { id, start } = selection;
       return { station: id, ...(start && { ...start, at: `${start.at}` }) };

@@ -1,7 +1,6 @@
 import {
   type Bounds,
   type LatLon,
-  metresBetween,
   type Progress,
   type Station,
   type Timetable,
@@ -81,27 +80,15 @@ export function stopsText({ stops, train }: TrainRun, passed: number): string {
   );
 }
 
-/** The chosen station, and the user's own place. */
-export const marksText = (station?: Station, user?: LatLon): string =>
+/** The chosen station or spot, and the user's own place. */
+export const marksText = (chosen?: Station | LatLon, user?: LatLon): string =>
   collection([
-    ...(station ? [stationFeature(station)] : []),
+    ...(chosen
+      ? [
+          'id' in chosen
+            ? stationFeature(chosen)
+            : pointFeature(chosen.lon, chosen.lat, '{"spot":true}'),
+        ]
+      : []),
     ...(user ? [pointFeature(user.lon, user.lat, '{"user":true}')] : []),
   ]);
-
-export interface NearStation {
-  readonly station: Station;
-  /** As the crow flies. */
-  readonly metres: number;
-}
-
-const NEAREST_COUNT = 6;
-
-export const nearestStations = (
-  timetable: Timetable,
-  place: LatLon
-): NearStation[] =>
-  timetable
-    .servedStations()
-    .map((station) => ({ station, metres: metresBetween(place, station) }))
-    .sort((a, b) => a.metres - b.metres)
-    .slice(0, NEAREST_COUNT);

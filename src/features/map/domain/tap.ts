@@ -1,11 +1,18 @@
 import {
   type Dot,
   nameOfRun,
+  nearestTrack,
   type Station,
   type Timetable,
 } from '@train-timetable-map/timetable';
 
-import { type Camera, offsetOf } from './camera';
+import {
+  type Camera,
+  type Frame,
+  metresPerPoint,
+  offsetOf,
+  visibleCentreOf,
+} from './camera';
 import { LONGEST_CHOICE, type Selection, selectionOf } from './selection';
 
 /** How far a tap may miss, in points: half of a thumb-sized target, and more. */
@@ -33,4 +40,23 @@ export function selectionAt(
     meant.flatMap((it) => ('run' in it ? nameOfRun(timetable, it.run) : [])),
     meant.flatMap((it) => ('run' in it ? [] : it.id))
   );
+}
+
+/** The track's nearest spot within reach of a tap. */
+export function trackAt(timetable: Timetable, tap: Camera): Selection {
+  const reach = TAP_RADIUS * metresPerPoint(tap.lat, tap.zoom);
+  const place = nearestTrack(timetable, tap, reach);
+  return place ? { kind: 'spot', place } : { kind: 'none' };
+}
+
+/** For those who cannot point: the spot nearest to the middle of the view. */
+export function centralSpot(
+  timetable: Timetable,
+  camera: Camera,
+  frame: Frame
+): Selection {
+  const centre = visibleCentreOf(camera, frame);
+  const reach = frame.width * metresPerPoint(centre.lat, camera.zoom);
+  const place = nearestTrack(timetable, centre, reach) ?? centre;
+  return { kind: 'spot', place };
 }

@@ -14,8 +14,8 @@ import {
   useLocationAccess,
   useLocationStore,
 } from '@/features/location';
-import { useSnapshot } from '@/features/timetable';
-import { distinct } from '@/features/train-ui/domain';
+import { useMarket, useSnapshot } from '@/features/timetable';
+import { distinct, formatDistance } from '@/features/train-ui/domain';
 
 import { StationSection } from './station-section';
 import { useRecentStations } from './use-search';
@@ -49,7 +49,9 @@ interface Props {
 
 /** What an empty field offers: starred, recent and nearest stations. */
 export function OfferedStations({ except, ...rows }: Props): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
+  const { code } = useMarket();
   const { timetable } = useSnapshot();
   const shown = (stations: Station[]): Station[] =>
     distinct(stations)
@@ -77,9 +79,7 @@ export function OfferedStations({ except, ...rows }: Props): ReactNode {
           title={t('map.nearby.title')}
           stations={shown(nearest.map(({ station }) => station))}
           subtitleOf={(station) =>
-            t('map.nearby.away', {
-              distance: format.kilometres(metresBetween(place, station)),
-            })
+            formatDistance(locale, code, metresBetween(place, station))
           }
           {...rows}
         />

@@ -33,3 +33,5 @@ export {
   rideCallOf,
   type RideEnd,
 } from './ride';
+export { type CompassPoint, compassPoint } from './compass';
+export { formatDistance } from './format-distance';

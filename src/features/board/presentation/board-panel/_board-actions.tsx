@@ -40,7 +40,7 @@ export function BoardActions({
   const openLink = useOpenLink();
   const url = useSnapshot().timetable.urlOf(station);
   const [isFiltering, setFiltering] = useState(false);
-  const { otherStation, trainKinds } = filter;
+  const { otherStation, trainKinds, withThrough } = filter;
   const to = kind === 'departures' ? otherStation?.id : undefined;
   return (
     <>
@@ -74,15 +74,22 @@ export function BoardActions({
         {shareButton}
         <StarButton station={station} />
       </View>
-      {isFiltered(filter) && (
+      {(isFiltered(filter) || withThrough) && (
         <View style={wrappingRow}>
+          {withThrough && (
+            <Chip
+              isChosen
+              label={t('board.filter.through')}
+              onPress={() => onFilter({ ...filter, withThrough: false })}
+            />
+          )}
           {otherStation && (
             <Chip
               isChosen
               label={t(`board.filter.station.${kind}`, {
                 station: shortName(otherStation),
               })}
-              onPress={() => onFilter({ trainKinds })}
+              onPress={() => onFilter({ ...filter, otherStation: undefined })}
             />
           )}
           {trainKinds?.map((trainKind) => (

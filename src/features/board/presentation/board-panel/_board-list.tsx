@@ -4,6 +4,7 @@ import {
   buildBoard,
   DAY,
   type RunName,
+  type Spot,
   type Station,
   wallClock,
 } from '@train-timetable-map/timetable';
@@ -25,6 +26,8 @@ import { ShareBoard } from './_share-board';
 
 interface Props {
   readonly station: Station;
+  /** Lists what passes there, in place of the station's trains. */
+  readonly spot?: Spot;
   readonly kind: BoardKind;
   readonly filter: BoardFilter;
   readonly onFilter: (filter: BoardFilter) => void;
@@ -42,6 +45,7 @@ const EARLIER_ROWS = 4;
 
 export function BoardList({
   station,
+  spot,
   kind,
   filter,
   onFilter,
@@ -57,13 +61,13 @@ export function BoardList({
   const [before, setBefore] = useState(0);
   const [after, setAfter] = useState(LATER_ROWS);
   const { board, lines } = useMemo(() => {
-    const query = { ...filter, station, kind, at, before, after };
+    const query = { ...filter, station, spot, kind, at, before, after };
     const built = buildBoard(snapshot, query);
     return {
       board: built,
       lines: boardLines(snapshot.timetable, built, query, now),
     };
-  }, [snapshot, station, kind, filter, at, before, after, now]);
+  }, [snapshot, station, spot, kind, filter, at, before, after, now]);
 
   const earlier = board.hasEarlier && (
     <Button
@@ -101,7 +105,7 @@ export function BoardList({
       case 'quiet':
         return (
           <Text variant="detail" tone="muted" style={styles.quiet}>
-            {t(`board.quietDay.${kind}`)}
+            {t(`board.quietDay.${spot ? 'passing' : kind}`)}
           </Text>
         );
       case 'incomplete':
@@ -133,24 +137,30 @@ export function BoardList({
       renderItem={({ item, index }) => <>{renderLine(item, index)}</>}
       style={styles.list}
       ListHeaderComponent={
-        <>
-          <BoardActions
-            shareButton={
-              <ShareBoard
-                station={station}
-                kind={kind}
-                at={at}
-                rows={board.upcoming}
-              />
-            }
-            station={station}
-            kind={kind}
-            filter={filter}
-            onFilter={onFilter}
-          />
-          {showsNotices && <TimetableNotices />}
-          <StationAlerts station={station} at={at} />
-        </>
+        spot ? (
+          <Text variant="note" tone="muted" style={styles.estimate}>
+            {t('board.passing.estimated')}
+          </Text>
+        ) : (
+          <>
+            <BoardActions
+              shareButton={
+                <ShareBoard
+                  station={station}
+                  kind={kind}
+                  at={at}
+                  rows={board.upcoming}
+                />
+              }
+              station={station}
+              kind={kind}
+              filter={filter}
+              onFilter={onFilter}
+            />
+            {showsNotices && <TimetableNotices />}
+            <StationAlerts station={station} at={at} />
+          </>
+        )
       }
       ListFooterComponent={
         board.hasLater ? (
@@ -184,6 +194,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: size.target,
   },
+  estimate: { paddingTop: space.xs },
   quiet: { paddingVertical: space.sm },
   footer: { marginTop: space.md },
 });

@@ -9,7 +9,7 @@ import {
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip, Dialog, Text, TextField } from '@/core/components';
+import { Chip, Dialog, SwitchRow, Text, TextField } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { wrappingRow } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
@@ -39,12 +39,13 @@ export function FilterDialog({
   const { timetable } = useSnapshot();
   const [filter, setFilter] = useState(initial);
   const [text, setText] = useState('');
+  const { withThrough = false } = filter;
   const { kinds, direct } = useMemo(
     () => ({
-      kinds: kindsOf(trainsOnBoard(timetable, station, kind)),
+      kinds: kindsOf(trainsOnBoard(timetable, station, kind, withThrough)),
       direct: new Set(directStations(timetable, station, kind)),
     }),
-    [timetable, station, kind]
+    [timetable, station, kind, withThrough]
   );
   const hits =
     text.trim().length < 2
@@ -64,6 +65,11 @@ export function FilterDialog({
       onClose={close}
       actions={[{ label: t('common.done'), kind: 'primary', onPress: close }]}
     >
+      <SwitchRow
+        title={t('board.filter.through')}
+        isOn={withThrough}
+        onChange={(isOn) => setFilter({ ...filter, withThrough: isOn })}
+      />
       {kinds.length > 1 && (
         <View role="group" aria-label={t('board.filter.kinds')}>
           <Text variant="note" tone="muted" strong>

@@ -9,6 +9,8 @@ import { NotFound } from '@/features/train-ui';
 
 import { StationBoard } from './_station-board';
 
+export { SpotPanel } from './_spot-panel';
+
 export interface BoardPanelProps {
   readonly stationId: string;
   readonly start?: BoardStart;

@@ -8,12 +8,14 @@ import {
   useMarket,
   useSnapshotIfReady,
 } from '@/features/timetable';
-import { stationPath } from '@/features/timetable/domain';
+import { runPath, stationPath } from '@/features/timetable/domain';
 
 import type { StarredStation } from '../../domain/starred-stations';
+import { NextDepartures } from '../next-departures';
 import { StarButton } from '../star-button';
 import { useStars } from '../use-stars';
-import { NextDepartures } from './_next-departures';
+
+const DEPARTURES = 3;
 
 /** The active market's stations with their next departures, then the others. */
 export function StarredStations(): ReactNode {
@@ -54,7 +56,12 @@ function Starred({ marketCode, stationId, name }: StarredStation): ReactNode {
   return (
     <SnapshotProvider value={snapshot}>
       {station ? (
-        <NextDepartures station={station} />
+        <NextDepartures
+          station={station}
+          count={DEPARTURES}
+          onPress={() => router.push(stationPath(code, station.id))}
+          onOpenRun={(ride) => router.push(runPath(code, ride))}
+        />
       ) : (
         <Row
           title={name}

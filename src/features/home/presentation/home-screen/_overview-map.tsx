@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { useColors, useScheme } from '@/core/theme';
-import { BASEMAP_PALETTES } from '@/features/map';
+import {
+  BASEMAP_PALETTES,
+  OUTLINES,
+  OVERVIEW,
+  overviewFrame,
+} from '@/features/map';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { pathOf } from '@/features/train/domain';
 
 import { createDotPaths, dotWidth } from '../../domain/dot-paths';
-import OUTLINES from '../../domain/outlines.json';
-import { OVERVIEW, overviewFrame } from '../../domain/overview-frame';
 
 const TALLEST = 260;
 const STROKE = { border: 1.5, network: 1.5, halo: 3.5 } as const;

@@ -17,7 +17,7 @@ import { BASEMAP_PALETTES } from '../../basemap/palette';
 import type { Camera, Frame } from '../../domain/camera';
 import type { CameraController } from '../../domain/camera-controller';
 import type { Selection } from '../../domain/selection';
-import { selectionAt } from '../../domain/tap';
+import { selectionAt, trackAt } from '../../domain/tap';
 import { MapView } from '../map-view';
 import { useCameraTarget } from './_use-camera-target';
 import { useMapSources } from './_use-map-sources';
@@ -50,14 +50,23 @@ export const LiveMap = memo(function LiveMap({
   useEffect(() => controller.setFrame(frame), [controller, frame]);
   useCameraTarget(controller, selection, content.chosenPlace);
 
+  function select(meant: Selection): boolean {
+    if (meant.kind !== 'none') onSelect(meant);
+    return meant.kind !== 'none';
+  }
+
+  const selectTrack = (at: Camera): boolean =>
+    snapshot !== null && select(trackAt(snapshot.timetable, at));
+
   function tap(at: Camera, namedStation?: string): boolean {
     if (!snapshot) return false;
     const stations = content.stationsAt(at.zoom);
-    const meant = selectionAt(snapshot.timetable, at, content.dots, stations);
-    if (meant.kind !== 'none') onSelect(meant);
-    else if (namedStation) onSelect({ kind: 'station', id: namedStation });
-    else return false;
-    return true;
+    return (
+      select(selectionAt(snapshot.timetable, at, content.dots, stations)) ||
+      (namedStation
+        ? select({ kind: 'station', id: namedStation })
+        : selectTrack(at))
+    );
   }
 
   const { top, bottom, left } = frame;
@@ -88,6 +97,7 @@ export const LiveMap = memo(function LiveMap({
             onCameraChange={controller.onCameraChange}
             onRest={controller.onRest}
             onTap={tap}
+            onLongPress={selectTrack}
             onDrawn={() => setStatus('drawn')}
             onFailure={() => setStatus('failed')}
           />

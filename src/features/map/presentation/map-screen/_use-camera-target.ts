@@ -41,6 +41,7 @@ export function useCameraTarget(
     if (state.status !== 'ready') return;
     const cameraTarget = cameraTargetFor(selection, {
       snapshot: state.snapshot,
+      market: state.market.code,
       user: nearTo,
       now: clock(),
       camera: controller.camera(),

@@ -3,6 +3,8 @@ import {
   dotsAt,
   dotWith,
   type LatLon,
+  nearestTrack,
+  SPOT_REACH,
   type Station,
 } from '@train-timetable-map/timetable';
 import { useContext, useDeferredValue, useMemo } from 'react';
@@ -14,11 +16,11 @@ import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 
 import type { CameraController } from '../../domain/camera-controller';
 import { NO_FEATURES } from '../../domain/geojson-text';
+import { nearbyOf } from '../../domain/nearby';
 import { networkText, WHOLE_NETWORK } from '../../domain/network';
 import type { Selection } from '../../domain/selection';
 import {
   marksText,
-  nearestStations,
   pinsText,
   stationsIn,
   stationsText,
@@ -51,6 +53,7 @@ export function useMapSources(
   const now = useFrameTime(useStore(controller, (state) => state.tickPeriod));
   const bounds = useStore(controller, (state) => state.dotBounds);
   const showsNumbers = useStore(controller, (state) => state.showsNumbers);
+  const { code } = useMarket();
   const { accent } = useColors();
   const user = useUserPlace();
   const network = useNetwork(controller, hasDrawnDots);
@@ -84,14 +87,16 @@ export function useMapSources(
   const nearest = useMemo(
     () =>
       timetable && user && selection.kind === 'nearby'
-        ? nearestStations(timetable, user).map(({ station }) => station)
+        ? nearbyOf(timetable, code, user).stations.map(({ station }) => station)
         : null,
-    [timetable, user, selection]
+    [timetable, code, user, selection]
   );
-  const station =
-    selection.kind === 'station'
-      ? timetable?.findStation(selection.id)
-      : undefined;
+  const marked = useMemo(() => {
+    if (selection.kind === 'station')
+      return timetable?.findStation(selection.id);
+    if (selection.kind !== 'spot' || !timetable) return undefined;
+    return nearestTrack(timetable, selection.place, SPOT_REACH) ?? undefined;
+  }, [timetable, selection]);
 
   return {
     dots,
@@ -105,7 +110,7 @@ export function useMapSources(
       ...chosen.sources,
       ...lines?.sources,
       ...(nearest && { stops: pinsText(nearest, accent) }),
-      marks: marksText(station, user),
+      marks: marksText(marked, user),
       dots: dotsText,
       numbers: showsNumbers ? dotsText : NO_FEATURES,
     },

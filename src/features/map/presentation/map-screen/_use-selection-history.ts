@@ -1,7 +1,8 @@
+import type { MarketCode } from '@train-timetable-map/timetable';
 import { Navigator, router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { usePreferences } from '@/features/preferences';
+import { usePreferences, useSetPreferences } from '@/features/preferences';
 import { useLinkedMarket, useMarket } from '@/features/timetable';
 import { RIDE_PARAMS } from '@/features/timetable/domain';
 
@@ -26,6 +27,7 @@ const NO_QUERY = Object.fromEntries(
     'station',
     'choice',
     'nearby',
+    'spot',
     ...RIDE_PARAMS,
   ].map((name) => [name, undefined])
 );
@@ -42,6 +44,8 @@ export interface SelectionHistory {
   readonly back: () => void;
   /** Straight to the list of trains, past all that was opened. */
   readonly close: () => void;
+  /** Makes a market the user's own, and starts afresh at its nearest stations. */
+  readonly switchMarket: (code: MarketCode) => void;
 }
 
 /**
@@ -75,10 +79,21 @@ export function useSelectionHistory(): SelectionHistory {
     latest.current = { selection, state, navigation, name };
   });
 
-  const close = useCallback(() => {
+  const restart = useCallback((first: Selection) => {
     const { navigation, name } = latest.current;
-    navigation.reset({ index: 0, routes: [{ name, params: NO_QUERY }] });
+    const params = { ...NO_QUERY, ...toQuery(first) };
+    navigation.reset({ index: 0, routes: [{ name, params }] });
   }, []);
+  const close = useCallback(() => restart(NOTHING), [restart]);
+
+  const setPreferences = useSetPreferences();
+  const switchMarket = useCallback(
+    (next: MarketCode) => {
+      restart({ kind: 'nearby' });
+      void setPreferences({ marketCode: next });
+    },
+    [restart, setPreferences]
+  );
 
   // Choosing a new market leaves the old one's links.
   const chosen = useRef(marketCode);
@@ -106,7 +121,7 @@ export function useSelectionHistory(): SelectionHistory {
   }, [close]);
 
   return useMemo(
-    () => ({ selection, key, queries, open, swap, back, close }),
-    [selection, key, queries, open, swap, back, close]
+    () => ({ selection, key, queries, open, swap, back, close, switchMarket }),
+    [selection, key, queries, open, swap, back, close, switchMarket]
   );
 }

@@ -59,7 +59,9 @@ function MapWithSheet(): ReactNode {
   const [isTimeOpen, setTimeOpen] = useState(false);
 
   // A board is painted first, and then the sheet makes room for it.
-  const isTall = useDeferredValue(selection.kind === 'station');
+  const isTall = useDeferredValue(
+    ['station', 'spot', 'nearby'].includes(selection.kind)
+  );
 
   const top = insets.top + Math.max(noticesHeight, size.target);
   const frame = useMemo(

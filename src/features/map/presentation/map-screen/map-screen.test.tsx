@@ -87,6 +87,18 @@ async function lookAt({ lat, lon }, zoom, how = {}) {
 const tap = ({ lat, lon }) =>
   emit('onPress', { lngLat: [lon, lat], point: [0, 0] });
 
+test('a tap on the track lists what passes, and a long press does so under a train', async () => {
+  await showMap();
+  await lookAt(BEND, 9);
+  await tap({ lat: 40.01, lon: -98.5 });
+  expect(
+    screen.getAllByLabelText(/^about 13:05.*Does not stop, Heading east/i)[0]
+  ).toBeOnTheScreen();
+  expect(valuesOf('marks', 'spot')).toEqual([true]);
+  await emit('onLongPress', { lngLat: [-89.001, 35] });
+  expect(screen.getByText('Between stations. Nearest: Elm')).toBeOnTheScreen();
+});
+
 test('gives the phone a valid style, and its sources as text', async () => {
   await showMap();
   const style = JSON.parse(screen.getByTestId('native-map').props.mapStyle);

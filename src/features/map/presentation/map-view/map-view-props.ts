@@ -47,6 +47,7 @@ export interface MapViewProps {
    * Returns whether that opened something.
    */
   readonly onTap: (tap: Camera, namedStation?: string) => boolean;
+  readonly onLongPress: (press: Camera) => void;
   /** The dots are on screen, so heavier sources may follow. */
   readonly onDrawn: () => void;
   readonly onFailure: () => void;

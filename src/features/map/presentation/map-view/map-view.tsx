@@ -52,6 +52,11 @@ export default function MapView(props: MapViewProps): ReactNode {
     props.onTap({ lat, lon, zoom }, named?.properties?.station);
   }
 
+  async function longPress({ lngLat: [lon, lat] }: PressEvent): Promise<void> {
+    if (!map.current) return;
+    props.onLongPress({ lat, lon, zoom: await map.current.getZoom() });
+  }
+
   if (!styleText) return null;
   return (
     <Map
@@ -67,6 +72,7 @@ export default function MapView(props: MapViewProps): ReactNode {
       touchRotate={false}
       touchPitch={false}
       onPress={({ nativeEvent }) => void tap(nativeEvent)}
+      onLongPress={({ nativeEvent }) => void longPress(nativeEvent)}
       {...events}
       onDidFinishLoadingStyle={() => {
         setLoadedScheme(scheme);

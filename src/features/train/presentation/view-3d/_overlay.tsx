@@ -9,9 +9,8 @@ import { goBack } from '@/core/shell';
 import { size, space } from '@/core/theme';
 import { useNow } from '@/core/time';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
+import type { CompassPoint } from '@/features/train-ui/domain';
 import { formatProgress } from '@/features/train-ui/domain';
-
-import type { CompassPoint } from './compass';
 
 interface Props {
   readonly trainRun: TrainRun;

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
-import { type CompassPoint, compassPoint } from './compass';
+import { type CompassPoint, compassPoint } from '@/features/train-ui/domain';
+
 import { useFrame, useThree } from './gl-canvas';
 import type { Orbit } from './scene/orbit';
 import { createTrainScene, type TrainSceneOptions } from './scene/train-scene';

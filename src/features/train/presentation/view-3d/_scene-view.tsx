@@ -13,11 +13,11 @@ import { usePageTitle } from '@/core/shell';
 import { useScheme } from '@/core/theme';
 import { useClock, useIsActive } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
+import type { CompassPoint } from '@/features/train-ui/domain';
 import { routeColor } from '@/features/train-ui/domain';
 
 import { Overlay } from './_overlay';
 import { SceneCanvas } from './_scene-canvas';
-import type { CompassPoint } from './compass';
 import { GlCanvas } from './gl-canvas';
 import { dragged, FIRST_ORBIT, zoomed } from './scene/orbit';
 import { SCENE_PALETTES } from './scene/palette';

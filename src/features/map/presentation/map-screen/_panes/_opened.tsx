@@ -1,7 +1,7 @@
 import type { RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 
-import { BoardPanel } from '@/features/board';
+import { BoardPanel, SpotPanel } from '@/features/board';
 import type { BoardStart } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
@@ -10,7 +10,10 @@ import type { SelectionHistory } from '../_use-selection-history';
 import { Choice } from './_choice';
 import { Nearby } from './_nearby';
 
-interface Props extends Pick<SelectionHistory, 'open' | 'swap' | 'back'> {
+interface Props extends Pick<
+  SelectionHistory,
+  'open' | 'swap' | 'back' | 'switchMarket'
+> {
   readonly query: SelectionQuery;
   readonly onOpenRun: (run: RunName) => void;
 }
@@ -20,6 +23,7 @@ export const SelectionDetails = memo(function SelectionDetails({
   open,
   swap,
   back,
+  switchMarket,
   onOpenRun,
 }: Props): ReactNode {
   const selection = useMemo(() => fromQuery(query), [query]);
@@ -49,11 +53,15 @@ export const SelectionDetails = memo(function SelectionDetails({
           start={selection.start}
         />
       );
+    case 'spot':
+      return (
+        <SpotPanel {...shared} key={`${query.spot}`} place={selection.place} />
+      );
     case 'choice':
       return (
         <Choice {...shared} choice={selection} onOpenStation={openStation} />
       );
     case 'nearby':
-      return <Nearby onBack={back} onOpenStation={openStation} />;
+      return <Nearby {...shared} onOpen={open} onSwitchMarket={switchMarket} />;
   }
 });

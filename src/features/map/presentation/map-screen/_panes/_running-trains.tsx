@@ -11,6 +11,8 @@ import { useIsNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
 
 import type { CameraController } from '../../../domain/camera-controller';
+import type { Selection } from '../../../domain/selection';
+import { centralSpot } from '../../../domain/tap';
 import type { ChooseFilter } from '../_use-train-filter';
 import { Legend } from './_legend';
 import { TrainList } from './_train-list';
@@ -22,7 +24,7 @@ interface Props {
   /** Asks a low sheet to rise. */
   readonly onNeedsRoom: () => void;
   readonly onOpenRun: (run: RunName) => void;
-  readonly onLocated: () => void;
+  readonly onOpen: (selection: Selection) => void;
 }
 
 const countRuns = (dots: readonly Dot[]): number =>
@@ -32,7 +34,8 @@ export const RunningTrains = memo(function RunningTrains({
   controller,
   onChooseFilter,
   onNeedsRoom,
-  ...actions
+  onOpenRun,
+  onOpen,
 }: Props): ReactNode {
   const t = useT();
   const { timetable, live } = useSnapshot();
@@ -71,7 +74,17 @@ export const RunningTrains = memo(function RunningTrains({
         />
       )}
       {!(hasLegend && isUnfolded) && (
-        <TrainList listed={listed} coverage={coverage} {...actions} />
+        <TrainList
+          listed={listed}
+          coverage={coverage}
+          onOpenRun={onOpenRun}
+          onLocated={() => onOpen({ kind: 'nearby' })}
+          onOpenSpot={() =>
+            onOpen(
+              centralSpot(timetable, controller.camera(), controller.frame())
+            )
+          }
+        />
       )}
     </>
   );

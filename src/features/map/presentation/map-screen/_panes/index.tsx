@@ -34,7 +34,7 @@ export const Panes = memo(function Panes({
   controller,
   ...actions
 }: Props): ReactNode {
-  const { selection, queries, open, swap, back } = history;
+  const { selection, queries, open, swap, back, switchMarket } = history;
   const isOpen = selection.kind !== 'none';
   const last = queries.length - 1;
   // A link that opens a train need not wait for a list that it hides.
@@ -47,7 +47,6 @@ export const Panes = memo(function Panes({
     (name: RunName) => open({ kind: 'train', name }),
     [open]
   );
-  const openNearby = useCallback(() => open({ kind: 'nearby' }), [open]);
 
   return (
     <TimetableGate>
@@ -58,7 +57,7 @@ export const Panes = memo(function Panes({
               {...actions}
               controller={controller}
               onOpenRun={openRun}
-              onLocated={openNearby}
+              onOpen={open}
             />
           </Pane>
         )}
@@ -72,6 +71,7 @@ export const Panes = memo(function Panes({
                   open={open}
                   swap={swap}
                   back={back}
+                  switchMarket={switchMarket}
                   onOpenRun={openRun}
                 />
               </Pane>
