@@ -1,7 +1,6 @@
 import { buildSampleFeed } from '../packages/cli/src/sample/sample-feed';
 import { buildFeed } from '../test/feed-builder';
-import { expect, expectAccessible, test } from './support';
-import { MapDriver } from './support/map';
+import { expect, expectAccessible, shows, test } from './support';
 
 const AT = '2026-06-10T14:30:00Z';
 const NEXT_DAY = '2026-06-11T14:31:00Z';
@@ -17,30 +16,11 @@ const feedOf = (route: string) =>
     ],
   });
 
-const shows = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
 async function sync(page, app) {
   await app.serveFeed('US', feedOf('Morning'));
   await app.open(BOARD, { at: AT });
   await shows(page, 'Morning 50');
 }
-
-test('check 1: offline after a first sync, the map shows US dots', async ({
-  page,
-  app,
-}) => {
-  await sync(page, app);
-  await app.serveFeed('US', 'offline');
-  await app.open('/');
-  await page.getByRole('tab', { name: 'Map' }).click();
-  const map = new MapDriver(page);
-  await map.settle();
-  expect(await map.values('dots', 'label')).toEqual(['48']);
-  await shows(page, 'Positions calculated from timetable');
-  await shows(page, 'Offline – timetable from Jun 10, 2026');
-  await expect(page.getByText(/sign in/i)).toHaveCount(0);
-});
 
 test('with no cache and no connection it says so, and Retry mends it', async ({
   page,
@@ -173,5 +153,8 @@ test('a link into another market leaves the chosen market as it was', async ({
   await page.getByRole('tab', { name: 'Map' }).click();
   await shows(page, 'Morning 50');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page
+    .getByRole('button', { name: 'List the trains out of view' })
+    .click();
   await shows(page, /Evening/);
 });

@@ -11,12 +11,12 @@ test('a cached launch to a board loads no importer, map library or 3D view', asy
   page,
   app,
 }) => {
-  const scripts = watchRequests(page, /\/(?!__)([^/]+)-\w{32}\.js$/);
+  const scripts = watchRequests(page, /\/(?!__)([^/]+?)(?:-\w{32})?\.js$/);
   const row = page.getByTestId('board-row').first();
   await app.serveFeed('US', FEED);
   await app.open('/station?market=US&id=A', { at: '2026-06-10T14:30:00Z' });
   await expect(row).toBeVisible();
-  expect(scripts.splice(0)).toEqual(['entry', 'importer']);
+  expect(scripts.splice(0)).toEqual(['entry', 'import-worker']);
 
   await page.reload();
   await expect(row).toBeVisible();

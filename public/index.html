@@ -7,6 +7,14 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta
+      name="theme-color"
+      content="#121517"
+      media="(prefers-color-scheme: dark)"
+    />
+    <meta name="theme-color" content="#f8f7f2" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -3,12 +3,15 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const { fingerprint, ROOT, runExpo } = require('./checkout');
+const { addImportWorker, addServiceWorker } = require('./web-workers');
 
 const INPUTS = [
   'src',
   'packages',
   'assets',
   'public',
+  'scripts/build-web.js',
+  'scripts/web-workers.js',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
@@ -16,6 +19,8 @@ const INPUTS = [
   'package.json',
 ];
 const WORKER = 'maplibre-gl-worker.mjs';
+/** Named by public/manifest.json and public/index.html. */
+const ICONS = ['badge.png', 'icon.png'];
 
 const output = path.join(ROOT, 'dist', 'web');
 const stamp = path.join(ROOT, 'dist', 'web.built');
@@ -49,6 +54,11 @@ if (built !== wanted || !fs.existsSync(output)) {
   if (built && !built.startsWith(settings)) args.push('--clear');
   console.error('Building the web app. The first time takes a minute or two.');
   runExpo(...args);
+  for (const icon of ICONS) {
+    fs.cpSync(path.join(ROOT, 'assets/icons', icon), path.join(draft, icon));
+  }
+  addImportWorker(draft);
+  addServiceWorker(draft);
   fs.rmSync(output, { recursive: true, force: true });
   fs.renameSync(draft, output);
   fs.writeFileSync(stamp, wanted);

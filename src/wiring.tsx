@@ -8,6 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { deviceLocale, type Locale } from '@/core/i18n';
+import { keepAppOffline } from '@/core/offline/keep-app-offline';
 import { ClockProvider } from '@/core/time';
 import { createToasts, type Toasts, ToastsProvider } from '@/core/toast';
 import {
@@ -150,6 +151,13 @@ function showMarket(): void {
 
 // The cache is read while the router is still starting.
 void app.preferences.loaded.then(showMarket);
+
+// The app's own files wait, so that a first timetable has the connection to itself.
+const stopWaiting = app.timetable.subscribe(({ status }) => {
+  if (status === 'loading') return;
+  stopWaiting();
+  keepAppOffline(app.toasts);
+});
 
 /** Starts the work that goes on while there are screens. Returns how to stop. */
 function start(): () => void {

@@ -1,9 +1,12 @@
-import { expect, test as base } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
 import { App } from './app';
 
 export { expectAccessible, expectNothingClipped } from './access';
 export { expect };
+
+export const shows = (page: Page, text: string | RegExp) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 const leavesMachine = ({ protocol, hostname }: URL) =>
   protocol.startsWith('http') && hostname !== '127.0.0.1';

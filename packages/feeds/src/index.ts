@@ -53,5 +53,10 @@ export {
   createFeedRepository,
   type FeedRepository,
 } from './repository/feed-repository';
-export type { FeedHost, UpdateStage } from './repository/repository-deps';
+export { type PackInput, packZips } from './repository/pack-zips';
+export type {
+  FeedHost,
+  UpdateJob,
+  UpdateStage,
+} from './repository/repository-deps';
 export { selectTimetable } from './repository/select-timetable';

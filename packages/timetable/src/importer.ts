@@ -5,4 +5,3 @@ export { writeMirror } from './mirror/write-mirror';
 export { PROFILES } from './profiles/profiles';
 export { packRailLines } from './track/rail/rail-lines';
 export { packOsmLines } from './track/osm/pack-osm';
-export { isRailGraph } from './track/rail/rail-format';

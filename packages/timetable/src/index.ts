@@ -160,5 +160,6 @@ export { type Day, formatDay, parseDay } from './time/days';
 export { instantOf, localDay, offsetAt, wallClock } from './time/zone';
 export { zoneLabel } from './time/zone-label';
 export type { OsmElement } from './track/osm/osm-ways';
+export { isRailGraph } from './track/rail/rail-format';
 export { railRegionAt } from './track/track-request';
 export type { RailLoader, RailRegion } from './track/track-request';

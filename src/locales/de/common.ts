@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Züge, die vor dem {date} gestartet sind, können fehlen.',
     end: 'Es können Züge fehlen: Der Fahrplan ist nur bis zum {date} vollständig.',
   },
+  newRelease: {
+    ready: 'Eine neue Version der App ist bereit.',
+    reload: 'Neu laden',
+  },
 };

@@ -80,4 +80,5 @@ export const common = {
     start: 'Trains that set out before {date} may be missing.',
     end: 'Trains may be missing: the timetable is complete only up to {date}.',
   },
+  newRelease: { ready: 'A new version of the app is ready.', reload: 'Reload' },
 } as const;

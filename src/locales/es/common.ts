@@ -87,4 +87,8 @@ export const common: Messages['common'] = {
     start: 'Pueden faltar trenes que salieron antes del {date}.',
     end: 'Pueden faltar trenes: el horario solo está completo hasta el {date}.',
   },
+  newRelease: {
+    ready: 'Hay una nueva versión de la aplicación.',
+    reload: 'Recargar',
+  },
 };

@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Ennen {date} lähteneitä junia voi puuttua.',
     end: 'Junia voi puuttua: aikataulu on kattava vain {date} asti.',
   },
+  newRelease: {
+    ready: 'Sovelluksen uusi versio on valmiina.',
+    reload: 'Lataa uudelleen',
+  },
 };

@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Des trains partis avant le {date} peuvent manquer.',
     end: 'Des trains peuvent manquer : les horaires ne sont complets que jusqu’au {date}.',
   },
+  newRelease: {
+    ready: 'Une nouvelle version de l’application est prête.',
+    reload: 'Recharger',
+  },
 };

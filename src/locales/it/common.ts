@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Potrebbero mancare treni partiti prima del giorno {date}.',
     end: 'Potrebbero mancare treni: l’orario è completo solo fino al giorno {date}.',
   },
+  newRelease: {
+    ready: 'È pronta una nuova versione dell’app.',
+    reload: 'Ricarica',
+  },
 };

@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Tog som startet før {date}, kan mangle.',
     end: 'Tog kan mangle: rutetabellen er bare fullstendig til og med {date}.',
   },
+  newRelease: {
+    ready: 'En ny versjon av appen er klar.',
+    reload: 'Last inn på nytt',
+  },
 };

@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Treinen die vóór {date} zijn vertrokken, kunnen ontbreken.',
     end: 'Er kunnen treinen ontbreken: de dienstregeling is slechts volledig tot en met {date}.',
   },
+  newRelease: {
+    ready: 'Er staat een nieuwe versie van de app klaar.',
+    reload: 'Opnieuw laden',
+  },
 };

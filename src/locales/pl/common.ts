@@ -96,4 +96,8 @@ export const common: Messages['common'] = {
     start: 'Może brakować pociągów, które wyruszyły przed {date}.',
     end: 'Może brakować pociągów: rozkład jest pełny tylko do {date}.',
   },
+  newRelease: {
+    ready: 'Nowa wersja aplikacji jest gotowa.',
+    reload: 'Odśwież',
+  },
 };

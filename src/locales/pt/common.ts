@@ -86,4 +86,8 @@ export const common: Messages['common'] = {
     start: 'Podem faltar comboios que partiram antes de {date}.',
     end: 'Podem faltar comboios: o horário só está completo até {date}.',
   },
+  newRelease: {
+    ready: 'Está pronta uma nova versão da aplicação.',
+    reload: 'Recarregar',
+  },
 };

@@ -86,4 +86,5 @@ export const common: Messages['common'] = {
     start: 'Tåg som startade före {date} kan saknas.',
     end: 'Tåg kan saknas: tidtabellen är bara fullständig till och med {date}.',
   },
+  newRelease: { ready: 'En ny version av appen är klar.', reload: 'Ladda om' },
 };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { createHttpGet, type SurveyedLines } from '@train-timetable-map/feeds';
 import {
-  loadImporter,
+  isRailGraph,
   MEGABYTE,
   type RailRegion,
 } from '@train-timetable-map/timetable';
@@ -101,8 +101,7 @@ export function openRailStore(env: Env = process.env): RailStore {
       if (!source) return;
       const path = pathOf(region, source);
       const kept = await readFile(path).catch(() => null);
-      if (kept && !(await loadImporter()).isRailGraph(kept))
-        await rm(path, { force: true });
+      if (kept && !isRailGraph(kept)) await rm(path, { force: true });
       else if (kept && !refresh) return;
       const ban = 'url' in source && downloadBan(env);
       if (ban) throw new Error(`nothing is downloaded, since ${ban}`);

@@ -21,7 +21,7 @@ import { isLocalFailure, isOffline, toFailure } from '../download/to-failure';
 import { createRailChooser } from './choose-rail';
 import { type PackInput, packZips } from './pack-zips';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
-import { selectTimetable, stillNeeded } from './select-timetable';
+import { stillNeeded } from './select-timetable';
 
 export interface CachedTimetable {
   readonly entry: CacheEntry;
@@ -106,10 +106,9 @@ export function createTimetableCache(
     job: UpdateJob
   ): Promise<CachedTimetable & { readonly save: () => Promise<void> }> {
     const railLines: RailLinesUsed = {};
-    const { bytes, sources } = await packZips(
+    const { bytes, sources } = await (deps.packZips ?? packZips)(
       { ...deps, loadRail: rail.loaderFor(railLines) },
       market,
-      cache,
       input,
       job
     );
@@ -165,8 +164,8 @@ export function createTimetableCache(
       if (isUpToDate(loaded)) continue;
       try {
         const own = await withEarlierRuns(loaded, job);
-        const timetableAt = own ? () => own : shownOf(all.slice(0, i));
-        const input = { ...loaded.entry, timetableAt };
+        const replaces = own ? [own] : timetablesOf(all.slice(0, i));
+        const input = { ...loaded.entry, replaces };
         const { save, ...rebuilt } = await build(input, job);
         // Shown even if a full disk keeps it from being saved.
         all[i] = withUnreached(rebuilt, loaded.entry.unreached);
@@ -227,7 +226,7 @@ export function createTimetableCache(
         zips,
         lastGood: downloadsOf(all),
         downloadedAt: clock(),
-        timetableAt: shownOf(all),
+        replaces: timetablesOf(all),
       };
       const { save, ...fresh } = await build(input, job).catch(
         (error: unknown) => {
@@ -301,10 +300,8 @@ export function createTimetableCache(
 
 const keyOf = (zips: readonly CachedZip[]): string => JSON.stringify(zips);
 
-const shownOf =
-  (all: readonly Loaded[]) =>
-  (instant: number): Timetable | undefined =>
-    selectTimetable(all.filter(isReadable), instant)?.timetable;
+const timetablesOf = (all: readonly Loaded[]): Timetable[] =>
+  all.flatMap(({ timetable }) => timetable ?? []);
 
 /** Newest first. */
 const downloadsOf = (all: readonly Loaded[]): CachedZip[] =>

@@ -1,5 +1,5 @@
 import {
-  loadImporter,
+  isRailGraph,
   type RailLoader,
   type RailRegion,
 } from '@train-timetable-map/timetable';
@@ -51,7 +51,6 @@ export function createRailChooser({
       await look();
       const lines = offered(region);
       if (lines) {
-        const { isRailGraph } = await loadImporter();
         const bytes = await surveyedRail?.load(region).catch(() => null);
         if (bytes && isRailGraph(bytes)) {
           used[region] = lines;

@@ -3,7 +3,7 @@ import {
   type FeedFile,
   loadImporter,
   type Market,
-  type Replaced,
+  type Timetable,
 } from '@train-timetable-map/timetable';
 
 import {
@@ -11,14 +11,21 @@ import {
   createPartSink,
   openCachedZip,
 } from '../cache/cached-zip';
-import type { EntrySources, MarketCache } from '../cache/market-cache';
+import { type EntrySources, openMarketCache } from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
 import type { Edition } from '../download/download-feed';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
+import { selectTimetable } from './select-timetable';
+
+type PackDeps = Pick<
+  RepositoryDeps,
+  'files' | 'loadRail' | 'yieldThread' | 'revision'
+>;
 
 export interface PackInput extends Pick<EntrySources, 'zips' | 'lastGood'> {
   readonly downloadedAt: number;
-  readonly timetableAt?: Replaced['timetableAt'];
+  /** The timetables before this one, oldest first. Runs under way are kept. */
+  readonly replaces?: readonly Timetable[];
 }
 
 export interface Packed {
@@ -38,11 +45,10 @@ function absentFrom(zips: readonly CachedZip[], market: Market): string[] {
 
 /** Imports the zips in short slices, and throws the import's failure. */
 export async function packZips(
-  { files, loadRail, yieldThread, revision }: RepositoryDeps,
+  { files, loadRail, yieldThread, revision }: PackDeps,
   market: Market,
-  cache: MarketCache,
-  { zips, lastGood = [], downloadedAt, timetableAt }: PackInput,
-  { signal, onProgress }: UpdateJob
+  { zips, lastGood = [], downloadedAt, replaces }: PackInput,
+  { signal, onProgress }: Pick<UpdateJob, 'signal' | 'onProgress'>
 ): Promise<Packed> {
   onProgress('reading', 0);
   const { importTimetable } = await loadImporter().catch(() => {
@@ -54,6 +60,7 @@ export async function packZips(
     bytes: openCachedZip(files, zip),
   });
   const copies = lastGood.map(open);
+  const older = replaces?.map((timetable) => ({ timetable }));
   const used = new Set<FeedFile>();
   let runsZip: Iterable<Uint8Array> | undefined;
   const packed = await importTimetable({
@@ -68,9 +75,9 @@ export async function packZips(
       files: copies,
       onUse: (file) => used.add(file),
     },
-    replaces: timetableAt && {
+    replaces: older && {
       now: downloadedAt,
-      timetableAt,
+      timetableAt: (instant) => selectTimetable(older, instant)?.timetable,
       onKept: (zip) => (runsZip = zip),
     },
   });
@@ -79,7 +86,7 @@ export async function packZips(
   }
 
   async function keep(pieces: Iterable<Uint8Array>): Promise<CachedZip> {
-    const stem = await cache.newName('zip');
+    const stem = await openMarketCache(files, market.code).newName('zip');
     const sink = createPartSink(files, stem, pacer);
     for (const piece of pieces) await sink.write(piece);
     return { id: market.code, edition: NOT_DOWNLOADED, ...(await sink.end()) };

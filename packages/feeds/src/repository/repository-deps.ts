@@ -8,6 +8,7 @@ import type {
 import type { FileStore } from '../cache/file-store';
 import type { DownloadOptions, Transport } from '../download/download-market';
 import type { SurveyedRail } from '../download/surveyed-rail';
+import type { packZips } from './pack-zips';
 
 export interface FeedHost extends Transport {
   /** Where `<CODE>.zip` and the live data are; null for the publishers. */
@@ -21,6 +22,8 @@ export interface RepositoryDeps extends FeedHost {
   /** The bundled rail lines. */
   readonly loadRail: RailLoader;
   readonly surveyedRail?: SurveyedRail;
+  /** To run imports in another thread. */
+  readonly packZips?: typeof packZips;
   /** Lets the interface run, and resolves as soon after as it can. */
   readonly yieldThread: () => Promise<void>;
   /** A timetable packed under another revision is rebuilt from its download. */

@@ -8,6 +8,7 @@ import Constants from 'expo-constants';
 import { loadBundledRail } from './bundled-rail';
 import { createFeedHost } from './feed-host';
 import { createFileStore } from './file-store';
+import { packZips } from './pack-zips';
 import { createSurveyedRail } from './surveyed-rail';
 import { yieldThread } from './yield-thread';
 
@@ -20,6 +21,7 @@ export function createDeviceRepository(clock: Clock): FeedRepository {
     ...createFeedHost(),
     loadRail: loadBundledRail,
     surveyedRail: createSurveyedRail(),
+    packZips,
     yieldThread,
     revision: Constants.expoConfig?.version ?? '',
   });
