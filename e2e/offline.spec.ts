@@ -70,6 +70,10 @@ test('a new release takes over once it is whole and the user agrees, and another
   app,
   host,
 }) => {
+  // Or the look that the app makes at its launch would be joined to the next one.
+  await page.evaluate(async () => {
+    await (await navigator.serviceWorker.ready).update();
+  });
   const html = readFileSync('dist/web/index.html', 'utf8');
   const next = html.replace('<body>', '<body id="next">');
   host.write('index.html', next);
