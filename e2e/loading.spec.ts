@@ -6,10 +6,10 @@ const AT = '2026-06-10T14:30:00Z';
 const NEXT_DAY = '2026-06-11T14:31:00Z';
 const BOARD = '/station?market=US&id=A';
 
-const feedOf = (route: string) =>
+const feedOf = (route: string, lon = -100) =>
   buildFeed({
     agency: 'Amtrak',
-    stops: { A: { lat: 40, lon: -100 }, B: { lat: 40, lon: -99 } },
+    stops: { A: { lat: 40, lon }, B: { lat: 40, lon: lon + 1 } },
     trips: [
       { route, number: '48', calls: 'A 10:00, B 11:00' },
       { route, number: '50', calls: 'A 12:00, B 13:00' },
@@ -135,7 +135,7 @@ test('a link into another market leaves the chosen market as it was', async ({
   app,
 }) => {
   await app.serveFeed('US', feedOf('Morning'));
-  await app.serveFeed('PT', feedOf('Evening'));
+  await app.serveFeed('PT', feedOf('Evening', -8.5));
   await app.open(BOARD, { at: AT, prefs: { marketCode: 'PT' } });
   await shows(page, 'Morning 50');
   await page.getByRole('button', { name: 'Show on map' }).click();
@@ -153,8 +153,5 @@ test('a link into another market leaves the chosen market as it was', async ({
   await page.getByRole('tab', { name: 'Map' }).click();
   await shows(page, 'Morning 50');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page
-    .getByRole('button', { name: 'List the trains out of view' })
-    .click();
   await shows(page, /Evening/);
 });
