@@ -19,11 +19,14 @@ const get = (name: keyof TownProperties): Expression => ['get', name];
 const SIZE = get('size');
 const IS_CITY: Expression = ['>=', SIZE, 2];
 
-/** A name tries these sides of its place in turn, to stand clear of the trains. */
+/**
+ * A name tries these sides of its place in turn, to stand clear of the trains.
+ * With none free it takes the first, which puts New York's over the sea.
+ */
 const AROUND = [
+  'top-left',
   'bottom',
   'top',
-  'top-left',
   'bottom-left',
   'left',
   'top-right',
@@ -105,6 +108,8 @@ function townNames(
     ...common,
     'text-font': MAP_FONTS.semiBold,
     'text-padding': 0,
+    // On two lines, a name on the coast fits a phone's opening view.
+    'text-max-width': ['step', ['zoom'], 3, 3, 7],
     'text-allow-overlap': true,
     'text-variable-anchor': [...AROUND],
     'text-radial-offset': byZoom([2, 0.7], [6, 0.9]),
