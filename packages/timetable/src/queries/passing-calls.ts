@@ -45,15 +45,21 @@ const knownPassages = memoize(
   (_timetable: Timetable) => new Map<Station, Passage[]>()
 );
 
-/** Those with no planned stop there: a skipped stop has its row already. */
+/**
+ * Of the patterns with no planned stop there. A skipped stop has its row already,
+ * and no train that can be caught may be listed as not stopping.
+ */
 function passagesThrough(timetable: Timetable, station: Station): Passage[] {
-  const { callFlags } = timetable.columns;
-  return remember(knownPassages(timetable), station, () =>
-    (spotNear(timetable, station)?.passages ?? []).filter(
-      ({ at, share }) =>
-        share > 0 || (callFlags[at]! & PASSING_POINT) === PASSING_POINT
-    )
-  );
+  const { callFlags, callPattern } = timetable.columns;
+  const isStop = ({ at, share }: Passage): boolean =>
+    share === 0 && (callFlags[at]! & PASSING_POINT) !== PASSING_POINT;
+  return remember(knownPassages(timetable), station, () => {
+    const all = spotNear(timetable, station)?.passages ?? [];
+    const stopping = new Set(
+      all.filter(isStop).map(({ at }) => callPattern[at])
+    );
+    return all.filter(({ at }) => !stopping.has(callPattern[at]));
+  });
 }
 
 /** The trips that run through a station on any day. */

@@ -6,7 +6,7 @@ import { DAY } from '../common/clock';
 import { metresBetween } from '../common/geo';
 import { withLive } from '../realtime/live-data';
 import { readLiveData } from '../realtime/read-live-data';
-import { buildBoard } from './board';
+import { boardByRun, buildBoard } from './board';
 import { passingAt } from './passing';
 import { locate } from './positions';
 import { spotNear } from './spot';
@@ -68,6 +68,9 @@ it('lists an out-and-back twice, and once where it turns', async () => {
   expect(passing(feed, 4)).toEqual(['1 10:04 90° stops', '1 10:16 270°']);
   expect(passing(feed, 9.7)).toEqual(['1 10:09 90°', '1 10:10 270°']);
   expect(passing(feed, 9.9)).toEqual(['1 10:10 270° stops']);
+  const station = feed.timetable.findStation('B');
+  const query = { station, kind: 'departures', from: FROM, until: FROM + DAY };
+  expect(boardByRun(feed, { ...query, withThrough: true })).toHaveLength(1);
 });
 
 it('does not pass a station on the way into it', async () => {
