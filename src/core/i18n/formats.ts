@@ -36,8 +36,6 @@ export interface Formats {
   readonly list: (items: readonly string[]) => string;
   /** "1,234.5". */
   readonly number: (value: number, decimals?: number) => string;
-  /** "2.4", or from ten on "12", without the unit. */
-  readonly kilometres: (metres: number) => string;
 }
 
 type DateForm = 'short' | 'long' | 'withYear';
@@ -165,6 +163,5 @@ export function createFormats(
       return t('common.list.last', { others, last: items[items.length - 1]! });
     },
     number,
-    kilometres: (metres) => number(metres / 1000, metres < 9_950 ? 1 : 0),
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '@train-timetable-map/timetable';
 import { memo, type ReactNode, useState } from 'react';
 
-import { TitleBlock } from '@/core/components';
+import { RoundButton, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useIsNow } from '@/core/time';
 import { useSnapshot } from '@/features/timetable';
@@ -48,11 +48,21 @@ export const RunningTrains = memo(function RunningTrains({
     listed.dots.length > 0 ? 'current' : coverageAt(timetable, listed.now);
   const source = live ? 'running' : 'scheduled';
   const hasLegend = listed.legend.length > 0;
+  const openSpot = (): void =>
+    onOpen(centralSpot(timetable, controller.camera(), controller.frame()));
   return (
     <>
       {coverage === 'current' ? (
         <TitleBlock
           title={t('map.trains.count', { count })}
+          trailing={
+            <RoundButton
+              icon="route"
+              tone="accent"
+              label={`${t('board.passing.title')}. ${t('map.spot.hint')}`}
+              onPress={openSpot}
+            />
+          }
           subtitle={
             count < total
               ? t(`map.trains.inView.${source}`, { total })
@@ -79,11 +89,6 @@ export const RunningTrains = memo(function RunningTrains({
           coverage={coverage}
           onOpenRun={onOpenRun}
           onLocated={() => onOpen({ kind: 'nearby' })}
-          onOpenSpot={() =>
-            onOpen(
-              centralSpot(timetable, controller.camera(), controller.frame())
-            )
-          }
         />
       )}
     </>

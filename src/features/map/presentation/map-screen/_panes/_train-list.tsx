@@ -7,7 +7,7 @@ import {
 } from '@train-timetable-map/timetable';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button, EmptyState, IconBadge, List, Row } from '@/core/components';
+import { Button, EmptyState, List } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useIsNow } from '@/core/time';
 import { LocationPermissionRow, useLocationAccess } from '@/features/location';
@@ -22,7 +22,6 @@ interface Props {
   readonly coverage: ReturnType<typeof coverageAt>;
   readonly onOpenRun: (run: RunName) => void;
   readonly onLocated: () => void;
-  readonly onOpenSpot: () => void;
 }
 
 /** The row between the trains in view and the others. */
@@ -38,7 +37,6 @@ export function TrainList({
   coverage,
   onOpenRun,
   onLocated,
-  onOpenSpot,
 }: Props): ReactNode {
   const t = useT();
   const { timetable } = useSnapshot();
@@ -100,12 +98,6 @@ export function TrainList({
           {access && access !== 'granted' ? (
             <LocationPermissionRow onGranted={onLocated} />
           ) : null}
-          <Row
-            leading={<IconBadge icon="route" tone="accent" />}
-            title={t('board.passing.title')}
-            subtitle={t('map.spot.hint')}
-            onPress={onOpenSpot}
-          />
         </>
       }
       ListEmptyComponent={empty()}
