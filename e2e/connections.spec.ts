@@ -14,24 +14,30 @@ const prefs = { marketCode: 'CA' } as const;
 /** An id with the characters that mean something in a link. */
 const CEDAR = 'C/1&x=%41#+';
 
-const ROUTES = ['Coast Flyer', 'Too Soon', 'Prairie Star', 'Homeward'];
+const ROUTES = [
+  'Coast Flyer',
+  'Too Soon',
+  'Prairie Star',
+  'Homeward',
+  'Branch',
+];
 
 const FEED: FeedSpec = {
   routes: Object.fromEntries(
     ROUTES.map((name) => [name, { route_short_name: name }])
   ),
   stops: {
-    A: { name: 'Alder' },
+    A: { name: 'Alder', km: -100 },
     B: { name: 'Birch' },
     [CEDAR]: { name: 'Cedar', tz: 'America/Chicago' },
-    D: { name: 'Dogwood' },
+    D: { name: 'Dogwood', km: 400 },
   },
   trips: [
-    { number: '1', route: 'Coast Flyer', calls: 'A 9:00, H 9:30, B 10:00' },
+    { number: '901', route: 'Coast Flyer', calls: 'A 9:00, H 9:30, B 10:00' },
     { number: '2', route: 'Too Soon', calls: `B 10:09, ${CEDAR} 26:00` },
     { number: '3', route: 'Prairie Star', calls: `B 10:25, ${CEDAR} 26:00` },
     { number: '4', route: 'Homeward', calls: `${CEDAR} 15:00, A 18:00` },
-    { number: '5', route: 'Branch', calls: `${CEDAR} 13:00, D 14:00` },
+    { number: '905', route: 'Branch', calls: `${CEDAR} 13:00, D 14:00` },
   ],
 };
 
@@ -64,7 +70,7 @@ test('check 6: one change of 10 minutes or more, with full names', async ({
   await expect(page.getByTestId('option')).toHaveCount(7);
   await expect(option(page)).toContainText(/9:00\sAM–1:00\sAM\s\+1/);
   await expect(option(page)).toContainText('17 h · 1 change');
-  await expect(option(page)).toContainText(/Coast Flyer 1.*Prairie Star 3/);
+  await expect(option(page)).toContainText(/Coast Flyer 901.*Prairie Star 3/);
   await expect(option(page)).toContainText('25 min to change at Birch');
   await expect(page.getByText('Alder in ET, Cedar in CT')).toBeVisible();
   await expectAccessible(page);
@@ -99,8 +105,8 @@ test('arrive-by reads the time in the destination’s zone', async ({
   await field(page, 'Hour').fill('1');
   await field(page, 'Minute').fill('00');
   await button(page, 'Done').click();
-  await expect(page.getByRole('heading', { level: 2 }).last()).toHaveText(
-    'Yesterday · Sun, May 31'
+  await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText(
+    'Latest departure: Yesterday · Sun, May 31'
   );
   await expect(option(page)).toContainText('Departure has passed');
 });
@@ -133,10 +139,10 @@ test('a journey in parts is opened and saved part by part', async ({
   await expectNothingClipped(page);
   await offer.getByLabel('Save this route, Alder to Cedar').click();
   await offer.getByTestId('option').last().click();
-  await expect(page.getByTestId('ride')).toContainText('Branch 5');
+  await expect(page.getByTestId('ride')).toContainText('Branch 905');
   await page.goto('/');
   await expect(page.getByTestId('departure').first()).toContainText(
-    /in 1\sh.*Coast Flyer 1.*25 min to change at Birch/
+    /in 1\sh.*Coast Flyer 901.*25 min to change at Birch/
   );
 });
 
@@ -190,7 +196,7 @@ test('check 7: a saved route keeps its direction', async ({ page, app }) => {
   await button(page, /^Alder to Cedar/).click();
   await expect(field(page, 'From')).toHaveValue('Alder');
   await expect(field(page, 'To')).toHaveValue('Cedar');
-  await expect(option(page)).toContainText('Coast Flyer 1');
+  await expect(option(page)).toContainText('Coast Flyer 901');
   await expect(button(page, 'Remove this route from Home')).toBeVisible();
 });
 
