@@ -45,9 +45,11 @@ export const metresPerPoint = (lat: number, zoom: number): number =>
 
 /** How far right of and below the camera's centre a place is drawn. */
 export function offsetOf(place: LatLon, camera: Camera): [number, number] {
-  const [x, y] = project(place, camera.zoom);
-  const [centreX, centreY] = project(camera, camera.zoom);
-  return [x - centreX, y - centreY];
+  const scale = worldSize(camera.zoom) / 360;
+  return [
+    (place.lon - camera.lon) * scale,
+    (northing(camera.lat) - northing(place.lat)) * scale,
+  ];
 }
 
 function placeAt(camera: Camera, right: number, down: number): LatLon {

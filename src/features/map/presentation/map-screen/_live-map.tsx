@@ -19,6 +19,7 @@ import type { CameraController } from '../../domain/camera-controller';
 import type { Selection } from '../../domain/selection';
 import { selectionAt, trackAt } from '../../domain/tap';
 import { MapView } from '../map-view';
+import { Prerender } from './_prerender';
 import { useCameraTarget } from './_use-camera-target';
 import { useMapSources } from './_use-map-sources';
 
@@ -102,6 +103,9 @@ export const LiveMap = memo(function LiveMap({
             onFailure={() => setStatus('failed')}
           />
         </ErrorBoundary>
+      )}
+      {status === 'drawn' && snapshot && (
+        <Prerender sample={content.dots[0]?.[0]} />
       )}
     </View>
   );

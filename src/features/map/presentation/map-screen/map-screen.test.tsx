@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { okAsync } from 'neverthrow';
 import { AppState, Platform, Text } from 'react-native';
 
+import { useFollowOf } from '@/features/follow';
 import { createLocationStore, LocationProvider } from '@/features/location';
 import { TimetableProvider } from '@/features/timetable';
 
@@ -30,7 +31,7 @@ jest.mock('../../basemap/open-basemap', () => ({
 jest.mock('@/features/follow', () => ({
   FollowControls: () => null,
   useFollows: () => ({}),
-  useFollowOf: () => undefined,
+  useFollowOf: jest.fn(),
 }));
 
 let snapshot;
@@ -117,6 +118,15 @@ test('gives the phone a valid style, and its sources as text', async () => {
   expect(
     layers.filter((it) => it.source === 'dots' && it.layout?.['text-field'])
   ).toEqual([]);
+});
+
+test('renders a train ahead of the first tap, and shows nothing of it', async () => {
+  await showMap();
+  expect(useFollowOf).not.toHaveBeenCalled();
+  await pass(1);
+  expect(useFollowOf).toHaveBeenCalled();
+  const anywhere = { includeHiddenElements: true };
+  expect(screen.queryByTestId(/^(stop|board-row)$/, anywhere)).toBeNull();
 });
 
 test('redraws every 15 s, each second from zoom 9, and never in the background', async () => {
