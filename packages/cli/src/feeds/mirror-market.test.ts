@@ -10,13 +10,17 @@ import { file, setUpPublisher, status } from '../../../../test/publisher';
 import { planned } from '../../../../test/queries';
 import {
   feedNamed,
+  launchRepository,
   marketAt,
+  memoryFiles,
   nameOf,
   NOW,
+  quietJob,
   secondFeed,
   UNREADABLE,
 } from '../../../../test/repository-fixture';
 import { packLines } from '../../../timetable/src/track/rail/rail-lines';
+import { version } from '../version';
 import { publisherCache } from './feed-cache';
 import { mirrorMarket } from './mirror-market';
 
@@ -54,6 +58,28 @@ test('mirrors the other feeds, and names the one that is missing', async () => {
   expect(timetable.report.missingFeeds).toEqual(['cp']);
   expect(timetable.findStation('fertagus:X').name).toBe('One');
 });
+
+test.each([
+  [version, false],
+  ['0.0.1', true],
+])(
+  'in the app of release %s, its tables are imported: %s',
+  async (revision, isImported) => {
+    await mirrorNextDay(file(feedNamed('Old')));
+    publisher.routes['/PT.zip'] = file(readFileSync(join(folder, 'PT.zip')));
+    const app = launchRepository({
+      files: memoryFiles(),
+      feedBase: publisher.url,
+      revision,
+    });
+    const stages = new Set();
+    await app
+      .forMarket('PT')
+      .update(quietJob({ onProgress: (stage) => stages.add(stage) }));
+    expect(nameOf(await app.readCached('PT'))).toBe('Old');
+    expect(stages.has('packing')).toBe(isImported);
+  }
+);
 
 test('mirrors the last good copy of a feed that is refused', async () => {
   await mirrorNextDay(file(feedNamed('Old')));
