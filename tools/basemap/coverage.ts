@@ -1,4 +1,8 @@
-import type { Bounds } from '@train-timetable-map/timetable';
+import {
+  type Bounds,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@train-timetable-map/timetable';
 import type { Geometry, Position } from 'geojson';
 
 /** Where the markets are. Elsewhere the map has only outlines and big cities. */
@@ -65,3 +69,7 @@ export function worldPixel([lon, lat]: Position): [number, number] {
   const y = Math.asinh(Math.tan((lat! * Math.PI) / 180)) / (2 * Math.PI);
   return [512 * (lon! / 360 + 0.5), 512 * (0.5 - y)];
 }
+
+/** The same pixels in a metre at a latitude. */
+export const pixelsPerMetre = (lat: number): number =>
+  512 / (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));

@@ -51,14 +51,20 @@ export const disc = ([x, y]: Ring[number], radius: number): Ring =>
     ];
   });
 
+const offsetter =
+  (ends: ClipperLib.EndType) =>
+  (rings: readonly Ring[], distance: number): Ring[] => {
+    const offset = new ClipperOffset(2, ARC_TOLERANCE);
+    offset.AddPaths(toPaths(rings), JoinType.jtRound, ends);
+    const result: Paths = [];
+    offset.Execute(result, distance);
+    return result.map(toRing);
+  };
+
 /** Moves an area's edge outwards, or inwards if negative. */
-export function grow(rings: readonly Ring[], distance: number): Ring[] {
-  const offset = new ClipperOffset(2, ARC_TOLERANCE);
-  offset.AddPaths(toPaths(rings), JoinType.jtRound, EndType.etClosedPolygon);
-  const result: Paths = [];
-  offset.Execute(result, distance);
-  return result.map(toRing);
-}
+export const grow = offsetter(EndType.etClosedPolygon);
+/** The area within a distance of open lines. */
+export const aroundLines = offsetter(EndType.etOpenRound);
 
 /**
  * The union of a tile's rings as valid polygons, each outer ring followed by

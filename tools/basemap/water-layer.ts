@@ -2,6 +2,7 @@ import type { LineString, Polygon } from 'geojson';
 
 import { LAST_TILE_ZOOM } from '@/features/map/basemap/tile-schema';
 
+import { readRailways } from '../sources/natural-earth';
 import { readOsmLand } from '../sources/osm-land';
 import { type OsmWater, squareKilometres } from '../sources/osm-water';
 import { boundsOf, isDetailed, worldPixel } from './coverage';
@@ -62,6 +63,7 @@ export async function waterLayer(
       land,
       lakes: await withAlpineLakes(lakes),
       rivers: undrawnRivers(osm.rivers, land, riverLines),
+      railways: (await readRailways()).map(({ geometry }) => geometry),
     }),
     tolerance: 0.4,
     smallestPatch: 3,

@@ -80,12 +80,17 @@ test.each([
   ['Seattle King Street', 47.5984, -122.3299],
   ['Venezia Santa Lucia', 45.4415, 12.3205],
   ['Amsterdam Centraal', 52.3785, 4.9],
+  ['Yonkers station', 40.9356, -73.9023],
+  ['Rhinecliff station', 41.9213, -73.9513],
+  ['Berlin-Wannsee', 52.4213, 13.1793],
 ])('%s is dry', async (_, lat, lon) => {
   expect(await isWater(lat, lon)).toBe(false);
 });
 
 test.each([
   ['the Hudson', 40.768, -74.007],
+  ['the Hudson at Yonkers', 40.937, -73.912],
+  ['the Hudson at Rhinecliff', 41.921, -73.958],
   ['the East River', 40.745, -73.965],
   ['the Harlem River', 40.828, -73.9332],
   ['Lake Michigan', 41.88, -87.58],
