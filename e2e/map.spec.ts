@@ -188,6 +188,8 @@ test('the track says what passes, at the time shown, and also under a train', as
   await expect(rows.first()).toHaveAccessibleName(
     /^about 11:50.AM, River 40 to Fir.*, Does not stop, Heading east, in 5 minutes/i
   );
+  const time = await rows.first().getByText('~11:50').boundingBox();
+  expect(time!.height, 'the time takes one line').toBeLessThan(30);
   await expectAccessible(page);
   await rows.nth(1).click();
   await expect(title(page)).toHaveText('River 41');

@@ -41,7 +41,10 @@ export const TrainRow = memo(function TrainRow({
   const locale = useLocale();
   const styles = useStyles();
   const isStacked = useHasLargeText();
-  const timeColumnWidth = useTimeColumnWidth(false);
+  const timeColumnWidth = useTimeColumnWidth(
+    false,
+    row.estimated || !!row.passing
+  );
   const texts = formatRow(locale, row, kind, now);
   const first = row.sections[0]!;
   const isPast = expectedAt(row) < now;

@@ -13,15 +13,19 @@ const TONES: Readonly<Record<Status['kind'], Tone>> = {
   withdrawn: 'danger',
 };
 
-/** The widths of "~00:00", and of what may follow it, at normal text size. */
-const WIDTH = { digits: 56, half: 18, dayMark: 14 } as const;
+/** The widths of "00:00", and of what may go with it, at normal text size. */
+const WIDTH = { digits: 56, tilde: 12, half: 18, dayMark: 14 } as const;
 
 /** The width that keeps a column of `CallTime`s in line. */
-export function useTimeColumnWidth(hasDayMarks: boolean): number {
+export function useTimeColumnWidth(
+  hasDayMarks: boolean,
+  hasEstimates: boolean
+): number {
   const { hour12 } = useFormat();
   const scale = useTextScale();
   return (
     (WIDTH.digits +
+      (hasEstimates ? WIDTH.tilde : 0) +
       (hour12 ? WIDTH.half : 0) +
       (hasDayMarks ? WIDTH.dayMark : 0)) *
     scale

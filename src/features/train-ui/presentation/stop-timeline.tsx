@@ -49,7 +49,8 @@ export function StopTimeline({
   );
   const limit = useDeferredValue(Infinity, isBelowFold ? 1 : FIRST_PAINT_STOPS);
   const timeColumnWidth = useTimeColumnWidth(
-    texts.some(({ time }) => time.dayMark)
+    texts.some(({ time }) => time.dayMark),
+    texts.some(({ time }) => time.clock.startsWith('~'))
   );
   // Fixed at opening, so that no stop vanishes under the reader's eyes.
   const [folded, setFolded] = useState(() => {

@@ -39,7 +39,7 @@ export function StopDialog({
 }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const width = useTimeColumnWidth(true);
+  const width = useTimeColumnWidth(true, true);
   const [end, setEnd] = useState<RideEnd>(
     chosen.boarding ? 'alighting' : 'boarding'
   );
