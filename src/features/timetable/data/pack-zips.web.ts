@@ -1,6 +1,6 @@
 import { packZips as packInThisThread } from '@train-timetable-map/feeds';
 import { FeedError } from '@train-timetable-map/timetable';
-import { proxy, wrap } from 'comlink';
+import { proxy, transfer, wrap } from 'comlink';
 
 import type { ImportWorker } from './import-worker';
 import { receiveError, sendError } from './worker-errors';
@@ -31,7 +31,16 @@ const packInWorker: typeof packInThisThread = async (
       interrupted,
       wrap<ImportWorker>(worker)(
         { ...input, replaces, code, revision },
-        proxy((region) => loadRail(region).catch(sendError)),
+        proxy((region) =>
+          loadRail(region).then(
+            (lines) =>
+              transfer(
+                lines,
+                [lines].flat().map(({ buffer }) => buffer)
+              ),
+            sendError
+          )
+        ),
         // Progress has a channel of its own, so it may arrive after the result.
         proxy((...progress) => ended.signal.aborted || onProgress(...progress))
       ).catch(receiveError),
