@@ -2,7 +2,8 @@ import type { Pacer } from './pacer';
 
 const ITEMS_PER_STEP = 32;
 const NUMBERS_PER_STEP = 4096;
-const SORTED_AT_ONCE = 512;
+/** Few, since some orders take Hermes' own sort far longer than others. */
+const SORTED_AT_ONCE = 128;
 
 export async function eachPaced<T>(
   items: Iterable<T>,

@@ -48,7 +48,7 @@ export async function nameTrains(
 
   const named = new KeyedItems();
   const open: Namesakes[] = [
-    { id: null, depth: 0, members: countUpTo(trips.length) },
+    { id: null, depth: 0, members: await countUpTo(trips.length, pacer) },
   ];
   for (let next = open.pop(); next; next = open.pop()) {
     const { id: shorter, depth } = next;

@@ -1,5 +1,5 @@
 import { remember, type TextPool } from '../common/collections';
-import { eachPaced, sortPaced } from '../common/paced';
+import { eachPaced, mapPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import {
   CORRECTIONS,
@@ -39,23 +39,21 @@ export async function inStoredOrder(
   await eachPaced(trips, pacer, ({ pattern }, i) => (owners[i] = pattern));
   const { items } = await groupByOwner(owners, patterns.length, pacer);
   const order = await sortPaced(
-    Array.from(items),
+    await mapPaced(items, pacer, (trip) => trip),
     pacer,
     (a, b) => owners[a]! - owners[b]! || startOf(trips[a]!) - startOf(trips[b]!)
   );
   const position = new Uint32Array(trips.length);
   await eachPaced(order, pacer, (old, index) => (position[old] = index));
-  const sorted: ScheduleTrip[] = [];
-  await eachPaced(order, pacer, (old) => {
+  return mapPaced(order, pacer, (old) => {
     const trip = trips[old]!;
-    if (trip.links.length === 0) return void sorted.push(trip);
+    if (trip.links.length === 0) return trip;
     const links = trip.links.map((link) => ({
       trip: position[link.trip]!,
       dayShift: link.dayShift,
     }));
-    sorted.push({ ...trip, links });
+    return { ...trip, links };
   });
-  return sorted;
 }
 
 function countDays(days: Uint8Array): number {

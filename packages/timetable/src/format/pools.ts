@@ -107,7 +107,8 @@ export class KeyedItems {
     pacer: Pacer
   ): Promise<Groups & { readonly keys: Uint32Array }> {
     const given = this.keys;
-    const order = await sortPaced(countUpTo(given.length), pacer, (a, b) =>
+    const pairs = await countUpTo(given.length, pacer);
+    const order = await sortPaced(pairs, pacer, (a, b) =>
       compareText(given[a]!, given[b]!)
     );
     const keys = new Uint32Array(order.length);
@@ -129,8 +130,13 @@ export class KeyedItems {
   }
 }
 
-export function countUpTo(count: number): number[] {
+export async function countUpTo(
+  count: number,
+  pacer: Pacer
+): Promise<number[]> {
   const numbers: number[] = [];
-  for (let i = 0; i < count; i++) numbers[i] = i;
+  await rangesPaced(count, pacer, (first, end) => {
+    for (let i = first; i < end; i++) numbers[i] = i;
+  });
   return numbers;
 }

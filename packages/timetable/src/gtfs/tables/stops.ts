@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { addTo, remember } from '../../common/collections';
-import { compareText, eachPaced } from '../../common/paced';
+import { compareText, eachPaced, mapPaced } from '../../common/paced';
+import type { Pacer } from '../../common/pacer';
 import type { Profile } from '../../profiles/profile';
 import type { DraftStation } from '../../schedule/draft';
 import type { StationStop } from '../../schedule/schedule';
@@ -135,20 +136,21 @@ function stationFinder(
   };
 }
 
-function placesOf(
+async function placesOf(
   rows: StopRows,
+  pacer: Pacer,
   stationOf: (row: StopRow) => DraftStation | undefined
-): Stops['places'] {
+): Promise<Stops['places']> {
   const within = new Map<StopRow, string[]>();
-  for (const row of rows.values()) {
+  await eachPaced(rows.values(), pacer, (row) => {
     let outer: StopRow | undefined = row;
     for (let level = 0; outer && level < LEVELS; level++) {
       addTo(within, outer, stopOf(row).id);
       outer = rows.get(outer.parent_station);
     }
-  }
+  });
   const places = new Map<string, Place>();
-  within.forEach((ids, row) => {
+  await eachPaced(within, pacer, ([row, ids]) => {
     const station = stationOf(row);
     if (!station) return;
     const stopIds = ids.length < station.stops.length ? ids : [''];
@@ -274,11 +276,13 @@ export async function readStops(
 
   if (profile.codeTellsApart) tellApart(stations.values());
 
-  const stops = stopIds.map((id) => {
+  const stops = await mapPaced(stopIds, pacer, (id) => {
     const row = rows.get(id);
     const station = row && stations.get(stationRowOf(row));
     return station && { ...stopOf(row), station };
   });
-  const places = placesOf(rows, (row) => stations.get(stationRowOf(row)));
+  const places = await placesOf(rows, pacer, (row) =>
+    stations.get(stationRowOf(row))
+  );
   return { stops, unknown, places };
 }
