@@ -155,6 +155,10 @@ function categorise(name: string, rules: Rules): TrainCategory {
 
 const knownBy = memoize((_rules: Rules) => new Map<string, TrainCategory>());
 
+/** Otherwise all the trains of one route name have one category. */
+export const readsFullName = (market: MarketCode | undefined): boolean =>
+  !!market && !!RULES[market].readsFullName;
+
 export function categoryOf(
   { routeName, fullName, number }: TrainName,
   market: MarketCode | undefined

@@ -1,4 +1,4 @@
-import { addTo, remember } from '../common/collections';
+import { addTo } from '../common/collections';
 import { Vocabulary } from './spelling';
 import { type Words, wordsOf } from './words';
 
@@ -31,32 +31,46 @@ export class WordIndex {
   readonly vocabulary = new Vocabulary();
   private readonly texts: string[] = [];
   private readonly byKey = new Map<string, number[]>();
-  private readonly byStart = new Map<string, number[]>();
-  /** The lists of `byStart` that a word belongs in. */
-  private readonly listsOfWord = new Map<string, number[][]>();
+  /** The entries under these first letters, then those under fewer of them. */
+  private readonly listsOfStart = new Map<string, number[][]>();
+  private readonly listsOfText = new Map<string, number[][]>();
 
-  /** Takes a `findableText`, and a code or number as `keyOf` gives it. */
-  add(text: string, key: string): void {
-    const entry = this.texts.push(text) - 1;
+  /**
+   * Takes `findableText`s, and a code or number as `keyOf` gives it. A text that
+   * many entries share is read once.
+   */
+  add(texts: readonly string[], key: string): void {
+    const entry = this.texts.push(texts.join('')) - 1;
     if (key) addTo(this.byKey, key, entry);
-    const words = text.split(' ');
-    for (let w = 0; w < words.length; w++) {
-      const lists = this.listsOfWord.get(words[w]!) ?? this.learn(words[w]!);
+    for (let t = 0; t < texts.length; t++) {
+      const lists = this.listsOfText.get(texts[t]!) ?? this.learn(texts[t]!);
       for (let i = 0; i < lists.length; i++) {
         const list = lists[i]!;
-        if (list.length === 0 || list[list.length - 1] !== entry)
-          list.push(entry);
+        const { length } = list;
+        if (length === 0 || list[length - 1] !== entry) list[length] = entry;
       }
     }
   }
 
-  private learn(word: string): number[][] {
-    const lists: number[][] = [];
-    for (let n = Math.min(START_LENGTH, word.length); n > 0; n--) {
-      lists.push(remember(this.byStart, word.slice(0, n), () => []));
+  private learn(text: string): number[][] {
+    const words = text.split(' ');
+    let lists: number[][] = [];
+    for (let i = 1; i < words.length; i++) {
+      this.vocabulary.add(words[i]!);
+      const own = this.listsOf(words[i]!.slice(0, START_LENGTH));
+      lists = i === 1 ? own : lists.concat(own);
     }
-    this.vocabulary.add(word);
-    this.listsOfWord.set(word, lists);
+    this.listsOfText.set(text, lists);
+    return lists;
+  }
+
+  private listsOf(start: string): number[][] {
+    if (!start) return [];
+    let lists = this.listsOfStart.get(start);
+    if (!lists) {
+      lists = [[], ...this.listsOf(start.slice(0, -1))];
+      this.listsOfStart.set(start, lists);
+    }
     return lists;
   }
 
@@ -67,7 +81,9 @@ export class WordIndex {
   /** The entries in which each typed word starts a word. */
   find(words: Words, limit = Infinity): number[] {
     const [candidates = []] = words
-      .map((word) => this.byStart.get(word.slice(0, START_LENGTH)) ?? [])
+      .map(
+        (word) => this.listsOfStart.get(word.slice(0, START_LENGTH))?.[0] ?? []
+      )
       .sort((a, b) => a.length - b.length);
     const finds = finderOf(words);
     const found: number[] = [];

@@ -11,7 +11,7 @@ export const routeNamesOf = stepwise(function* (timetable: Timetable) {
   for (let trip = 0, last = -1; trip < tripRouteName.length; trip++) {
     if (tripRouteName[trip] === last) continue;
     last = tripRouteName[trip]!;
-    if (!seen.has(last)) index.add(findableText(timetable.text(last)), '');
+    if (!seen.has(last)) index.add([findableText(timetable.text(last))], '');
     seen.add(last);
     yield;
   }

@@ -14,6 +14,9 @@ const MOST_RESPELLINGS = 16;
 /** Puts a word that is only begun after a whole one with as many slips. */
 const UNFINISHED = 0.5;
 
+/** A word is all digits or all letters, and digits sort first. */
+const isNumber = (word: string): boolean => word < 'a';
+
 const slipsAllowed = ({ length }: string): number =>
   length < 4 ? 0 : length < 5 ? 1 : MOST_SLIPS;
 
@@ -51,7 +54,7 @@ export class Vocabulary {
   private readonly byLength: { words: string[]; letters: number[] }[] = [];
 
   add(word: string): void {
-    if (this.known.has(word) || /^\d/.test(word)) return;
+    if (isNumber(word) || this.known.has(word)) return;
     this.known.add(word);
     const group = (this.byLength[word.length] ??= { words: [], letters: [] });
     group.words.push(word);
@@ -73,7 +76,7 @@ export class Vocabulary {
 
   /** Other words within the slips that its length allows. Never for a number. */
   near(typed: string): Respelling[] {
-    const most = /^\d/.test(typed) ? 0 : slipsAllowed(typed);
+    const most = isNumber(typed) ? 0 : slipsAllowed(typed);
     const found: Respelling[] = [];
     for (let more = -most; most > 0 && more <= most; more++) {
       const wrong = most - Math.max(0, more);

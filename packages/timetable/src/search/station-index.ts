@@ -16,7 +16,7 @@ export const stationIndexOf = stepwise(function* (timetable: Timetable) {
   const entries = yield* mainFirst(Array.from(byStation.values()));
   const index = new WordIndex();
   for (const { text, station } of entries) {
-    index.add(text, keyOf(station.code));
+    index.add([text], keyOf(station.code));
     yield;
   }
   return { entries, byStation, index };

@@ -3,7 +3,7 @@ import { memoize } from '../common/memoize';
 import { type Stepwise, stepwise } from '../common/stepwise';
 import { callCountOf, stationAt } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { categoryOf } from '../profiles/categories';
+import { categoryOf, readsFullName } from '../profiles/categories';
 import { trainsAmong } from './group-trains';
 import { WordIndex } from './match';
 import { stationIndexOf } from './station-index';
@@ -76,40 +76,58 @@ function facet(column: Uint32Array, wordsOf: (trip: number) => string): Facet {
   return Object.assign(ofTrip, { column });
 }
 
+/** Digits without a leading zero, which are a findable word as they stand. */
+const isPlainNumber = (text: string): boolean =>
+  text === String(Number(text) >>> 0);
+
 const facetsOf = memoize((timetable: Timetable) => {
   const { tripFullName, tripNumber, tripPattern, tripRouteName } =
     timetable.columns;
   const { market } = timetable.report;
-  const ofColumn = (column: Uint32Array): Facet =>
-    facet(column, (trip) => findableText(timetable.text(column[trip]!)));
   const ofCall = (callOf: (trip: number) => number): Facet =>
     facet(tripPattern, (trip) => {
       const { index } = stationAt(timetable, trip, callOf(trip));
       return stationIndexOf(timetable).byStation.get(index)?.text ?? '';
     });
   const categoryTexts = new Map<string, string>();
+  const nameTexts = new Map<string, string>();
   return {
-    number: ofColumn(tripNumber),
-    name: ofColumn(tripFullName),
-    route: ofColumn(tripRouteName),
-    category: facet(tripFullName, (trip) => {
-      const name = {
-        number: timetable.text(tripNumber[trip]!),
-        routeName: timetable.text(tripRouteName[trip]!),
-        fullName: timetable.text(tripFullName[trip]!),
-      };
-      const { kind } = categoryOf(name, market);
-      return remember(categoryTexts, kind, () =>
-        findableText(`${kind} ${categoryNames(kind, market)}`)
-      );
+    number: facet(tripNumber, (trip) => {
+      const number = timetable.text(tripNumber[trip]!);
+      return isPlainNumber(number) ? ` ${number}` : findableText(number);
     }),
+    // Without its number, a name is shared by thousands of trains.
+    name: facet(tripFullName, (trip) => {
+      const number = timetable.text(tripNumber[trip]!);
+      const name = timetable.text(tripFullName[trip]!);
+      const hasNumber = isPlainNumber(number) && name.endsWith(` ${number}`);
+      const rest = hasNumber ? name.slice(0, -number.length) : name;
+      return remember(nameTexts, rest, findableText);
+    }),
+    route: facet(tripRouteName, (trip) =>
+      findableText(timetable.text(tripRouteName[trip]!))
+    ),
+    category: facet(
+      readsFullName(market) ? tripFullName : tripRouteName,
+      (trip) => {
+        const name = {
+          number: timetable.text(tripNumber[trip]!),
+          routeName: timetable.text(tripRouteName[trip]!),
+          fullName: timetable.text(tripFullName[trip]!),
+        };
+        const { kind } = categoryOf(name, market);
+        return remember(categoryTexts, kind, () =>
+          findableText(`${kind} ${categoryNames(kind, market)}`)
+        );
+      }
+    ),
     origin: ofCall(() => 0),
     destination: ofCall((trip) => callCountOf(timetable, trip) - 1),
   };
 });
 
-function textOf(facets: readonly Facet[], trips: readonly number[]): string {
-  let text = '';
+function textsOf(facets: readonly Facet[], trips: readonly number[]): string[] {
+  const texts: string[] = [];
   for (let f = 0; f < facets.length; f++) {
     const { column } = facets[f]!;
     const seen: number[] = [];
@@ -117,10 +135,10 @@ function textOf(facets: readonly Facet[], trips: readonly number[]): string {
       const value = column[trips[i]!]!;
       if (value === last || (i > 0 && seen.includes(value))) continue;
       seen.push((last = value));
-      text += facets[f]!(trips[i]!);
+      texts.push(facets[f]!(trips[i]!));
     }
   }
-  return text;
+  return texts;
 }
 
 export interface TrainIndex {
@@ -139,7 +157,7 @@ const indexBy = (
     for (let i = 0; i < entries.length; i++) {
       const { trips } = entries[i]!;
       const key = facets[0]!(trips[0]!) || facets[1]?.(trips[0]!) || '';
-      index.add(textOf(facets, trips), key.trim());
+      index.add(textsOf(facets, trips), key.trim());
       if (i % ENTRIES_PER_STEP === 0) yield;
     }
     return { index, facets };
