@@ -31,6 +31,24 @@ test.each([
   expect(inParts(snapshot, 'AD')).toEqual([expected]);
 });
 
+test.each([
+  ['2026-06-01T10:00Z', false],
+  ['2026-06-02T00:00Z', true],
+])(
+  'no part rides past its change and back (%s, arrive by: %s)',
+  async (...when) => {
+    const snapshot = await feed([
+      'A 9:00, B 9:30, X 10:00',
+      'X 10:30, B 11:00, C 11:30',
+      'C 12:00, D 12:30, Y 13:00',
+      'Y 13:30, D 14:00, E 14:30',
+    ]);
+    const query = queryOf(snapshot, 'AE', ...when);
+    const [{ parts }] = findJourneysInParts(snapshot, query)._unsafeUnwrap();
+    expect(parts.map(({ legs }) => legs[0].to.id)).toEqual(['B', 'D']);
+  }
+);
+
 test('the second part may leave days later', async () => {
   const snapshot = await feed(['A 9:00, B 10:00', 'B 60:00, C 61:00']);
   expect(inParts(snapshot, 'AC')).toEqual(['101 | 102']);

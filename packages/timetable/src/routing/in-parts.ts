@@ -1,11 +1,18 @@
 import { err, ok, type Result } from 'neverthrow';
 
+import { isSameRun } from '../format/run';
 import type { Snapshot } from '../realtime/live-data';
-import { type Connection, connectionOf } from './connection';
+import {
+  type Connection,
+  connectionOf,
+  endsOfConnection,
+  type RunSegment,
+} from './connection';
 import {
   type ConnectionQuery,
   hasGone,
   routerQueryOf,
+  searchConnections,
 } from './find-connections';
 import { findJourneys } from './router';
 
@@ -14,6 +21,28 @@ const MOST_JOURNEYS = 3;
 export interface JourneyInParts {
   /** The second leaves from where the first ends, or elsewhere in that city. */
   readonly parts: readonly [Connection, Connection];
+}
+
+/**
+ * Two trains may meet at several stations, and the search in parts takes the
+ * first that it finds. A part changes where an ordinary result would.
+ */
+function partOf(snapshot: Snapshot, segments: RunSegment[]): Connection {
+  const part = connectionOf(snapshot, segments);
+  if (part.changes === 0) return part;
+  const { from, to } = endsOfConnection(part);
+  const [ordinary] = searchConnections(snapshot, {
+    near: from.index,
+    far: to.index,
+    window: { sign: 1, from: part.dep, until: part.dep + 1 },
+    count: 1,
+  });
+  const hasSameTrains =
+    ordinary?.arr === part.arr &&
+    [0, -1].every((end) =>
+      isSameRun(ordinary.legs.at(end)!.run, part.legs.at(end)!.run)
+    );
+  return hasSameTrains ? ordinary : part;
 }
 
 /**
@@ -29,10 +58,7 @@ export function findJourneysInParts(
   return ok(
     findJourneys(snapshot, { ...search, inParts: true })
       .map(([first, second]): JourneyInParts => ({
-        parts: [
-          connectionOf(snapshot, first!),
-          connectionOf(snapshot, second!),
-        ],
+        parts: [partOf(snapshot, first!), partOf(snapshot, second!)],
       }))
       .filter(({ parts }) => !hasGone(query, parts[0]))
   );
