@@ -32,7 +32,13 @@ export interface Section {
 
 export interface BoardRow extends Pick<
   StationCall,
-  'time' | 'delaySec' | 'estimated' | 'onRequest' | 'withdrawn' | 'passing'
+  | 'time'
+  | 'expected'
+  | 'delaySec'
+  | 'estimated'
+  | 'onRequest'
+  | 'withdrawn'
+  | 'passing'
 > {
   readonly station: Station;
   readonly key: string;
@@ -107,6 +113,7 @@ export function boardRow(
     run,
     call,
     time,
+    expected,
     delaySec,
     estimated,
     onRequest,
@@ -119,6 +126,7 @@ export function boardRow(
     key: `${run.trip}:${run.day}:${call + (passing?.share ?? 0)}`,
     station,
     time,
+    expected,
     delaySec,
     estimated,
     onRequest,

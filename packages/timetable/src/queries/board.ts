@@ -42,11 +42,8 @@ export interface Board {
 /** No run lasts longer, so no call lies further outside the calendar. */
 const LONGEST_RUN = 7 * DAY;
 
-const expectedOf = ([call]: readonly StationCall[]): number =>
-  call!.time + (call!.delaySec ?? 0);
-
 const byExpectedTime = (a: StationCall[], b: StationCall[]): number =>
-  expectedOf(a) - expectedOf(b) || a[0]!.time - b[0]!.time;
+  a[0]!.expected - b[0]!.expected || a[0]!.time - b[0]!.time;
 
 type CallFinder = (from: number, until: number) => StationCall[];
 

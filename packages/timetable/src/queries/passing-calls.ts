@@ -32,6 +32,7 @@ export function callOfPassing(
     run,
     call,
     time: passing.time - (delaySec ?? 0),
+    expected: passing.time,
     delaySec,
     platform: stops ? platformAt(timetable, run.trip, call, update) : null,
     estimated: !stops || (flags & ESTIMATED_TIME) !== 0,

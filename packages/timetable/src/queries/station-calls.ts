@@ -21,6 +21,8 @@ export type BoardKind = 'departures' | 'arrivals';
 export interface StationCall extends RunCall {
   /** As planned. */
   readonly time: number;
+  /** With its delay; where that is unknown, as the run's other stops allow. */
+  readonly expected: number;
   /** Null unless realtime says; never a guess of "on time". */
   readonly delaySec: number | null;
   readonly platform: string | null;
@@ -86,8 +88,8 @@ export function callsAt(
       if (trips && !trips.has(trip)) continue;
       for (let day = firstDay; day <= lastDay; day++) {
         if (!timetable.runsOn(trip, day)) continue;
-        const time =
-          timetable.startOf(trip, day) + times[tripTimes[trip]! + slot]!;
+        const start = timetable.startOf(trip, day);
+        const time = start + times[tripTimes[trip]! + slot]!;
         if (time < earliest || time >= latest) continue;
         const update = updateOf(snapshot, trip, day);
         if (update?.deleted) continue;
@@ -95,12 +97,14 @@ export function callsAt(
         if (call === (leaves ? update?.lastCall : update?.firstCall)) continue;
         const isSkipped = update?.skipped[call];
         const delaySec = isSkipped ? null : delayAt(update, slot);
-        const expected = time + (delaySec ?? 0);
+        const expected =
+          update && !isSkipped ? start + update.times[slot]! : time;
         if (expected < from || expected >= until) continue;
         found.push({
           run: { trip, day },
           call,
           time,
+          expected,
           delaySec,
           platform: platformAt(timetable, trip, call, update),
           estimated: (flags & ESTIMATED_TIME) !== 0,

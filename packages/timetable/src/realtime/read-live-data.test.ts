@@ -99,6 +99,22 @@ it('never sends a dot backwards where a late train has no more data', async () =
   expect(trainsAt(snapshot, at('10:15'))).toMatchObject([{ km: 25 }]);
 });
 
+it('lists a train at a stop without data until it can have left', async () => {
+  const snapshot = await withStops(
+    { stopSequence: 1, departure: { delay: 1800 } },
+    { stopSequence: 3, scheduleRelationship: 'NO_DATA' }
+  );
+  expect(boardAt(snapshot, 'C', at('10:10'), { hours: 1 })).toMatchObject([
+    { local: '2026-06-01T09:40', delaySec: null },
+  ]);
+  expect(boardAt(snapshot, 'C', at('10:11'), { hours: 1 })).toEqual([]);
+});
+
+it('does not list an early train at a stop that it has passed', async () => {
+  const snapshot = await withStops({ stopId: 'D', arrival: { delay: -900 } });
+  expect(boardAt(snapshot, 'C', at('09:36'), { hours: 1 })).toEqual([]);
+});
+
 it('marks a cancelled run on the board, and draws no dot', async () => {
   const snapshot = await withLive([
     { trip: { ...trip, scheduleRelationship: 'CANCELED' } },

@@ -18,7 +18,6 @@ import {
   StatusTag,
   useTimeColumnWidth,
 } from '@/features/train-ui';
-import { expectedAt } from '@/features/train-ui/domain';
 
 import { formatRow } from '../domain/format-row';
 import { rideOfRow } from '../domain/ride-of-row';
@@ -47,7 +46,7 @@ export const TrainRow = memo(function TrainRow({
   );
   const texts = formatRow(locale, row, kind, now);
   const first = row.sections[0]!;
-  const isPast = expectedAt(row) < now;
+  const isPast = row.expected < now;
   const isOff = isPast || Boolean(row.withdrawn);
   const tone = isOff ? 'muted' : 'text';
   return (
