@@ -7,7 +7,7 @@ import {
   boxOf,
   type Coords,
 } from '../../packages/timetable/src/track/geometry/polyline';
-import { linesOf } from '../../packages/timetable/src/track/rail/geojson-lines';
+import { railLinesOf } from '../../packages/timetable/src/track/rail/geojson-lines';
 import {
   edgeCoords,
   type EdgeKind,
@@ -59,7 +59,7 @@ export async function buildRailLines({
   better,
   outDir,
 }: RailSources): Promise<void> {
-  const rough = linesOf(railways);
+  const rough = railLinesOf(railways).map(({ coords }) => coords);
   const exact = better ? await unpackLines(better) : [];
   await mkdir(outDir, { recursive: true });
   for (const [region, bounds] of Object.entries(REGIONS)) {

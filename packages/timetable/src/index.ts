@@ -9,6 +9,8 @@ export {
 } from './common/feed-failure';
 export {
   type Bounds,
+  boundsOverlap,
+  isInBounds,
   latitudeAt,
   type LatLon,
   METRES_PER_DEGREE,
@@ -59,7 +61,7 @@ export {
   incompleteEnd,
   incompleteStart,
 } from './queries/coverage';
-export { linkedRuns } from './queries/links';
+export { linkedRuns } from './format/linked-runs';
 export { nearestStations, type NearStation } from './queries/nearest-stations';
 export { alertsForStation, alertsForTrain } from './queries/alerts';
 export {
@@ -109,6 +111,7 @@ export {
   nameOfRun,
   type RunName,
   trainOf,
+  trainReader,
 } from './queries/trains';
 export { type AlertTexts, alertTexts } from './realtime/alert-texts';
 export { canRaiseAlert, isUpToDate, liveExpiresAt } from './realtime/live-age';

@@ -1,8 +1,7 @@
-import { DAY } from '../common/clock';
 import { addTo } from '../common/collections';
 import { metresBetween } from '../common/geo';
 import type { Station, Timetable } from '../format/timetable';
-import { offsetAt } from '../time/zone';
+import { seasonalOffsets } from '../time/zone';
 
 interface SuspectZone {
   readonly station: Station;
@@ -12,16 +11,11 @@ interface SuspectZone {
 
 /** Stations that hops join and whose clocks agree. */
 interface Area {
+  /** Equal for zones that differ in name only. */
   readonly clock: string;
   readonly stations: Station[];
   readonly borders: Set<Area>;
 }
-
-/** Equal for zones that differ in name only. */
-const formatGtfsTime = (station: Station, { startsAt }: Timetable): string =>
-  [0, 91, 182, 273]
-    .map((days) => offsetAt(station, startsAt + days * DAY))
-    .join();
 
 /** The station indexes of each pattern. */
 function linesOf({ columns }: Timetable): Uint32Array[] {
@@ -38,7 +32,7 @@ function areasOf(timetable: Timetable, lines: readonly Uint32Array[]): Area[] {
     (_, index): Area => {
       const station = timetable.station(index);
       return {
-        clock: formatGtfsTime(station, timetable),
+        clock: seasonalOffsets(station, timetable.startsAt).join(),
         stations: [station],
         borders: new Set(),
       };

@@ -37,3 +37,10 @@ export function parseLatLon(text: string): LatLon | null {
   const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   return parts.length === 2 && isOnEarth ? { lat, lon } : null;
 }
+
+export const isInBounds = ({ lat, lon }: LatLon, bounds: Bounds): boolean =>
+  lon >= bounds[0] && lon <= bounds[2] && lat >= bounds[1] && lat <= bounds[3];
+
+/** In any one unit. */
+export const boundsOverlap = (a: Bounds, b: Bounds): boolean =>
+  a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];

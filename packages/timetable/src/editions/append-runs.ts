@@ -1,10 +1,10 @@
 import { remember } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import type { Run } from '../format/run';
+import { linkedRuns } from '../format/linked-runs';
+import { type Run, runKey } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { transferRulesAt } from '../format/transfer-rules';
-import { linkedRuns } from '../queries/links';
 import type { Schedule, ScheduleTrip, TripLink } from '../schedule/schedule';
 import { type DaySet, slide } from '../time/day-sets';
 import { type HopRef, type Track, TRACK_LAYOUT } from '../track/track';
@@ -129,8 +129,8 @@ export async function appendRuns(
     trips.push({ ...trip, days: remember(extended, trip.days, extend) })
   );
 
-  const keyOf = ({ trip, day }: Run): string => `${trip} ${day}`;
-  const copies = new Map<string, Run>(
+  const keyOf = ({ trip, day }: Run): number => runKey(older, trip, day);
+  const copies = new Map<number, Run>(
     runs.map((run, i) => [keyOf(run), { ...run, trip: trips.length + i }])
   );
   const linksOf = (run: Run): TripLink[] =>

@@ -5,19 +5,21 @@
 import { DAY, HOUR } from '../common/clock';
 import { eachPaced, rangesPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { linkedRuns } from '../format/linked-runs';
 import { endOf, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import type { ImportRequest } from '../gtfs/import-request';
 import { MARKETS } from '../markets/markets';
 import { writeQuickMirror } from '../mirror/write-mirror';
 import { COMPLETE_SHARE } from '../queries/incomplete-days';
-import { legsOf, linkedRuns } from '../queries/links';
+import { legsOf } from '../queries/links';
 import type { DraftTrip } from '../schedule/draft';
 import type { Schedule } from '../schedule/schedule';
 import { firstDayIn, hasDay } from '../time/day-sets';
 import type { Day } from '../time/days';
+import { dayStartIn } from '../time/zone-database';
 import { appendRuns, emptied } from './append-runs';
-import { dayStartIn, findTwins } from './match-editions';
+import { findTwins } from './match-editions';
 
 /** A run that was due this long before the new calendar may still be running. */
 const LONGEST_DELAY = 3 * HOUR;

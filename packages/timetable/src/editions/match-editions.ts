@@ -1,25 +1,27 @@
 /** Finds an older timetable's stations and runs in a newer schedule. */
-import moment from 'moment-timezone';
 
-import { DAY, HOUR, MINUTE } from '../common/clock';
+import { DAY, MINUTE } from '../common/clock';
 import { addTo, remember, rememberPairs } from '../common/collections';
 import { metresBetween } from '../common/geo';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import { callCountOf, plannedAt, type Run, stationAt } from '../format/run';
+import {
+  callCountOf,
+  plannedAt,
+  type Run,
+  runKey,
+  stationAt,
+} from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import type { Schedule } from '../schedule/schedule';
 import { hasDay } from '../time/day-sets';
-import { type Day, formatDay } from '../time/days';
+import { dayStartIn } from '../time/zone-database';
 
 /** Some publishers number their stops anew in each edition. */
 const SAME_STATION_METRES = 1000;
 
 /** Under the headway of a line whose trains all have one name. */
 const RETIMED = 4 * MINUTE;
-
-export const dayStartIn = (zone: string, day: Day): number =>
-  moment.tz(`${formatDay(day)}T12:00`, zone).unix() - 12 * HOUR;
 
 /** Gives the index of the station of that id or name in that place, or -1. */
 export async function stationFinder(
@@ -77,7 +79,7 @@ export async function findTwins(
     }
   });
 
-  const keyOf = ({ trip, day }: Run): number => day * older.tripCount + trip;
+  const keyOf = ({ trip, day }: Run): number => runKey(older, trip, day);
   const dayStart = rememberPairs(dayStartIn);
   const twins = new Map<number, Run>();
   await eachPaced(trips, pacer, (own, trip) => {

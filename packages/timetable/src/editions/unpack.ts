@@ -3,7 +3,7 @@ import { joinArrays } from '../common/typed-arrays';
 import { callCountOf, plannedAt, type Run } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import {
-  CORRECTIONS,
+  correctionsIn,
   type ScheduleStation,
   type ScheduleTrip,
 } from '../schedule/schedule';
@@ -67,9 +67,7 @@ export function unpackRun(
       id: timetable.text(columns.tripRouteId[trip] ?? 0),
       agencyId: timetable.text(columns.tripAgencyId[trip] ?? 0),
     },
-    corrections: CORRECTIONS.filter(
-      (_, bit) => (columns.tripCorrections[trip]! >> bit) & 1
-    ),
+    corrections: correctionsIn(columns.tripCorrections[trip]!),
   };
 }
 

@@ -6,6 +6,7 @@ import {
   type Schedule,
   type ScheduleTrip,
 } from '../schedule/schedule';
+import { countDays } from '../time/day-sets';
 import type { Part } from './format';
 import { groupByOwner, SequencePool } from './pools';
 
@@ -54,14 +55,6 @@ export async function inStoredOrder(
     }));
     return { ...trip, links };
   });
-}
-
-function countDays(days: Uint8Array): number {
-  let count = 0;
-  for (let i = 0; i < days.length; i++) {
-    for (let bits = days[i]!; bits !== 0; bits &= bits - 1) count++;
-  }
-  return count;
 }
 
 /** Each trip's own values. The trips must be in their stored order. */

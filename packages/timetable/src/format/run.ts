@@ -58,3 +58,6 @@ export function endOf(timetable: Timetable, { trip, day }: Run): number {
 
 export const isSameRun = (a: Run, b: Run): boolean =>
   a.trip === b.trip && a.day === b.day;
+
+export const runKey = (timetable: Timetable, trip: number, day: Day): number =>
+  (day - timetable.firstDay) * timetable.tripCount + trip;

@@ -2,6 +2,7 @@ import { DAY } from '../common/clock';
 import type { LatLon } from '../common/geo';
 import { readSections } from '../common/sections';
 import type { FeedReport } from '../schedule/schedule';
+import { extendTrainId } from '../schedule/train-id';
 import type { Day } from '../time/days';
 import { serviceDayStart, type Zone } from '../time/zone';
 import { type Columns, HEADER, TIMETABLE_FORMAT } from './format';
@@ -150,6 +151,16 @@ export class Timetable {
     return train < 0
       ? new Uint32Array()
       : trainTrip.subarray(trainTrips[train], trainTrips[train + 1]);
+  }
+
+  /** Of the trains whose ids add parts to this one. */
+  tripsOfLongerIds(id: string): Uint32Array {
+    const { trainId, trainTrip, trainTrips } = this.columns;
+    const prefix = extendTrainId(id, '');
+    return trainTrip.subarray(
+      trainTrips[this.seek(trainId, prefix)],
+      trainTrips[this.seek(trainId, `${prefix}\uffff`)]
+    );
   }
 
   runsOn(trip: number, day: Day): boolean {

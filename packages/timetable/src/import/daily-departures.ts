@@ -1,3 +1,4 @@
+import { firstAtLeast } from '../common/binary-search';
 import { DAY } from '../common/clock';
 import { departureOf, type TripCalls } from '../schedule/draft';
 
@@ -17,13 +18,7 @@ export class DailyDepartures<Trip extends { readonly calls: TripCalls }> {
   /** The first `count` that leave at `time` or later, going on past midnight. */
   from(time: number, count: number): Trip[] {
     const { trips, times } = this;
-    const earliest = timeOfDay(time);
-    let first = 0;
-    for (let end = times.length; first < end;) {
-      const middle = (first + end) >> 1;
-      if (times[middle]! < earliest) first = middle + 1;
-      else end = middle;
-    }
+    const first = firstAtLeast(times, timeOfDay(time));
     const today = trips.slice(first, first + count);
     return today.concat(trips.slice(0, Math.min(first, count - today.length)));
   }

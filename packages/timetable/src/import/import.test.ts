@@ -5,7 +5,7 @@ import {
   zipTables,
 } from '../../../../test/feed-builder';
 import { boardAt, planned, trainsAt } from '../../../../test/queries';
-import { linkedRuns } from '../queries/links';
+import { linkedRuns } from '../format/linked-runs';
 import { findRun } from '../queries/trains';
 import { formatDay, parseDay } from '../time/days';
 

@@ -1,15 +1,15 @@
-import moment from 'moment-timezone';
-
 import { remember } from '../common/collections';
 import { relinkParts } from '../schedule/relink-parts';
 import type { Schedule, ScheduleTrip } from '../schedule/schedule';
-import { hasDay } from '../time/day-sets';
-import { formatDay } from '../time/days';
+import { addDay, hasDay } from '../time/day-sets';
+import { dayStartIn } from '../time/zone-database';
 
-/** Noon of each day of the calendar, from which GTFS counts back 12 h. */
-const noonsIn = (zone: string, { firstDay, dayCount }: Schedule): number[] =>
+const dayStartsIn = (
+  zone: string,
+  { firstDay, dayCount }: Schedule
+): number[] =>
   Array.from({ length: dayCount }, (_, day) =>
-    moment.tz(`${formatDay(firstDay + day)}T12:00`, zone).unix()
+    dayStartIn(zone, firstDay + day)
   );
 
 /** The trip once for each lead that `zone` has over its own on its days. */
@@ -22,7 +22,7 @@ function recounted(
   leads.forEach((lead, day) => {
     if (!hasDay(trip.days, day)) return;
     const days = remember(byLead, lead, () => new Uint8Array(trip.days.length));
-    days[day >> 3]! |= 1 << (day & 7);
+    addDay(days, day);
   });
   return [...byLead].map(([lead, days]) => ({
     ...trip,
@@ -40,13 +40,13 @@ function recounted(
 export function inOneZone(schedule: Schedule): Schedule {
   const zones = [...new Set(schedule.trips.map((trip) => trip.zone))].sort();
   if (zones.length === 1) return schedule;
-  const noons = zones.map((zone) => noonsIn(zone, schedule));
-  const earliest = noons.findIndex((own) =>
-    noons.every((other) => own.every((noon, day) => noon <= other[day]!))
+  const starts = zones.map((zone) => dayStartsIn(zone, schedule));
+  const earliest = starts.findIndex((own) =>
+    starts.every((other) => own.every((start, day) => start <= other[day]!))
   );
   if (earliest < 0) return schedule;
-  const leads = noons.map((own) =>
-    own.map((noon, day) => noon - noons[earliest]![day]!)
+  const leads = starts.map((own) =>
+    own.map((start, day) => start - starts[earliest]![day]!)
   );
 
   const parts = schedule.trips.map((trip) =>

@@ -9,8 +9,8 @@ import {
 import { boardAt, planned, trainsAt } from '../../../../test/queries';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
 import { loadBundledRail } from '../../../cli/src/feeds/import-files';
+import { linkedRuns } from '../format/linked-runs';
 import { MARKETS } from '../markets/markets';
-import { linkedRuns } from '../queries/links';
 import { trainOf } from '../queries/trains';
 import { writeMirror } from './write-mirror';
 

@@ -1,4 +1,5 @@
 import table from '../../assets/gazetteer.json';
+import { firstAtLeast } from '../common/binary-search';
 import {
   type LatLon,
   METRES_PER_DEGREE,
@@ -18,17 +19,6 @@ const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 /** How far the coarse coasts of the outlines may cut off land. */
 const COAST_UNITS = 0.3 * UNITS_PER_DEGREE;
 
-function firstTownNorthOf(lat: number): number {
-  let low = 0;
-  let high = towns.lats.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (towns.lats[middle]! < lat) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** The listed towns within `radius` metres, nearest first. */
 export function townsAround({ lat, lon }: LatLon, radius: number): Town[] {
   const { names, states, lons, lats } = towns;
@@ -37,8 +27,8 @@ export function townsAround({ lat, lon }: LatLon, radius: number): Town[] {
   const reach = radius / METRES_PER_UNIT;
   const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
   const found: Town[] = [];
-  const end = firstTownNorthOf(y + reach);
-  for (let i = firstTownNorthOf(y - reach); i < end; i++) {
+  const end = firstAtLeast(lats, y + reach);
+  for (let i = firstAtLeast(lats, y - reach); i < end; i++) {
     const east = (lons[i]! - x) * narrowing;
     if (east > reach || east < -reach) continue;
     const metres = Math.hypot(east, lats[i]! - y) * METRES_PER_UNIT;

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../common/clock';
+import { isInBounds } from '../common/geo';
 import { memoize } from '../common/memoize';
 import { endOf, type Run } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
@@ -40,14 +41,8 @@ function isActive(
       );
 }
 
-function covers(
-  { alert: { bounds } }: AlertTarget,
-  { lat, lon }: Station
-): boolean {
-  if (!bounds) return true;
-  const [west, south, east, north] = bounds;
-  return lon >= west && lon <= east && lat >= south && lat <= north;
-}
+const covers = ({ alert }: AlertTarget, station: Station): boolean =>
+  !alert.bounds || isInBounds(station, alert.bounds);
 
 function isOfAgency(
   timetable: Timetable,

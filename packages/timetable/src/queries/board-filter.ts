@@ -1,5 +1,3 @@
-import { remember } from '../common/collections';
-import { memoize } from '../common/memoize';
 import {
   callCountOf,
   firstCallOf,
@@ -15,7 +13,7 @@ import { linkedCalls } from './onward-stops';
 import { tripsThrough } from './passing-calls';
 import type { BoardKind, StationCall } from './station-calls';
 import { tripsAt, tripsServing } from './station-trips';
-import { trainOf } from './trains';
+import { trainReader } from './trains';
 
 export interface BoardFilter {
   /** A station that departures go on to, or that arrivals have come from. */
@@ -32,16 +30,6 @@ export interface OtherCall extends Pick<
   'run' | 'time' | 'delaySec' | 'estimated'
 > {
   readonly station: Station;
-}
-
-const knownTrains = memoize(
-  (_timetable: Timetable) => new Map<number, Train>()
-);
-
-function trainReader(timetable: Timetable): (trip: number) => Train {
-  const known = knownTrains(timetable);
-  const read = (trip: number): Train => trainOf(timetable, trip);
-  return (trip) => remember(known, trip, read);
 }
 
 /** The train of each trip that is ever on the board. */

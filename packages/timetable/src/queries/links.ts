@@ -2,8 +2,6 @@ import { type Direction, linkedRuns } from '../format/linked-runs';
 import { isSameRun, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
 
-export { linkedRuns };
-
 /** The one linked run that has the same number: the same train's other leg. */
 export function adjoiningLeg(
   timetable: Timetable,

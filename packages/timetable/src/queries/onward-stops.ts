@@ -1,9 +1,10 @@
+import { linkedRuns } from '../format/linked-runs';
 import { callCountOf, firstCallOf, isSameRun, type Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
 import type { RunCall } from './coupling';
-import { legsOf, linkedRuns } from './links';
+import { legsOf } from './links';
 import type { BoardKind, StationCall } from './station-calls';
 
 export interface OnwardStop {

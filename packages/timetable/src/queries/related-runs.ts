@@ -1,7 +1,7 @@
+import { linkedRuns } from '../format/linked-runs';
 import { isSameRun, type Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
-import { linkedRuns } from './links';
 import { callsAt, gatherRows } from './station-calls';
 import { type TrainRun, trainRunOf } from './train-run';
 

@@ -8,7 +8,7 @@ import {
 } from '../realtime/live-data';
 import {
   type Correction,
-  CORRECTIONS,
+  correctionsIn,
   ESTIMATED_TIME,
   NO_DROP_OFF,
   NO_PICKUP,
@@ -175,7 +175,7 @@ export function trainRunOf(snapshot: Snapshot, run: Run): TrainRun {
     stops,
     length,
     cancelled,
-    corrections: CORRECTIONS.filter((_, bit) => corrected & (1 << bit)),
+    corrections: correctionsIn(corrected),
   };
 }
 

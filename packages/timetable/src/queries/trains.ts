@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '../common/clock';
+import { memoize } from '../common/memoize';
 import {
   callCountOf,
   endOf,
@@ -9,11 +10,7 @@ import {
 import type { Timetable } from '../format/timetable';
 import { categoryOf, displayNameOf } from '../profiles/categories';
 import { type Snapshot, updateOf } from '../realtime/live-data';
-import {
-  extendTrainId,
-  isStationPart,
-  splitTrainId,
-} from '../schedule/train-id';
+import { isStationPart, splitTrainId } from '../schedule/train-id';
 import { type Day, formatDay, parseDay } from '../time/days';
 
 /** A run as links, follows and notifications name it. */
@@ -47,6 +44,16 @@ export function trainOf(timetable: Timetable, trip: number): Train {
     isMainLine,
   };
 }
+
+/** `trainOf` for what asks again and again. */
+export const trainReader = memoize((timetable: Timetable) => {
+  const trains = new Map<number, Train>();
+  return (trip: number): Train => {
+    let train = trains.get(trip);
+    if (!train) trains.set(trip, (train = trainOf(timetable, trip)));
+    return train;
+  };
+});
 
 export function nameOfRun(timetable: Timetable, { trip, day }: Run): RunName {
   return { trainId: trainIdOf(timetable, trip), serviceDate: formatDay(day) };
@@ -101,18 +108,12 @@ export function findRun(
   const exact = timetable.tripsOfTrain(trainId);
   if (exact.length > 0) return runsOnDay(timetable, exact, day)[0];
 
-  const { trainId: ids, trainTrip, trainTrips } = timetable.columns;
   const { name } = splitTrainId(trainId);
-  const prefix = extendTrainId(name, '');
-  const longer = trainTrip.subarray(
-    trainTrips[timetable.seek(ids, prefix)],
-    trainTrips[timetable.seek(ids, `${prefix}\uffff`)]
-  );
   let best: Run | undefined;
   let least = Infinity;
   for (const run of [
     ...runsOnDay(timetable, timetable.tripsOfTrain(name), day),
-    ...runsOnDay(timetable, longer, day),
+    ...runsOnDay(timetable, timetable.tripsOfLongerIds(name), day),
   ]) {
     const score = mismatch(timetable, run.trip, trainId);
     if (score < least) [best, least] = [run, score];

@@ -1,4 +1,5 @@
 import type { AddedRun } from '../format/add-runs';
+import { runKey } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import type { Day } from '../time/days';
 import type { ServiceAlert } from './read-alerts';
@@ -60,9 +61,6 @@ export const withLive = (
   timetable: Timetable,
   live: LiveData | null
 ): Snapshot => ({ timetable: live?.timetable ?? timetable, live });
-
-export const runKey = (timetable: Timetable, trip: number, day: Day): number =>
-  (day - timetable.firstDay) * timetable.tripCount + trip;
 
 export function updateOf(
   { timetable, live }: Snapshot,

@@ -3,7 +3,6 @@ import { HOUR } from '../common/clock';
 import { memoize } from '../common/memoize';
 import type { Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { extendTrainId } from '../schedule/train-id';
 import { matchCall } from './match-call';
 import { distanceByTimes, nearestRun, startingAt } from './match-run';
 import { isOtherRoute } from './routes';
@@ -40,17 +39,11 @@ const sourceIdsOf = memoize(({ columns, tripCount }: Timetable) => {
   return ids;
 });
 
-function tripsNumbered(timetable: Timetable, number: string): number[] {
-  const { trainId, trainTrip, trainTrips, tripNumber } = timetable.columns;
-  const prefix = extendTrainId(number, '');
-  return [
+const tripsNumbered = (timetable: Timetable, number: string): number[] =>
+  [
     ...timetable.tripsOfTrain(number),
-    ...trainTrip.subarray(
-      trainTrips[timetable.seek(trainId, prefix)],
-      trainTrips[timetable.seek(trainId, `${prefix}\uffff`)]
-    ),
-  ].filter((trip) => tripNumber[trip]);
-}
+    ...timetable.tripsOfLongerIds(number),
+  ].filter((trip) => timetable.columns.tripNumber[trip]);
 
 /** Digits in an id count as the number only where the planned id has them too. */
 function candidatesFor(timetable: Timetable, update: TripUpdate): number[] {

@@ -1,10 +1,10 @@
 import { addTo } from '../common/collections';
 import { linkedRuns } from '../format/linked-runs';
-import { type Run } from '../format/run';
+import { type Run, runKey } from '../format/run';
 import type { Timetable } from '../format/timetable';
 import { parseDay } from '../time/days';
 import { divertedRun, duplicatedRun, newRun } from './added-runs';
-import { type LiveRun, runKey } from './live-data';
+import type { LiveRun } from './live-data';
 import { matchCall, stopNamed } from './match-call';
 import { matchByNumber } from './match-number';
 import { matchRun, parseStartTime } from './match-run';

@@ -1,7 +1,7 @@
 import { linkedRuns } from '../format/linked-runs';
-import { plannedAt, type Run } from '../format/run';
+import { plannedAt, type Run, runKey } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { runKey, type RunUpdate } from './live-data';
+import type { RunUpdate } from './live-data';
 import type { MatchedUpdate } from './match-updates';
 import type { TripUpdate } from './trip-updates';
 import { updateRun } from './update-run';

@@ -1,4 +1,5 @@
-import { runKey, type Snapshot } from '../realtime/live-data';
+import { runKey } from '../format/run';
+import type { Snapshot } from '../realtime/live-data';
 import { EntryQueue, type Window } from './entry-queue';
 import { type Approach, compareApproaches, type Feeders } from './feeders';
 import { createRunScanner } from './scan-run';

@@ -26,6 +26,9 @@ export const CORRECTIONS = [
 ] as const;
 export type Correction = (typeof CORRECTIONS)[number];
 
+export const correctionsIn = (bits: number): Correction[] =>
+  CORRECTIONS.filter((_, bit) => bits & (1 << bit));
+
 export interface StationStop {
   /** Its stop_id, as the publisher's live updates name it. */
   readonly id: string;

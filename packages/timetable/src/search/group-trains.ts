@@ -1,3 +1,4 @@
+import { addTo } from '../common/collections';
 import { callCountOf, firstCallOf } from '../format/run';
 import type { Timetable } from '../format/timetable';
 
@@ -20,11 +21,7 @@ function joinByKeys(
     }
   });
   const groups = new Map<number, number[]>();
-  items.forEach((item, i) => {
-    const group = groups.get(rootOf(i));
-    if (group) group.push(item);
-    else groups.set(rootOf(i), [item]);
-  });
+  items.forEach((item, i) => addTo(groups, rootOf(i), item));
   return Array.from(groups.values());
 }
 

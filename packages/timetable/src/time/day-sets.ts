@@ -6,6 +6,10 @@ export const hasDay = (days: DaySet, day: number): boolean =>
   day >> 3 < days.length &&
   ((days[day >> 3]! >> (day & 7)) & 1) === 1;
 
+export function addDay(days: DaySet, day: number): void {
+  days[day >> 3]! |= 1 << (day & 7);
+}
+
 /** The set's first day, or -1 if it is empty. */
 export function firstDayIn(days: DaySet): number {
   for (let byte = 0, end = days.length; byte < end; byte++) {
@@ -59,3 +63,11 @@ export const within = (days: DaySet, other: DaySet): DaySet =>
 
 export const without = (days: DaySet, other: DaySet): DaySet =>
   days.map((bits, i) => bits & ~other[i]!);
+
+export function countDays(days: DaySet): number {
+  let count = 0;
+  for (let i = 0; i < days.length; i++) {
+    for (let bits = days[i]!; bits !== 0; bits &= bits - 1) count++;
+  }
+  return count;
+}

@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '../common/clock';
-import { offsetAt, type Zone } from './zone';
+import { HOUR, MINUTE } from '../common/clock';
+import { seasonalOffsets, type Zone } from './zone';
 
 type Labels = Readonly<Record<number, readonly [string, string]>>;
 
@@ -47,9 +47,7 @@ export function zoneLabel(
   epoch: number
 ): string {
   const { name } = place.zone;
-  const seasons = [0, 91, 182, 273].map((days) =>
-    offsetAt(place, epoch + days * DAY)
-  );
+  const seasons = seasonalOffsets(place, epoch);
   const standard = Math.min(...seasons);
   const labels = BY_REGION.get(name.split('/')[0]!)?.[standard / HOUR];
   return (

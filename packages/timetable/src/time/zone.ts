@@ -46,3 +46,7 @@ export function instantOf(place: Zoned, wall: number): number {
 export function serviceDayStart(place: Zoned, day: Day): number {
   return instantOf(place, day * DAY + 12 * HOUR) - 12 * HOUR;
 }
+
+/** The offsets at four times of the year that starts at `epoch`. */
+export const seasonalOffsets = (place: Zoned, epoch: number): number[] =>
+  [0, 91, 182, 273].map((days) => offsetAt(place, epoch + days * DAY));

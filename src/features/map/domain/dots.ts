@@ -8,6 +8,7 @@ import {
   MINUTE,
   type Timetable,
   type Train,
+  trainReader,
 } from '@train-timetable-map/timetable';
 
 import { routeColor, sectionsNumber } from '@/features/train-ui/domain';
@@ -19,7 +20,6 @@ import {
   pointFeature,
   pointsFeature,
 } from './geojson-text';
-import { trainReader } from './train-filter';
 import { ZOOM } from './zooms';
 
 /** A dot's `rank` property, which sets its size and what it is drawn over. */

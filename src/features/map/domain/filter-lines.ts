@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  boundsOverlap,
   DAY,
   routeLines,
   type RouteTrack,
@@ -29,9 +30,6 @@ export const tracksOf = (
 ): RouteTrack[] =>
   routeTracks(timetable, { [filter.by]: filter.value }, from, from + DAY);
 
-const overlap = (a: Bounds, b: Bounds): boolean =>
-  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
 /** The routes in their colours, in detail only where they cross the patch. */
 export function tracksText(
   timetable: Timetable,
@@ -41,7 +39,8 @@ export function tracksText(
   const toleranceIn = (bounds: Bounds): number =>
     metresPerPoint(
       bounds[1],
-      (patch && overlap(patch.bounds, bounds) ? patch : WHOLE_NETWORK).zoom
+      (patch && boundsOverlap(patch.bounds, bounds) ? patch : WHOLE_NETWORK)
+        .zoom
     );
   // Routes that share a hop would only cover each other.
   const drawn = new Set<number>();

@@ -1,8 +1,13 @@
-import type { Dot, Timetable, Train } from '@train-timetable-map/timetable';
+import {
+  type Dot,
+  type Timetable,
+  type Train,
+  trainReader,
+} from '@train-timetable-map/timetable';
 
 import { distinct, kindsOf, routeColor } from '@/features/train-ui/domain';
 
-import { matches, type TrainFilter, trainReader } from './train-filter';
+import { matches, type TrainFilter } from './train-filter';
 
 /** A chip: a filter, with the colours that its trains have on the map. */
 export interface LegendEntry extends TrainFilter {

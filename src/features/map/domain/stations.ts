@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  isInBounds,
   type LatLon,
   type Progress,
   type Station,
@@ -24,16 +25,8 @@ const stationFeature = (station: Station, more?: object): string =>
     })
   );
 
-export const stationsIn = (
-  timetable: Timetable,
-  [west, south, east, north]: Bounds
-): Station[] =>
-  timetable
-    .servedStations()
-    .filter(
-      ({ lat, lon }) =>
-        lon >= west && lon <= east && lat >= south && lat <= north
-    );
+export const stationsIn = (timetable: Timetable, bounds: Bounds): Station[] =>
+  timetable.servedStations().filter((station) => isInBounds(station, bounds));
 
 /** Stations that are drawn like a route's stops, so also from far out. */
 export const pinsText = (

@@ -4,10 +4,11 @@ import { FeedError } from '../../common/feed-failure';
 import type { Profile, PublishedRoute } from '../../profiles/profile';
 import { isRailType } from '../../schedule/route-type';
 import type { RouteIds } from '../../schedule/schedule';
+import { knownZone } from '../../time/zone-database';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue } from '../row-faults';
 import { twinFinder, unknownId } from './rewritten-ids';
-import { displayText, EXPECTED, knownZone, parseCount } from './values';
+import { displayText, EXPECTED, parseCount } from './values';
 
 const agencySchema = z.object({
   agency_name: displayText,

@@ -6,6 +6,7 @@ import type { Pacer } from '../../common/pacer';
 import type { Profile } from '../../profiles/profile';
 import type { DraftStation } from '../../schedule/draft';
 import type { StationStop } from '../../schedule/schedule';
+import { knownZone } from '../../time/zone-database';
 import type { FeedTables } from '../files/feed-tables';
 import { badValue, type RowFault } from '../row-faults';
 import { readJoinedStops } from './joined-stops';
@@ -14,7 +15,6 @@ import { readTranslations } from './translations';
 import {
   displayText,
   EXPECTED,
-  knownZone,
   parseCount,
   parseDecimal,
   plainLabel,

@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import * as z from 'zod';
 
 import { DAY, HOUR } from '../../common/clock';
@@ -112,10 +111,6 @@ export const EXPECTED = {
   count: 'a whole number',
   degrees: 'a position in decimal degrees',
 } as const;
-
-/** The IANA zone's own spelling, or null if there is no such zone. */
-export const knownZone = (name: string): string | null =>
-  (/^[A-Za-z]/.test(name) && moment.tz.zone(name)?.name) || null;
 
 /** Text for display, on one line. Fixed-width exports pad with NULs. */
 export const oneLine = (text: string): string =>

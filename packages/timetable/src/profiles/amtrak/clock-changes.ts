@@ -15,7 +15,13 @@ import type {
   ScheduleStation,
   ScheduleTrip,
 } from '../../schedule/schedule';
-import { firstDayIn, hasDay, lastDayIn, without } from '../../time/day-sets';
+import {
+  addDay,
+  firstDayIn,
+  hasDay,
+  lastDayIn,
+  without,
+} from '../../time/day-sets';
 import type { Day } from '../../time/days';
 import { ARIZONA_ZONE, leastSeconds, MOUNTAIN_ZONE } from './corrections';
 
@@ -189,7 +195,7 @@ export async function correctClockChanges(
         const times = hasDay(rest, bit) && timesOn(trip, day, change);
         if (!times) continue;
         const days = new Uint8Array(rest.length);
-        days[bit >> 3] = 1 << (bit & 7);
+        addDay(days, bit);
         parts.push({ ...trip, days, times, corrections, uncorrected: trip });
         rest = without(rest, days);
       }

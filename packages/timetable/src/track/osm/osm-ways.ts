@@ -1,8 +1,8 @@
+import { lastAtMost } from '../../common/binary-search';
 import { joinArrays } from '../../common/typed-arrays';
 import type { Coords } from '../geometry/polyline';
 import { RailGraphBuilder } from '../rail/rail-graph-builder';
 import { MICRODEGREES } from '../track';
-import { lastAtMost } from './last-at-most';
 import { lineSpeedOf, type OsmTags } from './osm-tags';
 
 export type OsmElement =

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 
+import { lastAtMost } from '../../common/binary-search';
 import {
   boxAround,
   boxOf,
@@ -10,7 +11,6 @@ import {
   METRES_PER_UNIT,
   metresApart,
 } from '../geometry/polyline';
-import { lastAtMost } from './last-at-most';
 import type { ThroughTracks } from './through-tracks';
 
 const STEP_METRES = 20;

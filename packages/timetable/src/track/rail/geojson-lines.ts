@@ -75,6 +75,3 @@ export function railLinesOf(geojson: unknown): RailLine[] {
   if (lines.length === 0 && others > 0) fail('it has no LineString');
   return lines.filter(({ coords }) => coords.length >= 4);
 }
-
-export const linesOf = (geojson: unknown): Coords[] =>
-  railLinesOf(geojson).map(({ coords }) => coords);

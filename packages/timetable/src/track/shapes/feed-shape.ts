@@ -1,4 +1,5 @@
 import { remember } from '../../common/collections';
+import { boundsOverlap } from '../../common/geo';
 import {
   boxAround,
   boxOf,
@@ -26,9 +27,6 @@ const GAP_RATIO = 20;
 export interface StopOnShape extends Approach {
   readonly metres: number;
 }
-
-const overlaps = (a: CoordBox, b: CoordBox): boolean =>
-  a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 
 export const searchBoxOf = (station: TrackStation): CoordBox =>
   boxAround(station.coord, REACH);
@@ -78,7 +76,7 @@ export class FeedShape {
     station: TrackStation,
     around = searchBoxOf(station)
   ): readonly StopOnShape[] {
-    if (!overlaps(this.box, around)) return [];
+    if (!boundsOverlap(this.box, around)) return [];
     return remember(this.passes, station, () => this.find(station, around));
   }
 
@@ -103,9 +101,10 @@ export class FeedShape {
     const { blocks, coords } = this;
     const found: StopOnShape[] = [];
     for (let block = 0; block < blocks.length; block++) {
-      if (!overlaps(blocks[block]!, around)) continue;
+      if (!boundsOverlap(blocks[block]!, around)) continue;
       const first = block * BLOCK;
-      while (blocks[block + 1] && overlaps(blocks[block + 1]!, around)) block++;
+      while (blocks[block + 1] && boundsOverlap(blocks[block + 1]!, around))
+        block++;
       const last = Math.min((block + 1) * BLOCK, coords.length / 2 - 1);
       for (const near of approaches(
         coords,
