@@ -155,3 +155,37 @@ test('a link into another market leaves the chosen market as it was', async ({
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await shows(page, /Evening/);
 });
+
+test('Cancel ends the import’s worker, and an update keeps a run under way', async ({
+  page,
+  app,
+}) => {
+  const edition = (route: string, from: string) =>
+    buildFeed({
+      agency: 'Amtrak',
+      stops: { A: { lat: 40, lon: -100 }, B: { lat: 40, lon: -99 } },
+      services: { s: { from, to: '2026-06-30' } },
+      trips: [{ service: 's', route, number: '5', calls: 'A 20:00, B 58:00' }],
+    });
+  await app.serveFeed('US', edition('Old', '2026-06-01'));
+  // The worker waits for the rail lines, so the first import cannot end.
+  let held;
+  await page.route('**/rail/index.json', async (route) => {
+    if (held) await route.continue();
+    else held = route;
+  });
+  await app.open(BOARD, { at: AT });
+  await expect.poll(() => held && page.workers().length).toBe(1);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await shows(page, 'The download was cancelled.');
+  await expect.poll(() => page.workers()).toHaveLength(0);
+  await held.continue();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await shows(page, 'Old 5');
+
+  await app.serveFeed('US', edition('New', '2026-06-11'));
+  await app.open(BOARD, { at: NEXT_DAY });
+  await shows(page, 'New 5');
+  await app.open('/train?market=US&id=5&date=2026-06-10');
+  await shows(page, 'Old 5');
+});

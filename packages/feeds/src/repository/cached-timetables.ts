@@ -6,7 +6,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import type { CachedZip } from '../cache/cached-zip';
-import { readChecksummed, writeChecksummed } from '../cache/checksummed-file';
+import { readChecksummed } from '../cache/checksummed-file';
 import {
   type CacheEntry,
   openMarketCache,
@@ -19,7 +19,7 @@ import { downloadMarket } from '../download/download-market';
 import { zipSourcesOf } from '../download/feed-addresses';
 import { isLocalFailure, isOffline, toFailure } from '../download/to-failure';
 import { createRailChooser } from './choose-rail';
-import { type PackInput, packZips } from './pack-zips';
+import { type Packed, type PackInput, packZips } from './pack-zips';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { stillNeeded } from './select-timetable';
 
@@ -104,28 +104,18 @@ export function createTimetableCache(
   async function build(
     input: PackInput,
     job: UpdateJob
-  ): Promise<CachedTimetable & { readonly save: () => Promise<void> }> {
+  ): Promise<CachedTimetable & Pick<Packed, 'writeError'>> {
     const railLines: RailLinesUsed = {};
-    const { bytes, sources } = await (deps.packZips ?? packZips)(
-      { ...deps, loadRail: rail.loaderFor(railLines) },
-      market,
-      input,
-      job
-    );
+    const { bytes, sources, packed, writeError } = await (
+      deps.packZips ?? packZips
+    )({ ...deps, loadRail: rail.loaderFor(railLines) }, market, input, job);
     const { downloadedAt } = input;
     const timetable = openTimetable(bytes)!;
-    const packed = await cache.newName('packed');
     const { report } = timetable;
     return {
       entry: { ...sources, downloadedAt, packed, revision, railLines, report },
       timetable,
-      save: () =>
-        writeChecksummed(
-          files,
-          packed,
-          bytes,
-          createSlicePacer(deps.yieldThread)
-        ),
+      writeError,
     };
   }
 
@@ -166,10 +156,10 @@ export function createTimetableCache(
         const own = await withEarlierRuns(loaded, job);
         const replaces = own ? [own] : timetablesOf(all.slice(0, i));
         const input = { ...loaded.entry, replaces };
-        const { save, ...rebuilt } = await build(input, job);
+        const { writeError, ...rebuilt } = await build(input, job);
         // Shown even if a full disk keeps it from being saved.
         all[i] = withUnreached(rebuilt, loaded.entry.unreached);
-        await save();
+        if (writeError) throw writeError;
         await commit(checkedAt, all);
       } catch (error) {
         if (job.signal.aborted) throw error;
@@ -228,7 +218,7 @@ export function createTimetableCache(
         downloadedAt: clock(),
         replaces: timetablesOf(all),
       };
-      const { save, ...fresh } = await build(input, job).catch(
+      const { writeError, ...fresh } = await build(input, job).catch(
         (error: unknown) => {
           if (isInvalidFeed(error)) failedImport = { key, error };
           throw error;
@@ -239,7 +229,7 @@ export function createTimetableCache(
         failedImport = { key, error };
         throw error;
       }
-      await save();
+      if (writeError) throw writeError;
       next = stillNeeded([...all.filter(isReadable), fresh], clock());
     }
     next = [...next.slice(0, -1), withUnreached(next.at(-1)!, unreached)];

@@ -11,6 +11,7 @@ import {
   createPartSink,
   openCachedZip,
 } from '../cache/cached-zip';
+import { writeChecksummed } from '../cache/checksummed-file';
 import { type EntrySources, openMarketCache } from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
 import type { Edition } from '../download/download-feed';
@@ -32,6 +33,10 @@ export interface Packed {
   readonly bytes: Uint8Array;
   /** Of the input's `lastGood`, only those that were needed. */
   readonly sources: EntrySources;
+  /** The file that has `bytes`. It is removed again unless an index names it. */
+  readonly packed: string;
+  /** Why that file could not be written. The timetable can still be shown. */
+  readonly writeError: unknown;
 }
 
 const NOT_DOWNLOADED: Edition = { url: '', etag: null, modified: null };
@@ -43,7 +48,7 @@ function absentFrom(zips: readonly CachedZip[], market: Market): string[] {
     .filter((id) => !zips.some((zip) => [id, market.code].includes(zip.id)));
 }
 
-/** Imports the zips in short slices, and throws the import's failure. */
+/** Imports the zips into a file, in short slices. Throws the import's failure. */
 export async function packZips(
   { files, loadRail, yieldThread, revision }: PackDeps,
   market: Market,
@@ -63,7 +68,7 @@ export async function packZips(
   const older = replaces?.map((timetable) => ({ timetable }));
   const used = new Set<FeedFile>();
   let runsZip: Iterable<Uint8Array> | undefined;
-  const packed = await importTimetable({
+  const imported = await importTimetable({
     files: zips.map(open),
     market: market.code,
     release: revision,
@@ -81,22 +86,27 @@ export async function packZips(
       onKept: (zip) => (runsZip = zip),
     },
   });
-  if (packed.isErr()) {
-    throw new FeedError(packed.error.code, packed.error.detail);
+  if (imported.isErr()) {
+    throw new FeedError(imported.error.code, imported.error.detail);
   }
 
+  const cache = openMarketCache(files, market.code);
   async function keep(pieces: Iterable<Uint8Array>): Promise<CachedZip> {
-    const stem = await openMarketCache(files, market.code).newName('zip');
+    const stem = await cache.newName('zip');
     const sink = createPartSink(files, stem, pacer);
     for (const piece of pieces) await sink.write(piece);
     return { id: market.code, edition: NOT_DOWNLOADED, ...(await sink.end()) };
   }
-  return {
-    bytes: packed.value,
-    sources: {
-      zips,
-      lastGood: lastGood.filter((_, i) => used.has(copies[i]!)),
-      earlierRuns: runsZip && (await keep(runsZip)),
-    },
+  const sources: EntrySources = {
+    zips,
+    lastGood: lastGood.filter((_, i) => used.has(copies[i]!)),
+    earlierRuns: runsZip && (await keep(runsZip)),
   };
+  const bytes = imported.value;
+  const packed = await cache.newName('packed');
+  const writeError = await writeChecksummed(files, packed, bytes, pacer).then(
+    () => null,
+    (error: unknown) => error
+  );
+  return { bytes, sources, packed, writeError };
 }
