@@ -18,32 +18,51 @@ test.beforeEach(async ({ app }) => {
   );
 });
 
-test('check 8: a followed train’s notification opens that run', async ({
-  page,
-  app,
-}) => {
-  await fakeNotifications(page, 'granted');
-  await app.open(TRAIN, { at: at('09:00') });
-  await press(page, 'Follow');
-  await expect(page.getByText(/Reminder on .* at 9:45\sAM/)).toBeVisible();
-  await expectAccessible(page);
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
 
-  await page.goto('/');
-  await expect(
-    page.getByRole('heading', { name: 'Followed trains' })
-  ).toBeVisible();
-  await expect(page.getByText('Coast 48')).toBeVisible();
-  await app.setTime(at('09:45'));
-  await page.clock.fastForward('01:01');
-  await expect
-    .poll(() => shownIn(page))
-    .toEqual([expect.stringMatching(/^Coast 48: .*Alder.* 10:00\sAM/)]);
+  test('check 8: a followed train’s notification opens that run', async ({
+    page,
+    context,
+    app,
+  }) => {
+    await page.clock.install();
+    await app.open(TRAIN, { at: at('09:00') });
+    await press(page, 'Follow');
+    await expect(page.getByText(/Reminder on .* at 9:45\sAM/)).toBeVisible();
+    await expectAccessible(page);
 
-  await page.evaluate(() => window.shown[0].onclick());
-  await expect(page).toHaveURL(TRAIN);
-  await expect(
-    page.getByRole('button', { name: 'Unfollow', exact: true })
-  ).toBeVisible();
+    await page.goto('/');
+    await expect(
+      page.getByRole('heading', { name: 'Followed trains' })
+    ).toBeVisible();
+    await expect(page.getByText('Coast 48')).toBeVisible();
+    await app.setTime(at('09:45'));
+    await page.clock.fastForward('01:01');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const [worker] = context.serviceWorkers();
+    await expect
+      .poll(() =>
+        worker.evaluate(async () =>
+          (await self.registration.getNotifications()).map(
+            ({ title, body }) => `${title}: ${body}`
+          )
+        )
+      )
+      .toEqual([expect.stringMatching(/^Coast 48: .*Alder.* 10:00\sAM/)]);
+
+    // No input reaches the system's notification centre, so its event is made here.
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      dispatchEvent(
+        new self.NotificationEvent('notificationclick', { notification })
+      );
+    });
+    await expect(page).toHaveURL(TRAIN);
+    await expect(
+      page.getByRole('button', { name: 'Unfollow', exact: true })
+    ).toBeVisible();
+  });
 });
 
 test('check 9: after sign-out the account’s notification does not come', async ({

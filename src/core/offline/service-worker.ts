@@ -9,6 +9,8 @@ import {
 import { createPartialResponse } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
+import { onNotificationClick } from './notification-click';
+
 declare const RELEASE_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
 
@@ -38,3 +40,5 @@ clientsClaim();
 addEventListener('message', ({ data }) => {
   if (data === 'activate') void skipWaiting();
 });
+
+addEventListener('notificationclick', onNotificationClick);

@@ -1,8 +1,9 @@
-import type {
-  LocalNotification,
-  NotificationTap,
-  Notifier,
-  Permission,
+import {
+  type LocalNotification,
+  type NotificationTap,
+  type Notifier,
+  pathOfPayload,
+  type Permission,
 } from '../domain/notifier';
 
 /** Timers drift while a computer sleeps, so a long wait is taken in steps. */
@@ -13,31 +14,36 @@ const isSupported = (): boolean => typeof Notification === 'function';
 const toPermission = (state: NotificationPermission): Permission =>
   state === 'default' ? 'undetermined' : state;
 
+/** Android's browsers show only a service worker's notifications. */
+async function show({
+  id,
+  title,
+  body,
+  payload,
+}: LocalNotification): Promise<void> {
+  const tap: NotificationTap = { key: `${id}@${Date.now()}`, payload };
+  const data = { tap, path: pathOfPayload(payload) };
+  const options = { body, data, tag: id, renotify: true };
+  const registration = await navigator.serviceWorker.ready;
+  await registration.showNotification(title, options);
+}
+
 /** The browser's notifications, which come only while the page is open. */
 export function createNotifier(): Notifier {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
-  const listeners = new Set<(tap: NotificationTap) => void>();
 
   function cancel(id: string): void {
     clearTimeout(timers.get(id));
     timers.delete(id);
   }
   function post(notification: LocalNotification, instant: number | null): void {
-    const { id, title, body, payload } = notification;
+    const { id } = notification;
     cancel(id);
     const wait = (instant ?? 0) * 1000 - Date.now();
     if (wait > 0) {
       const step = Math.min(wait, LONGEST_WAIT_MS);
       timers.set(id, setTimeout(post, step, notification, instant));
-      return;
-    }
-    const shown = new Notification(title, { body, tag: id, data: payload });
-    const tap = { key: `${id}@${Date.now()}`, payload };
-    shown.onclick = () => {
-      window.focus();
-      shown.close();
-      listeners.forEach((listener) => listener(tap));
-    };
+    } else void show(notification);
   }
 
   return {
@@ -52,8 +58,12 @@ export function createNotifier(): Notifier {
     post: async (notification, instant) => post(notification, instant),
     cancel: async (id) => cancel(id),
     onTap(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      const report = ({ data }: MessageEvent<NotificationTap>): void =>
+        listener(data);
+      // Over plain http there is no service worker, and no notification either.
+      navigator.serviceWorker?.addEventListener('message', report);
+      return () =>
+        navigator.serviceWorker?.removeEventListener('message', report);
     },
     setBackgroundChecks: async () => undefined,
   };
