@@ -49,6 +49,23 @@ test.each([
   }
 );
 
+test.each([
+  ['just before it', ['A 150:00, B 151:00'], '103 | 102'],
+  ['a day before it', ['A 130:00, B 131:00'], '103 | 102'],
+  ['only now', [], '101 | 102'],
+  ['again too late', ['A 153:00, B 154:00', 'B 170:00, C 171:00'], '101 | 102'],
+])(
+  'a last train in six days, and a first one %s',
+  async (_, more, expected) => {
+    const snapshot = await feed([
+      'A 9:00, B 10:00',
+      'B 153:00, C 154:00',
+      ...more,
+    ]);
+    expect(inParts(snapshot, 'AC')[0]).toBe(expected);
+  }
+);
+
 test('the second part may leave days later', async () => {
   const snapshot = await feed(['A 9:00, B 10:00', 'B 60:00, C 61:00']);
   expect(inParts(snapshot, 'AC')).toEqual(['101 | 102']);

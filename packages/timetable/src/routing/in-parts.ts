@@ -1,6 +1,6 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import { isSameRun } from '../format/run';
+import { isSameRun, stationAt } from '../format/run';
 import type { Snapshot } from '../realtime/live-data';
 import {
   type Connection,
@@ -23,13 +23,26 @@ export interface JourneyInParts {
   readonly parts: readonly [Connection, Connection];
 }
 
+function doublesBack({ timetable }: Snapshot, segments: RunSegment[]): boolean {
+  const reached = new Set<number>();
+  for (const { run, fromCall, toCall } of segments) {
+    for (let call = fromCall + 1; call <= toCall; call++) {
+      const { index } = stationAt(timetable, run.trip, call);
+      if (reached.has(index)) return true;
+      reached.add(index);
+    }
+  }
+  return false;
+}
+
 /**
  * Two trains may meet at several stations, and the search in parts takes the
- * first that it finds. A part changes where an ordinary result would.
+ * first that it finds. If that means riding there and back, the part changes
+ * where an ordinary result would.
  */
 function partOf(snapshot: Snapshot, segments: RunSegment[]): Connection {
   const part = connectionOf(snapshot, segments);
-  if (part.changes === 0) return part;
+  if (!doublesBack(snapshot, segments)) return part;
   const { from, to } = endsOfConnection(part);
   const [ordinary] = searchConnections(snapshot, {
     near: from.index,

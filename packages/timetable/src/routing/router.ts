@@ -4,6 +4,7 @@
  * taken in order. A journey can be beaten only by one that ends no later, so
  * each is final once its end has been passed, and the scan can stop early.
  */
+import { HOUR } from '../common/clock';
 import { remember } from '../common/collections';
 import type { Timetable } from '../format/timetable';
 import { compareNumbers } from '../queries/coupling';
@@ -13,12 +14,15 @@ import { daysOf, EntryQueue, type Window } from './entry-queue';
 import { compareApproaches, type Feeder } from './feeders';
 import { delaySpreadOf, longestRideIn } from './longest-ride';
 import { bestApproach, createRideSweep, startingAt } from './ride-sweep';
-import { createRunScanner, segmentsOf } from './scan-run';
+import { createRunScanner, type EnteredRun, segmentsOf } from './scan-run';
 import { backward, onward } from './search-direction';
 import { planConnection, planParts, type PlanRequest } from './search-plan';
 
 /** A ride traced from the far station to a call, and the way to that call. */
 type Journey = Pick<Feeder, 'approach' | 'entered' | 'call' | 'time'>;
+
+/** How long before the far station's first train a journey is sought first. */
+const FIRST_LEAD = 12 * HOUR;
 
 export interface RouterQuery {
   readonly near: number;
@@ -70,13 +74,16 @@ function partsOf(
 
 /**
  * The first `count` journeys by their end, and more on a tie: every direct
- * train, and those with changes that no other beats.
+ * train, and those with changes that no other beats. With a later `from`, it
+ * gives none unless one of them ends with the far station's first train.
  */
 export function findJourneys(
   snapshot: Snapshot,
-  query: RouterQuery
+  query: RouterQuery,
+  from = query.window.from
 ): RunSegment[][][] {
-  const { near, far, window, count, inParts, endsFrom = -Infinity } = query;
+  const { near, far, count, inParts, endsFrom = -Infinity } = query;
+  const window = { ...query.window, from };
   const { timetable } = snapshot;
   const { sign } = window;
   const nearDirection = (sign > 0 ? onward : backward)(timetable);
@@ -85,18 +92,29 @@ export function findJourneys(
   const longestPart = 2 * longestRideIn(snapshot) + LONGEST_CHANGE;
   // A second part is sought over as many days as the first.
   const longest = inParts
-    ? 2 * longestPart + window.until - window.from
+    ? 2 * longestPart + window.until - query.window.from
     : longestPart;
   const farWindow = { ...window, until: window.until + longest };
   const days = daysOf(snapshot, farWindow);
   const request = { timetable, near, far, nearDirection, farDirection, days };
   const { rides, last } = (inParts ? planParts : planConnection)(request);
   if (last.entries.length === 0) return [];
+  const ends = new EntryQueue(snapshot, last.entries, farDirection, farWindow);
+  const firstEnd = ends.take(Infinity);
+  if (!firstEnd) return [];
   if (inParts) {
     // Without a first train, weeks of the others would be read in vain.
     const { entries } = rides[0]!;
     const starts = new EntryQueue(snapshot, entries, nearDirection, window);
     if (!starts.take(Infinity)) return [];
+    // The far station's first train may be days off. A journey that catches it
+    // beats all that start earlier, so the days before need not be read.
+    const lastStart = Math.min(firstEnd.time, window.until);
+    const room = from === query.window.from ? lastStart - from : 0;
+    for (let lead = FIRST_LEAD; 2 * lead < room; lead *= 2) {
+      const found = findJourneys(snapshot, query, lastStart - lead);
+      if (found.length > 0) return found;
+    }
   }
 
   /** By their start, when the direct trains that have left will be in. */
@@ -150,11 +168,16 @@ export function findJourneys(
     },
   });
 
-  const ends = new EntryQueue(snapshot, last.entries, farDirection, farWindow);
   const journeys: Journey[] = [];
   let until = Infinity;
-  for (let end = ends.take(until); end; end = ends.take(until)) {
+  for (
+    let end: EnteredRun | undefined = firstEnd;
+    end;
+    end = ends.take(until)
+  ) {
     const { time } = end;
+    const missedFirst = time > firstEnd.time && journeys.length === 0;
+    if (missedFirst && from > query.window.from) break;
     for (const sweep of sweeps) sweep(time, latest);
     for (const feeders of last.after) feeders.advance(time);
     const byStart = new Map<number, Journey>();
