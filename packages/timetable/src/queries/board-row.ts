@@ -30,19 +30,9 @@ export interface Section {
   };
 }
 
-export interface BoardRow extends Pick<
-  StationCall,
-  | 'time'
-  | 'expected'
-  | 'delaySec'
-  | 'estimated'
-  | 'onRequest'
-  | 'withdrawn'
-  | 'passing'
-> {
+export interface BoardRow extends Omit<StationCall, 'run' | 'call'> {
   readonly station: Station;
   readonly key: string;
-  readonly platform: string | null;
   readonly sections: readonly Section[];
   /** A few stops that all sections make on the way, in travelling order. */
   readonly via: readonly Station[];
@@ -109,29 +99,13 @@ export function boardRow(
         )
       : between;
   }
-  const {
-    run,
-    call,
-    time,
-    expected,
-    delaySec,
-    estimated,
-    onRequest,
-    withdrawn,
-    passing,
-  } = calls[0]!;
+  const { run, call, ...facts } = calls[0]!;
   const via = pickVia(shared!);
   return {
     // A train can come past again before its next call.
-    key: `${run.trip}:${run.day}:${call + (passing?.share ?? 0)}`,
+    key: `${run.trip}:${run.day}:${call + (facts.passing?.share ?? 0)}`,
     station,
-    time,
-    expected,
-    delaySec,
-    estimated,
-    onRequest,
-    withdrawn,
-    passing,
+    ...facts,
     platform: calls.find(({ platform }) => platform)?.platform ?? null,
     sections,
     via: kind === 'departures' ? via : via.reverse(),

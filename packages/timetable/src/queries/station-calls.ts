@@ -21,7 +21,7 @@ export type BoardKind = 'departures' | 'arrivals';
 export interface StationCall extends RunCall {
   /** As planned. */
   readonly time: number;
-  /** With its delay; where that is unknown, as the run's other stops allow. */
+  /** With its delay; if that is unknown, no sooner than the train can be there. */
   readonly expected: number;
   /** Null unless realtime says; never a guess of "on time". */
   readonly delaySec: number | null;
@@ -97,8 +97,10 @@ export function callsAt(
         if (call === (leaves ? update?.lastCall : update?.firstCall)) continue;
         const isSkipped = update?.skipped[call];
         const delaySec = isSkipped ? null : delayAt(update, slot);
-        const expected =
+        const placed =
           update && !isSkipped ? start + update.times[slot]! : time;
+        // An impossibly early time at a later stop must not hide the train here.
+        const expected = delaySec === null ? Math.max(time, placed) : placed;
         if (expected < from || expected >= until) continue;
         found.push({
           run: { trip, day },

@@ -110,9 +110,11 @@ it('lists a train at a stop without data until it can have left', async () => {
   expect(boardAt(snapshot, 'C', at('10:11'), { hours: 1 })).toEqual([]);
 });
 
-it('does not list an early train at a stop that it has passed', async () => {
+it('keeps a train listed although a later stop has an impossibly early time', async () => {
   const snapshot = await withStops({ stopId: 'D', arrival: { delay: -900 } });
-  expect(boardAt(snapshot, 'C', at('09:36'), { hours: 1 })).toEqual([]);
+  expect(boardAt(snapshot, 'C', at('09:36'), { hours: 1 })).toMatchObject([
+    { local: '2026-06-01T09:40', delaySec: null },
+  ]);
 });
 
 it('marks a cancelled run on the board, and draws no dot', async () => {
