@@ -49,6 +49,7 @@ const PACKAGES = {
     'package-root',
     'version',
     'terminal',
+    'formats',
     'options',
     'sample',
     'registry',

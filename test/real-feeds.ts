@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 
 import type { MarketCode } from '@train-timetable-map/timetable';
 
-import { loadBundledRail } from '../packages/cli/src/feeds/import-files';
+import { loadBundledRail } from '../packages/cli/src/feeds/import-zips';
 import { type FixtureOptions, importFixture } from './feed-builder';
 
 export const hasRealFeeds = Boolean(process.env.FEEDS_DIR);

@@ -15,7 +15,7 @@ import Database from 'libsql';
 
 import { createLocale } from '@/core/i18n/locale';
 import { createAccount } from '@/features/account/domain/account';
-import { createSavedRoutes } from '@/features/connections/presentation/saved-routes-store';
+import { createSavedRoutes } from '@/features/connections/domain/saved-routes-store';
 import { createFollows } from '@/features/follow/domain/follows';
 import { createPreferences } from '@/features/preferences/domain';
 

@@ -1,7 +1,6 @@
 import {
   alertsForStation,
   boardByRun,
-  formatDay,
   HOUR,
   incompleteEdgeIn,
   type Train,
@@ -10,25 +9,21 @@ import {
 } from '@train-timetable-map/timetable';
 
 import {
-  openQuery,
-  type QueryOptions,
-  requireStation,
-  whyEmpty,
-} from '../query/open-query';
-import { remarkIncomplete } from '../query/remark-incomplete';
+  localDate,
+  localTime,
+  nameAndId,
+  runFields,
+  signedMinutes,
+} from '../formats';
+import { remarkIncomplete, whyEmpty } from '../query/coverage-remarks';
+import { openQuery, type QueryOptions } from '../query/open-query';
+import { requireStation } from '../query/require-station';
 import {
   inUserLanguage,
   printAlerts,
   trainAlerts,
 } from '../query/service-alerts';
-import {
-  localDate,
-  localTime,
-  printJson,
-  printLine,
-  printTable,
-  signedMinutes,
-} from '../terminal';
+import { printJson, printLine, printTable } from '../terminal';
 
 export interface BoardOptions extends QueryOptions {
   readonly station: string;
@@ -65,14 +60,10 @@ export async function board(options: BoardOptions): Promise<void> {
     withThrough: options.through,
   }).map(({ run, time, platform, delaySec, withdrawn, estimated, ...row }) => {
     const { train, ends, headsign, otherCall } = row.sections[0]!;
-    const { id, number, fullName } = train;
     const shown = headsign ?? ends.map((end) => end.name).join(' and ');
     const opposite = row.oppositeEnd.name;
     return {
-      trainId: id,
-      number,
-      serviceDate: formatDay(run.day),
-      fullName,
+      ...runFields(train, run),
       time,
       localTime: localTime(station, time),
       platform,
@@ -110,7 +101,7 @@ export async function board(options: BoardOptions): Promise<void> {
     });
   }
 
-  printLine(`${name} (${id}): ${kind}, in ${label}`);
+  printLine(`${nameAndId(station)}: ${kind}, in ${label}`);
   printAlerts([
     [name, alerts],
     ...rows.map((row) => [row.fullName, row.alerts] as const),

@@ -7,6 +7,7 @@ import {
   trainOf,
 } from '@train-timetable-map/timetable';
 
+import { nameAndId } from '../formats';
 import { openQuery, type QueryOptions } from '../query/open-query';
 import {
   allAlerts,
@@ -21,7 +22,6 @@ interface Named {
 }
 
 const named = ({ id, name }: Named): Named => ({ id, name });
-const label = ({ id, name }: Named): string => `${name} (${id})`;
 
 export async function check(options: QueryOptions): Promise<void> {
   const { PROFILES } = await loadImporter();
@@ -71,15 +71,15 @@ export async function check(options: QueryOptions): Promise<void> {
     ...corrections.map((correction) => ['Corrected', correction]),
     ...misplacedStops.map((stop) => [
       'Misplaced stop',
-      `${label(stop)}: moved to its line from ${stop.lat}, ${stop.lon}`,
+      `${nameAndId(stop)}: moved to its line from ${stop.lat}, ${stop.lon}`,
     ]),
     ...summary.suspectZones.map((station) => [
       'Suspect zone',
-      `${label(station)}: ${station.tz} amid ${station.neighbourTz}`,
+      `${nameAndId(station)}: ${station.tz} amid ${station.neighbourTz}`,
     ]),
     ...summary.impossibleHops.map(({ from, to, km, minutes, train }) => [
       'Impossible speed',
-      `${label(from)} to ${label(to)}: ${km} km in ${minutes} min, ${train}`,
+      `${nameAndId(from)} to ${nameAndId(to)}: ${km} km in ${minutes} min, ${train}`,
     ]),
   ];
   if (live)

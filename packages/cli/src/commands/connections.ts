@@ -8,14 +8,10 @@ import {
 } from '@train-timetable-map/timetable';
 import type { Result } from 'neverthrow';
 
-import {
-  openQuery,
-  type QueryOptions,
-  requireStation,
-  whyEmpty,
-} from '../query/open-query';
+import { remarkIncomplete, whyEmpty } from '../query/coverage-remarks';
+import { openQuery, type QueryOptions } from '../query/open-query';
 import { printConnections, printOffer } from '../query/print-connections';
-import { remarkIncomplete } from '../query/remark-incomplete';
+import { requireStation } from '../query/require-station';
 import { printJson, printLine } from '../terminal';
 
 export interface ConnectionsOptions extends QueryOptions {

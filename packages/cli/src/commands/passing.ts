@@ -1,5 +1,4 @@
 import {
-  formatDay,
   HOUR,
   incompleteEdgeIn,
   type LatLon,
@@ -10,17 +9,10 @@ import {
   zoneLabel,
 } from '@train-timetable-map/timetable';
 
-import { openQuery, type QueryOptions, whyEmpty } from '../query/open-query';
-import { remarkIncomplete } from '../query/remark-incomplete';
-import {
-  localDate,
-  localTime,
-  printJson,
-  printLine,
-  printTable,
-  remark,
-  signedMinutes,
-} from '../terminal';
+import { localDate, localTime, runFields, signedMinutes } from '../formats';
+import { remarkIncomplete, whyEmpty } from '../query/coverage-remarks';
+import { openQuery, type QueryOptions } from '../query/open-query';
+import { printJson, printLine, printTable, remark } from '../terminal';
 
 export interface PassingOptions extends QueryOptions {
   readonly near: LatLon;
@@ -42,20 +34,14 @@ export async function passing(options: PassingOptions): Promise<void> {
   const { station } = spot;
   const until = now + hours * HOUR;
   const rows = passingAt(snapshot, spot, now, until).map(
-    ({ run, time, heading, stops, delaySec }) => {
-      const { id, number, fullName } = trainOf(timetable, run.trip);
-      return {
-        trainId: id,
-        number,
-        serviceDate: formatDay(run.day),
-        fullName,
-        time,
-        localTime: localTime(station, time),
-        heading,
-        stops,
-        delaySec,
-      };
-    }
+    ({ run, time, heading, stops, delaySec }) => ({
+      ...runFields(trainOf(timetable, run.trip), run),
+      time,
+      localTime: localTime(station, time),
+      heading,
+      stops,
+      delaySec,
+    })
   );
   const edge = incompleteEdgeIn(timetable, { from: now, until: until - 1 });
   remarkIncomplete(query, edge, !json && rows.length === 0);

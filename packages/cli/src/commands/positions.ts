@@ -1,5 +1,4 @@
 import {
-  formatDay,
   gatherDots,
   incompleteEdgeIn,
   nextStation,
@@ -7,8 +6,9 @@ import {
   trainOf,
 } from '@train-timetable-map/timetable';
 
-import { openQuery, type QueryOptions, whyEmpty } from '../query/open-query';
-import { remarkIncomplete } from '../query/remark-incomplete';
+import { runFields } from '../formats';
+import { remarkIncomplete, whyEmpty } from '../query/coverage-remarks';
+import { openQuery, type QueryOptions } from '../query/open-query';
 import { printJson, printTable } from '../terminal';
 
 export async function positions(options: QueryOptions): Promise<void> {
@@ -19,13 +19,9 @@ export async function positions(options: QueryOptions): Promise<void> {
   const runs = dots.flatMap((sections, index) =>
     sections.map((position) => {
       const { run, call, isStanding, ...place } = position;
-      const { id, number, fullName } = trainOf(timetable, run.trip);
       const next = nextStation(timetable, position);
       return {
-        trainId: id,
-        number,
-        serviceDate: formatDay(run.day),
-        fullName,
+        ...runFields(trainOf(timetable, run.trip), run),
         ...place,
         dot: `dot-${index + 1}`,
         where: `${isStanding ? 'at' : 'before'} ${next.name}`,

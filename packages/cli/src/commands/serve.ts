@@ -5,10 +5,11 @@ import { MARKETS } from '@train-timetable-map/timetable';
 
 import { type FeedCache, openFeedCache } from '../feeds/feed-cache';
 import { inPackage } from '../package-root';
+import { prepareRailInBackground } from '../rail/prepare-in-background';
 import { openRailStore } from '../rail/rail-store';
 import { buildSampleFeed } from '../sample/sample-feed';
 import { addFeedProxy } from '../server/feed-proxy';
-import { addRailRoutes, prepareRailInBackground } from '../server/rail-routes';
+import { addRailRoutes } from '../server/rail-routes';
 import { sampleReason } from '../server/sample-reason';
 import { createWebServer } from '../server/web-app';
 import { printLine } from '../terminal';

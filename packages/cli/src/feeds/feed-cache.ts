@@ -25,9 +25,10 @@ import {
 } from '@train-timetable-map/timetable';
 import { ResultAsync } from 'neverthrow';
 
-import { realtimeFileStore, zipFileUpdater } from './cache-files';
 import { cacheFolder } from './cache-folder';
 import type { ZipOnDisk } from './import-zips';
+import { realtimeFileStore } from './realtime-file-store';
+import { zipFileUpdater } from './zip-file-updater';
 
 /** An app that polls on the dot must not find the last message still fresh. */
 const POLL_SLACK_SEC = 1;

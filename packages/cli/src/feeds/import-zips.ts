@@ -1,12 +1,17 @@
+import { readFile } from 'node:fs/promises';
+
 import {
   FeedError,
   type FeedFailure,
   type ImportRequest,
+  type RailLoader,
   unpaced,
 } from '@train-timetable-map/timetable';
 import type { ResultAsync } from 'neverthrow';
 
-import { loadBundledRail, nodeUnpacker, openByteSource } from './import-files';
+import { inPackage } from '../package-root';
+import { nodeUnpacker } from './node-unpacker';
+import { openByteSource } from './read-file';
 
 export interface ZipOnDisk {
   /** The id of its `FeedSource`, or the market's code for a single zip. */
@@ -37,3 +42,6 @@ export async function importZips<T>(
   if (result.isOk()) return result.value;
   throw new FeedError(result.error.code, result.error.detail);
 }
+
+export const loadBundledRail: RailLoader = (region) =>
+  readFile(inPackage('assets', 'rail', `${region}.bin`));

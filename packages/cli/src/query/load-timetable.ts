@@ -10,7 +10,8 @@ import {
 } from '@train-timetable-map/timetable';
 
 import { cacheFolder } from '../feeds/cache-folder';
-import { loadBundledRail, nodeUnpacker } from '../feeds/import-files';
+import { loadBundledRail } from '../feeds/import-zips';
+import { nodeUnpacker } from '../feeds/node-unpacker';
 import { inPackage } from '../package-root';
 import { readRailFile } from '../rail/rail-file';
 import { version } from '../version';

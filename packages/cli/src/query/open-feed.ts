@@ -9,7 +9,7 @@ import {
   byteSourceOf,
   openByteSource,
   type OpenSource,
-} from '../feeds/import-files';
+} from '../feeds/read-file';
 import { writeStoredZip } from '../feeds/stored-zip';
 
 const MAIN_TABLE = /^(agency|stops|routes|trips|stop_times)\.(txt|csv)/i;

@@ -1,8 +1,5 @@
 import {
   ALERT_EXPIRY_SEC,
-  coverageAt,
-  formatDay,
-  identifyStation,
   isUpToDate,
   type LiveData,
   liveExpiresAt,
@@ -11,15 +8,13 @@ import {
   MINUTE,
   readAlerts,
   readLiveData,
-  searchStations,
   type Snapshot,
-  type Station,
   systemClock,
   type Timetable,
   withLive,
 } from '@train-timetable-map/timetable';
 
-import { readUpTo } from '../feeds/import-files';
+import { readUpTo } from '../feeds/read-file';
 import { remark } from '../terminal';
 import { type FeedOptions, loadTimetable } from './load-timetable';
 
@@ -77,8 +72,11 @@ async function addRealtime(
   now: number
 ): Promise<Snapshot> {
   if (!options.realtime) return withLive(timetable, null);
-  if (options.market === 'US') {
-    remark('US times come from the timetable alone; --realtime is not used.');
+  const { market } = options;
+  if (market && MARKETS[market].isTimetableOnly) {
+    remark(
+      `${market} times come from the timetable alone; --realtime is not used.`
+    );
     return withLive(timetable, null);
   }
   const message = await readUpTo(MAX_LIVE_BYTES, options.realtime);
@@ -97,34 +95,4 @@ export async function openQuery(options: QueryOptions): Promise<Query> {
   const timetable = await loadTimetable(options);
   remarkOnUnreadableRows(timetable);
   return { snapshot: await addRealtime(timetable, options, now), now };
-}
-
-const STATIONS_NAMED = 8;
-
-/** By its id, its code in any case, or a name that only it has. */
-export function requireStation(timetable: Timetable, text: string): Station {
-  const meant = identifyStation(timetable, text);
-  if (meant.length === 1) return meant[0]!;
-  const likely = (meant.length > 0 ? meant : searchStations(timetable, text))
-    .slice(0, STATIONS_NAMED)
-    .map(({ id, name }) => `${name} (${id})`);
-  const fault =
-    meant.length > 0
-      ? `"${text}" fits ${meant.length} stations.`
-      : `No train calls at a station with the id, code or name "${text}".`;
-  const hint =
-    likely.length > 0
-      ? `Did you mean ${likely.join('; ')}?`
-      : 'Find ids with "search --by station".';
-  throw new Error(`${fault} ${hint}`);
-}
-
-/** Why a query found nothing: the timetable's span if that is it, or `usual`. */
-export function whyEmpty({ snapshot, now }: Query, usual: string): string {
-  const { timetable } = snapshot;
-  return {
-    notStarted: `The timetable starts on ${formatDay(timetable.firstFullDay)}.`,
-    current: usual,
-    ended: `The timetable ended on ${formatDay(timetable.lastDay)}.`,
-  }[coverageAt(timetable, now)];
 }

@@ -11,13 +11,8 @@ import {
   zoneLabel,
 } from '@train-timetable-map/timetable';
 
-import {
-  formatDuration,
-  localDate,
-  localTime,
-  printLine,
-  printTable,
-} from '../terminal';
+import { formatDuration, localDate, localTime } from '../formats';
+import { printLine, printTable } from '../terminal';
 
 const HEAD = ['Departs', 'Arrives', 'Duration', 'Trains', 'Change'];
 

@@ -6,7 +6,7 @@ import {
   type RailLoader,
 } from '@train-timetable-map/timetable';
 
-import { openByteSource, readUpTo } from '../feeds/import-files';
+import { openByteSource, readUpTo } from '../feeds/read-file';
 
 /** About the longest text that Node can parse. */
 const MAX_GEOJSON_BYTES = 536 * MEGABYTE;

@@ -8,7 +8,7 @@ import {
   railRegionAt,
 } from '@train-timetable-map/timetable';
 
-import { loadBundledRail } from '../feeds/import-files';
+import { loadBundledRail } from '../feeds/import-zips';
 import type { MirrorJob } from '../feeds/mirror-market';
 import { prepareRail } from './prepare-rail';
 import { readRailFile } from './rail-file';

@@ -3,6 +3,8 @@ import { resolve } from 'node:path';
 
 import type { RailRegion } from '@train-timetable-map/timetable';
 
+import type { Env } from '../feeds/cache-folder';
+
 /** The regions for which a rail-only extract is published. */
 export const SURVEYED_REGIONS: readonly RailRegion[] = [
   'europe',
@@ -11,8 +13,6 @@ export const SURVEYED_REGIONS: readonly RailRegion[] = [
 
 const EXTRACTS =
   'https://github.com/catenarytransit/osm-filter/releases/download/latest';
-
-export type Env = Readonly<Record<string, string | undefined>>;
 
 /** Where a region's surveyed lines come from. */
 export type RailSource = {

@@ -9,15 +9,10 @@ import {
   type RailRegion,
 } from '@train-timetable-map/timetable';
 
-import { cacheFolder } from '../feeds/cache-folder';
+import { cacheFolder, type Env } from '../feeds/cache-folder';
 import { replaceFile } from '../feeds/replace-file';
 import { packRailFile } from './rail-file';
-import {
-  downloadBan,
-  type Env,
-  type RailSource,
-  railSourceOf,
-} from './rail-sources';
+import { downloadBan, type RailSource, railSourceOf } from './rail-sources';
 
 /** Raise it when the same source should be packed differently. */
 const PACKING_VERSION = 1;

@@ -1,12 +1,8 @@
-import { spawn } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
 import { basename, dirname } from 'node:path';
 
 import type { SurveyedIndex } from '@train-timetable-map/feeds';
 import type { FastifyInstance } from 'fastify';
-import { onExit } from 'signal-exit';
 
-import { inPackage } from '../package-root';
 import { SURVEYED_REGIONS } from '../rail/rail-sources';
 import type { RailStore } from '../rail/rail-store';
 
@@ -33,28 +29,4 @@ export function addRailRoutes(
         : reply.code(404).send('This region has no surveyed lines.');
     });
   }
-}
-
-/**
- * Runs the `rail` command beside the server, at low priority, so that packing
- * holds up no request. Resolves when it has ended, however it did.
- */
-export function prepareRailInBackground(): Promise<void> {
-  const child = spawn(
-    process.execPath,
-    [inPackage('bin', 'train-timetable-map.js'), 'rail'],
-    {
-      stdio: ['ignore', 'inherit', 'inherit'],
-    }
-  );
-  onExit(() => void child.kill());
-  try {
-    if (child.pid)
-      setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
-  } catch {
-    // Refused where the server's own priority is lower still.
-  }
-  return new Promise((resolve) => {
-    child.on('error', () => resolve()).on('exit', () => resolve());
-  });
 }

@@ -69,6 +69,8 @@ export interface Market {
   readonly feeds: readonly FeedSource[];
   /** Its trip updates. Null where the market has no realtime. */
   readonly realtime: LiveSource | null;
+  /** No live data is used, even if someone supplies it. */
+  readonly isTimetableOnly?: boolean;
   /** Where the publisher has a feed of service alerts. */
   readonly alerts?: AlertSource;
 }

@@ -82,6 +82,7 @@ export const MARKETS: Readonly<Record<MarketCode, Market>> = {
       },
     ],
     realtime: null,
+    isTimetableOnly: true,
   },
   PL: {
     code: 'PL',

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import {
   type Edition,
   isFresh,
-  type RealtimeStore,
   type ZipUpdater,
 } from '@train-timetable-map/feeds';
 import {
@@ -82,30 +81,3 @@ export function zipFileUpdater(
     );
   };
 }
-
-/** The message's modification time is when it arrived. */
-export const realtimeFileStore = (
-  path: string,
-  pauseSec: number,
-  clock: Clock
-): RealtimeStore => ({
-  readLog: async () => ({
-    calledAt: Number(await readFile(`${path}.called`, 'utf8')) || 0,
-    pauseSec,
-    fetchedAt: await stat(path).then(
-      ({ mtimeMs }) => Math.round(mtimeMs / 1000),
-      () => 0
-    ),
-  }),
-  writeLog: ({ calledAt }) =>
-    replaceFile(`${path}.called`, (file) =>
-      file.appendFile(`${Math.floor(calledAt)}`)
-    ),
-  readMessage: () => readFile(path),
-  writeMessage: (bytes) =>
-    replaceFile(path, async (file) => {
-      const now = Math.floor(clock());
-      await file.appendFile(bytes);
-      await file.utimes(now, now);
-    }),
-});

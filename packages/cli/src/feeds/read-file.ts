@@ -1,18 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { type FileHandle, open, readFile, stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { crc32, createInflateRaw } from 'node:zlib';
+import { type FileHandle, open, stat } from 'node:fs/promises';
 
-import {
-  type ByteSource,
-  MEGABYTE,
-  type RailLoader,
-  type Unpacker,
-} from '@train-timetable-map/timetable';
-
-import { inPackage } from '../package-root';
-
-/** The files that an import reads, on Node's file system. */
+import { type ByteSource, MEGABYTE } from '@train-timetable-map/timetable';
 
 export interface OpenSource extends ByteSource {
   readonly close: () => Promise<void>;
@@ -35,21 +24,6 @@ export async function byteSourceOf(file: FileHandle): Promise<OpenSource> {
   };
 }
 
-/** zlib inflates the next chunk on another thread while this one is parsed. */
-export const nodeUnpacker: Unpacker = {
-  crc32,
-  inflate: (next, take) =>
-    pipeline(
-      async function* () {
-        for (let block = await next(); block; block = await next()) yield block;
-      },
-      createInflateRaw({ chunkSize: 256 * 1024 }),
-      async (chunks: AsyncIterable<Uint8Array>) => {
-        for await (const chunk of chunks) await take(chunk);
-      }
-    ),
-};
-
 /** A whole file or pipe, of which no more than the limit is ever read. */
 export async function readUpTo(limit: number, path: string): Promise<Buffer> {
   const tooLarge = new Error(`${path} is over ${limit / MEGABYTE} MB.`);
@@ -62,6 +36,3 @@ export async function readUpTo(limit: number, path: string): Promise<Buffer> {
   if (bytes.length > limit) throw tooLarge;
   return bytes;
 }
-
-export const loadBundledRail: RailLoader = (region) =>
-  readFile(inPackage('assets', 'rail', `${region}.bin`));

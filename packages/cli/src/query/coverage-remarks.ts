@@ -5,7 +5,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import { remark } from '../terminal';
-import { type Query, whyEmpty } from './open-query';
+import type { Query } from './open-query';
 
 /** Warns of missing trains, unless an empty table is about to say why. */
 export function remarkIncomplete(
@@ -22,4 +22,14 @@ export function remarkIncomplete(
       ? `The timetable is complete only for runs that set out from ${date} on.`
       : `The timetable is complete only up to ${date}.`;
   remark(`${whyEmpty(query, cause)} Trains may be missing.`);
+}
+
+/** Why a query found nothing: the timetable's span if that is it, or `usual`. */
+export function whyEmpty({ snapshot, now }: Query, usual: string): string {
+  const { timetable } = snapshot;
+  return {
+    notStarted: `The timetable starts on ${formatDay(timetable.firstFullDay)}.`,
+    current: usual,
+    ended: `The timetable ended on ${formatDay(timetable.lastDay)}.`,
+  }[coverageAt(timetable, now)];
 }
