@@ -54,9 +54,5 @@ export {
   type FeedRepository,
 } from './repository/feed-repository';
 export { type PackInput, packZips } from './repository/pack-zips';
-export type {
-  FeedHost,
-  UpdateJob,
-  UpdateStage,
-} from './repository/repository-deps';
+export type { FeedHost, UpdateJob } from './repository/repository-deps';
 export { selectTimetable } from './repository/select-timetable';

@@ -5,7 +5,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import type { HttpGet, HttpHeaders, HttpReply } from '../http/http';
-import { isLocalFailure, toFailure } from './to-failure';
+import { feedErrorOf, isLocalFailure, toFailure } from './to-failure';
 import { watchZipEnds } from './zip-ends';
 
 export const RANGE_BYTES = 4 * MEGABYTE;
@@ -210,13 +210,6 @@ async function transfer(
     }
   }
 }
-
-/** A gateway, such as the feed proxy, answers 504 if it reaches no publisher. */
-export const feedErrorOf = ({ status }: HttpReply): FeedError =>
-  new FeedError(
-    status === 504 ? 'unreachable' : 'refused',
-    `The server answered with status ${status}`
-  );
 
 const rangeFrom = (start: number): HttpHeaders => ({
   Range: `bytes=${start}-${start + RANGE_BYTES - 1}`,

@@ -7,8 +7,8 @@ import {
   MEGABYTE,
 } from '@train-timetable-map/timetable';
 
-import type { HttpGet, HttpReply } from '../http/http';
-import { feedErrorOf } from './download-feed';
+import type { HttpGet } from '../http/http';
+import { readBody } from './read-body';
 
 /** The source's messages end to end. */
 export async function downloadLive(
@@ -16,7 +16,9 @@ export async function downloadLive(
   { urls, headers }: LiveSource
 ): Promise<Uint8Array> {
   const results = await Promise.allSettled(
-    urls.map((url) => get({ url, headers }, readMessage))
+    urls.map((url) =>
+      get({ url, headers }, (reply) => readBody(reply, refuseLarge))
+    )
   );
   // One operator's outage leaves its trains without updates, not everyone's.
   const messages = results.flatMap((result) =>
@@ -29,17 +31,8 @@ export async function downloadLive(
   return joinArrays(Uint8Array, sound.length > 0 ? sound : messages);
 }
 
-async function readMessage(reply: HttpReply): Promise<Uint8Array> {
-  if (reply.status !== 200) throw feedErrorOf(reply);
-  const pieces: Uint8Array[] = [];
-  let size = 0;
-  for (let piece; (piece = await reply.next());) {
-    size += piece.length;
-    if (size > MAX_LIVE_BYTES) {
-      const limit = MAX_LIVE_BYTES / MEGABYTE;
-      throw new FeedError('tooLarge', `The live data is over ${limit} MB`);
-    }
-    pieces.push(piece);
-  }
-  return joinArrays(Uint8Array, pieces);
+function refuseLarge(bytes: number): void {
+  if (bytes <= MAX_LIVE_BYTES) return;
+  const limit = MAX_LIVE_BYTES / MEGABYTE;
+  throw new FeedError('tooLarge', `The live data is over ${limit} MB`);
 }

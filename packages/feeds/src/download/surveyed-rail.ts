@@ -1,7 +1,7 @@
-import { joinArrays, type RailRegion } from '@train-timetable-map/timetable';
+import type { RailRegion } from '@train-timetable-map/timetable';
 
-import type { HttpGet, HttpReply } from '../http/http';
-import { feedErrorOf } from './download-feed';
+import type { HttpGet } from '../http/http';
+import { readBody } from './read-body';
 
 /** One region's surveyed lines, packed on a computer. */
 export interface SurveyedLines {
@@ -28,13 +28,6 @@ export const NO_SURVEYED_LINES: SurveyedIndex = {
   regions: {},
   isPending: false,
 };
-
-async function readBody(reply: HttpReply): Promise<Uint8Array> {
-  if (reply.status !== 200) throw feedErrorOf(reply);
-  const pieces: Uint8Array[] = [];
-  for (let piece; (piece = await reply.next());) pieces.push(piece);
-  return joinArrays(Uint8Array, pieces);
-}
 
 /** The packed lines that `serve` offers at `base`. */
 export const servedRail = (get: HttpGet, base: string): SurveyedRail => ({

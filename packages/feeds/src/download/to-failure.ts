@@ -4,7 +4,7 @@ import {
   type FeedFailureCode,
 } from '@train-timetable-map/timetable';
 
-import { HttpError } from '../http/http';
+import { HttpError, type HttpReply } from '../http/http';
 
 /** Names whatever was thrown; `otherwise` is for errors that carry no code. */
 export function toFailure(
@@ -24,3 +24,10 @@ export const isOffline = ({ code }: FeedFailure): boolean =>
 /** Whether the cause lies on this device, so that no other address can help. */
 export const isLocalFailure = ({ code }: FeedFailure): boolean =>
   code === 'cancelled' || code === 'storage';
+
+/** A gateway, such as the feed proxy, answers 504 if it reaches no publisher. */
+export const feedErrorOf = ({ status }: HttpReply): FeedError =>
+  new FeedError(
+    status === 504 ? 'unreachable' : 'refused',
+    `The server answered with status ${status}`
+  );

@@ -1,9 +1,9 @@
 import type { Market } from '@train-timetable-map/timetable';
 
 import type { CachedZip } from '../cache/cached-zip';
-import { conditionalHeaders, feedErrorOf } from '../download/download-feed';
+import { conditionalHeaders } from '../download/download-feed';
 import { type ZipSource, zipSourcesOf } from '../download/feed-addresses';
-import { isOffline, toFailure } from '../download/to-failure';
+import { feedErrorOf, isOffline, toFailure } from '../download/to-failure';
 import type { HttpRequest } from '../http/http';
 import type { RepositoryDeps } from './repository-deps';
 
