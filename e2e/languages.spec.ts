@@ -165,7 +165,7 @@ for (const language of TOURED) {
     await page.getByTestId('saved-route').getByRole('button').last().click();
     await check('route-dialog', t('home.routes.editTitle'));
     await page.getByRole('dialog').getByText(t('home.routes.delete')).click();
-    await check('toast', t('connections.route.undo'));
+    await check('toast', t('common.undo'));
 
     await press(t('common.tabs.settings'));
     await check('settings', t('account.signedOut'));

@@ -44,6 +44,8 @@ export {
 export { MARKETS } from './markets/markets';
 export { loadImporter } from './load-importer';
 export { LONG_DISTANCE, REGIONAL } from './profiles/categories';
+export { type ColorName, colorNameOf } from './profiles/route-colors';
+export { shortName } from './profiles/short-name';
 export { formatGtfsTime } from './time/gtfs-time';
 export {
   type Board,
@@ -132,7 +134,7 @@ export {
   shortestChangeOf,
 } from './routing/connection';
 export { connectionPage } from './routing/connection-pages';
-export { findJourneysInParts, type JourneyInParts } from './routing/in-parts';
+export { findJourneysInParts } from './routing/in-parts';
 export { endsOfOffer, findOffers, type Offer } from './routing/offers';
 export { findNearbyConnections } from './routing/nearby-connections';
 export { findConnection } from './routing/connection-by-id';
@@ -146,7 +148,7 @@ export { unservedEndOf } from './routing/unserved-end';
 export { incompleteEdgeOfSearch } from './routing/incomplete-search';
 export { type Ride, ridesOf } from './routing/rides';
 export { type FeedNotes, noteFiles, NOTES_FILE } from './schedule/feed-notes';
-export { type Correction, type FeedReport } from './schedule/schedule';
+export { type FeedReport } from './schedule/schedule';
 export { isAddedTrain } from './schedule/train-id';
 export { identifyStation } from './search/identify-station';
 export { isSearchable } from './search/match';
@@ -159,7 +161,7 @@ export {
 } from './search/stations';
 export type { TownIndex } from './search/towns';
 export { searchTrains, type TrainHit } from './search/trains';
-export { type Day, formatDay, parseDay } from './time/days';
+export { type Day, formatDay, parseDay, weekdayOf } from './time/days';
 export { instantOf, localDay, offsetAt, wallClock } from './time/zone';
 export { zoneLabel } from './time/zone-label';
 export type { OsmElement } from './track/osm/osm-ways';

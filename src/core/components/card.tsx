@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radius, space, themedStyles } from '../theme';
@@ -27,6 +27,16 @@ export function Section({
 
 export function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
+}
+
+/** Its children, with a divider between each two. */
+export function Divided({ children }: PropsWithChildren): ReactNode {
+  return Children.map(children, (row, index) => (
+    <>
+      {index > 0 && <Divider />}
+      {row}
+    </>
+  ));
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -18,7 +18,6 @@ export const ICON_PATHS = {
   chevronRight: 'M9.5 5.5 16 12l-6.5 6.5',
   chevronUp: 'M5.5 15 12 8.5l6.5 6.5',
   chevronDown: 'M5.5 9 12 15.5 18.5 9',
-  arrowRight: 'M4.5 12h15M13.5 6l6 6-6 6',
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
   plus: 'M12 5.5v13M5.5 12h13',
   minus: 'M5.5 12h13',

@@ -1,7 +1,7 @@
 export { AboveKeyboard } from './above-keyboard';
 export { type Action, Banner } from './banner';
 export { Button } from './button';
-export { Card, Divider, Section } from './card';
+export { Card, Divided, Divider, Section } from './card';
 export { Chip } from './chip';
 export { DateTimeField } from './date-time-field';
 export { PickerDialog } from './date-time-field/_picker-dialog';

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@train-timetable-map/timetable';
+import { DAY, HOUR, MINUTE, weekdayOf } from '@train-timetable-map/timetable';
 
 import { type Language, MESSAGES } from '@/locales';
 
@@ -97,9 +97,8 @@ export function createFormats(
     return numberFormats[decimals].format(Number(value.toFixed(decimals)));
   }
 
-  // 1970-01-01 was a Thursday, and the list starts on Monday.
   const weekdayShort = (wall: number): string =>
-    names.weekdaysShort[(((dayOf(wall) + 3) % 7) + 7) % 7]!;
+    names.weekdaysShort[weekdayOf(dayOf(wall))]!;
 
   function dateIn(form: DateForm, wall: number): string {
     const date = new Date(wall * 1000);

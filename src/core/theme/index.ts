@@ -1,4 +1,4 @@
-export type { Colors, Scheme, Tone } from './colors';
+export type { Scheme, Tone } from './colors';
 export { textColorOn } from './contrast';
 export * from './tokens';
 export {

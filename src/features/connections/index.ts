@@ -2,7 +2,7 @@ export { ConnectionDetailsScreen } from './presentation/details-screen';
 export {
   createSavedRoutes,
   type SavedRoutesStore,
-} from './presentation/saved-routes-store';
+} from './domain/saved-routes-store';
 export { ConnectionSearchScreen } from './presentation/search-screen';
 export { TimeSpan } from './presentation/time-span';
 export {

@@ -3,7 +3,6 @@ export { createAppStatus } from './data/app-status';
 export { yieldThread } from './data/yield-thread';
 export { TimetableGate } from './presentation/timetable-gate';
 export { TimetableNotices } from './presentation/timetable-notices';
-export type { TimetableState } from './presentation/timetable-state';
 export {
   createTimetableStore,
   type TimetableStore,

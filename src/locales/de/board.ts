@@ -51,7 +51,6 @@ export const board: Messages['board'] = {
       'Der Fahrplan kennt keinen Bahnhof „{id}“. Er ist vielleicht geschlossen oder hat einen neuen Code.',
   },
   trainKind: { longDistance: 'Fernverkehr', regional: 'Regionalverkehr' },
-  onRequest: 'Bedarfshalt',
   planTrip: 'Reise ab hier planen',
   stationPage: 'Website des Bahnhofs',
   star: {

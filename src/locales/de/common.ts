@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'Eine neue Version der App ist bereit.',
     reload: 'Neu laden',
   },
+  undo: 'Rückgängig',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
 };

@@ -8,7 +8,6 @@ export const connections: Messages['connections'] = {
   timeMeans: 'Die Zeit gilt für',
   departAfter: 'Abfahrt ab',
   arriveBy: 'Ankunft bis',
-  timeAt: 'Ortszeit in {station} ({zone})',
   sameStation: 'Wähle zwei verschiedene Bahnhöfe',
   unknownStation:
     'Dieser Bahnhof steht nicht im Fahrplan. Wähle einen anderen.',
@@ -55,7 +54,6 @@ export const connections: Messages['connections'] = {
     save: 'Strecke speichern',
     remove: 'Strecke von Start entfernen',
     removed: 'Strecke gelöscht',
-    undo: 'Rückgängig',
   },
   earlier: 'Früher',
   later: 'Später',

@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: '{train} nicht mehr folgen',
   bell: 'Über diesen Zug benachrichtigen',
   heading: 'Verfolgte Züge',
-  journey: '{origin} nach {destination}',
   departure: 'Abfahrt {date}, {time}',
   notRunning: 'Nicht mehr im Fahrplan',
   reminderAt: 'Erinnerung am {date} um {time}, Ortszeit {origin}.',
@@ -23,7 +22,6 @@ export const follow: Messages['follow'] = {
     other: '{count} Minuten Verspätung. Erwartet in {station} um {time}.',
   },
   cancelled: 'Der Zug um {time} ab {origin} fällt aus.',
-  undo: 'Rückgängig',
   unfollowed: 'Du folgst {train} nicht mehr',
   allow: 'Erlauben',
   mayComeLate:

@@ -43,8 +43,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Zug im Blick behalten',
-    zoomIn: 'Vergrößern',
-    zoomOut: 'Verkleinern',
     whole: 'Alle Züge zeigen',
     myLocation: 'Mein Standort',
   },

@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: '3D-Ansicht',
   unavailable: '3D nicht verfügbar',
   hint: 'Ziehen zum Umsehen. Zoomen mit zwei Fingern oder Scrollen.',
-  zoomIn: 'Vergrößern',
-  zoomOut: 'Verkleinern',
   model: 'Ein Modell von {train} auf dem Gleis',
   heading: {
     n: 'Richtung Norden',

@@ -50,7 +50,6 @@ export const board = {
       'The timetable has no station “{id}”. It may have closed, or have a new code.',
   },
   trainKind: { longDistance: 'Long-distance', regional: 'Regional' },
-  onRequest: 'Request stop',
   planTrip: 'Plan a trip from here',
   stationPage: 'Station’s website',
   star: {

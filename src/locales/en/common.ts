@@ -81,4 +81,7 @@ export const common = {
     end: 'Trains may be missing: the timetable is complete only up to {date}.',
   },
   newRelease: { ready: 'A new version of the app is ready.', reload: 'Reload' },
+  undo: 'Undo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
 } as const;

@@ -4,7 +4,6 @@ export const follow = {
   unfollowTrain: 'Unfollow {train}',
   bell: 'Notify me about this train',
   heading: 'Followed trains',
-  journey: '{origin} to {destination}',
   departure: 'Departure {date}, {time}',
   notRunning: 'No longer in the timetable',
   reminderAt: 'Reminder on {date} at {time}, local time at {origin}.',
@@ -21,7 +20,6 @@ export const follow = {
     other: 'Running {count} minutes late. Expected at {station} at {time}.',
   },
   cancelled: 'The {time} from {origin} is cancelled.',
-  undo: 'Undo',
   unfollowed: 'No longer following {train}',
   allow: 'Allow',
   mayComeLate:

@@ -45,8 +45,6 @@ export const map = {
   },
   controls: {
     resume: 'Keep the train in view',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
     whole: 'Show all trains',
     myLocation: 'My location',
   },

@@ -2,8 +2,6 @@ export const three = {
   title: '3D view',
   unavailable: '3D unavailable',
   hint: 'Drag to look around. Pinch or scroll to zoom.',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   model: 'A model of {train} on its track',
   heading: {
     n: 'Heading north',

@@ -54,7 +54,6 @@ export const board: Messages['board'] = {
       'El horario no incluye la estación «{id}». Puede que haya cerrado o tenga otro código.',
   },
   trainKind: { longDistance: 'Larga distancia', regional: 'Regionales' },
-  onRequest: 'Parada facultativa',
   planTrip: 'Viajar desde aquí',
   stationPage: 'Web de la estación',
   star: {

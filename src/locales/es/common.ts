@@ -91,4 +91,7 @@ export const common: Messages['common'] = {
     ready: 'Hay una nueva versión de la aplicación.',
     reload: 'Recargar',
   },
+  undo: 'Deshacer',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
 };

@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Dejar de seguir {train}',
   bell: 'Recibir avisos de este tren',
   heading: 'Trenes que sigues',
-  journey: 'De {origin} a {destination}',
   departure: 'Salida {date}, {time}',
   notRunning: 'Ya no está en el horario',
   reminderAt: 'Recordatorio: {date}, {time}, hora local de {origin}.',
@@ -25,7 +24,6 @@ export const follow: Messages['follow'] = {
       'Circula con {count} minutos de retraso. Hora prevista en {station}: {time}.',
   },
   cancelled: 'El tren con salida de {origin} ({time}) está cancelado.',
-  undo: 'Deshacer',
   unfollowed: 'Ya no sigues {train}',
   allow: 'Permitir',
   mayComeLate:

@@ -43,8 +43,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Mantener el tren a la vista',
-    zoomIn: 'Acercar',
-    zoomOut: 'Alejar',
     whole: 'Ver todos los trenes',
     myLocation: 'Mi ubicación',
   },

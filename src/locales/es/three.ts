@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: 'Vista 3D',
   unavailable: '3D no disponible',
   hint: 'Arrastra para mirar alrededor. Pellizca o desplaza para hacer zoom.',
-  zoomIn: 'Acercar',
-  zoomOut: 'Alejar',
   model: 'Un modelo de {train} en su vía',
   heading: {
     n: 'Hacia el norte',

@@ -52,7 +52,6 @@ export const board: Messages['board'] = {
       'Aikataulussa ei ole asemaa ”{id}”. Se on ehkä suljettu tai saanut uuden tunnuksen.',
   },
   trainKind: { longDistance: 'Kaukojunat', regional: 'Lähijunat' },
-  onRequest: 'Pysähtyy tarvittaessa',
   planTrip: 'Hae reitti täältä',
   stationPage: 'Aseman verkkosivu',
   star: {

@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'Sovelluksen uusi versio on valmiina.',
     reload: 'Lataa uudelleen',
   },
+  undo: 'Kumoa',
+  zoomIn: 'Lähennä',
+  zoomOut: 'Loitonna',
 };

@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Lopeta junan {train} seuraaminen',
   bell: 'Ilmoita tästä junasta',
   heading: 'Seuratut junat',
-  journey: '{origin} – {destination}',
   departure: 'Lähtö {date} klo {time}',
   notRunning: 'Ei enää aikataulussa',
   reminderAt: 'Muistutus {date} klo {time} paikallista aikaa ({origin}).',
@@ -25,7 +24,6 @@ export const follow: Messages['follow'] = {
       '{count} minuuttia myöhässä. Arviolta asemalla {station} klo {time}.',
   },
   cancelled: 'Asemalta {origin} klo {time} lähtevä juna on peruttu.',
-  undo: 'Kumoa',
   unfollowed: 'Seuranta lopetettu: {train}',
   allow: 'Salli',
   mayComeLate:

@@ -45,8 +45,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Pidä juna näkyvissä',
-    zoomIn: 'Lähennä',
-    zoomOut: 'Loitonna',
     whole: 'Näytä kaikki junat',
     myLocation: 'Oma sijainti',
   },

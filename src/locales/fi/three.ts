@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: '3D-näkymä',
   unavailable: '3D ei käytettävissä',
   hint: 'Katsele ympärille vetämällä. Zoomaa nipistämällä tai vierittämällä.',
-  zoomIn: 'Lähennä',
-  zoomOut: 'Loitonna',
   model: 'Junan {train} malli radallaan',
   heading: {
     n: 'Suunta pohjoiseen',

@@ -55,7 +55,6 @@ export const board: Messages['board'] = {
       'La gare « {id} » ne figure pas dans les horaires. Elle a peut-être fermé ou changé de code.',
   },
   trainKind: { longDistance: 'Grandes lignes', regional: 'Régional' },
-  onRequest: 'Arrêt sur demande',
   planTrip: 'Partir d’ici',
   stationPage: 'Site de la gare',
   star: {

@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'Une nouvelle version de l’application est prête.',
     reload: 'Recharger',
   },
+  undo: 'Annuler',
+  zoomIn: 'Zoom avant',
+  zoomOut: 'Zoom arrière',
 };

@@ -8,7 +8,6 @@ export const connections: Messages['connections'] = {
   timeMeans: 'Heure de départ ou d’arrivée',
   departAfter: 'Partir après',
   arriveBy: 'Arriver avant',
-  timeAt: 'Heure locale à {station} ({zone})',
   sameStation: 'Choisissez deux gares différentes',
   unknownStation:
     'Cette gare ne figure pas dans les horaires. Choisissez-en une autre.',
@@ -58,7 +57,6 @@ export const connections: Messages['connections'] = {
     save: 'Enregistrer ce trajet',
     remove: 'Retirer ce trajet de l’accueil',
     removed: 'Trajet supprimé',
-    undo: 'Annuler',
   },
   earlier: 'Plus tôt',
   later: 'Plus tard',

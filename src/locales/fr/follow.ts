@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Ne plus suivre {train}',
   bell: 'Recevoir les alertes de ce train',
   heading: 'Trains suivis',
-  journey: 'De {origin} à {destination}',
   departure: 'Départ {date}, {time}',
   notRunning: 'Ne figure plus dans les horaires',
   reminderAt: 'Rappel le {date} à {time}, heure locale à {origin}.',
@@ -23,7 +22,6 @@ export const follow: Messages['follow'] = {
     other: 'Retard de {count} minutes. Attendu à {station} à {time}.',
   },
   cancelled: 'Le train de {time} au départ de {origin} est supprimé.',
-  undo: 'Annuler',
   unfollowed: 'Vous ne suivez plus {train}',
   allow: 'Autoriser',
   mayComeLate:

@@ -42,8 +42,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Garder le train en vue',
-    zoomIn: 'Zoom avant',
-    zoomOut: 'Zoom arrière',
     whole: 'Voir tous les trains',
     myLocation: 'Ma position',
   },

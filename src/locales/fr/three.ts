@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: 'Vue 3D',
   unavailable: '3D indisponible',
   hint: 'Faites glisser pour tourner la vue. Pincez ou faites défiler pour zoomer.',
-  zoomIn: 'Zoom avant',
-  zoomOut: 'Zoom arrière',
   model: 'Maquette du train {train} sur sa voie',
   heading: {
     n: 'Vers le nord',

@@ -53,7 +53,6 @@ export const board: Messages['board'] = {
       'La stazione “{id}” non è nell’orario. Potrebbe essere chiusa o avere un nuovo codice.',
   },
   trainKind: { longDistance: 'Lunga percorrenza', regional: 'Regionali' },
-  onRequest: 'Fermata a richiesta',
   planTrip: 'Parti da qui',
   stationPage: 'Sito della stazione',
   star: {

@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'È pronta una nuova versione dell’app.',
     reload: 'Ricarica',
   },
+  undo: 'Annulla',
+  zoomIn: 'Ingrandisci',
+  zoomOut: 'Riduci',
 };

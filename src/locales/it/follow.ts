@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Non seguire più {train}',
   bell: 'Avvisami su questo treno',
   heading: 'Treni seguiti',
-  journey: 'Da {origin} a {destination}',
   departure: 'Partenza {date}, {time}',
   notRunning: 'Non più presente nell’orario',
   reminderAt: 'Promemoria: {date} alle {time}, ora locale di {origin}.',
@@ -24,7 +23,6 @@ export const follow: Messages['follow'] = {
       'Viaggia con {count} minuti di ritardo. Previsto a {station} alle {time}.',
   },
   cancelled: 'Il treno delle {time} da {origin} è cancellato.',
-  undo: 'Annulla',
   unfollowed: 'Non segui più {train}',
   allow: 'Consenti',
   mayComeLate:

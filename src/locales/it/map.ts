@@ -44,8 +44,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Mantieni il treno in vista',
-    zoomIn: 'Ingrandisci',
-    zoomOut: 'Riduci',
     whole: 'Mostra tutti i treni',
     myLocation: 'La mia posizione',
   },

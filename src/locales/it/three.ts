@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: 'Vista 3D',
   unavailable: '3D non disponibile',
   hint: 'Trascina per guardarti intorno. Pizzica o scorri per lo zoom.',
-  zoomIn: 'Ingrandisci',
-  zoomOut: 'Riduci',
   model: 'Un modello di {train} sul suo binario',
   heading: {
     n: 'Verso nord',

@@ -52,7 +52,6 @@ export const board: Messages['board'] = {
       'Rutetabellen har ingen stasjon «{id}». Den kan være nedlagt eller ha fått ny kode.',
   },
   trainKind: { longDistance: 'Fjerntog', regional: 'Regiontog' },
-  onRequest: 'Stopper ved behov',
   planTrip: 'Planlegg reise herfra',
   stationPage: 'Stasjonens nettside',
   star: {

@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'En ny versjon av appen er klar.',
     reload: 'Last inn på nytt',
   },
+  undo: 'Angre',
+  zoomIn: 'Zoom inn',
+  zoomOut: 'Zoom ut',
 };

@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Slutt å følge {train}',
   bell: 'Varsle meg om dette toget',
   heading: 'Tog du følger',
-  journey: '{origin} til {destination}',
   departure: 'Avgang {date}, {time}',
   notRunning: 'Ikke lenger i rutetabellen',
   reminderAt: 'Påminnelse {date} kl. {time}, lokal tid på {origin}.',
@@ -23,7 +22,6 @@ export const follow: Messages['follow'] = {
     other: '{count} minutter forsinket. Ventes til {station} kl. {time}.',
   },
   cancelled: 'Toget kl. {time} fra {origin} er innstilt.',
-  undo: 'Angre',
   unfollowed: 'Du følger ikke lenger {train}',
   allow: 'Tillat',
   mayComeLate:

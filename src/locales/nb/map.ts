@@ -45,8 +45,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Hold toget i bildet',
-    zoomIn: 'Zoom inn',
-    zoomOut: 'Zoom ut',
     whole: 'Vis alle tog',
     myLocation: 'Min posisjon',
   },

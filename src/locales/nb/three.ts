@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: '3D-visning',
   unavailable: '3D er utilgjengelig',
   hint: 'Dra for å se deg rundt. Knip eller rull for å zoome.',
-  zoomIn: 'Zoom inn',
-  zoomOut: 'Zoom ut',
   model: 'En modell av {train} på sporet',
   heading: {
     n: 'Mot nord',

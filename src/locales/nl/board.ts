@@ -55,7 +55,6 @@ export const board: Messages['board'] = {
       'De dienstregeling heeft geen station ‘{id}’. Het is misschien gesloten of heeft een nieuwe code.',
   },
   trainKind: { longDistance: 'Lange afstand', regional: 'Regionaal' },
-  onRequest: 'Stopt op verzoek',
   planTrip: 'Plan reis vanaf hier',
   stationPage: 'Website van het station',
   star: {

@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'Er staat een nieuwe versie van de app klaar.',
     reload: 'Opnieuw laden',
   },
+  undo: 'Ongedaan maken',
+  zoomIn: 'Inzoomen',
+  zoomOut: 'Uitzoomen',
 };

@@ -8,7 +8,6 @@ export const connections: Messages['connections'] = {
   timeMeans: 'De tijd geldt voor',
   departAfter: 'Vertrek na',
   arriveBy: 'Aankomst voor',
-  timeAt: 'Lokale tijd in {station} ({zone})',
   sameStation: 'Kies twee verschillende stations',
   unknownStation:
     'Dit station staat niet in de dienstregeling. Kies een ander.',
@@ -55,7 +54,6 @@ export const connections: Messages['connections'] = {
     save: 'Traject opslaan',
     remove: 'Traject van Home verwijderen',
     removed: 'Traject verwijderd',
-    undo: 'Ongedaan maken',
   },
   earlier: 'Eerder',
   later: 'Later',

@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: '{train} ontvolgen',
   bell: 'Stuur meldingen over deze trein',
   heading: 'Gevolgde treinen',
-  journey: '{origin} naar {destination}',
   departure: 'Vertrek {date}, {time}',
   notRunning: 'Niet meer in de dienstregeling',
   reminderAt: 'Herinnering op {date} om {time}, lokale tijd in {origin}.',
@@ -23,7 +22,6 @@ export const follow: Messages['follow'] = {
     other: '{count} minuten vertraging. Verwacht in {station} om {time}.',
   },
   cancelled: 'De trein van {time} uit {origin} rijdt niet.',
-  undo: 'Ongedaan maken',
   unfollowed: 'Je volgt {train} niet meer',
   allow: 'Toestaan',
   mayComeLate:

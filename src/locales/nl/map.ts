@@ -42,8 +42,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Trein in beeld houden',
-    zoomIn: 'Inzoomen',
-    zoomOut: 'Uitzoomen',
     whole: 'Toon alle treinen',
     myLocation: 'Mijn locatie',
   },

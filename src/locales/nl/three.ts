@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: '3D-weergave',
   unavailable: '3D niet beschikbaar',
   hint: 'Sleep om rond te kijken. Knijp of scrol om te zoomen.',
-  zoomIn: 'Inzoomen',
-  zoomOut: 'Uitzoomen',
   model: 'Een model van {train} op het spoor',
   heading: {
     n: 'Richting noorden',

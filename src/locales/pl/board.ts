@@ -51,7 +51,6 @@ export const board: Messages['board'] = {
       'W rozkładzie nie ma stacji „{id}”. Mogła zostać zamknięta lub ma nowy kod.',
   },
   trainKind: { longDistance: 'Dalekobieżne', regional: 'Regionalne' },
-  onRequest: 'Na żądanie',
   planTrip: 'Zaplanuj podróż stąd',
   stationPage: 'Strona stacji',
   star: {

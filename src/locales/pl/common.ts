@@ -100,4 +100,7 @@ export const common: Messages['common'] = {
     ready: 'Nowa wersja aplikacji jest gotowa.',
     reload: 'Odśwież',
   },
+  undo: 'Cofnij',
+  zoomIn: 'Przybliż',
+  zoomOut: 'Oddal',
 };

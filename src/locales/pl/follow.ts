@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Nie obserwuj: {train}',
   bell: 'Powiadamiaj o tym pociągu',
   heading: 'Obserwowane pociągi',
-  journey: '{origin} – {destination}',
   departure: 'Odjazd {date}, {time}',
   notRunning: 'Nie ma go już w rozkładzie',
   reminderAt: 'Przypomnienie: {date}, {time} czasu stacji {origin}.',
@@ -24,7 +23,6 @@ export const follow: Messages['follow'] = {
     other: 'Opóźnienie {count} min. Przewidywany na stacji {station} o {time}.',
   },
   cancelled: 'Pociąg o {time} ze stacji {origin} jest odwołany.',
-  undo: 'Cofnij',
   unfollowed: 'Nie obserwujesz już: {train}',
   allow: 'Zezwól',
   mayComeLate:

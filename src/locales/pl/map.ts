@@ -47,8 +47,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Trzymaj pociąg w widoku',
-    zoomIn: 'Przybliż',
-    zoomOut: 'Oddal',
     whole: 'Pokaż wszystkie pociągi',
     myLocation: 'Moja lokalizacja',
   },

@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: 'Widok 3D',
   unavailable: '3D niedostępne',
   hint: 'Przeciągnij, aby się rozejrzeć. Zsuń palce lub przewiń, aby zmienić skalę.',
-  zoomIn: 'Przybliż',
-  zoomOut: 'Oddal',
   model: 'Model pociągu {train} na torze',
   heading: {
     n: 'Na północ',

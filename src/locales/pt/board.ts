@@ -52,7 +52,6 @@ export const board: Messages['board'] = {
       'O horário não inclui a estação «{id}». Pode ter encerrado ou ter um novo código.',
   },
   trainKind: { longDistance: 'Longo curso', regional: 'Regionais' },
-  onRequest: 'Paragem a pedido',
   planTrip: 'Viajar a partir daqui',
   stationPage: 'Site da estação',
   star: {

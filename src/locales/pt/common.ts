@@ -90,4 +90,7 @@ export const common: Messages['common'] = {
     ready: 'Está pronta uma nova versão da aplicação.',
     reload: 'Recarregar',
   },
+  undo: 'Anular',
+  zoomIn: 'Aproximar',
+  zoomOut: 'Afastar',
 };

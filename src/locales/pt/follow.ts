@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Deixar de seguir {train}',
   bell: 'Receber avisos deste comboio',
   heading: 'Comboios que segue',
-  journey: 'De {origin} para {destination}',
   departure: 'Partida {date}, {time}',
   notRunning: 'Já não consta do horário',
   reminderAt: 'Lembrete: {date}, às {time}, hora local de {origin}.',
@@ -25,7 +24,6 @@ export const follow: Messages['follow'] = {
       'Circula com {count} minutos de atraso. Previsto em {station} às {time}.',
   },
   cancelled: 'O comboio das {time} com partida de {origin} foi suprimido.',
-  undo: 'Anular',
   unfollowed: 'Deixou de seguir {train}',
   allow: 'Permitir',
   mayComeLate:

@@ -46,8 +46,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Manter o comboio à vista',
-    zoomIn: 'Aproximar',
-    zoomOut: 'Afastar',
     whole: 'Ver todos os comboios',
     myLocation: 'A minha localização',
   },

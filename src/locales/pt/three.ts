@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: 'Vista 3D',
   unavailable: '3D indisponível',
   hint: 'Arraste para olhar em redor. Use dois dedos ou a roda do rato para fazer zoom.',
-  zoomIn: 'Aproximar',
-  zoomOut: 'Afastar',
   model: 'Um modelo de {train} na sua via',
   heading: {
     n: 'Rumo a norte',

@@ -51,7 +51,6 @@ export const board: Messages['board'] = {
       'Tidtabellen har ingen station ”{id}”. Den kan ha stängts eller fått en ny kod.',
   },
   trainKind: { longDistance: 'Fjärrtåg', regional: 'Regionaltåg' },
-  onRequest: 'Stannar vid behov',
   planTrip: 'Planera resa härifrån',
   stationPage: 'Stationens webbplats',
   star: {

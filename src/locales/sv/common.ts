@@ -87,4 +87,7 @@ export const common: Messages['common'] = {
     end: 'Tåg kan saknas: tidtabellen är bara fullständig till och med {date}.',
   },
   newRelease: { ready: 'En ny version av appen är klar.', reload: 'Ladda om' },
+  undo: 'Ångra',
+  zoomIn: 'Zooma in',
+  zoomOut: 'Zooma ut',
 };

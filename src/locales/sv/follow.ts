@@ -6,7 +6,6 @@ export const follow: Messages['follow'] = {
   unfollowTrain: 'Sluta följa {train}',
   bell: 'Meddela mig om det här tåget',
   heading: 'Tåg du följer',
-  journey: '{origin} till {destination}',
   departure: 'Avgång {date}, {time}',
   notRunning: 'Finns inte längre i tidtabellen',
   reminderAt: 'Påminnelse {date} kl. {time}, lokal tid i {origin}.',
@@ -23,7 +22,6 @@ export const follow: Messages['follow'] = {
     other: '{count} minuter försenat. Beräknas vara i {station} kl. {time}.',
   },
   cancelled: 'Tåget kl. {time} från {origin} är inställt.',
-  undo: 'Ångra',
   unfollowed: 'Du följer inte längre {train}',
   allow: 'Tillåt',
   mayComeLate:

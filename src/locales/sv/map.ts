@@ -45,8 +45,6 @@ export const map: Messages['map'] = {
   },
   controls: {
     resume: 'Håll tåget i bild',
-    zoomIn: 'Zooma in',
-    zoomOut: 'Zooma ut',
     whole: 'Visa alla tåg',
     myLocation: 'Min plats',
   },

@@ -4,8 +4,6 @@ export const three: Messages['three'] = {
   title: '3D-vy',
   unavailable: '3D är inte tillgängligt',
   hint: 'Dra för att se dig omkring. Nyp eller rulla för att zooma.',
-  zoomIn: 'Zooma in',
-  zoomOut: 'Zooma ut',
   model: 'En modell av {train} på spåret',
   heading: {
     n: 'Mot norr',

@@ -4,7 +4,7 @@ import { importFixture, scheduleFixture } from '../../../../test/feed-builder';
 import { epochOf } from '../../../../test/live-builder';
 import { boardAt, planned, trainsAt } from '../../../../test/queries';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
-import { loadBundledRail } from '../../../cli/src/feeds/import-files';
+import { loadBundledRail } from '../../../cli/src/feeds/import-zips';
 import { HEADER } from '../format/format';
 import { openTimetable } from '../format/timetable';
 import { MARKETS } from '../markets/markets';

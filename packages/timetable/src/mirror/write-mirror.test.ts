@@ -8,7 +8,7 @@ import {
 } from '../../../../test/feed-builder';
 import { boardAt, planned, trainsAt } from '../../../../test/queries';
 import { describeRealFeeds, readReal } from '../../../../test/real-feeds';
-import { loadBundledRail } from '../../../cli/src/feeds/import-files';
+import { loadBundledRail } from '../../../cli/src/feeds/import-zips';
 import { linkedRuns } from '../format/linked-runs';
 import { MARKETS } from '../markets/markets';
 import { trainOf } from '../queries/trains';

@@ -14,7 +14,7 @@ import {
   importReal,
   readReal,
 } from '../../../../test/real-feeds';
-import { loadBundledRail } from '../../../cli/src/feeds/import-files';
+import { loadBundledRail } from '../../../cli/src/feeds/import-zips';
 import type { MarketCode } from '../markets/market';
 import type { Schedule } from '../schedule/schedule';
 import { edgeCoords, readRailGraph } from './rail/rail-format';

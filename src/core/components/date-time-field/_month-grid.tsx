@@ -1,4 +1,4 @@
-import { DAY } from '@train-timetable-map/timetable';
+import { DAY, formatDay } from '@train-timetable-map/timetable';
 import { createContext, type ReactNode, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -42,7 +42,7 @@ export function MonthGrid(props: Props): ReactNode {
   return (
     <GridContext value={props}>
       <Calendar
-        current={new Date(props.chosen * 1000).toISOString().slice(0, 10)}
+        current={formatDay(props.chosen / DAY)}
         firstDay={firstWeekday()}
         hideExtraDays
         customHeader={Header}

@@ -2,6 +2,7 @@ import {
   type BoardKind,
   type BoardRow,
   localDay,
+  shortName,
   type Train,
   zoneLabel,
 } from '@train-timetable-map/timetable';
@@ -15,7 +16,6 @@ import {
   formatTime,
   sectionsName,
   sentence,
-  shortName,
   type TimeTexts,
 } from '@/features/train-ui/domain';
 
@@ -110,7 +110,7 @@ export function formatRow(
   // A train known by a name runs seldom, so its row can spare another line.
   const room = first.train.category ? LINE_LETTERS - taken : Infinity;
   const otherCall = formatOtherCall(locale, row, kind);
-  const request = row.onRequest && !row.withdrawn && t('board.onRequest');
+  const request = row.onRequest && !row.withdrawn && t('train.stops.onRequest');
   const passing = row.passing
     ? [
         t(row.passing.stops ? 'board.passing.stops' : 'board.passing.noStop'),

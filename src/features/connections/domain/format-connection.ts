@@ -7,6 +7,7 @@ import {
   localDay,
   MINUTE,
   shortestChangeOf,
+  shortName,
   type Snapshot,
   type Train,
 } from '@train-timetable-map/timetable';
@@ -17,7 +18,6 @@ import {
   expectedAt,
   formatTime,
   sentence,
-  shortName,
   type TimeTexts,
 } from '@/features/train-ui/domain';
 

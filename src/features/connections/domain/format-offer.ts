@@ -5,11 +5,12 @@ import {
   endsOfOffer,
   metresBetween,
   type Offer,
+  shortName,
   type Station,
 } from '@train-timetable-map/timetable';
 
 import type { Locale } from '@/core/i18n/locale';
-import { shortName } from '@/features/train-ui/domain';
+import { formatJourney } from '@/features/train-ui/domain';
 
 function kilometres({ format }: Locale, a: Station, b: Station): string {
   const km = metresBetween(a, b) / 1000;
@@ -18,8 +19,7 @@ function kilometres({ format }: Locale, a: Station, b: Station): string {
 
 /** "Burlington to New York". */
 export function formatEnds({ t }: Locale, connection: Connection): string {
-  const { from, to } = endsOfConnection(connection);
-  return t('train.journey', { from: shortName(from), to: shortName(to) });
+  return formatJourney(t, endsOfConnection(connection));
 }
 
 /** Its nearby stations, and its parts if it has several. */

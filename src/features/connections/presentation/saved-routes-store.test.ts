@@ -1,7 +1,7 @@
 import type { Station } from '@train-timetable-map/timetable';
 
 import { memorySaving } from '../../../../test/memory-storage';
-import { createSavedRoutes } from './saved-routes-store';
+import { createSavedRoutes } from '../domain/saved-routes-store';
 
 const A = { id: 'A', name: 'Alder' } as Station;
 const B = { id: 'B', name: 'Birch' } as Station;

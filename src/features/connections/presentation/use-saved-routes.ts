@@ -4,7 +4,7 @@ import { createService } from '@/core/service';
 import type { Saved } from '@/core/storage/saved-store';
 
 import type { SavedRoutes } from '../domain/saved-routes';
-import type { SavedRoutesStore } from './saved-routes-store';
+import type { SavedRoutesStore } from '../domain/saved-routes-store';
 
 export const [SavedRoutesProvider, useSavedRoutesStore] =
   createService<SavedRoutesStore>('saved routes');

@@ -1,13 +1,14 @@
 import {
   type Connection,
   endsOfConnection,
+  shortName,
   zoneLabel,
 } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 
 import { Text } from '@/core/components';
 import { useT } from '@/core/i18n';
-import { differsFromDevice, shortName } from '@/features/train-ui/domain';
+import { differsFromDevice } from '@/features/train-ui/domain';
 
 /** Names the zones, unless both ends show what the device's clock does. */
 export function ZoneNote({

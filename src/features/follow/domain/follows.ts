@@ -123,7 +123,7 @@ export function createFollows(deps: FollowsDeps): Follows {
       text: (t) => t('follow.unfollowed', { train: removed.outline.fullName }),
       tone: 'success',
       action: {
-        label: 'follow.undo',
+        label: 'common.undo',
         run: () => void change(putFollow(removed)),
       },
     });

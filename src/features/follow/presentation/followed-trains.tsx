@@ -1,10 +1,10 @@
 import { MINUTE, namedRun } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Divider,
+  Divided,
   IconBadge,
   RoundButton,
   Row,
@@ -35,9 +35,9 @@ function FollowedRow({
   const snapshot = useMarket().code === follow.marketCode ? shown : null;
   const run = snapshot ? namedRun(snapshot, follow) : undefined;
   const { fullName, origin, destination } = follow.outline;
-  const journey = t('follow.journey', {
-    origin: follow.boarding?.stationName ?? origin,
-    destination: follow.alighting?.stationName ?? destination,
+  const journey = t('train.journey', {
+    from: follow.boarding?.stationName ?? origin,
+    to: follow.alighting?.stationName ?? destination,
   });
   const texts = snapshot
     ? formatFollow(locale, follow, run, snapshot, now)
@@ -85,12 +85,11 @@ export function FollowedTrains(): ReactNode {
   if (follows.length === 0) return null;
   return (
     <Section title={t('follow.heading')}>
-      {follows.map((follow, index) => (
-        <Fragment key={follow.id}>
-          {index > 0 && <Divider />}
-          <FollowedRow follow={follow} />
-        </Fragment>
-      ))}
+      <Divided>
+        {follows.map((follow) => (
+          <FollowedRow key={follow.id} follow={follow} />
+        ))}
+      </Divided>
     </Section>
   );
 }
@@ -98,5 +97,4 @@ export function FollowedTrains(): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
   row: { flex: 1 },
-  tag: { alignSelf: 'flex-start' },
 });

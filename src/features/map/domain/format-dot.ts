@@ -3,6 +3,7 @@ import {
   firstDepartureClock,
   progressOf,
   type RunName,
+  shortName,
   type Snapshot,
   type Train,
   trainRunOf,
@@ -17,7 +18,6 @@ import {
   sectionsName,
   sentence,
   servedStops,
-  shortName,
   type TimeTexts,
 } from '@/features/train-ui/domain';
 

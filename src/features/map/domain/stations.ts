@@ -3,12 +3,13 @@ import {
   isInBounds,
   type LatLon,
   type Progress,
+  shortName,
   type Station,
   type Timetable,
   type TrainRun,
 } from '@train-timetable-map/timetable';
 
-import { routeColor, shortName } from '@/features/train-ui/domain';
+import { routeColor } from '@/features/train-ui/domain';
 
 import { collection, pointFeature } from './geojson-text';
 

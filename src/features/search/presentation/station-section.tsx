@@ -1,7 +1,7 @@
 import type { Station } from '@train-timetable-map/timetable';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Divider, Section } from '@/core/components';
+import { Divided, Section } from '@/core/components';
 import { StationRow } from '@/features/train-ui';
 
 interface Props {
@@ -22,17 +22,17 @@ export function StationSection({
   if (stations.length === 0) return null;
   return (
     <Section title={title}>
-      {stations.map((station, index) => (
-        <Fragment key={station.id}>
-          {index > 0 && <Divider />}
+      <Divided>
+        {stations.map((station) => (
           <StationRow
+            key={station.id}
             station={station}
             subtitle={subtitleOf?.(station)}
             small={small}
             onPress={() => onPick(station)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </Divided>
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import {
   type Progress,
   progressOf,
+  shortName,
   type Snapshot,
   type StopTime,
   type TrainRun,
@@ -9,7 +10,6 @@ import {
 import type { Locale } from '@/core/i18n/locale';
 
 import { type Call, callOf } from './format-time';
-import { shortName } from './names';
 
 /** The stops that the train makes today; all of them if it makes none. */
 export function servedStops({ stops }: TrainRun): readonly StopTime[] {

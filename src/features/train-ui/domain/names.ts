@@ -1,4 +1,10 @@
-import type { Station, Train } from '@train-timetable-map/timetable';
+import {
+  shortName,
+  type Station,
+  type Train,
+} from '@train-timetable-map/timetable';
+
+import type { Translate } from '@/core/i18n';
 
 export const distinct = <T>(items: readonly T[]): T[] =>
   Array.from(new Set(items));
@@ -28,8 +34,8 @@ export function sectionsName(trains: readonly Train[]): string {
     : distinct(trains.map(({ fullName }) => fullName)).join(' / ');
 }
 
-const US_ENDING = /( (Union|Penn) (Station|Passenger Terminal))?, [A-Z]{2}$/;
-
-/** For a sentence or a list: "Chicago" for "Chicago Union Station, IL". */
-export const shortName = ({ name }: Station): string =>
-  name.replace(US_ENDING, '');
+/** "Chicago to Seattle". */
+export const formatJourney = (
+  t: Translate,
+  { from, to }: { readonly from: Station; readonly to: Station }
+): string => t('train.journey', { from: shortName(from), to: shortName(to) });

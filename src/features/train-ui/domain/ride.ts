@@ -1,5 +1,6 @@
 import {
   offsetAt,
+  shortName,
   type StopTime,
   type TrainRun,
   zoneLabel,
@@ -8,7 +9,6 @@ import {
 import type { RideEnds, StopName } from '@/features/timetable/domain';
 
 import { callOf, expectedAt, startOfMinute, type Timing } from './format-time';
-import { shortName } from './names';
 
 export const RIDE_ENDS = ['boarding', 'alighting'] as const;
 

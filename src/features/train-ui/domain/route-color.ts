@@ -1,10 +1,14 @@
-import type { Train } from '@train-timetable-map/timetable';
+import {
+  type ColorName,
+  colorNameOf,
+  type Train,
+} from '@train-timetable-map/timetable';
 
 /**
  * Each stands out at 3:1 on the light map and on the dark one. Neighbours are
  * far apart in hue, because names such as S1 and S2 hash to neighbours.
  */
-const PALETTE = {
+const PALETTE: Readonly<Record<ColorName, string>> = {
   blue: '#1F6FE5',
   orange: '#C65102',
   teal: '#00838A',
@@ -18,71 +22,9 @@ const PALETTE = {
   slate: '#62748F',
   rose: '#E35D82',
   brown: '#986A48',
-} as const;
-
-const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
-
-/** Amtrak's routes, so that no two that share track are alike; and InterCity. */
-const ROUTES_BY_COLOR: Readonly<
-  Record<keyof typeof PALETTE, readonly string[]>
-> = {
-  blue: [
-    'Amtrak Mardi Gras Service',
-    'Empire Builder',
-    'IC',
-    'Northeast Regional',
-    'Wolverine',
-  ],
-  orange: [
-    'Amtrak Hartford Line',
-    'Ethan Allen Express',
-    'Piedmont',
-    'Southwest Chief',
-  ],
-  teal: ['Carl Sandburg', 'Downeaster', 'Vermonter'],
-  magenta: [
-    'Adirondack',
-    'Carolinian',
-    'Hiawatha Service',
-    'Illinois Zephyr',
-    'Valley Flyer',
-  ],
-  green: [
-    'Amtrak Cascades',
-    'Crescent',
-    'Illini',
-    'Lincoln Service Missouri River Runner',
-  ],
-  violet: [
-    'California Zephyr',
-    'Empire Service',
-    'Silver Meteor',
-    'Texas Eagle',
-  ],
-  gold: ['Borealis', 'Palmetto', 'Saluki', 'Sunset Limited'],
-  sky: [
-    'Floridian',
-    'Keystone Service',
-    'Missouri River Runner',
-    'Pacific Surfliner',
-  ],
-  red: ['Acela', 'City of New Orleans', 'Winter Park Express'],
-  olive: [
-    'Auto Train',
-    'Capitol Corridor',
-    'Heartland Flyer',
-    'Lake Shore Limited',
-  ],
-  slate: ['Maple Leaf', 'Pere Marquette'],
-  rose: ['Blue Water', 'Coast Starlight', 'Lincoln Service', 'Pennsylvanian'],
-  brown: ['Cardinal'],
 };
 
-const BY_ROUTE = new Map(
-  Object.entries(ROUTES_BY_COLOR).flatMap(([name, routes]) =>
-    routes.map((route) => [route, PALETTE[name as keyof typeof PALETTE]])
-  )
-);
+const ROUTE_COLORS: readonly string[] = Object.values(PALETTE);
 
 /** The band of luminance that stands out on both maps. */
 const DARKEST = 0.16;
@@ -121,7 +63,7 @@ export function routeColor({
   routeName,
   colour,
 }: Pick<Train, 'routeName' | 'colour'>): string {
-  return colour
-    ? withMapContrast(colour)
-    : (BY_ROUTE.get(routeName) ?? colorByHash(routeName));
+  if (colour) return withMapContrast(colour);
+  const name = colorNameOf(routeName);
+  return name ? PALETTE[name] : colorByHash(routeName);
 }

@@ -7,13 +7,13 @@ import type {
 import type { Locale } from '@/core/i18n/locale';
 import {
   type ByEnd,
+  formatJourney,
   formatRideLine,
   RIDE_ENDS,
   type RideCall,
   rideCallOf,
   type RideEnd,
   servedStops,
-  shortName,
 } from '@/features/train-ui/domain';
 
 import type { CalendarEvent } from './calendar-file';
@@ -68,9 +68,9 @@ export function calendarEventOf(
     rideCallOf(run, stop, end, { asPlanned: true });
   const end = planned(alighting, 'alighting').time;
   const { station } = boarding ?? alighting;
-  const journey = locale.t('train.journey', {
-    from: shortName((boarding ?? run.stops[0]!).station),
-    to: shortName(alighting.station),
+  const journey = formatJourney(locale.t, {
+    from: (boarding ?? run.stops[0]!).station,
+    to: alighting.station,
   });
   const id = [market, run.trainId, run.serviceDate, station.id]
     .map(encodeURIComponent)

@@ -1,6 +1,7 @@
 import {
   type Position,
   shapesOf,
+  shortName,
   type StopTime,
   type TrainRun,
 } from '@train-timetable-map/timetable';
@@ -18,7 +19,7 @@ import {
   useColors,
 } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
-import { type ByEnd, routeColor, shortName } from '@/features/train-ui/domain';
+import { type ByEnd, routeColor } from '@/features/train-ui/domain';
 
 import {
   drawMiniMap,

@@ -1,6 +1,6 @@
 import { deflateSync } from 'fflate';
 
-import { nodeUnpacker } from '../../../../cli/src/feeds/import-files';
+import { nodeUnpacker } from '../../../../cli/src/feeds/node-unpacker';
 import { inflate as inBrowser } from './inflate.web';
 import { portableUnpacker } from './unpacker';
 

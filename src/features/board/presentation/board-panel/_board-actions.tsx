@@ -1,7 +1,8 @@
-import type {
-  BoardFilter,
-  BoardKind,
-  Station,
+import {
+  type BoardFilter,
+  type BoardKind,
+  shortName,
+  type Station,
 } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -13,7 +14,7 @@ import { useOpenLink } from '@/core/shell';
 import { space, wrappingRow } from '@/core/theme';
 import { useMarket, useSnapshot } from '@/features/timetable';
 import { withQuery } from '@/features/timetable/domain';
-import { kindLabel, shortName } from '@/features/train-ui/domain';
+import { kindLabel } from '@/features/train-ui/domain';
 
 import { isFiltered, toggleKind } from '../../domain/filter';
 import { StarButton } from '../star-button';

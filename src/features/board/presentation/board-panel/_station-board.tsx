@@ -3,6 +3,7 @@ import {
   type BoardKind,
   instantOf,
   MINUTE,
+  shortName,
   type Station,
   wallClock,
   zoneLabel,
@@ -20,11 +21,7 @@ import {
 import { useLocale } from '@/core/i18n';
 import { space, wrappingRow } from '@/core/theme';
 import { useNow } from '@/core/time';
-import {
-  differsFromDevice,
-  shortName,
-  startOfMinute,
-} from '@/features/train-ui/domain';
+import { differsFromDevice, startOfMinute } from '@/features/train-ui/domain';
 
 import type { BoardPanelProps } from '.';
 import { BoardList } from './_board-list';

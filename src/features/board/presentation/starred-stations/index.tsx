@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Divider, Row, Section } from '@/core/components';
+import { Divided, Row, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
 import {
   SnapshotProvider,
@@ -27,14 +27,13 @@ export function StarredStations(): ReactNode {
     Number(star.marketCode !== code);
   return (
     <Section title={t('board.star.heading')}>
-      {[...stars]
-        .sort((a, b) => rank(a) - rank(b))
-        .map((star, index) => (
-          <Fragment key={`${star.marketCode}:${star.stationId}`}>
-            {index > 0 && <Divider />}
-            <Starred {...star} />
-          </Fragment>
-        ))}
+      <Divided>
+        {[...stars]
+          .sort((a, b) => rank(a) - rank(b))
+          .map((star) => (
+            <Starred key={`${star.marketCode}:${star.stationId}`} {...star} />
+          ))}
+      </Divided>
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { Day, Ride } from '@train-timetable-map/timetable';
+import { type Day, type Ride, shortName } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { space } from '@/core/theme';
 import { useMarket } from '@/features/timetable';
 import { nameOfRide, runPath } from '@/features/timetable/domain';
 import { StopTimeline, TrainBadge } from '@/features/train-ui';
-import { routeColor, shortName } from '@/features/train-ui/domain';
+import { routeColor } from '@/features/train-ui/domain';
 
 interface Props {
   readonly ride: Ride;

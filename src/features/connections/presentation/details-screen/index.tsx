@@ -24,7 +24,7 @@ import { goBack } from '@/core/shell';
 import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useSnapshot } from '@/features/timetable';
 import { MarketGate } from '@/features/train-ui';
-import { shortName } from '@/features/train-ui/domain';
+import { formatJourney } from '@/features/train-ui/domain';
 
 import {
   formatConnection,
@@ -90,7 +90,7 @@ function Details({
   return (
     <>
       <TitleBlock
-        title={t('train.journey', { from: shortName(from), to: shortName(to) })}
+        title={formatJourney(t, { from, to })}
         subtitle={`${format.date(wallClock(from, dep))} · ${summary}`}
         onBack={goBack}
       />

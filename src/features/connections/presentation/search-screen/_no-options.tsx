@@ -5,6 +5,7 @@ import {
   findOffers,
   incompleteEdgeOfSearch,
   SEARCH_DAYS,
+  shortName,
   unservedEndOf,
 } from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
@@ -14,7 +15,6 @@ import { EmptyState } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
-import { shortName } from '@/features/train-ui/domain';
 
 import { OfferCard } from './_offer-card';
 

@@ -6,7 +6,7 @@ import {
 } from '@train-timetable-map/timetable';
 import { Fragment, type ReactNode } from 'react';
 
-import { Card, Divider, Heading } from '@/core/components';
+import { Card, Divided, Heading } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 
 import { OptionRow } from './_option-row';
@@ -51,12 +51,11 @@ export function OptionList({
     <Fragment key={group[0]!.id}>
       <Heading>{headingOf(group[0]!)}</Heading>
       <Card>
-        {group.map((option, index) => (
-          <Fragment key={option.id}>
-            {index > 0 && <Divider />}
-            <OptionRow connection={option} now={now} />
-          </Fragment>
-        ))}
+        <Divided>
+          {group.map((option) => (
+            <OptionRow key={option.id} connection={option} now={now} />
+          ))}
+        </Divided>
       </Card>
     </Fragment>
   ));

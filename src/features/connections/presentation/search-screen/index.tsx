@@ -1,6 +1,7 @@
 import {
   instantOf,
   MINUTE,
+  shortName,
   wallClock,
   zoneLabel,
 } from '@train-timetable-map/timetable';
@@ -21,7 +22,7 @@ import { useNow } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import { TimetableNotices, useMarket, useSnapshot } from '@/features/timetable';
 import { MarketGate } from '@/features/train-ui';
-import { shortName, startOfMinute } from '@/features/train-ui/domain';
+import { startOfMinute } from '@/features/train-ui/domain';
 
 import { Options } from './_options';
 import { SaveStar } from './_save-star';
@@ -82,7 +83,7 @@ function SearchPage({ ends }: { readonly ends: Ends }): ReactNode {
           onChange={setWall}
           hint={
             timed &&
-            t('connections.timeAt', {
+            t('board.pickerHint', {
               station: shortName(timed),
               zone: zoneLabel(timed, at),
             })

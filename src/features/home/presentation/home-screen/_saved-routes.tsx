@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Divider, EmptyState, Section } from '@/core/components';
+import { Divided, EmptyState, Section } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSavedRoutes } from '@/features/connections';
 import { useMarket } from '@/features/timetable';
@@ -19,12 +19,11 @@ export function SavedRoutes(): ReactNode {
   ];
   return (
     <Section title={t('home.routes.heading')}>
-      {routes.map((route, index) => (
-        <Fragment key={route.id}>
-          {index > 0 && <Divider />}
-          <RouteRow route={route} />
-        </Fragment>
-      ))}
+      <Divided>
+        {routes.map((route) => (
+          <RouteRow key={route.id} route={route} />
+        ))}
+      </Divided>
       {routes.length === 0 && (
         <EmptyState icon="star" title={t('home.routes.empty')} />
       )}

@@ -50,14 +50,14 @@ export const Controls = memo(function Controls({
           <RoundButton
             kind="blur"
             icon="minus"
-            label={t('map.controls.zoomOut')}
+            label={t('common.zoomOut')}
             repeats
             onPress={() => controller.zoomBy(-1)}
           />
           <RoundButton
             kind="blur"
             icon="plus"
-            label={t('map.controls.zoomIn')}
+            label={t('common.zoomIn')}
             repeats
             onPress={() => controller.zoomBy(1)}
           />

@@ -16,8 +16,8 @@ import { TrainBadge } from '@/features/train-ui';
 import {
   callOf,
   expectedAt,
+  formatJourney,
   sentence,
-  shortName,
 } from '@/features/train-ui/domain';
 
 interface Props {
@@ -47,10 +47,7 @@ export const TrainRow = memo(function TrainRow({
     time: format.time(wall),
   });
   const status = sentence(when, run.cancelled && t('train.time.cancelled'));
-  const journey = t('train.journey', {
-    from: shortName(first.station),
-    to: shortName(last.station),
-  });
+  const journey = formatJourney(t, { from: first.station, to: last.station });
   return (
     <Row
       testID="train-hit"

@@ -1,7 +1,7 @@
 import { type MarketCode, MEGABYTE } from '@train-timetable-map/timetable';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { Dialog, Divider, RoundButton, Row, Section } from '@/core/components';
+import { Dialog, Divided, RoundButton, Row, Section } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import { usePreferences } from '@/features/preferences';
 
@@ -31,10 +31,10 @@ export function StorageSection(): ReactNode {
 
   return (
     <Section title={t('settings.storage.title')}>
-      {markets.map(({ value, label }, index) => (
-        <Fragment key={value}>
-          {index > 0 && <Divider />}
+      <Divided>
+        {markets.map(({ value, label }) => (
           <Row
+            key={value}
             testID="stored-market"
             title={label}
             subtitle={sizeOf(value)}
@@ -47,8 +47,8 @@ export function StorageSection(): ReactNode {
               />
             }
           />
-        </Fragment>
-      ))}
+        ))}
+      </Divided>
       {asked && (
         <Dialog
           title={removalOf(asked)}

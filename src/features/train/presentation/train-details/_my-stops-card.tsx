@@ -1,4 +1,4 @@
-import type { TrainRun } from '@train-timetable-map/timetable';
+import { shortName, type TrainRun } from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,6 @@ import {
   RIDE_ENDS,
   rideCallOf,
   type RideEnd,
-  shortName,
 } from '@/features/train-ui/domain';
 
 import type { MyStops } from './_use-my-stops';

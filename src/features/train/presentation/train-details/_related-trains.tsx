@@ -1,4 +1,8 @@
-import { relatedRuns, type TrainRun } from '@train-timetable-map/timetable';
+import {
+  relatedRuns,
+  shortName,
+  type TrainRun,
+} from '@train-timetable-map/timetable';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +12,7 @@ import { size, space } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
 import type { RideEnds, RideName } from '@/features/timetable/domain';
 import { TrainBadge } from '@/features/train-ui';
-import { sentence, shortName } from '@/features/train-ui/domain';
+import { sentence } from '@/features/train-ui/domain';
 
 import { rideOn } from '../../domain/choose-stops';
 

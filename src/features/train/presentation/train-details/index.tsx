@@ -21,8 +21,8 @@ import type {
 } from '@/features/timetable/domain';
 import { TrainAlerts } from '@/features/train-ui';
 import {
+  formatJourney,
   servedStops,
-  shortName,
   startOfMinute,
 } from '@/features/train-ui/domain';
 
@@ -84,9 +84,9 @@ export function TrainDetails({
     <>
       <TitleBlock
         title={trainRun.train.fullName}
-        subtitle={t('train.journey', {
-          from: shortName(served[0]!.station),
-          to: shortName(served.at(-1)!.station),
+        subtitle={formatJourney(t, {
+          from: served[0]!.station,
+          to: served.at(-1)!.station,
         })}
         onBack={onBack}
         trailing={trailing}

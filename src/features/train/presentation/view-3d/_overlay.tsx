@@ -52,14 +52,14 @@ export function Overlay({ trainRun, heading, onZoom }: Props): ReactNode {
           <RoundButton
             kind="blur"
             icon="plus"
-            label={t('three.zoomIn')}
+            label={t('common.zoomIn')}
             repeats
             onPress={() => onZoom(ZOOM_STEP)}
           />
           <RoundButton
             kind="blur"
             icon="minus"
-            label={t('three.zoomOut')}
+            label={t('common.zoomOut')}
             repeats
             onPress={() => onZoom(1 / ZOOM_STEP)}
           />

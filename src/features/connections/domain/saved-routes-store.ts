@@ -13,7 +13,7 @@ import {
   withLabel,
   withoutRoute,
   withRoute,
-} from '../domain/saved-routes';
+} from './saved-routes';
 
 export interface SavedRoutesStore extends Omit<
   SavedStore<SavedRoutes>,
@@ -59,7 +59,7 @@ export function createSavedRoutes(deps: Deps): SavedRoutesStore {
       toasts.show({
         tone: 'success',
         text: (t) => t('connections.route.removed'),
-        action: { label: 'connections.route.undo', run: () => put(route) },
+        action: { label: 'common.undo', run: () => put(route) },
       });
     },
   };
