@@ -1,4 +1,4 @@
-import { stopsOf, trainOf } from '@train-timetable-map/timetable';
+import { shortName, stopsOf, trainOf } from '@train-timetable-map/timetable';
 
 import { contrast } from '@/core/theme/contrast';
 import { BASEMAP_PALETTES } from '@/features/map/basemap/palette';
@@ -11,13 +11,7 @@ import {
   snapshotOf,
   updateFor,
 } from '../../../../test/run-fixtures';
-import {
-  formatProgress,
-  formatTime,
-  routeColor,
-  sectionsName,
-  shortName,
-} from '.';
+import { formatProgress, formatTime, routeColor, sectionsName } from '.';
 import { formatStops } from './format-stops';
 
 describe('route colours', () => {
