@@ -51,7 +51,14 @@ test('the wheel and the keyboard raise the sheet to reach its rows', async ({
   const trips = Array.from({ length: 30 }, (_, at) => ({
     calls: `A${at} 10:00, B${at} 11:00`,
   }));
-  await app.serveFeed('US', buildFeed({ agency: 'Amtrak', trips }));
+  // In the opening view, each train further from its centre than the one before.
+  const stops = Object.fromEntries(
+    trips.flatMap((_, at) => [
+      [`A${at}`, { lat: 39, lon: -90 + at / 3 }],
+      [`B${at}`, { lat: 39, lon: -89.9 + at / 3 }],
+    ])
+  );
+  await app.serveFeed('US', buildFeed({ agency: 'Amtrak', trips, stops }));
   await app.open('/map', { at: '2027-01-06T15:30:00Z' });
   const grip = page.getByRole('button', { name: /the panel$/ });
   const row = (number: number) =>

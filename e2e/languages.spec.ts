@@ -156,7 +156,7 @@ for (const language of TOURED) {
     await press(t('train.view3d'));
     await check('3d', t('three.hint'));
     app.expectError(/3D rendering failed|WebGL/);
-    await expect(page.getByText(t('three.heading.ne'))).toBeVisible();
+    await expect(page.getByText(t('three.heading.e'))).toBeVisible();
     await loseWebGlContext(page);
     await check('3d-fallback', t('three.unavailable'));
 
