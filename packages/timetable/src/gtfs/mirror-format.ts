@@ -1,4 +1,4 @@
-/** What a mirrored zip holds beyond ordinary GTFS; docs/phones.md lists it. */
+/** What a mirrored zip holds beyond ordinary GTFS; docs/shipping.md lists it. */
 import { type Format, readSections, type Sections } from '../common/sections';
 import { inventedWholeHops, TRACK_LAYOUT } from '../track/track';
 
