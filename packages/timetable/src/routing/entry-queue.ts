@@ -1,7 +1,6 @@
 import FlatQueue from 'flatqueue';
 
 import { HEADER } from '../format/format';
-import type { Timetable } from '../format/timetable';
 import { type Snapshot, updateOf } from '../realtime/live-data';
 import type { Day } from '../time/days';
 import type { EnteredRun } from './scan-run';
@@ -25,47 +24,12 @@ export function daysOf(
   );
 }
 
-/** By pattern, the calls of the entries, in the order of the search's time. */
-function callsByPattern(
-  { columns }: Timetable,
-  entries: readonly number[],
-  sign: 1 | -1
-): Map<number, number[]> {
-  const { callPattern, patternCalls } = columns;
-  const byPattern = new Map<number, number[]>();
-  for (let i = 0; i < entries.length; i++) {
-    const pattern = callPattern[entries[i]!]!;
-    const call = entries[i]! - patternCalls[pattern]!;
-    const calls = byPattern.get(pattern);
-    if (!calls) {
-      byPattern.set(pattern, [call]);
-      continue;
-    }
-    // An insertion sort, which in Hermes is far quicker than `sort`.
-    let at = calls.length;
-    for (; at > 0 && (calls[at - 1]! - call) * sign > 0; at--) {
-      calls[at] = calls[at - 1]!;
-    }
-    calls[at] = call;
-  }
-  return byPattern;
-}
-
-interface QueuedRun extends EnteredRun {
-  readonly start: number;
-  /** All its entries, and the place among them of the one after `call`. */
-  readonly calls: readonly number[];
-  readonly next: number;
-}
-
 /**
  * The runs that make some calls, in the order of the search's time. A service
- * date is read only once a run of it could be next, and a run is queued for
- * one call at a time.
+ * date is read only once a run of it could be next.
  */
 export class EntryQueue {
-  private readonly heap = new FlatQueue<QueuedRun>();
-  private readonly calls: Map<number, number[]>;
+  private readonly heap = new FlatQueue<EnteredRun>();
   private readonly days: readonly [Day, Day];
   private day: Day;
   /** No run of `day` or a later date comes before this. */
@@ -73,11 +37,10 @@ export class EntryQueue {
 
   constructor(
     private readonly snapshot: Snapshot,
-    entries: readonly number[],
+    private readonly entries: readonly number[],
     private readonly direction: SearchDirection,
     private readonly window: Window
   ) {
-    this.calls = callsByPattern(snapshot.timetable, entries, window.sign);
     this.days = daysOf(snapshot, window);
     this.day = this.days[window.sign > 0 ? 0 : 1];
     this.earliestOfDay = this.boundOfDay(-1);
@@ -96,11 +59,7 @@ export class EntryQueue {
       this.earliestOfDay = this.boundOfDay(-1);
       next = this.heap.peekValue() ?? Infinity;
     }
-    const run = next <= limit ? this.heap.pop() : undefined;
-    if (run && run.next < run.calls.length) {
-      this.queue(run.trip, run.day, run.start, run.calls, run.next);
-    }
-    return run;
+    return next <= limit ? this.heap.pop() : undefined;
   }
 
   /** The least (-1) or greatest (1) time that a run of `day` can have. */
@@ -120,42 +79,30 @@ export class EntryQueue {
   }
 
   private readDay(): void {
-    const { day } = this;
-    const { timetable } = this.snapshot;
-    const { dayBits, patternTrips, tripDays } = timetable.columns;
+    const { day, entries, heap, snapshot } = this;
+    const { timetable, live } = snapshot;
+    const { callPattern, patternCalls, patternTrips } = timetable.columns;
+    const { dayBits, times, tripDays, tripTimes } = timetable.columns;
+    const { sign, from, until } = this.window;
     // `runsOn` spelled out: most trips end here, and Hermes inlines nothing.
     const byte = (day - timetable.firstDay) >> 3;
     const bit = 1 << ((day - timetable.firstDay) & 7);
-    this.calls.forEach((calls, pattern) => {
+    for (let i = 0; i < entries.length; i++) {
+      const pattern = callPattern[entries[i]!]!;
+      const call = entries[i]! - patternCalls[pattern]!;
+      const slot = call * 2 + this.direction.entrySlot;
       const end = patternTrips[pattern + 1]!;
       for (let trip = patternTrips[pattern]!; trip < end; trip++) {
         if (!(dayBits[tripDays[trip]! + byte]! & bit)) continue;
-        this.queue(trip, day, timetable.startOf(trip, day), calls, 0);
+        const update = live ? updateOf(snapshot, trip, day) : undefined;
+        if (update && (update.cancelled || update.skipped[call])) continue;
+        const offset = update
+          ? update.times[slot]!
+          : times[tripTimes[trip]! + slot]!;
+        const time = sign * (timetable.startOf(trip, day) + offset);
+        if (time < from || time >= until) continue;
+        heap.push({ trip, day, call, time, previous: null }, time);
       }
-    });
-  }
-
-  /** Queues the first call in the window that the run makes, from `next` on. */
-  private queue(
-    trip: number,
-    day: Day,
-    start: number,
-    calls: readonly number[],
-    next: number
-  ): void {
-    const { snapshot } = this;
-    const { times, tripTimes } = snapshot.timetable.columns;
-    const { sign, from, until } = this.window;
-    const update = snapshot.live ? updateOf(snapshot, trip, day) : undefined;
-    if (update?.cancelled) return;
-    const offsets = update ? update.times : times;
-    const base = (update ? 0 : tripTimes[trip]!) + this.direction.entrySlot;
-    while (next < calls.length) {
-      const call = calls[next++]!;
-      const time = sign * (start + offsets[base + call * 2]!);
-      if (time < from || time >= until || update?.skipped[call]) continue;
-      const run = { trip, day, call, time, previous: null, start, calls, next };
-      return this.heap.push(run, time);
     }
   }
 }
