@@ -8,7 +8,7 @@ export {
 export { backOffSec } from './common/back-off';
 export { isFresh } from './common/freshness';
 export { createSlicePacer } from './common/slice-pacer';
-export type { Edition } from './download/download-feed';
+export type { Edition } from './download/edition';
 export { downloadLive } from './download/download-live';
 export {
   downloadMarket,
@@ -40,11 +40,8 @@ export { deviceSchema, LONGEST_TOKEN } from './http/device-schema';
 export { HttpError, type HttpGet } from './http/http';
 export type { AppStatus } from './refresh/app-status';
 export { createLivePoller, type LivePoller } from './refresh/live-poller';
-export {
-  createRefresher,
-  type Refresher,
-  type UpdateState,
-} from './refresh/refresher';
+export { createRefresher, type Refresher } from './refresh/refresher';
+export type { UpdateState } from './refresh/update-state';
 export { createTimer } from './refresh/timer';
 export type { CachedTimetable } from './repository/cached-timetables';
 export { failedFeedsOf } from './repository/failed-feeds';

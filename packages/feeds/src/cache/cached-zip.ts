@@ -5,7 +5,7 @@ import {
   type Pacer,
 } from '@train-timetable-map/timetable';
 
-import type { Edition } from '../download/download-feed';
+import type { Edition } from '../download/edition';
 import { readChecksummed, writeChecksummed } from './checksummed-file';
 import type { FileStore } from './file-store';
 

@@ -5,6 +5,13 @@ import {
 } from '@train-timetable-map/timetable';
 
 import type { HttpGet, HttpHeaders, HttpReply } from '../http/http';
+import {
+  conditionalHeaders,
+  type Edition,
+  editionOf,
+  hasValidator,
+  isSameEdition,
+} from './edition';
 import { feedErrorOf, isLocalFailure, toFailure } from './to-failure';
 import { watchZipEnds } from './zip-ends';
 
@@ -20,13 +27,6 @@ const MAX_BREAKS = 3;
  * for gzip, which every platform accepts by itself once there is no range.
  */
 const RANGE_ERROR_STATUSES = [400, 406, 416, 501];
-
-/** Tells one version of a file at one address from the next. */
-export interface Edition {
-  readonly url: string;
-  readonly etag: string | null;
-  readonly modified: string | null;
-}
 
 /** A file that its server gives in ranges. */
 export interface RangedFile {
@@ -151,15 +151,15 @@ async function transfer(
     const seen = editionOf(url, reply);
     const size = status === 206 ? totalOf(reply, received) : lengthOf(reply);
     if (edition) {
-      if (status !== 206 || size !== total || !isSame(edition, seen)) {
+      if (status !== 206 || size !== total || !isSameEdition(edition, seen)) {
         return { kind: 'changedMidway' };
       }
     } else {
-      if (cached && isSame(cached, seen)) return { kind: 'unchanged' };
+      if (cached && isSameEdition(cached, seen)) return { kind: 'unchanged' };
       resumable = status === 206;
       if (
         held &&
-        !(resumable && size === held.total && isSame(held.edition, seen))
+        !(resumable && size === held.total && isSameEdition(held.edition, seen))
       ) {
         return { kind: 'changedSinceHeld' };
       }
@@ -215,23 +215,6 @@ const rangeFrom = (start: number): HttpHeaders => ({
   Range: `bytes=${start}-${start + RANGE_BYTES - 1}`,
   'Accept-Encoding': 'identity',
 });
-
-export function conditionalHeaders({ etag, modified }: Edition): HttpHeaders {
-  if (etag) return { 'If-None-Match': etag };
-  return modified ? { 'If-Modified-Since': modified } : {};
-}
-
-const editionOf = (url: string, reply: HttpReply): Edition => ({
-  url,
-  etag: reply.header('etag'),
-  modified: reply.header('last-modified'),
-});
-
-const hasValidator = ({ etag, modified }: Edition): boolean =>
-  etag !== null || modified !== null;
-
-const isSame = (a: Edition, b: Edition): boolean =>
-  hasValidator(a) && a.etag === b.etag && a.modified === b.modified;
 
 const lengthOf = (reply: HttpReply): number | null =>
   Number(reply.header('content-length')) || null;

@@ -4,11 +4,11 @@ import type { HttpGet } from '../http/http';
 import {
   ASK_ABOVE_BYTES,
   downloadFeed,
-  type Edition,
   type FeedSink,
   RANGE_BYTES,
   type SizeConsent,
 } from './download-feed';
+import type { Edition } from './edition';
 import type { ZipSource } from './feed-addresses';
 import { isLocalFailure, toFailure } from './to-failure';
 

@@ -2,9 +2,9 @@ import type { HttpGet, HttpReply } from '../http/http';
 import {
   ASK_ABOVE_BYTES,
   downloadFeed,
-  type Edition,
   type FeedDownload,
 } from './download-feed';
+import type { Edition } from './edition';
 
 // While the feed proxy is itself downloading a feed, it answers 202 with its
 // progress, and the app asks again. It goes past the size at which the app asks

@@ -3,7 +3,6 @@ import {
   DAY,
   type FeedFailure,
   MEGABYTE,
-  MINUTE,
 } from '@train-timetable-map/timetable';
 
 import { backOffSec } from '../common/back-off';
@@ -11,18 +10,13 @@ import { isFresh } from '../common/freshness';
 import { ASK_ABOVE_BYTES } from '../download/download-feed';
 import { isOffline } from '../download/to-failure';
 import type { CachedTimetables } from '../repository/cached-timetables';
-import { hasFailedFeeds } from '../repository/failed-feeds';
 import {
   type MarketRepository,
   NO_TIMETABLES,
 } from '../repository/feed-repository';
-import type { UpdateJob, UpdateStage } from '../repository/repository-deps';
-
-/** While the sample is on show, a real feed is looked for this often. */
-const SAMPLE_CHECK_SEC = 2 * MINUTE;
-
-/** While one of a market's feeds fails. Each check asks the others too. */
-const FAILED_FEED_CHECK_SEC = 2 * MINUTE;
+import type { UpdateJob } from '../repository/repository-deps';
+import { isCurrent, periodOf } from './refresh-period';
+import type { UpdateState } from './update-state';
 
 /** While the server is still getting its surveyed rail lines. */
 const RAIL_CHECK_SEC = 15;
@@ -32,20 +26,6 @@ const ASK_ABOVE_METERED_BYTES = 10 * MEGABYTE;
 
 /** Progress within a stage is passed on this often, to spare renders. */
 const PROGRESS_MS = 200;
-
-/** Where the work of getting a timetable stands. */
-export type UpdateState =
-  | {
-      readonly status: 'loading';
-      readonly stage: UpdateStage;
-      /** From 0 to 1 within the stage, or null if unknown. */
-      readonly share: number | null;
-      /** Whether the user has been asked about this download, and agreed. */
-      readonly agreed?: boolean;
-    }
-  | { readonly status: 'asking'; readonly bytes: number }
-  | { readonly status: 'removed' }
-  | { readonly status: 'failed'; readonly failure: FeedFailure };
 
 interface RefreshState {
   readonly cached: CachedTimetables;
@@ -151,12 +131,6 @@ export function createRefresher(deps: RefresherDeps): Refresher {
       }),
   });
 
-  function periodOf({ readable }: CachedTimetables): number {
-    const entry = readable.at(-1)?.entry;
-    if (entry?.report.isSample) return SAMPLE_CHECK_SEC;
-    return entry && hasFailedFeeds(entry) ? FAILED_FEED_CHECK_SEC : DAY;
-  }
-
   function refreshDueAt(): number {
     const { since, seconds } = wait;
     return isFresh(since, seconds, clock()) ? since + seconds : 0;
@@ -206,16 +180,6 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     opened ||= !job.signal.aborted;
   }
 
-  /** Whether the cache can stand without a look for a newer timetable. */
-  function isCurrent(cached: CachedTimetables): boolean {
-    return (
-      cached.readable.length > 0 &&
-      !cached.needsRebuild &&
-      periodOf(cached) === DAY &&
-      isFresh(cached.checkedAt, DAY, clock())
-    );
-  }
-
   async function run(isAskedFor = false): Promise<void> {
     if (running) return;
     running = new AbortController();
@@ -224,7 +188,7 @@ export function createRefresher(deps: RefresherDeps): Refresher {
     if (job.signal.aborted) return;
     const { cached } = state;
     // A device can have a network and still not reach the server.
-    const onlyProbes = !isAskedFor && isCurrent(cached);
+    const onlyProbes = !isAskedFor && isCurrent(cached, clock());
     if (onlyProbes) change({ update: null });
     else job.onProgress('downloading', null);
     const checked = await (onlyProbes

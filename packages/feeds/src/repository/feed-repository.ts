@@ -11,15 +11,12 @@ import { ResultAsync } from 'neverthrow';
 import { openMarketCache, type RailLinesUsed } from '../cache/market-cache';
 import { measureMarkets, type StoredBytes } from '../cache/market-storage';
 import { toFailure } from '../download/to-failure';
-import {
-  type CachedTimetables,
-  createTimetableCache,
-  type TimetableCache,
-} from './cached-timetables';
+import type { CachedTimetables } from './cached-timetables';
 import { createLiveRepository, type LiveRepository } from './live-repository';
 import { probeServer } from './probe-server';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable } from './select-timetable';
+import { createTimetableCache, type TimetableCache } from './timetable-cache';
 
 export interface CacheSummary {
   readonly downloadedAt: number;

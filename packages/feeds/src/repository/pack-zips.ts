@@ -14,7 +14,7 @@ import {
 import { writeChecksummed } from '../cache/checksummed-file';
 import { type EntrySources, openMarketCache } from '../cache/market-cache';
 import { createSlicePacer } from '../common/slice-pacer';
-import type { Edition } from '../download/download-feed';
+import type { Edition } from '../download/edition';
 import type { RepositoryDeps, UpdateJob } from './repository-deps';
 import { selectTimetable } from './select-timetable';
 

@@ -1,7 +1,7 @@
 import type { Market } from '@train-timetable-map/timetable';
 
 import type { CachedZip } from '../cache/cached-zip';
-import { conditionalHeaders } from '../download/download-feed';
+import { conditionalHeaders } from '../download/edition';
 import { type ZipSource, zipSourcesOf } from '../download/feed-addresses';
 import { feedErrorOf, isOffline, toFailure } from '../download/to-failure';
 import type { HttpRequest } from '../http/http';
