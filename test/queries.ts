@@ -9,7 +9,7 @@ import {
   wallClock,
 } from '@train-timetable-map/timetable';
 
-import { callsAt } from '../packages/timetable/src/queries/station-calls';
+import { callsAt } from '../packages/timetable/src/queries/board/station-calls';
 import { epochOf } from './live-builder';
 
 export const planned = (timetable: Timetable): Snapshot => ({

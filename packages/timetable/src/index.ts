@@ -52,10 +52,10 @@ export {
   boardByRun,
   type BoardQuery,
   buildBoard,
-} from './queries/board';
-export { type BoardFilter, trainsOnBoard } from './queries/board-filter';
-export { directStations } from './queries/station-trips';
-export type { BoardRow } from './queries/board-row';
+} from './queries/board/board';
+export { type BoardFilter, trainsOnBoard } from './queries/board/board-filter';
+export { directStations } from './queries/board/station-trips';
+export type { BoardRow } from './queries/board/board-row';
 export {
   coverageAt,
   type IncompleteEdge,
@@ -74,12 +74,16 @@ export {
   dotWith,
   firstDepartureClock,
   gatherDots,
-} from './queries/dots';
-export { nextStation, type Position, positionsAt } from './queries/positions';
-export { type Passing, passingAt } from './queries/passing';
-export { type Spot, SPOT_REACH, spotNear } from './queries/spot';
-export { nearestTrack } from './queries/track-near';
-export { delayOfPosition } from './queries/position-delay';
+} from './queries/positions/dots';
+export {
+  nextStation,
+  type Position,
+  positionsAt,
+} from './queries/positions/positions';
+export { type Passing, passingAt } from './queries/passing/passing';
+export { type Spot, SPOT_REACH, spotNear } from './queries/passing/spot';
+export { nearestTrack } from './queries/passing/track-near';
+export { delayOfPosition } from './queries/positions/position-delay';
 export { relatedRuns } from './queries/related-runs';
 export {
   routeLines,
@@ -92,14 +96,17 @@ export {
   runningDays,
   substituteRun,
 } from './queries/running-days';
-export { type Progress, progressOf } from './queries/progress';
+export { type Progress, progressOf } from './queries/positions/progress';
 export {
   networkOf,
   createTrackLocator,
   type Shape,
   shapesOf,
 } from './queries/shape';
-export { type BoardKind, type StationCall } from './queries/station-calls';
+export {
+  type BoardKind,
+  type StationCall,
+} from './queries/board/station-calls';
 export {
   namedRun,
   stopsOf,

@@ -12,7 +12,7 @@ import type { ImportRequest } from '../gtfs/import-request';
 import { MARKETS } from '../markets/markets';
 import { writeQuickMirror } from '../mirror/write-mirror';
 import { COMPLETE_SHARE } from '../queries/incomplete-days';
-import { legsOf } from '../queries/links';
+import { legsOf } from '../queries/legs';
 import type { DraftTrip } from '../schedule/draft';
 import type { Schedule } from '../schedule/schedule';
 import { firstDayIn, hasDay } from '../time/day-sets';

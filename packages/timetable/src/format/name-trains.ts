@@ -1,12 +1,13 @@
 import { MINUTE } from '../common/clock';
-import { addTo, type TextPool } from '../common/collections';
+import { addTo } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import type { TextPool } from '../common/pools';
 import type { Schedule, ScheduleTrip } from '../schedule/schedule';
 import { extendTrainId } from '../schedule/train-id';
 import { addDays, overlap } from '../time/day-sets';
 import type { Part } from './format';
-import { countUpTo, KeyedItems } from './pools';
+import { countUpTo, KeyedItems } from './groups';
 
 /** A train without a number is always named down to its minute. */
 const PARTS_WITHOUT_NUMBER = 4;

@@ -1,9 +1,9 @@
-import type { TextPool } from '../common/collections';
 import { compareText, eachPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import type { TextPool } from '../common/pools';
 import type { CallLabels, Schedule } from '../schedule/schedule';
 import type { Part } from './format';
-import { KeyedItems } from './pools';
+import { KeyedItems } from './groups';
 
 type LabelColumns = Part<
   'tripLabels' | `${'label' | 'stop' | 'source'}${string}`

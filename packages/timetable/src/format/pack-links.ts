@@ -2,7 +2,7 @@ import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import type { ScheduleTrip } from '../schedule/schedule';
 import type { Part } from './format';
-import { groupByOwner } from './pools';
+import { groupByOwner } from './groups';
 
 type LinkColumns = Part<
   'tripOnward' | 'tripInward' | `${'onward' | 'inward'}${string}`

@@ -1,9 +1,9 @@
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import { PASSING_POINT, type Schedule } from '../schedule/schedule';
+import { isPassingPoint, type Schedule } from '../schedule/schedule';
 import { hopLength } from '../track/track';
 import type { Part } from './format';
-import { groupByOwner } from './pools';
+import { groupByOwner } from './groups';
 
 type PatternColumns = Part<
   | 'patternCalls'
@@ -39,7 +39,7 @@ export async function packPatterns(
         callHop[at] = hops[i]!;
         callMetres[at + 1] = callMetres[at]! + hopLength(track, hops[i]!);
       }
-      if ((flags[i]! & PASSING_POINT) !== PASSING_POINT) {
+      if (!isPassingPoint(flags[i]!)) {
         stationTraffic[calls[i]!]! += runsOfPattern[p]!;
       }
     }

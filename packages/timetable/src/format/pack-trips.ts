@@ -1,6 +1,7 @@
-import { remember, type TextPool } from '../common/collections';
+import { remember } from '../common/collections';
 import { eachPaced, mapPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import type { TextPool } from '../common/pools';
 import {
   CORRECTIONS,
   type Schedule,
@@ -8,7 +9,8 @@ import {
 } from '../schedule/schedule';
 import { countDays } from '../time/day-sets';
 import type { Part } from './format';
-import { groupByOwner, SequencePool } from './pools';
+import { groupByOwner } from './groups';
+import { SequencePool } from './sequence-pool';
 
 type TripColumns = Part<
   | `trip${'Pattern' | 'Zone' | 'Start' | 'Duration' | 'Times' | 'Days'}`

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import { DAY, MINUTE } from '../common/clock';
-import type { TextPool } from '../common/collections';
+import type { TextPool } from '../common/pools';
 import type { Schedule } from '../schedule/schedule';
 
 /** Offsets are kept for this many days before and after the calendar. */

@@ -1,6 +1,6 @@
-import { TextPool } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { TextPool } from '../common/pools';
 import { writeSections } from '../common/sections';
 import type { Schedule, ScheduleStation } from '../schedule/schedule';
 import { HEADER, type Part, TIMETABLE_FORMAT } from './format';
@@ -8,9 +8,9 @@ import { nameTrains } from './name-trains';
 import { packLabels } from './pack-labels';
 import { packLinks } from './pack-links';
 import { packPatterns } from './pack-patterns';
+import { packTexts } from './pack-texts';
 import { inStoredOrder, packTrips } from './pack-trips';
 import { packZones } from './pack-zones';
-import { packTexts } from './pools';
 import { packTransferRules } from './transfer-rules';
 
 type StationColumns =

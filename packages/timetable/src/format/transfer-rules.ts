@@ -1,6 +1,6 @@
-import type { TextPool } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import type { TextPool } from '../common/pools';
 import type { ScheduleStation } from '../schedule/schedule';
 import type { TransferEnd, TransferRule } from '../schedule/transfer-rule';
 import type { Part } from './format';

@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '../common/clock';
-import { ListPool, remember, sameItems } from '../common/collections';
+import { remember, sameItems } from '../common/collections';
+import { ListPool } from '../common/pools';
 import type { TripCalls } from '../schedule/draft';
 import { ESTIMATED_TIME } from '../schedule/schedule';
 import {

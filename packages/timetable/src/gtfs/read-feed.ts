@@ -1,5 +1,5 @@
-import { TextPool } from '../common/collections';
 import { eachPaced } from '../common/paced';
+import { TextPool } from '../common/pools';
 import type { Profile } from '../profiles/profile';
 import { PLAIN_PROFILE } from '../profiles/profiles';
 import {

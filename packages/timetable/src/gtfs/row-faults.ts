@@ -1,5 +1,6 @@
-import { detach, remember } from '../common/collections';
+import { remember } from '../common/collections';
 import { FeedError } from '../common/feed-failure';
+import { detach } from '../common/pools';
 import type { ImportContext } from './import-context';
 
 /**

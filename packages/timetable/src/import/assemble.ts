@@ -1,6 +1,7 @@
-import { ListPool, remember, rememberPairs } from '../common/collections';
+import { remember, rememberPairs } from '../common/collections';
 import { compareText, eachPaced, mapPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { ListPool } from '../common/pools';
 import { BLANK } from '../gtfs/tables/values';
 import {
   type DraftShape,

@@ -1,13 +1,8 @@
 import { DAY } from '../common/clock';
-import {
-  addTo,
-  ListPool,
-  remember,
-  sameItems,
-  TextPool,
-} from '../common/collections';
+import { addTo, remember, sameItems } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { ListPool, TextPool } from '../common/pools';
 import type { ImportContext } from '../gtfs/import-context';
 import {
   departureOf,
@@ -15,7 +10,7 @@ import {
   type DraftTrip,
   type TripCalls,
 } from '../schedule/draft';
-import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
+import { isPassingPoint, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
 import {
   firstDayIn,
   isWithin,
@@ -31,9 +26,7 @@ const daysLate = ({ calls }: DraftTrip): number =>
 
 /** Whether passengers see the call: it is no passing point on the way. */
 const isSeen = (flags: readonly number[], call: number): boolean =>
-  (flags[call]! & PASSING_POINT) !== PASSING_POINT ||
-  call === 0 ||
-  call === flags.length - 1;
+  !isPassingPoint(flags[call]!) || call === 0 || call === flags.length - 1;
 
 /** The number, stops and times of day that a passenger sees. */
 function runKey(trip: DraftTrip, texts: TextPool): number[] {

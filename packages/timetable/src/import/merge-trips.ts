@@ -1,6 +1,7 @@
-import { addTo, ListPool, remember } from '../common/collections';
+import { addTo, remember } from '../common/collections';
 import { compareText, eachPaced, sortPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
+import { ListPool } from '../common/pools';
 import { departureOf, type DraftTrip, type TripCalls } from '../schedule/draft';
 import { addDays, firstDayIn } from '../time/day-sets';
 

@@ -1,6 +1,7 @@
 import { ZipPassThrough } from 'fflate';
 
-import { ListPool, remember } from '../common/collections';
+import { remember } from '../common/collections';
+import { ListPool } from '../common/pools';
 import { SAMPLE_FEED_ID } from '../gtfs/import-request';
 import { MIRROR_FORMAT, ORIGINS_TABLE } from '../gtfs/mirror-format';
 import type { Market } from '../markets/market';

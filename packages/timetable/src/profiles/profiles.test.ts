@@ -2,7 +2,7 @@
 import { bundleFeeds, importFixture } from '../../../../test/feed-builder';
 import { boardAt, planned } from '../../../../test/queries';
 import { MARKETS } from '../markets/markets';
-import { legsOf } from '../queries/links';
+import { legsOf } from '../queries/legs';
 import { findRun, trainOf } from '../queries/trains';
 
 const EVE = '2026-05-31T18:00Z';

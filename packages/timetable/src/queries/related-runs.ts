@@ -2,7 +2,7 @@ import { linkedRuns } from '../format/linked-runs';
 import { isSameRun, type Run } from '../format/run';
 import type { Station } from '../format/timetable';
 import type { Snapshot } from '../realtime/live-data';
-import { callsAt, gatherRows } from './station-calls';
+import { callsAt, gatherRows } from './board/station-calls';
 import { type TrainRun, trainRunOf } from './train-run';
 
 export interface RelatedRun {

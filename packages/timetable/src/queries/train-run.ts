@@ -10,14 +10,14 @@ import {
   type Correction,
   correctionsIn,
   ESTIMATED_TIME,
+  isPassingPoint,
   NO_DROP_OFF,
   NO_PICKUP,
-  PASSING_POINT,
   REQUEST_DROP_OFF,
   REQUEST_PICKUP,
 } from '../schedule/schedule';
 import type { RunCall } from './coupling';
-import { legsOf } from './links';
+import { legsOf } from './legs';
 import { findRun, nameOfRun, type RunName, trainOf } from './trains';
 
 /** A call at which passengers get on or off. `run` is the leg it is part of. */
@@ -78,7 +78,7 @@ export function stopsOf(
   const stops: StopTime[] = [];
   for (let call = 0; call <= last; call++) {
     const flags = callFlags[first + call]!;
-    if ((flags & PASSING_POINT) === PASSING_POINT) continue;
+    if (isPassingPoint(flags)) continue;
     const skipped = !!update && (update.cancelled || update.skipped[call]!);
     const known = skipped ? undefined : update;
     const slot = tripTimes[trip]! + call * 2;

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '../common/clock';
 import { callCountOf, firstCallOf, type Run } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { PASSING_POINT } from '../schedule/schedule';
+import { isPassingPoint } from '../schedule/schedule';
 import type { RunUpdate } from './live-data';
 import { matchCall, stopNamed } from './match-call';
 import {
@@ -154,7 +154,7 @@ export function updateRun(
   // A train that skips its first or last stops starts later or ends earlier.
   const flags = callFlags.subarray(firstCallOf(timetable, trip));
   const isMissed = (call: number): boolean =>
-    skipped[call] === true || (flags[call]! & PASSING_POINT) === PASSING_POINT;
+    skipped[call] === true || isPassingPoint(flags[call]!);
   let firstCall = 0;
   let lastCall = count - 1;
   if (skipped[lastCall]) while (lastCall > 0 && isMissed(lastCall)) lastCall--;

@@ -19,7 +19,7 @@ type ReachFinder = (
 ) => ReachableStations;
 
 const RUNS = 1;
-const RESTS = 2;
+const DOES_NOT_RUN = 2;
 
 /** Looks only at the patterns that run on about those days. */
 export function createReachFinder(
@@ -41,7 +41,7 @@ export function createReachFinder(
         if (dayBits[tripDays[trip]! + byte]) return RUNS;
       }
     }
-    return RESTS;
+    return DOES_NOT_RUN;
   }
 
   return (origins, direction) => {
@@ -75,7 +75,7 @@ export function createReachFinder(
         const at = stationCall[i]!;
         if (callFlags[at]! & noEntry) continue;
         const pattern = callPattern[at]!;
-        if ((states[pattern] ||= stateOf(pattern)) === RESTS) continue;
+        if ((states[pattern] ||= stateOf(pattern)) === DOES_NOT_RUN) continue;
         if (follow(pattern, at)) entries.push(at);
       }
     }
@@ -85,7 +85,7 @@ export function createReachFinder(
       const end = tripLinks[patternTrips[pattern + 1]!]!;
       for (let link = tripLinks[patternTrips[pattern]!]!; link < end; link++) {
         const next = tripPattern[linkTrip[link]!]!;
-        if ((states[next] ||= stateOf(next)) === RESTS) continue;
+        if ((states[next] ||= stateOf(next)) === DOES_NOT_RUN) continue;
         follow(
           next,
           step > 0 ? patternCalls[next]! : patternCalls[next + 1]! - 1

@@ -14,6 +14,9 @@ export const REQUEST_PICKUP = 8;
 export const REQUEST_DROP_OFF = 16;
 export const PASSING_POINT = NO_PICKUP | NO_DROP_OFF;
 
+export const isPassingPoint = (flags: number): boolean =>
+  (flags & PASSING_POINT) === PASSING_POINT;
+
 /** Faults of a publisher's file that the import mends. Stored by position. */
 export const CORRECTIONS = [
   'arizonaZone',

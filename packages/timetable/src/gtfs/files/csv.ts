@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { detach } from '../../common/collections';
+import { detach } from '../../common/pools';
 import { LIMITS, refuseOver } from '../limits';
 
 export type Cells = readonly string[];

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { detach } from '../../common/collections';
+import { detach } from '../../common/pools';
 import type { ImportContext } from '../import-context';
 import { RowFaults } from '../row-faults';
 import { cell, type Cells, RowSplitter, withLineFeeds } from './csv';

@@ -1,5 +1,5 @@
-import { detach } from '../../common/collections';
 import { FeedError } from '../../common/feed-failure';
+import { detach } from '../../common/pools';
 import type { FeedTables } from '../files/feed-tables';
 import { SAMPLE_FEED_ID } from '../import-request';
 import { MIRROR_FORMAT, UNESCAPED_MIRROR_FORMAT } from '../mirror-format';

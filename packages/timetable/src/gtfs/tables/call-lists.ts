@@ -1,4 +1,5 @@
-import { ListPool, rememberPairs } from '../../common/collections';
+import { rememberPairs } from '../../common/collections';
+import { ListPool } from '../../common/pools';
 
 /** A pattern holds `CALL_WIDTH` numbers for each row, at these offsets. */
 export const SEQUENCE = 0;

@@ -1,4 +1,4 @@
-import type { TextPool } from '../../common/collections';
+import type { TextPool } from '../../common/pools';
 import { cell } from '../files/csv';
 import type { FeedTables } from '../files/feed-tables';
 import { PassedIds, twinFinder, unknownId } from './rewritten-ids';

@@ -3,7 +3,8 @@
  * numbers: 1.0 for 1, 1E+05 for 100000, 7 for 007. They are reported, and
  * never matched, since 7 and 007 may both be ids.
  */
-import { detach, remember } from '../../common/collections';
+import { remember } from '../../common/collections';
+import { detach } from '../../common/pools';
 import type { FeedTables } from '../files/feed-tables';
 import type { RowFilter } from '../files/row-filter';
 import {

@@ -1,4 +1,4 @@
-import { detach, type TextPool } from '../../common/collections';
+import { detach, type TextPool } from '../../common/pools';
 import type { Service } from '../../schedule/draft';
 import type { Day } from '../../time/days';
 import { cell } from '../files/csv';

@@ -61,7 +61,7 @@ export class ShapePoints {
   constructor(private readonly thinsEarly: boolean) {}
 
   /** Out of order after some were thinned, so that they must be read again. */
-  get isSpoilt(): boolean {
+  get needsRereading(): boolean {
     return !this.isInOrder && this.thinned.length > 0;
   }
 

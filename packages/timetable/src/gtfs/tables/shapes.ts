@@ -1,4 +1,4 @@
-import { detach } from '../../common/collections';
+import { detach } from '../../common/pools';
 import type { Coords } from '../../track/geometry/polyline';
 import { MICRODEGREES } from '../../track/track';
 import { cell } from '../files/csv';
@@ -109,11 +109,11 @@ export async function readShapes(
 ): Promise<Map<string, Coords>> {
   const { pacer } = tables.reading;
   const shapes = new Map<string, Coords>();
-  const spoilt = new Set<string>();
+  const toReread = new Set<string>();
   const finish = async (read: Map<string, ShapePoints>): Promise<void> => {
     for (const [id, points] of read) {
       read.delete(id);
-      if (points.isSpoilt) spoilt.add(id);
+      if (points.needsRereading) toReread.add(id);
       else {
         const coords = await points.finish(thins, pacer);
         if (coords.length >= 4) shapes.set(id, coords);
@@ -125,7 +125,7 @@ export async function readShapes(
     await scanPoints(tables, wanted, { thinsEarly: thins, reports: true })
   );
   await finish(
-    await scanPoints(tables, spoilt, { thinsEarly: false, reports: false })
+    await scanPoints(tables, toReread, { thinsEarly: false, reports: false })
   );
   return shapes;
 }

@@ -1,5 +1,5 @@
-import { TextPool } from '../../common/collections';
 import { eachPaced } from '../../common/paced';
+import { TextPool } from '../../common/pools';
 import {
   NO_DROP_OFF,
   NO_PICKUP,

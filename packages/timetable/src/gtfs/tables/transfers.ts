@@ -1,4 +1,5 @@
-import { detach, remember } from '../../common/collections';
+import { remember } from '../../common/collections';
+import { detach } from '../../common/pools';
 import type { DraftStation, TripTransfers } from '../../schedule/draft';
 import {
   NO_CHANGE,

@@ -1,4 +1,5 @@
-import { addTo, detach } from '../../common/collections';
+import { addTo } from '../../common/collections';
+import { detach } from '../../common/pools';
 import type { Translation } from '../../profiles/profile';
 import type { FeedTables } from '../files/feed-tables';
 import { PassedIds } from './rewritten-ids';

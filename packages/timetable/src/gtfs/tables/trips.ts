@@ -1,4 +1,4 @@
-import { detach, TextPool } from '../../common/collections';
+import { detach, TextPool } from '../../common/pools';
 import type { Profile } from '../../profiles/profile';
 import type { TrainName } from '../../schedule/schedule';
 import type { FeedTables, Field } from '../files/feed-tables';

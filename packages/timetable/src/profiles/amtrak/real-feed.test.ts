@@ -13,7 +13,7 @@ import {
 } from '../../../../../test/real-feeds';
 import { metresBetween } from '../../common/geo';
 import { stationAt } from '../../format/run';
-import { gatherDots } from '../../queries/dots';
+import { gatherDots } from '../../queries/positions/dots';
 
 const ARIZONA = ['BEN', 'FLG', 'KNG', 'MRC', 'TUS', 'WLO', 'YUM'];
 const GULF = ['BAS', 'BIX', 'GUF', 'MOE', 'PAG'];

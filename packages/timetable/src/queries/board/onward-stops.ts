@@ -1,10 +1,19 @@
-import { linkedRuns } from '../format/linked-runs';
-import { callCountOf, firstCallOf, isSameRun, type Run } from '../format/run';
-import type { Station } from '../format/timetable';
-import { type Snapshot, updateOf } from '../realtime/live-data';
-import { NO_DROP_OFF, NO_PICKUP, PASSING_POINT } from '../schedule/schedule';
-import type { RunCall } from './coupling';
-import { legsOf } from './links';
+import { linkedRuns } from '../../format/linked-runs';
+import {
+  callCountOf,
+  firstCallOf,
+  isSameRun,
+  type Run,
+} from '../../format/run';
+import type { Station } from '../../format/timetable';
+import { type Snapshot, updateOf } from '../../realtime/live-data';
+import {
+  isPassingPoint,
+  NO_DROP_OFF,
+  NO_PICKUP,
+} from '../../schedule/schedule';
+import type { RunCall } from '../coupling';
+import { legsOf } from '../legs';
 import type { BoardKind, StationCall } from './station-calls';
 
 export interface OnwardStop {
@@ -45,7 +54,7 @@ function walk(
     const start = leg === own ? from.call : step > 0 ? 0 : count - 1;
     for (let call = start + step; call >= 0 && call < count; call += step) {
       const flags = callFlags[first + call]!;
-      if ((flags & PASSING_POINT) === PASSING_POINT) continue;
+      if (isPassingPoint(flags)) continue;
       if (update?.skipped[call]) continue;
       if (isEndUsable) between.push(end!);
       const slot = tripTimes[trip]! + call * 2;

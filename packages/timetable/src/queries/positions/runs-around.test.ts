@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { importFixture } from '../../../../test/feed-builder';
-import { buildLive, epochOf } from '../../../../test/live-builder';
-import { MAP_FEED, NOON } from '../../../../test/map-feed';
-import { readLiveData } from '../realtime/read-live-data';
+import { importFixture } from '../../../../../test/feed-builder';
+import { buildLive, epochOf } from '../../../../../test/live-builder';
+import { MAP_FEED, NOON } from '../../../../../test/map-feed';
+import { readLiveData } from '../../realtime/read-live-data';
 import { dotsAt } from './dots';
 
 const now = epochOf(NOON);

@@ -1,9 +1,9 @@
-import type { LatLon } from '../common/geo';
-import { memoize } from '../common/memoize';
-import type { Timetable } from '../format/timetable';
-import { boxAround, type Coord, valueAt } from '../track/geometry/polyline';
-import { approaches } from '../track/geometry/proximity';
-import { MICRODEGREES, pointOnHop, type TrackPoint } from '../track/track';
+import type { LatLon } from '../../common/geo';
+import { memoize } from '../../common/memoize';
+import type { Timetable } from '../../format/timetable';
+import { boxAround, type Coord, valueAt } from '../../track/geometry/polyline';
+import { approaches } from '../../track/geometry/proximity';
+import { MICRODEGREES, pointOnHop, type TrackPoint } from '../../track/track';
 
 /** Where a hop comes nearest to a place. */
 export interface HopApproach {

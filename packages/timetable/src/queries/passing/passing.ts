@@ -1,8 +1,8 @@
-import type { Run } from '../format/run';
-import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
-import { PASSING_POINT } from '../schedule/schedule';
-import { compareNumbers, type RunCall } from './coupling';
-import { adjoiningLeg } from './links';
+import type { Run } from '../../format/run';
+import { delayAt, type Snapshot, updateOf } from '../../realtime/live-data';
+import { isPassingPoint } from '../../schedule/schedule';
+import { compareNumbers, type RunCall } from '../coupling';
+import { adjoiningLeg } from '../legs';
 import type { Passage, Spot } from './spot';
 
 /** One run coming past a spot. `call` is its call there, or the one before. */
@@ -66,9 +66,7 @@ function passingOf(
     heading,
     share,
     stops:
-      share === 0 &&
-      (callFlags[at]! & PASSING_POINT) !== PASSING_POINT &&
-      !update?.skipped[call],
+      share === 0 && !isPassingPoint(callFlags[at]!) && !update?.skipped[call],
     ends,
   };
 }

@@ -4,16 +4,20 @@ import {
   isSameRun,
   plannedAt,
   type Train,
-} from '../format/run';
-import type { Station, Timetable } from '../format/timetable';
-import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
-import { ESTIMATED_TIME, NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
-import type { RunCall } from './coupling';
+} from '../../format/run';
+import type { Station, Timetable } from '../../format/timetable';
+import { delayAt, type Snapshot, updateOf } from '../../realtime/live-data';
+import {
+  ESTIMATED_TIME,
+  NO_DROP_OFF,
+  NO_PICKUP,
+} from '../../schedule/schedule';
+import type { RunCall } from '../coupling';
+import { trainReader } from '../trains';
 import { linkedCalls } from './onward-stops';
 import { tripsThrough } from './passing-calls';
 import type { BoardKind, StationCall } from './station-calls';
 import { tripsAt, tripsServing } from './station-trips';
-import { trainReader } from './trains';
 
 export interface BoardFilter {
   /** A station that departures go on to, or that arrivals have come from. */

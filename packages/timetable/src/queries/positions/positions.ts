@@ -1,12 +1,12 @@
-import { DAY } from '../common/clock';
-import type { Bounds } from '../common/geo';
-import { memoize } from '../common/memoize';
-import { endOf, plannedAt, type Run, stationAt } from '../format/run';
-import type { Station, Timetable } from '../format/timetable';
-import { type Snapshot, updateOf } from '../realtime/live-data';
-import { type HopRef, pointOnHop, type TrackPoint } from '../track/track';
-import type { RunCall } from './coupling';
-import { adjoiningLeg } from './links';
+import { DAY } from '../../common/clock';
+import type { Bounds } from '../../common/geo';
+import { memoize } from '../../common/memoize';
+import { endOf, plannedAt, type Run, stationAt } from '../../format/run';
+import type { Station, Timetable } from '../../format/timetable';
+import { type Snapshot, updateOf } from '../../realtime/live-data';
+import { type HopRef, pointOnHop, type TrackPoint } from '../../track/track';
+import type { RunCall } from '../coupling';
+import { adjoiningLeg } from '../legs';
 import { callReached, LONGEST_LEG_WAIT, runsAround } from './runs-around';
 
 export interface Position extends TrackPoint, RunCall {

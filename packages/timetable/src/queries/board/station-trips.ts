@@ -1,7 +1,7 @@
 /** What a station's board can hold over the whole calendar. */
-import { callCountOf, firstCallOf } from '../format/run';
-import type { Station, Timetable } from '../format/timetable';
-import { NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
+import { callCountOf, firstCallOf } from '../../format/run';
+import type { Station, Timetable } from '../../format/timetable';
+import { NO_DROP_OFF, NO_PICKUP } from '../../schedule/schedule';
 import { type BoardKind, patternCallsAt } from './station-calls';
 
 /** Of the patterns that hold these places in the `call` sections. */

@@ -1,13 +1,13 @@
-import { MINUTE } from '../common/clock';
-import { isSameRun, type Train } from '../format/run';
-import type { Station } from '../format/timetable';
-import type { Snapshot } from '../realtime/live-data';
+import { MINUTE } from '../../common/clock';
+import { isSameRun, type Train } from '../../format/run';
+import type { Station } from '../../format/timetable';
+import type { Snapshot } from '../../realtime/live-data';
+import { legsOf } from '../legs';
+import { nameOfRun, type RunName, trainOf } from '../trains';
 import { type OtherCall, otherCallOf } from './board-filter';
 import { headsignAt } from './headsign';
-import { legsOf } from './links';
 import { branchEnds, type OnwardStop, onwardStops } from './onward-stops';
 import type { BoardKind, StationCall } from './station-calls';
-import { nameOfRun, type RunName, trainOf } from './trains';
 
 const VIA_COUNT = 3;
 const DOUBLING_WAIT = 3 * MINUTE;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
-import { june1, snapshotOf, updateFor } from '../../../../test/run-fixtures';
-import { DAY, HOUR } from '../common/clock';
+import { describeRealFeeds, importReal } from '../../../../../test/real-feeds';
+import { june1, snapshotOf, updateFor } from '../../../../../test/run-fixtures';
+import { DAY, HOUR } from '../../common/clock';
 import { boardByRun, buildBoard } from './board';
 import { callsAt, gatherRows } from './station-calls';
 

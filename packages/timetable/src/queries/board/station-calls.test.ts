@@ -1,8 +1,8 @@
-import { importFixture } from '../../../../test/feed-builder';
-import { epochOf } from '../../../../test/live-builder';
-import { boardAt, planned } from '../../../../test/queries';
-import { zoneLabel } from '../time/zone-label';
-import { coverageAt } from './coverage';
+import { importFixture } from '../../../../../test/feed-builder';
+import { epochOf } from '../../../../../test/live-builder';
+import { boardAt, planned } from '../../../../../test/queries';
+import { zoneLabel } from '../../time/zone-label';
+import { coverageAt } from '../coverage';
 import { gatherRows } from './station-calls';
 
 const on = (date) => ({ daily: { add: [date] } });

@@ -1,19 +1,19 @@
-import type { Station, Timetable } from '../format/timetable';
+import type { Station, Timetable } from '../../format/timetable';
 import {
   delayAt,
   platformAt,
   type Snapshot,
   updateOf,
-} from '../realtime/live-data';
+} from '../../realtime/live-data';
 import {
   ESTIMATED_TIME,
   NO_DROP_OFF,
   NO_PICKUP,
   REQUEST_DROP_OFF,
   REQUEST_PICKUP,
-} from '../schedule/schedule';
-import { areCoupled, compareNumbers, gather, type RunCall } from './coupling';
-import type { Passing } from './passing';
+} from '../../schedule/schedule';
+import { areCoupled, compareNumbers, gather, type RunCall } from '../coupling';
+import type { Passing } from '../passing/passing';
 
 export type BoardKind = 'departures' | 'arrivals';
 

@@ -1,11 +1,11 @@
-import { MINUTE } from '../common/clock';
-import type { Bounds } from '../common/geo';
-import { isSameRun, plannedAt, type Run, stationAt } from '../format/run';
-import type { Timetable } from '../format/timetable';
-import { type Snapshot, updateOf } from '../realtime/live-data';
-import { wallClock } from '../time/zone';
-import { areCoupled, compareNumbers, gather } from './coupling';
-import { legsOf } from './links';
+import { MINUTE } from '../../common/clock';
+import type { Bounds } from '../../common/geo';
+import { isSameRun, plannedAt, type Run, stationAt } from '../../format/run';
+import type { Timetable } from '../../format/timetable';
+import { type Snapshot, updateOf } from '../../realtime/live-data';
+import { wallClock } from '../../time/zone';
+import { areCoupled, compareNumbers, gather } from '../coupling';
+import { legsOf } from '../legs';
 import { type Position, positionsAt } from './positions';
 
 /** One train as it is seen: a run, or several sections coupled together. */

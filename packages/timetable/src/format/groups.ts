@@ -1,5 +1,3 @@
-/** How the packer stores repeated values once, and indexes them. */
-import { ListPool, type TextPool } from '../common/collections';
 import {
   compareText,
   eachPaced,
@@ -7,62 +5,7 @@ import {
   sortPaced,
 } from '../common/paced';
 import type { Pacer } from '../common/pacer';
-import { joinArrays } from '../common/typed-arrays';
-import type { Part } from './format';
-
-const TEXTS_AT_ONCE = 256;
-
-export async function packTexts(
-  { texts }: TextPool,
-  pacer: Pacer
-): Promise<Part<`text${string}`>> {
-  const encoder = new TextEncoder();
-  const batches: Uint8Array[] = [];
-  const textRange = new Uint32Array(texts.length + 1);
-  for (let first = 0; first < texts.length; first += TEXTS_AT_ONCE) {
-    if (pacer.isDue()) await pacer.rest();
-    const batch = texts
-      .slice(first, first + TEXTS_AT_ONCE)
-      .map((text) => (text.includes('\0') ? text.replaceAll('\0', ' ') : text));
-    const bytes = encoder.encode(`${batch.join('\0')}\0`);
-    for (let i = 1, end = 0; i <= batch.length; i++) {
-      end = bytes.indexOf(0, end) + 1;
-      textRange[first + i] = textRange[first]! + end;
-    }
-    batches.push(bytes);
-  }
-  return { textBytes: joinArrays(Uint8Array, batches), textRange };
-}
-
-/** Integer sequences laid end to end, each distinct one once. */
-export class SequencePool {
-  private readonly pool = new ListPool();
-  private readonly starts = [0];
-  /** Reused, since Hermes overwrites an item faster than it adds one. */
-  private readonly list: number[] = [];
-
-  /** Stores `sequence` less `base`, and says where it begins. */
-  add(sequence: ArrayLike<number>, base = 0): number {
-    const { starts, list } = this;
-    const length = (list.length = sequence.length);
-    for (let i = 0; i < length; i++) list[i] = sequence[i]! - base;
-    const index = this.pool.add(list);
-    starts[index + 1] ??= starts[index]! + list.length;
-    return starts[index]!;
-  }
-
-  async values<Column extends Int32Array | Uint8Array>(
-    Type: new (length: number) => Column,
-    pacer: Pacer
-  ): Promise<Column> {
-    const { starts } = this;
-    const values = new Type(starts[starts.length - 1]!);
-    await eachPaced(this.pool.lists, pacer, (list, i) =>
-      values.set(list, starts[i])
-    );
-    return values;
-  }
-}
+import type { TextPool } from '../common/pools';
 
 /** Owner `i` has `items[range[i]…range[i + 1]]`. */
 interface Groups {

@@ -1,16 +1,16 @@
-import { atKm, importFixture } from '../../../../test/feed-builder';
-import { buildLive, epochOf } from '../../../../test/live-builder';
-import { planned } from '../../../../test/queries';
-import { describeRealFeeds, importReal } from '../../../../test/real-feeds';
-import { DAY } from '../common/clock';
-import { metresBetween } from '../common/geo';
-import { withLive } from '../realtime/live-data';
-import { readLiveData } from '../realtime/read-live-data';
-import { boardByRun, buildBoard } from './board';
+import { atKm, importFixture } from '../../../../../test/feed-builder';
+import { buildLive, epochOf } from '../../../../../test/live-builder';
+import { planned } from '../../../../../test/queries';
+import { describeRealFeeds, importReal } from '../../../../../test/real-feeds';
+import { DAY } from '../../common/clock';
+import { metresBetween } from '../../common/geo';
+import { withLive } from '../../realtime/live-data';
+import { readLiveData } from '../../realtime/read-live-data';
+import { boardByRun, buildBoard } from '../board/board';
+import { locate } from '../positions/positions';
+import { trainOf } from '../trains';
 import { passingAt } from './passing';
-import { locate } from './positions';
 import { spotNear } from './spot';
-import { trainOf } from './trains';
 
 const MORNING = '2026-06-01T09:00:00Z';
 const FROM = epochOf(MORNING);

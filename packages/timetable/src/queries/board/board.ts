@@ -1,7 +1,9 @@
-import { DAY, HOUR } from '../common/clock';
-import { type Run, stationAt } from '../format/run';
-import type { Station } from '../format/timetable';
-import type { Snapshot } from '../realtime/live-data';
+import { DAY, HOUR } from '../../common/clock';
+import { type Run, stationAt } from '../../format/run';
+import type { Station } from '../../format/timetable';
+import type { Snapshot } from '../../realtime/live-data';
+import { passingAt } from '../passing/passing';
+import type { Spot } from '../passing/spot';
 import {
   type BoardFilter,
   filterTrips,
@@ -10,9 +12,7 @@ import {
 } from './board-filter';
 import { type BoardRow, boardRow } from './board-row';
 import { oppositeEnd } from './onward-stops';
-import { passingAt } from './passing';
 import { callOfPassing, throughCalls } from './passing-calls';
-import type { Spot } from './spot';
 import {
   type BoardKind,
   type CallQuery,

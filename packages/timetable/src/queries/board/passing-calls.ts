@@ -1,17 +1,17 @@
 /** Passing trains in the form that a board lists. */
-import { MINUTE } from '../common/clock';
-import { remember } from '../common/collections';
-import { memoize } from '../common/memoize';
-import { firstCallOf } from '../format/run';
-import type { Station, Timetable } from '../format/timetable';
-import { platformAt, type Snapshot, updateOf } from '../realtime/live-data';
+import { MINUTE } from '../../common/clock';
+import { remember } from '../../common/collections';
+import { memoize } from '../../common/memoize';
+import { firstCallOf } from '../../format/run';
+import type { Station, Timetable } from '../../format/timetable';
+import { platformAt, type Snapshot, updateOf } from '../../realtime/live-data';
 import {
   ESTIMATED_TIME,
-  PASSING_POINT,
+  isPassingPoint,
   REQUEST_PICKUP,
-} from '../schedule/schedule';
-import { type Passing, passingAt } from './passing';
-import { type Passage, spotNear } from './spot';
+} from '../../schedule/schedule';
+import { type Passing, passingAt } from '../passing/passing';
+import { type Passage, spotNear } from '../passing/spot';
 import type { CallQuery, StationCall } from './station-calls';
 
 export function callOfPassing(
@@ -53,7 +53,7 @@ const knownPassages = memoize(
 function passagesThrough(timetable: Timetable, station: Station): Passage[] {
   const { callFlags, callPattern } = timetable.columns;
   const isStop = ({ at, share }: Passage): boolean =>
-    share === 0 && (callFlags[at]! & PASSING_POINT) !== PASSING_POINT;
+    share === 0 && !isPassingPoint(callFlags[at]!);
   return remember(knownPassages(timetable), station, () => {
     const all = spotNear(timetable, station)?.passages ?? [];
     const stopping = new Set(

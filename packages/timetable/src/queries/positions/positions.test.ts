@@ -1,12 +1,12 @@
-import { atKm, importFixture } from '../../../../test/feed-builder';
-import { epochOf } from '../../../../test/live-builder';
-import { planned, trainsAt } from '../../../../test/queries';
+import { atKm, importFixture } from '../../../../../test/feed-builder';
+import { epochOf } from '../../../../../test/live-builder';
+import { planned, trainsAt } from '../../../../../test/queries';
+import { createTrackLocator } from '../shape';
+import { trainRunOf } from '../train-run';
+import { findRun } from '../trains';
 import { gatherDots } from './dots';
 import { positionsAt } from './positions';
 import { progressOf } from './progress';
-import { createTrackLocator } from './shape';
-import { trainRunOf } from './train-run';
-import { findRun } from './trains';
 
 const at = (time) => `2026-06-01T${time}-04:00`;
 const open = async (spec) => planned(await importFixture(spec));

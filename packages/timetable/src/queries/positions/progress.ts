@@ -1,7 +1,7 @@
-import { isSameRun, plannedAt } from '../format/run';
-import { type Snapshot, updateOf } from '../realtime/live-data';
+import { isSameRun, plannedAt } from '../../format/run';
+import { type Snapshot, updateOf } from '../../realtime/live-data';
+import type { TrainRun } from '../train-run';
 import { locate, locateBetweenLegs, type Position } from './positions';
-import type { TrainRun } from './train-run';
 
 export type Progress =
   | { readonly state: 'scheduled' | 'finished' | 'cancelled' }

@@ -1,10 +1,10 @@
-import { HOUR, MINUTE } from '../common/clock';
-import type { Bounds } from '../common/geo';
-import { memoize } from '../common/memoize';
-import type { Run } from '../format/run';
-import { type Snapshot, updateOf } from '../realtime/live-data';
-import { MICRODEGREES } from '../track/track';
-import { compareNumbers } from './coupling';
+import { HOUR, MINUTE } from '../../common/clock';
+import type { Bounds } from '../../common/geo';
+import { memoize } from '../../common/memoize';
+import type { Run } from '../../format/run';
+import { type Snapshot, updateOf } from '../../realtime/live-data';
+import { MICRODEGREES } from '../../track/track';
+import { compareNumbers } from '../coupling';
 import { tripsByTime } from './trips-by-time';
 
 /** The longest that a train is shown standing between two of its legs. */

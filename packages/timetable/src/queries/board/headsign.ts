@@ -1,8 +1,8 @@
-import { remember } from '../common/collections';
-import { memoize } from '../common/memoize';
-import { callCountOf, stationAt } from '../format/run';
-import type { Station, Timetable } from '../format/timetable';
-import type { RunCall } from './coupling';
+import { remember } from '../../common/collections';
+import { memoize } from '../../common/memoize';
+import { callCountOf, stationAt } from '../../format/run';
+import type { Station, Timetable } from '../../format/timetable';
+import type { RunCall } from '../coupling';
 
 const knownWords = memoize(
   (_timetable: Timetable) => new Map<string, string>()

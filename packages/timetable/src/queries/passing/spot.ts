@@ -1,14 +1,14 @@
 /** Which stop patterns come past a place, and how far along their way. */
-import { addTo } from '../common/collections';
+import { addTo } from '../../common/collections';
 import {
   type LatLon,
   METRES_PER_DEGREE,
   metresBetween,
   RADIANS_PER_DEGREE,
-} from '../common/geo';
-import type { Station, Timetable } from '../format/timetable';
-import { hopLength, pointOnHop, type TrackPoint } from '../track/track';
-import { nearestStations } from './nearest-stations';
+} from '../../common/geo';
+import type { Station, Timetable } from '../../format/timetable';
+import { hopLength, pointOnHop, type TrackPoint } from '../../track/track';
+import { nearestStations } from '../nearest-stations';
 import { callsOntoHop, hopsNear, nearestTrack } from './track-near';
 
 /** A place may lie as many metres from the track as a stop may. */

@@ -1,11 +1,11 @@
-import { importFixture } from '../../../../test/feed-builder';
-import { mirrorFixture } from '../../../../test/mirror-fixture';
+import { importFixture } from '../../../../../test/feed-builder';
+import { mirrorFixture } from '../../../../../test/mirror-fixture';
 import {
   june1,
   snapshotOf,
   stayingAboard,
   updateFor,
-} from '../../../../test/run-fixtures';
+} from '../../../../../test/run-fixtures';
 import { buildBoard } from './board';
 import { directStations } from './station-trips';
 

@@ -1,6 +1,6 @@
-import { MINUTE } from '../common/clock';
-import { memoize } from '../common/memoize';
-import type { Timetable } from '../format/timetable';
+import { MINUTE } from '../../common/clock';
+import { memoize } from '../../common/memoize';
+import type { Timetable } from '../../format/timetable';
 
 const BIN = 20 * MINUTE;
 /** Longer trips than this many bins share the last one. */

@@ -1,6 +1,6 @@
-import { callCountOf, firstCallOf } from '../format/run';
-import { delayAt, type Snapshot, updateOf } from '../realtime/live-data';
-import { PASSING_POINT } from '../schedule/schedule';
+import { callCountOf, firstCallOf } from '../../format/run';
+import { delayAt, type Snapshot, updateOf } from '../../realtime/live-data';
+import { isPassingPoint } from '../../schedule/schedule';
 import type { Position } from './positions';
 
 /**
@@ -20,8 +20,7 @@ export function delayOfPosition(
   let stop = isStanding ? call : call + 1;
   while (
     stop < last &&
-    (update.skipped[stop] ||
-      (callFlags[first + stop]! & PASSING_POINT) === PASSING_POINT)
+    (update.skipped[stop] || isPassingPoint(callFlags[first + stop]!))
   ) {
     stop++;
   }
