@@ -14,7 +14,8 @@ import {
 } from '@/features/timetable/domain';
 import { MarketGate } from '@/features/train-ui';
 
-import { MissingRun, useTrainRun } from './named-run';
+import { MissingRun } from './missing-run';
+import { useTrainRun } from './use-train-run';
 
 interface Props {
   readonly children: (trainRun: TrainRun) => ReactNode;

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { RideName } from '@/features/timetable/domain';
 
-import { MissingRun, useTrainRun } from './named-run';
+import { MissingRun } from './missing-run';
 import { TrainDetails, type TrainDetailsProps } from './train-details';
+import { useTrainRun } from './use-train-run';
 
 interface Props extends Omit<
   TrainDetailsProps,

@@ -1,14 +1,12 @@
 import {
-  type ConnectionQuery,
   coverageAt,
   DAY,
-  findOffers,
   incompleteEdgeOfSearch,
   SEARCH_DAYS,
   shortName,
   unservedEndOf,
 } from '@train-timetable-map/timetable';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/core/components';
@@ -16,27 +14,9 @@ import { useLocale } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
 
-import { OfferCard } from './_offer-card';
+import { Offers, type OffersProps } from './_offers';
 
-interface Props {
-  readonly query: ConnectionQuery;
-  readonly now: number;
-}
-
-export function Offers({ query, now }: Props): ReactNode {
-  const snapshot = useSnapshot();
-  const offers = useMemo(() => findOffers(snapshot, query), [snapshot, query]);
-  return offers.map((offer) => (
-    <OfferCard
-      key={offer.parts.map(({ id }) => id).join()}
-      query={query}
-      offer={offer}
-      now={now}
-    />
-  ));
-}
-
-export function NoOptions({ query, now }: Props): ReactNode {
+export function NoOptions({ query, now }: OffersProps): ReactNode {
   const { t, format } = useLocale();
   const snapshot = useSnapshot();
   const { timetable } = snapshot;

@@ -13,7 +13,8 @@ import { useSnapshot } from '@/features/timetable';
 import { IncompleteNotice } from '@/features/train-ui';
 
 import { ZoneNote } from '../zone-note';
-import { NoOptions, Offers } from './_no-options';
+import { NoOptions } from './_no-options';
+import { Offers } from './_offers';
 import { OptionList } from './_option-list';
 
 type Props = ConnectionQuery & { readonly now: number };

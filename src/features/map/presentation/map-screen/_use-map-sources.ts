@@ -7,7 +7,7 @@ import {
   SPOT_REACH,
   type Station,
 } from '@train-timetable-map/timetable';
-import { useContext, useDeferredValue, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useColors } from '@/core/theme';
@@ -17,20 +17,15 @@ import { useMarket, useSnapshotIfReady } from '@/features/timetable';
 import type { CameraController } from '../../domain/camera-controller';
 import { NO_FEATURES } from '../../domain/geojson-text';
 import { nearbyOf } from '../../domain/nearby';
-import { networkText, WHOLE_NETWORK } from '../../domain/network';
 import type { Selection } from '../../domain/selection';
-import {
-  marksText,
-  pinsText,
-  stationsIn,
-  stationsText,
-} from '../../domain/stations';
+import { marksText, pinsText } from '../../domain/stations';
 import { filterDots } from '../../domain/train-filter';
 import { ZOOM } from '../../domain/zooms';
 import type { MapViewProps } from '../map-view/map-view-props';
 import { useChosenTrain } from './_use-chosen-train';
 import { useDotSerializer } from './_use-dot-serializer';
 import { useFilterLines } from './_use-filter-lines';
+import { useNetwork } from './_use-network';
 import { TrainFilterContext } from './_use-train-filter';
 import { useUserPlace } from './_use-user-place';
 
@@ -113,44 +108,6 @@ export function useMapSources(
       marks: marksText(marked, user),
       dots: dotsText,
       numbers: showsNumbers ? dotsText : NO_FEATURES,
-    },
-  };
-}
-
-interface Network {
-  readonly sources: Record<'network' | 'detail' | 'stations', string>;
-  readonly stations: readonly Station[];
-}
-
-/** The lines and stations, which wait for the dots and yield to a tap. */
-function useNetwork(
-  controller: CameraController,
-  hasDrawnDots: boolean
-): Network {
-  const current = useSnapshotIfReady()?.timetable.planned;
-  const deferred = useDeferredValue(hasDrawnDots ? current : undefined);
-  const timetable = deferred === current ? current : undefined;
-  const patch = useDeferredValue(useStore(controller, (state) => state.patch));
-  const [, south, , north] = useMarket().bounds;
-  const lat = (south + north) / 2;
-
-  const network = useMemo(
-    () => timetable && networkText(timetable, WHOLE_NETWORK, lat),
-    [timetable, lat]
-  );
-  const near = useMemo(() => {
-    if (!timetable || !patch) return undefined;
-    const stations = stationsIn(timetable, patch.bounds);
-    const detail = networkText(timetable, patch, lat);
-    return { stations, detail, text: stationsText(stations) };
-  }, [timetable, patch, lat]);
-
-  return {
-    stations: near?.stations ?? [],
-    sources: {
-      network: network ?? NO_FEATURES,
-      detail: near?.detail ?? NO_FEATURES,
-      stations: near?.text ?? NO_FEATURES,
     },
   };
 }

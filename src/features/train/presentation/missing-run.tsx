@@ -2,15 +2,12 @@ import {
   DAY,
   isAddedTrain,
   leavingDay,
-  namedRun,
   nameOfRun,
   parseDay,
-  type RunName,
   substituteRun,
   trainOf,
-  type TrainRun,
 } from '@train-timetable-map/timetable';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { LoadingBar, TitleBlock } from '@/core/components';
 import { useLocale } from '@/core/i18n';
@@ -18,17 +15,6 @@ import { useClock } from '@/core/time';
 import { useAwaitsLive, useSnapshot } from '@/features/timetable';
 import type { RideName, StopName } from '@/features/timetable/domain';
 import { NotFound } from '@/features/train-ui';
-
-export function useTrainRun({
-  trainId,
-  serviceDate,
-}: RunName): TrainRun | undefined {
-  const snapshot = useSnapshot();
-  return useMemo(
-    () => namedRun(snapshot, { trainId, serviceDate }),
-    [snapshot, trainId, serviceDate]
-  );
-}
 
 const onAnyDay = (stop: StopName | undefined): StopName | undefined =>
   stop && { stationId: stop.stationId };
