@@ -20,7 +20,7 @@ import type {
 import { type DaySet, firstDayIn, lastDayIn, slide } from '../time/day-sets';
 import type { Day } from '../time/days';
 import { type HopCounts, hopLength, type Track } from '../track/track';
-import { createFastHopFinder } from './fast-hops';
+import { fastHopsOf } from './fast-hops';
 
 type Assembled = Omit<Schedule, 'report'> & { readonly hops: HopCounts };
 
@@ -123,7 +123,6 @@ export async function assemble(
   const itineraryOf: number[] = [];
   let first = Infinity;
   let last = 0;
-  const fastHopsOf = createFastHopFinder();
   const callKeyOf = rememberPairs(
     (calledAt: readonly DraftStation[], shape: DraftShape | undefined) => {
       const key = [shapeIndexes.get(shape) ?? -1];

@@ -1,4 +1,4 @@
-import { addTo } from '../common/collections';
+import { addTo, remember } from '../common/collections';
 import { eachPaced } from '../common/paced';
 import type { Pacer } from '../common/pacer';
 import { movedBy } from './geometry/offset';
@@ -13,7 +13,7 @@ import { fillMissingLines } from './missing/missing-lines';
 import { PartialRoutes } from './missing/partial-routes';
 import { NearbyLines } from './rail/nearby-lines';
 import { readRailGraph } from './rail/rail-format';
-import { RailRouter, type RoutedHop } from './rail/rail-router';
+import { RailRouter, type Route } from './rail/rail-router';
 import { type RailPath, RailSearch, type StopOnEdge } from './rail/rail-search';
 import { BentLines } from './rough/bent-lines';
 import { regionalShift } from './rough/regional-shift';
@@ -23,9 +23,6 @@ import {
   type RailRegion,
   railRegionAt,
 } from './track-request';
-
-/** The hops that take each path. */
-type Routes = Map<RailPath, RoutedHop[]>;
 
 /** Lines cover a feed if they pass this share of its stations. */
 const COVERED = 0.9;
@@ -60,32 +57,33 @@ async function shareCovered(
 
 /** The places on the lines where trains call, and the station of each. */
 async function stopsOf(
-  routes: Routes,
+  routes: readonly Route[],
   pacer: Pacer
 ): Promise<Map<StopOnEdge, TrackStation>> {
   const stops = new Map<StopOnEdge, TrackStation>();
-  await eachPaced(routes.values(), pacer, (hops) => {
-    const { pattern, hop, backwards, path } = hops[0]!;
-    const { start, end } = path;
-    stops.set(backwards ? end : start, pattern.stations[hop]!);
-    stops.set(backwards ? start : end, pattern.stations[hop + 1]!);
+  await eachPaced(routes, pacer, ({ from, to, path, backwards }) => {
+    stops.set(backwards ? path.end : path.start, from);
+    stops.set(backwards ? path.start : path.end, to);
   });
   return stops;
 }
 
 async function traceRoutes(
-  routes: Routes,
+  routes: readonly Route[],
   bent: BentLines,
   pacer: Pacer
 ): Promise<void> {
-  for (const [path, hops] of routes) {
+  const there = new Map<RailPath, HopPath>();
+  const back = new Map<HopPath, HopPath>();
+  for (const route of routes) {
+    const { path, backwards } = route;
     if (!bent.reaches(path.start) || !bent.reaches(path.end)) continue;
     if (pacer.isDue()) await pacer.rest();
-    const there = { ...bent.trace(path), routedMetres: path.metres };
-    let back: HopPath | undefined;
-    for (const { pattern, hop, backwards } of hops) {
-      pattern.paths[hop] = backwards ? (back ??= reversedPath(there)) : there;
-    }
+    const traced = remember(there, path, () => ({
+      routedMetres: path.metres,
+      ...bent.trace(path),
+    }));
+    route.traced = backwards ? remember(back, traced, reversedPath) : traced;
   }
 }
 
@@ -114,16 +112,24 @@ async function routeRegion(
     const { north, east } = shiftAt(coord);
     return lines.around(movedBy(coord, -north, -east));
   });
-  const routes: Routes = new Map();
+  const routed: (Route | undefined)[][] = [];
   for (const pattern of patterns) {
     if (pacer.isDue()) await pacer.rest();
-    for (const hop of await router.route(pattern, pacer))
-      addTo(routes, hop.path, hop);
+    routed.push(await router.route(pattern, pacer));
   }
+  const { routes } = router;
   const stops = await stopsOf(routes, pacer);
   const bent = new BentLines(lines, shiftAt);
-  await bent.bend(routes.keys(), stops, pacer);
+  await bent.bend(
+    routes.map(({ path }) => path),
+    stops,
+    pacer
+  );
   await traceRoutes(routes, bent, pacer);
+  await eachPaced(patterns, pacer, ({ paths }, i) => {
+    for (let hop = 0; hop < paths.length; hop++)
+      paths[hop] ??= routed[i]![hop]?.traced;
+  });
   if (
     others.length > 0 &&
     (await shareCovered(stations, lines, pacer)) < COVERED

@@ -49,11 +49,11 @@ export const needsPath = (
   hop: number
 ): boolean => !paths[hop] && stations[hop] !== stations[hop + 1];
 
-const MAX_STATIONS = 2 ** 24;
-
-/** Names an ordered pair of stations. */
-export const pairKey = (from: TrackStation, to: TrackStation): number =>
-  from.id * MAX_STATIONS + to.id;
+/** Names an ordered pair of stations by a small number (Szudzik's pairing). */
+export const pairKey = (
+  { id: from }: TrackStation,
+  { id: to }: TrackStation
+): number => (from < to ? to * to + from : from * from + from + to);
 
 /** The longest plausible path between stations, where the path is a guess. */
 export const longestPath = (straight: number): number =>

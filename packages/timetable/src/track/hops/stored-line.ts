@@ -52,7 +52,10 @@ export function storedLine(
     metres,
     length: metres[metres.length - 1]!,
     stretches: stretches.map(({ isInvented }, i) => ({
-      coords: coords.subarray(end - 2, (end += parts[i]!.coords.length - 2)),
+      coords:
+        parts.length === 1
+          ? coords
+          : coords.subarray(end - 2, (end += parts[i]!.coords.length - 2)),
       isInvented,
     })),
   };

@@ -14,10 +14,12 @@ export const reversedStretches = (stretches: readonly Stretch[]): Stretch[] =>
 
 export const reversedPath = (path: HopPath): HopPath =>
   path.opposite ?? {
-    ...path,
+    sourceRank: path.sourceRank,
     coords: reversed(path.coords),
     stretches: path.stretches && reversedStretches(path.stretches),
+    routedMetres: path.routedMetres,
     opposite: path,
+    isGap: path.isGap,
   };
 
 export const metresOf = (path: HopPath): number =>

@@ -12,6 +12,12 @@ interface ViterbiResult {
   readonly choices: readonly number[];
 }
 
+// Reused, since making them takes longer than the search itself.
+const starts = [0];
+const cheapest: number[] = [];
+const sources: number[] = [];
+const totals: number[] = [];
+
 /**
  * Picks one option at each stop so that the hops cost least in all (Viterbi).
  * A hop may be left out for `skipCost`, which frees the stop after it.
@@ -20,19 +26,13 @@ export function viterbi(
   hops: readonly HopCosts[],
   skipCost: number
 ): ViterbiResult {
-  const starts = new Int32Array(hops.length + 1);
-  for (let hop = 0; hop < hops.length; hop++) {
-    starts[hop + 1] = starts[hop]! + hops[hop]!.columns;
-  }
-  const sources = new Int32Array(starts[hops.length]!);
-  const totals = new Float64Array(sources.length);
-  const cheapest = new Int32Array(hops.length);
   let least = 0;
   let leastAt = 0;
   for (let hop = 0; hop < hops.length; hop++) {
     const { rows, columns, costs } = hops[hop]!;
     const skipped = least + skipCost;
     const start = starts[hop]!;
+    starts[hop + 1] = start + columns;
     const previous = hop > 0 ? starts[hop - 1]! : start;
     cheapest[hop] = leastAt;
     const before = least;

@@ -1,4 +1,5 @@
-import { sortPaced } from '../../common/paced';
+import { remember } from '../../common/collections';
+import { eachPaced, sortPaced } from '../../common/paced';
 import type { Pacer } from '../../common/pacer';
 import { metresApart } from '../geometry/polyline';
 import {
@@ -24,52 +25,72 @@ type PartialRouter = (
   to: TrackStation
 ) => HopPath | undefined;
 
-/** A hop of one pattern. */
-interface Use {
-  readonly paths: TrackPattern['paths'];
-  readonly hop: number;
-  readonly backwards: boolean;
-}
-
+/** Consecutive stations, the one with the lower id first. */
 interface StationPair {
   readonly from: TrackStation;
   readonly to: TrackStation;
   readonly straight: number;
-  readonly uses: Use[];
+  /** The first that a pattern has between them, or else the guess. */
+  path: HopPath | undefined;
+  /** The station that the path starts at. */
+  start: TrackStation;
+  isGuess: boolean;
 }
 
-/** The pairs of consecutive stations, the nearest first. */
+const keyOf = (a: TrackStation, b: TrackStation): number =>
+  a.id < b.id ? pairKey(a, b) : pairKey(b, a);
+
 async function pairsOf(
   patterns: readonly TrackPattern[],
   pacer: Pacer
-): Promise<StationPair[]> {
+): Promise<Map<number, StationPair>> {
   const pairs = new Map<number, StationPair>();
-  for (const { stations, paths } of patterns) {
-    if (pacer.isDue()) await pacer.rest();
+  await eachPaced(patterns, pacer, ({ stations, paths }) => {
     for (let hop = 0; hop < paths.length; hop++) {
-      const backwards = stations[hop]!.id > stations[hop + 1]!.id;
-      const from = stations[backwards ? hop + 1 : hop]!;
-      const to = stations[backwards ? hop : hop + 1]!;
-      if (from === to || paths[hop]?.isGap) continue;
-      let pair = pairs.get(pairKey(from, to));
-      if (!pair) {
-        pair = {
-          from,
-          to,
-          straight: metresApart(from.coord, to.coord),
-          uses: [],
-        };
-        pairs.set(pairKey(from, to), pair);
-      }
-      pair.uses.push({ paths, hop, backwards });
+      const start = stations[hop]!;
+      const end = stations[hop + 1]!;
+      const path = paths[hop];
+      const pair = pairs.get(keyOf(start, end));
+      if (pair?.path || (pair && !path) || path?.isGap) continue;
+      const from = start.id < end.id ? start : end;
+      const to = from === start ? end : start;
+      const straight = metresApart(from.coord, to.coord);
+      if (straight < 2) continue;
+      pairs.set(keyOf(from, to), {
+        from,
+        to,
+        straight,
+        path,
+        start,
+        isGuess: false,
+      });
     }
-  }
-  return sortPaced(
-    [...pairs.values()].filter(({ straight }) => straight >= 2),
-    pacer,
-    (a, b) =>
-      a.straight - b.straight || a.from.id - b.from.id || a.to.id - b.to.id
-  );
+  });
+  return pairs;
+}
+
+const nearestFirst = (a: StationPair, b: StationPair): number =>
+  a.straight - b.straight || a.from.id - b.from.id || a.to.id - b.to.id;
+
+/** A guess also replaces a routed path, but never one from a shape. */
+async function givePaths(
+  patterns: readonly TrackPattern[],
+  pairs: ReadonlyMap<number, StationPair>,
+  pacer: Pacer
+): Promise<void> {
+  const opposites = new Map<HopPath, HopPath>();
+  await eachPaced(patterns, pacer, ({ stations, paths }) => {
+    for (let hop = 0; hop < paths.length; hop++) {
+      const laid = paths[hop];
+      if (laid && laid.sourceRank < RAIL_LINES) continue;
+      const pair = pairs.get(keyOf(stations[hop]!, stations[hop + 1]!));
+      if (!pair || (laid && !pair.isGuess)) continue;
+      paths[hop] =
+        stations[hop] === pair.start
+          ? pair.path
+          : remember(opposites, pair.path!, reversedPath);
+    }
+  });
 }
 
 /** The cheapest of a chain of other hops, a partial route and a straight line. */
@@ -113,23 +134,23 @@ export async function fillMissingLines(
   pacer: Pacer
 ): Promise<void> {
   const chains = new StationChains();
-  for (const pair of await pairsOf(patterns, pacer)) {
+  const pairs = await pairsOf(patterns, pacer);
+  for (const pair of await sortPaced(
+    [...pairs.values()],
+    pacer,
+    nearestFirst
+  )) {
     if (pacer.isDue()) await pacer.rest();
-    const { from, to, uses } = pair;
-    const known = uses.find(({ paths, hop }) => paths[hop]);
-    const laid = known?.paths[known.hop];
-    const guess = laid
-      ? shortcut(pair, laid, chains)
+    const { from, to, path } = pair;
+    const guess = path
+      ? shortcut(pair, path, chains)
       : bestGuess(pair, chains, routePart);
-    const path = guess ?? laid!;
-    const isBackwards = !guess && known!.backwards;
-    chains.add(isBackwards ? to : from, isBackwards ? from : to, path);
-    let opposite: HopPath | undefined;
-    for (const { paths, hop, backwards } of uses) {
-      if (paths[hop] && !(guess && paths[hop]!.sourceRank >= RAIL_LINES))
-        continue;
-      paths[hop] =
-        backwards === isBackwards ? path : (opposite ??= reversedPath(path));
+    if (guess) {
+      pair.path = guess;
+      pair.start = from;
+      pair.isGuess = true;
     }
+    chains.add(pair.start, pair.start === from ? to : from, pair.path!);
   }
+  await givePaths(patterns, pairs, pacer);
 }

@@ -2,6 +2,7 @@ import { remember } from '../../common/collections';
 import type { Pacer } from '../../common/pacer';
 import { metresApart } from '../geometry/polyline';
 import {
+  type HopPath,
   longestPath,
   pairKey,
   shortestPath,
@@ -25,24 +26,38 @@ interface HopOptions extends HopCosts {
   readonly backwards: boolean;
   /** The cheapest path of all, which may use a candidate that is not likely. */
   readonly best: RailPath | undefined;
+  /** Those chosen so far: of `best`, then of each path. */
+  readonly routes: (Route | undefined)[];
 }
 
-/** The path that was chosen for one hop of a pattern. */
-export interface RoutedHop {
-  readonly pattern: TrackPattern;
-  readonly hop: number;
+/** A chosen path between two stations, shared by the patterns that take it. */
+export interface Route {
+  readonly from: TrackStation;
+  readonly to: TrackStation;
   readonly path: RailPath;
   /** The path runs from the hop's end to its start. */
   readonly backwards: boolean;
+  /** Its track, once the lines are bent, if they reach both stations. */
+  traced: HopPath | undefined;
 }
 
-const NO_OPTIONS: HopCosts = { rows: 0, columns: 0, costs: [] };
+const NO_OPTIONS: HopOptions = {
+  rows: 0,
+  columns: 0,
+  costs: [],
+  paths: [],
+  backwards: false,
+  best: undefined,
+  routes: [],
+};
 
 export const cheapest = (paths: HopOptions['paths']): RailPath | undefined =>
   paths.reduce((a, b) => (b && (!a || b.cost < a.cost) ? b : a), undefined);
 
 /** Routes hops over one region's rail lines. */
 export class RailRouter {
+  /** Each that some pattern takes, once. */
+  readonly routes: Route[] = [];
   private readonly candidates = new Map<TrackStation, readonly StopOnEdge[]>();
   private readonly optionsByPair = new Map<number, HopOptions>();
   private readonly fastOptionsByPair = new Map<number, HopOptions>();
@@ -57,10 +72,13 @@ export class RailRouter {
    * Routes the hops that have no path. Their candidates are chosen together, so that
    * a train leaves a station from where it arrived, without a side trip.
    */
-  async route(pattern: TrackPattern, pacer: Pacer): Promise<RoutedHop[]> {
+  async route(
+    pattern: TrackPattern,
+    pacer: Pacer
+  ): Promise<(Route | undefined)[]> {
     const { stations, paths, fastHops = [] } = pattern;
     const hops: number[] = [];
-    const steps: HopCosts[] = [];
+    const steps: HopOptions[] = [];
     for (let hop = 0; hop < paths.length; hop++) {
       const from = stations[hop]!;
       const to = stations[hop + 1]!;
@@ -77,13 +95,21 @@ export class RailRouter {
       steps.push(step);
     }
     const { choices } = viterbi(steps, CHANGE_COST);
-    const routed: RoutedHop[] = [];
+    const routed = new Array<Route | undefined>(paths.length);
     for (let i = 0; i < steps.length; i++) {
-      if (steps[i] === NO_OPTIONS) continue;
-      const options = steps[i] as HopOptions;
-      const path = options.paths[choices[i]!] ?? options.best;
-      const { backwards } = options;
-      if (path) routed.push({ pattern, hop: hops[i]!, path, backwards });
+      const { paths: options, best, backwards, routes } = steps[i]!;
+      const hop = hops[i]!;
+      const choice = choices[i]!;
+      let route = routes[choice + 1];
+      if (!route) {
+        const path = choice < 0 ? best : options[choice];
+        if (!path) continue;
+        const from = stations[hop]!;
+        const to = stations[hop + 1]!;
+        route = { from, to, path, backwards, traced: undefined };
+        this.routes.push((routes[choice + 1] = route));
+      }
+      routed[hop] = route;
     }
     return routed;
   }
@@ -118,9 +144,10 @@ export class RailRouter {
             );
     const starts = this.likelyCandidates(a);
     const ends = this.likelyCandidates(b);
-    const table = starts.map((start) => find([start], ends));
+    const table: (RailPath | undefined)[] = [];
+    for (const start of starts) table.push(...find([start], ends));
     const best =
-      cheapest(table.flat()) ??
+      cheapest(table) ??
       cheapest(
         this.candidatesOf(a).flatMap((start) =>
           find([start], this.candidatesOf(b))
@@ -134,12 +161,18 @@ export class RailRouter {
         paths,
         backwards,
         best,
+        routes: new Array<Route | undefined>(paths.length + 1),
       });
     };
-    store(false, table.flat());
+    store(false, table);
     store(
       true,
-      ends.flatMap((_, column) => table.map((row) => row[column]))
+      table.map(
+        (_, i) =>
+          table[
+            (i % starts.length) * ends.length + Math.floor(i / starts.length)
+          ]
+      )
     );
     return this.optionsOf(isFast).get(pairKey(from, to))!;
   }
