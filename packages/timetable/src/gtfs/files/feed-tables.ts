@@ -6,6 +6,7 @@ import { RowFaults } from '../row-faults';
 import { cell, type Cells, RowSplitter, withLineFeeds } from './csv';
 import { mayHoldEscapes, unescapeCell } from './escape-cell';
 import { type ColumnOf, type Header, HeaderFinder } from './header';
+import { pieceDecoder } from './piece-decoder';
 import { filtered, type RowFilter } from './row-filter';
 import type { ZipMember } from './zip-directory';
 import { streamMember, unpackMember } from './zip-member';
@@ -65,7 +66,7 @@ export class FeedTables {
   ): Promise<void> {
     const member = this.members.get(table);
     if (!member) return;
-    const decoder = new TextDecoder();
+    const decode = pieceDecoder();
     const finder = new HeaderFinder(table, required);
     let readText: TextReader = (text, isLast) => {
       const header = finder.push(text, isLast);
@@ -73,12 +74,10 @@ export class FeedTables {
       readText = this.bodyReader(table, header, start(header.columnOf), filter);
       readText(header.rest, isLast);
     };
-    await streamMember(member, this.reading, (piece) => {
-      // Streaming is slower, and needed only where a character may be cut.
-      const stream = piece[piece.length - 1]! >= NOT_ASCII;
-      readText(withLineFeeds(decoder.decode(piece, { stream })), false);
-    });
-    readText(decoder.decode(), true);
+    await streamMember(member, this.reading, (piece) =>
+      readText(withLineFeeds(decode(piece)), false)
+    );
+    readText(decode(new Uint8Array(0)), true);
   }
 
   private bodyReader(

@@ -4,6 +4,7 @@
  * never matched, since 7 and 007 may both be ids.
  */
 import { remember } from '../../common/collections';
+import { eachPaced } from '../../common/paced';
 import { detach } from '../../common/pools';
 import type { FeedTables } from '../files/feed-tables';
 import type { RowFilter } from '../files/row-filter';
@@ -30,18 +31,23 @@ function numberOf(id: string): number {
 /** For an id, the one that is the same number in another spelling. */
 type TwinOf = (id: string) => string | undefined;
 
-/** `ids` is called only once a number is looked up. */
-export function twinFinder(ids: () => Iterable<string>): TwinOf {
-  const byDecimals = new Map<number, Map<number, string>>();
-  const indexOf = (decimals: number): Map<number, string> => {
-    const index = new Map<number, string>();
-    for (const id of ids()) {
-      const value = numberOf(id);
-      index.set(
-        decimals === EXACT ? value : +value.toExponential(decimals),
-        id
-      );
-    }
+/** Ids by their number, rounded to some decimals. */
+type IdIndex = Map<number, string>;
+
+function addId(index: IdIndex, id: string, decimals: number): void {
+  const value = numberOf(id);
+  if (!(value >= 0)) return;
+  index.set(decimals === EXACT ? value : +value.toExponential(decimals), id);
+}
+
+/** `ids` is called only once a number is looked up that has no index yet. */
+export function twinFinder(
+  ids: () => Iterable<string>,
+  byDecimals = new Map<number, IdIndex>()
+): TwinOf {
+  const indexOf = (decimals: number): IdIndex => {
+    const index: IdIndex = new Map();
+    for (const id of ids()) addId(index, id, decimals);
     return index;
   };
   return (id) => {
@@ -94,6 +100,7 @@ export const unmatchedId: typeof unknownId = (...parts) => {
  */
 export class PassedIds {
   private readonly twinOf: TwinOf;
+  private readonly indexes = new Map<number, IdIndex>();
   private readonly suspects = new Map<string, { rows: number }>();
   private lastId = '';
   private lastSuspect: { rows: number } | undefined;
@@ -101,9 +108,18 @@ export class PassedIds {
   constructor(
     private readonly tables: FeedTables,
     private readonly column: Column,
-    trainIds: () => Iterable<string>
+    private readonly trainIds: () => Iterable<string>
   ) {
-    this.twinOf = twinFinder(trainIds);
+    this.twinOf = twinFinder(trainIds, this.indexes);
+  }
+
+  /** For ids that are too many to index at the first bus, without a rest. */
+  async indexAhead(): Promise<void> {
+    const index: IdIndex = new Map();
+    await eachPaced(this.trainIds(), this.tables.reading.pacer, (id) =>
+      addId(index, id, EXACT)
+    );
+    this.indexes.set(EXACT, index);
   }
 
   /** Keeps the rows of trains, and those that `add` would count. */

@@ -76,6 +76,7 @@ export async function readStopTimes(
 ): Promise<StopTimes> {
   const { faults, reading } = tables;
   const passed = new PassedIds(tables, [TABLE, 'trip_id'], () => trips.keys());
+  await passed.indexAhead();
   const texts = new TextPool();
   const pooled = callListPool();
   const calls = new Map<TripRow, CallList>();
