@@ -150,11 +150,12 @@ export class MapDriver {
     await this.page.mouse.click(x + missBy, y);
   }
 
-  async pan(right: number, down = 0) {
+  async pan(right: number, down = 0, { restMs = 0 } = {}) {
     const { mouse } = this.page;
     const { x, y } = this.spot;
     await mouse.move(x, y);
     await mouse.down();
+    await this.page.waitForTimeout(restMs);
     await this.moved(async () => {
       await mouse.move(x + right, y + down);
       // A mouse that stops before it lets go does not fling the map.

@@ -49,34 +49,35 @@ export function watchGestures(
   });
 }
 
-/** Gives the test of whether the last press was a long one. */
+/**
+ * Gives the test of whether the last press was a long one. That shows at the
+ * release, since a press that rests and then moves is a pan.
+ */
 function watchLongPresses(
   map: MapLibreMap,
   props: () => MapViewProps
 ): () => boolean {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let press: Pick<PointerEvent, 'x' | 'y' | 'timeStamp'> | null = null;
   let wasLong = false;
-  const cancel = (): void => clearTimeout(timer);
   const canvas = map.getCanvas();
   canvas.addEventListener(
     'pointerdown',
-    ({ isPrimary, button, offsetX, offsetY }) => {
-      cancel();
-      wasLong = false;
-      if (!isPrimary || button !== 0) return;
-      const press = cameraOf(map, map.unproject([offsetX, offsetY]));
-      timer = setTimeout(() => {
-        wasLong = true;
-        props().onLongPress(press);
-      }, LONG_PRESS_MS);
-      canvas.onpointermove = (to) => {
-        const moved = Math.hypot(to.offsetX - offsetX, to.offsetY - offsetY);
-        if (moved > LONG_PRESS_SLIP) cancel();
-      };
+    ({ isPrimary, button, x, y, timeStamp }) => {
+      press = isPrimary && button === 0 ? { x, y, timeStamp } : null;
     }
   );
-  canvas.addEventListener('pointerup', cancel);
-  canvas.addEventListener('pointerleave', cancel);
+  canvas.addEventListener('pointermove', ({ x, y }) => {
+    if (press && Math.hypot(x - press.x, y - press.y) > LONG_PRESS_SLIP) {
+      press = null;
+    }
+  });
+  canvas.addEventListener('pointerleave', () => (press = null));
+  canvas.addEventListener('pointerup', ({ timeStamp, offsetX, offsetY }) => {
+    wasLong = press !== null && timeStamp - press.timeStamp >= LONG_PRESS_MS;
+    press = null;
+    if (!wasLong) return;
+    props().onLongPress(cameraOf(map, map.unproject([offsetX, offsetY])));
+  });
   return () => wasLong;
 }
 
