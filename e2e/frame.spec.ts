@@ -64,7 +64,9 @@ test('the wheel and the keyboard raise the sheet to reach its rows', async ({
   const row = (number: number) =>
     page.getByRole('button', { name: new RegExp(`Coast ${number}`) });
 
+  await grip.click();
   await row(101).hover();
+  await expect(grip).toHaveAccessibleName('Expand the panel');
   await page.mouse.wheel(0, 200);
   await expect(grip).toHaveAccessibleName('Collapse the panel');
   await expect(row(107)).toBeInViewport();
