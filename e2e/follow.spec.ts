@@ -37,9 +37,9 @@ test.describe('with the service worker', () => {
       page.getByRole('heading', { name: 'Followed trains' })
     ).toBeVisible();
     await expect(page.getByText('Coast 48')).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await app.setTime(at('09:45'));
     await page.clock.fastForward('01:01');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
     const [worker] = context.serviceWorkers();
     await expect
       .poll(() =>

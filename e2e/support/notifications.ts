@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Stands in for the browser's prompt, and for the service worker that tests block. */
+/** Stands in for the browser's notification centre, which a test cannot see. */
 export async function fakeNotifications(page: Page, answer: string) {
   await page.clock.install();
   await page.addInitScript((given) => {
@@ -13,22 +13,12 @@ export async function fakeNotifications(page: Page, answer: string) {
         localStorage.setItem('permission', given);
         return given;
       }
+      constructor(title, { body }) {
+        this.text = `${title}: ${body}`;
+        window.shown.push(this);
+      }
+      close() {}
     };
-    const { serviceWorker } = navigator;
-    const registration = Object.assign(new EventTarget(), {
-      active: new EventTarget(),
-      async update() {},
-      async showNotification(title, { body, data }) {
-        const message = new MessageEvent('message', { data: data.tap });
-        window.shown.push({
-          text: `${title}: ${body}`,
-          onclick: () => serviceWorker.dispatchEvent(message),
-        });
-      },
-    });
-    Object.defineProperty(serviceWorker, 'ready', {
-      value: Promise.resolve(registration),
-    });
   }, answer);
 }
 

@@ -14,23 +14,38 @@ const isSupported = (): boolean => typeof Notification === 'function';
 const toPermission = (state: NotificationPermission): Permission =>
   state === 'default' ? 'undetermined' : state;
 
-/** Android's browsers show only a service worker's notifications. */
-async function show({
-  id,
-  title,
-  body,
-  payload,
-}: LocalNotification): Promise<void> {
+/**
+ * Android's browsers show only a service worker's notifications. The page shows
+ * its own where there is no worker, or not yet.
+ */
+async function show(
+  { id, title, body, payload }: LocalNotification,
+  onTap: (tap: NotificationTap) => void
+): Promise<void> {
   const tap: NotificationTap = { key: `${id}@${Date.now()}`, payload };
   const data = { tap, path: pathOfPayload(payload) };
   const options = { body, data, tag: id, renotify: true };
-  const registration = await navigator.serviceWorker.ready;
-  await registration.showNotification(title, options);
+  if (navigator.serviceWorker?.controller) {
+    const registration = await navigator.serviceWorker.ready;
+    return registration.showNotification(title, options);
+  }
+  const shown = new Notification(title, options);
+  shown.onclick = () => {
+    window.focus();
+    shown.close();
+    onTap(tap);
+  };
 }
 
 /** The browser's notifications, which come only while the page is open. */
 export function createNotifier(): Notifier {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const listeners = new Set<(tap: NotificationTap) => void>();
+  const report = (tap: NotificationTap): void =>
+    listeners.forEach((listener) => listener(tap));
+  navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+    report(data)
+  );
 
   function cancel(id: string): void {
     clearTimeout(timers.get(id));
@@ -43,7 +58,7 @@ export function createNotifier(): Notifier {
     if (wait > 0) {
       const step = Math.min(wait, LONGEST_WAIT_MS);
       timers.set(id, setTimeout(post, step, notification, instant));
-    } else void show(notification);
+    } else void show(notification, report);
   }
 
   return {
@@ -58,12 +73,8 @@ export function createNotifier(): Notifier {
     post: async (notification, instant) => post(notification, instant),
     cancel: async (id) => cancel(id),
     onTap(listener) {
-      const report = ({ data }: MessageEvent<NotificationTap>): void =>
-        listener(data);
-      // Over plain http there is no service worker, and no notification either.
-      navigator.serviceWorker?.addEventListener('message', report);
-      return () =>
-        navigator.serviceWorker?.removeEventListener('message', report);
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     setBackgroundChecks: async () => undefined,
   };
