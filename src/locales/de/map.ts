@@ -34,7 +34,7 @@ export const map: Messages['map'] = {
   choice: { title: 'Welcher?', gone: 'Diese Züge fahren nicht mehr' },
   nearby: {
     title: 'Nächste Bahnhöfe',
-    away: '{distance} {unit} entfernt',
+    away: '{distance} km entfernt',
     searching: 'Standort wird gesucht',
     failed: 'Standort nicht gefunden',
     failedHint: 'Prüfe, ob die Ortung eingeschaltet ist.',

@@ -36,7 +36,7 @@ export const map = {
   },
   nearby: {
     title: 'Nearest stations',
-    away: '{distance} {unit} away',
+    away: '{distance} km away',
     searching: 'Finding your location',
     failed: 'Your location could not be found',
     failedHint: 'Check that location is switched on for this device.',

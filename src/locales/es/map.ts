@@ -34,7 +34,7 @@ export const map: Messages['map'] = {
   choice: { title: '¿Cuál?', gone: 'Estos trenes ya no están circulando' },
   nearby: {
     title: 'Estaciones más cercanas',
-    away: 'A {distance} {unit}',
+    away: 'A {distance} km',
     searching: 'Buscando tu ubicación',
     failed: 'No se ha encontrado tu ubicación',
     failedHint: 'Comprueba que la ubicación está activada en este dispositivo.',

@@ -36,7 +36,7 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Lähimmät asemat',
-    away: '{distance} {unit}:n päässä',
+    away: '{distance} km:n päässä',
     searching: 'Haetaan sijaintiasi',
     failed: 'Sijaintiasi ei löytynyt',
     failedHint: 'Tarkista, että laitteen sijainti on käytössä.',

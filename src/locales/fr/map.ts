@@ -33,7 +33,7 @@ export const map: Messages['map'] = {
   choice: { title: 'Lequel ?', gone: 'Ces trains ne sont plus en route' },
   nearby: {
     title: 'Gares les plus proches',
-    away: 'À {distance} {unit}',
+    away: 'À {distance} km',
     searching: 'Recherche de votre position',
     failed: 'Votre position est introuvable',
     failedHint: 'Vérifiez que la localisation est activée sur cet appareil.',

@@ -34,7 +34,7 @@ export const map: Messages['map'] = {
   choice: { title: 'Quale?', gone: 'Questi treni non sono più in viaggio' },
   nearby: {
     title: 'Stazioni più vicine',
-    away: 'A {distance} {unit}',
+    away: 'A {distance} km',
     searching: 'Ricerca della tua posizione',
     failed: 'Impossibile trovare la tua posizione',
     failedHint:

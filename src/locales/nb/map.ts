@@ -36,7 +36,7 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Nærmeste stasjoner',
-    away: '{distance} {unit} unna',
+    away: '{distance} km unna',
     searching: 'Finner posisjonen din',
     failed: 'Fant ikke posisjonen din',
     failedHint: 'Sjekk at posisjon er slått på for denne enheten.',

@@ -33,7 +33,7 @@ export const map: Messages['map'] = {
   choice: { title: 'Welke?', gone: 'Deze treinen zijn niet meer onderweg' },
   nearby: {
     title: 'Stations in de buurt',
-    away: 'Op {distance} {unit}',
+    away: 'Op {distance} km',
     searching: 'Je locatie bepalen',
     failed: 'Je locatie is niet gevonden',
     failedHint: 'Controleer of locatie aanstaat op dit apparaat.',

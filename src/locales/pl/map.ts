@@ -38,7 +38,7 @@ export const map: Messages['map'] = {
   choice: { title: 'Który?', gone: 'Te pociągi nie są już w trasie' },
   nearby: {
     title: 'Najbliższe stacje',
-    away: '{distance} {unit} stąd',
+    away: '{distance} km stąd',
     searching: 'Ustalanie lokalizacji',
     failed: 'Nie udało się ustalić lokalizacji',
     failedHint: 'Sprawdź, czy lokalizacja jest włączona.',

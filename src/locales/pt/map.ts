@@ -37,7 +37,7 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Estações mais próximas',
-    away: 'A {distance} {unit}',
+    away: 'A {distance} km',
     searching: 'A obter a sua localização',
     failed: 'Não foi possível obter a sua localização',
     failedHint: 'Verifique se a localização está ativada neste dispositivo.',

@@ -36,7 +36,7 @@ export const map: Messages['map'] = {
   },
   nearby: {
     title: 'Närmaste stationer',
-    away: '{distance} {unit} bort',
+    away: '{distance} km bort',
     searching: 'Söker din plats',
     failed: 'Din plats kunde inte hittas',
     failedHint: 'Kontrollera att platstjänster är på för enheten.',

@@ -6,16 +6,10 @@ import {
   metresBetween,
   type Offer,
   shortName,
-  type Station,
 } from '@train-timetable-map/timetable';
 
 import type { Locale } from '@/core/i18n/locale';
-import { formatJourney } from '@/features/train-ui/domain';
-
-function kilometres({ format }: Locale, a: Station, b: Station): string {
-  const km = metresBetween(a, b) / 1000;
-  return format.number(km, km < 1 ? 1 : 0);
-}
+import { formatJourney, formatKilometres } from '@/features/train-ui/domain';
 
 /** "Burlington to New York". */
 export function formatEnds({ t }: Locale, connection: Connection): string {
@@ -35,7 +29,10 @@ export function formatOffer(
     .map((side) =>
       t(`connections.offers.${side}`, {
         station: shortName(ends[side]),
-        distance: kilometres(locale, ends[side], query[side]),
+        distance: formatKilometres(
+          locale,
+          metresBetween(ends[side], query[side])
+        ),
       })
     );
   if (offer.parts.length > 1) {
@@ -67,6 +64,6 @@ export function formatBetween(
     ? t('connections.changeAt', wait)
     : t('connections.offers.ownWay', {
         ...wait,
-        distance: kilometres(locale, to, from),
+        distance: formatKilometres(locale, metresBetween(to, from)),
       });
 }

@@ -14,7 +14,7 @@ import {
   useLocationAccess,
   useLocationStore,
 } from '@/features/location';
-import { useMarket, useSnapshot } from '@/features/timetable';
+import { useSnapshot } from '@/features/timetable';
 import { distinct, formatDistance } from '@/features/train-ui/domain';
 
 import { StationSection } from './station-section';
@@ -51,7 +51,6 @@ interface Props {
 export function OfferedStations({ except, ...rows }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { code } = useMarket();
   const { timetable } = useSnapshot();
   const shown = (stations: Station[]): Station[] =>
     distinct(stations)
@@ -79,7 +78,7 @@ export function OfferedStations({ except, ...rows }: Props): ReactNode {
           title={t('map.nearby.title')}
           stations={shown(nearest.map(({ station }) => station))}
           subtitleOf={(station) =>
-            formatDistance(locale, code, metresBetween(place, station))
+            formatDistance(locale, metresBetween(place, station))
           }
           {...rows}
         />

@@ -1,21 +1,12 @@
-import type { MarketCode } from '@train-timetable-map/timetable';
-
 import type { Locale } from '@/core/i18n/locale';
 
-const UNIT_METRES = { km: 1000, mi: 1609.344 } as const;
-const IN_MILES: readonly MarketCode[] = ['US', 'GB'];
+/** "0.4" or "14". */
+export function formatKilometres({ format }: Locale, metres: number): string {
+  return format.number(metres / 1000, metres < 950 ? 1 : 0);
+}
 
-/** From here on, tenths say nothing. */
-const FAR = 9.95;
-
-/** "2.4 km away", in the unit of the market's road signs. */
-export function formatDistance(
-  { t, format }: Locale,
-  market: MarketCode,
-  metres: number
-): string {
-  const unit = IN_MILES.includes(market) ? 'mi' : 'km';
-  const count = metres / UNIT_METRES[unit];
-  const distance = format.number(count, count < FAR ? 1 : 0);
-  return t('map.nearby.away', { distance, unit });
+/** "2 km away". */
+export function formatDistance(locale: Locale, metres: number): string {
+  const distance = formatKilometres(locale, metres);
+  return locale.t('map.nearby.away', { distance });
 }

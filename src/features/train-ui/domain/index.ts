@@ -34,4 +34,4 @@ export {
   type RideEnd,
 } from './ride';
 export { type CompassPoint, compassPoint } from './compass';
-export { formatDistance } from './format-distance';
+export { formatDistance, formatKilometres } from './format-distance';

@@ -123,6 +123,6 @@ test('an empty field offers starred, recent and nearest stations', async () => {
     'Busiest stations',
   ]);
   expect(stations().slice(0, 3).join('|')).toMatch(
-    /^Birch.*\|Cedar.*\|Alder.*0.7 mi away/
+    /^Birch.*\|Cedar.*\|Alder.*\D1 km away/
   );
 });

@@ -66,7 +66,7 @@ export function NearbyList({
           station={station}
           count={1}
           leading={<IconBadge icon="pin" tone="accent" />}
-          subtitle={formatDistance(locale, code, metres)}
+          subtitle={formatDistance(locale, metres)}
           onPress={() => onOpen({ kind: 'station', id: station.id })}
           onOpenRun={onOpenRun}
         />
@@ -75,7 +75,7 @@ export function NearbyList({
         <Row
           leading={<IconBadge icon="route" tone="accent" />}
           title={t('board.passing.title')}
-          subtitle={formatDistance(locale, code, metresBetween(place, track))}
+          subtitle={formatDistance(locale, metresBetween(place, track))}
           onPress={() => onOpen({ kind: 'spot', place: track })}
         />
       )}
