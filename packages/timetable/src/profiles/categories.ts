@@ -3,7 +3,7 @@ import { remember } from '../common/collections';
 import { memoize } from '../common/memoize';
 import type { MarketCode } from '../markets/market';
 import type { TrainName } from '../schedule/schedule';
-import { capture } from './spelling';
+import { capture } from './naming';
 
 /** The kinds of trains that have no brand. Screens translate these two. */
 export const LONG_DISTANCE = 'long-distance';

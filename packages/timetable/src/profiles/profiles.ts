@@ -1,7 +1,6 @@
 import type { MarketCode } from '../markets/market';
 import type { TrainName } from '../schedule/schedule';
 import { AMTRAK_PROFILE } from './amtrak/profile';
-import type { Profile, StationNames } from './profile';
 import {
   capture,
   digitsOf,
@@ -11,7 +10,8 @@ import {
   train,
   unpadded,
   words,
-} from './spelling';
+} from './naming';
+import type { Profile, StationNames } from './profile';
 import { labelBelgianStation, labelGermanStation } from './station-names';
 import { viaTrainName } from './via-names';
 

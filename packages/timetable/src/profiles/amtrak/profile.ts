@@ -1,5 +1,5 @@
+import { lineOf, train, unpadded } from '../naming';
 import type { Profile } from '../profile';
-import { lineOf, train, unpadded } from '../spelling';
 import { correctClockChanges } from './clock-changes';
 import { correctZonesAndTimes } from './corrections';
 import { labelAmtrakStation } from './station-names';
