@@ -1,7 +1,8 @@
-import { remember } from '../common/collections';
+import { rememberPairs } from '../common/collections';
 import type { Bounds } from '../common/geo';
 import type { Train } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
+import { readsFullName } from '../profiles/categories';
 import { PASSING_POINT } from '../schedule/schedule';
 import { MICRODEGREES } from '../track/track';
 import { type Shape, shapesAlong } from './shape';
@@ -12,7 +13,8 @@ export interface RouteTrack {
   /** One of them. */
   readonly train: Train;
   readonly hops: ReadonlySet<number>;
-  readonly stations: readonly Station[];
+  /** Without their names, which are slow to read for a whole country. */
+  readonly stops: readonly Pick<Station, 'index' | 'lat' | 'lon'>[];
 }
 
 /** The routes of one kind or name, on the service days that touch a span of time. */
@@ -22,49 +24,66 @@ export function routeTracks(
   from: number,
   to: number
 ): RouteTrack[] {
-  const { callFlags, callHop, callStation, patternCalls, tripPattern } =
+  const { tripColour, tripFullName, tripPattern, tripRouteName } =
     timetable.columns;
-  const { tripColour, tripRouteName } = timetable.columns;
-  /** Per pattern, the last trip taken. Its like add nothing, and reading a train is slow. */
-  const taken = new Map<number, number>();
   const [firstDay, lastDay] = timetable.serviceDays(from, to);
-  const routes = new Map<string, { train: Train; patterns: Set<number> }>();
-  for (let trip = 0; trip < timetable.tripCount; trip++) {
-    const name = tripRouteName[trip]!;
-    if (routeName !== undefined && timetable.text(name) !== routeName) continue;
-    const like = taken.get(tripPattern[trip]!);
-    if (
-      like !== undefined &&
-      tripRouteName[like] === name &&
-      tripColour[like] === tripColour[trip]
-    )
-      continue;
+  // Reading a train is slow, so one is read for all that are named alike.
+  const names =
+    kind !== undefined && readsFullName(timetable.report.market)
+      ? tripFullName
+      : tripRouteName;
+  const routes: { train: Train; patterns: Set<number> }[] = [];
+  let trip = 0;
+  const isWanted = rememberPairs(() => {
+    const train = trainOf(timetable, trip);
+    return (
+      (kind ?? train.kind) === train.kind &&
+      (routeName ?? train.routeName) === train.routeName
+    );
+  });
+  const patternsOf = rememberPairs(() => {
+    const patterns = new Set<number>();
+    routes.push({ train: trainOf(timetable, trip), patterns });
+    return patterns;
+  });
+  for (; trip < timetable.tripCount; trip++) {
+    if (!isWanted(tripRouteName[trip], names[trip])) continue;
     let day = firstDay;
     while (day <= lastDay && !timetable.runsOn(trip, day)) day++;
     if (day > lastDay) continue;
-    const train = trainOf(timetable, trip);
-    if (kind !== undefined && train.kind !== kind) continue;
-    taken.set(tripPattern[trip]!, trip);
-    remember(routes, `${train.colour}/${train.routeName}`, () => ({
-      train,
-      patterns: new Set<number>(),
-    })).patterns.add(tripPattern[trip]!);
+    patternsOf(tripRouteName[trip], tripColour[trip]).add(tripPattern[trip]!);
   }
-  return Array.from(routes.values(), ({ train, patterns }) => {
-    const hops = new Set<number>();
-    const stops = new Set<number>();
-    for (const pattern of patterns) {
-      const last = patternCalls[pattern + 1]! - 1;
-      for (let at = patternCalls[pattern]!; at <= last; at++) {
-        if (at < last) hops.add(callHop[at]! >> 1);
-        if ((callFlags[at]! & PASSING_POINT) !== PASSING_POINT) {
-          stops.add(callStation[at]!);
-        }
+  return routes.map(({ train, patterns }) => ({
+    train,
+    ...trackOfPatterns(timetable, patterns),
+  }));
+}
+
+function trackOfPatterns(
+  timetable: Timetable,
+  patterns: Iterable<number>
+): Omit<RouteTrack, 'train'> {
+  const { callFlags, callHop, callStation, patternCalls, stationCoords } =
+    timetable.columns;
+  const hops = new Set<number>();
+  const stops = new Set<number>();
+  for (const pattern of patterns) {
+    const last = patternCalls[pattern + 1]! - 1;
+    for (let at = patternCalls[pattern]!; at <= last; at++) {
+      if (at < last) hops.add(callHop[at]! >> 1);
+      if ((callFlags[at]! & PASSING_POINT) !== PASSING_POINT) {
+        stops.add(callStation[at]!);
       }
     }
-    const stations = Array.from(stops, (stop) => timetable.station(stop));
-    return { train, hops, stations };
-  });
+  }
+  return {
+    hops,
+    stops: Array.from(stops, (index) => ({
+      index,
+      lat: stationCoords[index * 2]!,
+      lon: stationCoords[index * 2 + 1]!,
+    })),
+  };
 }
 
 /** The stretches of each hop, true to so many metres as `toleranceIn` its bounds. */

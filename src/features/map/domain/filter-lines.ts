@@ -72,7 +72,7 @@ const MOST_LINE_STOPS = 80;
 export const soleLine = (
   tracks: readonly RouteTrack[]
 ): RouteTrack | undefined =>
-  tracks.length === 1 && tracks[0]!.stations.length <= MOST_LINE_STOPS
+  tracks.length === 1 && tracks[0]!.stops.length <= MOST_LINE_STOPS
     ? tracks[0]
     : undefined;
 
@@ -85,9 +85,9 @@ export function tracksTarget(
   camera: Camera,
   frame: Frame
 ): CameraTarget | null {
-  const stations = tracks.flatMap((track) => track.stations);
-  if (stations.length === 0) return null;
-  const bounds = boundsAround(stations);
+  const stops = tracks.flatMap((track) => track.stops);
+  if (stops.length === 0) return null;
+  const bounds = boundsAround(stops);
   return soleLine(tracks) || cameraOver(bounds, frame).zoom > camera.zoom + 1
     ? { kind: 'area', bounds, margin: MARGIN }
     : null;

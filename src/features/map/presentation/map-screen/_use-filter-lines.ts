@@ -37,12 +37,13 @@ export function useFilterLines(
   return useMemo(() => {
     if (!timetable || !tracks) return null;
     const line = soleLine(tracks);
+    const stations = line?.stops.map(({ index }) => timetable.station(index)) ?? [];
     return {
-      stations: line?.stations ?? [],
+      stations,
       sources: {
         route: tracksText(timetable, tracks, patch),
         stops: line
-          ? lineStopsText(line.stations, routeColor(line.train))
+          ? lineStopsText(stations, routeColor(line.train))
           : NO_FEATURES,
       },
     };
