@@ -105,7 +105,8 @@ function buildServices(): Services {
     recipient: () => ({
       accountId: account.getState().data.accountId,
       notificationsOn: preferences.getState().data.notificationsOn,
-      locale: locale(),
+      // Slow to make, and needed only for a notification.
+      get locale() { return locale(); },
     }),
     shownSnapshot(code) {
       const state = timetable.getState();

@@ -152,8 +152,7 @@ export function createFollowChecker(
       const isAllowed = (await notifier.permission()) === 'granted';
       const follows = isAllowed ? all().filter(shouldNotify) : [];
       const now = clock();
-      const { locale } = deps.recipient();
-      const reminders = follows.flatMap((f) => remindersOf(f, locale, now));
+      const reminders = follows.flatMap((f) => remindersOf(f, deps.recipient().locale, now));
       await setReminders(reminders, now);
       await notifier.setBackgroundChecks(follows.some(canBeLate));
       return reminders.some(({ instant }) => instant > now);
