@@ -4,7 +4,7 @@ import {
   positionsAt,
 } from '@train-timetable-map/timetable';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Press, Text } from '@/core/components';
@@ -19,7 +19,7 @@ import { OverviewMap } from './_overview-map';
 const REFRESH_SEC = 15;
 
 /** The running trains, drawn and counted. Like the map it counts each coupled section. */
-export function RunningCard(): ReactNode {
+export const RunningCard = memo(function RunningCard(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const snapshot = useSnapshot();
@@ -62,7 +62,7 @@ export function RunningCard(): ReactNode {
       </Card>
     </Press>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },

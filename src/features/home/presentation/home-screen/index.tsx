@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
 import { Card, Page, SearchCardButton, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
@@ -20,6 +20,10 @@ import { SavedRoutes } from './_saved-routes';
 export function HomeScreen(): ReactNode {
   const t = useT();
   const { code } = useMarket();
+  // A link's screen has Home behind it, and need not wait for Home's map.
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
   return (
     <Page title={t('common.tabs.home')} scrolls>
       <TitleBlock
@@ -33,7 +37,7 @@ export function HomeScreen(): ReactNode {
       />
       <TimetableNotices />
       <TimetableGate>
-        <RunningCard />
+        {wasShown && <RunningCard />}
         <Card>
           <FindConnectionRow />
         </Card>
