@@ -63,6 +63,12 @@ export class MapDriver {
   /** Waits until there are dots, and the map has nothing left to do. */
   async settle() {
     await expect.poll(() => this.trains()).not.toEqual([]);
+    // All other layers are added after the dots are drawn.
+    await expect
+      .poll(() =>
+        this.holder.evaluate(({ map }: Holder) => !!map.getLayer('network'))
+      )
+      .toBe(true);
     await this.rest();
   }
 

@@ -3,21 +3,17 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Asset } from 'expo-asset';
 import {
   type GeoJSONSource,
-  type LayerSpecification,
   MapLibreMap,
   prewarm,
   setWorkerUrl,
-  type StyleSpecification,
 } from 'maplibre-gl';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-
-import type { Scheme } from '@/core/theme';
 
 import type { Camera } from '../../domain/camera';
 import { ZOOM } from '../../domain/zooms';
 import { watchGestures, watchTaps } from './browser-input';
-import { layerAbove } from './layer-order';
-import { layersFor, NAME_LAYERS } from './layers';
+import { setStyleDotsFirst, withLayers } from './browser-style';
+import { NAME_LAYERS } from './layers';
 import { type MapViewProps, SOURCE_IDS, TRAIN_ICON } from './map-view-props';
 import { TRAIN_MARKER } from './train-marker';
 import { useBasemap } from './use-basemap';
@@ -31,26 +27,6 @@ const PRESSABLE_LAYERS = ['dots', 'stations', 'stops', ...NAME_LAYERS];
 
 const toWeb = ({ lat, lon, zoom }: Camera) =>
   ({ center: { lat, lon }, zoom }) as const;
-
-function withLayers(
-  basemap: StyleSpecification,
-  scheme: Scheme,
-  texts: MapViewProps['sources']
-): StyleSpecification {
-  const own = layersFor(scheme);
-  const layers = [...basemap.layers];
-  const sources = { ...basemap.sources };
-  for (const id of SOURCE_IDS) {
-    const above = layerAbove(id);
-    const at = above
-      ? layers.findIndex((layer) => layer.id === above)
-      : layers.length;
-    const added = own[id].map((layer) => ({ ...layer, source: id }));
-    layers.splice(at, 0, ...(added as LayerSpecification[]));
-    sources[id] = { type: 'geojson', data: JSON.parse(texts[id]) };
-  }
-  return { ...basemap, sources, layers };
-}
 
 function createMap(
   container: HTMLElement,
@@ -84,11 +60,6 @@ function createMap(
     }
   });
 
-  const drawing = map.on('render', () => {
-    if (!map.getSource('dots') || !map.isSourceLoaded('dots')) return;
-    drawing.unsubscribe();
-    props().onDrawn();
-  });
   watchGestures(map, props);
   watchTaps(map, props);
   const { style } = map.getCanvas();
@@ -124,12 +95,17 @@ export default function MapView(props: MapViewProps): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (!basemap) return;
+    if (!basemap || !map.current) return;
     const texts = latest.current.sources;
-    const loading = map.current
-      ?.setStyle(withLayers(basemap, scheme, texts), { diff: false })
-      .on('style.load', () => setSent(new Map(Object.entries(texts))));
-    return () => loading?.unsubscribe();
+    const style = withLayers(basemap, scheme, texts);
+    const stop = setStyleDotsFirst(map.current, style, () => {
+      setSent(new Map(Object.entries(texts)));
+      latest.current.onDrawn();
+    });
+    return () => {
+      stop();
+      setSent(null);
+    };
   }, [basemap, scheme]);
 
   useEffect(() => {
