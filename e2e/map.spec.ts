@@ -151,6 +151,7 @@ test('taps open a train, a station or a choice, and Back steps through them', as
   await expectAccessible(page);
   await button(page, /^River 41/).click();
   await expect(title(page)).toHaveText('River 41');
+  await expect(page).toHaveURL(/train=41/);
 
   await page.goBack();
   await expect(button(page, /^River 40/)).toBeVisible();
@@ -293,6 +294,7 @@ test('Back finds a board as it was left, at the same height', async ({
     await row.click({ position: { x: 150, y: 20 } });
     await expect(title(page)).toHaveText(/^Plains/);
     await expect.poll(() => restingTop(title(page))).toBeGreaterThan(middle);
+    await expect(page).toHaveURL(/train=/);
     await back();
     await expect(arrivals).toHaveAttribute('aria-selected', 'true');
     await expect(day).toBeAttached();

@@ -106,7 +106,9 @@ function buildServices(): Services {
       accountId: account.getState().data.accountId,
       notificationsOn: preferences.getState().data.notificationsOn,
       // Slow to make, and needed only for a notification.
-      get locale() { return locale(); },
+      get locale() {
+        return locale();
+      },
     }),
     shownSnapshot(code) {
       const state = timetable.getState();

@@ -152,7 +152,9 @@ export function createFollowChecker(
       const isAllowed = (await notifier.permission()) === 'granted';
       const follows = isAllowed ? all().filter(shouldNotify) : [];
       const now = clock();
-      const reminders = follows.flatMap((f) => remindersOf(f, deps.recipient().locale, now));
+      const reminders = follows.flatMap((f) =>
+        remindersOf(f, deps.recipient().locale, now)
+      );
       await setReminders(reminders, now);
       await notifier.setBackgroundChecks(follows.some(canBeLate));
       return reminders.some(({ instant }) => instant > now);

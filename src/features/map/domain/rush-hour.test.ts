@@ -114,7 +114,7 @@ describe('the chips', () => {
   test('show all of a route’s line once, without another day’s diversion', () => {
     const tracks = tracksOf(timetable, route('S2'), now);
     const ids = tracks[0].stops.map(({ index }) => timetable.station(index).id);
-expect(ids.sort()).toEqual([...'CDE']);
+    expect(ids.sort()).toEqual([...'CDE']);
     const [line] = JSON.parse(tracksText(timetable, tracks, null)).features;
     expect(line.geometry.coordinates).toHaveLength(2);
     const { bounds } = tracksTarget(

@@ -1,7 +1,8 @@
 import type { Day, Station, StopTime } from '@train-timetable-map/timetable';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAfterPaint } from '@/core/after-paint';
 import { Icon, Text, TimelineStop } from '@/core/components';
 import { useLocale } from '@/core/i18n';
 import type { BoardStart } from '@/features/timetable/domain';
@@ -47,7 +48,7 @@ export function StopTimeline({
     () => formatStops(locale, stops, baseDay, currentStop),
     [locale, stops, baseDay, currentStop]
   );
-  const limit = useDeferredValue(Infinity, isBelowFold ? 1 : FIRST_PAINT_STOPS);
+  const limit = useAfterPaint(Infinity, isBelowFold ? 1 : FIRST_PAINT_STOPS);
   const timeColumnWidth = useTimeColumnWidth(
     texts.some(({ time }) => time.dayMark),
     texts.some(({ time }) => time.clock.startsWith('~'))

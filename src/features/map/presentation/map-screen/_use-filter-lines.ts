@@ -37,7 +37,8 @@ export function useFilterLines(
   return useMemo(() => {
     if (!timetable || !tracks) return null;
     const line = soleLine(tracks);
-    const stations = line?.stops.map(({ index }) => timetable.station(index)) ?? [];
+    const stations =
+      line?.stops.map(({ index }) => timetable.station(index)) ?? [];
     return {
       stations,
       sources: {

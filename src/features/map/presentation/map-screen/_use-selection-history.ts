@@ -1,7 +1,8 @@
 import type { MarketCode } from '@train-timetable-map/timetable';
 import { Navigator, router } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
+import { afterPaint } from '@/core/after-paint';
 import { usePreferences, useSetPreferences } from '@/features/preferences';
 import { useLinkedMarket, useMarket } from '@/features/timetable';
 import { RIDE_PARAMS } from '@/features/timetable/domain';
@@ -38,6 +39,8 @@ export interface SelectionHistory {
   readonly key: string;
   /** Each step's query, up to the present one; none for another market's. */
   readonly queries: readonly (SelectionQuery | undefined)[];
+  /** The step that has just been opened, until the router has it too. */
+  readonly pending: SelectionQuery | undefined;
   readonly open: (selection: Selection) => void;
   /** Opens something in the place of what is open, with no step for Back. */
   readonly swap: (selection: Selection) => void;
@@ -46,6 +49,23 @@ export interface SelectionHistory {
   readonly close: () => void;
   /** Makes a market the user's own, and starts afresh at its nearest stations. */
   readonly switchMarket: (code: MarketCode) => void;
+}
+
+/** A push renders every navigator again, so the sheet shows the step first. */
+function useDeferredPush(
+  stepKey: string
+): [SelectionQuery | undefined, (query: SelectionQuery) => void] {
+  const [pending, setPending] = useState<SelectionQuery>();
+  const [seenKey, setSeenKey] = useState(stepKey);
+  if (seenKey !== stepKey) {
+    setSeenKey(stepKey);
+    setPending(undefined);
+  }
+  useEffect(() => {
+    if (!pending) return undefined;
+    return afterPaint(() => router.push({ pathname: '/map', params: pending }));
+  }, [pending]);
+  return [pending, setPending];
 }
 
 /**
@@ -103,13 +123,15 @@ export function useSelectionHistory(): SelectionHistory {
     if (linked) close();
   }, [marketCode, linked, close]);
 
+  const [pending, push] = useDeferredPush(key);
   const go = useCallback(
     (step: 'push' | 'replace', next: Selection) => {
       if (isSameSelection(next, latest.current.selection)) return;
       const params = { market: code, ...toQuery(next) };
-      router[step]({ pathname: '/map', params });
+      if (step === 'push') push(params);
+      else router.replace({ pathname: '/map', params });
     },
-    [code]
+    [code, push]
   );
   const open = useCallback((next: Selection) => go('push', next), [go]);
   const swap = useCallback((next: Selection) => go('replace', next), [go]);
@@ -121,7 +143,17 @@ export function useSelectionHistory(): SelectionHistory {
   }, [close]);
 
   return useMemo(
-    () => ({ selection, key, queries, open, swap, back, close, switchMarket }),
-    [selection, key, queries, open, swap, back, close, switchMarket]
+    () => ({
+      selection,
+      key,
+      queries,
+      pending,
+      open,
+      swap,
+      back,
+      close,
+      switchMarket,
+    }),
+    [selection, key, queries, pending, open, swap, back, close, switchMarket]
   );
 }

@@ -85,8 +85,26 @@ async function lookAt({ lat, lon }, zoom, how = {}) {
   await emit('onRegionDidChange', event);
 }
 
-const tap = ({ lat, lon }) =>
+const press = ({ lat, lon }) =>
   emit('onPress', { lngLat: [lon, lat], point: [0, 0] });
+const paint = () => pass(0.02);
+async function tap(place) {
+  await press(place);
+  await paint();
+}
+
+test('the sheet answers a tap before the router, which then takes one step', async () => {
+  await showMap();
+  await lookAt(BEND, 9);
+  await press(BEND);
+  await press(BEND);
+  expect(screen.getByRole('heading', { name: 'Plains 7' })).toBeTruthy();
+  expect(router.canGoBack()).toBe(false);
+  await paint();
+  await act(async () => router.back());
+  await paint();
+  expect(screen.getByRole('heading', { name: '2 trains' })).toBeTruthy();
+});
 
 test('a tap on the track lists what passes, and a long press does so under a train', async () => {
   await showMap();
@@ -121,6 +139,7 @@ test('gives the phone a valid style, and its sources as text', async () => {
 });
 
 test('renders a train ahead of the first tap, and shows nothing of it', async () => {
+  useFollowOf.mockClear();
   await showMap();
   expect(useFollowOf).not.toHaveBeenCalled();
   await pass(1);

@@ -1,11 +1,16 @@
 import type { RunName } from '@train-timetable-map/timetable';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { BoardPanel, SpotPanel } from '@/features/board';
 import type { BoardStart } from '@/features/timetable/domain';
 import { TrainPanel } from '@/features/train';
 
-import { fromQuery, type SelectionQuery } from '../../../domain/selection';
+import {
+  fromQuery,
+  isSameSelection,
+  type SelectionQuery,
+} from '../../../domain/selection';
 import type { SelectionHistory } from '../_use-selection-history';
 import { Choice } from './_choice';
 import { Nearby } from './_nearby';
@@ -17,6 +22,13 @@ interface Props extends Pick<
   readonly query: SelectionQuery;
   readonly onOpenRun: (run: RunName) => void;
 }
+
+/** The router hands back a copy of the query that a step was opened with. */
+const areSame = (
+  { query: a, ...restOfA }: Props,
+  { query: b, ...restOfB }: Props
+): boolean =>
+  shallow(restOfA, restOfB) && isSameSelection(fromQuery(a), fromQuery(b));
 
 export const SelectionDetails = memo(function SelectionDetails({
   query,
@@ -64,4 +76,4 @@ export const SelectionDetails = memo(function SelectionDetails({
     case 'nearby':
       return <Nearby {...shared} onOpen={open} onSwitchMarket={switchMarket} />;
   }
-});
+}, areSame);

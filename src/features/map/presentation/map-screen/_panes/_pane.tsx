@@ -1,6 +1,7 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAfterPaint } from '@/core/after-paint';
 import { space } from '@/core/theme';
 import { CoveredContext } from '@/core/time';
 
@@ -21,7 +22,7 @@ export function Pane({
 }: Props): ReactNode {
   const pane = usePaneFocus(isShown, autoFocus);
   // Stopping a list's ticks takes longer than showing what was opened.
-  const isCovered = !useDeferredValue(isShown) && !isShown;
+  const isCovered = !useAfterPaint(isShown) && !isShown;
   return (
     <View
       ref={pane}

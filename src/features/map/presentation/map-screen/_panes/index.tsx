@@ -34,8 +34,9 @@ export const Panes = memo(function Panes({
   controller,
   ...actions
 }: Props): ReactNode {
-  const { selection, queries, open, swap, back, switchMarket } = history;
-  const isOpen = selection.kind !== 'none';
+  const { selection, pending, open, swap, back, switchMarket } = history;
+  const queries = pending ? [...history.queries, pending] : history.queries;
+  const isOpen = !!pending || selection.kind !== 'none';
   const last = queries.length - 1;
   // A link that opens a train need not wait for a list that it hides.
   const [hasList, setHasList] = useState(!isOpen);
