@@ -259,14 +259,17 @@ export async function readStops(
       ...(byName.get(published.name) ?? []),
     ];
     const { name, code, aliases } = profile.labelStation({
-      ...published,
       translations,
       stopNames: below.flatMap((row) => (row === top ? [] : row.stop_name)),
-    });
-    stations.set(top, {
       ...published,
+    });
+    // No leading spread: V8 would give each station a hidden class of its own.
+    stations.set(top, {
+      id: published.id,
       name,
       code,
+      lat: published.lat,
+      lon: published.lon,
       tz: tz ?? '',
       stops: below.map(stopOf),
       url: family.map((row) => row.stop_url).find(isWebPage),
@@ -279,7 +282,7 @@ export async function readStops(
   const stops = await mapPaced(stopIds, pacer, (id) => {
     const row = rows.get(id);
     const station = row && stations.get(stationRowOf(row));
-    return station && { ...stopOf(row), station };
+    return station && { station, ...stopOf(row) };
   });
   const places = await placesOf(rows, pacer, (row) =>
     stations.get(stationRowOf(row))
