@@ -1,8 +1,8 @@
 import { Command, Option } from 'commander';
 
-import { limitHeapGrowth } from './heap';
 import { toHours, toInstant, toMarket, toPlace, toPort } from './options';
 import { fail, oneLine, watchOutput } from './terminal';
+import { setV8Flags } from './v8-flags';
 import { version } from './version';
 
 // Each command is loaded when it is run, so none pays for another's libraries.
@@ -125,6 +125,6 @@ program
     (await import('./commands/devices')).devices(options)
   );
 
-limitHeapGrowth();
+setV8Flags();
 watchOutput();
 program.parseAsync().catch((error: Error) => fail(error.message));
