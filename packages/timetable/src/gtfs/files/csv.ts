@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { IS_HERMES } from '../../common/hermes';
 import { detach } from '../../common/pools';
 import { LIMITS, refuseOver } from '../limits';
 
@@ -11,7 +12,7 @@ type Parsed = Papa.ParseResult<string[]>;
  * Papa Parse's fast mode leans on `split`. That is three times as fast as its
  * own loop in Hermes, and a third slower where there is a JIT.
  */
-const FAST_MODE = 'HermesInternal' in globalThis ? undefined : false;
+const FAST_MODE = IS_HERMES ? undefined : false;
 
 /** CRLF needs no rewriting, since its CR is trimmed off the last cell. */
 export function withLineFeeds(text: string): string {

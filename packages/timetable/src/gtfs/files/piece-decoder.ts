@@ -1,3 +1,5 @@
+import { IS_HERMES } from '../../common/hermes';
+
 const FIRST_NOT_ASCII = 0x80;
 /** Anchored, which Hermes tests five times as fast as a search for the rest. */
 const ASCII = /^[^\x80-\xff]*$/;
@@ -7,7 +9,7 @@ const ASCII = /^[^\x80-\xff]*$/;
  * In Hermes TextDecoder is a loop in JavaScript, so ASCII is copied instead.
  */
 export function pieceDecoder(
-  copiesAscii = 'HermesInternal' in globalThis
+  copiesAscii = IS_HERMES
 ): (piece: Uint8Array) => string {
   const decoder = new TextDecoder();
   let stream = false;

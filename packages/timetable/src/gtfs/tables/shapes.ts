@@ -4,9 +4,10 @@ import { MICRODEGREES } from '../../track/track';
 import { cell } from '../files/csv';
 import type { FeedTables, RowReaderOf } from '../files/feed-tables';
 import { badValue, type RowFault } from '../row-faults';
+import { parseDegrees } from './degrees';
 import { PassedIds } from './rewritten-ids';
 import { ShapePoints } from './shape-points';
-import { EXPECTED, parseCount, parseDecimal } from './values';
+import { EXPECTED, parseCount } from './values';
 
 const TABLE = 'shapes.txt';
 const COLUMNS = [
@@ -18,18 +19,6 @@ const COLUMNS = [
 
 /** A larger table is thinned as it is read; ÖBB's has over 600 MB. */
 const UNTHINNED_BYTES = 32 * 1024 * 1024;
-
-/** The last place for the point of "-122.5"; a later one sets off thousands. */
-const LAST_POINT = 4;
-
-/** `parseFloat` is much faster, but stops at a comma or a second point. */
-function parseDegrees(text: string): number {
-  const value = parseFloat(text);
-  const isWhole = value === Math.floor(value);
-  return isWhole || text.includes('.', LAST_POINT + 1)
-    ? parseDecimal(text)
-    : value;
-}
 
 /** A train can do without its shape, so only ambiguous points refuse a feed. */
 function addBadPoint(tables: FeedTables, fault: RowFault): void {
