@@ -23,7 +23,8 @@ async function record(page: Page): Promise<Buffer[]> {
     await map.rest();
     frames.push(await page.screenshot({ style: '* { outline: none }' }));
   }
-  return frames;
+  // In the first, the camera has not yet made room for the slider.
+  return frames.slice(1);
 }
 
 async function main(): Promise<void> {

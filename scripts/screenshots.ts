@@ -58,19 +58,10 @@ async function main(): Promise<void> {
   try {
     for (const colorScheme of ['light', 'dark'] as const) {
       await shoot(browser, { ...PHONE, colorScheme }, VIEWS, colorScheme);
-      await shoot(
-        browser,
-        { ...PHONE, colorScheme },
-        BELGIUM,
-        colorScheme,
-        TIMES.BE
-      );
-      const wide = { ...WIDE, colorScheme };
-      const suffix = colorScheme === 'light' ? 'wide' : 'wide-dark';
-      await shoot(browser, wide, { map: VIEWS.map }, suffix);
-      await shoot(browser, wide, BELGIUM, suffix, TIMES.BE);
     }
-    await shoot(browser, WIDE, { train: TRAIN }, 'wide');
+    await shoot(browser, WIDE, { map: VIEWS.map, train: TRAIN }, 'wide');
+    await shoot(browser, PHONE, BELGIUM, 'light', TIMES.BE);
+    await shoot(browser, WIDE, BELGIUM, 'wide', TIMES.BE);
   } finally {
     await browser.close();
   }

@@ -1,6 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect as baseExpect, type Page } from '@playwright/test';
 import type { LatLon } from '@train-timetable-map/timetable';
 import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
+
+// Scripts use the driver too, and get no timeout from the tests' config.
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 type Holder = HTMLElement & { map: MapLibreMap };
 
