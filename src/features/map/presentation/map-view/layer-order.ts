@@ -4,5 +4,6 @@ import { isLineSource, type SourceId } from './map-view-props';
 /** The basemap's layer under which a source is drawn, unless it lies on top. */
 export function layerAbove(id: SourceId): string | undefined {
   if (isLineSource(id)) return FIRST_LABEL_LAYER;
-  return id === 'numbers' ? MAIN_CITY_LAYER : undefined;
+  // A main city's name is never hidden, so it would cover any label placed before it.
+  return id === 'marks' || id === 'dots' ? undefined : MAIN_CITY_LAYER;
 }
