@@ -13,9 +13,9 @@ import { TimetableGate } from '@/features/timetable';
 import type { CameraController } from '../../../domain/camera-controller';
 import type { SelectionHistory } from '../_use-selection-history';
 import type { ChooseFilter } from '../_use-train-filter';
-import { SelectionDetails } from './_opened';
 import { Pane } from './_pane';
 import { RunningTrains } from './_running-trains';
+import { SelectionDetails } from './_selection-details';
 
 /** Steps further back than this are let go, and open afresh. */
 const KEPT_STEPS = 6;
