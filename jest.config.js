@@ -26,6 +26,18 @@ const transformIgnorePatterns = [
 
 const esbuild = '<rootDir>/test/esbuild-transform.js';
 
+/** Reading a global is slow in Jest's sandbox, and the engine's loops read these. */
+const sandboxInjectedGlobals = [
+  'Math',
+  'Number',
+  'String',
+  'Array',
+  'Object',
+  'Map',
+  'Set',
+  'Infinity',
+];
+
 // `*.test.ts` is plain TypeScript in Node; `*.test.tsx` runs as the phone app.
 module.exports = {
   testTimeout: 60_000,
@@ -38,6 +50,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,packages,tools,test}/**/*.test.ts'],
       transform: { '\\.[jt]s$': esbuild },
+      sandboxInjectedGlobals,
       moduleNameMapper,
       transformIgnorePatterns,
     },
