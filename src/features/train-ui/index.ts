@@ -12,3 +12,4 @@ export { NotFound } from './presentation/not-found';
 export { IncompleteNotice } from './presentation/incomplete-notice';
 export { RideCallLines } from './presentation/ride-call-lines';
 export { StationAlerts, TrainAlerts } from './presentation/service-alerts';
+export { useOwnMarket } from './presentation/use-own-market';

@@ -1,6 +1,6 @@
 import { MARKET_CODES, type MarketCode } from '@train-timetable-map/timetable';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { useTimetableStore } from './use-timetable';
 
@@ -14,7 +14,7 @@ export function useLinkedMarket(
   const { visit } = useTimetableStore();
   const isFocused = useIsFocused();
   const code = MARKET_CODES.find((known) => known === `${name}`.toUpperCase());
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!code || !isFocused) return undefined;
     const leave = visit(code);
     // The next screen may want the same market, which then stays in memory.

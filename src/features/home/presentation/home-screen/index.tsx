@@ -13,11 +13,13 @@ import {
   useIsRefreshing,
   useMarket,
 } from '@/features/timetable';
+import { useOwnMarket } from '@/features/train-ui';
 
 import { RunningCard } from './_running-card';
 import { SavedRoutes } from './_saved-routes';
 
 export function HomeScreen(): ReactNode {
+  useOwnMarket();
   const t = useT();
   const { code } = useMarket();
   // A link's screen has Home behind it, and need not wait for Home's map.

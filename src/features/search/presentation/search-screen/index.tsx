@@ -28,6 +28,7 @@ import {
   useSnapshotIfReady,
 } from '@/features/timetable';
 import { stationPath } from '@/features/timetable/domain';
+import { useOwnMarket } from '@/features/train-ui';
 
 import { FindConnectionRow } from '../find-connection-row';
 import { OfferedStations } from '../offered-stations';
@@ -40,6 +41,7 @@ import { useDebounced } from './_use-debounced';
 const DEBOUNCE_MS = 300;
 
 export function SearchScreen(): ReactNode {
+  useOwnMarket();
   const t = useT();
   const snapshot = useSnapshotIfReady();
   const [by, setBy] = useState<SearchKind>('station');

@@ -26,7 +26,7 @@ const stations = () =>
     .queryAllByTestId('station-row')
     .map(({ props }) => props.accessibilityLabel);
 
-let view, location;
+let view, location, timetables;
 beforeEach(async () => {
   const timetable = await importFixture({
     stops: {
@@ -49,8 +49,9 @@ beforeEach(async () => {
     recents: createRecentStations(memorySaving()),
     yieldThread: async () => {},
   };
+  timetables = readyTimetableStore({ timetable, live: null });
   view = await renderScreen(
-    <TimetableProvider value={readyTimetableStore({ timetable, live: null })}>
+    <TimetableProvider value={timetables}>
       <AdsProvider value={placeholderAds}>
         <LocationProvider value={location}>
           <SearchProvider value={search}>
@@ -125,4 +126,8 @@ test('an empty field offers starred, recent and nearest stations', async () => {
   expect(stations().slice(0, 3).join('|')).toMatch(
     /^Birch.*\|Cedar.*\|Alder.*\D1 km away/
   );
+});
+
+test('takes the user’s market back from a link without waiting for a timer', () => {
+  expect(timetables.visit.mock.calls).toEqual([['US']]);
 });
