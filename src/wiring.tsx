@@ -105,11 +105,8 @@ function buildServices(): Services {
     recipient: () => ({
       accountId: account.getState().data.accountId,
       notificationsOn: preferences.getState().data.notificationsOn,
-      // Slow to make, and needed only for a notification.
-      get locale() {
-        return locale();
-      },
     }),
+    locale,
     shownSnapshot(code) {
       const state = timetable.getState();
       const isShown = state.status === 'ready' && state.market.code === code;

@@ -132,11 +132,8 @@ describe.each(['1.0.0', '1.1.0'])('what release %s stored', (release) => {
       ...saving(),
       clock: () => NOW,
       ready: Promise.resolve(),
-      recipient: () => ({
-        accountId: 'local',
-        notificationsOn: true,
-        locale: createLocale('en', false),
-      }),
+      recipient: () => ({ accountId: 'local', notificationsOn: true }),
+      locale: () => createLocale('en', false),
       shownSnapshot: () => snapshot,
       notifier: {
         permission: async () => 'granted',

@@ -39,17 +39,18 @@ function isFresh({ live }: Snapshot, market: MarketCode, now: number): boolean {
   return canRaiseAlert(live, now);
 }
 
-/** What decides, at this moment, who is notified and in which language. */
+/** What decides, at this moment, who is notified. */
 interface Recipient {
   readonly accountId: string | null;
   readonly notificationsOn: boolean;
-  readonly locale: Locale;
 }
 
 export interface FollowCheckerDeps {
   readonly clock: Clock;
   readonly notifier: Notifier;
   readonly recipient: () => Recipient;
+  /** Slow to make, and needed only for a notification. */
+  readonly locale: () => Locale;
   /** The market's snapshot if it is the one on screen. */
   readonly shownSnapshot: (market: MarketCode) => Snapshot | null;
   /** Opens a market's cache, and fetches its live data if the quota allows. */
@@ -103,7 +104,7 @@ export function createFollowChecker(
     });
     await store.update(claim);
     if (!isOurs) return;
-    const body = alert.format(deps.recipient().locale);
+    const body = alert.format(deps.locale());
     await notifier.post(notificationOf(follow, alert.subject, body), null);
   }
 
@@ -152,8 +153,9 @@ export function createFollowChecker(
       const isAllowed = (await notifier.permission()) === 'granted';
       const follows = isAllowed ? all().filter(shouldNotify) : [];
       const now = clock();
+      let locale: Locale | undefined;
       const reminders = follows.flatMap((f) =>
-        remindersOf(f, deps.recipient().locale, now)
+        remindersOf(f, (locale ??= deps.locale()), now)
       );
       await setReminders(reminders, now);
       await notifier.setBackgroundChecks(follows.some(canBeLate));

@@ -45,6 +45,7 @@ async function phone() {
       clock: () => state.now,
       ready: Promise.resolve(),
       recipient: () => state.recipient,
+      locale: () => state.recipient.locale,
       shownSnapshot: () => (state.isShown ? state.snapshot : null),
       fetchSnapshot: async () => state.snapshot,
       notifier: {

@@ -68,7 +68,8 @@ async function launch({ answer = true, saving = memorySaving() } = {}) {
     clock: systemClock,
     notifier: createNotifier(() => 'Followed trains'),
     ready: account.loaded,
-    recipient: () => ({ accountId: null, notificationsOn: true, locale }),
+    recipient: () => ({ accountId: null, notificationsOn: true }),
+    locale: () => locale,
     shownSnapshot: () => snapshot,
   });
   const timetables = readyTimetableStore(snapshot);
