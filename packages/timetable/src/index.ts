@@ -2,6 +2,7 @@ export { impossibleHops } from './audit/impossible-hops';
 export { suspectZones } from './audit/suspect-zones';
 export { MAX_LIVE_BYTES, MEGABYTE } from './common/bytes';
 export { type Clock, DAY, HOUR, MINUTE, systemClock } from './common/clock';
+export { distinct } from './common/collections';
 export {
   FeedError,
   type FeedFailure,

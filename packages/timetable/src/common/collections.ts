@@ -4,6 +4,9 @@ export function sameItems<T>(a: ArrayLike<T>, b: ArrayLike<T>): boolean {
   return true;
 }
 
+export const distinct = <T>(items: readonly T[]): T[] =>
+  Array.from(new Set(items));
+
 export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
   const group = groups.get(key);
   if (group) group.push(value);

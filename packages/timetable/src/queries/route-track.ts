@@ -3,7 +3,7 @@ import type { Bounds } from '../common/geo';
 import type { Train } from '../format/run';
 import type { Station, Timetable } from '../format/timetable';
 import { readsFullName } from '../profiles/categories';
-import { PASSING_POINT } from '../schedule/schedule';
+import { isPassingPoint } from '../schedule/schedule';
 import { MICRODEGREES } from '../track/track';
 import { type Shape, shapesAlong } from './shape';
 import { trainOf } from './trains';
@@ -71,9 +71,7 @@ function trackOfPatterns(
     const last = patternCalls[pattern + 1]! - 1;
     for (let at = patternCalls[pattern]!; at <= last; at++) {
       if (at < last) hops.add(callHop[at]! >> 1);
-      if ((callFlags[at]! & PASSING_POINT) !== PASSING_POINT) {
-        stops.add(callStation[at]!);
-      }
+      if (!isPassingPoint(callFlags[at]!)) stops.add(callStation[at]!);
     }
   }
   return {

@@ -9,12 +9,9 @@ import {
   stationAt,
 } from '../format/run';
 import type { Timetable } from '../format/timetable';
-import { NO_DROP_OFF, NO_PICKUP } from '../schedule/schedule';
+import { NO_DROP_OFF, NO_PICKUP, NOT_AVAILABLE } from '../schedule/schedule';
 import { matchCall } from './match-call';
 import type { StopEvent, StopUpdate } from './trip-updates';
-
-/** The pickup_type and drop_off_type that forbid. */
-const NOT_AVAILABLE = 1;
 
 /** A time further than this from its message is a publisher's mistake. */
 const FARTHEST_TIME = 60 * DAY;

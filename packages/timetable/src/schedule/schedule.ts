@@ -4,6 +4,9 @@ import type { HopCounts, Track } from '../track/track';
 import type { FeedNotes } from './feed-notes';
 import type { TransferRule } from './transfer-rule';
 
+/** The pickup_type and drop_off_type that forbid. */
+export const NOT_AVAILABLE = 1;
+
 /** Bits of a call's flags. A passing point has the first two. */
 export const NO_PICKUP = 1;
 export const NO_DROP_OFF = 2;

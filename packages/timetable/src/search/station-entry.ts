@@ -1,3 +1,4 @@
+import { distinct } from '../common/collections';
 import type { Station, Timetable } from '../format/timetable';
 import { splitState, translationsOf } from './place-names';
 import { MAIN_STATIONS } from './tables/main-stations';
@@ -32,8 +33,6 @@ function placeOf(name: Words): string {
   while (end > 1 && ENDINGS.has(name[end - 1]!)) end--;
   return phraseOf(name.slice(0, end));
 }
-
-const distinct = (texts: Words): string[] => Array.from(new Set(texts));
 
 export function stationEntry(
   timetable: Timetable,

@@ -1,6 +1,7 @@
 import {
   type BoardKind,
   type BoardRow,
+  distinct,
   localDay,
   shortName,
   type Train,
@@ -10,7 +11,6 @@ import {
 import type { Locale } from '@/core/i18n/locale';
 import {
   compassPoint,
-  distinct,
   expectedAt,
   formatCountdown,
   formatTime,

@@ -1,4 +1,5 @@
 import {
+  distinct,
   type Dot,
   firstDepartureClock,
   progressOf,
@@ -12,7 +13,6 @@ import {
 import type { Locale } from '@/core/i18n/locale';
 import {
   currentCallOf,
-  distinct,
   formatProgress,
   formatTime,
   sectionsName,

@@ -1,11 +1,12 @@
 import {
+  distinct,
   type Dot,
   type Timetable,
   type Train,
   trainReader,
 } from '@train-timetable-map/timetable';
 
-import { distinct, kindsOf, routeColor } from '@/features/train-ui/domain';
+import { kindsOf, routeColor } from '@/features/train-ui/domain';
 
 import { matches, type TrainFilter } from './train-filter';
 

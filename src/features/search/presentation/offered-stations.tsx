@@ -1,4 +1,5 @@
 import {
+  distinct,
   type LatLon,
   metresBetween,
   nearestStations,
@@ -15,7 +16,7 @@ import {
   useLocationStore,
 } from '@/features/location';
 import { useSnapshot } from '@/features/timetable';
-import { distinct, formatDistance } from '@/features/train-ui/domain';
+import { formatDistance } from '@/features/train-ui/domain';
 
 import { StationSection } from './station-section';
 import { useRecentStations } from './use-search';

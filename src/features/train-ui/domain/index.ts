@@ -1,4 +1,4 @@
-export { distinct, formatJourney, sectionsName, sectionsNumber } from './names';
+export { formatJourney, sectionsName, sectionsNumber } from './names';
 export { kindLabel, kindsOf } from './kinds';
 export { routeColor } from './route-color';
 export { currentCallOf, formatProgress, servedStops } from './format-progress';

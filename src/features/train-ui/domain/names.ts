@@ -1,13 +1,11 @@
 import {
+  distinct,
   shortName,
   type Station,
   type Train,
 } from '@train-timetable-map/timetable';
 
 import type { Translate } from '@/core/i18n';
-
-export const distinct = <T>(items: readonly T[]): T[] =>
-  Array.from(new Set(items));
 
 /** "7/27". Empty for trains without numbers. */
 export function sectionsNumber(trains: readonly Train[]): string {

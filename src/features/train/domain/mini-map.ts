@@ -1,5 +1,6 @@
 import {
   createTrackLocator,
+  distinct,
   networkOf,
   type Position,
   type Shape,
@@ -10,7 +11,7 @@ import {
 } from '@train-timetable-map/timetable';
 
 import { servedStops } from '@/features/train-ui/domain';
-import { type ByEnd, distinct, riddenStops } from '@/features/train-ui/domain';
+import { type ByEnd, riddenStops } from '@/features/train-ui/domain';
 
 import {
   fitFrame,

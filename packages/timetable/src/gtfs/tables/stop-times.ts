@@ -3,6 +3,7 @@ import { TextPool } from '../../common/pools';
 import {
   NO_DROP_OFF,
   NO_PICKUP,
+  NOT_AVAILABLE,
   REQUEST_DROP_OFF,
   REQUEST_PICKUP,
 } from '../../schedule/schedule';
@@ -41,7 +42,6 @@ const REQUIRED = [
 const PLATFORM_COLUMNS = ['platform_code', 'platform', 'track'];
 
 const TABLE = 'stop_times.txt';
-const NOT_AVAILABLE = 1;
 const PHONE_AGENCY = 2;
 const ASK_DRIVER = 3;
 

@@ -2,6 +2,7 @@ import {
   type BoardFilter,
   type BoardKind,
   directStations,
+  distinct,
   searchStations,
   type Station,
   trainsOnBoard,
@@ -14,7 +15,7 @@ import { useT } from '@/core/i18n';
 import { wrappingRow } from '@/core/theme';
 import { useSnapshot } from '@/features/timetable';
 import { StationRow } from '@/features/train-ui';
-import { distinct, kindLabel, kindsOf } from '@/features/train-ui/domain';
+import { kindLabel, kindsOf } from '@/features/train-ui/domain';
 
 import { toggleKind } from '../../domain/filter';
 

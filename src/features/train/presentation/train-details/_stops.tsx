@@ -1,4 +1,8 @@
-import { type TrainRun, zoneLabel } from '@train-timetable-map/timetable';
+import {
+  distinct,
+  type TrainRun,
+  zoneLabel,
+} from '@train-timetable-map/timetable';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +13,6 @@ import { StopTimeline } from '@/features/train-ui';
 import {
   callOf,
   differsFromDevice,
-  distinct,
   routeColor,
 } from '@/features/train-ui/domain';
 

@@ -1,4 +1,9 @@
-import { dotWith, findRun, type RunName } from '@train-timetable-map/timetable';
+import {
+  distinct,
+  dotWith,
+  findRun,
+  type RunName,
+} from '@train-timetable-map/timetable';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +11,6 @@ import { EmptyState, Scroll, TitleBlock } from '@/core/components';
 import { useT } from '@/core/i18n';
 import { useSnapshot } from '@/features/timetable';
 import { StationRow } from '@/features/train-ui';
-import { distinct } from '@/features/train-ui/domain';
 
 import type { Selection } from '../../../domain/selection';
 import { DotRow } from './_dot-row';
